@@ -1,0 +1,24 @@
+/** Packages that ship ES modules or Flow, which Jest must transform. */
+const TRANSFORMED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'react-freeze',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/tests/support/environment.js',
+  resolver: '<rootDir>/tests/support/resolver.js',
+  setupFiles: ['<rootDir>/tests/support/setup.js'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 30_000,
+  transform: { '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+};
