@@ -1,0 +1,80 @@
+import type { ComponentType } from 'react';
+
+/** String values by key. Every method rejects when the underlying store fails. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface TcpConnectOptions {
+  host: string;
+  port: number;
+  onConnect(): void;
+  onData(bytes: Uint8Array): void;
+  /** Called when connecting fails or the connection ends. May be called more than once. */
+  onClose(): void;
+}
+
+export interface TcpSocket {
+  /** Valid only after `onConnect`. May never settle on failure, so callers set a deadline. */
+  write(bytes: Uint8Array): Promise<void>;
+  /** Closes the connection, or aborts connecting. Call it only after writes have resolved. */
+  close(): void;
+}
+
+export interface TcpAdapter {
+  connect(options: TcpConnectOptions): TcpSocket;
+}
+
+export interface CameraViewProps {
+  isActive: boolean;
+  isTorchOn: boolean;
+  /** Called for every analysed frame that contains at least one code. */
+  onCodesDetected(codes: string[]): void;
+  onError(): void;
+}
+
+export interface CameraAdapter {
+  requestPermission(): Promise<'granted' | 'denied'>;
+  /** Returns null when the device has no camera. */
+  getCapabilities(): { hasTorch: boolean } | null;
+  /** Fills its parent with the camera image. */
+  CameraView: ComponentType<CameraViewProps>;
+}
+
+export type NetworkType = 'wifi' | 'ethernet' | 'cellular' | 'none' | 'other';
+
+export interface NetworkAdapter {
+  getNetworkType(): Promise<NetworkType>;
+}
+
+export interface DeviceInfoAdapter {
+  getDeviceName(): Promise<string>;
+  isTablet(): boolean;
+}
+
+export type SoundName = 'scan_success' | 'scan_failure';
+
+export interface SoundAdapter {
+  playSound(name: SoundName): void;
+}
+
+export type HapticName = 'tap' | 'success' | 'failure';
+
+export interface HapticsAdapter {
+  triggerHaptic(name: HapticName): void;
+}
+
+/** Every device capability that the app uses. Adapters only translate calls. */
+export interface DeviceAdapters {
+  storage: KeyValueStorage;
+  /** The Keychain or Keystore. */
+  secureStorage: KeyValueStorage;
+  tcp: TcpAdapter;
+  camera: CameraAdapter;
+  network: NetworkAdapter;
+  deviceInfo: DeviceInfoAdapter;
+  sound: SoundAdapter;
+  haptics: HapticsAdapter;
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { cashierSchema, pinSchema } from '../../domain/cashier';
+import { idSchema, timestampSchema } from '../../domain/primitives';
+import { registerSessionSchema } from '../../domain/registerSession';
+import { tokenSchema } from './pairing';
+
+export const signInRequestSchema = z.union([
+  z.object({ pin: pinSchema }),
+  z.object({ username: z.string().min(1).max(200), password: z.string().min(1).max(200) }),
+]);
+
+export type SignInRequest = z.infer<typeof signInRequestSchema>;
+
+export const signInResponseSchema = z.object({
+  cashier: cashierSchema,
+  sessionToken: tokenSchema,
+  expiresAt: timestampSchema,
+  registerSession: registerSessionSchema.nullish().describe("This device's open register session."),
+});
+
+export type SignInResponse = z.infer<typeof signInResponseSchema>;
+
+const managerPinSchema = z.object({
+  pin: pinSchema.optional().describe('A manager PIN. A signed-in manager omits it.'),
+});
+
+export const approvalRequestSchema = z.discriminatedUnion('approvalType', [
+  managerPinSchema.extend({ approvalType: z.literal('settings') }),
+  managerPinSchema.extend({ approvalType: z.literal('rule'), ruleId: idSchema, cartId: idSchema }),
+  managerPinSchema.extend({ approvalType: z.literal('cash_movement'), movementId: idSchema }),
+  managerPinSchema.extend({ approvalType: z.literal('shift_report'), registerSessionId: idSchema }),
+]);
+
+export type ApprovalRequest = z.infer<typeof approvalRequestSchema>;
+
+export const approvalResponseSchema = z.object({ approvalId: idSchema, managerName: z.string() });
+
+export type ApprovalResponse = z.infer<typeof approvalResponseSchema>;

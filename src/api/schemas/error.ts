@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { idSchema } from '../../domain/primitives';
+
+export const errorResponseSchema = z.object({
+  code: z.string(),
+  message: z.string().describe('Shown to the cashier.'),
+  attemptId: idSchema
+    .nullish()
+    .describe('Present when the error is the outcome of a sale attempt.'),
+  saleNumber: z.string().nullish().describe('Present with cart_already_sold.'),
+});
+
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

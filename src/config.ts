@@ -1,0 +1,32 @@
+/** Every timeout, interval and backoff. Tests pass shorter values to `App`. */
+export const DEFAULT_CONFIG = {
+  requestTimeoutMs: 5_000,
+  /** How long a write is retried after a timeout, a 5xx or an unreadable response. */
+  retryWindowMs: 15_000,
+  retryInitialDelayMs: 250,
+  retryMaxDelayMs: 2_000,
+
+  healthIntervalMs: 5_000,
+  healthTimeoutMs: 2_500,
+  offlineAfterMs: 15_000,
+  catalogPollIntervalMs: 30_000,
+  /** Three heartbeats. */
+  eventStreamIdleTimeoutMs: 45_000,
+  /** How long catalog changes are collected before their shards are written. */
+  catalogWriteDelayMs: 1_000,
+
+  lockoutDurationMs: 60_000,
+
+  printerConnectTimeoutMs: 3_000,
+  printerRetryDelayMs: 150,
+  printerStatusTimeoutMs: 500,
+  printerWriteTimeoutMs: 10_000,
+
+  /** How long a code must be out of the camera's view before it counts again. */
+  cameraRepeatIntervalMs: 1_000,
+  /** How long Confirm payment and New sale ignore presses after they appear. */
+  pressGuardMs: 400,
+  searchDebounceMs: 200,
+};
+
+export type AppConfig = typeof DEFAULT_CONFIG;
