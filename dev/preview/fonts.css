@@ -1,0 +1,13 @@
+/* The family names are the file names, as Android and iOS resolve them. */
+@font-face {
+  font-family: Poppins-Regular;
+  src: url('../../assets/fonts/Poppins-Regular.ttf');
+}
+@font-face {
+  font-family: Poppins-Medium;
+  src: url('../../assets/fonts/Poppins-Medium.ttf');
+}
+@font-face {
+  font-family: Poppins-SemiBold;
+  src: url('../../assets/fonts/Poppins-SemiBold.ttf');
+}
