@@ -1,0 +1,130 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../hooks/useLayout';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { BrandPattern } from './BrandPattern';
+import { Footer } from './Footer';
+import { Logo } from './Logo';
+import { ScrollArea } from './ScrollArea';
+import { Text } from './Text';
+
+/** The share of a portrait window's height that the banner takes. */
+const BANNER_HEIGHT_RATIOS = { regular: 0.25, tall: 0.33 };
+
+interface BannerLayoutProps {
+  title: string;
+  subtitle?: string;
+  bannerSize?: keyof typeof BANNER_HEIGHT_RATIOS;
+  /** A control in the banner's top corner, such as Cancel. */
+  bannerAction?: ReactNode;
+  children: ReactNode;
+  footer: ReactNode;
+}
+
+/** A whole screen: the brand banner over a rounded form, or beside it in landscape. */
+export function BannerLayout({
+  title,
+  subtitle,
+  bannerSize = 'regular',
+  bannerAction,
+  children,
+  footer,
+}: BannerLayoutProps): ReactElement {
+  const { height, isLandscape, isPhoneLandscape, isShort } = useLayout();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const isCompact = !isLandscape && (isShort || isKeyboardVisible);
+  const bannerFrame = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingBottom: isLandscape ? insets.bottom : radii.sheet,
+    minHeight:
+      isLandscape || isCompact ? 0 : height * BANNER_HEIGHT_RATIOS[bannerSize] + radii.sheet,
+  };
+  const formPadding = { paddingTop: isLandscape ? insets.top : 0, paddingRight: insets.right };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <View style={[styles.fill, isLandscape && styles.split]}>
+        <View style={[styles.banner, isLandscape && styles.half, bannerFrame]}>
+          <BrandPattern />
+          <View
+            style={[
+              styles.brand,
+              isCompact && styles.compactBrand,
+              isLandscape && styles.landscapeBrand,
+            ]}
+          >
+            <Logo size={isCompact ? 40 : 48} />
+            <View style={isCompact && styles.fill}>
+              <Text
+                role="heading"
+                variant={isCompact ? 'heading' : 'title'}
+                color="textInverse"
+                numberOfLines={2}
+              >
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text color="textInverseSecondary" numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {isCompact && bannerAction}
+          </View>
+          {!isCompact && (
+            <View style={[styles.bannerAction, { top: insets.top + spacing.sm }]}>
+              {bannerAction}
+            </View>
+          )}
+        </View>
+        <View style={[isLandscape ? styles.half : styles.sheet, formPadding]}>
+          <ScrollArea
+            contentStyle={[
+              styles.form,
+              isShort && styles.shortForm,
+              isPhoneLandscape && styles.landscapeForm,
+            ]}
+          >
+            {children}
+          </ScrollArea>
+          <Footer variant="plain" style={styles.footer}>
+            {footer}
+          </Footer>
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  fill: { flex: 1 },
+  split: { flexDirection: 'row' },
+  half: { width: '50%' },
+  banner: { justifyContent: 'flex-end', backgroundColor: colors.secondary },
+  brand: { gap: 14, padding: spacing.xl },
+  compactBrand: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  landscapeBrand: { paddingHorizontal: 40, paddingBottom: 32 },
+  bannerAction: { position: 'absolute', right: spacing.xl },
+  sheet: {
+    flex: 1,
+    marginTop: -radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  form: {
+    maxWidth: sizes.contentMaxWidth + 2 * spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.xs,
+  },
+  shortForm: { paddingTop: spacing.lg },
+  landscapeForm: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 0 },
+  footer: { paddingHorizontal: spacing.sm },
+});

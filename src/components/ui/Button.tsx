@@ -1,0 +1,105 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii, sizes, spacing, type ColorName } from '../../theme';
+import { GradientFill } from './GradientFill';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Palette {
+  foreground: ColorName;
+  background: ColorName;
+  border?: ColorName;
+}
+
+const PALETTES = {
+  primary: { foreground: 'textInverse', background: 'primary' },
+  secondary: { foreground: 'textInverse', background: 'secondary' },
+  tinted: { foreground: 'secondary', background: 'secondarySurface' },
+  outline: { foreground: 'text', background: 'surface', border: 'inputBorder' },
+  destructive: { foreground: 'error', background: 'surface', border: 'inputBorder' },
+  plain: { foreground: 'text', background: 'surface' },
+} satisfies Record<string, Palette>;
+
+const DISABLED_PALETTE: Palette = { foreground: 'textSecondary', background: 'disabledSurface' };
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof PALETTES;
+  /** 56 high; 48 high; or 48 high with smaller text, for use inside a card or row. */
+  size?: 'large' | 'medium' | 'small';
+  icon?: LucideIcon;
+  /** A formatted amount at the trailing edge. */
+  amount?: string;
+  disabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  busy?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  amount,
+  disabled = false,
+  busy = false,
+  'aria-label': ariaLabel = amount ? `${label} ${amount}` : label,
+  style,
+}: ButtonProps): ReactElement {
+  const isGreyedOut = disabled && !busy;
+  const { foreground, background, border }: Palette = isGreyedOut
+    ? DISABLED_PALETTE
+    : PALETTES[variant];
+  const appearance = {
+    minHeight: size === 'large' ? sizes.button : sizes.control,
+    paddingHorizontal: amount ? 20 : 14,
+    backgroundColor: colors[background],
+    ...(border && { borderWidth: 1, borderColor: colors[border] }),
+  };
+
+  return (
+    <Touchable
+      aria-label={ariaLabel}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={[styles.button, appearance, style]}
+    >
+      {variant === 'primary' && !isGreyedOut && <GradientFill from="primary" to="primaryDark" />}
+      {busy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {icon && !busy && <Icon icon={icon} color={foreground} />}
+      <Text
+        variant={size === 'small' ? 'body' : 'subheading'}
+        weight={size === 'small' ? 'medium' : 'semibold'}
+        color={foreground}
+        style={amount ? styles.leadingLabel : styles.centeredLabel}
+      >
+        {label}
+      </Text>
+      {amount !== undefined && (
+        <Text variant="amount" color={foreground}>
+          {amount}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    borderRadius: radii.control,
+    overflow: 'hidden',
+  },
+  centeredLabel: { flexShrink: 1, textAlign: 'center' },
+  leadingLabel: { flexGrow: 1, flexShrink: 1 },
+});

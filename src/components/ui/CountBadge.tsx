@@ -1,0 +1,55 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { colors, durationsMs, radii, spacing } from '../../theme';
+import { Text } from './Text';
+
+interface CountBadgeProps {
+  count: number;
+  size?: 'regular' | 'small';
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A count that pulses when it changes. */
+export function CountBadge({ count, size = 'regular', style }: CountBadgeProps): ReactElement {
+  const previousCount = useRef(count);
+  const scale = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
+
+  useEffect(() => {
+    if (count !== previousCount.current) {
+      previousCount.current = count;
+      const timing = { duration: durationsMs.long / 2 };
+      scale.set(withSequence(withTiming(1.25, timing), withTiming(1, timing)));
+    }
+  }, [count, scale]);
+
+  return (
+    <Animated.View style={[styles.badge, styles[size], style, pulseStyle]}>
+      <Text
+        variant={size === 'small' ? 'small' : 'caption'}
+        weight="semibold"
+        color="textInverse"
+        align="center"
+      >
+        {count}
+      </Text>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.secondary,
+  },
+  regular: { minWidth: 26, minHeight: 26 },
+  small: { minWidth: 18, minHeight: 18 },
+});

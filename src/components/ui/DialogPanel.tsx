@@ -1,0 +1,146 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useLayout } from '../../hooks/useLayout';
+import { colors, durationsMs, radii, spacing, type Tone } from '../../theme';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+
+export interface DialogPanelProps {
+  title: string;
+  message?: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Called by Android's Back button. */
+  onDismiss: () => void;
+  /** Lets a tap outside call `onDismiss`. Suits menus, where no input can be lost. */
+  dismissOnBackdropPress?: boolean;
+  children?: ReactNode;
+  /** Shown under `children`, or beside them on a phone in landscape. */
+  keypad?: ReactNode;
+  /** Buttons, which stay visible while the rest scrolls. */
+  actions?: ReactNode;
+}
+
+export function DialogPanel({
+  title,
+  message,
+  icon,
+  tone,
+  onDismiss,
+  dismissOnBackdropPress = false,
+  children,
+  keypad,
+  actions,
+}: DialogPanelProps): ReactElement {
+  const { isPhoneLandscape, isShort } = useLayout();
+  const insets = useSafeAreaInsets();
+  const opacity = useSharedValue(0.5);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
+  useEffect(() => opacity.set(withTiming(1, { duration: durationsMs.short })), [opacity]);
+  useHardwareBack(onDismiss);
+  useAnnouncement(title);
+
+  const hasSideKeypad = isPhoneLandscape && Boolean(keypad);
+  const safeMargins = {
+    marginTop: insets.top,
+    marginBottom: insets.bottom,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+  };
+
+  return (
+    <Animated.View style={[styles.scrim, fadeStyle]}>
+      {dismissOnBackdropPress && (
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          focusable={false}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <View style={[styles.safeArea, safeMargins]}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onDismiss}
+            style={[
+              styles.panel,
+              isShort && styles.compactPanel,
+              hasSideKeypad && styles.widePanel,
+            ]}
+          >
+            <View style={styles.main}>
+              <ScrollView
+                keyboardShouldPersistTaps="always"
+                bounces={false}
+                style={styles.scroll}
+                contentContainerStyle={styles.content}
+              >
+                <View style={styles.heading}>
+                  {icon && !isPhoneLandscape && (
+                    <View style={styles.icon}>
+                      <IconTile icon={icon} tone={tone} size="small" />
+                    </View>
+                  )}
+                  <Text role="heading" variant="heading" align="center">
+                    {title}
+                  </Text>
+                  {message ? (
+                    <Text color="textSecondary" align="center">
+                      {message}
+                    </Text>
+                  ) : null}
+                </View>
+                {children}
+                {!hasSideKeypad && keypad}
+              </ScrollView>
+              {actions ? <View style={styles.actions}>{actions}</View> : null}
+            </View>
+            {hasSideKeypad && <View style={styles.sideKeypad}>{keypad}</View>}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  keyboardArea: { flex: 1, pointerEvents: 'box-none' },
+  safeArea: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexDirection: 'row',
+    gap: spacing.xl,
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '100%',
+    padding: spacing.xl,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  compactPanel: { padding: spacing.lg },
+  widePanel: { maxWidth: 640 },
+  main: { flex: 1, justifyContent: 'space-between', gap: spacing.lg },
+  scroll: { flexGrow: 0 },
+  content: { gap: spacing.lg },
+  heading: { gap: spacing.xs },
+  icon: { alignItems: 'center', marginBottom: 6 },
+  actions: { gap: spacing.sm },
+  sideKeypad: { flex: 1, justifyContent: 'center' },
+});

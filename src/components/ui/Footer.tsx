@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useLayout } from '../../hooks/useLayout';
+import { colors, sizes, spacing } from '../../theme';
+import { ToastClearance } from './ToastClearance';
+
+interface FooterProps {
+  /** `bar` is white with a top border. `plain` shows the background behind it. */
+  variant?: 'bar' | 'plain';
+  isFullWidth?: boolean;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The bottom of a screen or pane, with the main action last. It clears the home bar. */
+export function Footer({
+  variant = 'bar',
+  isFullWidth = false,
+  children,
+  style,
+}: FooterProps): ReactElement {
+  const paddingBottom = useBottomInset();
+  const paddingTop = useLayout().isPhoneLandscape ? spacing.sm : spacing.md;
+  return (
+    <ToastClearance style={[variant === 'bar' && styles.bar, { paddingTop, paddingBottom }, style]}>
+      <View style={[styles.content, !isFullWidth && styles.centered]}>{children}</View>
+    </ToastClearance>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  content: { gap: 10, paddingHorizontal: spacing.lg },
+  centered: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
+  },
+});

@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { colors, sizes, type ColorName } from '../../theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+}
+
+/** A decorative icon. The control or text beside it carries the meaning. */
+export function Icon({
+  icon: Glyph,
+  size = sizes.iconSmall,
+  color = 'text',
+}: IconProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} />
+    </View>
+  );
+}

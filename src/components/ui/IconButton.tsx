@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radii, sizes, type ColorName } from '../../theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  plain: { foreground: 'text', background: 'transparent', size: sizes.touchTarget },
+  tinted: { foreground: 'secondary', background: 'secondarySurface', size: sizes.touchTarget },
+  solid: { foreground: 'textInverse', background: 'secondary', size: sizes.control },
+  camera: { foreground: 'textInverse', background: 'cameraControl', size: sizes.control },
+} as const;
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  /** The accessible name. */
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  color?: ColorName;
+  iconSize?: number;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  color,
+  iconSize = sizes.icon,
+  disabled,
+  style,
+}: IconButtonProps): ReactElement {
+  const { foreground, background, size } = VARIANTS[variant];
+  const appearance = {
+    width: size,
+    height: size,
+    borderRadius: variant === 'camera' ? radii.pill : radii.control,
+    backgroundColor: colors[background],
+  };
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      pressedStyle={styles.dimmed}
+      style={[styles.button, appearance, disabled && styles.dimmed, style]}
+    >
+      <Icon icon={icon} size={iconSize} color={color ?? foreground} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+  dimmed: { opacity: 0.4 },
+});

@@ -1,0 +1,116 @@
+import Delete from 'lucide-react-native/icons/delete';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import type { KeypadKey } from '../../domain/amountEntry';
+import { useLayout } from '../../hooks/useLayout';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const DIGIT_ROWS: KeypadKey[][] = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+];
+
+const KEY_ROWS: Record<KeypadProps['variant'], KeypadKey[][]> = {
+  pin: [...DIGIT_ROWS, ['clear', '0', 'backspace']],
+  money: [...DIGIT_ROWS, ['00', '0', 'backspace']],
+};
+
+interface KeypadProps {
+  /** `pin` has a Clear key and suits a white surface. `money` has 00 and suits the grey one. */
+  variant: 'pin' | 'money';
+  onKeyPress: (key: KeypadKey) => void;
+  /**
+   * `flexible` keys grow from 44 to 60 with the free height of a column, `fill` keys take all of
+   * it, and `fixed` keys suit a parent that is sized by its content, such as a dialog.
+   */
+  sizing?: 'flexible' | 'fill' | 'fixed';
+  disabled?: boolean;
+}
+
+export function Keypad({
+  variant,
+  onKeyPress,
+  sizing = 'flexible',
+  disabled = false,
+}: KeypadProps): ReactElement {
+  const { haptics } = useAdapters();
+  const { isShort } = useLayout();
+
+  function handleKeyPress(key: KeypadKey) {
+    haptics.triggerHaptic('tap');
+    onKeyPress(key);
+  }
+
+  return (
+    <View
+      style={[
+        styles.keypad,
+        sizing === 'fixed' && isShort ? null : styles[sizing],
+        disabled && styles.disabled,
+      ]}
+    >
+      {KEY_ROWS[variant].map(row => (
+        <View key={row[0]} style={styles.row}>
+          {row.map(key => (
+            <Touchable
+              key={key}
+              aria-label={key === 'backspace' ? 'Backspace' : undefined}
+              disabled={disabled}
+              onPress={() => handleKeyPress(key)}
+              pressedStyle={styles.pressedKey}
+              style={[styles.key, variant === 'pin' && styles.pinKey]}
+            >
+              <KeyLabel keypadKey={key} />
+            </Touchable>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function KeyLabel({ keypadKey }: { keypadKey: KeypadKey }): ReactElement {
+  if (keypadKey === 'backspace') {
+    return <Icon icon={Delete} size={26} />;
+  }
+  if (keypadKey === 'clear') {
+    return (
+      <Text weight="medium" color="textSecondary">
+        Clear
+      </Text>
+    );
+  }
+  return (
+    <Text variant="title" weight="medium">
+      {keypadKey}
+    </Text>
+  );
+}
+
+function getKeypadHeight(keyHeight: number): number {
+  return 4 * keyHeight + 3 * spacing.sm;
+}
+
+const styles = StyleSheet.create({
+  keypad: { gap: spacing.sm },
+  // The large factor lets the keys reach their full height before a growing sibling takes space.
+  flexible: { flexGrow: 100, maxHeight: getKeypadHeight(60) },
+  fill: { flexGrow: 1 },
+  fixed: { height: getKeypadHeight(54) },
+  disabled: { opacity: 0.35 },
+  row: { flexGrow: 1, flexBasis: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    backgroundColor: colors.surface,
+  },
+  pinKey: { backgroundColor: colors.background },
+  pressedKey: { backgroundColor: colors.disabledSurface },
+});

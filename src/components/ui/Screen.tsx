@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StatusBar, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, spacing } from '../../theme';
+import { Footer } from './Footer';
+import { ScrollArea } from './ScrollArea';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** A strip under the header that spans the window, such as the offline banner. */
+  banner?: ReactNode;
+  /**
+   * `scroll` is a padded, centered column that scrolls. `fixed` is that column without scrolling,
+   * for a list. `full` has no padding or bottom inset, for panes that end in their own Footer.
+   */
+  layout?: 'scroll' | 'fixed' | 'full';
+  /** Pinned above the home bar and the soft keyboard. */
+  footer?: ReactNode;
+  background?: 'background' | 'surface';
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  banner,
+  layout = 'scroll',
+  footer,
+  background = 'background',
+  contentStyle,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
+  const verticalPadding = {
+    paddingTop: header ? 0 : insets.top,
+    paddingBottom: footer || layout === 'full' ? 0 : insets.bottom,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the bottom inset may slide behind it.
+      keyboardVerticalOffset={Math.min(0, spacing.md - insets.bottom)}
+      style={[styles.fill, { backgroundColor: colors[background] }]}
+    >
+      <StatusBar barStyle="dark-content" />
+      {header}
+      {banner}
+      <View style={[styles.fill, sidePadding, verticalPadding]}>
+        {layout === 'scroll' ? (
+          <ScrollArea contentStyle={contentStyle}>{children}</ScrollArea>
+        ) : (
+          <View style={[styles.fill, layout === 'fixed' && styles.column, contentStyle]}>
+            {children}
+          </View>
+        )}
+      </View>
+      {footer ? (
+        <Footer isFullWidth={layout === 'full'} style={sidePadding}>
+          {footer}
+        </Footer>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    alignSelf: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.lg,
+  },
+});

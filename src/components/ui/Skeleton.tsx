@@ -1,0 +1,72 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { colors, radii, spacing } from '../../theme';
+import { Card } from './Card';
+
+const PULSE_DURATION_MS = 700;
+/** Even, so that the block comes to rest opaque. */
+const PULSE_COUNT = 20;
+
+interface SkeletonProps {
+  width?: DimensionValue;
+  height: number;
+  radius?: number;
+}
+
+/** A block that stands for content that is loading. */
+export function Skeleton({
+  width = '100%',
+  height,
+  radius = radii.control,
+}: SkeletonProps): ReactElement {
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), PULSE_COUNT, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View style={[styles.block, { width, height, borderRadius: radius }, pulseStyle]} />
+  );
+}
+
+interface SkeletonListProps {
+  /** The accessible name, such as "Loading customers". */
+  label: string;
+  rowCount?: number;
+}
+
+/** A card of list rows that are loading. */
+export function SkeletonList({ label, rowCount = 3 }: SkeletonListProps): ReactElement {
+  return (
+    <Card variant="list" accessible role="progressbar" aria-label={label}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <Skeleton width={40} height={40} />
+          <View style={styles.lines}>
+            <Skeleton width="55%" height={14} />
+            <Skeleton width="35%" height={10} />
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { backgroundColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  lines: { flex: 1, justifyContent: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing, tones, type Tone } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface StatusBadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  hasDot?: boolean;
+  size?: 'regular' | 'small';
+  'aria-label'?: string;
+}
+
+export function StatusBadge({
+  label,
+  tone = 'neutral',
+  icon,
+  hasDot = false,
+  size = 'regular',
+  'aria-label': ariaLabel,
+}: StatusBadgeProps): ReactElement {
+  const { foreground, background } = tones[tone];
+  return (
+    <View
+      accessible
+      role={ariaLabel ? 'status' : undefined}
+      aria-label={ariaLabel}
+      style={[styles.badge, styles[size], { backgroundColor: colors[background] }]}
+    >
+      {hasDot && <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />}
+      {icon && <Icon icon={icon} size={14} color={foreground} />}
+      <Text variant="caption" weight="medium" color={foreground} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexDirection: 'row', alignItems: 'center', gap: 6, borderRadius: radii.pill },
+  regular: { paddingHorizontal: 10, paddingVertical: 5 },
+  small: { paddingHorizontal: spacing.sm, paddingVertical: 2 },
+  dot: { width: 8, height: 8, borderRadius: radii.pill },
+});

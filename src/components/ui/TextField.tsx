@@ -1,0 +1,95 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useInputFocus } from '../../hooks/useInputFocus';
+import { colors, radii, sizes, spacing, typography } from '../../theme';
+import { BaseInput, type BaseInputProps } from './BaseInput';
+import { ErrorText } from './ErrorText';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface TextFieldProps extends BaseInputProps {
+  label: string;
+  /** Shown under the field. */
+  error?: string;
+  /** Marks the field when its error is shown elsewhere. */
+  isInvalid?: boolean;
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  error,
+  isInvalid = false,
+  secureTextEntry = false,
+  containerStyle,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isFocused, focusHandlers] = useInputFocus(inputProps);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <View style={[styles.container, containerStyle]}>
+      <View
+        style={[
+          styles.frame,
+          isFocused && styles.focused,
+          (isInvalid || Boolean(error)) && styles.invalid,
+        ]}
+      >
+        <BaseInput
+          aria-label={label}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          style={[styles.input, style]}
+          {...inputProps}
+          {...focusHandlers}
+        />
+        {secureTextEntry && (
+          <IconButton
+            icon={isRevealed ? EyeOff : Eye}
+            iconSize={sizes.iconSmall}
+            color="textSecondary"
+            label={isRevealed ? 'Hide password' : 'Show password'}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </View>
+      <View aria-hidden style={styles.label}>
+        <Text variant="caption" color={isFocused ? 'secondary' : 'textSecondary'} numberOfLines={1}>
+          {label}
+        </Text>
+      </View>
+      <ErrorText message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingTop: typography.caption.lineHeight / 2, gap: spacing.xs },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.field,
+    padding: 1,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
+  // The padding gives way to the thicker border, so that the text does not move.
+  focused: { padding: 0, borderWidth: 2, borderColor: colors.secondary },
+  invalid: { padding: 0, borderWidth: 2, borderColor: colors.error },
+  input: { paddingHorizontal: 15, fontSize: typography.subheading.fontSize },
+  label: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.md,
+    maxWidth: '90%',
+    paddingHorizontal: 5,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+});

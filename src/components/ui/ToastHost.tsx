@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { colors, durationsMs, radii, shadows, sizes, spacing } from '../../theme';
+import { Icon } from './Icon';
+import { LinkButton } from './LinkButton';
+import { TONE_ICONS } from './Notice';
+import { hideToast, TOAST_TYPE, type ToastOptions } from './showToast';
+import { Text } from './Text';
+
+const TOAST_CONFIG: ToastConfig = {
+  // The library keeps a hidden toast mounted, where screen readers would still find it.
+  [TOAST_TYPE]: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
+};
+
+/** Shows toasts above the footer and the soft keyboard. */
+export function ToastHost({ footerHeight }: { footerHeight: number }): ReactElement {
+  const bottomInset = useBottomInset();
+  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const duration = useReducedMotion() ? 0 : durationsMs.short;
+  const bottom = Math.max(footerHeight, bottomInset) + keyboardHeight;
+
+  return (
+    <View style={[styles.host, { bottom }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        type={TOAST_TYPE}
+        position="bottom"
+        bottomOffset={spacing.sm}
+        avoidKeyboard={false}
+        animationConfig={{ type: 'timing', duration }}
+      />
+    </View>
+  );
+}
+
+function ToastMessage({ message, tone = 'success', action }: ToastOptions): ReactElement {
+  useAnnouncement(message);
+
+  function handleActionPress() {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <View style={styles.toast}>
+      <Icon icon={TONE_ICONS[tone]} color="textInverse" />
+      <Text role="alert" color="textInverse" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <LinkButton
+          label={action.label}
+          color="loyalty"
+          weight="semibold"
+          onPress={handleActionPress}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: 420,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceInverse,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+});

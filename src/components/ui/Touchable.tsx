@@ -1,0 +1,49 @@
+import { useRef, type ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  /** Replaces the default dimming while pressed. */
+  pressedStyle?: StyleProp<ViewStyle>;
+}
+
+/**
+ * The base of every control. It never keeps keyboard focus, because the Enter that ends a
+ * hardware scan would press it.
+ */
+export function Touchable({
+  onPress,
+  style,
+  pressedStyle = styles.pressed,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  const viewRef = useRef<View>(null);
+
+  function handlePress() {
+    viewRef.current?.blur();
+    onPress();
+  }
+
+  return (
+    <Pressable
+      ref={viewRef}
+      role="button"
+      focusable={false}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && pressedStyle]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+});
