@@ -10,7 +10,7 @@ import type {
 } from '../../src/adapters/types';
 import { createFakeCamera, type FakeCamera } from './fakeCamera';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
-import { nodeTcp } from './nodeTcp';
+import { createNodeTcpAdapter } from './nodeTcp';
 
 export interface FakeAdapters extends DeviceAdapters {
   storage: MemoryStorage;
@@ -45,7 +45,7 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
   return {
     storage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
-    tcp: nodeTcp,
+    tcp: createNodeTcpAdapter(),
     camera: createFakeCamera(),
     network,
     deviceInfo,
