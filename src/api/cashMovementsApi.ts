@@ -1,0 +1,32 @@
+import {
+  cashMovementSchema,
+  type CashMovement,
+  type CashMovementRequest,
+} from '../domain/cashMovement';
+import { baseApi } from './baseApi';
+import { getRegisterSessionUrl } from './registerSessionsApi';
+import { cashMovementListSchema, type CashMovementList } from './schemas/registerSessions';
+
+export const cashMovementsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listCashMovements: build.query<CashMovementList, string>({
+      query: registerSessionId => ({
+        url: `${getRegisterSessionUrl(registerSessionId)}/cash-movements`,
+        responseSchema: cashMovementListSchema,
+      }),
+      providesTags: ['RegisterSession'],
+    }),
+    saveCashMovement: build.mutation<CashMovement, { id: string; request: CashMovementRequest }>({
+      query: ({ id, request }) => ({
+        method: 'PUT',
+        url: `/cash-movements/${encodeURIComponent(id)}`,
+        data: request,
+        responseSchema: cashMovementSchema,
+      }),
+      extraOptions: { shouldRetry: true },
+      invalidatesTags: ['RegisterSession'],
+    }),
+  }),
+});
+
+export const { useListCashMovementsQuery } = cashMovementsApi;

@@ -1,0 +1,25 @@
+import { customerSchema, type Customer } from '../domain/customer';
+import { baseApi } from './baseApi';
+import { customerListSchema, type CustomerList } from './schemas/customers';
+
+export const customersApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    searchCustomers: build.query<CustomerList, string>({
+      query: query => ({
+        url: '/customers',
+        params: { query },
+        responseSchema: customerListSchema,
+      }),
+      providesTags: ['Customer'],
+    }),
+    getCustomer: build.query<Customer, string>({
+      query: id => ({
+        url: `/customers/${encodeURIComponent(id)}`,
+        responseSchema: customerSchema,
+      }),
+      providesTags: ['Customer'],
+    }),
+  }),
+});
+
+export const { useSearchCustomersQuery, useGetCustomerQuery } = customersApi;

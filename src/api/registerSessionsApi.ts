@@ -1,0 +1,50 @@
+import type { Cents } from '../domain/money';
+import {
+  registerSessionSchema,
+  registerSummarySchema,
+  type RegisterSession,
+  type RegisterSummary,
+} from '../domain/registerSession';
+import { shiftReportSchema, type ShiftReport } from '../domain/shiftReport';
+import { baseApi } from './baseApi';
+
+export function getRegisterSessionUrl(id: string): string {
+  return `/register-sessions/${encodeURIComponent(id)}`;
+}
+
+export const registerSessionsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    openRegisterSession: build.mutation<RegisterSession, { id: string; openingFloat: Cents }>({
+      query: ({ id, openingFloat }) => ({
+        method: 'PUT',
+        url: getRegisterSessionUrl(id),
+        data: { openingFloat },
+        responseSchema: registerSessionSchema,
+      }),
+      extraOptions: { shouldRetry: true },
+    }),
+    closeRegisterSession: build.mutation<RegisterSession, { id: string; countedCash: Cents }>({
+      query: ({ id, countedCash }) => ({
+        method: 'POST',
+        url: `${getRegisterSessionUrl(id)}/close`,
+        data: { countedCash },
+        responseSchema: registerSessionSchema,
+      }),
+      extraOptions: { shouldRetry: true },
+    }),
+    getRegisterSummary: build.query<RegisterSummary, string>({
+      query: id => ({ url: getRegisterSessionUrl(id), responseSchema: registerSummarySchema }),
+      providesTags: ['RegisterSession'],
+    }),
+    getShiftReport: build.query<ShiftReport, { id: string; approvalId?: string }>({
+      query: ({ id, approvalId }) => ({
+        url: `${getRegisterSessionUrl(id)}/report`,
+        params: { approvalId },
+        responseSchema: shiftReportSchema,
+      }),
+      providesTags: ['RegisterSession'],
+    }),
+  }),
+});
+
+export const { useGetRegisterSummaryQuery, useGetShiftReportQuery } = registerSessionsApi;

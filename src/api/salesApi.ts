@@ -1,0 +1,54 @@
+import { saleSchema, type Sale, type SaleRequest } from '../domain/sale';
+import { baseApi, TAG_TYPES } from './baseApi';
+import {
+  cancelAttemptResponseSchema,
+  salePageSchema,
+  type CancelAttemptResponse,
+  type SalePage,
+} from './schemas/sales';
+
+export const salesApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    createSale: build.mutation<Sale, { cartId: string; request: SaleRequest }>({
+      query: ({ cartId, request }) => ({
+        method: 'POST',
+        url: '/sales',
+        headers: { 'Idempotency-Key': cartId },
+        data: request,
+        responseSchema: saleSchema.refine(sale => sale.attemptId === request.attemptId),
+      }),
+      extraOptions: { shouldRetry: true },
+      invalidatesTags: TAG_TYPES,
+    }),
+    cancelSaleAttempt: build.mutation<CancelAttemptResponse, string>({
+      query: attemptId => ({
+        method: 'POST',
+        url: `/sale-attempts/${encodeURIComponent(attemptId)}/cancel`,
+        data: {},
+        responseSchema: cancelAttemptResponseSchema.refine(
+          response => response.attemptId === attemptId,
+        ),
+      }),
+      extraOptions: { shouldRetry: true },
+      invalidatesTags: TAG_TYPES,
+    }),
+    /** The argument is the search text, and the page parameter is the cursor. */
+    listSales: build.infiniteQuery<SalePage, string, string | null>({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: lastPage => lastPage.cursor,
+      },
+      query: ({ queryArg, pageParam }) => ({
+        url: '/sales',
+        params: { query: queryArg || undefined, cursor: pageParam ?? undefined },
+        responseSchema: salePageSchema,
+      }),
+      providesTags: ['Sales'],
+    }),
+    getSale: build.query<Sale, string>({
+      query: id => ({ url: `/sales/${encodeURIComponent(id)}`, responseSchema: saleSchema }),
+    }),
+  }),
+});
+
+export const { useListSalesInfiniteQuery, useGetSaleQuery } = salesApi;

@@ -1,0 +1,5 @@
+/** Hermes has TextEncoder, but React Native's types do not declare it. */
+interface TextEncoder {
+  encode(input?: string): Uint8Array<ArrayBuffer>;
+}
+declare var TextEncoder: { prototype: TextEncoder; new (): TextEncoder };

@@ -1,0 +1,59 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { UNCACHED } from '../../api/baseApi';
+import { customersApi } from '../../api/customersApi';
+import {
+  cartHeld,
+  cartReplaced,
+  cartStatusChanged,
+  selectCart,
+  selectPendingDeletions,
+} from '../slices/cartsSlice';
+import {
+  catalogMetadataReceived,
+  selectPricingRules,
+  selectStoreProfile,
+} from '../slices/catalogSlice';
+import { syncHolds } from '../thunks/holdSyncThunks';
+import { removeUnaffordableReward, removeWithdrawnReward } from '../thunks/loyaltyThunks';
+import { removeWithdrawnRules } from '../thunks/ruleThunks';
+import type { StartAppListening } from '../types';
+
+const { getCustomer } = customersApi.endpoints;
+
+/** Keeps the active cart consistent with the server's rules, rewards and points, and sends holds. */
+export function addCartListeners(startListening: StartAppListening): void {
+  startListening({
+    matcher: isAnyOf(catalogMetadataReceived, cartReplaced, cartStatusChanged),
+    effect: (_action, { dispatch, getState, getOriginalState }) => {
+      if (selectCart(getState()).status === 'active' && selectStoreProfile(getState()) !== null) {
+        dispatch(removeWithdrawnRules(selectPricingRules(getOriginalState())));
+        dispatch(removeWithdrawnReward());
+      }
+    },
+  });
+
+  // The points may have changed while the cart was held or submitting.
+  startListening({
+    matcher: isAnyOf(cartReplaced, cartStatusChanged),
+    effect: (_action, { dispatch, getState }) => {
+      const { status, customerId } = selectCart(getState());
+      if (status === 'active' && customerId) {
+        dispatch(getCustomer.initiate(customerId, UNCACHED));
+      }
+    },
+  });
+
+  startListening({
+    matcher: getCustomer.matchFulfilled,
+    effect: (action, { dispatch }) => dispatch(removeUnaffordableReward(action.payload)),
+  });
+
+  startListening({
+    predicate: (action, state) =>
+      cartHeld.match(action) ||
+      (cartReplaced.match(action) && selectPendingDeletions(state).length > 0),
+    effect: async (_action, { dispatch }) => {
+      await dispatch(syncHolds());
+    },
+  });
+}

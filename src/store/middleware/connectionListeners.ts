@@ -1,0 +1,58 @@
+import { baseApi, TAG_TYPES } from '../../api/baseApi';
+import { selectAppStatus, selectIsForeground } from '../slices/appSlice';
+import { signedIn } from '../slices/authSlice';
+import { syncTimeRecorded } from '../slices/catalogSlice';
+import { catalogSynced } from '../slices/catalogSyncSlice';
+import { selectConnectionValue } from '../slices/connectionSlice';
+import { selectServerPairing, type ServerPairing } from '../slices/pairingSlice';
+import { followEvents, monitorHealth, pollStoreData } from '../thunks/connectionLoops';
+import { refreshStoreData } from '../thunks/connectionThunks';
+import { syncHolds } from '../thunks/holdSyncThunks';
+import type { RootState, StartAppListening } from '../types';
+
+/** The server to stay in contact with. None in the background, where timers stop. */
+function selectMonitoredServer(state: RootState): ServerPairing | null {
+  const isRunning = selectAppStatus(state) === 'ready' && selectIsForeground(state);
+  return isRunning ? selectServerPairing(state) : null;
+}
+
+export function addConnectionListeners(startListening: StartAppListening): void {
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectMonitoredServer(state) !== selectMonitoredServer(previousState),
+    effect: async (_action, { dispatch, getState, cancelActiveListeners, signal }) => {
+      cancelActiveListeners();
+      const server = selectMonitoredServer(getState());
+      if (server !== null) {
+        await Promise.all([
+          dispatch(monitorHealth(server, signal)),
+          dispatch(followEvents(server, signal)),
+          dispatch(pollStoreData(signal)),
+        ]);
+      }
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectConnectionValue(state) === 'online' &&
+      selectConnectionValue(previousState) !== 'online',
+    effect: (_action, { dispatch }) => dispatch(refreshStoreData()),
+  });
+
+  // Requests that need a cashier have been failing or waiting since the last sign-in ended.
+  startListening({
+    actionCreator: signedIn,
+    effect: async (_action, { dispatch }) => {
+      dispatch(baseApi.util.invalidateTags([...TAG_TYPES]));
+      await dispatch(syncHolds());
+    },
+  });
+
+  startListening({
+    actionCreator: catalogSynced,
+    effect: (_action, { dispatch }) => {
+      dispatch(syncTimeRecorded(new Date().toISOString()));
+    },
+  });
+}

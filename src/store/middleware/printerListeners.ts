@@ -1,0 +1,22 @@
+import type { PrinterConfig } from '../../domain/printerConfig';
+import { selectPrinterConfig } from '../selectors/printerSelectors';
+import { selectAppStatus } from '../slices/appSlice';
+import { printerStatusChanged } from '../slices/printerSlice';
+import { probePrinter } from '../thunks/printThunks';
+import type { RootState, StartAppListening } from '../types';
+
+function selectActivePrinter(state: RootState): PrinterConfig | null {
+  return selectAppStatus(state) === 'ready' ? selectPrinterConfig(state) : null;
+}
+
+/** Checks the printer at launch and whenever its settings change. */
+export function addPrinterListeners(startListening: StartAppListening): void {
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectActivePrinter(state) !== selectActivePrinter(previousState),
+    effect: async (_action, { dispatch }) => {
+      dispatch(printerStatusChanged('checking'));
+      await dispatch(probePrinter());
+    },
+  });
+}

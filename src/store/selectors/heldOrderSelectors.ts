@@ -1,0 +1,52 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { heldCartsApi } from '../../api/heldCartsApi';
+import type { HeldCart } from '../../domain/cart';
+import { hasPayment, toHeldCart, type LocalHold } from '../../domain/localCart';
+import { selectCart, selectLocalHolds, selectPendingDeletions } from '../slices/cartsSlice';
+import type { RootState } from '../types';
+
+/** A row of Held Orders. */
+export interface HeldOrder {
+  cart: HeldCart;
+  /**
+   * `on_server`: any register can recall it. `unsent`: waiting for upload. `partly_paid` and
+   * `unconfirmed` are set aside: they stay on this device and cannot be deleted.
+   */
+  state: 'on_server' | 'unsent' | 'partly_paid' | 'unconfirmed';
+  /** Whether recalling it needs the server. */
+  needsServer: boolean;
+}
+
+function getHoldState({ cart }: LocalHold): HeldOrder['state'] {
+  if (cart.status === 'submitting') {
+    return 'unconfirmed';
+  }
+  return hasPayment(cart) ? 'partly_paid' : 'unsent';
+}
+
+const selectHeldCartList = heldCartsApi.endpoints.listHeldCarts.select();
+
+/** The local holds and the last list from the server, newest first. */
+export const selectHeldOrders = createSelector(
+  [
+    selectLocalHolds,
+    selectPendingDeletions,
+    (state: RootState) => selectCart(state).id,
+    (state: RootState) => selectHeldCartList(state).data,
+  ],
+  (holds, pendingDeletions, currentCartId, serverList): HeldOrder[] => {
+    const localCarts = [...holds.map(hold => hold.cart), ...pendingDeletions];
+    const localIds = new Set([currentCartId, ...localCarts.map(({ id }) => id)]);
+    const localOrders = holds.map(hold => ({
+      cart: toHeldCart(hold),
+      state: getHoldState(hold),
+      needsServer: hold.uploadStarted,
+    }));
+    const serverOrders = (serverList?.carts ?? [])
+      .filter(cart => !localIds.has(cart.id))
+      .map((cart): HeldOrder => ({ cart, state: 'on_server', needsServer: true }));
+    return [...localOrders, ...serverOrders].sort(
+      (a, b) => Date.parse(b.cart.updatedAt) - Date.parse(a.cart.updatedAt),
+    );
+  },
+);

@@ -1,0 +1,39 @@
+import { hasPayment } from '../../domain/localCart';
+import type { Failure } from '../../utils/result';
+import { selectCart, selectLocalHolds } from '../slices/cartsSlice';
+import { selectIsOffline } from '../slices/connectionSlice';
+import { selectPendingMovement } from '../slices/registerSlice';
+import type { RootState } from '../types';
+
+const CLOSE_BLOCKERS = {
+  offline: {
+    code: 'offline',
+    message: 'Closing needs the store server. Try again once it is back.',
+  },
+  payment: {
+    code: 'unfinished_payment',
+    message: 'The current cart has a payment. Finish the sale or remove the payment first.',
+  },
+  setAside: {
+    code: 'set_aside_payment',
+    message: 'A payment is set aside in Held Orders. Finish or cancel it first.',
+  },
+  movement: {
+    code: 'unconfirmed_movement',
+    message: 'A cash movement is not confirmed. Try it again in Cash drawer first.',
+  },
+} satisfies Record<string, Failure>;
+
+/** Returns why the register cannot close now, or null if it can. */
+export function selectCloseBlocker(state: RootState): Failure | null {
+  if (hasPayment(selectCart(state))) {
+    return CLOSE_BLOCKERS.payment;
+  }
+  if (selectLocalHolds(state).some(hold => hasPayment(hold.cart))) {
+    return CLOSE_BLOCKERS.setAside;
+  }
+  if (selectPendingMovement(state) !== null) {
+    return CLOSE_BLOCKERS.movement;
+  }
+  return selectIsOffline(state) ? CLOSE_BLOCKERS.offline : null;
+}

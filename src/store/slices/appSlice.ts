@@ -1,0 +1,48 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { LoadFailure } from '../persistence/persistence';
+
+interface AppState {
+  status: 'starting' | 'ready' | 'load_failed';
+  loadFailures: LoadFailure[];
+  /** False from a failed storage write until every unwritten value has been written. */
+  isWriteHealthy: boolean;
+  isForeground: boolean;
+}
+
+const initialState: AppState = {
+  status: 'starting',
+  loadFailures: [],
+  isWriteHealthy: true,
+  isForeground: true,
+};
+
+const appSlice = createSlice({
+  name: 'app',
+  initialState,
+  reducers: {
+    appStarted(state) {
+      state.status = 'ready';
+    },
+    loadFailed(state, { payload }: PayloadAction<LoadFailure[]>) {
+      state.status = 'load_failed';
+      state.loadFailures = payload;
+    },
+    writeHealthChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isWriteHealthy = payload;
+    },
+    foregroundChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isForeground = payload;
+    },
+  },
+  selectors: {
+    selectAppStatus: state => state.status,
+    selectLoadFailures: state => state.loadFailures,
+    selectIsWriteHealthy: state => state.isWriteHealthy,
+    selectIsForeground: state => state.isForeground,
+  },
+});
+
+export const appReducer = appSlice.reducer;
+export const { appStarted, loadFailed, writeHealthChanged, foregroundChanged } = appSlice.actions;
+export const { selectAppStatus, selectLoadFailures, selectIsWriteHealthy, selectIsForeground } =
+  appSlice.selectors;

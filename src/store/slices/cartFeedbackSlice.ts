@@ -1,0 +1,83 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { Failure } from '../../utils/result';
+import { storeDataCleared } from '../actions';
+import { cartHeld, cartReplaced } from './cartsSlice';
+
+export interface ScanFailure extends Failure {
+  /** The scanned text, without any scanner prefix. */
+  barcode: string;
+}
+
+interface CartFeedbackState {
+  lastChangedProductId: string | null;
+  /** The last scan, if it added nothing. */
+  scanFailure: ScanFailure | null;
+  /** For each scan that matched several products, their ids. The first is shown. */
+  productChoices: string[][];
+  /** Changes that the cashier did not make, such as a withdrawn discount. */
+  messages: string[];
+}
+
+const initialState: CartFeedbackState = {
+  lastChangedProductId: null,
+  scanFailure: null,
+  productChoices: [],
+  messages: [],
+};
+
+const cartFeedbackSlice = createSlice({
+  name: 'cartFeedback',
+  initialState,
+  reducers: {
+    lineChanged(state, { payload }: PayloadAction<{ productId: string }>) {
+      state.lastChangedProductId = payload.productId;
+      state.scanFailure = null;
+    },
+    scanFailed(state, { payload }: PayloadAction<ScanFailure>) {
+      state.scanFailure = payload;
+    },
+    scanFailureDismissed(state) {
+      state.scanFailure = null;
+    },
+    productChoiceOffered(state, { payload }: PayloadAction<string[]>) {
+      state.productChoices.push(payload);
+    },
+    productChoiceClosed(state) {
+      state.productChoices.shift();
+    },
+    cartMessageAdded(state, { payload }: PayloadAction<string>) {
+      if (!state.messages.includes(payload)) {
+        state.messages.push(payload);
+      }
+    },
+    cartMessagesDismissed(state) {
+      state.messages = [];
+    },
+  },
+  extraReducers: builder => {
+    builder.addMatcher(isAnyOf(cartHeld, cartReplaced, storeDataCleared), () => initialState);
+  },
+  selectors: {
+    selectLastChangedProductId: state => state.lastChangedProductId,
+    selectScanFailure: state => state.scanFailure,
+    selectProductChoice: state => state.productChoices[0] ?? null,
+    selectCartMessages: state => state.messages,
+  },
+});
+
+export const cartFeedbackReducer = cartFeedbackSlice.reducer;
+export const {
+  lineChanged,
+  scanFailed,
+  scanFailureDismissed,
+  productChoiceOffered,
+  productChoiceClosed,
+  cartMessageAdded,
+  cartMessagesDismissed,
+} = cartFeedbackSlice.actions;
+export const {
+  selectLastChangedProductId,
+  selectScanFailure,
+  selectProductChoice,
+  selectCartMessages,
+} = cartFeedbackSlice.selectors;

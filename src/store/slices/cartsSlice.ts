@@ -1,0 +1,120 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import {
+  createEmptyCart,
+  localCartSchema,
+  localHoldSchema,
+  type ActiveCart,
+  type CartChanges,
+  type LocalCart,
+  type LocalHold,
+} from '../../domain/localCart';
+import { idSchema, revisionSchema } from '../../domain/primitives';
+import { createId } from '../../utils/createId';
+import { storeDataCleared } from '../actions';
+
+/** Bounds the stored size on a register that has no printer. */
+const MAX_UNPRINTED_SALE_COUNT = 200;
+
+const cartRevisionSchema = z.object({ id: idSchema, revision: revisionSchema });
+
+/** One storage key, so that a hold, a recall or a completed sale is one write. */
+export const cartsStateSchema = z.object({
+  current: localCartSchema,
+  holds: z.array(localHoldSchema),
+  /** Recalled orders that were cleared here and are still to be deleted on the server. */
+  pendingDeletions: z.array(cartRevisionSchema),
+  /** This device's most recent sales whose receipt has never printed. */
+  unprintedSaleIds: z.array(idSchema),
+});
+
+type CartsState = z.infer<typeof cartsStateSchema>;
+type CartRevision = z.infer<typeof cartRevisionSchema>;
+
+export function createNewCart(): ActiveCart {
+  return createEmptyCart(createId(), new Date().toISOString());
+}
+
+function createInitialState(): CartsState {
+  return { current: createNewCart(), holds: [], pendingDeletions: [], unprintedSaleIds: [] };
+}
+
+function isHoldAt(hold: LocalHold, { id, revision }: CartRevision): boolean {
+  return hold.cart.id === id && hold.cart.revision === revision;
+}
+
+/** The reducers move carts. The thunks decide whether a move is allowed. */
+const cartsSlice = createSlice({
+  name: 'carts',
+  initialState: createInitialState,
+  reducers: {
+    cartEdited(state, { payload }: PayloadAction<CartChanges & { updatedAt: string }>) {
+      Object.assign(state.current, payload);
+    },
+    cartStatusChanged(state, { payload }: PayloadAction<LocalCart>) {
+      state.current = payload;
+      if (payload.status === 'completed') {
+        state.unprintedSaleIds = [...state.unprintedSaleIds, payload.sale.id].slice(
+          -MAX_UNPRINTED_SALE_COUNT,
+        );
+      }
+    },
+    /** Discards the current cart in favor of a new or recalled one. */
+    cartReplaced(state, { payload }: PayloadAction<LocalCart>) {
+      const { id, status, claimedRevision } = state.current;
+      if (status === 'active' && claimedRevision !== null) {
+        state.pendingDeletions.push({ id, revision: claimedRevision });
+      }
+      state.holds = state.holds.filter(hold => hold.cart.id !== payload.id);
+      state.current = payload;
+    },
+    cartHeld(state, { payload }: PayloadAction<{ hold: LocalHold; nextCart: ActiveCart }>) {
+      state.holds.push(payload.hold);
+      state.current = payload.nextCart;
+    },
+    uploadStartedChanged(state, { payload }: PayloadAction<CartRevision & { isStarted: boolean }>) {
+      const hold = state.holds.find(candidate => isHoldAt(candidate, payload));
+      if (hold) {
+        hold.uploadStarted = payload.isStarted;
+      }
+    },
+    holdRemoved(state, { payload }: PayloadAction<CartRevision>) {
+      state.holds = state.holds.filter(hold => !isHoldAt(hold, payload));
+    },
+    deletionSettled(state, { payload }: PayloadAction<CartRevision>) {
+      state.pendingDeletions = state.pendingDeletions.filter(({ id }) => id !== payload.id);
+    },
+    drawerPulseChanged(state, { payload }: PayloadAction<{ saleId: string; isSent: boolean }>) {
+      if (state.current.status === 'completed' && state.current.sale.id === payload.saleId) {
+        state.current.isDrawerPulseSent = payload.isSent;
+      }
+    },
+    receiptPrinted(state, { payload }: PayloadAction<{ saleId: string }>) {
+      state.unprintedSaleIds = state.unprintedSaleIds.filter(id => id !== payload.saleId);
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(storeDataCleared, createInitialState);
+  },
+  selectors: {
+    selectCart: state => state.current,
+    selectLocalHolds: state => state.holds,
+    selectPendingDeletions: state => state.pendingDeletions,
+    selectIsSaleUnprinted: (state, saleId: string) => state.unprintedSaleIds.includes(saleId),
+  },
+});
+
+export const cartsReducer = cartsSlice.reducer;
+export const {
+  cartEdited,
+  cartStatusChanged,
+  cartReplaced,
+  cartHeld,
+  uploadStartedChanged,
+  holdRemoved,
+  deletionSettled,
+  drawerPulseChanged,
+  receiptPrinted,
+} = cartsSlice.actions;
+export const { selectCart, selectLocalHolds, selectPendingDeletions, selectIsSaleUnprinted } =
+  cartsSlice.selectors;

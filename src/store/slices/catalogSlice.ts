@@ -1,0 +1,76 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { z } from 'zod';
+import type { CatalogPage } from '../../api/schemas/catalog';
+import { loyaltyRewardSchema } from '../../domain/customer';
+import { pricingRuleSchema } from '../../domain/pricingRule';
+import { timestampSchema } from '../../domain/primitives';
+import {
+  getCurrencySymbol,
+  hasFeature,
+  storeProfileSchema,
+  type Feature,
+} from '../../domain/storeProfile';
+import { storeDataCleared } from '../actions';
+
+/** Everything in the catalog but its products. */
+export const catalogStateSchema = z.object({
+  pricingRules: z.array(pricingRuleSchema),
+  loyaltyRewards: z.array(loyaltyRewardSchema),
+  /** Null until the first catalog page arrives. */
+  storeProfile: storeProfileSchema.nullable(),
+  /** When a sync last completed, by the device clock. */
+  syncedAt: timestampSchema.nullable(),
+});
+
+export type CatalogState = z.infer<typeof catalogStateSchema>;
+type CatalogMetadata = Pick<CatalogPage, 'pricingRules' | 'loyaltyRewards' | 'storeProfile'>;
+
+const initialState: CatalogState = {
+  pricingRules: [],
+  loyaltyRewards: [],
+  storeProfile: null,
+  syncedAt: null,
+};
+
+const catalogSlice = createSlice({
+  name: 'catalog',
+  initialState,
+  reducers: {
+    catalogMetadataReceived(state, { payload }: PayloadAction<CatalogMetadata>): CatalogState {
+      const { pricingRules, loyaltyRewards, storeProfile } = payload;
+      // Every page repeats this data. Unchanged parts keep their identity, so nothing re-renders.
+      return copyWithStructuralSharing(original(state), {
+        pricingRules,
+        loyaltyRewards,
+        storeProfile,
+        syncedAt: state.syncedAt,
+      });
+    },
+    syncTimeRecorded(state, { payload }: PayloadAction<string>) {
+      state.syncedAt = payload;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(storeDataCleared, () => initialState);
+  },
+  selectors: {
+    selectPricingRules: state => state.pricingRules,
+    selectLoyaltyRewards: state => state.loyaltyRewards,
+    selectStoreProfile: state => state.storeProfile,
+    selectCatalogSyncedAt: state => state.syncedAt,
+    selectCurrencySymbol: state => getCurrencySymbol(state.storeProfile),
+    selectHasFeature: (state, feature: Feature) => hasFeature(state.storeProfile, feature),
+  },
+});
+
+export const catalogReducer = catalogSlice.reducer;
+export const { catalogMetadataReceived, syncTimeRecorded } = catalogSlice.actions;
+export const {
+  selectPricingRules,
+  selectLoyaltyRewards,
+  selectStoreProfile,
+  selectCatalogSyncedAt,
+  selectCurrencySymbol,
+  selectHasFeature,
+} = catalogSlice.selectors;

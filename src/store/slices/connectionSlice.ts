@@ -1,0 +1,50 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { storeDataCleared } from '../actions';
+
+const RECONNECTING_MISS_COUNT = 2;
+
+export interface ConnectionState {
+  value: 'online' | 'reconnecting' | 'offline';
+  /** Null until the first health response after launch. */
+  lastContactAt: string | null;
+  missedCheckCount: number;
+}
+
+const initialState: ConnectionState = {
+  value: 'reconnecting',
+  lastContactAt: null,
+  missedCheckCount: 0,
+};
+
+const connectionSlice = createSlice({
+  name: 'connection',
+  initialState,
+  reducers: {
+    serverResponded(_state, { payload }: PayloadAction<string>): ConnectionState {
+      return { value: 'online', lastContactAt: payload, missedCheckCount: 0 };
+    },
+    healthCheckMissed(state) {
+      state.missedCheckCount += 1;
+      if (state.value === 'online' && state.missedCheckCount >= RECONNECTING_MISS_COUNT) {
+        state.value = 'reconnecting';
+      }
+    },
+    offlineTimerElapsed(state) {
+      state.value = 'offline';
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(storeDataCleared, () => initialState);
+  },
+  selectors: {
+    selectConnectionValue: state => state.value,
+    selectIsOffline: state => state.value === 'offline',
+    /** Null unless offline, so that a health check re-renders no subscriber. */
+    selectOfflineSince: state => (state.value === 'offline' ? state.lastContactAt : null),
+  },
+});
+
+export const connectionReducer = connectionSlice.reducer;
+export const { serverResponded, healthCheckMissed, offlineTimerElapsed } = connectionSlice.actions;
+export const { selectConnectionValue, selectIsOffline, selectOfflineSince } =
+  connectionSlice.selectors;

@@ -1,0 +1,30 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { Failure } from '../../utils/result';
+import { storeDataCleared } from '../actions';
+import { cartHeld, cartReplaced } from './cartsSlice';
+
+/**
+ * The request in flight for a `submitting` cart. Not stored, so after a restart such a cart is
+ * `idle`, which Payment shows as "Payment not confirmed".
+ */
+export type Submission =
+  | { activity: 'idle'; failure: Failure | null }
+  | { activity: 'sending' | 'resending' | 'cancelling' };
+
+const getInitialState = (): Submission => ({ activity: 'idle', failure: null });
+
+const submissionSlice = createSlice({
+  name: 'submission',
+  initialState: getInitialState,
+  reducers: {
+    submissionChanged: (_state, { payload }: PayloadAction<Submission>) => payload,
+  },
+  extraReducers: builder => {
+    builder.addMatcher(isAnyOf(cartHeld, cartReplaced, storeDataCleared), getInitialState);
+  },
+  selectors: { selectSubmission: state => state },
+});
+
+export const submissionReducer = submissionSlice.reducer;
+export const { submissionChanged } = submissionSlice.actions;
+export const { selectSubmission } = submissionSlice.selectors;

@@ -1,0 +1,70 @@
+import { MAX_AMOUNT, type Cents } from '../../domain/money';
+import { saleRequestSchema, type SaleRequest } from '../../domain/sale';
+import { settleTenders, type Tender } from '../../domain/tender';
+import { createId } from '../../utils/createId';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
+import {
+  selectAppliedRules,
+  selectCartTotals,
+  selectRedeemedReward,
+  selectSettlement,
+} from '../selectors/cartSelectors';
+import { selectCashier } from '../slices/authSlice';
+import { selectCart } from '../slices/cartsSlice';
+import { selectRegisterSession } from '../slices/registerSlice';
+import type { RootState } from '../types';
+import { REGISTER_NOT_OPEN, TOTAL_TOO_LARGE } from './failures';
+
+/** Snapshots the current cart under a new attemptId, if its tenders settle `confirmedTotal`. */
+export function buildSaleRequest(
+  state: RootState,
+  confirmedTotal: Cents,
+  finalTender: Tender | null,
+): Result<SaleRequest> {
+  const cashier = selectCashier(state);
+  const registerSession = selectRegisterSession(state);
+  const cart = selectCart(state);
+  const totals = selectCartTotals(state);
+  if (cashier === null || registerSession === null) {
+    return REGISTER_NOT_OPEN;
+  }
+  if (cart.lines.length === 0) {
+    return createFailure('empty_cart', 'Add an item before taking payment.');
+  }
+  if (totals.total > MAX_AMOUNT) {
+    return TOTAL_TOO_LARGE;
+  }
+  if (totals.total !== confirmedTotal) {
+    return createFailure('total_changed', 'The total changed. Check it, then confirm again.');
+  }
+
+  const settlement = settleTenders(totals.total, [
+    ...cart.tenders,
+    ...(finalTender ? [finalTender] : []),
+  ]);
+  const isCardTooLarge =
+    finalTender?.method === 'card' && finalTender.amount > selectSettlement(state).remaining;
+  if (isCardTooLarge || settlement.cardExcess > 0) {
+    return createFailure('card_exceeds_remaining', 'A card cannot pay more than what remains.');
+  }
+  if (settlement.remaining > 0) {
+    return createFailure('amount_remaining', 'The payments do not cover the total yet.');
+  }
+
+  // Parsing drops the per-line totals, and rejects what storage could not read back.
+  const request = saleRequestSchema.safeParse({
+    attemptId: createId(),
+    cashierId: cashier.id,
+    registerSessionId: registerSession.id,
+    lines: cart.lines,
+    rules: selectAppliedRules(state),
+    approvals: cart.approvals,
+    reward: selectRedeemedReward(state),
+    customerId: cart.customerId,
+    totals,
+    tenders: settlement.tenders,
+  } satisfies SaleRequest);
+  return request.success
+    ? createSuccess(request.data)
+    : createFailure('invalid_tender', 'Check the amount and the card reference.');
+}

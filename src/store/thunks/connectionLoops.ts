@@ -1,0 +1,90 @@
+import { buildHeaders, formatBaseUrl } from '../../api/apiClient';
+import { getBackoffDelayMs } from '../../api/baseApi';
+import { readEventStream } from '../../api/eventStream';
+import type { ServerAddress } from '../../domain/networkAddress';
+import { sleep } from '../../utils/sleep';
+import { selectPrinterState } from '../selectors/printerSelectors';
+import { selectSessionExpiresAt, sessionExpired } from '../slices/authSlice';
+import { healthCheckMissed, offlineTimerElapsed, serverResponded } from '../slices/connectionSlice';
+import { selectIsRevoked } from '../slices/pairingSlice';
+import type { AppThunk } from '../types';
+import { applyServerEvent, checkHealth, refreshStoreData } from './connectionThunks';
+import { probePrinter } from './printThunks';
+
+/* Each of these thunks runs until `signal` aborts. */
+
+/** Expiry is judged by the server's clock, so nobody is signed out while offline. */
+function expireSessionAt(serverTime: string): AppThunk {
+  return (dispatch, getState) => {
+    const expiresAt = selectSessionExpiresAt(getState());
+    if (expiresAt !== null && Date.parse(serverTime) >= Date.parse(expiresAt)) {
+      dispatch(sessionExpired());
+    }
+  };
+}
+
+export function monitorHealth(server: ServerAddress, signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { config }) => {
+    const startOfflineTimer = (): ReturnType<typeof setTimeout> =>
+      setTimeout(() => dispatch(offlineTimerElapsed()), config.offlineAfterMs);
+    let offlineTimer = startOfflineTimer();
+    signal.addEventListener('abort', () => clearTimeout(offlineTimer));
+
+    while (!signal.aborted) {
+      const interval = sleep(config.healthIntervalMs, signal);
+      const health = await dispatch(checkHealth(server));
+      if (signal.aborted) {
+        return;
+      }
+      if (health.ok) {
+        clearTimeout(offlineTimer);
+        offlineTimer = startOfflineTimer();
+        dispatch(serverResponded(new Date().toISOString()));
+        dispatch(expireSessionAt(health.value.serverTime));
+      } else {
+        dispatch(healthCheckMissed());
+      }
+      await interval;
+    }
+  };
+}
+
+export function followEvents(server: ServerAddress, signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { config, tokenStore }) => {
+    let attemptCount = 0;
+    while (!signal.aborted && !selectIsRevoked(getState())) {
+      const openedAtMs = Date.now();
+      const status = await readEventStream({
+        baseUrl: formatBaseUrl(server),
+        headers: buildHeaders({ deviceToken: tokenStore.getTokens().deviceToken }),
+        idleTimeoutMs: config.eventStreamIdleTimeoutMs,
+        signal,
+        // The stream has no replay.
+        onOpen: () => dispatch(refreshStoreData()),
+        onEvent: event => dispatch(applyServerEvent(event)),
+      });
+      if (status === 401) {
+        // An ordinary request reads the error body and handles the revocation.
+        await dispatch(refreshStoreData());
+      }
+      const wasStable = Date.now() - openedAtMs > config.retryMaxDelayMs;
+      attemptCount = wasStable ? 1 : attemptCount + 1;
+      await sleep(getBackoffDelayMs(attemptCount, config), signal);
+    }
+  };
+}
+
+/** The fallback behind the event stream. It also notices when a faulty printer has recovered. */
+export function pollStoreData(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { config }) => {
+    await sleep(config.catalogPollIntervalMs, signal);
+    while (!signal.aborted) {
+      await dispatch(refreshStoreData());
+      // A healthy printer is left alone, because it may accept only one connection at a time.
+      if (['unreachable', 'paper_out', 'cover_open'].includes(selectPrinterState(getState()))) {
+        await dispatch(probePrinter());
+      }
+      await sleep(config.catalogPollIntervalMs, signal);
+    }
+  };
+}

@@ -1,0 +1,24 @@
+import { formatMoney, MAX_AMOUNT } from '../../domain/money';
+import { createFailure } from '../../utils/result';
+
+export const OFFLINE = createFailure(
+  'offline',
+  'This needs the store server. Try again once the register is online.',
+);
+
+export const STORAGE_FAILED = createFailure(
+  'storage_failed',
+  'This device could not save. Free up some storage space, then try again.',
+);
+
+export const CART_LOCKED = createFailure('cart_locked', 'Finish the current payment first.');
+
+export const REGISTER_NOT_OPEN = createFailure(
+  'register_closed',
+  'Sign in and open the register first.',
+);
+
+export const TOTAL_TOO_LARGE = createFailure(
+  'total_too_large',
+  `A sale can total at most ${formatMoney(MAX_AMOUNT, '')}.`,
+);

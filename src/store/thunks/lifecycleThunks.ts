@@ -1,0 +1,72 @@
+import { SUCCESS, type Result } from '../../utils/result';
+import { deviceRevoked } from '../actions';
+import type { LoadFailure } from '../persistence/persistence';
+import { NO_TOKENS } from '../persistence/tokenStore';
+import { appStarted, foregroundChanged, loadFailed, selectLoadFailures } from '../slices/appSlice';
+import { selectCashier, signedOut } from '../slices/authSlice';
+import { selectServerPairing } from '../slices/pairingSlice';
+import type { AppThunk } from '../types';
+import { loadProducts } from './catalogThunks';
+import { STORAGE_FAILED } from './failures';
+
+/** The tokens and the slices are written separately, so a crash or a reinstall can part them. */
+function reconcileTokens(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { tokenStore }) => {
+    const { deviceToken, cashierId } = tokenStore.getTokens();
+    if (selectServerPairing(getState()) === null) {
+      // The iOS Keychain outlives the app.
+      if (deviceToken !== null) {
+        await tokenStore.update(NO_TOKENS);
+      }
+    } else if (deviceToken === null) {
+      dispatch(deviceRevoked());
+    } else if (selectCashier(getState()) !== null && selectCashier(getState())?.id !== cashierId) {
+      dispatch(signedOut());
+    }
+  };
+}
+
+export function startApp(sliceFailures: LoadFailure[]): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { tokenStore }) => {
+    const failures = [...sliceFailures];
+    if (!(await tokenStore.load())) {
+      failures.push({ name: 'tokens', reason: 'unreadable' });
+    }
+    if (failures.length > 0) {
+      dispatch(loadFailed(failures));
+      return;
+    }
+    await dispatch(reconcileTokens());
+    await dispatch(loadProducts());
+    dispatch(appStarted());
+  };
+}
+
+/** Removes the data that failed to load, at the user's request. The caller then restarts the store. */
+export function discardUnreadableData(): AppThunk<Promise<Result>> {
+  return async (_dispatch, getState, { persistence, tokenStore }) => {
+    for (const { name } of selectLoadFailures(getState())) {
+      const isDiscarded = await (name === 'tokens'
+        ? tokenStore.update(NO_TOKENS)
+        : persistence.discardSlice(name).then(
+            () => true,
+            () => false,
+          ));
+      if (!isDiscarded) {
+        return STORAGE_FAILED;
+      }
+    }
+    return SUCCESS;
+  };
+}
+
+export function setForeground(isForeground: boolean): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { persistence, productCache }) => {
+    dispatch(foregroundChanged(isForeground));
+    if (!isForeground) {
+      // Timers stop in the background, and with them the batched writes.
+      await persistence.save();
+      await productCache.flush();
+    }
+  };
+}

@@ -1,0 +1,160 @@
+import type { CompletedCart } from '../../domain/localCart';
+import type { PrinterConfig } from '../../domain/printerConfig';
+import { buildReceipt, type Receipt } from '../../domain/receipt';
+import { buildTestReceipt } from '../../domain/receiptTestPage';
+import type { Sale } from '../../domain/sale';
+import type { ShiftReport } from '../../domain/shiftReport';
+import { buildShiftReportReceipt } from '../../domain/shiftReportReceipt';
+import type { StoreProfile } from '../../domain/storeProfile';
+import { sumReceived } from '../../domain/tender';
+import { sendPrintJob } from '../../printing/printJob';
+import { SUCCESS, type Result } from '../../utils/result';
+import { selectPrinterConfig } from '../selectors/printerSelectors';
+import { selectReceiptProfile } from '../selectors/storeSelectors';
+import { cartMessageAdded } from '../slices/cartFeedbackSlice';
+import {
+  drawerPulseChanged,
+  receiptPrinted,
+  selectCart,
+  selectIsSaleUnprinted,
+} from '../slices/cartsSlice';
+import { printerSettingsSaved } from '../slices/printerSettingsSlice';
+import {
+  printerStatusChanged,
+  receiptJobFinished,
+  receiptJobStarted,
+  selectReceiptJob,
+  type PrintOutcome,
+} from '../slices/printerSlice';
+import type { AppThunk, RootState } from '../types';
+import { STORAGE_FAILED } from './failures';
+
+const NOTHING_SENT = { isPrinted: false, isDrawerPulseSent: false };
+
+interface PrintJob {
+  /** Called when the job's turn comes, so that it sees the results of earlier jobs. */
+  getReceipt?(storeProfile: StoreProfile): Receipt;
+  shouldPulseDrawer?: boolean;
+  onPrinted?(): void;
+}
+
+/** Runs `job` on the configured printer, after every earlier job, and tracks the printer's state. */
+function runPrintJob(job: PrintJob): AppThunk<Promise<PrintOutcome>> {
+  return (dispatch, getState, { adapters, config, enqueuePrintJob, stopSignal }) =>
+    enqueuePrintJob(async () => {
+      const printerConfig = selectPrinterConfig(getState());
+      if (printerConfig === null || stopSignal.aborted) {
+        return { printerStatus: 'not_set_up', ...NOTHING_SENT };
+      }
+      const receipt = job.getReceipt?.(selectReceiptProfile(getState()));
+      if (receipt) {
+        dispatch(printerStatusChanged('printing'));
+      }
+      const shouldPulseDrawer = job.shouldPulseDrawer ?? false;
+      const result = await sendPrintJob({
+        tcp: adapters.tcp,
+        printerConfig,
+        config,
+        receipt,
+        shouldPulseDrawer,
+      });
+      if (result.isPrinted) {
+        job.onPrinted?.();
+      }
+      dispatch(printerStatusChanged(result.printerStatus));
+      return result;
+    });
+}
+
+/** Prints the receipt of `sale`, marked COPY unless it is this device's and has never printed. */
+export function printSale(sale: Sale, shouldPulseDrawer = false): AppThunk<Promise<PrintOutcome>> {
+  return (dispatch, getState) =>
+    dispatch(
+      runPrintJob({
+        getReceipt: storeProfile =>
+          buildReceipt({ sale, storeProfile, isCopy: !selectIsSaleUnprinted(getState(), sale.id) }),
+        shouldPulseDrawer,
+        onPrinted: () => dispatch(receiptPrinted({ saleId: sale.id })),
+      }),
+    );
+}
+
+/** Whether the drawer should open for `cart` and has not been told to yet. */
+export function isDrawerPulseDue(state: RootState, cart: CompletedCart): boolean {
+  const isAutoOpenOn = selectPrinterConfig(state)?.autoOpenDrawer ?? false;
+  return isAutoOpenOn && !cart.isDrawerPulseSent && sumReceived(cart.sale.tenders, 'cash') > 0;
+}
+
+/** Prints or reprints the receipt of the completed cart. The drawer opens at most once per sale. */
+export function printSaleReceipt(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { persistence }) => {
+    const cart = selectCart(getState());
+    if (
+      cart.status !== 'completed' ||
+      selectReceiptJob(getState(), cart.sale.id)?.outcome === null
+    ) {
+      return;
+    }
+    const saleId = cart.sale.id;
+    const shouldPulseDrawer = isDrawerPulseDue(getState(), cart);
+    dispatch(receiptJobStarted({ saleId }));
+    if (shouldPulseDrawer) {
+      dispatch(drawerPulseChanged({ saleId, isSent: true }));
+    }
+
+    // The sale and the pulse are stored first, so that a crash can repeat neither.
+    const outcome: PrintOutcome = (await persistence.save())
+      ? await dispatch(printSale(cart.sale, shouldPulseDrawer))
+      : { printerStatus: 'storage_failed', ...NOTHING_SENT };
+
+    if (shouldPulseDrawer && !outcome.isDrawerPulseSent) {
+      dispatch(drawerPulseChanged({ saleId, isSent: false }));
+    }
+    dispatch(receiptJobFinished({ saleId, outcome }));
+    const hasLeftReceiptDone = selectCart(getState()).id !== cart.id;
+    if (hasLeftReceiptDone && !outcome.isPrinted && outcome.printerStatus !== 'not_set_up') {
+      dispatch(
+        cartMessageAdded(`Receipt not printed for sale ${cart.sale.number}. The sale is saved.`),
+      );
+    }
+  };
+}
+
+export function printShiftReport(report: ShiftReport): AppThunk<Promise<PrintOutcome>> {
+  return runPrintJob({
+    getReceipt: storeProfile => buildShiftReportReceipt({ report, storeProfile }),
+  });
+}
+
+export function pulseDrawer(): AppThunk<Promise<PrintOutcome>> {
+  return runPrintJob({ shouldPulseDrawer: true });
+}
+
+export function probePrinter(): AppThunk<Promise<PrintOutcome>> {
+  return runPrintJob({});
+}
+
+/** Prints a test page with `printerConfig`, which need not be saved. Its address is validated. */
+export function printTestPage(printerConfig: PrinterConfig): AppThunk<Promise<PrintOutcome>> {
+  return async (dispatch, getState, { adapters, config, enqueuePrintJob }) => {
+    const receipt = buildTestReceipt({
+      storeProfile: selectReceiptProfile(getState()),
+      printerConfig,
+    });
+    const result = await enqueuePrintJob(() =>
+      sendPrintJob({ tcp: adapters.tcp, printerConfig, config, receipt, shouldPulseDrawer: false }),
+    );
+    const current = selectPrinterConfig(getState());
+    if (current?.ip === printerConfig.ip && current.port === printerConfig.port) {
+      dispatch(printerStatusChanged(result.printerStatus));
+    }
+    return result;
+  };
+}
+
+export function savePrinterSettings(printerConfig: PrinterConfig): AppThunk<Promise<Result>> {
+  return async (dispatch, _getState, { persistence }) => {
+    dispatch(printerSettingsSaved(printerConfig));
+    return (await persistence.save()) ? SUCCESS : STORAGE_FAILED;
+  };
+}

@@ -1,0 +1,26 @@
+import { getReceivedAmount, tenderSchema, type Tender } from '../../domain/tender';
+import { createFailure, type Result } from '../../utils/result';
+import { selectSettlement } from '../selectors/cartSelectors';
+import { selectCart } from '../slices/cartsSlice';
+import type { AppThunk } from '../types';
+import { editCart } from './cartThunks';
+
+/** Records one part of a split payment. It stays with the cart until it is removed. */
+export function addTender(tender: Tender): AppThunk<Result> {
+  return (dispatch, getState) => {
+    if (!tenderSchema.safeParse(tender).success || getReceivedAmount(tender) === 0) {
+      return createFailure('invalid_tender', 'Enter an amount above zero.');
+    }
+    if (tender.method === 'card' && tender.amount > selectSettlement(getState()).remaining) {
+      return createFailure('card_exceeds_remaining', 'A card cannot pay more than what remains.');
+    }
+    return dispatch(editCart({ tenders: [...selectCart(getState()).tenders, tender] }));
+  };
+}
+
+export function removeTender(tenderIndex: number): AppThunk<Result> {
+  return (dispatch, getState) => {
+    const tenders = selectCart(getState()).tenders.filter((_, index) => index !== tenderIndex);
+    return dispatch(editCart({ tenders }));
+  };
+}

@@ -1,0 +1,16 @@
+import dayjs from 'dayjs';
+
+/** Formats `timestamp` as "2:41 PM". */
+export function formatTime(timestamp: string): string {
+  return dayjs(timestamp).format('h:mm A');
+}
+
+/** Formats like `formatTime`, with the day first unless it is today: "Yesterday, 5:52 PM". */
+export function formatDayAndTime(timestamp: string): string {
+  const time = dayjs(timestamp);
+  if (time.isSame(dayjs(), 'day')) {
+    return formatTime(timestamp);
+  }
+  const isYesterday = time.isSame(dayjs().subtract(1, 'day'), 'day');
+  return `${isYesterday ? 'Yesterday' : time.format('MMM D')}, ${formatTime(timestamp)}`;
+}
