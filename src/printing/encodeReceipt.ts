@@ -2,6 +2,7 @@ import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
 import type { PrinterConfig } from '../domain/printerConfig';
 import type { Receipt, ReceiptRow } from '../domain/receipt';
 import type { ReceiptTextStyle } from '../domain/receiptRows';
+import { encodePrintableText } from './printableText';
 import { layOutColumns, wrapText } from './textLayout';
 
 type PaperWidthMm = PrinterConfig['paperWidthMm'];
@@ -12,9 +13,20 @@ const COLUMN_COUNTS: Record<PaperWidthMm, number> = { 58: 32, 80: 42 };
 /** The distance from the print head to the cutter. */
 const FEED_BEFORE_CUT_LINE_COUNT = 4;
 
+/** ESC t 16. The encoder sends it only before text that it encodes itself. */
+const SELECT_WINDOWS_1252 = [0x1b, 0x74, 16];
+
 const DETAIL_INDENT = '  ';
 
-function writeLines(
+/**
+ * Writes an unstyled, left-aligned line. The encoder clones and scans its code page table for each
+ * line of text, which takes seconds on a long receipt, so these lines are passed as bytes.
+ */
+function writePlainLine(encoder: ReceiptPrinterEncoder, line: string): void {
+  encoder.raw(encodePrintableText(line)).newline();
+}
+
+function writeStyledLines(
   encoder: ReceiptPrinterEncoder,
   lines: readonly string[],
   style: ReceiptTextStyle,
@@ -32,7 +44,7 @@ function writeCenteredText(
 ): void {
   const isDoubleWidth = style === 'large' && wrapText(text, encoder.columns / 2).length === 1;
   encoder.align('center');
-  writeLines(encoder, wrapText(text, encoder.columns), style, isDoubleWidth ? 2 : 1);
+  writeStyledLines(encoder, wrapText(text, encoder.columns), style, isDoubleWidth ? 2 : 1);
   encoder.align('left');
 }
 
@@ -41,12 +53,18 @@ function writeRow(encoder: ReceiptPrinterEncoder, row: ReceiptRow): void {
     case 'text':
       writeCenteredText(encoder, row.text, row.style);
       break;
-    case 'value':
-      writeLines(encoder, layOutColumns(row.label, row.value, encoder.columns), row.style);
+    case 'value': {
+      const lines = layOutColumns(row.label, row.value, encoder.columns);
+      if (row.style === 'normal') {
+        lines.forEach(line => writePlainLine(encoder, line));
+      } else {
+        writeStyledLines(encoder, lines, row.style);
+      }
       break;
+    }
     case 'detail':
       for (const line of wrapText(row.text, encoder.columns - DETAIL_INDENT.length)) {
-        encoder.line(DETAIL_INDENT + line);
+        writePlainLine(encoder, DETAIL_INDENT + line);
       }
       break;
     case 'divider':
@@ -74,7 +92,7 @@ export function encodeReceipt(receipt: Receipt, paperWidthMm: PaperWidthMm): Uin
     feedBeforeCut: FEED_BEFORE_CUT_LINE_COUNT,
   });
   // The default code page maps characters such as "←" to control bytes; this one maps none.
-  encoder.initialize().codepage('windows1252');
+  encoder.initialize().codepage('windows1252').raw(SELECT_WINDOWS_1252);
   receipt.rows.forEach(row => writeRow(encoder, row));
   return encoder.cut('partial').encode();
 }

@@ -1,7 +1,10 @@
 const ASCII_TEXT = /^[ -~]*$/;
 
+/** Bytes 0x80 to 0x9F, where Windows-1252 differs from Latin-1. "?" marks an unassigned byte. */
+const EXTENDED_CHARACTERS = '€?‚ƒ„…†‡ˆ‰Š‹Œ?Ž??‘’“”•–—˜™š›œ?žŸ';
+
 /** Any code point that is not a printable character of Windows-1252. */
-const UNSUPPORTED_CHARACTER = /[^ -~¡-ÿ€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]/gu;
+const UNSUPPORTED_CHARACTER = new RegExp(`[^ -~¡-ÿ${EXTENDED_CHARACTERS}]`, 'gu');
 
 /** Control characters and every kind of space. */
 const SEPARATOR = /[\p{Cc}\p{Z}]/gu;
@@ -29,4 +32,12 @@ export function toPrintableText(text: string): string {
     .replace(SEPARATOR, ' ')
     .replace(ZERO_WIDTH_CHARACTER, '')
     .replace(UNSUPPORTED_CHARACTER, substituteCharacter);
+}
+
+/** Returns the Windows-1252 bytes of `printableText`, which must come from `toPrintableText`. */
+export function encodePrintableText(printableText: string): number[] {
+  return printableText.split('').map(character => {
+    const code = character.charCodeAt(0);
+    return code <= 0xff ? code : 0x80 + EXTENDED_CHARACTERS.indexOf(character);
+  });
 }
