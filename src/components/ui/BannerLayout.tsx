@@ -32,7 +32,7 @@ export function BannerLayout({
   children,
   footer,
 }: BannerLayoutProps): ReactElement {
-  const { height, isLandscape, isPhoneLandscape, isShort } = useLayout();
+  const { height, isLandscape, isPhoneLandscape, isShort, isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const isCompact = !isLandscape && (isShort || isKeyboardVisible);
@@ -43,7 +43,12 @@ export function BannerLayout({
     minHeight:
       isLandscape || isCompact ? 0 : height * BANNER_HEIGHT_RATIOS[bannerSize] + radii.sheet,
   };
-  const formPadding = { paddingTop: isLandscape ? insets.top : 0, paddingRight: insets.right };
+  // In landscape a purple border keeps the light status bar legible above the white form.
+  const formFrame = {
+    borderTopWidth: isLandscape ? insets.top : 0,
+    borderTopColor: colors.secondary,
+    paddingRight: insets.right,
+  };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -82,19 +87,21 @@ export function BannerLayout({
             </View>
           )}
         </View>
-        <View style={[isLandscape ? styles.half : styles.sheet, formPadding]}>
-          <ScrollArea
-            contentStyle={[
-              styles.form,
-              isShort && styles.shortForm,
-              isPhoneLandscape && styles.landscapeForm,
-            ]}
-          >
-            {children}
-          </ScrollArea>
-          <Footer variant="plain" style={styles.footer}>
-            {footer}
-          </Footer>
+        <View style={[styles.formPane, isLandscape ? styles.half : styles.sheet, formFrame]}>
+          <View style={[styles.fill, isTablet && styles.tabletColumn]}>
+            <ScrollArea
+              contentStyle={[
+                styles.form,
+                isShort && styles.shortForm,
+                isPhoneLandscape && styles.landscapeForm,
+              ]}
+            >
+              {children}
+            </ScrollArea>
+            <Footer variant="plain" style={styles.footer}>
+              {footer}
+            </Footer>
+          </View>
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -118,6 +125,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  formPane: { justifyContent: 'center' },
+  tabletColumn: { alignSelf: 'center', width: '100%', maxWidth: 480, maxHeight: 620 },
   form: {
     maxWidth: sizes.contentMaxWidth + 2 * spacing.xl,
     paddingHorizontal: spacing.xl,

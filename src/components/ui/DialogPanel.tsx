@@ -56,16 +56,16 @@ export function DialogPanel({
 
   return (
     <Animated.View style={[styles.scrim, fadeStyle]}>
-      {dismissOnBackdropPress && (
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          focusable={false}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        {dismissOnBackdropPress && (
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            focusable={false}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         <View style={[styles.safeArea, safeMargins]}>
           <View
             role="dialog"
@@ -115,7 +115,7 @@ export function DialogPanel({
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  keyboardArea: { flex: 1, pointerEvents: 'box-none' },
+  keyboardArea: { flex: 1 },
   safeArea: {
     flex: 1,
     alignItems: 'center',

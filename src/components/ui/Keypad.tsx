@@ -50,7 +50,7 @@ export function Keypad({
     <View
       style={[
         styles.keypad,
-        sizing === 'fixed' && isShort ? null : styles[sizing],
+        sizing === 'fixed' && isShort ? styles.compact : styles[sizing],
         disabled && styles.disabled,
       ]}
     >
@@ -102,8 +102,9 @@ const styles = StyleSheet.create({
   flexible: { flexGrow: 100, maxHeight: getKeypadHeight(60) },
   fill: { flexGrow: 1 },
   fixed: { height: getKeypadHeight(54) },
+  compact: { height: getKeypadHeight(sizes.touchTarget) },
   disabled: { opacity: 0.35 },
-  row: { flexGrow: 1, flexBasis: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
+  row: { flexGrow: 1, height: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
   key: {
     flex: 1,
     alignItems: 'center',

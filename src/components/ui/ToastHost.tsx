@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -9,23 +10,30 @@ import { colors, durationsMs, radii, shadows, sizes, spacing } from '../../theme
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
 import { TONE_ICONS } from './Notice';
+import { useIsDialogOpen } from './overlayContexts';
 import { hideToast, TOAST_TYPE, type ToastOptions } from './showToast';
 import { Text } from './Text';
+
+/** Room for a toast of two lines. */
+const TOP_AREA_HEIGHT = 80;
 
 const TOAST_CONFIG: ToastConfig = {
   // The library keeps a hidden toast mounted, where screen readers would still find it.
   [TOAST_TYPE]: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
 };
 
-/** Shows toasts above the footer and the soft keyboard. */
+/** Shows toasts above the footer and the soft keyboard, or at the top while a dialog is open. */
 export function ToastHost({ footerHeight }: { footerHeight: number }): ReactElement {
   const bottomInset = useBottomInset();
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const duration = useReducedMotion() ? 0 : durationsMs.short;
-  const bottom = Math.max(footerHeight, bottomInset) + keyboardHeight;
+  const topInset = useSafeAreaInsets().top;
+  const area = useIsDialogOpen()
+    ? { height: topInset + TOP_AREA_HEIGHT }
+    : { bottom: Math.max(footerHeight, bottomInset) + keyboardHeight };
 
   return (
-    <View style={[styles.host, { bottom }]}>
+    <View style={[styles.host, area]}>
       <Toast
         config={TOAST_CONFIG}
         type={TOAST_TYPE}
