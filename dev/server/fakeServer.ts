@@ -1,0 +1,135 @@
+import type { FastifyInstance } from 'fastify';
+import type { CashMovement } from '../../src/domain/cashMovement';
+import type { Customer } from '../../src/domain/customer';
+import type { Product } from '../../src/domain/product';
+import type { Sale } from '../../src/domain/sale';
+import type { StoreProfile } from '../../src/domain/storeProfile';
+import { createAdminActions, type AdminActions } from './adminActions';
+import { createApp, registerRoutes } from './app';
+import { createFaultPlan, type FaultPlan } from './faults/fault';
+import { registerFaultHooks, type LoggedRequest } from './faults/faultHooks';
+import { createLateRequests } from './faults/lateRequests';
+import type {
+  AttemptOutcome,
+  Device,
+  HeldCartRecord,
+  RegisterRecord,
+  SaleRecord,
+} from './state/records';
+import { createServerState, type StateOptions } from './state/serverState';
+
+export interface FakeServerOptions extends StateOptions {
+  /** Defaults to 127.0.0.1. */
+  host?: string;
+  /** Defaults to an ephemeral port. */
+  port?: number;
+}
+
+export interface FakeServer extends AdminActions, Omit<FaultPlan, 'takeFault'> {
+  host: string;
+  port: number;
+  /** The origin, without the API prefix. */
+  url: string;
+  serverId: string;
+
+  isRunning(): boolean;
+  /** Closes every connection and discards late requests. State and faults are kept. */
+  stop(): Promise<void>;
+  /** Listens again on the same port. */
+  start(): Promise<void>;
+
+  /** Oldest first. */
+  listSales(): Sale[];
+  /** Each sale with its device and the request that created it, oldest first. */
+  listSaleRecords(): SaleRecord[];
+  getAttempt(attemptId: string): AttemptOutcome | undefined;
+  listHeldCarts(): HeldCartRecord[];
+  listProducts(): Product[];
+  getProduct(id: string): Product | undefined;
+  listCustomers(): Customer[];
+  getCustomer(id: string): Customer | undefined;
+  listRegisterSessions(): RegisterRecord[];
+  listCashMovements(): CashMovement[];
+  listDevices(): Device[];
+  getStoreProfile(): StoreProfile;
+  /** The last 1,000 requests, oldest first. */
+  listRequests(): LoggedRequest[];
+  clearRequests(): void;
+
+  expireCursors(): void;
+  countEventStreams(): number;
+  cutEventStreams(): void;
+  /** Disabling cuts the open streams and answers 503 to new ones. */
+  setEventStreamsEnabled(isEnabled: boolean): void;
+  /** Writes `text` to every open stream as it is. */
+  sendEventText(text: string): void;
+  /** Handles every request that a `deliver_late` fault is holding. */
+  deliverLateRequests(): Promise<void>;
+}
+
+export async function startFakeServer(options: FakeServerOptions = {}): Promise<FakeServer> {
+  const host = options.host ?? '127.0.0.1';
+  let port = options.port ?? 0;
+  const state = createServerState(options);
+  const plan = createFaultPlan();
+  const lateRequests = createLateRequests();
+  const requestLog: LoggedRequest[] = [];
+  let runningApp: FastifyInstance | undefined;
+
+  async function start(): Promise<void> {
+    if (runningApp) {
+      return;
+    }
+    // A closed Fastify instance cannot listen again.
+    const app = createApp(state);
+    registerFaultHooks(app, { state, plan, lateRequests, requestLog });
+    registerRoutes(app, state);
+    await app.listen({ host, port });
+    port = app.addresses()[0]?.port ?? port;
+    runningApp = app;
+  }
+
+  async function stop(): Promise<void> {
+    const app = runningApp;
+    runningApp = undefined;
+    await app?.close();
+    lateRequests.discardAll();
+    state.events.closeStreams();
+  }
+
+  await start();
+
+  return {
+    ...createAdminActions(state),
+    ...plan,
+    host,
+    port,
+    url: `http://${host}:${port}`,
+    serverId: state.serverId,
+    isRunning: () => runningApp !== undefined,
+    stop,
+    start,
+    listSales: () => state.sales.list().map(record => record.sale),
+    listSaleRecords: state.sales.list,
+    getAttempt: state.attempts.get,
+    listHeldCarts: state.heldCarts.list,
+    listProducts: state.catalog.listProducts,
+    getProduct: state.catalog.getProduct,
+    listCustomers: state.customers.list,
+    getCustomer: state.customers.get,
+    listRegisterSessions: state.registers.list,
+    listCashMovements: state.movements.list,
+    listDevices: state.devices.list,
+    getStoreProfile: state.getStoreProfile,
+    listRequests: () => [...requestLog],
+    clearRequests: () => {
+      requestLog.length = 0;
+    },
+    expireCursors: state.catalog.expireCursors,
+    countEventStreams: state.events.countStreams,
+    cutEventStreams: () => state.events.closeStreams(),
+    setEventStreamsEnabled: state.events.setEnabled,
+    sendEventText: state.events.writeText,
+    deliverLateRequests: lateRequests.deliverAll,
+  };
+}

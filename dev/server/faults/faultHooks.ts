@@ -1,0 +1,149 @@
+import { Readable } from 'node:stream';
+import { setTimeout as delay } from 'node:timers/promises';
+import type { FastifyInstance, FastifyReply, FastifyRequest, InjectOptions } from 'fastify';
+import { z } from 'zod';
+import { ApiError } from '../errors';
+import { API_PREFIX } from '../routes/routePlugin';
+import type { ServerState } from '../state/serverState';
+import type { Fault, FaultPlan, ReceivedRequest } from './fault';
+import type { LateRequests } from './lateRequests';
+
+const MAX_LOG_LENGTH = 1_000;
+const OVERSIZED_BODY_BYTES = 64 * 1024 * 1024;
+
+/** Marks a late or duplicate delivery, which is neither logged nor given another fault. */
+const REDELIVERY_HEADER = 'x-redelivery';
+
+/** A 401, a 429 and a 5xx are never the outcome of a sale attempt. */
+const NON_OUTCOME_STATUSES = [401, 429];
+
+const attemptBodySchema = z.object({ attemptId: z.string() });
+const writeMethodSchema = z.enum(['POST', 'PUT', 'DELETE']);
+
+export interface LoggedRequest extends ReceivedRequest {
+  fault?: Fault;
+  /** Set once the server has produced a response, whether or not the client receives it. */
+  status?: number;
+}
+
+interface FaultContext {
+  state: ServerState;
+  plan: FaultPlan;
+  lateRequests: LateRequests;
+  requestLog: LoggedRequest[];
+}
+
+function describeRequest(request: FastifyRequest): ReceivedRequest {
+  const { method, query, headers, body } = request;
+  const path = request.url.replace(API_PREFIX, '').replace(/\?.*/, '');
+  const route = request.routeOptions.url?.replace(API_PREFIX, '') ?? path;
+  return { method, path, route, query, headers, body };
+}
+
+/** Handles a copy of `request` and discards the response. A read has no effect to repeat. */
+async function redeliver(app: FastifyInstance, request: FastifyRequest): Promise<void> {
+  const method = writeMethodSchema.safeParse(request.method).data;
+  if (method) {
+    const headers: InjectOptions['headers'] = { ...request.headers, [REDELIVERY_HEADER]: 'true' };
+    delete headers['content-length'];
+    await app.inject({ method, url: request.url, headers, payload: JSON.stringify(request.body) });
+  }
+}
+
+function dropConnection(reply: FastifyReply): void {
+  reply.hijack();
+  reply.raw.destroy();
+}
+
+function sendRejection(
+  state: ServerState,
+  request: FastifyRequest,
+  reply: FastifyReply,
+  { status, code, message }: Extract<Fault, { type: 'reject' }>,
+): FastifyReply {
+  const attemptId = attemptBodySchema.safeParse(request.body).data?.attemptId;
+  const isOutcome = status < 500 && !NON_OUTCOME_STATUSES.includes(status);
+  if (!attemptId || !isOutcome || state.attempts.get(attemptId)) {
+    return reply.code(status).send({ code, message });
+  }
+  const cartId = String(request.headers['idempotency-key']);
+  const error = new ApiError('attempt_cancelled', { message }).body;
+  state.attempts.set(attemptId, { status: 'rejected', cartId, error });
+  return reply.code(status).send({ code, message, attemptId });
+}
+
+/** Returns the body to send in place of `body`, or undefined when `fault` leaves it unchanged. */
+function replaceBody(fault: Fault, reply: FastifyReply, body: string): string | undefined {
+  switch (fault.type) {
+    case 'drop_response':
+      reply.raw.destroy();
+      return '';
+    case 'error_after_commit':
+      reply.code(500).type('application/json');
+      return JSON.stringify(new ApiError('internal_error').body);
+    case 'malformed_body':
+      return '{"unexpected":true}';
+    case 'truncated_body':
+      return body.slice(0, body.length / 2);
+    case 'html_body':
+      reply.type('text/html');
+      return '<!doctype html><html><body><h1>Sign in to Wi-Fi</h1></body></html>';
+    case 'oversized_body':
+      return body.padEnd(fault.sizeBytes ?? OVERSIZED_BODY_BYTES);
+    default:
+      return undefined;
+  }
+}
+
+/** Logs requests and applies their faults. CORS answers a preflight before these hooks run. */
+export function registerFaultHooks(app: FastifyInstance, context: FaultContext): void {
+  const { state, plan, lateRequests, requestLog } = context;
+  const logEntries = new WeakMap<FastifyRequest, LoggedRequest>();
+
+  app.addHook('preValidation', async (request, reply) => {
+    if (request.headers[REDELIVERY_HEADER]) {
+      return;
+    }
+    const receivedRequest = describeRequest(request);
+    const fault = plan.takeFault(receivedRequest);
+    const logEntry = { ...receivedRequest, fault };
+    logEntries.set(request, logEntry);
+    requestLog.push(logEntry);
+    if (requestLog.length > MAX_LOG_LENGTH) {
+      requestLog.shift();
+    }
+
+    switch (fault?.type) {
+      case 'delay':
+        await delay(fault.delayMs, undefined, { ref: false });
+        // A server that stopped meanwhile has lost the request.
+        return app.server.listening ? undefined : dropConnection(reply);
+      case 'drop_request':
+        return dropConnection(reply);
+      case 'error_before_commit':
+        throw new ApiError('internal_error');
+      case 'reject':
+        return sendRejection(state, request, reply, fault);
+      case 'deliver_late':
+        lateRequests.add(() => redeliver(app, request), fault.delayMs);
+        return dropConnection(reply);
+      case 'deliver_twice':
+        return redeliver(app, request);
+    }
+  });
+
+  app.addHook('onSend', async (request, reply, payload) => {
+    const logEntry = logEntries.get(request);
+    if (!logEntry) {
+      return payload;
+    }
+    const body = typeof payload === 'string' ? payload : '';
+    const replacement = logEntry.fault && replaceBody(logEntry.fault, reply, body);
+    logEntry.status = reply.statusCode;
+    if (payload instanceof Readable && (replacement !== undefined || reply.raw.destroyed)) {
+      payload.destroy();
+      return replacement ?? '';
+    }
+    return replacement ?? payload;
+  });
+}

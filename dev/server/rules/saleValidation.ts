@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { canAffordReward, type Customer, type LoyaltyReward } from '../../../src/domain/customer';
+import type { Cents } from '../../../src/domain/money';
+import { calculateTotals } from '../../../src/domain/pricing';
+import type { PricingRule } from '../../../src/domain/pricingRule';
+import type { Sale, SaleRequest } from '../../../src/domain/sale';
+import {
+  getReceivedAmount,
+  settleTenders,
+  type Settlement,
+  type Tender,
+} from '../../../src/domain/tender';
+import { totalsSchema } from '../../../src/domain/totals';
+import { ApiError, requireRow } from '../errors';
+import type { ServerState } from '../state/serverState';
+import { requireApproval } from './approvals';
+import { requireUnsoldCart } from './heldCarts';
+import { requireOpenRegister } from './registers';
+
+export const FIRST_SALE_NUMBER = 1001;
+
+const CENTS_PER_POINT = 100;
+
+export interface ValidatedSale {
+  sale: Sale;
+  /** The attached customer, with the points balance after the sale. */
+  customer: Customer | undefined;
+}
+
+/** Returns the server's own record of each applied rule, since a snapshot can be stale. */
+function requireRules(state: ServerState, cartId: string, request: SaleRequest): PricingRule[] {
+  const rules = request.rules.map(({ id, name }) => {
+    const rule = state.rules.get(id);
+    if (!rule?.active) {
+      throw new ApiError('rule_unavailable', { message: `${name} is no longer available.` });
+    }
+    if (rule.managerOnly) {
+      const approvalId = request.approvals.findLast(({ ruleId }) => ruleId === id)?.approvalId;
+      requireApproval(state, approvalId, { approvalType: 'rule', ruleId: id, cartId }, rule.name);
+    }
+    return rule;
+  });
+  return Array.from(new Set(rules));
+}
+
+function requireReward(
+  state: ServerState,
+  rewardId: string,
+  customer: Customer | undefined,
+): LoyaltyReward {
+  const reward = requireRow(state.rewards.get(rewardId), 'reward_unavailable');
+  if (!customer) {
+    throw new ApiError('unknown_customer', { message: 'Attach a customer to redeem a reward.' });
+  }
+  if (!canAffordReward(customer, reward)) {
+    const balance = `${customer.name} has ${customer.loyaltyPoints} points`;
+    const message = `${balance}, and ${reward.name} needs ${reward.pointsCost}.`;
+    throw new ApiError('insufficient_points', { message });
+  }
+  return reward;
+}
+
+function requireSettlement(total: Cents, tenders: readonly Tender[]): Settlement {
+  const settlement = settleTenders(total, tenders);
+  const hasCorrectAmounts = tenders.every((tender, index) =>
+    tender.method === 'card'
+      ? getReceivedAmount(tender) === tender.amount
+      : settlement.tenders[index]?.amount === tender.amount,
+  );
+  if (!hasCorrectAmounts || settlement.remaining > 0 || settlement.cardExcess > 0) {
+    throw new ApiError('invalid_tenders');
+  }
+  return settlement;
+}
+
+/** Builds the sale that `request` describes, or throws its rejection. It changes no state. */
+export function validateSale(
+  state: ServerState,
+  deviceId: string,
+  cartId: string,
+  request: SaleRequest,
+): ValidatedSale {
+  requireUnsoldCart(state, cartId);
+  const register = requireOpenRegister(state, deviceId, request.registerSessionId);
+  const cashier = requireRow(state.cashiers.get(request.cashierId), 'unknown_cashier');
+  const customer = request.customerId
+    ? requireRow(state.customers.get(request.customerId), 'unknown_customer')
+    : undefined;
+  const rules = requireRules(state, cartId, request);
+  const reward = request.reward ? requireReward(state, request.reward.id, customer) : undefined;
+
+  const totals = calculateTotals({ lines: request.lines, rules, reward });
+  if (totalsSchema.keyof().options.some(field => totals[field] !== request.totals[field])) {
+    throw new ApiError('totals_mismatch');
+  }
+  const { tenders, changeDue } = requireSettlement(totals.total, request.tenders);
+  const discountedSubtotal = totals.subtotal - totals.discountTotal;
+  const pointsEarned = customer ? Math.floor(discountedSubtotal / CENTS_PER_POINT) : 0;
+
+  return {
+    sale: {
+      ...totals,
+      id: randomUUID(),
+      number: String(FIRST_SALE_NUMBER + state.sales.rows.size),
+      attemptId: request.attemptId,
+      cartId,
+      registerSessionId: register.id,
+      cashierName: cashier.name,
+      customerName: customer?.name,
+      lines: request.lines,
+      tenders,
+      changeDue,
+      pointsEarned,
+      createdAt: new Date().toISOString(),
+    },
+    customer: customer && {
+      ...customer,
+      loyaltyPoints: customer.loyaltyPoints - (reward?.pointsCost ?? 0) + pointsEarned,
+    },
+  };
+}

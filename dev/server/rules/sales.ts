@@ -1,0 +1,101 @@
+import type { Customer } from '../../../src/domain/customer';
+import type { Product } from '../../../src/domain/product';
+import type { Sale, SaleRequest } from '../../../src/domain/sale';
+import { ApiError, requireRow } from '../errors';
+import type { AttemptOutcome, Device, SaleRecord } from '../state/records';
+import type { ServerState } from '../state/serverState';
+import { removeHeldCart } from './heldCarts';
+import { addSaleToRegister } from './registers';
+import { validateSale } from './saleValidation';
+
+export function saveStock(state: ServerState, product: Product, stockQty: number): void {
+  const { revision } = state.catalog.saveProduct({ ...product, stockQty });
+  state.events.publish({ event: 'stock', data: { productId: product.id, stockQty, revision } });
+}
+
+export function saveCustomer(state: ServerState, customer: Customer): void {
+  state.customers.set(customer.id, customer);
+  state.events.publish({ event: 'customer', data: customer });
+}
+
+export function saveSale(state: ServerState, record: SaleRecord): void {
+  const { sale } = record;
+  state.sales.set(sale.id, record);
+  state.saleIdsByNumber.set(sale.number, sale.id);
+  state.saleNumbersByCart.set(sale.cartId, sale.number);
+  addSaleToRegister(state, sale);
+}
+
+function deductStock(state: ServerState, sale: Sale): void {
+  for (const { productId, qty } of sale.lines) {
+    const product = state.catalog.getProduct(productId);
+    if (product?.trackStock) {
+      saveStock(state, product, product.stockQty - qty);
+    }
+  }
+}
+
+/** Synchronous from validation to the last write, so no other request can interleave. */
+function executeAttempt(
+  state: ServerState,
+  device: Device,
+  cartId: string,
+  request: SaleRequest,
+): AttemptOutcome {
+  try {
+    const { sale, customer } = validateSale(state, device.id, cartId, request);
+    saveSale(state, { sale, request, deviceId: device.id, deviceName: device.name });
+    deductStock(state, sale);
+    removeHeldCart(state, cartId);
+    if (customer) {
+      saveCustomer(state, customer);
+    }
+    return { status: 'sold', cartId, saleId: sale.id };
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return { status: 'rejected', cartId, error: error.body };
+    }
+    throw error;
+  }
+}
+
+/** Returns the attempt's first outcome, creating it with `createOutcome` when there is none. */
+function resolveAttempt(
+  state: ServerState,
+  attemptId: string,
+  createOutcome: () => AttemptOutcome,
+): AttemptOutcome {
+  const outcome = state.attempts.get(attemptId) ?? createOutcome();
+  state.attempts.set(attemptId, outcome);
+  return outcome;
+}
+
+/** Returns the attempt's sale, or throws its stored rejection. */
+export function submitSale(
+  state: ServerState,
+  device: Device,
+  cartId: string,
+  request: SaleRequest,
+): Sale {
+  const { attemptId } = request;
+  const outcome = resolveAttempt(state, attemptId, () =>
+    executeAttempt(state, device, cartId, request),
+  );
+  if (outcome.cartId !== null && outcome.cartId !== cartId) {
+    throw new ApiError('attempt_reused');
+  }
+  if (outcome.status === 'rejected') {
+    throw new ApiError(outcome.error.code, { ...outcome.error, attemptId });
+  }
+  return requireRow(state.sales.get(outcome.saleId)).sale;
+}
+
+/** Returns the attempt's sale, or null once the attempt can no longer become one. */
+export function cancelAttempt(state: ServerState, attemptId: string): Sale | null {
+  const outcome = resolveAttempt(state, attemptId, () => ({
+    status: 'rejected',
+    cartId: null,
+    error: new ApiError('attempt_cancelled').body,
+  }));
+  return outcome.status === 'sold' ? requireRow(state.sales.get(outcome.saleId)).sale : null;
+}

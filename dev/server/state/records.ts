@@ -1,0 +1,50 @@
+import type { HeldCart } from '../../../src/domain/cart';
+import type { RegisterSummary } from '../../../src/domain/registerSession';
+import type { Sale, SaleRequest } from '../../../src/domain/sale';
+import type { TaxByRate, Totals } from '../../../src/domain/totals';
+import type { ErrorBody } from '../errors';
+
+export interface Device {
+  id: string;
+  name: string;
+  /** null after revocation. */
+  token: string | null;
+}
+
+export interface AuthSession {
+  cashierId: string;
+  deviceId: string;
+  expiresAtMs: number;
+}
+
+export interface Approval {
+  /** What was approved, as formatted by `formatSubject`. */
+  subject: string;
+  managerName: string;
+}
+
+export interface HeldCartRecord {
+  cart: HeldCart;
+  /** The id of the device that recalled the cart. */
+  claimedBy: string | null;
+}
+
+/** A register session with running sums, so that no request reads all of its sales. */
+export interface RegisterRecord extends RegisterSummary, Totals {
+  cashInTotal: number;
+  cashOutTotal: number;
+  taxes: TaxByRate[];
+}
+
+export interface SaleRecord {
+  sale: Sale;
+  /** The request as it was received. */
+  request: SaleRequest;
+  deviceId: string;
+  deviceName: string;
+}
+
+/** `cartId` is null for an attempt that was cancelled before it arrived. */
+export type AttemptOutcome =
+  | { status: 'sold'; cartId: string; saleId: string }
+  | { status: 'rejected'; cartId: string | null; error: ErrorBody };
