@@ -3,7 +3,7 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { BrandPattern } from './BrandPattern';
 import { Footer } from './Footer';
 import { Logo } from './Logo';
@@ -125,10 +125,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  formPane: { justifyContent: 'center' },
-  tabletColumn: { alignSelf: 'center', width: '100%', maxWidth: 480, maxHeight: 620 },
+  formPane: { justifyContent: 'flex-end' },
+  tabletColumn: { alignSelf: 'center', width: '100%', maxWidth: 480, maxHeight: 760 },
   form: {
-    maxWidth: sizes.contentMaxWidth + 2 * spacing.xl,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.xl,
     paddingBottom: spacing.xs,

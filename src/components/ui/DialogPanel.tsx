@@ -8,8 +8,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, durationsMs, radii, spacing, type Tone } from '../../theme';
+import { CenteredHeading } from './CenteredHeading';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
 
 export interface DialogPanelProps {
   title: string;
@@ -91,14 +91,7 @@ export function DialogPanel({
                       <IconTile icon={icon} tone={tone} size="small" />
                     </View>
                   )}
-                  <Text role="heading" variant="heading" align="center">
-                    {title}
-                  </Text>
-                  {message ? (
-                    <Text color="textSecondary" align="center">
-                      {message}
-                    </Text>
-                  ) : null}
+                  <CenteredHeading title={title} message={message} />
                 </View>
                 {children}
                 {!hasSideKeypad && keypad}

@@ -4,8 +4,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing, type Tone } from '../../theme';
 import { Button } from './Button';
+import { CenteredHeading } from './CenteredHeading';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -26,7 +26,7 @@ export function EmptyState({
   title,
   message,
   tone,
-  titleVariant = 'heading',
+  titleVariant,
   iconSize = 'large',
   action,
   children,
@@ -36,16 +36,7 @@ export function EmptyState({
   return (
     <View style={[styles.container, isShort && styles.compact, style]}>
       <IconTile icon={icon} tone={tone} size={isShort ? 'small' : iconSize} />
-      <View style={styles.text}>
-        <Text role="heading" variant={titleVariant} align="center">
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textSecondary" align="center">
-            {message}
-          </Text>
-        ) : null}
-      </View>
+      <CenteredHeading title={title} message={message} variant={titleVariant} />
       {children}
       {action && (
         <Button
@@ -68,6 +59,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   compact: { gap: spacing.sm, paddingVertical: 0 },
-  text: { width: '100%', maxWidth: 400, gap: spacing.xs },
   action: { paddingHorizontal: 20 },
 });

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { Text } from './Text';
+
+interface CenteredHeadingProps {
+  title: string;
+  message?: string;
+  variant?: 'heading' | 'title';
+}
+
+export function CenteredHeading({
+  title,
+  message,
+  variant = 'heading',
+}: CenteredHeadingProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <Text role="heading" variant={variant} align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: '100%', maxWidth: 400, gap: spacing.xs },
+});
