@@ -1,0 +1,142 @@
+import { z } from 'zod';
+import type { ReceivedPage } from '../../api/catalogApi';
+import { MAX_PRODUCT_COUNT, productSchema, type Product } from '../../domain/product';
+import { forEachInBatches } from '../../utils/forEachInBatches';
+import type { CatalogSession } from './productCache';
+import type { FullSync, SyncState } from './syncState';
+import { catalogMetadataReceived } from '../slices/catalogSlice';
+import { catalogSyncProgressed } from '../slices/catalogSyncSlice';
+import {
+  productsChanged,
+  selectProductById,
+  selectProductCount,
+  selectShards,
+  type ProductChanges,
+} from '../slices/productsSlice';
+import type { AppThunk, RootState } from '../types';
+
+/** Keeps one action short, even when it copies every shard of the largest catalog. */
+const MAX_CHANGES_PER_ACTION = 500;
+
+const identifierSchema = z.string().min(1).optional().catch(undefined);
+/** What can still identify a malformed product. */
+const identitySchema = z.object({ id: identifierSchema, sku: identifierSchema }).catch({});
+
+function recordSkippedProduct(syncState: SyncState, item: unknown): void {
+  const { id, sku } = identitySchema.parse(item);
+  if (id !== undefined) {
+    syncState.skippedIds.add(id);
+    return;
+  }
+  syncState.skippedWithoutIdCount += 1;
+  if (sku !== undefined) {
+    syncState.fullSync?.skippedSkus.add(sku);
+  }
+}
+
+async function parseProducts(syncState: SyncState, items: unknown[]): Promise<Product[]> {
+  const products: Product[] = [];
+  await forEachInBatches(items, item => {
+    const parsed = productSchema.safeParse(item);
+    if (parsed.success) {
+      products.push(parsed.data);
+      syncState.skippedIds.delete(parsed.data.id);
+      syncState.fullSync?.receivedIds.add(parsed.data.id);
+    } else {
+      recordSkippedProduct(syncState, item);
+    }
+  });
+  return products;
+}
+
+/** Leaves out the new products that would take the catalog above `MAX_PRODUCT_COUNT`. */
+function limitProducts(state: RootState, products: Product[]): Product[] {
+  let capacity = MAX_PRODUCT_COUNT - selectProductCount(state);
+  return products.length <= capacity
+    ? products
+    : products.filter(product => selectProductById(state, product.id) || capacity-- > 0);
+}
+
+function splitIntoChunks<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / MAX_CHANGES_PER_ACTION) }, (_, index) =>
+    items.slice(index * MAX_CHANGES_PER_ACTION, (index + 1) * MAX_CHANGES_PER_ACTION),
+  );
+}
+
+function dispatchChanges(chunks: ProductChanges[], signal: AbortSignal): AppThunk<Promise<void>> {
+  return dispatch =>
+    forEachInBatches(chunks, changes => {
+      if (!signal.aborted) {
+        dispatch(productsChanged(changes));
+      }
+    });
+}
+
+function setProducts(allProducts: Product[], signal: AbortSignal): AppThunk<Promise<void>> {
+  const chunks = splitIntoChunks(allProducts).map(products => ({ products, removedIds: [] }));
+  return dispatchChanges(chunks, signal);
+}
+
+function removeProducts(ids: string[], signal: AbortSignal): AppThunk<Promise<void>> {
+  const chunks = splitIntoChunks(ids).map(removedIds => ({ products: [], removedIds }));
+  return dispatchChanges(chunks, signal);
+}
+
+/** Returns the cached products that a completed full sync neither returned nor skipped. */
+async function findStaleIds(state: RootState, syncState: SyncState, fullSync: FullSync) {
+  const { receivedIds, skippedSkus } = fullSync;
+  const staleIds: string[] = [];
+  // A server that sends only malformed products says nothing about what the catalog holds.
+  if (receivedIds.size === 0 && countSkippedProducts(syncState) > 0) {
+    return staleIds;
+  }
+  await forEachInBatches(selectShards(state), shard =>
+    shard.forEach(({ id, sku }) => {
+      if (!receivedIds.has(id) && !syncState.skippedIds.has(id) && !skippedSkus.has(sku)) {
+        staleIds.push(id);
+      }
+    }),
+  );
+  return staleIds;
+}
+
+function countSkippedProducts(syncState: SyncState): number {
+  return syncState.skippedIds.size + syncState.skippedWithoutIdCount;
+}
+
+/** Applies a page and advances the cursor. Dispatches nothing once the session has ended. */
+export function applyCatalogPage(
+  { syncState, signal }: CatalogSession,
+  page: ReceivedPage,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (signal.aborted) {
+      return;
+    }
+    const { pricingRules, loyaltyRewards, storeProfile, deletedProductIds } = page;
+    dispatch(catalogMetadataReceived({ pricingRules, loyaltyRewards, storeProfile }));
+
+    deletedProductIds.forEach(id => syncState.skippedIds.delete(id));
+    await dispatch(removeProducts(deletedProductIds, signal));
+
+    const parsedProducts = await parseProducts(syncState, page.products);
+    const products = limitProducts(getState(), parsedProducts);
+    syncState.isOverLimit ||= products.length < parsedProducts.length;
+    await dispatch(setProducts(products, signal));
+
+    const { fullSync } = syncState;
+    syncState.receivedCount = fullSync?.receivedIds.size ?? syncState.receivedCount;
+    if (fullSync && !page.hasMore) {
+      const removedIds = await findStaleIds(getState(), syncState, fullSync);
+      await dispatch(removeProducts(removedIds, signal));
+      syncState.fullSync = null;
+    }
+    syncState.cursor = page.cursor;
+
+    if (!signal.aborted) {
+      const { receivedCount, isOverLimit } = syncState;
+      const skippedCount = countSkippedProducts(syncState);
+      dispatch(catalogSyncProgressed({ receivedCount, skippedCount, isOverLimit }));
+    }
+  };
+}

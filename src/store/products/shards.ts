@@ -1,0 +1,16 @@
+import type { Product } from '../../domain/product';
+
+export const SHARD_COUNT = 64;
+export const SHARD_INDEXES = Array.from({ length: SHARD_COUNT }, (_, index) => index);
+
+/** Products by id. */
+export type Shard = ReadonlyMap<string, Product>;
+
+/** FNV-1a. Stored shards depend on it, so a change needs a new `SHARD_VERSION`. */
+export function getShardIndex(productId: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < productId.length; index++) {
+    hash = Math.imul(hash ^ productId.charCodeAt(index), 0x01000193);
+  }
+  return (hash >>> 16) % SHARD_COUNT;
+}

@@ -1,0 +1,102 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { storeDataCleared } from '../actions';
+
+const PRODUCT_LIMIT_MESSAGE =
+  'The catalog has more than 200,000 products. This register holds only the first 200,000.';
+const WRITE_FAILURE_MESSAGE =
+  'The catalog could not be saved on this device, so it may be incomplete offline. Free some storage space.';
+
+export type CatalogSyncStatus = 'idle' | 'syncing' | 'synced' | 'failed';
+
+export interface SyncProgress {
+  /** Products received since the last full sync started, not counting later changes. */
+  receivedCount: number;
+  /** Malformed products that the server still lists. */
+  skippedCount: number;
+  isOverLimit: boolean;
+}
+
+export interface CatalogSyncState extends SyncProgress {
+  status: CatalogSyncStatus;
+  /** Why the last sync failed. Kept during the next one, so that a message does not flicker. */
+  syncFailureMessage: string | null;
+  hasWriteFailed: boolean;
+  /** Increases when search results may have changed. */
+  searchIndexVersion: number;
+  /** True while search results may be incomplete. */
+  isIndexing: boolean;
+}
+
+const initialState: CatalogSyncState = {
+  status: 'idle',
+  receivedCount: 0,
+  skippedCount: 0,
+  isOverLimit: false,
+  syncFailureMessage: null,
+  hasWriteFailed: false,
+  searchIndexVersion: 0,
+  isIndexing: false,
+};
+
+const catalogSyncSlice = createSlice({
+  name: 'catalogSync',
+  initialState,
+  reducers: {
+    catalogSyncStarted(state) {
+      state.status = 'syncing';
+    },
+    catalogSyncProgressed(state, { payload }: PayloadAction<SyncProgress>) {
+      Object.assign(state, payload);
+    },
+    catalogSynced(state) {
+      state.status = 'synced';
+      state.syncFailureMessage = null;
+    },
+    catalogSyncFailed(state, { payload }: PayloadAction<string>) {
+      state.status = 'failed';
+      state.syncFailureMessage = payload;
+    },
+    shardWriteHealthChanged(state, { payload: isHealthy }: PayloadAction<boolean>) {
+      state.hasWriteFailed = !isHealthy;
+    },
+    searchIndexUpdated(state, { payload }: PayloadAction<{ isComplete: boolean }>) {
+      state.searchIndexVersion += 1;
+      state.isIndexing = !payload.isComplete;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(storeDataCleared, state => ({
+      ...initialState,
+      searchIndexVersion: state.searchIndexVersion + 1,
+    }));
+  },
+  selectors: {
+    selectCatalogSyncStatus: state => state.status,
+    selectReceivedProductCount: state => state.receivedCount,
+    selectSkippedProductCount: state => state.skippedCount,
+    selectCatalogFailureMessage: state =>
+      state.syncFailureMessage ??
+      (state.isOverLimit ? PRODUCT_LIMIT_MESSAGE : null) ??
+      (state.hasWriteFailed ? WRITE_FAILURE_MESSAGE : null),
+    selectSearchIndexVersion: state => state.searchIndexVersion,
+    selectIsIndexing: state => state.isIndexing,
+  },
+});
+
+export const catalogSyncReducer = catalogSyncSlice.reducer;
+export const {
+  catalogSyncStarted,
+  catalogSyncProgressed,
+  catalogSynced,
+  catalogSyncFailed,
+  shardWriteHealthChanged,
+  searchIndexUpdated,
+} = catalogSyncSlice.actions;
+export const {
+  selectCatalogSyncStatus,
+  selectReceivedProductCount,
+  selectSkippedProductCount,
+  selectCatalogFailureMessage,
+  selectSearchIndexVersion,
+  selectIsIndexing,
+} = catalogSyncSlice.selectors;

@@ -1,0 +1,31 @@
+const NO_VALUES: readonly never[] = [];
+
+/** Maps a string to a list of values, in insertion order. */
+export class MultiMap<Value> {
+  private readonly valuesByKey = new Map<string, Value[]>();
+
+  get(key: string): readonly Value[] {
+    return this.valuesByKey.get(key) ?? NO_VALUES;
+  }
+
+  /** Adding the same value to a key twice in a row has no effect. */
+  add(key: string, value: Value): void {
+    const values = this.valuesByKey.get(key);
+    if (!values) {
+      this.valuesByKey.set(key, [value]);
+    } else if (values[values.length - 1] !== value) {
+      values.push(value);
+    }
+  }
+
+  delete(key: string, value: Value): void {
+    const values = this.valuesByKey.get(key) ?? [];
+    const index = values.indexOf(value);
+    if (index >= 0) {
+      values.splice(index, 1);
+    }
+    if (values.length === 0) {
+      this.valuesByKey.delete(key);
+    }
+  }
+}
