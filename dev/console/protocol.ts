@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { productSchema, type Product } from '../../src/domain/product';
+import type { PrinterFault } from '../printer/fakePrinter';
+import type { PrintedReceipt } from '../printer/printedReceipt';
+
+export const CONSOLE_API_PREFIX = '/console-api';
+
+export const PRINTER_FAULT_LABELS: Record<PrinterFault, string> = {
+  paper_out: 'Paper out',
+  cover_open: 'Cover open',
+  ignores_status: 'Ignores status',
+  single_connection: 'One connection',
+  queues_connections: 'Queues connections',
+  resets_mid_job: 'Resets mid-job',
+};
+
+export const serverFaultNameSchema = z.enum([
+  'Slow responses',
+  'Sale request lost',
+  'Sale response lost',
+  'Sale gets a 500',
+  'Sale refused',
+  'Sale gets HTML',
+]);
+
+export type ServerFaultName = z.infer<typeof serverFaultNameSchema>;
+
+export const commandSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('set_power'),
+    device: z.enum(['server', 'printer']),
+    isOn: z.boolean(),
+  }),
+  z.object({
+    type: z.literal('set_printer_fault'),
+    fault: z.string(),
+    isActive: z.boolean(),
+  }),
+  z.object({ type: z.literal('set_server_fault'), fault: serverFaultNameSchema.nullable() }),
+  z.object({ type: z.enum(['expire_sessions', 'revoke_devices']) }),
+  z.object({
+    type: z.literal('update_product'),
+    productId: z.string(),
+    changes: productSchema.pick({ price: true, stockQty: true }).partial(),
+  }),
+]);
+
+export type Command = z.infer<typeof commandSchema>;
+
+/** Sends a command, and shows `successMessage` once it has been applied. */
+export type SendCommand = (command: Command, successMessage?: string) => void;
+
+export interface ConsoleState {
+  server: { address: string; isOn: boolean; fault: ServerFaultName | null };
+  printer: { address: string; isOn: boolean; faults: string[] };
+  drawerPulseCount: number;
+  receiptCount: number;
+  /** The latest receipts, newest first. */
+  receipts: PrintedReceipt[];
+  /** The first products whose name contains the request's `productQuery`. */
+  products: Product[];
+}

@@ -1,0 +1,47 @@
+import { createStore, del, get, set } from 'idb-keyval';
+import scanFailureUrl from '../../assets/sounds/scan_failure.wav';
+import scanSuccessUrl from '../../assets/sounds/scan_success.wav';
+import type { DeviceAdapters, KeyValueStorage, SoundName } from '../../src/adapters/types';
+import { bridgeTcp } from './bridgeTcp';
+import { PreviewCameraView } from './PreviewCameraView';
+import { deviceOptions } from './previewOptions';
+
+const TABLET_MIN_SHORTER_SIDE = 600;
+
+const SOUND_URLS: Record<SoundName, string> = {
+  scan_success: scanSuccessUrl,
+  scan_failure: scanFailureUrl,
+};
+
+function createIndexedDbStorage(databaseName: string): KeyValueStorage {
+  const store = createStore(databaseName, 'entries');
+  return {
+    getItem: async key => (await get<string>(key, store)) ?? null,
+    setItem: (key, value) => set(key, value, store),
+    removeItem: key => del(key, store),
+  };
+}
+
+function playSound(name: SoundName): void {
+  // Playback is refused on a machine without audio output, and before the first user gesture.
+  new Audio(SOUND_URLS[name]).play().catch(error => console.info(`Cannot play ${name}`, error));
+}
+
+export const browserAdapters: DeviceAdapters = {
+  storage: createIndexedDbStorage('tillway-storage'),
+  secureStorage: createIndexedDbStorage('tillway-secure-storage'),
+  tcp: bridgeTcp,
+  camera: {
+    requestPermission: async () => (deviceOptions.camera === 'denied' ? 'denied' : 'granted'),
+    getCapabilities: () => (deviceOptions.camera === 'none' ? null : { hasTorch: true }),
+    CameraView: PreviewCameraView,
+  },
+  network: { getNetworkType: async () => deviceOptions.network },
+  deviceInfo: {
+    getDeviceName: async () => 'Front counter',
+    isTablet: () => Math.min(window.innerWidth, window.innerHeight) >= TABLET_MIN_SHORTER_SIDE,
+  },
+  sound: { playSound },
+  // A desktop browser has no vibration motor.
+  haptics: { triggerHaptic: () => {} },
+};

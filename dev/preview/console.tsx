@@ -1,0 +1,4 @@
+import { ConsolePage } from '../console/ConsolePage';
+import { renderPage } from './renderPage';
+
+renderPage(<ConsolePage />);

@@ -1,0 +1,46 @@
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import { test as baseTest } from '../../e2e/support/fixtures';
+
+export { expect } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../../build/screenshots');
+const QUIET_PERIOD_MS = 150;
+/** Skeletons and the scan line animate forever, so the wait for a still page is bounded. */
+const MAX_WAIT_MS = 1_000;
+
+/** Reanimated animates by writing styles on each frame, which Playwright cannot fast-forward. */
+function waitUntilStill(page: Page): Promise<void> {
+  return page.evaluate(
+    ([quietPeriodMs, maxWaitMs]) =>
+      new Promise<void>(resolve => {
+        let quietTimer = setTimeout(resolve, quietPeriodMs);
+        const observer = new MutationObserver(() => {
+          clearTimeout(quietTimer);
+          quietTimer = setTimeout(resolve, quietPeriodMs);
+        });
+        observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+        setTimeout(() => {
+          observer.disconnect();
+          resolve();
+        }, maxWaitMs);
+      }),
+    [QUIET_PERIOD_MS, MAX_WAIT_MS],
+  );
+}
+
+export const test = baseTest.extend<{
+  /** Writes the page to build/screenshots/<layout>/<name>.png. */
+  capture: (name: string) => Promise<void>;
+}>({
+  capture: async ({ page }, provide, { project }) => {
+    await provide(async name => {
+      await page.evaluate(() => document.fonts.ready);
+      await waitUntilStill(page);
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
+        animations: 'disabled',
+      });
+    });
+  },
+});
