@@ -244,3 +244,6 @@ select {
     top / 156px 40px no-repeat;
   text-align: center;
 }
+.receipt span {
+  display: inline-block;
+}

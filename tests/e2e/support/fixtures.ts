@@ -46,8 +46,8 @@ export const test = baseTest.extend<Fixtures>({
 
   // Automatic, so that every test fails on a console error or a request to another origin.
   allowNetworkFailures: [
-    async ({ server, baseURL = '', context }, provide) => {
-      const monitor = monitorPages(context, [baseURL, server.url]);
+    async ({ server, baseURL, context }, provide) => {
+      const monitor = monitorPages(context, [String(baseURL), server.url]);
       await provide(monitor.allowNetworkFailures);
       expect(monitor.getViolations(), 'console errors and outside requests').toEqual([]);
     },
