@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { AdaptersContext } from './adapters/AdaptersContext';
+import type { DeviceAdapters } from './adapters/types';
+import { HardwareScannerProvider } from './components/scanner/HardwareScannerProvider';
+import { OverlayProvider } from './components/ui/OverlayProvider';
+import { DEFAULT_CONFIG, type AppConfig } from './config';
+import { ConfigContext } from './hooks/useConfig';
+import { useStoreLifecycle } from './hooks/useStoreLifecycle';
+import { AppContent } from './navigation/AppContent';
+import { LaunchScreen } from './screens/LaunchScreen';
+
+interface AppProps {
+  adapters: DeviceAdapters;
+  config?: AppConfig;
+}
+
+export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactElement {
+  const { store, restartStore } = useStoreLifecycle(adapters, config);
+  if (store === null) {
+    return <LaunchScreen />;
+  }
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <AdaptersContext value={adapters}>
+            <ConfigContext value={config}>
+              <Provider store={store}>
+                <HardwareScannerProvider>
+                  <OverlayProvider>
+                    <AppContent onRestart={restartStore} />
+                  </OverlayProvider>
+                </HardwareScannerProvider>
+              </Provider>
+            </ConfigContext>
+          </AdaptersContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

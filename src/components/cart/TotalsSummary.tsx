@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getSignedAmount } from '../../domain/totals';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useMoney } from '../../hooks/useMoney';
+import { selectCartTotals } from '../../store/selectors/cartSelectors';
+import { spacing } from '../../theme';
+import { SummaryRow } from '../ui/SummaryRow';
+
+/** The current cart's subtotal, each discount and fee, tax and total. */
+export function TotalsSummary(): ReactElement {
+  const money = useMoney();
+  const { subtotal, adjustments, taxTotal, total } = useAppSelector(selectCartTotals);
+  return (
+    <View style={styles.rows}>
+      <SummaryRow label="Subtotal" value={money.format(subtotal)} />
+      {adjustments.map(adjustment => (
+        <SummaryRow
+          key={`${adjustment.kind} ${adjustment.id}`}
+          label={adjustment.name}
+          value={money.format(getSignedAmount(adjustment))}
+          valueColor={adjustment.kind === 'fee' ? 'text' : 'success'}
+        />
+      ))}
+      <SummaryRow label="Tax" value={money.format(taxTotal)} />
+      <SummaryRow variant="strong" label="Total" value={money.format(total)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { gap: spacing.xs } });

@@ -1,0 +1,33 @@
+import Printer from 'lucide-react-native/icons/printer';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useLayout } from '../../hooks/useLayout';
+import { selectPrinterState, type PrinterState } from '../../store/selectors/printerSelectors';
+import type { Tone } from '../../theme';
+import { StatusBadge } from '../ui/StatusBadge';
+
+export const PRINTER_APPEARANCES: Record<
+  PrinterState,
+  { label: string; longLabel: string; tone: Tone }
+> = {
+  not_set_up: { label: 'Not set up', longLabel: 'Printer not set up', tone: 'neutral' },
+  checking: { label: 'Checking', longLabel: 'Checking printer', tone: 'neutral' },
+  ready: { label: 'Ready', longLabel: 'Printer ready', tone: 'neutral' },
+  printing: { label: 'Printing', longLabel: 'Printing', tone: 'info' },
+  unreachable: { label: 'Unreachable', longLabel: 'Printer unreachable', tone: 'warning' },
+  paper_out: { label: 'Paper out', longLabel: 'Printer out of paper', tone: 'warning' },
+  cover_open: { label: 'Cover open', longLabel: 'Printer cover open', tone: 'warning' },
+};
+
+export function PrinterBadge(): ReactElement {
+  const { isTablet } = useLayout();
+  const { label, longLabel, tone } = PRINTER_APPEARANCES[useAppSelector(selectPrinterState)];
+  return (
+    <StatusBadge
+      icon={Printer}
+      label={isTablet ? longLabel : label}
+      tone={tone}
+      aria-label={longLabel}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useLayout } from '../../hooks/useLayout';
+import { ConnectionBadge } from './ConnectionBadge';
+import { PrinterBadge } from './PrinterBadge';
+
+/** A header's trailing badges: the connection, and on a tablet the printer too. */
+export function StatusBadges(): ReactElement {
+  const { isTablet } = useLayout();
+  return (
+    <>
+      <ConnectionBadge />
+      {isTablet && <PrinterBadge />}
+    </>
+  );
+}

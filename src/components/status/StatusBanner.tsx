@@ -1,0 +1,93 @@
+import type { LucideIcon } from 'lucide-react-native';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayout } from '../../hooks/useLayout';
+import { selectIsWriteHealthy } from '../../store/slices/appSlice';
+import { selectIsOffline, selectOfflineSince } from '../../store/slices/connectionSlice';
+import { colors, spacing } from '../../theme';
+import { formatDayAndTime } from '../../utils/formatTime';
+import { Icon } from '../ui/Icon';
+import { LinkButton } from '../ui/LinkButton';
+import { Text } from '../ui/Text';
+
+interface BannerProps {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  children?: ReactNode;
+}
+
+function Banner({ icon, title, message, children }: BannerProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { isPhoneLandscape } = useLayout();
+  const padding = {
+    paddingLeft: insets.left + spacing.lg,
+    paddingRight: insets.right + spacing.lg,
+  };
+  return (
+    <View style={[styles.banner, padding]}>
+      <Icon icon={icon} color="textInverse" />
+      <View accessible role="alert" style={[styles.text, isPhoneLandscape && styles.inlineText]}>
+        <Text weight="semibold" color="textInverse">
+          {title}
+        </Text>
+        <Text variant="caption" color="textInverse" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The red strip under a header, while the server is unreachable or storage writes fail. */
+export function StatusBanner(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const offlineSince = useAppSelector(selectOfflineSince);
+  const isWriteHealthy = useAppSelector(selectIsWriteHealthy);
+
+  if (!isWriteHealthy) {
+    return (
+      <Banner
+        icon={HardDrive}
+        title="This device cannot save"
+        message="Keep the app open and free up some storage space."
+      />
+    );
+  }
+  if (!isOffline) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={WifiOff}
+      title={offlineSince ? `Offline since ${formatDayAndTime(offlineSince)}` : 'Offline'}
+      message="You can build and hold orders, but not take payment."
+    >
+      <LinkButton
+        label="Pair again"
+        color="textInverse"
+        weight="semibold"
+        onPress={() => navigation.navigate('PairAgain')}
+      />
+    </Banner>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    backgroundColor: colors.error,
+  },
+  text: { flex: 1, paddingVertical: spacing.sm },
+  inlineText: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,9 @@
+import type { Result } from '../../utils/result';
+import { showToast } from './showToast';
+
+/** Shows the message of a failed `result` in a toast. */
+export function showFailure(result: Result<unknown>): void {
+  if (!result.ok) {
+    showToast({ tone: 'error', message: result.error.message });
+  }
+}

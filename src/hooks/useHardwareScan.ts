@@ -1,0 +1,35 @@
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import { useIsScreenFocused } from './useIsScreenFocused';
+
+export type ScanHandler = (scan: string) => void;
+
+/** Each method returns the function that undoes it. */
+export interface HardwareScanner {
+  /** Sends scans to `handler`. The handler that was added last wins. */
+  addHandler(handler: ScanHandler): () => void;
+  /** Stops the hidden input from taking the keyboard focus back. */
+  releaseFocus(): () => void;
+}
+
+export const HardwareScannerContext = createContext<HardwareScanner | null>(null);
+
+/** Receives hardware scans while the screen is focused. Without a handler, a scan is rejected. */
+export function useHardwareScan(onScan: ScanHandler): void {
+  const scanner = useContext(HardwareScannerContext);
+  const isScreenFocused = useIsScreenFocused();
+  const handleScan = useEffectEvent(onScan);
+  useEffect(
+    () => (isScreenFocused ? scanner?.addHandler(scan => handleScan(scan)) : undefined),
+    [isScreenFocused, scanner],
+  );
+}
+
+/** Leaves the keyboard focus to a visible text field while `isFieldFocused`. */
+export function useScannerFocusRelease(isFieldFocused: boolean): void {
+  const scanner = useContext(HardwareScannerContext);
+  const isScreenFocused = useIsScreenFocused();
+  useEffect(
+    () => (isFieldFocused && isScreenFocused ? scanner?.releaseFocus() : undefined),
+    [isFieldFocused, isScreenFocused, scanner],
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../hooks/storeHooks';
+import { useForegroundTracking } from '../hooks/useForegroundTracking';
+import { LaunchScreen } from '../screens/LaunchScreen';
+import { StorageErrorScreen } from '../screens/StorageErrorScreen';
+import { selectAppStatus } from '../store/slices/appSlice';
+import { ErrorBoundary } from './ErrorBoundary';
+import { RootNavigator } from './RootNavigator';
+
+/** Shows the navigator once stored data has loaded. */
+export function AppContent({ onRestart }: { onRestart: () => void }): ReactElement {
+  const status = useAppSelector(selectAppStatus);
+  useForegroundTracking();
+
+  switch (status) {
+    case 'starting':
+      return <LaunchScreen />;
+    case 'load_failed':
+      return <StorageErrorScreen onRestart={onRestart} />;
+    case 'ready':
+      return (
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+      );
+  }
+}

@@ -1,0 +1,23 @@
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import { RenderErrorScreen } from '../screens/RenderErrorScreen';
+
+interface ErrorBoundaryState {
+  hasError: boolean;
+}
+
+/** Sits below the store, so that a render error loses no cart and interrupts no request. */
+export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+  state: ErrorBoundaryState = { hasError: false };
+
+  static getDerivedStateFromError(): ErrorBoundaryState {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    return this.state.hasError ? (
+      <RenderErrorScreen onContinue={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}

@@ -1,0 +1,91 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ConnectionAnnouncer } from '../components/status/ConnectionAnnouncer';
+import { useAppSelector } from '../hooks/storeHooks';
+import { CartScreen } from '../screens/CartScreen';
+import { CashDrawerScreen } from '../screens/CashDrawerScreen';
+import { CheckoutScreen } from '../screens/CheckoutScreen';
+import { CloseRegisterScreen } from '../screens/CloseRegisterScreen';
+import { CustomerScreen } from '../screens/CustomerScreen';
+import { DiscountsScreen } from '../screens/DiscountsScreen';
+import { HeldOrdersScreen } from '../screens/HeldOrdersScreen';
+import { PairingScreen } from '../screens/PairingScreen';
+import { RecentSalesScreen } from '../screens/RecentSalesScreen';
+import { RegisterOpenScreen } from '../screens/RegisterOpenScreen';
+import { SaleDetailScreen } from '../screens/SaleDetailScreen';
+import { ScannerScreen } from '../screens/ScannerScreen';
+import { SellScreen } from '../screens/SellScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { ShiftReportScreen } from '../screens/ShiftReportScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { selectCashier } from '../store/slices/authSlice';
+import { selectCart } from '../store/slices/cartsSlice';
+import { selectServerPairing } from '../store/slices/pairingSlice';
+import { selectRegisterSession } from '../store/slices/registerSlice';
+import type { RootState } from '../store/types';
+import { colors } from '../theme';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.background },
+};
+
+/** Checkout appears without a transition, and a swipe must not leave a payment in flight. */
+const CHECKOUT_OPTIONS = { animation: 'none', gestureEnabled: false } as const;
+
+function selectStage(state: RootState): 'unpaired' | 'signed_out' | 'closed' | 'open' {
+  if (selectServerPairing(state) === null) {
+    return 'unpaired';
+  }
+  if (selectCashier(state) === null) {
+    return 'signed_out';
+  }
+  return selectRegisterSession(state) === null ? 'closed' : 'open';
+}
+
+/** The store's state decides which screens exist. A changed `navigationKey` closes its screens. */
+export function RootNavigator(): ReactElement {
+  const stage = useAppSelector(selectStage);
+  const cartId = useAppSelector(state => selectCart(state).id);
+  const pairedAt = useAppSelector(state => selectServerPairing(state)?.pairedAt);
+
+  return (
+    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+      {stage !== 'unpaired' && <ConnectionAnnouncer />}
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {stage === 'unpaired' && <Stack.Screen name="Pairing" component={PairingScreen} />}
+        {stage === 'signed_out' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {stage === 'closed' && <Stack.Screen name="RegisterOpen" component={RegisterOpenScreen} />}
+        {stage === 'open' && (
+          <>
+            <Stack.Screen name="Sell" component={SellScreen} />
+            <Stack.Group navigationKey={cartId}>
+              <Stack.Screen name="Cart" component={CartScreen} />
+              <Stack.Screen name="Scanner" component={ScannerScreen} />
+              <Stack.Screen name="Customer" component={CustomerScreen} />
+              <Stack.Screen name="Discounts" component={DiscountsScreen} />
+              <Stack.Screen name="HeldOrders" component={HeldOrdersScreen} />
+              <Stack.Screen name="Checkout" component={CheckoutScreen} options={CHECKOUT_OPTIONS} />
+            </Stack.Group>
+            <Stack.Screen name="SwitchCashier" component={SignInScreen} />
+            <Stack.Screen name="RecentSales" component={RecentSalesScreen} />
+            <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
+            <Stack.Screen name="CashDrawer" component={CashDrawerScreen} />
+            <Stack.Screen name="ShiftReport" component={ShiftReportScreen} />
+            <Stack.Screen name="CloseRegister" component={CloseRegisterScreen} />
+          </>
+        )}
+        <Stack.Group navigationKey={`${stage} ${pairedAt}`}>
+          {stage !== 'unpaired' && <Stack.Screen name="PairAgain" component={PairingScreen} />}
+          {(stage === 'closed' || stage === 'open') && (
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          )}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

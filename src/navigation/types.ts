@@ -1,0 +1,35 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type RootStackParamList = {
+  Pairing: undefined;
+  PairAgain: undefined;
+  SignIn: undefined;
+  SwitchCashier: undefined;
+  RegisterOpen: undefined;
+  Settings: undefined;
+  /** `searchText` fills the search field. */
+  Sell: { searchText?: string } | undefined;
+  Cart: undefined;
+  Scanner: undefined;
+  Customer: undefined;
+  Discounts: undefined;
+  HeldOrders: undefined;
+  /** Payment, then Receipt Done. */
+  Checkout: undefined;
+  RecentSales: undefined;
+  SaleDetail: { saleId: string };
+  CashDrawer: undefined;
+  /** A signed-in manager needs no `approvalId`. */
+  ShiftReport: { approvalId?: string };
+  CloseRegister: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type AppNavigation = NativeStackNavigationProp<RootStackParamList>;

@@ -1,0 +1,100 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { ConfirmDialog } from '../components/ui/ConfirmDialog';
+import { EmptyState } from '../components/ui/EmptyState';
+import { ErrorText } from '../components/ui/ErrorText';
+import { Screen } from '../components/ui/Screen';
+import { SummaryRow } from '../components/ui/SummaryRow';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import type { LoadFailure } from '../store/persistence/persistence';
+import { selectLoadFailures } from '../store/slices/appSlice';
+import { discardUnreadableData } from '../store/thunks/lifecycleThunks';
+
+const DATA_LABELS: Record<LoadFailure['name'], string> = {
+  auth: 'Sign-in',
+  carts: 'Cart and unsent orders',
+  catalog: 'Discounts and rewards',
+  pairing: 'Server pairing',
+  printerSettings: 'Printer settings',
+  register: 'Register session',
+  tokens: 'Pairing key',
+};
+
+const REASON_LABELS: Record<LoadFailure['reason'], string> = {
+  unreadable: 'Cannot be read',
+  damaged: 'Damaged',
+  newer_version: 'Newer version',
+};
+
+const NEWER_VERSION_TEXT = {
+  title: 'Update Tillway',
+  message:
+    'A newer version of the app saved this data. Nothing was changed. Install that version to carry on.',
+};
+
+const UNREADABLE_TEXT = {
+  title: 'Saved data did not open',
+  message:
+    'Nothing was changed. Try again, or restart this device. Finished sales are safe on the store server.',
+};
+
+export function StorageErrorScreen({ onRestart }: { onRestart: () => void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const failures = useAppSelector(selectLoadFailures);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discard = useAsyncAction(
+    () => dispatch(discardUnreadableData()),
+    () => {
+      setIsConfirming(false);
+      onRestart();
+    },
+  );
+  const isNewerVersion = failures.some(({ reason }) => reason === 'newer_version');
+
+  return (
+    <Screen
+      footer={
+        <>
+          {!isNewerVersion && (
+            <Button
+              variant="destructive"
+              label="Continue without it"
+              onPress={() => setIsConfirming(true)}
+            />
+          )}
+          <Button label="Try again" onPress={onRestart} />
+        </>
+      }
+    >
+      <EmptyState
+        icon={HardDrive}
+        tone="warning"
+        titleVariant="title"
+        {...(isNewerVersion ? NEWER_VERSION_TEXT : UNREADABLE_TEXT)}
+      />
+      <Card>
+        {failures.map(({ name, reason }) => (
+          <SummaryRow key={name} label={DATA_LABELS[name]} value={REASON_LABELS[reason]} />
+        ))}
+      </Card>
+      {isConfirming && (
+        <ConfirmDialog
+          icon={Trash2}
+          tone="error"
+          title="Continue without this data?"
+          message="The register starts without the data listed. If a payment was in progress, check the admin server before taking it again."
+          confirmLabel="Remove and continue"
+          busy={discard.isBusy}
+          onConfirm={discard.run}
+          onCancel={() => setIsConfirming(false)}
+        >
+          <ErrorText message={discard.failure?.message ?? null} align="center" />
+        </ConfirmDialog>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { expect, type Page } from '@playwright/test';
+import { CASHIER, PAIRING_CODE, type Login } from '../../../dev/fixtures';
+import type { FakeServer } from '../../../dev/server/fakeServer';
+
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function pressDigits(page: Page, digits: string): Promise<void> {
+  for (const digit of digits) {
+    await pressButton(page, digit);
+  }
+}
+
+export async function pairDevice(page: Page, server: FakeServer): Promise<void> {
+  await page.getByRole('textbox', { name: 'Server address' }).fill(server.host);
+  await page.getByRole('textbox', { name: 'Port' }).fill(String(server.port));
+  await page.getByRole('textbox', { name: 'Pairing code' }).fill(PAIRING_CODE);
+  await pressButton(page, 'Pair device');
+}
+
+export async function signIn(page: Page, login: Login = CASHIER): Promise<void> {
+  await pressDigits(page, login.pin);
+  await pressButton(page, 'Sign in');
+}
+
+/** Opens the register with a float of 100.00. */
+export async function openRegister(page: Page): Promise<void> {
+  await page.getByRole('radio', { name: '$100' }).click();
+  await pressButton(page, 'Open register');
+  await expect(page.getByRole('button', { name: /^Pay/ })).toBeVisible();
+}
+
+/** Goes from a fresh install to Sell. `query` holds preview options: "?pressGuardMs=0". */
+export async function startShift(
+  page: Page,
+  server: FakeServer,
+  { login = CASHIER, query = '' } = {},
+): Promise<void> {
+  await page.goto(`/${query}`);
+  await pairDevice(page, server);
+  await signIn(page, login);
+  await openRegister(page);
+}

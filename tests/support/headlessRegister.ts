@@ -1,0 +1,86 @@
+import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
+import { CASHIER, PAIRING_CODE, type Login } from '../../dev/fixtures';
+import type { FakeServer } from '../../dev/server/fakeServer';
+import type { AppConfig } from '../../src/config';
+import { createStore } from '../../src/store/createStore';
+import { selectCatalogSyncedAt } from '../../src/store/slices/catalogSlice';
+import { signIn } from '../../src/store/thunks/authThunks';
+import { setForeground } from '../../src/store/thunks/lifecycleThunks';
+import { pairDevice } from '../../src/store/thunks/pairingThunks';
+import { openRegister } from '../../src/store/thunks/registerThunks';
+import type { AppDispatch, RootState } from '../../src/store/types';
+import type { Result } from '../../src/utils/result';
+import { addCleanup, TEST_CONFIG } from './testStore';
+import { waitUntil } from './waitUntil';
+
+/** The real store, thunks, client and persistence of one device, without screens. */
+export interface HeadlessRegister {
+  adapters: FakeAdapters;
+  dispatch: AppDispatch;
+  getState(): RootState;
+  /** Ends the process abruptly: whatever is not in storage yet is lost. */
+  kill(): void;
+  /** Sends the app to the background, which writes everything, then ends the process. */
+  quit(): Promise<void>;
+}
+
+export interface RegisterOptions {
+  /** Pass those of a stopped register to restart it. */
+  adapters?: FakeAdapters;
+  config?: Partial<AppConfig>;
+  /** How far to go. Defaults to `open`. */
+  stage?: 'unpaired' | 'paired' | 'signed_in' | 'open';
+  login?: Login;
+  /** Defaults to 100.00. */
+  openingFloat?: number;
+}
+
+/** Returns the value of `result`, or throws its failure. */
+export function unwrapResult<Value>(result: Result<Value>): Value {
+  if (!result.ok) {
+    throw new Error(`expected success, received ${result.error.code}: ${result.error.message}`);
+  }
+  return result.value;
+}
+
+/** Launches a register on whatever `adapters` have stored. */
+export async function launchRegister({
+  adapters = createFakeAdapters(),
+  config,
+}: Pick<RegisterOptions, 'adapters' | 'config'> = {}): Promise<HeadlessRegister> {
+  const { store, started, stop } = createStore(adapters, { ...TEST_CONFIG, ...config });
+  addCleanup(stop);
+  await started;
+  return {
+    adapters,
+    dispatch: store.dispatch,
+    getState: store.getState,
+    kill: stop,
+    async quit() {
+      await store.dispatch(setForeground(false));
+      stop();
+    },
+  };
+}
+
+/** Launches a new register and takes it to `stage`, with the catalog synced. */
+export async function setUpRegister(
+  server: FakeServer,
+  options: RegisterOptions = {},
+): Promise<HeadlessRegister> {
+  const { stage = 'open', login = CASHIER, openingFloat = 10_000 } = options;
+  const register = await launchRegister(options);
+  const { dispatch, getState } = register;
+  if (stage !== 'unpaired') {
+    const address = { protocol: 'http', host: server.host, port: server.port } as const;
+    unwrapResult(await dispatch(pairDevice({ address, pairingCode: PAIRING_CODE })));
+    await waitUntil(() => selectCatalogSyncedAt(getState()));
+  }
+  if (stage === 'signed_in' || stage === 'open') {
+    unwrapResult(await dispatch(signIn({ pin: login.pin })));
+  }
+  if (stage === 'open') {
+    unwrapResult(await dispatch(openRegister(openingFloat)));
+  }
+  return register;
+}

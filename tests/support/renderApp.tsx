@@ -1,0 +1,67 @@
+import { configure, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
+import type { FakeServerOptions } from '../../dev/server/fakeServer';
+import { App } from '../../src/App';
+import { setUpRegister, type HeadlessRegister, type RegisterOptions } from './headlessRegister';
+import { addCleanup, startTestStore, TEST_CONFIG, type TestStore } from './testStore';
+import { waitUntil } from './waitUntil';
+
+const DEVICES = {
+  phone: { deviceType: 'phone', width: 390, height: 844 },
+  tablet: { deviceType: 'tablet', width: 1180, height: 820 },
+} as const;
+
+export interface AppOptions extends Omit<RegisterOptions, 'adapters'> {
+  serverOptions?: FakeServerOptions;
+  /** `tablet` has two panes. Defaults to `phone`. */
+  device?: keyof typeof DEVICES;
+  /** Prepares state through thunks before the app launches, such as a filled cart. */
+  arrange?(register: HeadlessRegister, testStore: TestStore): unknown;
+}
+
+export interface RenderedApp extends TestStore {
+  adapters: FakeAdapters;
+  /** Kills the app and launches it again on the same storage. */
+  restart(): Promise<void>;
+}
+
+configure({ asyncUtilTimeout: 15_000, concurrentRoot: true });
+
+// Real sockets and timers update the tree at any moment, as on a phone, so act() cannot wrap them.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+/** Renders the whole App against its own server and printer, and resolves once it has launched. */
+export async function renderApp(options: AppOptions = {}): Promise<RenderedApp> {
+  const testStore = await startTestStore(options.serverOptions);
+  const adapters = createFakeAdapters();
+  const { deviceType, width, height } = DEVICES[options.device ?? 'phone'];
+  adapters.deviceInfo.deviceType = deviceType;
+  const size = { width, height, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+
+  const register = await setUpRegister(testStore.server, { ...options, adapters });
+  await options.arrange?.(register, testStore);
+  await register.quit();
+
+  const config = { ...TEST_CONFIG, ...options.config };
+  let unmount: () => void;
+
+  async function launch(): Promise<void> {
+    unmount = render(<App adapters={adapters} config={config} />).unmount;
+    await waitUntil(() => screen.queryByLabelText('Starting Tillway') === null);
+  }
+
+  addCleanup(() => unmount());
+  await launch();
+  return {
+    ...testStore,
+    adapters,
+    restart() {
+      unmount();
+      return launch();
+    },
+  };
+}

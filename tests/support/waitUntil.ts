@@ -1,0 +1,14 @@
+import { sleep } from '../../src/utils/sleep';
+
+const POLL_INTERVAL_MS = 5;
+
+/** Resolves once `condition` is truthy. For tests that render nothing; the others use `waitFor`. */
+export async function waitUntil(condition: () => unknown, timeoutMs = 20_000): Promise<void> {
+  const deadline = Date.now() + timeoutMs;
+  while (!condition()) {
+    if (Date.now() > deadline) {
+      throw new Error(`condition was still false after ${timeoutMs} ms: ${condition}`);
+    }
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
