@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import { fastify, type FastifyError, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { registerAccessControl } from './access';
-import { ApiError } from './errors';
+import { ApiError, HttpError } from './errors';
 import { authRoutes } from './routes/auth';
 import { cashMovementRoutes } from './routes/cashMovements';
 import { catalogRoutes } from './routes/catalog';
@@ -33,8 +33,8 @@ const ROUTE_PLUGINS = [
   saleRoutes,
 ];
 
-function toApiError(error: FastifyError | ApiError): ApiError {
-  if (error instanceof ApiError) {
+function toHttpError(error: FastifyError | HttpError): HttpError {
+  if (error instanceof HttpError) {
     return error;
   }
   if (error.statusCode && error.statusCode < 500) {
@@ -60,8 +60,8 @@ export function createApp(state: ServerState): FastifyInstance {
     // The default for allowedHeaders reflects those that the preflight names.
     maxAge: 600,
   });
-  app.setErrorHandler<FastifyError | ApiError>(async (error, _request, reply) => {
-    const { statusCode, body } = toApiError(error);
+  app.setErrorHandler<FastifyError | HttpError>(async (error, _request, reply) => {
+    const { statusCode, body } = toHttpError(error);
     return reply.code(statusCode).send(body);
   });
   app.setNotFoundHandler(async () => {

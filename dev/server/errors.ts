@@ -31,20 +31,25 @@ export const ERRORS = {
 
 export type ErrorCode = keyof typeof ERRORS;
 
-export type ErrorBody = ErrorResponse & { code: ErrorCode };
-
 type ErrorDetails = Partial<Omit<ErrorResponse, 'code'>>;
 
 /** An error that the error handler sends as `body`, with `statusCode`. */
-export class ApiError extends Error {
+export class HttpError extends Error {
   readonly statusCode: number;
-  readonly body: ErrorBody;
+  readonly body: ErrorResponse;
 
-  constructor(code: ErrorCode, details: ErrorDetails = {}) {
-    super(code);
-    const [statusCode, message] = ERRORS[code];
+  constructor(statusCode: number, body: ErrorResponse) {
+    super(body.code);
     this.statusCode = statusCode;
-    this.body = { code, message, ...details };
+    this.body = body;
+  }
+}
+
+/** One of the contract's errors. */
+export class ApiError extends HttpError {
+  constructor(code: ErrorCode, details: ErrorDetails = {}) {
+    const [statusCode, message] = ERRORS[code];
+    super(statusCode, { code, message, ...details });
   }
 }
 

@@ -20,7 +20,10 @@ function formatEvent({ event, data }: ServerEvent): string {
 const HEARTBEAT_TEXT = formatEvent({ event: 'heartbeat', data: {} });
 
 export function createEventHub(heartbeatIntervalMs: number): EventHub {
-  const subscriptions = new Map<PassThrough, { deviceId: string; timer: NodeJS.Timeout }>();
+  const subscriptions = new Map<
+    PassThrough,
+    { deviceId: string; timer: ReturnType<typeof setTimeout> }
+  >();
   let acceptsStreams = true;
 
   function unsubscribe(stream: PassThrough): void {

@@ -84,16 +84,15 @@ export async function startFakeServer(options: FakeServerOptions = {}): Promise<
     const app = createApp(state);
     registerFaultHooks(app, { state, plan, lateRequests, requestLog });
     registerRoutes(app, state);
-    await app.listen({ host, port });
-    port = app.addresses()[0]?.port ?? port;
+    port = Number(new URL(await app.listen({ host, port })).port || port);
     runningApp = app;
   }
 
   async function stop(): Promise<void> {
     const app = runningApp;
     runningApp = undefined;
-    await app?.close();
     lateRequests.discardAll();
+    await app?.close();
     state.events.closeStreams();
   }
 

@@ -2,8 +2,9 @@ import { Readable } from 'node:stream';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { FastifyInstance, FastifyReply, FastifyRequest, InjectOptions } from 'fastify';
 import { z } from 'zod';
-import { ApiError } from '../errors';
+import { ApiError, HttpError } from '../errors';
 import { API_PREFIX } from '../routes/routePlugin';
+import { createRejection } from '../rules/sales';
 import type { ServerState } from '../state/serverState';
 import type { Fault, FaultPlan, ReceivedRequest } from './fault';
 import type { LateRequests } from './lateRequests';
@@ -43,7 +44,7 @@ function describeRequest(request: FastifyRequest): ReceivedRequest {
 /** Handles a copy of `request` and discards the response. A read has no effect to repeat. */
 async function redeliver(app: FastifyInstance, request: FastifyRequest): Promise<void> {
   const method = writeMethodSchema.safeParse(request.method).data;
-  if (method) {
+  if (method && app.server.listening) {
     const headers: InjectOptions['headers'] = { ...request.headers, [REDELIVERY_HEADER]: 'true' };
     delete headers['content-length'];
     await app.inject({ method, url: request.url, headers, payload: JSON.stringify(request.body) });
@@ -55,21 +56,20 @@ function dropConnection(reply: FastifyReply): void {
   reply.raw.destroy();
 }
 
-function sendRejection(
+/** Returns the error to send. For a new sale attempt it also becomes the stored outcome. */
+function rejectRequest(
   state: ServerState,
   request: FastifyRequest,
-  reply: FastifyReply,
   { status, code, message }: Extract<Fault, { type: 'reject' }>,
-): FastifyReply {
+): HttpError {
   const attemptId = attemptBodySchema.safeParse(request.body).data?.attemptId;
   const isOutcome = status < 500 && !NON_OUTCOME_STATUSES.includes(status);
   if (!attemptId || !isOutcome || state.attempts.get(attemptId)) {
-    return reply.code(status).send({ code, message });
+    return new HttpError(status, { code, message });
   }
-  const cartId = String(request.headers['idempotency-key']);
-  const error = new ApiError('attempt_cancelled', { message }).body;
-  state.attempts.set(attemptId, { status: 'rejected', cartId, error });
-  return reply.code(status).send({ code, message, attemptId });
+  const error = new HttpError(status, { code, message, attemptId });
+  state.attempts.set(attemptId, createRejection(String(request.headers['idempotency-key']), error));
+  return error;
 }
 
 /** Returns the body to send in place of `body`, or undefined when `fault` leaves it unchanged. */
@@ -123,7 +123,7 @@ export function registerFaultHooks(app: FastifyInstance, context: FaultContext):
       case 'error_before_commit':
         throw new ApiError('internal_error');
       case 'reject':
-        return sendRejection(state, request, reply, fault);
+        throw rejectRequest(state, request, fault);
       case 'deliver_late':
         lateRequests.add(() => redeliver(app, request), fault.delayMs);
         return dropConnection(reply);

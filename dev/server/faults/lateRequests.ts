@@ -9,7 +9,7 @@ export interface LateRequests {
 }
 
 export function createLateRequests(): LateRequests {
-  const timers = new Map<Delivery, NodeJS.Timeout | undefined>();
+  const timers = new Map<Delivery, ReturnType<typeof setTimeout> | undefined>();
 
   async function deliverOnce(deliver: Delivery): Promise<void> {
     clearTimeout(timers.get(deliver));

@@ -1,7 +1,7 @@
 import type { Customer } from '../../../src/domain/customer';
 import type { Product } from '../../../src/domain/product';
 import type { Sale, SaleRequest } from '../../../src/domain/sale';
-import { ApiError, requireRow } from '../errors';
+import { ApiError, HttpError, requireRow } from '../errors';
 import type { AttemptOutcome, Device, SaleRecord } from '../state/records';
 import type { ServerState } from '../state/serverState';
 import { removeHeldCart } from './heldCarts';
@@ -35,6 +35,10 @@ function deductStock(state: ServerState, sale: Sale): void {
   }
 }
 
+export function createRejection(cartId: string | null, error: HttpError): AttemptOutcome {
+  return { status: 'rejected', cartId, statusCode: error.statusCode, error: error.body };
+}
+
 /** Synchronous from validation to the last write, so no other request can interleave. */
 function executeAttempt(
   state: ServerState,
@@ -53,7 +57,7 @@ function executeAttempt(
     return { status: 'sold', cartId, saleId: sale.id };
   } catch (error) {
     if (error instanceof ApiError) {
-      return { status: 'rejected', cartId, error: error.body };
+      return createRejection(cartId, error);
     }
     throw error;
   }
@@ -85,17 +89,15 @@ export function submitSale(
     throw new ApiError('attempt_reused');
   }
   if (outcome.status === 'rejected') {
-    throw new ApiError(outcome.error.code, { ...outcome.error, attemptId });
+    throw new HttpError(outcome.statusCode, { ...outcome.error, attemptId });
   }
   return requireRow(state.sales.get(outcome.saleId)).sale;
 }
 
 /** Returns the attempt's sale, or null once the attempt can no longer become one. */
 export function cancelAttempt(state: ServerState, attemptId: string): Sale | null {
-  const outcome = resolveAttempt(state, attemptId, () => ({
-    status: 'rejected',
-    cartId: null,
-    error: new ApiError('attempt_cancelled').body,
-  }));
+  const outcome = resolveAttempt(state, attemptId, () =>
+    createRejection(null, new ApiError('attempt_cancelled')),
+  );
   return outcome.status === 'sold' ? requireRow(state.sales.get(outcome.saleId)).sale : null;
 }

@@ -1,8 +1,8 @@
+import type { ErrorResponse } from '../../../src/api/schemas/error';
 import type { HeldCart } from '../../../src/domain/cart';
 import type { RegisterSummary } from '../../../src/domain/registerSession';
 import type { Sale, SaleRequest } from '../../../src/domain/sale';
 import type { TaxByRate, Totals } from '../../../src/domain/totals';
-import type { ErrorBody } from '../errors';
 
 export interface Device {
   id: string;
@@ -47,4 +47,4 @@ export interface SaleRecord {
 /** `cartId` is null for an attempt that was cancelled before it arrived. */
 export type AttemptOutcome =
   | { status: 'sold'; cartId: string; saleId: string }
-  | { status: 'rejected'; cartId: string | null; error: ErrorBody };
+  | { status: 'rejected'; cartId: string | null; statusCode: number; error: ErrorResponse };
