@@ -11,10 +11,8 @@ export class BarcodeIndex {
   private readonly idsBySku = new MultiMap<string>();
 
   add(product: Product): void {
-    for (const barcode of product.barcode) {
-      this.idsByBarcode.add(barcode, product.id);
-    }
-    this.idsBySku.add(product.sku, product.id);
+    this.idsByBarcode.addToAll(product.barcode, product.id);
+    this.idsBySku.addToAll([product.sku], product.id);
   }
 
   /** `product` must have the codes with which it was added. */

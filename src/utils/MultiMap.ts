@@ -8,13 +8,15 @@ export class MultiMap<Value> {
     return this.valuesByKey.get(key) ?? NO_VALUES;
   }
 
-  /** Adding the same value to a key twice in a row has no effect. */
-  add(key: string, value: Value): void {
-    const values = this.valuesByKey.get(key);
-    if (!values) {
-      this.valuesByKey.set(key, [value]);
-    } else if (values[values.length - 1] !== value) {
-      values.push(value);
+  /** Adds `value` to each of `keys`. A repeated key gets it once. */
+  addToAll(keys: readonly string[], value: Value): void {
+    for (const key of keys) {
+      const values = this.valuesByKey.get(key);
+      if (!values) {
+        this.valuesByKey.set(key, [value]);
+      } else if (values[values.length - 1] !== value) {
+        values.push(value);
+      }
     }
   }
 

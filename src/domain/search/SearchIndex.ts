@@ -1,4 +1,5 @@
 import type { Product } from '../product';
+import { getStartGrams, getTrigrams, GramIndex } from './GramIndex';
 import { SortedList } from './SortedList';
 import { tokenize, tokenizeName } from './tokenize';
 import { WordIndex } from './WordIndex';
@@ -13,62 +14,71 @@ export interface SearchOptions {
   limit: number;
 }
 
-interface Entry {
-  readonly id: string;
-  readonly category: Product['category'];
+interface Entry extends Pick<Product, 'id' | 'category' | 'sku' | 'barcode'> {
   /** The folded name, then the id. */
-  readonly sortKey: string;
-  /** Every indexed word, each after a space. */
-  readonly text: string;
-  /** The SKU and barcodes, folded and without punctuation. */
-  readonly codes: readonly string[];
+  sortKey: string;
+  /** The words of the name and the codes, each after a space, so that it includes its patterns. */
+  text: string;
 }
 
-function createEntry(product: Product): { entry: Entry; words: string[] } {
-  const { words: nameWords, variants } = tokenizeName(product.name);
-  const tokenizedCodes = [product.sku, ...product.barcode].map(tokenize);
-  const codeParts = tokenizedCodes.filter(parts => parts.length > 1).flat();
-  const codes = tokenizedCodes.map(parts => parts.join('')).filter(code => code !== '');
-  const words = nameWords.concat(variants, codeParts, codes);
-  const entry = {
-    id: product.id,
-    category: product.category,
-    sortKey: [nameWords.join(' '), product.id].join('\0'),
-    text: ` ${words.join(' ')}`,
-    codes,
-  };
-  return { entry, words };
+/** Returns true to end the iteration. */
+type EntryVisitor = (entry: Entry) => boolean;
+
+/** "AB-12" is found as "ab", "12" and "ab12". */
+function analyzeCodes({ sku, barcode }: Pick<Product, 'sku' | 'barcode'>) {
+  const words: string[] = [];
+  const grams: string[] = [];
+  for (const code of [sku].concat(barcode)) {
+    const parts = tokenize(code);
+    const wholeCode = parts.join('');
+    words.push(wholeCode);
+    grams.push(` ${wholeCode.slice(0, 1)}`, ...getTrigrams(` ${wholeCode} `));
+    for (const part of parts.slice(1)) {
+      words.push(part);
+      grams.push(...getStartGrams(part));
+    }
+  }
+  return { words, grams };
+}
+
+function hasCode({ sku, barcode }: Entry, wholeCode: string): boolean {
+  return [sku, ...barcode].some(code => tokenize(code).join('') === wholeCode);
 }
 
 /** Searches the active products by name, SKU and barcode. */
 export class SearchIndex {
   private readonly entriesById = new Map<string, Entry>();
   private readonly entriesByName = new SortedList<Entry>();
-  private readonly entriesByWord = new WordIndex<Entry>();
+  private readonly entriesByNameWord = new WordIndex<Entry>();
+  /** Codes are unique, so indexing them as words would only add a level. */
+  private readonly entriesByCodeGram = new GramIndex<Entry>();
 
   /** Adds `product` or replaces its previous version. An inactive product is removed. */
   set(product: Product): void {
-    this.delete(product.id);
+    const { id, category, sku, barcode } = product;
+    this.delete(id);
     if (!product.active) {
       return;
     }
-    const { entry, words } = createEntry(product);
-    this.entriesById.set(entry.id, entry);
+    const name = tokenizeName(product.name);
+    const nameWords = name.words.concat(name.variants);
+    const codes = analyzeCodes(product);
+    const sortKey = [name.words.join(' '), id].join('\0');
+    const text = [''].concat(nameWords, codes.words).join(' ');
+    const entry = { id, category, sku, barcode, sortKey, text };
+    this.entriesById.set(id, entry);
     this.entriesByName.add(entry);
-    for (const word of words) {
-      this.entriesByWord.add(word, entry);
-    }
+    this.entriesByNameWord.add(entry, nameWords);
+    this.entriesByCodeGram.add(entry, codes.grams);
   }
 
   delete(productId: string): void {
     const entry = this.entriesById.get(productId);
-    if (!entry) {
-      return;
-    }
-    this.entriesById.delete(productId);
-    this.entriesByName.delete(entry);
-    for (const word of entry.text.split(' ')) {
-      this.entriesByWord.delete(word, entry);
+    if (entry) {
+      this.entriesById.delete(productId);
+      this.entriesByName.delete(entry);
+      this.entriesByNameWord.delete(entry, entry.text.split(' '));
+      this.entriesByCodeGram.delete(entry, analyzeCodes(entry).grams);
     }
   }
 
@@ -79,45 +89,82 @@ export class SearchIndex {
    */
   search({ query, category, limit }: SearchOptions): string[] {
     const terms = tokenize(query.slice(0, MAX_QUERY_LENGTH));
-    if (terms.length === 0 && query.trim() !== '') {
-      return [];
-    }
     const ids = new Set<string>();
-    /** Returns true when the result is full. */
-    const collectEntry = (entry: Entry): boolean => {
-      if (ids.size < limit && (!category || entry.category === category)) {
+    const collectEntry: EntryVisitor = entry => {
+      if (!category || entry.category === category) {
         ids.add(entry.id);
       }
       return ids.size >= limit;
     };
-    const collectMatches = (patterns: string[]): void => {
-      if (ids.size < limit && patterns.length > 0) {
-        this.visitMatches(patterns, collectEntry);
-      }
-    };
 
-    const code = terms.join('');
-    this.entriesByWord
-      .getItems(code)
-      .some(entry => entry.codes.includes(code) && collectEntry(entry));
-    this.entriesByName.visitByPrefix(terms.join(' '), collectEntry);
-    collectMatches(terms.map(term => ` ${term}`));
-    if (!terms.every(term => SHORT_LATIN_TERM.test(term))) {
-      collectMatches(terms.map(term => (SHORT_LATIN_TERM.test(term) ? ` ${term}` : term)));
+    if (terms.length > 0) {
+      const ranks = [
+        () => this.visitExactCode(terms.join(''), collectEntry),
+        () => this.entriesByName.visitByPrefix(terms.join(' '), collectEntry),
+        () => this.visitMatches(terms.map(toWordStartPattern), collectEntry),
+        () =>
+          !terms.every(term => SHORT_LATIN_TERM.test(term)) &&
+          this.visitMatches(terms.map(toLoosestPattern), collectEntry),
+      ];
+      ranks.some(visitRank => {
+        visitRank();
+        return ids.size >= limit;
+      });
+    } else if (query.trim() === '') {
+      this.entriesByName.visitByPrefix('', collectEntry);
     }
     return [...ids];
   }
 
-  private visitMatches(patterns: string[], visit: (entry: Entry) => boolean): void {
-    const rarestPattern = this.entriesByWord.findRarestPattern(patterns);
-    const otherPatterns = patterns.filter(pattern => pattern !== rarestPattern);
-    this.entriesByWord.visitItems(rarestPattern, entry => {
-      for (const pattern of otherPatterns) {
+  private visitExactCode(wholeCode: string, visit: EntryVisitor): void {
+    const pattern = ` ${wholeCode}`;
+    this.entriesByCodeGram
+      .getCandidates(`${pattern} `)
+      .some(entry => entry.text.includes(pattern) && hasCode(entry, wholeCode) && visit(entry));
+  }
+
+  /** Visits the entries that contain every pattern, starting from the pattern with the fewest. */
+  private visitMatches(patterns: string[], visit: EntryVisitor): void {
+    const visitIfMatch: EntryVisitor = entry => {
+      for (const pattern of patterns) {
         if (!entry.text.includes(pattern)) {
           return false;
         }
       }
       return visit(entry);
-    });
+    };
+    this.visitCandidateLists(this.findRarestPattern(patterns), entries =>
+      entries.some(visitIfMatch),
+    );
   }
+
+  private visitCandidateLists(pattern: string, visit: (entries: readonly Entry[]) => boolean) {
+    if (!this.entriesByNameWord.visitItemLists(pattern, visit)) {
+      visit(this.entriesByCodeGram.getCandidates(pattern));
+    }
+  }
+
+  private findRarestPattern(patterns: string[]): string {
+    // Long patterns tend to be rare, and a low count found early cuts the other counts short.
+    const longestFirst = [...patterns].sort((a, b) => b.length - a.length);
+    let rarestPattern = longestFirst[0] ?? '';
+    let lowestCount = Infinity;
+    for (const pattern of patterns.length > 1 ? longestFirst : []) {
+      let count = 0;
+      this.visitCandidateLists(pattern, entries => (count += entries.length) >= lowestCount);
+      if (count < lowestCount) {
+        lowestCount = count;
+        rarestPattern = pattern;
+      }
+    }
+    return rarestPattern;
+  }
+}
+
+function toWordStartPattern(term: string): string {
+  return ` ${term}`;
+}
+
+function toLoosestPattern(term: string): string {
+  return SHORT_LATIN_TERM.test(term) ? toWordStartPattern(term) : term;
 }
