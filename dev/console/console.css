@@ -195,7 +195,7 @@ select {
   padding: 16px 14px 24px;
   background: var(--surface);
   font:
-    12px/16px ui-monospace,
+    11px/16px ui-monospace,
     Menlo,
     Consolas,
     'DejaVu Sans Mono',
@@ -222,7 +222,7 @@ select {
 }
 .receipt [data-wide='true'] {
   margin: 0;
-  font-size: 24px;
+  font-size: 2em;
   line-height: 32px;
   scale: 1 0.5;
 }

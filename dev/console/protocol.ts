@@ -10,7 +10,7 @@ export const PRINTER_FAULT_LABELS: Record<PrinterFault, string> = {
   cover_open: 'Cover open',
   ignores_status: 'Ignores status',
   single_connection: 'One connection',
-  queues_connections: 'Queues connections',
+  queues_connections: 'Queues jobs',
   resets_mid_job: 'Resets mid-job',
 };
 
