@@ -1,14 +1,11 @@
 import type { Customer } from '../../../src/domain/customer';
+import { tokenize } from '../../../src/domain/search/tokenize';
 
 const MAX_RESULT_COUNT = 50;
 
-/** Returns the lower-case words of `text`, without accents or punctuation. */
+/** `tokenize` keeps "555.010" whole as a decimal, but in a phone number it is two groups. */
 function splitTerms(text: string): string[] {
-  const plainText = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}'’]/gu, '');
-  return plainText.split(/[^\p{L}\p{N}]+/u).filter(term => term !== '');
+  return tokenize(text.replace(/[./,]/g, ' '));
 }
 
 function compactText(text: string | null | undefined): string {
