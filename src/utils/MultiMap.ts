@@ -1,3 +1,5 @@
+import { removeItem } from './removeItem';
+
 const NO_VALUES: readonly never[] = [];
 
 /** Maps a string to a list of values, in insertion order. */
@@ -22,10 +24,7 @@ export class MultiMap<Value> {
 
   delete(key: string, value: Value): void {
     const values = this.valuesByKey.get(key) ?? [];
-    const index = values.indexOf(value);
-    if (index >= 0) {
-      values.splice(index, 1);
-    }
+    removeItem(values, value);
     if (values.length === 0) {
       this.valuesByKey.delete(key);
     }

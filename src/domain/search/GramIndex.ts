@@ -1,18 +1,26 @@
-import { MultiMap } from '../../utils/MultiMap';
+import { removeItem } from '../../utils/removeItem';
 
-const GRAM_LENGTH = 3;
+const HASH_SHIFT = 5;
+/** Three shifts wide, so that a rolling hash depends on the last three characters only. */
+const BUCKET_COUNT = 1 << (3 * HASH_SHIFT);
 
-export function getTrigrams(text: string): string[] {
-  const trigrams: string[] = [];
-  for (let end = GRAM_LENGTH; end <= text.length; end++) {
-    trigrams.push(text.slice(end - GRAM_LENGTH, end));
+/**
+ * Hashes each trigram of each text, and the first two characters of a text that starts with a
+ * space. Numbers avoid creating a string per gram; a collision only adds candidates.
+ */
+function hashGrams(texts: readonly string[]): number[] {
+  const hashes: number[] = [];
+  for (const text of texts) {
+    const firstGramEnd = text[0] === ' ' ? 1 : 2;
+    let hash = 0;
+    for (let index = 0; index < text.length; index++) {
+      hash = ((hash << HASH_SHIFT) ^ text.charCodeAt(index)) & (BUCKET_COUNT - 1);
+      if (index >= firstGramEnd) {
+        hashes.push(hash);
+      }
+    }
   }
-  return trigrams;
-}
-
-/** The grams under which `word` is found by its first one or two characters. */
-export function getStartGrams(word: string): string[] {
-  return [` ${word.slice(0, 1)}`, ` ${word.slice(0, 2)}`];
+  return hashes;
 }
 
 /**
@@ -21,26 +29,31 @@ export function getStartGrams(word: string): string[] {
  */
 export class GramIndex<Item> {
   private readonly items: Item[] = [];
-  private readonly itemsByGram = new MultiMap<Item>();
+  private readonly buckets = new Array<Item[] | undefined>(BUCKET_COUNT);
 
-  add(item: Item, grams: readonly string[]): void {
+  /** Each of `texts` is a word after a space. */
+  add(item: Item, texts: readonly string[]): void {
     this.items.push(item);
-    this.itemsByGram.addToAll(grams, item);
+    for (const hash of hashGrams(texts)) {
+      const bucket = (this.buckets[hash] ??= []);
+      if (bucket.length === 0 || bucket[bucket.length - 1] !== item) {
+        bucket.push(item);
+      }
+    }
   }
 
-  /** `item` must have been added with `grams`. */
-  delete(item: Item, grams: readonly string[]): void {
-    this.items.splice(this.items.indexOf(item), 1);
-    grams.forEach(gram => this.itemsByGram.delete(gram, item));
+  /** `item` must have been added with `texts`. */
+  delete(item: Item, texts: readonly string[]): void {
+    removeItem(this.items, item);
+    hashGrams(texts).forEach(hash => removeItem(this.buckets[hash] ?? [], item));
   }
 
   /** Returns the items of the pattern's rarest gram, or every item when it has no gram. */
   getCandidates(pattern: string): readonly Item[] {
-    const isFirstCharacter = pattern.length < GRAM_LENGTH && pattern.startsWith(' ');
-    let candidates: readonly Item[] = this.items;
-    for (const gram of isFirstCharacter ? [pattern] : getTrigrams(pattern)) {
-      const items = this.itemsByGram.get(gram);
-      candidates = items.length < candidates.length ? items : candidates;
+    let candidates = this.items;
+    for (const hash of hashGrams([pattern])) {
+      const bucket = this.buckets[hash] ?? [];
+      candidates = bucket.length < candidates.length ? bucket : candidates;
     }
     return candidates;
   }

@@ -1,5 +1,5 @@
 import type { Product } from '../product';
-import { getStartGrams, getTrigrams, GramIndex } from './GramIndex';
+import { GramIndex } from './GramIndex';
 import { SortedList } from './SortedList';
 import { tokenize, tokenizeName } from './tokenize';
 import { WordIndex } from './WordIndex';
@@ -27,18 +27,20 @@ type EntryVisitor = (entry: Entry) => boolean;
 /** "AB-12" is found as "ab", "12" and "ab12". */
 function analyzeCodes({ sku, barcode }: Pick<Product, 'sku' | 'barcode'>) {
   const words: string[] = [];
-  const grams: string[] = [];
+  const gramTexts: string[] = [];
   for (const code of [sku].concat(barcode)) {
     const parts = tokenize(code);
     const wholeCode = parts.join('');
     words.push(wholeCode);
-    grams.push(` ${wholeCode.slice(0, 1)}`, ...getTrigrams(` ${wholeCode} `));
+    // The trailing space lets an exact lookup tell a whole code from the start of many.
+    gramTexts.push(` ${wholeCode} `);
     for (const part of parts.slice(1)) {
       words.push(part);
-      grams.push(...getStartGrams(part));
+      // The whole code already has the trigrams inside this part.
+      gramTexts.push(` ${part.slice(0, 2)}`);
     }
   }
-  return { words, grams };
+  return { words, gramTexts };
 }
 
 function hasCode({ sku, barcode }: Entry, wholeCode: string): boolean {
@@ -69,7 +71,7 @@ export class SearchIndex {
     this.entriesById.set(id, entry);
     this.entriesByName.add(entry);
     this.entriesByNameWord.add(entry, nameWords);
-    this.entriesByCodeGram.add(entry, codes.grams);
+    this.entriesByCodeGram.add(entry, codes.gramTexts);
   }
 
   delete(productId: string): void {
@@ -78,7 +80,7 @@ export class SearchIndex {
       this.entriesById.delete(productId);
       this.entriesByName.delete(entry);
       this.entriesByNameWord.delete(entry, entry.text.split(' '));
-      this.entriesByCodeGram.delete(entry, analyzeCodes(entry).grams);
+      this.entriesByCodeGram.delete(entry, analyzeCodes(entry).gramTexts);
     }
   }
 
@@ -97,23 +99,28 @@ export class SearchIndex {
       return ids.size >= limit;
     };
 
-    if (terms.length > 0) {
-      const ranks = [
-        () => this.visitExactCode(terms.join(''), collectEntry),
-        () => this.entriesByName.visitByPrefix(terms.join(' '), collectEntry),
-        () => this.visitMatches(terms.map(toWordStartPattern), collectEntry),
-        () =>
-          !terms.every(term => SHORT_LATIN_TERM.test(term)) &&
-          this.visitMatches(terms.map(toLoosestPattern), collectEntry),
-      ];
-      ranks.some(visitRank => {
-        visitRank();
-        return ids.size >= limit;
-      });
-    } else if (query.trim() === '') {
+    if (query.trim() === '') {
       this.entriesByName.visitByPrefix('', collectEntry);
+    } else if (terms.length > 0) {
+      for (const visitRank of this.getRanks(terms)) {
+        if (ids.size < limit) {
+          visitRank(collectEntry);
+        }
+      }
     }
     return [...ids];
+  }
+
+  /** Returns a function that visits the matches of each rank, the best rank first. */
+  private getRanks(terms: string[]): ((visit: EntryVisitor) => void)[] {
+    const wordStartRanks = [
+      (visit: EntryVisitor) => this.visitExactCode(terms.join(''), visit),
+      (visit: EntryVisitor) => this.entriesByName.visitByPrefix(terms.join(' '), visit),
+      (visit: EntryVisitor) => this.visitMatches(terms.map(toWordStartPattern), visit),
+    ];
+    return terms.every(term => SHORT_LATIN_TERM.test(term))
+      ? wordStartRanks
+      : [...wordStartRanks, visit => this.visitMatches(terms.map(toLoosestPattern), visit)];
   }
 
   private visitExactCode(wholeCode: string, visit: EntryVisitor): void {

@@ -1,5 +1,5 @@
 import { MultiMap } from '../../utils/MultiMap';
-import { getStartGrams, getTrigrams, GramIndex } from './GramIndex';
+import { GramIndex } from './GramIndex';
 
 /** Finds items through their words. Words repeat, so each one's grams are indexed only once. */
 export class WordIndex<Item> {
@@ -13,7 +13,7 @@ export class WordIndex<Item> {
     for (const word of words) {
       if (!this.knownWords.has(word)) {
         this.knownWords.add(word);
-        this.wordsByGram.add(word, getStartGrams(word).concat(getTrigrams(word)));
+        this.wordsByGram.add(word, [` ${word}`]);
       }
     }
   }

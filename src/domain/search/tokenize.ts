@@ -1,4 +1,5 @@
 const NON_ASCII = /[^ -~]/;
+const DIGITS = /^\d+$/;
 const APOSTROPHES = /[`´‘’ʼ′]/g;
 const VULGAR_FRACTIONS = /[¼-¾⅐-⅞]/g;
 /** Combining accents, Hebrew points, Arabic vowel marks, and invisible formatting characters. */
@@ -55,7 +56,8 @@ function splitWords(foldedText: string): string[] {
 
 /** Splits a query or a code into folded words. */
 export function tokenize(text: string): string[] {
-  return splitWords(foldText(text));
+  // Most codes are only digits, and skipping the other expressions shortens the index build.
+  return DIGITS.test(text) ? [text] : splitWords(foldText(text));
 }
 
 /**

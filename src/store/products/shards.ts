@@ -12,5 +12,6 @@ export function getShardIndex(productId: string): number {
   for (let index = 0; index < productId.length; index++) {
     hash = Math.imul(hash ^ productId.charCodeAt(index), 0x01000193);
   }
-  return (hash >>> 16) % SHARD_COUNT;
+  // The high bits alone barely depend on the last character, and ids are often sequential.
+  return ((hash ^ (hash >>> 16)) >>> 0) % SHARD_COUNT;
 }

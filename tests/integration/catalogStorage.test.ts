@@ -1,0 +1,159 @@
+import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
+import {
+  selectCatalogFailureMessage,
+  selectIsIndexing,
+} from '../../src/store/slices/catalogSyncSlice';
+import { selectProductCount } from '../../src/store/slices/productsSlice';
+import { searchProducts, syncCatalog } from '../../src/store/thunks/catalogThunks';
+import { holdCart } from '../../src/store/thunks/holdThunks';
+import { unpairDevice } from '../../src/store/thunks/pairingThunks';
+import { scanBarcode } from '../../src/store/thunks/scanThunks';
+import {
+  findProductIds,
+  pairRegister,
+  relaunchAndSync,
+  startCatalogServer,
+} from '../support/catalogSteps';
+import {
+  launchRegister,
+  setUpRegister,
+  unwrapResult,
+  type HeadlessRegister,
+} from '../support/headlessRegister';
+import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
+import { waitUntil } from '../support/waitUntil';
+
+const SHARD_KEY = /^persist:products-/;
+
+function listShardKeys({ adapters }: HeadlessRegister): string[] {
+  return [...adapters.storage.entries.keys()].filter(key => SHARD_KEY.test(key));
+}
+
+/** Returns a list that receives the key of each later shard write. */
+function recordShardWrites({ storage }: FakeAdapters): string[] {
+  const keys: string[] = [];
+  storage.onWrite(key => SHARD_KEY.test(key) && keys.push(key));
+  return keys;
+}
+
+test('keeps 20,000 products and an offline hold through a restart offline', async () => {
+  const server = await startCatalogServer(20_000);
+  const register = await setUpRegister(server);
+  await server.stop();
+  unwrapResult(register.dispatch(scanBarcode('B1')));
+  unwrapResult(await register.dispatch(holdCart('Table 4')));
+  await register.quit();
+
+  const restarted = await launchRegister({ adapters: register.adapters });
+
+  expect(findProductIds(restarted, 'B20000')).toEqual(['p20000']);
+  expect(selectHeldOrders(restarted.getState()).map(({ cart }) => cart.label)).toEqual(['Table 4']);
+});
+
+test('builds the search index from the cache while offline', async () => {
+  const server = await startCatalogServer(3);
+  const register = await pairRegister(server);
+  await register.quit();
+  await server.stop();
+
+  const { dispatch, getState } = await launchRegister({ adapters: register.adapters });
+  await waitUntil(() => !selectIsIndexing(getState()));
+
+  expect(dispatch(searchProducts({ query: '', limit: 60 }))).toEqual(['p1', 'p2', 'p3']);
+});
+
+test('writes each shard once for a first sync of several pages', async () => {
+  const adapters = createFakeAdapters();
+  const writtenKeys = recordShardWrites(adapters);
+
+  const register = await setUpRegister(await startCatalogServer(3_000), { adapters });
+  await register.quit();
+
+  expect(writtenKeys).toHaveLength(64);
+});
+
+test('writes nothing for a full sync without changes', async () => {
+  const register = await pairRegister(await startCatalogServer(200));
+  await register.quit();
+  const writtenKeys = recordShardWrites(register.adapters);
+
+  await (await relaunchAndSync(register)).quit();
+
+  expect(writtenKeys).toEqual([]);
+});
+
+describe.each([
+  ['truncated', (value: string) => value.slice(0, 40)],
+  ['of another version', (value: string) => value.replace('"version":1', '"version":2')],
+  ['missing a field', (value: string) => value.replace('"barcode"', '"other"')],
+])('a shard that is %s', (_description, damageValue) => {
+  /** The two products are in different shards. */
+  async function storeDamagedShard() {
+    const server = await startCatalogServer(2);
+    const register = await pairRegister(server);
+    await register.quit();
+    const { entries } = register.adapters.storage;
+    const [key] = listShardKeys(register);
+    entries.set(key, damageValue(entries.get(key) ?? ''));
+    return { server, register };
+  }
+
+  test('is dropped without the other shards', async () => {
+    const { server, register } = await storeDamagedShard();
+    await server.stop();
+
+    const restarted = await launchRegister({ adapters: register.adapters });
+
+    expect(selectProductCount(restarted.getState())).toBe(1);
+  });
+
+  test('is fetched again', async () => {
+    const { register } = await storeDamagedShard();
+
+    const restarted = await relaunchAndSync(register);
+
+    expect(selectProductCount(restarted.getState())).toBe(2);
+  });
+});
+
+test('fetches the catalog again when no shard can be read', async () => {
+  const register = await pairRegister(await startCatalogServer(2));
+  await register.quit();
+  register.adapters.storage.failReads(SHARD_KEY);
+
+  const restarted = await relaunchAndSync(register);
+
+  expect(selectProductCount(restarted.getState())).toBe(2);
+});
+
+test('reports a failed shard write until a retry after the next sync succeeds', async () => {
+  const adapters = createFakeAdapters();
+  adapters.storage.failWrites(SHARD_KEY);
+  const register = await setUpRegister(await startCatalogServer(1), { adapters });
+  await waitUntil(() => selectCatalogFailureMessage(register.getState())?.includes('not be saved'));
+
+  adapters.storage.clearFaults();
+  await register.dispatch(syncCatalog());
+  await waitUntil(() => selectCatalogFailureMessage(register.getState()) === null);
+
+  expect(listShardKeys(register)).toHaveLength(1);
+});
+
+test('empties the catalog on Unpair, even with a sync in flight', async () => {
+  const server = await startCatalogServer(3);
+  const register = await pairRegister(server);
+  await waitUntil(() => listShardKeys(register).length > 0);
+  server.clearRequests();
+  server.addFault({ path: '/catalog', method: 'GET', fault: { type: 'delay', delayMs: 200 } });
+  server.updateProduct('p1', { price: 1 });
+  const sync = register.dispatch(syncCatalog());
+  await waitUntil(() => server.listRequests().some(({ fault }) => fault));
+
+  unwrapResult(await register.dispatch(unpairDevice()));
+  await sync;
+  await register.quit();
+
+  expect(selectProductCount(register.getState())).toBe(0);
+  expect(register.dispatch(searchProducts({ query: '', limit: 60 }))).toEqual([]);
+  expect(listShardKeys(register)).toEqual([]);
+});
