@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import type { ReceiptRow } from '../../domain/receipt';
+import { colors, radii, spacing } from '../../theme';
+import { Text } from '../ui/Text';
+
+const TEXT_APPEARANCES = {
+  normal: { variant: 'body', weight: 'regular' },
+  bold: { variant: 'body', weight: 'semibold' },
+  large: { variant: 'heading', weight: 'semibold' },
+} as const;
+
+export function ReceiptRowView({ row }: { row: ReceiptRow }): ReactElement {
+  switch (row.kind) {
+    case 'text':
+      return (
+        <Text {...TEXT_APPEARANCES[row.style]} align="center">
+          {row.text}
+        </Text>
+      );
+    case 'value':
+      return (
+        <View accessible role="group" aria-label={`${row.label}: ${row.value}`} style={styles.pair}>
+          <Text {...TEXT_APPEARANCES[row.style]} style={styles.label}>
+            {row.label}
+          </Text>
+          <Text {...TEXT_APPEARANCES[row.style]} align="right" style={styles.value}>
+            {row.value}
+          </Text>
+        </View>
+      );
+    case 'detail':
+      return (
+        <Text variant="caption" color="textSecondary" style={styles.detail}>
+          {row.text}
+        </Text>
+      );
+    case 'divider':
+      return (
+        <Svg width="100%" height={spacing.xl}>
+          <Line x2="100%" y1="50%" y2="50%" stroke={colors.switchTrack} strokeDasharray="4 4" />
+        </Svg>
+      );
+    case 'spacer':
+      return <View style={styles.spacer} />;
+    case 'barcode':
+      return (
+        <View style={styles.barcode}>
+          <Text variant="caption" weight="medium" color="textSecondary">
+            Receipt number {row.value}
+          </Text>
+        </View>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 2 },
+  label: { flex: 1 },
+  value: { maxWidth: '65%' },
+  detail: { paddingLeft: spacing.md, paddingBottom: 2 },
+  spacer: { height: spacing.md },
+  barcode: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+  },
+});

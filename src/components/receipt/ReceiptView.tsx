@@ -1,0 +1,41 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Receipt, ReceiptRow } from '../../domain/receipt';
+import { spacing } from '../../theme';
+import { ReceiptBottomEdge, ReceiptPaper, ReceiptTopEdge } from './ReceiptPaper';
+import { ReceiptRowView } from './ReceiptRowView';
+
+function renderRow({ item }: ListRenderItemInfo<ReceiptRow>): ReactElement {
+  return (
+    <ReceiptPaper>
+      <ReceiptRowView row={item} />
+    </ReceiptPaper>
+  );
+}
+
+function getRowKind(row: ReceiptRow): string {
+  return row.kind;
+}
+
+/** A paper receipt, centered in a scrolling area that fills its parent. */
+export function ReceiptView({ receipt }: { receipt: Receipt }): ReactElement {
+  return (
+    <View role="group" aria-label="Receipt" style={styles.container}>
+      <FlashList
+        data={receipt.rows}
+        renderItem={renderRow}
+        getItemType={getRowKind}
+        ListHeaderComponent={ReceiptTopEdge}
+        ListFooterComponent={ReceiptBottomEdge}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { padding: spacing.lg },
+});
