@@ -1,0 +1,30 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ComponentProps, ReactElement } from 'react';
+import { toApiError } from '../../api/apiError';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
+import { Notice } from '../ui/Notice';
+import type { RequestErrorState } from './RequestErrorState';
+
+/** The compact form of RequestErrorState, shown above the content that this device still has. */
+export function RequestErrorNotice({
+  subject,
+  error,
+  isRetrying,
+  onRetry,
+}: ComponentProps<typeof RequestErrorState>): ReactElement {
+  return useAppSelector(selectIsOffline) ? (
+    <Notice
+      tone="neutral"
+      icon={WifiOff}
+      title={`${subject} will load when the store server is back.`}
+    />
+  ) : (
+    <Notice
+      tone="error"
+      title={`${subject} did not load`}
+      message={toApiError(error).message}
+      action={{ label: 'Try again', onPress: onRetry, busy: isRetrying }}
+    />
+  );
+}
