@@ -1,10 +1,6 @@
-import { STORE_PROFILE } from '../../dev/fixtures';
-import { startFakePrinter, type FakePrinter } from '../../dev/printer/fakePrinter';
-import {
-  startFakeServer,
-  type FakeServer,
-  type FakeServerOptions,
-} from '../../dev/server/fakeServer';
+import { startServerWithPrinter, type FakeStore } from '../../dev/fakeStore';
+import { startFakePrinter } from '../../dev/printer/fakePrinter';
+import type { FakeServerOptions } from '../../dev/server/fakeServer';
 import { DEFAULT_CONFIG, type AppConfig } from '../../src/config';
 
 /**
@@ -25,10 +21,7 @@ export const TEST_CONFIG: AppConfig = {
 };
 
 /** One store's admin server and receipt printer. */
-export interface TestStore {
-  server: FakeServer;
-  printer: FakePrinter;
-}
+export type TestStore = FakeStore;
 
 const cleanups: (() => unknown)[] = [];
 
@@ -41,19 +34,14 @@ afterEach(async () => {
   for (const cleanup of cleanups.splice(0)) {
     await cleanup();
   }
+  // A pending animation frame must run before Jest tears the environment down.
+  await new Promise(requestAnimationFrame);
 });
 
 /** Starts a server with fresh state and its default printer, on ephemeral ports. */
 export async function startTestStore(options: FakeServerOptions = {}): Promise<TestStore> {
   const printer = await startFakePrinter({});
-  const defaultPrinter = {
-    ip: printer.host,
-    port: printer.port,
-    paperWidthMm: 80,
-    autoOpenDrawer: true,
-  };
-  const storeProfile = { ...STORE_PROFILE, defaultPrinter, ...options.storeProfile };
-  const server = await startFakeServer({ ...options, storeProfile });
+  const server = await startServerWithPrinter(printer, options);
   addCleanup(() => Promise.all([server.stop(), printer.stop()]));
   return { server, printer };
 }
