@@ -46,7 +46,11 @@ function Banner({ icon, title, message, children }: BannerProps): ReactElement {
 }
 
 /** The red strip under a header, while the server is unreachable or storage writes fail. */
-export function StatusBanner(): ReactElement | null {
+export function StatusBanner({
+  offlineMessage = 'You can build and hold orders, but not take payment.',
+}: {
+  offlineMessage?: string;
+}): ReactElement | null {
   const navigation = useAppNavigation();
   const isOffline = useAppSelector(selectIsOffline);
   const offlineSince = useAppSelector(selectOfflineSince);
@@ -68,7 +72,7 @@ export function StatusBanner(): ReactElement | null {
     <Banner
       icon={WifiOff}
       title={offlineSince ? `Offline since ${formatDayAndTime(offlineSince)}` : 'Offline'}
-      message="You can build and hold orders, but not take payment."
+      message={offlineMessage}
     >
       <LinkButton
         label="Pair again"

@@ -19,6 +19,8 @@ interface BannerLayoutProps {
   bannerSize?: keyof typeof BANNER_HEIGHT_RATIOS;
   /** A control in the banner's top corner, such as Cancel. */
   bannerAction?: ReactNode;
+  /** Shown above the logo. In landscape the banner has room that the form lacks. */
+  bannerContent?: ReactNode;
   children: ReactNode;
   footer: ReactNode;
 }
@@ -29,6 +31,7 @@ export function BannerLayout({
   subtitle,
   bannerSize = 'regular',
   bannerAction,
+  bannerContent,
   children,
   footer,
 }: BannerLayoutProps): ReactElement {
@@ -63,6 +66,7 @@ export function BannerLayout({
               isLandscape && styles.landscapeBrand,
             ]}
           >
+            {bannerContent}
             <Logo size={isCompact ? 40 : 48} />
             <View style={isCompact && styles.fill}>
               <Text

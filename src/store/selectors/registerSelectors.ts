@@ -22,10 +22,12 @@ const CLOSE_BLOCKERS = {
     code: 'unconfirmed_movement',
     message: 'A cash movement is not confirmed. Try it again in Cash drawer first.',
   },
-} satisfies Record<string, Failure>;
+} as const satisfies Record<string, Failure>;
+
+export type CloseBlocker = (typeof CLOSE_BLOCKERS)[keyof typeof CLOSE_BLOCKERS];
 
 /** Returns why the register cannot close now, or null if it can. */
-export function selectCloseBlocker(state: RootState): Failure | null {
+export function selectCloseBlocker(state: RootState): CloseBlocker | null {
   if (hasPayment(selectCart(state))) {
     return CLOSE_BLOCKERS.payment;
   }
