@@ -42,7 +42,7 @@ test('transfers no products in a poll with nothing new', async () => {
   expect([...productCounts]).toEqual([0]);
 });
 
-test('shares one follow-up among the syncs requested during another', async () => {
+test('runs one sync for the requests that are waiting together', async () => {
   const register = await pairRegister(await startCatalogServer(3));
 
   const syncs = [1, 2, 3].map(() => register.dispatch(syncCatalog()));

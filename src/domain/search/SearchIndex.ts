@@ -28,18 +28,22 @@ type EntryVisitor = (entry: Entry) => boolean;
 function analyzeCodes({ sku, barcode }: Pick<Product, 'sku' | 'barcode'>) {
   const words: string[] = [];
   const gramTexts: string[] = [];
-  for (const code of [sku].concat(barcode)) {
+  const addCode = (code: string) => {
     const parts = tokenize(code);
     const wholeCode = parts.join('');
     words.push(wholeCode);
     // The trailing space lets an exact lookup tell a whole code from the start of many.
     gramTexts.push(` ${wholeCode} `);
-    for (const part of parts.slice(1)) {
-      words.push(part);
-      // The whole code already has the trigrams inside this part.
-      gramTexts.push(` ${part.slice(0, 2)}`);
-    }
-  }
+    parts.forEach((part, index) => {
+      if (index > 0) {
+        words.push(part);
+        // The whole code already has the trigrams inside this part.
+        gramTexts.push(` ${part.slice(0, 2)}`);
+      }
+    });
+  };
+  addCode(sku);
+  barcode.forEach(addCode);
   return { words, gramTexts };
 }
 
@@ -62,15 +66,15 @@ export class SearchIndex {
     if (!product.active) {
       return;
     }
-    const name = tokenizeName(product.name);
-    const nameWords = name.words.concat(name.variants);
+    const { words, searchWords } = tokenizeName(product.name);
     const codes = analyzeCodes(product);
-    const sortKey = [name.words.join(' '), id].join('\0');
-    const text = [''].concat(nameWords, codes.words).join(' ');
+    // `join` gives flat strings, which are smaller and faster to compare than concatenated ones.
+    const sortKey = [words.join(' '), id].join('\0');
+    const text = ['', searchWords.join(' '), codes.words.join(' ')].join(' ');
     const entry = { id, category, sku, barcode, sortKey, text };
     this.entriesById.set(id, entry);
     this.entriesByName.add(entry);
-    this.entriesByNameWord.add(entry, nameWords);
+    this.entriesByNameWord.add(entry, searchWords);
     this.entriesByCodeGram.add(entry, codes.gramTexts);
   }
 

@@ -51,7 +51,7 @@ function foldText(text: string): string {
 
 function splitWords(foldedText: string): string[] {
   const text = foldedText.includes(',') ? foldedText.replace(DECIMAL_COMMA, '.') : foldedText;
-  return text.replaceAll("'", '').match(WORD) ?? [];
+  return (text.includes("'") ? text.replaceAll("'", '') : text).match(WORD) ?? [];
 }
 
 /** Splits a query or a code into folded words. */
@@ -61,14 +61,16 @@ export function tokenize(text: string): string[] {
 }
 
 /**
- * Splits a product name as `tokenize` does, and adds the other ways to type its compounds:
- * "cocacola" for "Coca-Cola", and "huile" for "l'huile".
+ * Splits a product name into `words` as `tokenize` does. `searchWords` adds the other ways to type
+ * its compounds: "cocacola" for "Coca-Cola", and "huile" for "l'huile".
  */
-export function tokenizeName(name: string): { words: string[]; variants: string[] } {
+export function tokenizeName(name: string): { words: string[]; searchWords: string[] } {
   const text = foldText(name);
   const words = splitWords(text);
-  const joinedWords =
-    text.includes('-') || text.includes('&') ? splitWords(text.replace(COMPOUND_JOINERS, '')) : [];
+  if (!text.includes('-') && !text.includes('&') && !text.includes("'")) {
+    return { words, searchWords: words };
+  }
+  const joinedWords = splitWords(text.replace(COMPOUND_JOINERS, ''));
   const elidedWords = text.includes("'") ? splitWords(text.replace(ELISION, ' ')) : [];
-  return { words, variants: joinedWords.concat(elidedWords).filter(word => !words.includes(word)) };
+  return { words, searchWords: [...new Set(words.concat(joinedWords, elidedWords))] };
 }
