@@ -1,0 +1,46 @@
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useAttachedCustomer } from '../../hooks/useAttachedCustomer';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
+import { spacing } from '../../theme';
+import { EmptyState } from '../ui/EmptyState';
+import { SectionHeading } from '../ui/SectionHeading';
+import { LoyaltyCard } from './LoyaltyCard';
+import { RewardList } from './RewardList';
+
+/** The attached customer's card and rewards, or how to attach a customer. */
+export function CustomerDetails(): ReactElement {
+  const attached = useAttachedCustomer();
+  const isOffline = useAppSelector(selectIsOffline);
+
+  if (attached) {
+    return (
+      <>
+        <LoyaltyCard attached={attached} />
+        <View style={styles.rewards}>
+          <SectionHeading title="Rewards" />
+          <RewardList attached={attached} />
+        </View>
+      </>
+    );
+  }
+  return isOffline ? (
+    <EmptyState
+      icon={WifiOff}
+      tone="error"
+      title="The register is offline"
+      message="You can add a customer when the store server is back."
+    />
+  ) : (
+    <EmptyState
+      icon={UserRoundSearch}
+      title="Add a customer"
+      message="Scan their loyalty card, or search by name or phone."
+    />
+  );
+}
+
+const styles = StyleSheet.create({ rewards: { gap: spacing.sm, marginTop: spacing.xs } });

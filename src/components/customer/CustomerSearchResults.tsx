@@ -1,0 +1,106 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { MAX_CUSTOMER_QUERY_LENGTH } from '../../api/schemas/customers';
+import type { Customer } from '../../domain/customer';
+import { formatPhoneAndCard } from '../../domain/customerCard';
+import { formatCount } from '../../domain/formatCount';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCustomerSearch } from '../../hooks/useCustomerSearch';
+import { RequestErrorState } from '../status/RequestErrorState';
+import { Avatar } from '../ui/Avatar';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorText } from '../ui/ErrorText';
+import { ListRow } from '../ui/ListRow';
+import { SkeletonList } from '../ui/Skeleton';
+import { StatusBadge } from '../ui/StatusBadge';
+import { Text } from '../ui/Text';
+
+/** Bounds the render time of a keystroke, whatever the server returns. */
+const MAX_ROW_COUNT = 25;
+
+interface CustomerListProps {
+  customers: Customer[];
+  /** The rows belong to an earlier query, so they are dimmed and cannot be pressed. */
+  isStale: boolean;
+  onSelect: (customer: Customer) => void;
+}
+
+function CustomerList({ customers, isStale, onSelect }: CustomerListProps): ReactElement {
+  return (
+    <>
+      <Card variant="list" aria-busy={isStale} style={isStale && styles.stale}>
+        {customers.slice(0, MAX_ROW_COUNT).map(customer => {
+          const contact = formatPhoneAndCard(customer);
+          const points = formatCount(customer.loyaltyPoints, 'point');
+          return (
+            <ListRow
+              key={customer.id}
+              title={customer.name}
+              subtitle={contact}
+              aria-label={[customer.name, contact, points].filter(Boolean).join(', ')}
+              leading={<Avatar name={customer.name} />}
+              trailing={<StatusBadge tone="info" label={points} />}
+              disabled={isStale}
+              onPress={() => onSelect(customer)}
+            />
+          );
+        })}
+      </Card>
+      {customers.length > MAX_ROW_COUNT && (
+        <Text variant="caption" color="textSecondary" align="center">
+          More customers match. Keep typing to narrow the list.
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface CustomerSearchResultsProps {
+  query: string;
+  onSelect: (customer: Customer) => void;
+}
+
+export function CustomerSearchResults({
+  query,
+  onSelect,
+}: CustomerSearchResultsProps): ReactElement {
+  const search = useCustomerSearch(query);
+  useAnnouncement(search.status === 'no_results' ? 'No customer found' : null);
+
+  switch (search.status) {
+    case 'too_long':
+      return <ErrorText message={`Search with at most ${MAX_CUSTOMER_QUERY_LENGTH} characters.`} />;
+    case 'loading':
+      return <SkeletonList label="Loading customers" />;
+    case 'failed':
+      return (
+        <RequestErrorState
+          subject="Customers"
+          error={search.error}
+          isRetrying={search.isRetrying}
+          onRetry={search.retry}
+        />
+      );
+    case 'no_results':
+      return (
+        <EmptyState
+          icon={SearchX}
+          title="No customer found"
+          message={`No name, phone or card number matches “${query}”.`}
+        />
+      );
+    case 'stale':
+    case 'found':
+      return (
+        <CustomerList
+          customers={search.customers}
+          isStale={search.status === 'stale'}
+          onSelect={onSelect}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({ stale: { opacity: 0.6 } });

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Customer } from '../../domain/customer';
+import { formatPhoneAndCard } from '../../domain/customerCard';
+import { formatCount } from '../../domain/formatCount';
+import { getRewardProgress } from '../../domain/loyalty';
+import { formatInteger } from '../../domain/money';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { AttachedCustomer } from '../../hooks/useAttachedCustomer';
+import { selectLoyaltyRewards } from '../../store/slices/catalogSlice';
+import { colors, radii, spacing } from '../../theme';
+import { BrandPattern } from '../ui/BrandPattern';
+import { Text } from '../ui/Text';
+
+function RewardProgressBar({ customer }: { customer: Customer }): ReactElement | null {
+  const rewards = useAppSelector(selectLoyaltyRewards);
+  if (rewards.length === 0) {
+    return null;
+  }
+  const progress = getRewardProgress(customer, rewards);
+  const fillWidth = { width: `${100 * (progress?.fraction ?? 1)}%` } as const;
+  return (
+    <View style={styles.progress}>
+      <View aria-hidden style={styles.track}>
+        <View style={[styles.fill, fillWidth]} />
+      </View>
+      <Text variant="caption" color="textInverse" numberOfLines={2}>
+        {progress
+          ? `${formatCount(progress.missingPoints, 'more point')} to ${progress.nextReward.name}`
+          : 'Enough points for every reward'}
+      </Text>
+    </View>
+  );
+}
+
+/** The attached customer. Only the name shows until the server has sent the record. */
+export function LoyaltyCard({ attached }: { attached: AttachedCustomer }): ReactElement {
+  const { name, customer } = attached;
+  useAnnouncement(`${name} is attached to this sale`);
+
+  return (
+    <View style={styles.card}>
+      <BrandPattern />
+      <View style={styles.summary}>
+        <View style={styles.identity}>
+          <Text role="heading" variant="heading" color="textInverse" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color="textInverse" numberOfLines={2}>
+            {(customer && formatPhoneAndCard(customer)) || 'Attached to this sale'}
+          </Text>
+        </View>
+        {customer && (
+          <View accessible role="group" aria-label={formatCount(customer.loyaltyPoints, 'point')}>
+            <Text variant="title" color="textInverse" align="right">
+              {formatInteger(customer.loyaltyPoints)}
+            </Text>
+            <Text variant="caption" color="textInverse" align="right">
+              {customer.loyaltyPoints === 1 ? 'point' : 'points'}
+            </Text>
+          </View>
+        )}
+      </View>
+      {customer && <RewardProgressBar customer={customer} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.lg,
+    padding: 20,
+    borderRadius: radii.card,
+    backgroundColor: colors.secondary,
+    overflow: 'hidden',
+  },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  identity: { flex: 1 },
+  progress: { gap: spacing.sm },
+  track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.loyaltyTrack },
+  fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.loyalty },
+});

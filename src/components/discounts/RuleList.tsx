@@ -1,0 +1,64 @@
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PricingRule } from '../../domain/pricingRule';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectPricingRules, selectStoreProfile } from '../../store/slices/catalogSlice';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
+import { spacing } from '../../theme';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { SectionHeading } from '../ui/SectionHeading';
+import { SkeletonList } from '../ui/Skeleton';
+import { RuleRow } from './RuleRow';
+
+function RuleGroup({ title, rules }: { title: string; rules: PricingRule[] }): ReactElement | null {
+  return rules.length === 0 ? null : (
+    <View style={styles.group}>
+      <SectionHeading title={title} />
+      <Card variant="list">
+        {rules.map(rule => (
+          <RuleRow key={rule.id} rule={rule} />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+/** The store's active rules, as discounts and fees. */
+export function RuleList(): ReactElement {
+  const rules = useAppSelector(selectPricingRules).filter(rule => rule.active);
+  const hasCatalog = useAppSelector(state => selectStoreProfile(state) !== null);
+  const isOffline = useAppSelector(selectIsOffline);
+
+  if (!hasCatalog) {
+    return isOffline ? (
+      <EmptyState
+        icon={WifiOff}
+        tone="error"
+        title="The register is offline"
+        message="Discounts and fees will load when the store server is back."
+      />
+    ) : (
+      <SkeletonList label="Loading discounts and fees" />
+    );
+  }
+  if (rules.length === 0) {
+    return (
+      <EmptyState
+        icon={BadgePercent}
+        title="No discounts or fees"
+        message="A manager can set them up on the store server."
+      />
+    );
+  }
+  return (
+    <>
+      <RuleGroup title="Discounts" rules={rules.filter(({ kind }) => kind === 'discount')} />
+      <RuleGroup title="Fees" rules={rules.filter(({ kind }) => kind !== 'discount')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: spacing.sm } });

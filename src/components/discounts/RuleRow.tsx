@@ -1,0 +1,91 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import type { PricingRule } from '../../domain/pricingRule';
+import { describeRule } from '../../domain/ruleDescription';
+import { getSignedAmount } from '../../domain/totals';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useMoney } from '../../hooks/useMoney';
+import { selectCartTotals } from '../../store/selectors/cartSelectors';
+import { selectIsManager } from '../../store/slices/authSlice';
+import { selectCart } from '../../store/slices/cartsSlice';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
+import { applyRule, removeRule } from '../../store/thunks/ruleThunks';
+import { colors } from '../../theme';
+import { truncateText } from '../../utils/truncateText';
+import { ManagerApprovalDialog } from '../auth/ManagerApprovalDialog';
+import { showFailure } from '../ui/showFailure';
+import { StatusBadge } from '../ui/StatusBadge';
+import { Text } from '../ui/Text';
+import { ToggleRow } from '../ui/ToggleRow';
+
+/** What the applied `rule` adds to or takes from the current cart. */
+function RuleAmount({ rule }: { rule: PricingRule }): ReactElement | null {
+  const money = useMoney();
+  const adjustment = useAppSelector(state =>
+    selectCartTotals(state).adjustments.find(({ id, kind }) => id === rule.id && kind !== 'reward'),
+  );
+  return adjustment?.amount ? (
+    <Text weight="semibold" color={adjustment.kind === 'fee' ? 'text' : 'success'}>
+      {money.format(getSignedAmount(adjustment))}
+    </Text>
+  ) : null;
+}
+
+/** The switch of one rule, which asks for a manager's PIN when the rule needs one. */
+export function RuleRow({ rule }: { rule: PricingRule }): ReactElement {
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const isManager = useAppSelector(selectIsManager);
+  const isOffline = useAppSelector(selectIsOffline);
+  const isApplied = useAppSelector(state => selectCart(state).appliedRuleIds.includes(rule.id));
+  const [isPinDialogOpen, setIsPinDialogOpen] = useState(false);
+  const application = useAsyncAction(async () => {
+    const result = await dispatch(applyRule(rule));
+    showFailure(result);
+    return result;
+  });
+
+  const needsApproval = rule.managerOnly && !isApplied;
+  const isApproving = needsApproval && application.isBusy;
+  const isUnavailable = needsApproval && isOffline;
+
+  function handleValueChange(isOn: boolean): void {
+    if (!isOn) {
+      showFailure(dispatch(removeRule(rule.id)));
+    } else if (needsApproval && !isManager) {
+      setIsPinDialogOpen(true);
+    } else {
+      application.run();
+    }
+  }
+
+  return (
+    <>
+      <ToggleRow
+        title={rule.name}
+        subtitle={isUnavailable ? 'Needs the store server' : describeRule(rule, money.format)}
+        value={isApplied}
+        disabled={isUnavailable || isApproving}
+        onValueChange={handleValueChange}
+        trailing={
+          <>
+            {isApplied && <RuleAmount rule={rule} />}
+            {isApproving && <ActivityIndicator aria-label="Approving" color={colors.secondary} />}
+            {needsApproval && !isApproving && <StatusBadge icon={Lock} label="Manager" />}
+          </>
+        }
+      />
+      {isPinDialogOpen && (
+        <ManagerApprovalDialog
+          subject={truncateText(rule.name)}
+          wrongPinMessage={`Wrong PIN. The ${rule.kind === 'discount' ? 'discount' : 'fee'} is still off.`}
+          onSubmit={pin => dispatch(applyRule(rule, pin))}
+          onApproved={() => setIsPinDialogOpen(false)}
+          onCancel={() => setIsPinDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { countItems, type HeldCart } from '../../domain/cart';
+import { formatCount } from '../../domain/formatCount';
+import { quoteHeldCartTitle } from '../../domain/heldCartSummary';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useMoney } from '../../hooks/useMoney';
+import { selectItemCount } from '../../store/selectors/cartSelectors';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+
+interface HeldOrderDialogProps {
+  cart: HeldCart;
+  busy: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function HoldAndRecallDialog({ cart, ...dialogProps }: HeldOrderDialogProps): ReactElement {
+  const itemCount = useAppSelector(selectItemCount);
+  const content = itemCount > 0 ? formatCount(itemCount, 'item') : 'a payment';
+  return (
+    <ConfirmDialog
+      icon={CirclePause}
+      title="Hold the current cart?"
+      message={`It has ${content}. Hold it to recall ${quoteHeldCartTitle(cart)}.`}
+      confirmLabel="Hold and recall"
+      {...dialogProps}
+    />
+  );
+}
+
+export function DeleteOrderDialog({ cart, ...dialogProps }: HeldOrderDialogProps): ReactElement {
+  const total = useMoney().format(cart.total);
+  return (
+    <ConfirmDialog
+      icon={Trash2}
+      tone="error"
+      title={`Delete ${quoteHeldCartTitle(cart)}?`}
+      message={`It has ${formatCount(countItems(cart.lines), 'item')} for ${total}. This cannot be undone.`}
+      confirmLabel="Delete order"
+      {...dialogProps}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useListHeldCartsQuery } from '../../api/heldCartsApi';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { selectHeldOrders, type HeldOrder } from '../../store/selectors/heldOrderSelectors';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
+import { sizes, spacing } from '../../theme';
+import { RequestErrorNotice } from '../status/RequestErrorNotice';
+import { RequestErrorState } from '../status/RequestErrorState';
+import { EmptyState } from '../ui/EmptyState';
+import { ScrollArea } from '../ui/ScrollArea';
+import { HeldOrderCard } from './HeldOrderCard';
+import { HeldOrdersSkeleton } from './HeldOrdersSkeleton';
+
+/** FlashList would otherwise insert a new hold above the visible area. */
+const SCROLL_ANCHORING = { disabled: true };
+
+interface HeldOrderListProps {
+  recallingCartId: string | null;
+  onRecall: (order: HeldOrder) => void;
+  onDelete: (order: HeldOrder) => void;
+}
+
+/** This device's holds, which are always listed, and the server's, which are fetched on mount. */
+export function HeldOrderList({ recallingCartId, ...handlers }: HeldOrderListProps): ReactElement {
+  const navigation = useAppNavigation();
+  const bottomPadding = { paddingBottom: useBottomInset() };
+  const orders = useAppSelector(selectHeldOrders);
+  const isOffline = useAppSelector(selectIsOffline);
+  const { data, error, isFetching, refetch } = useListHeldCartsQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const hasFailed = isOffline || error !== undefined;
+  const isLoading = !hasFailed && data === undefined;
+  const failure = { error, isRetrying: isFetching, onRetry: refetch };
+
+  if (orders.length === 0) {
+    return (
+      <ScrollArea>
+        {hasFailed && <RequestErrorState subject="Held orders" {...failure} />}
+        {isLoading && <HeldOrdersSkeleton />}
+        {!hasFailed && !isLoading && (
+          <EmptyState
+            icon={CirclePause}
+            title="No held orders"
+            message="Tap Hold during a sale to finish it later, here or on another register."
+            action={{ label: 'Back to selling', onPress: () => navigation.popTo('Sell') }}
+          />
+        )}
+      </ScrollArea>
+    );
+  }
+  return (
+    <View style={styles.column}>
+      <FlashList
+        data={orders}
+        extraData={recallingCartId}
+        keyExtractor={order => order.cart.id}
+        renderItem={({ item }) => (
+          <HeldOrderCard
+            order={item}
+            isRecalling={item.cart.id === recallingCartId}
+            disabled={recallingCartId !== null}
+            {...handlers}
+          />
+        )}
+        ListHeaderComponent={
+          hasFailed ? (
+            <View style={styles.notice}>
+              <RequestErrorNotice subject="Other held orders" {...failure} />
+            </View>
+          ) : null
+        }
+        ListFooterComponent={isLoading ? <HeldOrdersSkeleton /> : null}
+        keyboardShouldPersistTaps="always"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={[styles.content, bottomPadding]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
+  },
+  content: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
+  notice: { marginBottom: spacing.md },
+});

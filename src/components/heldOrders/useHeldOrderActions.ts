@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import type { HeldCart } from '../../domain/cart';
+import { quoteHeldCartTitle } from '../../domain/heldCartSummary';
+import { hasContent } from '../../domain/localCart';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { HeldOrder } from '../../store/selectors/heldOrderSelectors';
+import { selectCart } from '../../store/slices/cartsSlice';
+import { deleteHeldOrder, recallHeldOrder } from '../../store/thunks/holdThunks';
+import { showFailure } from '../ui/showFailure';
+import { showToast } from '../ui/showToast';
+
+const OPERATIONS = {
+  recall: { createThunk: recallHeldOrder, pastTense: 'Recalled' },
+  hold_and_recall: { createThunk: recallHeldOrder, pastTense: 'Recalled' },
+  delete: { createThunk: deleteHeldOrder, pastTense: 'Deleted' },
+};
+
+interface HeldOrderRequest {
+  type: keyof typeof OPERATIONS;
+  /** As listed when it was tapped, so that the server rejects a revision that changed since. */
+  cart: HeldCart;
+}
+
+interface HeldOrderActions {
+  /** The request that is waiting for confirmation or in progress. */
+  request: HeldOrderRequest | null;
+  isBusy: boolean;
+  requestRecall(order: HeldOrder): void;
+  requestDeletion(order: HeldOrder): void;
+  confirmRequest(): void;
+  cancelRequest(): void;
+}
+
+/** Runs one recall or deletion at a time, and shows its outcome in a toast. */
+export function useHeldOrderActions(): HeldOrderActions {
+  const dispatch = useAppDispatch();
+  const hasCurrentCart = useAppSelector(state => hasContent(selectCart(state)));
+  const [request, setRequest] = useState<HeldOrderRequest | null>(null);
+
+  const { run, isBusy } = useAsyncAction(async ({ type, cart }: HeldOrderRequest) => {
+    const { createThunk, pastTense } = OPERATIONS[type];
+    setRequest({ type, cart });
+    const result = await dispatch(createThunk(cart));
+    setRequest(null);
+    if (result.ok) {
+      showToast({ message: `${pastTense} ${quoteHeldCartTitle(cart)}` });
+    }
+    showFailure(result);
+    return result;
+  });
+
+  return {
+    request,
+    isBusy,
+    requestRecall: ({ cart }) =>
+      hasCurrentCart
+        ? setRequest({ type: 'hold_and_recall', cart })
+        : run({ type: 'recall', cart }),
+    requestDeletion: ({ cart }) => setRequest({ type: 'delete', cart }),
+    confirmRequest: () => request && run(request),
+    cancelRequest: () => setRequest(null),
+  };
+}

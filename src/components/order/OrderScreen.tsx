@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLayout } from '../../hooks/useLayout';
+import { sizes, spacing } from '../../theme';
+import { StatusBadges } from '../status/StatusBadges';
+import { StatusBanner } from '../status/StatusBanner';
+import { Header } from '../ui/Header';
+import { Screen } from '../ui/Screen';
+
+interface OrderScreenProps {
+  title: string;
+  /** A link in the header, after the badges. */
+  headerAction?: ReactNode;
+  /** Shown in one pane only: beside the cart, Pay is the main action. */
+  footer?: ReactNode;
+  /** Fills its pane, and scrolls by itself. */
+  children: ReactNode;
+}
+
+/** The frame of Customer, Discount/Fees and Held Orders, which keeps the cart in view in two panes. */
+export function OrderScreen({
+  title,
+  headerAction,
+  footer,
+  children,
+}: OrderScreenProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { isTwoPane } = useLayout();
+  const trailing = (
+    <>
+      <StatusBadges />
+      {headerAction}
+    </>
+  );
+
+  return (
+    <Screen
+      layout="full"
+      header={<Header title={title} onBack={() => navigation.goBack()} trailing={trailing} />}
+      banner={<StatusBanner />}
+      footer={footer && !isTwoPane && <View style={styles.footer}>{footer}</View>}
+      contentStyle={styles.panes}
+    >
+      <View style={styles.mainPane}>{children}</View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row' },
+  mainPane: { flex: 1 },
+  footer: { alignSelf: 'center', gap: spacing.sm, width: '100%', maxWidth: sizes.contentMaxWidth },
+});

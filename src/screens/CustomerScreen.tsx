@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { CustomerDetails } from '../components/customer/CustomerDetails';
+import { CustomerSearchResults } from '../components/customer/CustomerSearchResults';
+import { useCustomerEntry } from '../components/customer/useCustomerEntry';
+import { OrderScreen } from '../components/order/OrderScreen';
+import { Button } from '../components/ui/Button';
+import { LinkButton } from '../components/ui/LinkButton';
+import { ScrollArea } from '../components/ui/ScrollArea';
+import { SearchField } from '../components/ui/SearchField';
+import { showFailure } from '../components/ui/showFailure';
+import { SkeletonList } from '../components/ui/Skeleton';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import type { ScreenProps } from '../navigation/types';
+import { selectCart } from '../store/slices/cartsSlice';
+import { detachCustomer } from '../store/thunks/loyaltyThunks';
+
+export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const hasCustomer = useAppSelector(state => Boolean(selectCart(state).customerId));
+  const { inputRef, query, isLookingUpCard, ...entry } = useCustomerEntry();
+  const isSearching = query !== '';
+
+  return (
+    <OrderScreen
+      title="Customer"
+      headerAction={
+        hasCustomer && (
+          <LinkButton
+            label="Remove"
+            aria-label="Remove customer"
+            onPress={() => showFailure(dispatch(detachCustomer()))}
+          />
+        )
+      }
+      footer={
+        hasCustomer && !isSearching && <Button label="Done" onPress={() => navigation.goBack()} />
+      }
+    >
+      <ScrollArea>
+        <SearchField
+          ref={inputRef}
+          placeholder="Name, phone or card number"
+          autoFocus={!hasCustomer}
+          // Enter returns the focus to the scanner input, so the next scan is not appended here.
+          submitBehavior="blurAndSubmit"
+          hasText={isSearching}
+          onChangeText={entry.changeText}
+          onSubmitEditing={event => entry.submitText(event.nativeEvent.text)}
+          onClear={entry.clearText}
+        />
+        {isSearching && <CustomerSearchResults query={query} onSelect={entry.selectCustomer} />}
+        {!isSearching && isLookingUpCard && <SkeletonList label="Looking up card" rowCount={1} />}
+        {!isSearching && !isLookingUpCard && <CustomerDetails />}
+      </ScrollArea>
+    </OrderScreen>
+  );
+}
