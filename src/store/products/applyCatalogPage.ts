@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ReceivedPage } from '../../api/catalogApi';
 import { MAX_PRODUCT_COUNT, productSchema, type Product } from '../../domain/product';
 import { forEachInBatches } from '../../utils/forEachInBatches';
+import { sleep } from '../../utils/sleep';
 import type { CatalogSession } from './productCache';
 import type { FullSync, SyncState } from './syncState';
 import { catalogMetadataReceived } from '../slices/catalogSlice';
@@ -120,6 +121,8 @@ export function applyCatalogPage(
     await dispatch(removeProducts(deletedProductIds, signal));
 
     const parsedProducts = await parseProducts(syncState, page.products);
+    // The last batch of parsing and the first of applying must not share a task.
+    await sleep(0);
     const products = limitProducts(getState(), parsedProducts);
     syncState.isOverLimit ||= products.length < parsedProducts.length;
     await dispatch(setProducts(products, signal));
