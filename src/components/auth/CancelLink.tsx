@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { LinkButton } from '../ui/LinkButton';
+
+/** Leaves Switch cashier or Pair again, from the banner. */
+export function CancelLink(): ReactElement {
+  const navigation = useAppNavigation();
+  return <LinkButton label="Cancel" color="textInverse" onPress={navigation.goBack} />;
+}

@@ -1,0 +1,116 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { CashCountForm } from '../../hooks/useCashCountForm';
+import { useLayout } from '../../hooks/useLayout';
+import { useMoney } from '../../hooks/useMoney';
+import { spacing } from '../../theme';
+import { AmountDisplay } from '../ui/AmountDisplay';
+import { CenteredHeading } from '../ui/CenteredHeading';
+import { ErrorText } from '../ui/ErrorText';
+import { IconTile } from '../ui/IconTile';
+import { KeypadLayout } from '../ui/KeypadLayout';
+import { LinkButton } from '../ui/LinkButton';
+import { DenominationGrid } from './DenominationGrid';
+
+interface CashCountPaneProps {
+  form: CashCountForm;
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  /** Names the amount: "Opening float". */
+  amountLabel: string;
+  /** Replaces the icon and heading. */
+  notice?: ReactNode;
+  /** Shown above the keypad while a total is typed. */
+  quickAmounts?: ReactNode;
+  isBusy: boolean;
+  failureMessage: string | undefined;
+  submitButton: ReactNode;
+}
+
+function TypedTotal(props: CashCountPaneProps): ReactElement {
+  const { form, icon, title, message, amountLabel, notice } = props;
+  const { isShort } = useLayout();
+  const money = useMoney();
+  const [firstDenomination] = form.denominations;
+
+  return (
+    <View style={[styles.summary, isShort && styles.shortSummary]}>
+      {!notice && !isShort && <IconTile icon={icon} size="medium" />}
+      {!notice && <CenteredHeading title={title} message={message} />}
+      <View style={styles.amount}>
+        <AmountDisplay
+          label={notice ? amountLabel : undefined}
+          aria-label={amountLabel}
+          amount={money.format(form.total)}
+          color="secondary"
+        />
+        {firstDenomination !== undefined && (
+          <LinkButton
+            label="Count notes and coins"
+            onPress={() => form.selectDenomination(firstDenomination)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function CountedTotal({ form, amountLabel }: CashCountPaneProps): ReactElement {
+  const { isShort } = useLayout();
+  const money = useMoney();
+
+  return (
+    <View style={[styles.summary, isShort && styles.totalRow]}>
+      <AmountDisplay
+        label={amountLabel}
+        amount={money.format(form.total)}
+        size={isShort ? 'title' : 'display'}
+        align={isShort ? 'left' : 'center'}
+        color="secondary"
+        style={isShort && styles.fill}
+      />
+      <LinkButton label="Type a total instead" onPress={() => form.selectDenomination(null)} />
+    </View>
+  );
+}
+
+/** The content of a `full` Screen that asks how much cash is in the drawer. */
+export function CashCountPane(props: CashCountPaneProps): ReactElement {
+  const { form, notice, quickAmounts, isBusy, failureMessage, submitButton } = props;
+
+  return (
+    <KeypadLayout
+      onKeyPress={form.pressKey}
+      isKeypadDisabled={isBusy}
+      footer={
+        <>
+          <ErrorText message={form.errorMessage ?? failureMessage} align="center" />
+          {submitButton}
+        </>
+      }
+    >
+      {form.count.selectedDenomination === null ? (
+        <>
+          {notice}
+          <TypedTotal {...props} />
+          {quickAmounts}
+        </>
+      ) : (
+        <>
+          <CountedTotal {...props} />
+          <DenominationGrid form={form} />
+        </>
+      )}
+    </KeypadLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  shortSummary: { gap: spacing.xs },
+  amount: { alignSelf: 'stretch', alignItems: 'center' },
+  totalRow: { flexDirection: 'row' },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getFirstName } from '../../domain/getFirstName';
+import { formatInteger, type Cents } from '../../domain/money';
+import type { RegisterSummary } from '../../domain/registerSession';
+import { useLayout } from '../../hooks/useLayout';
+import { useMoney } from '../../hooks/useMoney';
+import { spacing } from '../../theme';
+import { formatDayAndTime } from '../../utils/formatTime';
+import { AmountDisplay } from '../ui/AmountDisplay';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { SectionHeading } from '../ui/SectionHeading';
+import { StatusBadge } from '../ui/StatusBadge';
+import { SummaryRow } from '../ui/SummaryRow';
+
+function DifferenceBadge({ difference }: { difference: Cents }): ReactElement {
+  if (difference === 0) {
+    return <StatusBadge tone="success" icon={Check} label="Drawer balances" />;
+  }
+  return difference > 0 ? (
+    <StatusBadge tone="warning" icon={ArrowUp} label="Drawer is over" />
+  ) : (
+    <StatusBadge tone="error" icon={ArrowDown} label="Drawer is short" />
+  );
+}
+
+interface CountReviewProps {
+  summary: RegisterSummary;
+  countedCash: Cents;
+}
+
+/** The count beside the server's figures. */
+export function CountReview({ summary, countedCash }: CountReviewProps): ReactElement {
+  const { format } = useMoney();
+  const { isPhoneLandscape } = useLayout();
+  const difference = countedCash - summary.expectedCash;
+
+  return (
+    <>
+      <View style={[styles.cards, isPhoneLandscape && styles.row]}>
+        <Card style={[styles.difference, isPhoneLandscape && styles.fill]}>
+          <AmountDisplay
+            label="Difference"
+            amount={`${difference > 0 ? '+' : ''}${format(difference)}`}
+          />
+          <DifferenceBadge difference={difference} />
+        </Card>
+        <Card style={isPhoneLandscape && styles.fill}>
+          <SummaryRow label="Opening float" value={format(summary.openingFloat)} />
+          <SummaryRow label="Cash received" value={format(summary.cashReceived)} />
+          <SummaryRow label="Change given" value={format(-summary.changeGiven)} />
+          {summary.cashInTotal ? (
+            <SummaryRow label="Cash in" value={format(summary.cashInTotal)} />
+          ) : null}
+          {summary.cashOutTotal ? (
+            <SummaryRow label="Cash out" value={format(-summary.cashOutTotal)} />
+          ) : null}
+          <Divider />
+          <SummaryRow
+            variant="emphasized"
+            label="Expected cash"
+            value={format(summary.expectedCash)}
+          />
+          <SummaryRow
+            variant="emphasized"
+            label="Counted cash"
+            value={format(countedCash)}
+            valueColor="secondary"
+          />
+        </Card>
+      </View>
+      <SectionHeading title="This session" />
+      <Card>
+        <SummaryRow
+          label="Opened"
+          value={`${formatDayAndTime(summary.openedAt)} by ${getFirstName(summary.cashierName)}`}
+        />
+        <SummaryRow label="Sales" value={formatInteger(summary.saleCount)} />
+        <SummaryRow label="Card payments" value={format(summary.cardTotal)} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  difference: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+});

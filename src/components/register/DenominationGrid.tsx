@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatInteger } from '../../domain/money';
+import type { CashCountForm } from '../../hooks/useCashCountForm';
+import { useLayout } from '../../hooks/useLayout';
+import { useMoney } from '../../hooks/useMoney';
+import { colors, radii, spacing } from '../../theme';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** One tile per note or coin. The keypad edits the quantity of the selected tile. */
+export function DenominationGrid({ form }: { form: CashCountForm }): ReactElement {
+  const money = useMoney();
+  const { isShort } = useLayout();
+
+  return (
+    <View role="radiogroup" aria-label="Notes and coins" style={styles.grid}>
+      {form.denominations.map(denomination => {
+        const quantity = form.count.quantities[denomination] ?? 0;
+        const isSelected = denomination === form.count.selectedDenomination;
+        const label = money.formatShort(denomination);
+        const quantityColor = quantity > 0 ? 'secondary' : 'textSecondary';
+        return (
+          <View key={denomination} style={styles.cell}>
+            <Touchable
+              role="radio"
+              aria-label={`${label}, ${quantity} counted`}
+              aria-checked={isSelected}
+              onPress={() => form.selectDenomination(denomination)}
+              style={[
+                styles.tile,
+                !isShort && styles.tallTile,
+                quantity > 0 && styles.countedTile,
+                isSelected && styles.selectedTile,
+              ]}
+            >
+              <Text weight="semibold" color={isSelected ? 'textInverse' : 'text'} numberOfLines={1}>
+                {label}
+              </Text>
+              <Text
+                weight="medium"
+                color={isSelected ? 'textInverse' : quantityColor}
+                numberOfLines={1}
+              >
+                × {formatInteger(quantity)}
+              </Text>
+            </Touchable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '25%', padding: spacing.xs },
+  tile: {
+    alignItems: 'center',
+    paddingVertical: 2,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  tallTile: { paddingVertical: spacing.sm },
+  countedTile: { borderColor: colors.secondarySurface, backgroundColor: colors.secondarySurface },
+  selectedTile: { borderColor: colors.secondary, backgroundColor: colors.secondary },
+});

@@ -1,0 +1,33 @@
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ReactElement } from 'react';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { unpairDevice } from '../../store/thunks/pairingThunks';
+import { DataAtRiskList } from '../pairing/DataAtRiskList';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { showFailure } from '../ui/showFailure';
+
+export function UnpairDialog({ onCancel }: { onCancel: () => void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const unpairing = useAsyncAction(async () => {
+    const result = await dispatch(unpairDevice());
+    // A toast, because Settings has already closed when the last write fails.
+    showFailure(result);
+    return result;
+  });
+
+  return (
+    <ConfirmDialog
+      icon={Unlink}
+      tone="error"
+      title="Unpair this device?"
+      message="Its catalog and printer settings are removed. Selling again takes a new pairing code."
+      confirmLabel="Unpair"
+      busy={unpairing.isBusy}
+      onConfirm={unpairing.run}
+      onCancel={onCancel}
+    >
+      <DataAtRiskList />
+    </ConfirmDialog>
+  );
+}

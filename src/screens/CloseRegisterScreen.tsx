@@ -1,0 +1,60 @@
+import Calculator from 'lucide-react-native/icons/calculator';
+import type { ReactElement } from 'react';
+import { CashCountPane } from '../components/register/CashCountPane';
+import { CloseActions } from '../components/register/CloseActions';
+import { CloseBlockerState } from '../components/register/CloseBlockerState';
+import { CountReview } from '../components/register/CountReview';
+import { HoldBeforeClosingDialog } from '../components/register/HoldBeforeClosingDialog';
+import { StatusBadges } from '../components/status/StatusBadges';
+import { StatusBanner } from '../components/status/StatusBanner';
+import { Button } from '../components/ui/Button';
+import { Header } from '../components/ui/Header';
+import { Screen } from '../components/ui/Screen';
+import { useAppSelector } from '../hooks/storeHooks';
+import { useClosingCount } from '../hooks/useClosingCount';
+import type { ScreenProps } from '../navigation/types';
+import { selectCloseBlocker } from '../store/selectors/registerSelectors';
+
+export function CloseRegisterScreen({ navigation }: ScreenProps<'CloseRegister'>): ReactElement {
+  const blocker = useAppSelector(selectCloseBlocker);
+  const { form, summary, isBusy, failure, countAgain } = useClosingCount();
+  const frame = {
+    header: (
+      <Header title="Close register" onBack={navigation.goBack} trailing={<StatusBadges />} />
+    ),
+    banner: <StatusBanner />,
+  };
+
+  if (blocker !== null) {
+    return (
+      <Screen {...frame}>
+        <CloseBlockerState blocker={blocker} />
+      </Screen>
+    );
+  }
+  if (summary !== null) {
+    return (
+      <Screen
+        {...frame}
+        footer={<CloseActions countedCash={form.total} onCountAgain={countAgain} />}
+      >
+        <CountReview summary={summary} countedCash={form.total} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...frame} layout="full">
+      <CashCountPane
+        form={form}
+        icon={Calculator}
+        title="Count the drawer"
+        message="Enter all the cash in it, float included."
+        amountLabel="Counted cash"
+        isBusy={isBusy}
+        failureMessage={failure?.message}
+        submitButton={<Button label="Continue" busy={isBusy} onPress={form.submit} />}
+      />
+      <HoldBeforeClosingDialog onCancel={navigation.goBack} />
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import ServerIcon from 'lucide-react-native/icons/server';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { CancelLink } from '../components/auth/CancelLink';
+import { AddressFields } from '../components/pairing/AddressFields';
+import { DataAtRiskList } from '../components/pairing/DataAtRiskList';
+import { PairingFailureNotice } from '../components/pairing/PairingFailureNotice';
+import { BannerLayout } from '../components/ui/BannerLayout';
+import { Button } from '../components/ui/Button';
+import { ConfirmDialog } from '../components/ui/ConfirmDialog';
+import { ControlledTextField } from '../components/ui/ControlledTextField';
+import { Text } from '../components/ui/Text';
+import { useLayout } from '../hooks/useLayout';
+import { usePairingForm } from '../hooks/usePairingForm';
+import type { ScreenProps } from '../navigation/types';
+
+const CODE_FAILURES = ['invalid_pairing_code', 'pairing_code_expired'];
+
+export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): ReactElement {
+  const { isPhoneLandscape } = useLayout();
+  const { form, submit, submitAndClearData, isBusy, failure, clearFailure } = usePairingForm();
+  const isPairingAgain = route.name === 'PairAgain';
+  const isDifferentServer = failure?.code === 'different_server';
+  const notice = failure && !isDifferentServer && <PairingFailureNotice failure={failure} />;
+
+  return (
+    <BannerLayout
+      title="Tillway"
+      subtitle="Turn this device into a checkout station."
+      bannerSize="tall"
+      bannerAction={isPairingAgain && !isBusy && <CancelLink />}
+      bannerContent={isPhoneLandscape && notice}
+      footer={<Button label="Pair device" busy={isBusy} onPress={submit} />}
+    >
+      <View>
+        <Text role="heading" variant="title">
+          {isPairingAgain ? 'Pair again' : 'Pair with your store'}
+        </Text>
+        <Text color="textSecondary">Find the address and code on the admin server.</Text>
+      </View>
+      <FormProvider {...form}>
+        <AddressFields
+          hostLabel="Server address"
+          hostPlaceholder="192.168.1.20"
+          onSubmitEditing={() => form.setFocus('pairingCode')}
+        />
+      </FormProvider>
+      <ControlledTextField
+        control={form.control}
+        name="pairingCode"
+        label="Pairing code"
+        isInvalid={failure !== null && CODE_FAILURES.includes(failure.code)}
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={() => submit()}
+        style={styles.code}
+      />
+      {!isPhoneLandscape && notice}
+      {isDifferentServer && (
+        <ConfirmDialog
+          icon={ServerIcon}
+          tone="warning"
+          title="Switch to a different server?"
+          message="Pairing with it removes the current store’s catalog and printer settings."
+          confirmLabel="Clear data and pair"
+          onConfirm={submitAndClearData}
+          onCancel={clearFailure}
+        >
+          <DataAtRiskList />
+        </ConfirmDialog>
+      )}
+    </BannerLayout>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: 3 } });

@@ -1,0 +1,117 @@
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { CashCountPane } from '../components/register/CashCountPane';
+import { StatusBanner } from '../components/status/StatusBanner';
+import { Button } from '../components/ui/Button';
+import { ChoiceButtons } from '../components/ui/ChoiceButtons';
+import { Header } from '../components/ui/Header';
+import { IconButton } from '../components/ui/IconButton';
+import { LinkButton } from '../components/ui/LinkButton';
+import { Notice } from '../components/ui/Notice';
+import { Screen } from '../components/ui/Screen';
+import { showToast } from '../components/ui/showToast';
+import { getFirstName } from '../domain/getFirstName';
+import type { Cents } from '../domain/money';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useCashCountForm } from '../hooks/useCashCountForm';
+import { useMoney } from '../hooks/useMoney';
+import { selectCashier } from '../store/slices/authSlice';
+import { selectCart } from '../store/slices/cartsSlice';
+import { selectIsOffline } from '../store/slices/connectionSlice';
+import { signOut } from '../store/thunks/authThunks';
+import { openRegister } from '../store/thunks/registerThunks';
+import type { RootState } from '../store/types';
+
+const QUICK_FLOATS: Cents[] = [0, 10_000, 15_000, 20_000];
+
+function selectWasClosedDuringSale(state: RootState): boolean {
+  const cart = selectCart(state);
+  return cart.status === 'active' && cart.rejection?.code === 'register_closed';
+}
+
+export function RegisterOpenScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const cashierName = useAppSelector(state => selectCashier(state)?.name ?? '');
+  const isOffline = useAppSelector(selectIsOffline);
+  const wasClosedDuringSale = useAppSelector(selectWasClosedDuringSale);
+  const { openSettings, approvalDialog } = { openSettings() {}, approvalDialog: null };
+  const opening = useAsyncAction(async (openingFloat: Cents) => {
+    const result = await dispatch(openRegister(openingFloat));
+    if (result.ok && result.value.openingFloat !== openingFloat) {
+      const recordedFloat = money.format(result.value.openingFloat);
+      showToast({
+        tone: 'warning',
+        message: `The register was already open, with a float of ${recordedFloat}.`,
+      });
+    }
+    return result;
+  });
+  const form = useCashCountForm(opening.run);
+
+  return (
+    <Screen
+      layout="full"
+      header={
+        <Header
+          title="Open register"
+          trailing={
+            <>
+              <IconButton
+                icon={SettingsIcon}
+                label="Settings"
+                disabled={opening.isBusy}
+                onPress={openSettings}
+              />
+              <LinkButton
+                label="Sign out"
+                disabled={opening.isBusy}
+                onPress={() => dispatch(signOut())}
+              />
+            </>
+          }
+        />
+      }
+      banner={<StatusBanner offlineMessage="Opening the register needs the store server." />}
+    >
+      <CashCountPane
+        form={form}
+        icon={Wallet}
+        title={`Hello, ${getFirstName(cashierName)}`}
+        message="How much cash is in the drawer?"
+        amountLabel="Opening float"
+        notice={
+          wasClosedDuringSale && (
+            <Notice
+              tone="warning"
+              title="The register was closed"
+              message="The sale was not recorded. Open the register to finish it; your cart is saved."
+            />
+          )
+        }
+        quickAmounts={
+          <ChoiceButtons
+            label="Quick floats"
+            options={QUICK_FLOATS.map(value => ({ value, label: money.formatShort(value) }))}
+            value={form.total}
+            disabled={opening.isBusy}
+            onChange={form.setTotal}
+          />
+        }
+        isBusy={opening.isBusy}
+        failureMessage={opening.failure?.message}
+        submitButton={
+          <Button
+            label="Open register"
+            disabled={isOffline}
+            busy={opening.isBusy}
+            onPress={form.submit}
+          />
+        }
+      />
+      {approvalDialog}
+    </Screen>
+  );
+}
