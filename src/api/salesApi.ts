@@ -37,16 +37,25 @@ export const salesApi = baseApi.injectEndpoints({
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: lastPage => lastPage.cursor,
+        refetchCachedPages: false,
       },
       query: ({ queryArg, pageParam }) => ({
         url: '/sales',
         params: { query: queryArg || undefined, cursor: pageParam ?? undefined },
         responseSchema: salePageSchema,
       }),
-      providesTags: ['Sales'],
+      // A poll must not move a list that the cashier has scrolled past its first page.
+      providesTags: data => (data && data.pages.length > 1 ? [] : ['Sales']),
+      keepUnusedDataFor: 0,
+    }),
+    /** The first page of the sales whose number contains the argument. */
+    searchSales: build.query<SalePage, string>({
+      query: query => ({ url: '/sales', params: { query }, responseSchema: salePageSchema }),
     }),
     getSale: build.query<Sale, string>({
       query: id => ({ url: `/sales/${encodeURIComponent(id)}`, responseSchema: saleSchema }),
+      // A sale never changes, so only a failed request is repeated.
+      providesTags: sale => (sale ? [] : ['Sales']),
     }),
   }),
 });

@@ -65,7 +65,7 @@ function buildMovementRows(movement: CashMovement, buildAmountRow: AmountRowBuil
   ];
 }
 
-function getCashSales(report: ShiftReport): Cents {
+export function getCashSales(report: ShiftReport): Cents {
   return report.cashReceived - report.changeGiven;
 }
 

@@ -5,6 +5,7 @@ import { ConnectionAnnouncer } from '../components/status/ConnectionAnnouncer';
 import { useAppSelector } from '../hooks/storeHooks';
 import { CartScreen } from '../screens/CartScreen';
 import { CashDrawerScreen } from '../screens/CashDrawerScreen';
+import { CashMovementScreen } from '../screens/CashMovementScreen';
 import { CheckoutScreen } from '../screens/CheckoutScreen';
 import { CloseRegisterScreen } from '../screens/CloseRegisterScreen';
 import { CustomerScreen } from '../screens/CustomerScreen';
@@ -75,6 +76,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="RecentSales" component={RecentSalesScreen} />
             <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
             <Stack.Screen name="CashDrawer" component={CashDrawerScreen} />
+            <Stack.Screen name="CashMovement" component={CashMovementScreen} />
             <Stack.Screen name="ShiftReport" component={ShiftReportScreen} />
             <Stack.Screen name="CloseRegister" component={CloseRegisterScreen} />
           </>

@@ -2,6 +2,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { CashMovementType } from '../domain/cashMovement';
 
 export type RootStackParamList = {
   Pairing: undefined;
@@ -22,6 +23,7 @@ export type RootStackParamList = {
   RecentSales: undefined;
   SaleDetail: { saleId: string };
   CashDrawer: undefined;
+  CashMovement: { type: CashMovementType };
   /** A signed-in manager needs no `approvalId`. */
   ShiftReport: { approvalId?: string };
   CloseRegister: undefined;

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  CASH_MOVEMENT_LABELS,
+  cashMovementSchema,
+  requiresManager,
+  type CashMovementType,
+} from '../../domain/cashMovement';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useLayout } from '../../hooks/useLayout';
+import { selectIsManager } from '../../store/slices/authSlice';
+import { colors, radii, spacing } from '../../theme';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { MOVEMENT_APPEARANCES } from './movementAppearances';
+
+interface MovementActionsProps {
+  disabled: boolean;
+  onSelect: (type: CashMovementType) => void;
+}
+
+export function MovementActions({ disabled, onSelect }: MovementActionsProps): ReactElement {
+  const isManager = useAppSelector(selectIsManager);
+  const { isPhoneLandscape } = useLayout();
+  return (
+    <View style={styles.row}>
+      {cashMovementSchema.shape.type.options.map(type => (
+        <Touchable
+          key={type}
+          aria-label={CASH_MOVEMENT_LABELS[type]}
+          disabled={disabled}
+          onPress={() => onSelect(type)}
+          style={[styles.tile, isPhoneLandscape && styles.lowTile]}
+        >
+          <IconTile
+            icon={MOVEMENT_APPEARANCES[type].icon}
+            tone={disabled ? 'neutral' : MOVEMENT_APPEARANCES[type].tone}
+            size="small"
+          />
+          <View>
+            <Text weight="semibold" color={disabled ? 'textSecondary' : 'text'} align="center">
+              {CASH_MOVEMENT_LABELS[type]}
+            </Text>
+            {!isManager && requiresManager(type) && (
+              <Text variant="caption" color="textSecondary" align="center">
+                Manager PIN
+              </Text>
+            )}
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  lowTile: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.sm },
+});

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { CashMovementType } from '../../domain/cashMovement';
+import { hasAmount, QUICK_REASONS, type CashMovementFields } from '../../domain/cashMovementForm';
+import { useLayout } from '../../hooks/useLayout';
+import { useMoney } from '../../hooks/useMoney';
+import { spacing } from '../../theme';
+import { AmountDisplay } from '../ui/AmountDisplay';
+import { Card } from '../ui/Card';
+import { ChoiceButtons } from '../ui/ChoiceButtons';
+import { ControlledTextField } from '../ui/ControlledTextField';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorText } from '../ui/ErrorText';
+import { MOVEMENT_APPEARANCES } from './movementAppearances';
+
+const PROMPTS: Record<CashMovementType, { title: string; message: string }> = {
+  cash_in: { title: 'Put cash in', message: 'Enter what you add to the drawer.' },
+  cash_out: { title: 'Take cash out', message: 'Enter what you take from the drawer.' },
+  drawer_open: { title: 'Open without a sale', message: 'The opening is recorded with your name.' },
+};
+
+interface MovementFieldsProps {
+  type: CashMovementType;
+  control: Control<CashMovementFields>;
+  disabled: boolean;
+}
+
+export function MovementFields({ type, control, disabled }: MovementFieldsProps): ReactElement {
+  const money = useMoney();
+  const { isShort } = useLayout();
+  const amount = useController({ control, name: 'amount' });
+  const reason = useController({ control, name: 'reason' });
+  const { icon, tone } = MOVEMENT_APPEARANCES[type];
+  const amountView = hasAmount(type) && (
+    <View style={styles.amount}>
+      <AmountDisplay
+        aria-label="Amount"
+        amount={money.format(amount.field.value)}
+        color="secondary"
+      />
+      <ErrorText message={amount.fieldState.error?.message} align="center" />
+    </View>
+  );
+
+  return (
+    <>
+      {isShort && amountView ? (
+        <View style={styles.summary}>{amountView}</View>
+      ) : (
+        <EmptyState
+          icon={icon}
+          tone={tone}
+          iconSize="small"
+          {...PROMPTS[type]}
+          style={styles.prompt}
+        >
+          {amountView}
+        </EmptyState>
+      )}
+      <Card style={styles.card}>
+        <ChoiceButtons
+          label="Common reasons"
+          options={QUICK_REASONS[type].map(text => ({ value: text, label: text }))}
+          value={reason.field.value}
+          onChange={reason.field.onChange}
+          disabled={disabled}
+        />
+        <ControlledTextField
+          control={control}
+          name="reason"
+          label="Reason"
+          autoCapitalize="sentences"
+          returnKeyType="done"
+          editable={!disabled}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, justifyContent: 'center' },
+  prompt: { gap: spacing.sm, padding: 0 },
+  amount: { alignSelf: 'stretch' },
+  card: { padding: spacing.md },
+});

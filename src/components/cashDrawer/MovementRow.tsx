@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CASH_MOVEMENT_LABELS, getCashDelta, type CashMovement } from '../../domain/cashMovement';
+import { hasAmount } from '../../domain/cashMovementForm';
+import { useMoney } from '../../hooks/useMoney';
+import { spacing } from '../../theme';
+import { formatDayAndTime } from '../../utils/formatTime';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+import { MOVEMENT_APPEARANCES } from './movementAppearances';
+
+export function MovementRow({ movement }: { movement: CashMovement }): ReactElement {
+  const money = useMoney();
+  const { type, reason, cashierName, managerName } = movement;
+  const { icon, tone } = MOVEMENT_APPEARANCES[type];
+  const isCashIn = type === 'cash_in';
+  const amount = hasAmount(type)
+    ? `${isCashIn ? '+' : ''}${money.format(getCashDelta(movement))}`
+    : 'No sale';
+  const origin = `${formatDayAndTime(movement.createdAt)} · ${cashierName}`;
+  const approval = managerName && managerName !== cashierName && `Approved by ${managerName}`;
+  const labelParts = [CASH_MOVEMENT_LABELS[type], amount, reason, origin, approval];
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      style={styles.row}
+    >
+      <IconTile icon={icon} tone={tone} />
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <Text weight="medium" numberOfLines={3} style={styles.text}>
+            {reason}
+          </Text>
+          <Text weight="semibold" color={isCashIn ? 'success' : 'text'}>
+            {amount}
+          </Text>
+        </View>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {CASH_MOVEMENT_LABELS[type]} · {origin}
+        </Text>
+        {approval ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {approval}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  text: { flex: 1 },
+  titleLine: { flexDirection: 'row', gap: spacing.md },
+});

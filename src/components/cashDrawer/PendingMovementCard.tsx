@@ -1,0 +1,62 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { CASH_MOVEMENT_LABELS, type CashMovementRequest } from '../../domain/cashMovement';
+import { hasAmount } from '../../domain/cashMovementForm';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useMoney } from '../../hooks/useMoney';
+import { sendPendingMovement } from '../../store/thunks/cashMovementThunks';
+import { spacing } from '../../theme';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { EmptyState } from '../ui/EmptyState';
+import { showFailure } from '../ui/showFailure';
+import { SummaryRow } from '../ui/SummaryRow';
+import { reportRecordedMovement } from './reportRecordedMovement';
+
+interface PendingMovementCardProps {
+  request: CashMovementRequest;
+  isOffline: boolean;
+}
+
+/** A movement whose outcome is unknown, with the way to settle it. */
+export function PendingMovementCard({
+  request,
+  isOffline,
+}: PendingMovementCardProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const title = `${CASH_MOVEMENT_LABELS[request.type]} not confirmed`;
+  useAnnouncement(title);
+  const resend = useAsyncAction(async () => {
+    const result = await dispatch(sendPendingMovement());
+    // A rejection settles the movement and removes this card, so its message goes in a toast.
+    showFailure(result);
+    return result;
+  }, reportRecordedMovement);
+
+  return (
+    <Card style={styles.card}>
+      <EmptyState
+        icon={CircleQuestionMark}
+        iconSize="medium"
+        tone="warning"
+        title={title}
+        message="The store server did not confirm it, so it may or may not be saved. Trying again cannot record it twice."
+      />
+      <Divider />
+      {hasAmount(request.type) && (
+        <SummaryRow label="Amount" value={money.format(request.amount)} />
+      )}
+      <SummaryRow label="Reason" value={request.reason} />
+      <Button label="Try again" disabled={isOffline} busy={resend.isBusy} onPress={resend.run} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

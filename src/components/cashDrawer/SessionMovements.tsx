@@ -1,0 +1,55 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactElement } from 'react';
+import { useListCashMovementsQuery } from '../../api/cashMovementsApi';
+import { formatCount } from '../../domain/formatCount';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectRegisterSession } from '../../store/slices/registerSlice';
+import { RequestErrorState } from '../status/RequestErrorState';
+import { EmptyState } from '../ui/EmptyState';
+import { SectionHeading } from '../ui/SectionHeading';
+import { SkeletonList } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+import { MovementList } from './MovementList';
+
+/** The cash movements of the open register session, newest first. */
+export function SessionMovements(): ReactElement {
+  const sessionId = useAppSelector(state => selectRegisterSession(state)?.id);
+  const { data, error, isFetching, refetch } = useListCashMovementsQuery(sessionId ?? skipToken);
+
+  if (error) {
+    return (
+      <RequestErrorState
+        subject="Cash movements"
+        error={error}
+        isRetrying={isFetching}
+        onRetry={refetch}
+      />
+    );
+  }
+  if (!data) {
+    return <SkeletonList label="Loading cash movements" />;
+  }
+  if (data.movements.length === 0) {
+    return (
+      <EmptyState
+        icon={Inbox}
+        title="No cash movements yet"
+        message="Record cash that goes in or out without a sale, so that the drawer balances at closing."
+      />
+    );
+  }
+  return (
+    <>
+      <SectionHeading
+        title="This session"
+        trailing={
+          <Text variant="caption" color="textSecondary">
+            {formatCount(data.movements.length, 'movement')}
+          </Text>
+        }
+      />
+      <MovementList movements={data.movements} />
+    </>
+  );
+}

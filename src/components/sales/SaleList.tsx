@@ -1,0 +1,134 @@
+import { FlashList } from '@shopify/flash-list';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { areOnSameDay } from '../../domain/saleList';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import type { SaleListState } from '../../hooks/useSaleList';
+import { spacing } from '../../theme';
+import { RequestErrorState } from '../status/RequestErrorState';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorText } from '../ui/ErrorText';
+import { ScrollArea } from '../ui/ScrollArea';
+import { SkeletonList } from '../ui/Skeleton';
+import { SaleRow } from './SaleRow';
+
+/** A new sale appears at the top, where FlashList's default would keep it out of view. */
+const SCROLL_ANCHORING = { disabled: true };
+
+interface SaleListProps {
+  list: SaleListState;
+  selectedSaleId: string | null;
+  onOpen: (saleId: string) => void;
+  onClearSearch: () => void;
+}
+
+function SaleListPlaceholder({
+  list,
+  onClearSearch,
+}: Pick<SaleListProps, 'list' | 'onClearSearch'>): ReactElement {
+  const navigation = useAppNavigation();
+  if (list.error) {
+    return (
+      <RequestErrorState
+        subject="Recent sales"
+        error={list.error}
+        isRetrying={list.isFetching}
+        onRetry={list.reload}
+      />
+    );
+  }
+  if (list.sales === null) {
+    return <SkeletonList label="Loading sales" rowCount={6} />;
+  }
+  return list.query ? (
+    <EmptyState
+      icon={SearchX}
+      title="No sale has that number"
+      message="Check the number on the receipt, or scan its barcode."
+      action={{ label: 'Show all sales', onPress: onClearSearch }}
+    />
+  ) : (
+    <EmptyState
+      icon={ReceiptText}
+      title="No sales yet"
+      message="Finished sales from every register appear here."
+      action={{ label: 'Back to selling', onPress: navigation.goBack }}
+    />
+  );
+}
+
+function SaleListFooter({ list }: Pick<SaleListProps, 'list'>): ReactElement {
+  return (
+    <View style={styles.footer}>
+      <ErrorText message={list.error?.message} align="center" />
+      {list.hasMore && (
+        <Button
+          variant="tinted"
+          size="medium"
+          label="Show older sales"
+          busy={list.isFetching}
+          onPress={list.loadMore}
+        />
+      )}
+    </View>
+  );
+}
+
+export function SaleList({
+  list,
+  selectedSaleId,
+  onOpen,
+  onClearSearch,
+}: SaleListProps): ReactElement {
+  const paddingBottom = useBottomInset();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { sales } = list;
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await list.reload();
+    setIsRefreshing(false);
+  }
+
+  if (sales === null || sales.length === 0) {
+    return (
+      <ScrollArea>
+        <SaleListPlaceholder list={list} onClearSearch={onClearSearch} />
+      </ScrollArea>
+    );
+  }
+  return (
+    <FlashList
+      // A new search starts at the top.
+      key={list.query}
+      data={sales}
+      keyExtractor={sale => sale.id}
+      renderItem={({ item, index }) => (
+        <SaleRow
+          sale={item}
+          isFirstOfDay={!areOnSameDay(sales[index - 1], item)}
+          isLastOfDay={!areOnSameDay(item, sales[index + 1])}
+          isSelected={item.id === selectedSaleId}
+          onOpen={onOpen}
+        />
+      )}
+      ListFooterComponent={<SaleListFooter list={list} />}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={{ ...styles.content, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm },
+});

@@ -1,0 +1,63 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ShiftReport } from '../../domain/shiftReport';
+import { getCashSales } from '../../domain/shiftReportReceipt';
+import { useMoney } from '../../hooks/useMoney';
+import { colors, radii, spacing } from '../../theme';
+import { AmountDisplay } from '../ui/AmountDisplay';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+
+/** The cash and card totals, above a bar that shows their shares. */
+export function PaymentTotals({ report }: { report: ShiftReport }): ReactElement {
+  const money = useMoney();
+  const payments = [
+    {
+      label: 'Cash',
+      icon: Banknote,
+      tone: 'success',
+      color: 'success',
+      total: getCashSales(report),
+    },
+    { label: 'Card', icon: CreditCard, tone: 'info', color: 'secondary', total: report.cardTotal },
+  ] as const;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        {payments.map(({ label, icon, tone, total }) => (
+          <View key={label} style={[styles.row, styles.fill]}>
+            <IconTile icon={icon} tone={tone} />
+            <AmountDisplay
+              label={label}
+              amount={money.format(total)}
+              size="title"
+              align="left"
+              style={styles.fill}
+            />
+          </View>
+        ))}
+      </View>
+      <View style={styles.bar}>
+        {payments.map(({ label, color, total }) => (
+          <View key={label} style={{ flexGrow: total, backgroundColor: colors[color] }} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  fill: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    height: 8,
+    borderRadius: radii.pill,
+    backgroundColor: colors.neutralSurface,
+  },
+});

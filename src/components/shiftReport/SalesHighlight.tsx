@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../domain/formatCount';
+import type { ShiftReport } from '../../domain/shiftReport';
+import { useMoney } from '../../hooks/useMoney';
+import { radii, spacing } from '../../theme';
+import { formatDayAndTime } from '../../utils/formatTime';
+import { AmountDisplay } from '../ui/AmountDisplay';
+import { BrandPattern } from '../ui/BrandPattern';
+import { Text } from '../ui/Text';
+
+export function SalesHighlight({ report }: { report: ShiftReport }): ReactElement {
+  const money = useMoney();
+  return (
+    <View style={styles.card}>
+      <BrandPattern />
+      <View>
+        <Text color="textInverseSecondary">{formatCount(report.saleCount, 'sale')} this shift</Text>
+        <AmountDisplay
+          aria-label="Sales this shift"
+          amount={money.format(report.total)}
+          color="textInverse"
+          align="left"
+        />
+        <Text variant="caption" color="textInverseSecondary" numberOfLines={2}>
+          Opened {formatDayAndTime(report.openedAt)} by {report.cashierName}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', padding: spacing.lg, borderRadius: radii.card },
+});

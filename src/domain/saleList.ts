@@ -1,0 +1,32 @@
+import dayjs from 'dayjs';
+import { normalizeScan } from './barcode';
+import type { SaleSummary } from './sale';
+
+export type PaymentKind = 'cash' | 'card' | 'split' | 'none';
+
+/** Reduces typed or scanned text to the characters of a sale number: " # 10 42" becomes "1042". */
+export function normalizeSaleNumber(text: string): string {
+  return normalizeScan(text).replace(/\s/g, '').replace(/^#+/, '');
+}
+
+export function getPaymentKind(tenderMethods: SaleSummary['tenderMethods']): PaymentKind {
+  return tenderMethods.length > 1 ? 'split' : (tenderMethods[0] ?? 'none');
+}
+
+/** Whether both sales exist and were made on the same day in the device's time zone. */
+export function areOnSameDay(
+  first: Pick<SaleSummary, 'createdAt'> | undefined,
+  second: Pick<SaleSummary, 'createdAt'> | undefined,
+): boolean {
+  return !!first && !!second && dayjs(first.createdAt).isSame(second.createdAt, 'day');
+}
+
+/** Formats `timestamp` as "Today", "Yesterday" or "Monday, Jan 4, 2027". */
+export function formatDayHeading(timestamp: string): string {
+  const time = dayjs(timestamp);
+  if (time.isSame(dayjs(), 'day')) {
+    return 'Today';
+  }
+  const isYesterday = time.isSame(dayjs().subtract(1, 'day'), 'day');
+  return isYesterday ? 'Yesterday' : time.format('dddd, MMM D, YYYY');
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { MovementActions } from '../components/cashDrawer/MovementActions';
+import { PendingMovementCard } from '../components/cashDrawer/PendingMovementCard';
+import { SessionMovements } from '../components/cashDrawer/SessionMovements';
+import { StatusBadges } from '../components/status/StatusBadges';
+import { StatusBanner } from '../components/status/StatusBanner';
+import { Header } from '../components/ui/Header';
+import { Screen } from '../components/ui/Screen';
+import { useAppSelector } from '../hooks/storeHooks';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import type { ScreenProps } from '../navigation/types';
+import { selectIsOffline } from '../store/slices/connectionSlice';
+import { selectPendingMovement } from '../store/slices/registerSlice';
+
+/** Shows no expected cash, because the closing count is blind. */
+export function CashDrawerScreen({ navigation }: ScreenProps<'CashDrawer'>): ReactElement {
+  const isOffline = useAppSelector(selectIsOffline);
+  const pendingMovement = useAppSelector(selectPendingMovement);
+  // A movement is also pending while the form above this screen sends it for the first time.
+  const isFocused = useIsScreenFocused();
+
+  return (
+    <Screen
+      header={<Header title="Cash drawer" onBack={navigation.goBack} trailing={<StatusBadges />} />}
+      banner={<StatusBanner />}
+    >
+      {pendingMovement && isFocused ? (
+        <PendingMovementCard request={pendingMovement.request} isOffline={isOffline} />
+      ) : (
+        <MovementActions
+          disabled={isOffline}
+          onSelect={type => navigation.navigate('CashMovement', { type })}
+        />
+      )}
+      <SessionMovements />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ManagerApprovalDialog } from '../components/auth/ManagerApprovalDialog';
+import { MOVEMENT_APPEARANCES } from '../components/cashDrawer/movementAppearances';
+import { MovementFields } from '../components/cashDrawer/MovementFields';
+import { reportRecordedMovement } from '../components/cashDrawer/reportRecordedMovement';
+import { StatusBadges } from '../components/status/StatusBadges';
+import { StatusBanner } from '../components/status/StatusBanner';
+import { Button } from '../components/ui/Button';
+import { ConfirmDialog } from '../components/ui/ConfirmDialog';
+import { ErrorText } from '../components/ui/ErrorText';
+import { Header } from '../components/ui/Header';
+import { KeypadLayout } from '../components/ui/KeypadLayout';
+import { Screen } from '../components/ui/Screen';
+import { CASH_MOVEMENT_LABELS } from '../domain/cashMovement';
+import { hasAmount } from '../domain/cashMovementForm';
+import { useAppSelector } from '../hooks/storeHooks';
+import { useCashMovementForm } from '../hooks/useCashMovementForm';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import type { ScreenProps } from '../navigation/types';
+import { selectIsOffline } from '../store/slices/connectionSlice';
+
+export function CashMovementScreen({
+  navigation,
+  route,
+}: ScreenProps<'CashMovement'>): ReactElement {
+  const { type } = route.params;
+  const title = CASH_MOVEMENT_LABELS[type];
+  const isOffline = useAppSelector(selectIsOffline);
+  const isFocused = useIsScreenFocused();
+  const form = useCashMovementForm(type, reportRecordedMovement);
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(form.isDirty && !form.isFinished, ({ data }) => {
+    if (!form.isBusy) {
+      setLeaveAction(data.action);
+    }
+  });
+
+  useEffect(() => {
+    if (form.isFinished && isFocused) {
+      navigation.goBack();
+    }
+  }, [form.isFinished, isFocused, navigation]);
+
+  return (
+    <Screen
+      layout="full"
+      header={<Header title={title} onBack={navigation.goBack} trailing={<StatusBadges />} />}
+      banner={<StatusBanner />}
+    >
+      <KeypadLayout
+        onKeyPress={hasAmount(type) ? form.pressAmountKey : undefined}
+        isKeypadDisabled={form.isBusy}
+        footer={
+          <>
+            <ErrorText message={form.failure?.message} align="center" />
+            <Button
+              label={MOVEMENT_APPEARANCES[type].submitLabel}
+              disabled={isOffline}
+              busy={form.isBusy}
+              onPress={form.submit}
+            />
+          </>
+        }
+      >
+        <MovementFields type={type} control={form.control} disabled={form.isBusy} />
+      </KeypadLayout>
+      {form.approval && <ManagerApprovalDialog subject={title} {...form.approval} />}
+      {leaveAction && (
+        <ConfirmDialog
+          title="Discard this entry?"
+          message="It has not been recorded."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={() => navigation.dispatch(leaveAction)}
+          onCancel={() => setLeaveAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}
