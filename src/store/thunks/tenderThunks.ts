@@ -14,13 +14,19 @@ export function addTender(tender: Tender): AppThunk<Result> {
     if (tender.method === 'card' && tender.amount > selectSettlement(getState()).remaining) {
       return createFailure('card_exceeds_remaining', 'A card cannot pay more than what remains.');
     }
-    return dispatch(editCart({ tenders: [...selectCart(getState()).tenders, tender] }));
+    const tenders = [...selectCart(getState()).tenders, tender];
+    return dispatch(editCart({ tenders, rejection: null }));
   };
 }
 
 export function removeTender(tenderIndex: number): AppThunk<Result> {
   return (dispatch, getState) => {
     const tenders = selectCart(getState()).tenders.filter((_, index) => index !== tenderIndex);
-    return dispatch(editCart({ tenders }));
+    return dispatch(editCart({ tenders, rejection: null }));
   };
+}
+
+/** Clears the reason that the last sale attempt was not recorded. */
+export function dismissRejection(): AppThunk<Result> {
+  return editCart({ rejection: null });
 }
