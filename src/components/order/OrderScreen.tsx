@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/storeHooks';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../hooks/useLayout';
+import { selectCartMessages } from '../../store/slices/cartFeedbackSlice';
 import { sizes, spacing } from '../../theme';
+import { CartNotices } from '../cart/CartNotices';
+import { CartPane } from '../cart/CartPane';
 import { StatusBadges } from '../status/StatusBadges';
 import { StatusBanner } from '../status/StatusBanner';
 import { Header } from '../ui/Header';
@@ -27,6 +31,7 @@ export function OrderScreen({
 }: OrderScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const { isTwoPane } = useLayout();
+  const hasCartMessages = useAppSelector(state => selectCartMessages(state).length > 0);
   const trailing = (
     <>
       <StatusBadges />
@@ -42,7 +47,11 @@ export function OrderScreen({
       footer={footer && !isTwoPane && <View style={styles.footer}>{footer}</View>}
       contentStyle={styles.panes}
     >
-      <View style={styles.mainPane}>{children}</View>
+      <View style={styles.mainPane}>
+        {hasCartMessages && !isTwoPane && <CartNotices />}
+        {children}
+      </View>
+      {isTwoPane && <CartPane />}
     </Screen>
   );
 }
