@@ -11,18 +11,15 @@ import { Button } from '../components/ui/Button';
 import { ConfirmDialog } from '../components/ui/ConfirmDialog';
 import { ControlledTextField } from '../components/ui/ControlledTextField';
 import { Text } from '../components/ui/Text';
-import { useLayout } from '../hooks/useLayout';
 import { usePairingForm } from '../hooks/usePairingForm';
 import type { ScreenProps } from '../navigation/types';
 
 const CODE_FAILURES = ['invalid_pairing_code', 'pairing_code_expired'];
 
 export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): ReactElement {
-  const { isPhoneLandscape } = useLayout();
   const { form, submit, submitAndClearData, isBusy, failure, clearFailure } = usePairingForm();
   const isPairingAgain = route.name === 'PairAgain';
   const isDifferentServer = failure?.code === 'different_server';
-  const notice = failure && !isDifferentServer && <PairingFailureNotice failure={failure} />;
 
   return (
     <BannerLayout
@@ -30,7 +27,6 @@ export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): 
       subtitle="Turn this device into a checkout station."
       bannerSize="tall"
       bannerAction={isPairingAgain && !isBusy && <CancelLink />}
-      bannerContent={isPhoneLandscape && notice}
       footer={<Button label="Pair device" busy={isBusy} onPress={submit} />}
     >
       <View>
@@ -42,7 +38,7 @@ export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): 
       <FormProvider {...form}>
         <AddressFields
           hostLabel="Server address"
-          hostPlaceholder="192.168.1.20"
+          hostPlaceholder="e.g. 192.168.1.20"
           onSubmitEditing={() => form.setFocus('pairingCode')}
         />
       </FormProvider>
@@ -58,7 +54,7 @@ export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): 
         onSubmitEditing={() => submit()}
         style={styles.code}
       />
-      {!isPhoneLandscape && notice}
+      {failure && !isDifferentServer && <PairingFailureNotice failure={failure} />}
       {isDifferentServer && (
         <ConfirmDialog
           icon={ServerIcon}

@@ -1,6 +1,7 @@
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
+import { useSettingsAccess } from '../components/auth/useSettingsAccess';
 import { CashCountPane } from '../components/register/CashCountPane';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Button } from '../components/ui/Button';
@@ -37,7 +38,7 @@ export function RegisterOpenScreen(): ReactElement {
   const cashierName = useAppSelector(state => selectCashier(state)?.name ?? '');
   const isOffline = useAppSelector(selectIsOffline);
   const wasClosedDuringSale = useAppSelector(selectWasClosedDuringSale);
-  const { openSettings, approvalDialog } = { openSettings() {}, approvalDialog: null };
+  const { openSettings, approvalDialog } = useSettingsAccess();
   const opening = useAsyncAction(async (openingFloat: Cents) => {
     const result = await dispatch(openRegister(openingFloat));
     if (result.ok && result.value.openingFloat !== openingFloat) {
@@ -74,7 +75,7 @@ export function RegisterOpenScreen(): ReactElement {
           }
         />
       }
-      banner={<StatusBanner offlineMessage="Opening the register needs the store server." />}
+      banner={<StatusBanner offlineMessage="Opening needs the store server." />}
     >
       <CashCountPane
         form={form}

@@ -61,7 +61,7 @@ export function PrinterSection({ form }: { form: PrinterForm }): ReactElement {
       />
       <Card>
         <FormProvider {...form}>
-          <AddressFields hostLabel="Printer IP" hostPlaceholder="192.168.1.50" />
+          <AddressFields hostLabel="Printer IP" hostPlaceholder="e.g. 192.168.1.50" />
         </FormProvider>
         <View style={styles.paperWidth}>
           <Text variant="caption" color="textSecondary">
