@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getEntryAmount, type TenderEntry } from '../../domain/tenderEntry';
+import { useLayout } from '../../hooks/useLayout';
+import { useMoney } from '../../hooks/useMoney';
+import type { Payment } from '../../hooks/usePayment';
+import { spacing, type ColorName } from '../../theme';
+import { AmountDisplay } from '../ui/AmountDisplay';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+
+/** `difference` is the entered amount minus the remaining amount. */
+function describeDifference(
+  { method, isSplit }: TenderEntry,
+  difference: number,
+): { label: string; color: ColorName } {
+  if (method === 'cash' && difference >= 0) {
+    return { label: 'Change', color: difference > 0 ? 'success' : 'text' };
+  }
+  if (difference > 0) {
+    return { label: 'Too much by', color: 'error' };
+  }
+  return isSplit
+    ? { label: 'Left after this', color: 'text' }
+    : { label: 'Short by', color: 'error' };
+}
+
+/** The entered amount, beside the change or shortfall that it leaves. */
+export function EntryAmounts({ payment }: { payment: Payment }): ReactElement {
+  const money = useMoney();
+  const { isPhoneLandscape } = useLayout();
+  const { entry, settlement } = payment;
+  const amount = getEntryAmount(entry, settlement.remaining);
+  const difference = amount - settlement.remaining;
+
+  return (
+    <Card style={[styles.card, isPhoneLandscape && styles.growing]}>
+      <AmountDisplay
+        size="title"
+        align="left"
+        label={entry.method === 'cash' ? 'Cash received' : 'Card amount'}
+        amount={money.format(amount)}
+        style={styles.cell}
+      />
+      <Divider isVertical />
+      <AmountDisplay
+        size="title"
+        align="left"
+        amount={money.format(Math.abs(difference))}
+        style={styles.cell}
+        {...describeDifference(entry, difference)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 0 },
+  growing: { flexGrow: 1 },
+  cell: { flex: 1, paddingVertical: 10 },
+});

@@ -1,0 +1,94 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getLineTotal, type CartLine } from '../../domain/cart';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useMoney } from '../../hooks/useMoney';
+import { selectCartLines, selectCartTotals } from '../../store/selectors/cartSelectors';
+import { spacing } from '../../theme';
+import { CustomerStrip } from '../cart/CustomerStrip';
+import { TotalsSummary } from '../cart/TotalsSummary';
+import { Footer } from '../ui/Footer';
+import { Text } from '../ui/Text';
+
+function SummaryLine({ line }: { line: CartLine }): ReactElement {
+  const money = useMoney();
+  return (
+    <View accessible style={styles.line}>
+      <Text weight="semibold" color="secondary" style={styles.qty}>
+        {line.qty}×
+      </Text>
+      <Text numberOfLines={2} style={styles.name}>
+        {line.nameSnapshot}
+      </Text>
+      <Text weight="medium">{money.format(getLineTotal(line))}</Text>
+    </View>
+  );
+}
+
+function renderLine({ item }: ListRenderItemInfo<CartLine>): ReactElement {
+  return <SummaryLine line={item} />;
+}
+
+function getLineKey(line: CartLine): string {
+  return line.productId;
+}
+
+interface OrderSummaryPaneProps {
+  /** The label of the customer strip's action. Without it the strip is not a button. */
+  rewardActionLabel?: string;
+  onRewardPress?: () => void;
+}
+
+/** The read-only order beside Payment. Memoized, so that a key press does not render its list. */
+export const OrderSummaryPane = memo(function OrderSummaryPaneContent({
+  rewardActionLabel,
+  onRewardPress,
+}: OrderSummaryPaneProps): ReactElement {
+  const money = useMoney();
+  const lines = useAppSelector(selectCartLines);
+  const total = useAppSelector(state => selectCartTotals(state).total);
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <Text color="textSecondary">Order total</Text>
+        <Text variant="title">{money.format(total)}</Text>
+      </View>
+      <CustomerStrip
+        onPress={rewardActionLabel ? onRewardPress : undefined}
+        trailing={
+          rewardActionLabel ? (
+            <Text weight="semibold" color="secondary">
+              {rewardActionLabel}
+            </Text>
+          ) : null
+        }
+      />
+      <FlashList
+        data={lines}
+        renderItem={renderLine}
+        keyExtractor={getLineKey}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.list}
+      />
+      <Footer style={styles.totals}>
+        <TotalsSummary />
+      </Footer>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { padding: spacing.xl },
+  list: { paddingVertical: spacing.lg },
+  line: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: 6,
+  },
+  qty: { minWidth: 26 },
+  name: { flex: 1 },
+  totals: { paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../theme';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Footer } from '../ui/Footer';
+import { ScrollArea } from '../ui/ScrollArea';
+
+interface OutcomePaneProps {
+  headline: ReactNode;
+  /** The payment's figures. */
+  details: ReactNode;
+  notice: ReactNode;
+  secondaryAction?: ReactNode;
+  mainAction: ReactNode;
+}
+
+/** The result of a payment: stacked, or in two columns on a phone in landscape. */
+export function OutcomePane({
+  headline,
+  details,
+  notice,
+  secondaryAction,
+  mainAction,
+}: OutcomePaneProps): ReactElement {
+  const { isPhoneLandscape, isShort, isTwoPane } = useLayout();
+
+  if (isPhoneLandscape) {
+    return (
+      <>
+        <View style={styles.columns}>
+          <ScrollArea>{headline}</ScrollArea>
+          <ScrollArea contentStyle={styles.centered}>
+            {notice}
+            {details}
+          </ScrollArea>
+        </View>
+        <Footer isFullWidth>
+          <ButtonRow>
+            {secondaryAction}
+            {mainAction}
+          </ButtonRow>
+        </Footer>
+      </>
+    );
+  }
+  return (
+    <>
+      <ScrollArea>
+        {headline}
+        {/* On a short screen the figures may scroll out of view, but the notice must not. */}
+        {isShort && notice}
+        {details}
+        {!isShort && notice}
+      </ScrollArea>
+      <Footer variant={isTwoPane ? 'plain' : 'bar'}>
+        {secondaryAction}
+        {mainAction}
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  centered: { justifyContent: 'center', paddingLeft: spacing.xs },
+});

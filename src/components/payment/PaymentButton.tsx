@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useLayout } from '../../hooks/useLayout';
+import { useMoney } from '../../hooks/useMoney';
+import type { Payment } from '../../hooks/usePayment';
+import { usePressGuard } from '../../hooks/usePressGuard';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
+import { Button } from '../ui/Button';
+import { showFailure } from '../ui/showFailure';
+
+/** Adds a partial tender, or confirms the sale. */
+export function PaymentButton({ payment }: { payment: Payment }): ReactElement {
+  const money = useMoney();
+  const size = useLayout().isPhoneLandscape ? 'medium' : 'large';
+  const isOffline = useAppSelector(selectIsOffline);
+  const { total, settlement, step, performStep, isSending } = payment;
+  // A tap that was meant for the previous total or tender must not confirm this one.
+  const handlePress = usePressGuard(
+    () => performStep().then(showFailure),
+    `${total} ${settlement.tenders.length}`,
+  );
+
+  if (step.type === 'add') {
+    const label = `Add ${money.format(step.tender.amount)} ${step.tender.method} payment`;
+    return <Button variant="secondary" size={size} label={label} onPress={handlePress} />;
+  }
+  return (
+    <Button
+      size={size}
+      label="Confirm payment"
+      busy={isSending}
+      disabled={step.type === 'blocked' || isOffline}
+      onPress={handlePress}
+    />
+  );
+}

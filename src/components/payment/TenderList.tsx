@@ -1,0 +1,121 @@
+import X from 'lucide-react-native/icons/x';
+import { Fragment, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { getReceivedAmount, type Tender } from '../../domain/tender';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useLayout } from '../../hooks/useLayout';
+import { useMoney } from '../../hooks/useMoney';
+import type { Payment } from '../../hooks/usePayment';
+import { removeTender } from '../../store/thunks/tenderThunks';
+import { sizes, spacing } from '../../theme';
+import { Card } from '../ui/Card';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Divider } from '../ui/Divider';
+import { IconButton } from '../ui/IconButton';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { showFailure } from '../ui/showFailure';
+import { Text } from '../ui/Text';
+import { TENDER_METHODS } from './tenderMethods';
+
+interface TenderRowProps {
+  tender: Tender;
+  isDisabled: boolean;
+  onRemove: () => void;
+}
+
+function TenderRow({ tender, isDisabled, onRemove }: TenderRowProps): ReactElement {
+  const amount = useMoney().format(getReceivedAmount(tender));
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { label, icon } = TENDER_METHODS[tender.method];
+
+  return (
+    <>
+      <ListRow
+        title={label}
+        subtitle={tender.reference ? `Reference ${tender.reference}` : undefined}
+        leading={<IconTile icon={icon} />}
+        style={styles.row}
+        trailing={
+          <>
+            <Text variant="subheading">{amount}</Text>
+            <IconButton
+              icon={X}
+              iconSize={sizes.iconSmall}
+              color="textSecondary"
+              label={`Remove ${amount} ${tender.method} payment`}
+              disabled={isDisabled}
+              onPress={() => setIsConfirming(true)}
+              style={styles.removeButton}
+            />
+          </>
+        }
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          icon={icon}
+          tone="warning"
+          title={`Remove this ${tender.method} payment?`}
+          message={
+            tender.method === 'card'
+              ? `Void the ${amount} charge on the card terminal. Removing it here does not refund the card.`
+              : `Give ${amount} back to the customer.`
+          }
+          confirmLabel="Remove payment"
+          cancelLabel="Keep payment"
+          onConfirm={() => {
+            setIsConfirming(false);
+            onRemove();
+          }}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The recorded tenders. Above a keypad the list scrolls, and follows the newest tender. */
+export function TenderList({ payment }: { payment: Payment }): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const { isPhoneLandscape, isShort } = useLayout();
+  const scrollRef = useRef<ScrollView>(null);
+  const { tenders, remaining } = payment.settlement;
+  const isAboveKeypad = remaining > 0 && !isPhoneLandscape;
+
+  if (tenders.length === 0) {
+    return null;
+  }
+  return (
+    <Card variant="list">
+      <ScrollView
+        ref={scrollRef}
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="always"
+        alwaysBounceVertical={false}
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        style={isAboveKeypad && (isShort ? styles.shortList : styles.list)}
+      >
+        {tenders.map((tender, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            <TenderRow
+              tender={tender}
+              isDisabled={payment.isSending}
+              onRemove={() => showFailure(dispatch(removeTender(index)))}
+            />
+          </Fragment>
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+const ROW_HEIGHT = 58;
+
+const styles = StyleSheet.create({
+  // Half a row shows that the list scrolls.
+  list: { maxHeight: 2.5 * ROW_HEIGHT },
+  shortList: { maxHeight: 1.5 * ROW_HEIGHT },
+  row: { minHeight: ROW_HEIGHT, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  removeButton: { marginLeft: -spacing.md },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { sumReceived, type Tender } from '../../domain/tender';
+import { useMoney } from '../../hooks/useMoney';
+import { SummaryRow } from '../ui/SummaryRow';
+
+/** One row for each card charge, and one for all the cash. */
+export function TenderSummaryRows({ tenders }: { tenders: readonly Tender[] }): ReactElement {
+  const money = useMoney();
+  const cardTenders = tenders.filter(tender => tender.method === 'card');
+  const cashReceived = sumReceived(tenders, 'cash');
+
+  return (
+    <>
+      {cardTenders.map(({ reference, amount }, index) => (
+        <SummaryRow
+          key={index}
+          label={reference ? `Card · ${reference}` : 'Card'}
+          value={money.format(amount)}
+        />
+      ))}
+      {cashReceived > 0 && <SummaryRow label="Cash received" value={money.format(cashReceived)} />}
+    </>
+  );
+}

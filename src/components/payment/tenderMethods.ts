@@ -1,0 +1,7 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+
+export const TENDER_METHODS = {
+  cash: { value: 'cash', label: 'Cash', icon: Banknote },
+  card: { value: 'card', label: 'Card', icon: CreditCard },
+} as const;

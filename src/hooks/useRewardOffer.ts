@@ -1,0 +1,24 @@
+import { formatCount } from '../domain/formatCount';
+import { useAttachedCustomer } from './useAttachedCustomer';
+
+export interface RewardOffer {
+  /** "Maya has 2 rewards" */
+  summary: string;
+  actionLabel: string;
+  openDialog(): void;
+}
+
+/** Returns null unless the attached customer has a reward to redeem, or has redeemed one. */
+export function useRewardOffer(openDialog: () => void): RewardOffer | null {
+  const attached = useAttachedCustomer();
+  if (attached?.redeemedReward) {
+    const summary = `${attached.redeemedReward.name} redeemed`;
+    return { summary, actionLabel: 'Change', openDialog };
+  }
+  if (!attached || attached.affordableRewards.length === 0) {
+    return null;
+  }
+  const [firstName] = attached.name.trim().split(' ');
+  const summary = `${firstName} has ${formatCount(attached.affordableRewards.length, 'reward')}`;
+  return { summary, actionLabel: 'Redeem', openDialog };
+}

@@ -1,0 +1,153 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { useState, type ReactElement } from 'react';
+import { NO_RESPONSE_ERROR } from '../api/apiError';
+import { CheckoutLayout } from '../components/payment/CheckoutLayout';
+import { OrderSummaryPane } from '../components/payment/OrderSummaryPane';
+import { OutcomePane } from '../components/payment/OutcomePane';
+import { TenderSummaryRows } from '../components/payment/TenderSummaryRows';
+import { StatusBadges } from '../components/status/StatusBadges';
+import { StatusBanner } from '../components/status/StatusBanner';
+import { Button } from '../components/ui/Button';
+import { ButtonRow } from '../components/ui/ButtonRow';
+import { Card } from '../components/ui/Card';
+import { ConfirmDialog } from '../components/ui/ConfirmDialog';
+import { EmptyState } from '../components/ui/EmptyState';
+import { ErrorText } from '../components/ui/ErrorText';
+import { Header } from '../components/ui/Header';
+import { Notice } from '../components/ui/Notice';
+import { showFailure } from '../components/ui/showFailure';
+import { showToast } from '../components/ui/showToast';
+import { SummaryRow } from '../components/ui/SummaryRow';
+import { formatCount } from '../domain/formatCount';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLayout } from '../hooks/useLayout';
+import { useMoney } from '../hooks/useMoney';
+import { usePressGuard } from '../hooks/usePressGuard';
+import {
+  selectCartTotals,
+  selectItemCount,
+  selectSettlement,
+} from '../store/selectors/cartSelectors';
+import { selectIsOffline } from '../store/slices/connectionSlice';
+import { selectSubmission } from '../store/slices/submissionSlice';
+import { holdCart } from '../store/thunks/holdThunks';
+import { cancelSale, resendSale } from '../store/thunks/saleThunks';
+
+const TITLE = 'Payment not confirmed';
+
+function PaymentFigures(): ReactElement {
+  const money = useMoney();
+  const itemCount = useAppSelector(selectItemCount);
+  const { total } = useAppSelector(selectCartTotals);
+  const { tenders, changeDue } = useAppSelector(selectSettlement);
+  return (
+    <Card>
+      <SummaryRow label={`Total, ${formatCount(itemCount, 'item')}`} value={money.format(total)} />
+      <TenderSummaryRows tenders={tenders} />
+      {changeDue > 0 && <SummaryRow label="Change" value={money.format(changeDue)} />}
+    </Card>
+  );
+}
+
+/** A submitting cart whose outcome is unknown. */
+export function PaymentNotConfirmedScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const size = useLayout().isShort ? 'medium' : 'large';
+  const isOffline = useAppSelector(selectIsOffline);
+  const submission = useAppSelector(selectSubmission);
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const handleTryAgain = usePressGuard(() => dispatch(resendSale()));
+  useAnnouncement(TITLE);
+
+  const isBusy = submission.activity !== 'idle';
+  const failure = submission.activity === 'idle' ? submission.failure : null;
+  const serverMessage = failure?.code === NO_RESPONSE_ERROR.code ? null : failure?.message;
+
+  async function setAside(): Promise<void> {
+    const result = await dispatch(holdCart());
+    showFailure(result);
+    if (result.ok) {
+      showToast({ message: 'Set aside. Finish it from Held Orders.' });
+    }
+  }
+
+  function confirmCancel(): void {
+    setIsConfirmingCancel(false);
+    dispatch(cancelSale());
+  }
+
+  return (
+    <CheckoutLayout
+      header={<Header title="Payment" trailing={<StatusBadges />} />}
+      banner={<StatusBanner />}
+      sidePane={<OrderSummaryPane />}
+    >
+      <OutcomePane
+        headline={
+          <EmptyState
+            icon={CircleQuestionMark}
+            tone="warning"
+            titleVariant="title"
+            title={TITLE}
+            message={`The store server did not ${serverMessage ? 'confirm it' : 'answer'}, so this sale may or may not be saved.`}
+          >
+            <ErrorText message={serverMessage} align="center" />
+          </EmptyState>
+        }
+        details={<PaymentFigures />}
+        notice={
+          <Notice
+            tone="warning"
+            title="Do not charge the customer again"
+            message={
+              isOffline
+                ? 'Try again once the register is online, or set this sale aside.'
+                : 'Trying again cannot record it twice.'
+            }
+          />
+        }
+        secondaryAction={
+          <ButtonRow>
+            <Button
+              variant="outline"
+              size={size}
+              label="Set aside"
+              disabled={isBusy}
+              onPress={setAside}
+            />
+            <Button
+              variant="destructive"
+              size={size}
+              label="Cancel sale"
+              busy={submission.activity === 'cancelling'}
+              disabled={isBusy || isOffline}
+              onPress={() => setIsConfirmingCancel(true)}
+            />
+          </ButtonRow>
+        }
+        mainAction={
+          <Button
+            size={size}
+            label="Try again"
+            busy={submission.activity === 'resending'}
+            disabled={isBusy || isOffline}
+            onPress={handleTryAgain}
+          />
+        }
+      />
+      {isConfirmingCancel && (
+        <ConfirmDialog
+          icon={CircleQuestionMark}
+          tone="error"
+          title="Cancel this sale?"
+          message="If the store server already saved it, you will see its receipt. If not, the order reopens with its payments."
+          confirmLabel="Cancel sale"
+          cancelLabel="Keep sale"
+          onConfirm={confirmCancel}
+          onCancel={() => setIsConfirmingCancel(false)}
+        />
+      )}
+    </CheckoutLayout>
+  );
+}

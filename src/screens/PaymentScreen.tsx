@@ -1,0 +1,70 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { RedeemDialog } from '../components/customer/RedeemDialog';
+import { AmountDue } from '../components/payment/AmountDue';
+import { CheckoutLayout } from '../components/payment/CheckoutLayout';
+import { OrderSummaryPane } from '../components/payment/OrderSummaryPane';
+import { PaymentFooter } from '../components/payment/PaymentFooter';
+import { PaymentHeader } from '../components/payment/PaymentHeader';
+import { PaymentNotices } from '../components/payment/PaymentNotices';
+import { RewardStrip } from '../components/payment/RewardStrip';
+import { SettledPanel } from '../components/payment/SettledPanel';
+import { TenderForm } from '../components/payment/TenderForm';
+import { TenderList } from '../components/payment/TenderList';
+import { StatusBanner } from '../components/status/StatusBanner';
+import { KeypadLayout } from '../components/ui/KeypadLayout';
+import { useLayout } from '../hooks/useLayout';
+import { usePayment } from '../hooks/usePayment';
+import { usePaymentBack } from '../hooks/usePaymentBack';
+import { useRewardOffer } from '../hooks/useRewardOffer';
+
+export function PaymentScreen(): ReactElement {
+  const { isPhoneLandscape, isShort, isTablet, isTwoPane } = useLayout();
+  const payment = usePayment();
+  usePaymentBack(payment);
+  const [isRedeeming, setIsRedeeming] = useState(false);
+  const openRedeemDialog = useCallback(() => setIsRedeeming(true), []);
+  const rewardOffer = useRewardOffer(openRedeemDialog);
+
+  const { entry, settlement, updateEntry, isSending } = payment;
+  const isSettled = settlement.remaining === 0;
+  const hasKeypad = !isSettled && (entry.method === 'cash' || entry.isSplit);
+  // Where height is scarce, the amount and the reward move to the header.
+  const isAmountInHeader = isShort || (!isTablet && settlement.tenders.length > 1);
+  const isRewardInHeader = isShort || (!isTablet && entry.isSplit);
+
+  return (
+    <CheckoutLayout
+      header={
+        <PaymentHeader
+          payment={payment}
+          hasAmount={isAmountInHeader}
+          rewardOffer={isRewardInHeader ? rewardOffer : null}
+        />
+      }
+      banner={<StatusBanner />}
+      sidePane={
+        <OrderSummaryPane
+          rewardActionLabel={isSending ? undefined : rewardOffer?.actionLabel}
+          onRewardPress={openRedeemDialog}
+        />
+      }
+    >
+      <KeypadLayout
+        onKeyPress={hasKeypad ? key => updateEntry({ type: 'keyPressed', key }) : undefined}
+        isKeypadDisabled={isSending}
+        footer={<PaymentFooter payment={payment} rewardOffer={rewardOffer} />}
+      >
+        {!isAmountInHeader && <AmountDue payment={payment} variant="display" />}
+        <PaymentNotices />
+        {isSettled && <SettledPanel settlement={settlement} />}
+        {rewardOffer && !isRewardInHeader && !isTwoPane && (
+          <RewardStrip offer={rewardOffer} isDisabled={isSending} />
+        )}
+        {!isPhoneLandscape && <TenderList payment={payment} />}
+        {!isSettled && <TenderForm payment={payment} />}
+        {isPhoneLandscape && <TenderList payment={payment} />}
+      </KeypadLayout>
+      {isRedeeming && <RedeemDialog onClose={() => setIsRedeeming(false)} />}
+    </CheckoutLayout>
+  );
+}

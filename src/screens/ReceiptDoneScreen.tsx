@@ -1,0 +1,63 @@
+import Printer from 'lucide-react-native/icons/printer';
+import type { ReactElement } from 'react';
+import { CheckoutLayout } from '../components/payment/CheckoutLayout';
+import { OutcomePane } from '../components/payment/OutcomePane';
+import { ReceiptNotice } from '../components/payment/ReceiptNotice';
+import { SaleCompleteHeadline } from '../components/payment/SaleCompleteHeadline';
+import { SaleReceiptPane } from '../components/payment/SaleReceiptPane';
+import { TenderSummaryRows } from '../components/payment/TenderSummaryRows';
+import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
+import { SummaryRow } from '../components/ui/SummaryRow';
+import { formatCount } from '../domain/formatCount';
+import type { CompletedCart } from '../domain/localCart';
+import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useMoney } from '../hooks/useMoney';
+import { usePressGuard } from '../hooks/usePressGuard';
+import { selectReceiptStatus } from '../store/selectors/receiptSelectors';
+import { isDrawerPulseDue, printSaleReceipt } from '../store/thunks/printThunks';
+import { startNewSale } from '../store/thunks/saleThunks';
+
+export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactElement {
+  const { sale } = cart;
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const receiptStatus = useAppSelector(state => selectReceiptStatus(state, sale.id));
+  const isDrawerClosed = useAppSelector(state => isDrawerPulseDue(state, cart));
+  const handleNewSale = usePressGuard(() => dispatch(startNewSale()));
+  const handleReprint = usePressGuard(() => dispatch(printSaleReceipt()));
+
+  return (
+    <CheckoutLayout sidePane={<SaleReceiptPane sale={sale} />}>
+      <OutcomePane
+        headline={<SaleCompleteHeadline sale={sale} />}
+        details={
+          <Card>
+            <SummaryRow label="Total" value={money.format(sale.total)} />
+            <TenderSummaryRows tenders={sale.tenders} />
+            {sale.customerName ? (
+              <SummaryRow
+                label={`${sale.customerName} earned`}
+                value={`+${formatCount(sale.pointsEarned, 'point')}`}
+                valueColor="secondary"
+              />
+            ) : null}
+          </Card>
+        }
+        notice={<ReceiptNotice status={receiptStatus} isDrawerClosed={isDrawerClosed} />}
+        secondaryAction={
+          receiptStatus !== 'not_set_up' && (
+            <Button
+              variant="outline"
+              icon={Printer}
+              label="Reprint"
+              busy={receiptStatus === 'printing'}
+              onPress={handleReprint}
+            />
+          )
+        }
+        mainAction={<Button label="New sale" onPress={handleNewSale} />}
+      />
+    </CheckoutLayout>
+  );
+}
