@@ -3,12 +3,13 @@ import { useIsScreenFocused } from './useIsScreenFocused';
 
 export type ScanHandler = (scan: string) => void;
 
-/** Each method returns the function that undoes it. */
 export interface HardwareScanner {
-  /** Sends scans to `handler`. The handler that was added last wins. */
+  /** Sends scans to `handler` until the returned function is called. The last one added wins. */
   addHandler(handler: ScanHandler): () => void;
-  /** Stops the hidden input from taking the keyboard focus back. */
+  /** Stops the hidden input from taking the focus until the returned function is called. */
   releaseFocus(): () => void;
+  /** Focuses the hidden input at once, unless the focus is released. */
+  restoreFocus(): void;
 }
 
 export const HardwareScannerContext = createContext<HardwareScanner | null>(null);

@@ -16,6 +16,7 @@ import {
 } from '../../hooks/useHardwareScan';
 import { selectIsForeground } from '../../store/slices/appSlice';
 import { signalScan } from '../../store/thunks/scanThunks';
+import { KEEP_FOCUS_ON_SUBMIT } from './keepFocusOnSubmit';
 
 /** Lets a tapped text field report its focus before the hidden input would take it back. */
 const REFOCUS_DELAY_MS = 50;
@@ -32,6 +33,7 @@ export function HardwareScannerProvider({ children }: PropsWithChildren): ReactE
   const [scanBuffer] = useState(createScanBuffer);
   const [focusedFieldCount, setFocusedFieldCount] = useState(0);
   const [blurCount, setBlurCount] = useState(0);
+  const shouldHoldFocusRef = useRef(false);
 
   const scanner = useMemo<HardwareScanner>(
     () => ({
@@ -45,12 +47,18 @@ export function HardwareScannerProvider({ children }: PropsWithChildren): ReactE
         setFocusedFieldCount(count => count + 1);
         return () => setFocusedFieldCount(count => count - 1);
       },
+      restoreFocus() {
+        if (shouldHoldFocusRef.current) {
+          inputRef.current?.focus();
+        }
+      },
     }),
     [],
   );
 
   useEffect(() => {
-    if (focusedFieldCount > 0 || !isForeground) {
+    shouldHoldFocusRef.current = focusedFieldCount === 0 && isForeground;
+    if (!shouldHoldFocusRef.current) {
       // React Native ignores focus() while it believes that the input still has the focus.
       inputRef.current?.blur();
       return undefined;
@@ -83,7 +91,7 @@ export function HardwareScannerProvider({ children }: PropsWithChildren): ReactE
         contextMenuHidden
         disableFullscreenUI
         showSoftInputOnFocus={false}
-        submitBehavior="submit"
+        {...KEEP_FOCUS_ON_SUBMIT}
         onBlur={() => setBlurCount(count => count + 1)}
         onChangeText={scanBuffer.noteChange}
         onSubmitEditing={event => submitScan(event.nativeEvent.text)}

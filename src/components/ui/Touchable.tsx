@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useContext, useRef, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { HardwareScannerContext } from '../../hooks/useHardwareScan';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -26,9 +27,11 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const viewRef = useRef<View>(null);
+  const scanner = useContext(HardwareScannerContext);
 
   function handlePress() {
     viewRef.current?.blur();
+    scanner?.restoreFocus();
     onPress();
   }
 
