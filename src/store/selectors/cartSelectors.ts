@@ -5,6 +5,7 @@ import { calculateTotals, type CartTotals } from '../../domain/pricing';
 import type { PricingRule } from '../../domain/pricingRule';
 import type { Product } from '../../domain/product';
 import { settleTenders } from '../../domain/tender';
+import { selectLastChangedProductId } from '../slices/cartFeedbackSlice';
 import { selectCart } from '../slices/cartsSlice';
 import { selectLoyaltyRewards, selectPricingRules } from '../slices/catalogSlice';
 import { selectProductById } from '../slices/productsSlice';
@@ -69,6 +70,11 @@ const selectLinesByProductId = createSelector(
 
 export function selectCartLine(state: RootState, productId: string): CartLine | undefined {
   return selectLinesByProductId(state).get(productId);
+}
+
+export function selectLastChangedLine(state: RootState): CartLine | undefined {
+  const productId = selectLastChangedProductId(state);
+  return productId === null ? undefined : selectCartLine(state, productId);
 }
 
 /** The recorded tenders, applied to the current total. */

@@ -8,6 +8,8 @@ export interface ScanFailure extends Failure {
   barcode: string;
 }
 
+type CartDialog = { type: 'hold' } | { type: 'clear' } | { type: 'quantity'; productId: string };
+
 interface CartFeedbackState {
   lastChangedProductId: string | null;
   /** The last scan, if it added nothing. */
@@ -16,6 +18,8 @@ interface CartFeedbackState {
   productChoices: string[][];
   /** Changes that the cashier did not make, such as a withdrawn discount. */
   messages: string[];
+  /** Kept here because rotating a tablet remounts the controls that open these dialogs. */
+  dialog: CartDialog | null;
 }
 
 const initialState: CartFeedbackState = {
@@ -23,6 +27,7 @@ const initialState: CartFeedbackState = {
   scanFailure: null,
   productChoices: [],
   messages: [],
+  dialog: null,
 };
 
 const cartFeedbackSlice = createSlice({
@@ -53,6 +58,12 @@ const cartFeedbackSlice = createSlice({
     cartMessagesDismissed(state) {
       state.messages = [];
     },
+    cartDialogOpened(state, { payload }: PayloadAction<CartDialog>) {
+      state.dialog = payload;
+    },
+    cartDialogClosed(state) {
+      state.dialog = null;
+    },
   },
   extraReducers: builder => {
     builder.addMatcher(isAnyOf(cartHeld, cartReplaced, storeDataCleared), () => initialState);
@@ -62,6 +73,7 @@ const cartFeedbackSlice = createSlice({
     selectScanFailure: state => state.scanFailure,
     selectProductChoice: state => state.productChoices[0] ?? null,
     selectCartMessages: state => state.messages,
+    selectCartDialog: state => state.dialog,
   },
 });
 
@@ -74,10 +86,13 @@ export const {
   productChoiceClosed,
   cartMessageAdded,
   cartMessagesDismissed,
+  cartDialogOpened,
+  cartDialogClosed,
 } = cartFeedbackSlice.actions;
 export const {
   selectLastChangedProductId,
   selectScanFailure,
   selectProductChoice,
   selectCartMessages,
+  selectCartDialog,
 } = cartFeedbackSlice.selectors;
