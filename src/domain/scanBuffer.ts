@@ -5,12 +5,19 @@
 export interface ScanBuffer {
   /** Call with the text of every change event. */
   noteChange(text: string): void;
-  /** Call with the text of a submit event. Returns the part that has not been consumed yet. */
+  /** Returns the part of the input's `text` that has not been consumed yet. */
+  getRemainder(text: string): string;
+  /** Call with the text of a submit event. Returns its trimmed remainder, and consumes it. */
   consumeScan(text: string): string;
 }
 
 export function createScanBuffer(): ScanBuffer {
   let consumedText = '';
+
+  function getRemainder(text: string): string {
+    return text.startsWith(consumedText) ? text.slice(consumedText.length) : text;
+  }
+
   return {
     noteChange(text) {
       const isExtension = text.length > consumedText.length && text.startsWith(consumedText);
@@ -18,8 +25,9 @@ export function createScanBuffer(): ScanBuffer {
         consumedText = '';
       }
     },
+    getRemainder,
     consumeScan(text) {
-      const scan = text.startsWith(consumedText) ? text.slice(consumedText.length) : text;
+      const scan = getRemainder(text);
       consumedText = text;
       return scan.trim();
     },

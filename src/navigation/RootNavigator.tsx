@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { CartOverlays } from '../components/cart/CartOverlays';
 import { ConnectionAnnouncer } from '../components/status/ConnectionAnnouncer';
 import { useAppSelector } from '../hooks/storeHooks';
 import { CartScreen } from '../screens/CartScreen';
@@ -57,6 +58,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       {stage !== 'unpaired' && <ConnectionAnnouncer />}
+      {stage === 'open' && <CartOverlays />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stage === 'unpaired' && <Stack.Screen name="Pairing" component={PairingScreen} />}
         {stage === 'signed_out' && <Stack.Screen name="SignIn" component={SignInScreen} />}

@@ -1,0 +1,112 @@
+import type { LucideIcon } from 'lucide-react-native';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { heldCartsApi } from '../../api/heldCartsApi';
+import { hasContent } from '../../domain/localCart';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useOpenOrderScreen } from '../../hooks/useOpenOrderScreen';
+import { selectHeldOrders } from '../../store/selectors/heldOrderSelectors';
+import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
+import { selectCart } from '../../store/slices/cartsSlice';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { CountBadge } from '../ui/CountBadge';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface ActionButtonProps {
+  label: string;
+  icon: LucideIcon;
+  onPress: () => void;
+  count?: number;
+  /** Tints the button, to show that the cart has a customer or a rule. */
+  isInUse?: boolean;
+  disabled?: boolean;
+}
+
+function ActionButton({
+  label,
+  icon,
+  onPress,
+  count = 0,
+  isInUse,
+  disabled,
+}: ActionButtonProps): ReactElement {
+  const color = isInUse ? 'secondary' : 'text';
+  return (
+    <Touchable
+      aria-label={count > 0 ? `${label}, ${count}` : label}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, isInUse && styles.inUse, disabled && styles.disabled]}
+    >
+      <Icon icon={icon} color={color} />
+      <Text variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        {label}
+      </Text>
+      {count > 0 && <CountBadge size="small" count={count} style={styles.count} />}
+    </Touchable>
+  );
+}
+
+export const CartActions = memo((): ReactElement => {
+  const dispatch = useAppDispatch();
+  const openScreen = useOpenOrderScreen();
+  const hasCustomer = useAppSelector(state => Boolean(selectCart(state).customerId));
+  const hasRules = useAppSelector(state => selectCart(state).appliedRuleIds.length > 0);
+  const canHold = useAppSelector(state => hasContent(selectCart(state)));
+  const heldOrderCount = useAppSelector(state => selectHeldOrders(state).length);
+  heldCartsApi.endpoints.listHeldCarts.useQuerySubscription();
+
+  return (
+    <View style={styles.row}>
+      <ActionButton
+        label="Customer"
+        icon={UserRound}
+        isInUse={hasCustomer}
+        onPress={() => openScreen('Customer')}
+      />
+      <ActionButton
+        label="Discount/Fees"
+        icon={BadgePercent}
+        isInUse={hasRules}
+        onPress={() => openScreen('Discounts')}
+      />
+      <ActionButton
+        label="Hold"
+        icon={CirclePause}
+        disabled={!canHold}
+        onPress={() => dispatch(cartDialogOpened({ type: 'hold' }))}
+      />
+      <ActionButton
+        label="Held Orders"
+        icon={ListOrdered}
+        count={heldOrderCount}
+        onPress={() => openScreen('HeldOrders')}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexGrow: 1, gap: spacing.sm },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
+  inUse: { backgroundColor: colors.secondarySurface },
+  disabled: { opacity: 0.5 },
+  count: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: 14 },
+});

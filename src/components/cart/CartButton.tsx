@@ -1,0 +1,26 @@
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatCount } from '../../domain/formatCount';
+import { formatInteger } from '../../domain/money';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { selectItemCount } from '../../store/selectors/cartSelectors';
+import { Button } from '../ui/Button';
+
+export function CartButton(): ReactElement {
+  const navigation = useAppNavigation();
+  const itemCount = useAppSelector(selectItemCount);
+  return (
+    <Button
+      variant="tinted"
+      icon={ShoppingCart}
+      label={formatInteger(itemCount)}
+      aria-label={`Cart, ${formatCount(itemCount, 'item')}`}
+      onPress={() => navigation.navigate('Cart')}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { minWidth: 80 } });

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCartHeading } from '../../hooks/useCartHeading';
+import { StatusBadges } from '../status/StatusBadges';
+import { Header } from '../ui/Header';
+import { ClearCartButton } from './ClearCartButton';
+
+export function CartHeader(): ReactElement {
+  const navigation = useAppNavigation();
+  const heading = useCartHeading();
+  return (
+    <Header
+      {...heading}
+      onBack={navigation.goBack}
+      trailing={
+        <>
+          <StatusBadges />
+          <ClearCartButton />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getLineTotal, type CartLine } from '../../domain/cart';
+import { getLineWarning } from '../../domain/stock';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useMoney } from '../../hooks/useMoney';
+import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
+import { selectProductById } from '../../store/slices/productsSlice';
+import { spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { QuantityStepper } from '../ui/QuantityStepper';
+import { Text } from '../ui/Text';
+import { useLineActions } from './useLineActions';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove' }];
+
+export function CartLineRow({ line }: { line: CartLine }): ReactElement {
+  const { productId, nameSnapshot, qty } = line;
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const { remove, setQty } = useLineActions(line);
+  const warning = useAppSelector(state =>
+    getLineWarning(line, selectProductById(state, productId)),
+  );
+
+  return (
+    <View style={styles.row}>
+      <View
+        accessible
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={remove}
+        style={styles.text}
+      >
+        <Text weight="medium" numberOfLines={2}>
+          {nameSnapshot}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {money.format(line.unitPrice)} each
+        </Text>
+        {warning !== null && (
+          <View style={styles.warning}>
+            <Icon icon={TriangleAlert} size={14} color="warning" />
+            <Text variant="caption" weight="medium" color="warning" style={styles.text}>
+              {warning}
+            </Text>
+          </View>
+        )}
+      </View>
+      <QuantityStepper
+        itemName={nameSnapshot}
+        value={qty}
+        onDecrement={() => setQty(qty - 1)}
+        onIncrement={() => setQty(qty + 1)}
+        onValuePress={() => dispatch(cartDialogOpened({ type: 'quantity', productId }))}
+      />
+      <Text weight="semibold" align="right" style={styles.total}>
+        {money.format(getLineTotal(line))}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
+  },
+  text: { flex: 1 },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  total: { minWidth: 58 },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
+import { useLayout } from '../../hooks/useLayout';
+import { selectPriceChanges } from '../../store/selectors/cartSelectors';
+import {
+  cartMessagesDismissed,
+  selectCartMessages,
+  selectScanFailure,
+} from '../../store/slices/cartFeedbackSlice';
+import { sizes, spacing } from '../../theme';
+import { Notice } from '../ui/Notice';
+import { PriceChangeNotice } from './PriceChangeNotice';
+import { ScanFailureNotice } from './ScanFailureNotice';
+
+/** The share of the window that the notices may take before they scroll. */
+const MAX_HEIGHT_RATIO = 0.4;
+
+/** What the cashier has to see about the cart: a failed scan, removed rules and changed prices. */
+export function CartNotices(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const { height } = useLayout();
+  const isScreenFocused = useIsScreenFocused();
+  const scanFailure = useAppSelector(selectScanFailure);
+  const messages = useAppSelector(selectCartMessages);
+  const priceChanges = useAppSelector(selectPriceChanges);
+
+  // A notice on a covered screen would still be announced, and so interrupt Payment.
+  if (!isScreenFocused || (!scanFailure && messages.length === 0 && priceChanges.length === 0)) {
+    return null;
+  }
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      alwaysBounceVertical={false}
+      style={[styles.scroll, { maxHeight: height * MAX_HEIGHT_RATIO }]}
+      contentContainerStyle={styles.content}
+    >
+      {scanFailure && <ScanFailureNotice failure={scanFailure} />}
+      {messages.length > 0 && (
+        <Notice
+          tone="warning"
+          title="The cart changed"
+          message={messages.join('\n')}
+          action={{ label: 'OK', onPress: () => dispatch(cartMessagesDismissed()) }}
+        />
+      )}
+      {priceChanges.length > 0 && <PriceChangeNotice changes={priceChanges} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: {
+    flexGrow: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
+  },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

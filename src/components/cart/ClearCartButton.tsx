@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { hasContent } from '../../domain/localCart';
+import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
+import { selectCart } from '../../store/slices/cartsSlice';
+import type { RootState } from '../../store/types';
+import { LinkButton } from '../ui/LinkButton';
+
+function selectHasAnythingToClear(state: RootState): boolean {
+  const cart = selectCart(state);
+  return (
+    hasContent(cart) || cart.appliedRuleIds.length > 0 || Boolean(cart.customerId || cart.label)
+  );
+}
+
+export function ClearCartButton(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  return useAppSelector(selectHasAnythingToClear) ? (
+    <LinkButton label="Clear" onPress={() => dispatch(cartDialogOpened({ type: 'clear' }))} />
+  ) : null;
+}

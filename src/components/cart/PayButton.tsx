@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useMoney } from '../../hooks/useMoney';
+import { useOpenOrderScreen } from '../../hooks/useOpenOrderScreen';
+import { selectCartTotals } from '../../store/selectors/cartSelectors';
+import { selectCart } from '../../store/slices/cartsSlice';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
+import type { RootState } from '../../store/types';
+import { Button } from '../ui/Button';
+
+/** Recorded tenders are removed on Payment, so it stays reachable while the cart has any. */
+function selectCanOpenPayment(state: RootState): boolean {
+  const { lines, tenders } = selectCart(state);
+  return tenders.length > 0 || (lines.length > 0 && !selectIsOffline(state));
+}
+
+export function PayButton({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
+  const money = useMoney();
+  const openScreen = useOpenOrderScreen();
+  const total = useAppSelector(state => selectCartTotals(state).total);
+  const canOpenPayment = useAppSelector(selectCanOpenPayment);
+  return (
+    <Button
+      label="Pay"
+      amount={money.format(total)}
+      disabled={!canOpenPayment}
+      onPress={() => openScreen('Checkout')}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { describePriceChange } from '../../domain/describePriceChange';
+import { formatCount } from '../../domain/formatCount';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useMoney } from '../../hooks/useMoney';
+import type { PriceChange } from '../../store/selectors/cartSelectors';
+import { acceptPriceChanges, declinePriceChanges } from '../../store/thunks/cartThunks';
+import { spacing } from '../../theme';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Notice } from '../ui/Notice';
+import { showFailure } from '../ui/showFailure';
+import { Text } from '../ui/Text';
+
+const MAX_LISTED_COUNT = 3;
+
+export function PriceChangeNotice({ changes }: { changes: PriceChange[] }): ReactElement {
+  const dispatch = useAppDispatch();
+  const money = useMoney();
+  const unlistedCount = changes.length - MAX_LISTED_COUNT;
+
+  return (
+    <Notice
+      tone="info"
+      icon={Tag}
+      title={
+        changes.length === 1 ? 'Price changed' : `${formatCount(changes.length, 'price')} changed`
+      }
+    >
+      <View>
+        {changes.slice(0, MAX_LISTED_COUNT).map(({ line, product }) => (
+          <View accessible key={product.id} style={styles.change}>
+            <Text variant="caption" color="secondary" numberOfLines={1} style={styles.name}>
+              {line.nameSnapshot}
+            </Text>
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="secondary"
+              align="right"
+              style={styles.values}
+            >
+              {describePriceChange(line, product, money.format)}
+            </Text>
+          </View>
+        ))}
+        {unlistedCount > 0 && (
+          <Text variant="caption" color="secondary">
+            and {formatCount(unlistedCount, 'more item')}
+          </Text>
+        )}
+      </View>
+      <ButtonRow>
+        <Button
+          variant="plain"
+          size="small"
+          label="Keep"
+          onPress={() => showFailure(dispatch(declinePriceChanges()))}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label="Update"
+          onPress={() => showFailure(dispatch(acceptPriceChanges()))}
+        />
+      </ButtonRow>
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { flexDirection: 'row', gap: spacing.md },
+  name: { flex: 1 },
+  values: { maxWidth: '70%' },
+});

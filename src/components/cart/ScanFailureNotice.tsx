@@ -1,0 +1,40 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { scanFailureDismissed, type ScanFailure } from '../../store/slices/cartFeedbackSlice';
+import { Notice } from '../ui/Notice';
+
+/** A QR code or a product name can run to hundreds of characters. */
+const MAX_TITLE_LENGTH = 90;
+
+export function ScanFailureNotice({ failure }: { failure: ScanFailure }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { code, message, barcode } = failure;
+  const halfLength = MAX_TITLE_LENGTH / 2;
+  const title =
+    message.length > MAX_TITLE_LENGTH
+      ? `${message.slice(0, halfLength)}…${message.slice(-halfLength)}`
+      : message;
+
+  function dismiss(): void {
+    dispatch(scanFailureDismissed());
+  }
+
+  function searchBarcode(): void {
+    dismiss();
+    navigation.popTo('Sell', { searchText: barcode });
+  }
+
+  return code === 'unknown_barcode' ? (
+    <Notice
+      tone="warning"
+      icon={SearchX}
+      title={title}
+      action={{ label: 'Search', onPress: searchBarcode }}
+    />
+  ) : (
+    <Notice tone="warning" title={title} action={{ label: 'Dismiss', onPress: dismiss }} />
+  );
+}

@@ -1,0 +1,41 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsSoftKeyboardOpen } from '../../hooks/useIsSoftKeyboardOpen';
+import { useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../theme';
+import { Footer } from '../ui/Footer';
+import { ToastClearance } from '../ui/ToastClearance';
+import { CartActions } from './CartActions';
+import { CartButton } from './CartButton';
+import { CartNotices } from './CartNotices';
+import { LastChangedLine } from './LastChangedLine';
+import { PayButton } from './PayButton';
+
+/** The cart as one-pane Sell shows it. Over a phone's soft keyboard it leaves room for results. */
+export const SellFooter = memo((): ReactElement | null => {
+  const { isPhoneLandscape, isTablet } = useLayout();
+  const isCompact = useIsSoftKeyboardOpen() && !isTablet;
+  if (isCompact && isPhoneLandscape) {
+    return null;
+  }
+  return (
+    <ToastClearance>
+      <CartNotices />
+      {!isCompact && <LastChangedLine background="highlight" />}
+      <Footer isFullWidth={isPhoneLandscape}>
+        {!isPhoneLandscape && !isCompact && <CartActions />}
+        <View style={styles.row}>
+          {isPhoneLandscape && <CartActions />}
+          <CartButton />
+          <PayButton style={isPhoneLandscape ? styles.inlinePay : styles.pay} />
+        </View>
+      </Footer>
+    </ToastClearance>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  pay: { flex: 1 },
+  inlinePay: { width: '35%' },
+});

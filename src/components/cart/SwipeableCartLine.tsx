@@ -1,0 +1,72 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { memo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { CartLine } from '../../domain/cart';
+import { colors, spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { CartLineRow } from './CartLineRow';
+import { useLineActions } from './useLineActions';
+
+const ACTION_WIDTH = 92;
+/** A spring that settles without the long tail of the default, which would delay the removal. */
+const ANIMATION_OPTIONS = { mass: 1, damping: 60, stiffness: 900, energyThreshold: 0.001 };
+
+interface SwipeableCartLineProps {
+  line: CartLine;
+  isHighlighted: boolean;
+}
+
+function renderRemoveAction(): ReactElement {
+  return (
+    <View aria-hidden style={styles.action}>
+      <Icon icon={Trash2} color="textInverse" />
+      <Text variant="caption" weight="medium" color="textInverse">
+        Remove
+      </Text>
+    </View>
+  );
+}
+
+/** A cart line that a swipe to the left removes. */
+export const SwipeableCartLine = memo(
+  ({ line, isHighlighted }: SwipeableCartLineProps): ReactElement => {
+    const swipeableRef = useRef<SwipeableMethods>(null);
+    const { remove } = useLineActions(line);
+
+    function handleOpen(): void {
+      // The list reuses this component for another line.
+      swipeableRef.current?.reset();
+      remove();
+    }
+
+    return (
+      <Swipeable
+        ref={swipeableRef}
+        rightThreshold={ACTION_WIDTH * 0.75}
+        overshootRight={false}
+        animationOptions={ANIMATION_OPTIONS}
+        renderRightActions={renderRemoveAction}
+        onSwipeableOpen={handleOpen}
+        containerStyle={styles.container}
+      >
+        <View style={[styles.content, isHighlighted && styles.highlighted]}>
+          <CartLineRow line={line} />
+        </View>
+      </Swipeable>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  container: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  content: { paddingVertical: spacing.xs, backgroundColor: colors.surface },
+  highlighted: { backgroundColor: colors.highlight },
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.error,
+  },
+});

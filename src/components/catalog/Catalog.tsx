@@ -1,0 +1,78 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useState, type ReactElement } from 'react';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useLayout } from '../../hooks/useLayout';
+import { useProductSearch } from '../../hooks/useProductSearch';
+import { selectCatalogSyncedAt } from '../../store/slices/catalogSlice';
+import { selectCatalogFailureMessage } from '../../store/slices/catalogSyncSlice';
+import { selectCategories } from '../../store/slices/productsSlice';
+import type { RootState } from '../../store/types';
+import { EmptyState } from '../ui/EmptyState';
+import { ScrollArea } from '../ui/ScrollArea';
+import { CatalogNote } from './CatalogNote';
+import { CatalogSkeleton } from './CatalogSkeleton';
+import { CategoryChips } from './CategoryChips';
+import { EmptyCatalog } from './EmptyCatalog';
+import { ProductList } from './ProductList';
+
+interface CatalogProps {
+  query: string;
+  onClearQuery: () => void;
+}
+
+function selectIsFirstSyncRunning(state: RootState): boolean {
+  return selectCatalogSyncedAt(state) === null && selectCatalogFailureMessage(state) === null;
+}
+
+/** Tiles by category, or the rows that match `query` in any category. */
+export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElement => {
+  const { isPhoneLandscape } = useLayout();
+  const categories = useAppSelector(selectCategories);
+  const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning);
+  const [chosenCategory, setChosenCategory] = useState<string | null>(null);
+  const isSearching = query.trim() !== '';
+  const category = isSearching ? null : (categories.find(name => name === chosenCategory) ?? null);
+  const { productIds, isIndexing, loadMore } = useProductSearch({ query, category });
+  const isEmpty = productIds.length === 0;
+
+  // During a first sync, each page would move the tiles under the cashier's finger.
+  if (isEmpty ? isIndexing || isFirstSyncRunning : isFirstSyncRunning && !isSearching) {
+    return <CatalogSkeleton />;
+  }
+  if (isEmpty && isSearching) {
+    return (
+      <ScrollArea>
+        <EmptyState
+          icon={SearchX}
+          title="No products found"
+          message="Check the spelling, or try the SKU or barcode."
+          action={{ label: 'Show all products', onPress: onClearQuery }}
+        />
+      </ScrollArea>
+    );
+  }
+  if (isEmpty && category === null) {
+    return <EmptyCatalog />;
+  }
+
+  const header = (
+    <>
+      {!isSearching && categories.length > 0 && (
+        <CategoryChips categories={categories} value={category} onChange={setChosenCategory} />
+      )}
+      <CatalogNote />
+    </>
+  );
+  return (
+    <>
+      {!isPhoneLandscape && header}
+      <ProductList
+        variant={isSearching ? 'rows' : 'tiles'}
+        productIds={productIds}
+        filterKey={isSearching ? query : category}
+        header={isPhoneLandscape ? header : null}
+        onEndReached={loadMore}
+      />
+    </>
+  );
+});

@@ -1,0 +1,100 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { useAppDispatch } from '../../hooks/storeHooks';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { addProduct } from '../../store/thunks/cartThunks';
+import { colors, radii, spacing } from '../../theme';
+import { showFailure } from '../ui/showFailure';
+import { ProductRow } from './ProductRow';
+import { ProductTile, TILE_MARGIN } from './ProductTile';
+import { useColumnCount } from './useColumnCount';
+
+const GRID_PADDING = spacing.lg - TILE_MARGIN;
+
+interface ProductListProps {
+  variant: 'tiles' | 'rows';
+  productIds: string[];
+  /** The list returns to its top when this changes. */
+  filterKey: string | null;
+  /** Scrolls with the tiles, at the full width of the pane. */
+  header?: ReactElement | null;
+  onEndReached: () => void;
+}
+
+/** Products that a tap adds to the cart. */
+export function ProductList({
+  variant,
+  productIds,
+  filterKey,
+  header,
+  onEndReached,
+}: ProductListProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { haptics } = useAdapters();
+  const columnCount = useColumnCount();
+  const paddingBottom = useBottomInset();
+  const listRef = useRef<FlashListRef<string>>(null);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+
+  const addToCart = useCallback(
+    (productId: string) => {
+      const result = dispatch(addProduct(productId));
+      haptics.triggerHaptic(result.ok ? 'tap' : 'failure');
+      showFailure(result);
+    },
+    [dispatch, haptics],
+  );
+
+  function renderItem({ item, index }: ListRenderItemInfo<string>): ReactElement {
+    if (variant === 'tiles') {
+      return <ProductTile productId={item} onPress={addToCart} />;
+    }
+    const isLast = index === productIds.length - 1;
+    return (
+      <View style={[styles.row, index === 0 && styles.firstRow, isLast && styles.lastRow]}>
+        <ProductRow productId={item} onPress={addToCart} />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      key={variant}
+      ref={listRef}
+      data={productIds}
+      keyExtractor={productId => productId}
+      renderItem={renderItem}
+      numColumns={variant === 'tiles' ? columnCount : 1}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="always"
+      onScrollBeginDrag={variant === 'rows' ? Keyboard.dismiss : undefined}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginHorizontal: -GRID_PADDING },
+  row: {
+    marginHorizontal: TILE_MARGIN,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  firstRow: {
+    marginTop: TILE_MARGIN,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+});

@@ -1,0 +1,70 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useProductItem } from '../../hooks/useProductItem';
+import { colors, radii, spacing } from '../../theme';
+import { CountBadge } from '../ui/CountBadge';
+import { InitialsTile } from '../ui/InitialsTile';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { LowStockBadge } from './LowStockBadge';
+
+export const TILE_HEIGHT = 146;
+export const TILE_MARGIN = spacing.md / 2;
+
+interface ProductTileProps {
+  productId: string;
+  onPress: (productId: string) => void;
+}
+
+export const ProductTile = memo(({ productId, onPress }: ProductTileProps): ReactElement | null => {
+  const item = useProductItem(productId);
+  if (item === null) {
+    return null;
+  }
+  const { product, price, cartQty, lowStockQty, accessibleName } = item;
+  return (
+    <Touchable
+      aria-label={accessibleName}
+      onPress={() => onPress(productId)}
+      pressedStyle={styles.pressed}
+      style={[styles.tile, cartQty > 0 && styles.inCart]}
+    >
+      <View style={styles.top}>
+        <InitialsTile name={product.name} colorKey={product.category ?? product.name} />
+        {cartQty > 0 && <CountBadge count={cartQty} />}
+      </View>
+      <Text weight="medium" numberOfLines={2} style={styles.name}>
+        {product.name}
+      </Text>
+      <View style={styles.bottom}>
+        <Text variant="subheading" weight="semibold" color="secondary">
+          {price}
+        </Text>
+        {lowStockQty !== null && <LowStockBadge qty={lowStockQty} />}
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: TILE_HEIGHT,
+    margin: TILE_MARGIN,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surface,
+  },
+  inCart: { padding: spacing.md - 1, borderWidth: 2, borderColor: colors.secondary },
+  pressed: { backgroundColor: colors.secondarySurface },
+  top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
+  name: { flexGrow: 1, marginTop: spacing.sm },
+  bottom: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,103 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Menu from 'lucide-react-native/icons/menu';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Settings from 'lucide-react-native/icons/settings';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { hasFeature, type Feature } from '../../domain/storeProfile';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsSoftKeyboardOpen } from '../../hooks/useIsSoftKeyboardOpen';
+import { selectIsManager } from '../../store/slices/authSlice';
+import { selectStoreProfile } from '../../store/slices/catalogSlice';
+import { selectRegisterSession } from '../../store/slices/registerSlice';
+import { useManagerGate } from '../auth/useManagerGate';
+import { useSettingsAccess } from '../auth/useSettingsAccess';
+import { IconButton } from '../ui/IconButton';
+import { Overlay } from '../ui/Overlay';
+import { SideMenu, type MenuItem } from './SideMenu';
+
+export function MenuButton(): ReactElement {
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const isKeyboardOpen = useIsSoftKeyboardOpen();
+  const storeProfile = useAppSelector(selectStoreProfile);
+  const needsManagerPin = !useAppSelector(selectIsManager);
+  const registerSessionId = useAppSelector(state => selectRegisterSession(state)?.id ?? '');
+  const settingsAccess = useSettingsAccess();
+  const reportGate = useManagerGate();
+
+  function openMenu(): void {
+    if (isKeyboardOpen) {
+      Keyboard.dismiss();
+    }
+    setIsOpen(true);
+  }
+
+  function openShiftReport(): void {
+    reportGate.requireManager({
+      subject: 'the shift report',
+      request: { approvalType: 'shift_report', registerSessionId },
+      onGranted: approvalId => navigation.navigate('ShiftReport', { approvalId }),
+    });
+  }
+
+  const featureItems: (MenuItem & { feature: Feature })[] = [
+    {
+      feature: 'recent_sales',
+      label: 'Recent sales',
+      icon: ReceiptText,
+      onPress: () => navigation.navigate('RecentSales'),
+    },
+    {
+      feature: 'cash_movements',
+      label: 'Cash drawer',
+      icon: Banknote,
+      onPress: () => navigation.navigate('CashDrawer'),
+    },
+    {
+      feature: 'shift_report',
+      label: 'Shift report',
+      icon: ChartColumn,
+      needsManagerPin,
+      onPress: openShiftReport,
+    },
+  ];
+  const sections: MenuItem[][] = [
+    [
+      {
+        label: 'Switch cashier',
+        icon: UsersRound,
+        onPress: () => navigation.navigate('SwitchCashier'),
+      },
+    ],
+    featureItems.filter(({ feature }) => hasFeature(storeProfile, feature)),
+    [
+      { label: 'Settings', icon: Settings, needsManagerPin, onPress: settingsAccess.openSettings },
+      {
+        label: 'Close register',
+        icon: LogOut,
+        onPress: () => navigation.navigate('CloseRegister'),
+      },
+    ],
+  ];
+
+  return (
+    <>
+      <IconButton icon={Menu} label="Menu" onPress={openMenu} />
+      {isOpen && (
+        <Overlay>
+          <SideMenu
+            sections={sections.filter(items => items.length > 0)}
+            onClose={() => setIsOpen(false)}
+          />
+        </Overlay>
+      )}
+      {settingsAccess.approvalDialog}
+      {reportGate.approvalDialog}
+    </>
+  );
+}

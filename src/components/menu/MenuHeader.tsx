@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectStoreName } from '../../store/selectors/storeSelectors';
+import { selectCashier } from '../../store/slices/authSlice';
+import { selectRegisterSession } from '../../store/slices/registerSlice';
+import { radii, spacing } from '../../theme';
+import { formatDayAndTime } from '../../utils/formatTime';
+import { Avatar } from '../ui/Avatar';
+import { BrandPattern } from '../ui/BrandPattern';
+import { Logo } from '../ui/Logo';
+import { Text } from '../ui/Text';
+
+/** The store, and a card with the signed-in cashier. */
+export function MenuHeader({ trailing }: { trailing: ReactNode }): ReactElement {
+  const storeName = useAppSelector(selectStoreName);
+  const cashier = useAppSelector(selectCashier);
+  const openedAt = useAppSelector(state => selectRegisterSession(state)?.openedAt);
+
+  return (
+    <View>
+      <View style={[styles.row, styles.store]}>
+        <Logo size={32} />
+        <Text variant="subheading" weight="semibold" numberOfLines={1} style={styles.text}>
+          {storeName}
+        </Text>
+        {trailing}
+      </View>
+      {cashier && openedAt && (
+        <View accessible style={[styles.row, styles.card]}>
+          <BrandPattern />
+          <Avatar name={cashier.name} />
+          <View style={styles.text}>
+            <Text variant="subheading" weight="semibold" color="textInverse" numberOfLines={1}>
+              {cashier.name}
+            </Text>
+            <Text variant="caption" color="textInverseSecondary">
+              {cashier.isManager ? 'Manager' : 'Cashier'} · Open since {formatDayAndTime(openedAt)}
+            </Text>
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  store: { padding: spacing.sm, paddingLeft: spacing.lg },
+  card: {
+    marginHorizontal: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useLayout } from '../../hooks/useLayout';
+import { selectStoreName } from '../../store/selectors/storeSelectors';
+import { selectCashier } from '../../store/slices/authSlice';
+import { ConnectionBadge } from '../status/ConnectionBadge';
+import { PrinterBadge } from '../status/PrinterBadge';
+import { Avatar } from '../ui/Avatar';
+import { Header } from '../ui/Header';
+import { Logo } from '../ui/Logo';
+import { Text } from '../ui/Text';
+import { MenuButton } from './MenuButton';
+
+/** Below this width, as in split view, the store and the cashier do not fit. */
+const WIDE_MIN_WIDTH = 700;
+
+/** `searchBar` takes the position of the title. */
+export function SellHeader({ searchBar }: { searchBar?: ReactNode }): ReactElement {
+  const { isTablet, width } = useLayout();
+  const storeName = useAppSelector(selectStoreName);
+  const cashierName = useAppSelector(state => selectCashier(state)?.name ?? '');
+  const isWide = isTablet && width >= WIDE_MIN_WIDTH && !searchBar;
+
+  return (
+    <Header
+      leading={<MenuButton />}
+      trailing={
+        <>
+          <ConnectionBadge />
+          <PrinterBadge />
+          {isWide && (
+            <>
+              <Avatar name={cashierName} />
+              <Text weight="medium" numberOfLines={1} style={styles.cashierName}>
+                {cashierName}
+              </Text>
+            </>
+          )}
+        </>
+      }
+    >
+      {isWide && <Logo size={32} />}
+      {searchBar ?? (
+        <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+          {isWide ? storeName : 'Sell'}
+        </Text>
+      )}
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
+  cashierName: { maxWidth: 140 },
+});

@@ -1,0 +1,96 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Lock from 'lucide-react-native/icons/lock';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { colors, durationsMs, sizes, spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { StatusBadge } from '../ui/StatusBadge';
+import { MenuHeader } from './MenuHeader';
+
+const PANEL_WIDTH = 312;
+
+export interface MenuItem {
+  label: string;
+  icon: LucideIcon;
+  needsManagerPin?: boolean;
+  onPress: () => void;
+}
+
+interface SideMenuProps {
+  sections: MenuItem[][];
+  onClose: () => void;
+}
+
+/** A panel that slides in from the left. Choosing an item closes it. */
+export function SideMenu({ sections, onClose }: SideMenuProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
+  const offset = useSharedValue(-PANEL_WIDTH);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
+  useEffect(() => offset.set(withTiming(0, { duration: durationsMs.short })), [offset]);
+  useHardwareBack(onClose);
+  useAnnouncement('Menu');
+
+  return (
+    <View style={styles.scrim}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        focusable={false}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label="Register menu"
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.panel,
+          { width: PANEL_WIDTH + insets.left, paddingTop: insets.top, paddingLeft: insets.left },
+          slideStyle,
+        ]}
+      >
+        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={{ paddingBottom }}>
+          <MenuHeader trailing={<IconButton icon={X} label="Close menu" onPress={onClose} />} />
+          {sections.map((items, index) => (
+            <View key={index} style={[styles.section, index > 0 && styles.dividedSection]}>
+              {items.map(({ label, icon, needsManagerPin, onPress }) => (
+                <ListRow
+                  key={label}
+                  aria-label={label}
+                  title={label}
+                  leading={<Icon icon={icon} size={sizes.icon} color="secondary" />}
+                  trailing={
+                    needsManagerPin && <StatusBadge size="small" icon={Lock} label="Manager" />
+                  }
+                  onPress={() => {
+                    onClose();
+                    onPress();
+                  }}
+                  style={styles.item}
+                />
+              ))}
+            </View>
+          ))}
+        </ScrollView>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  panel: { flex: 1, maxWidth: '88%', backgroundColor: colors.surface },
+  section: { paddingVertical: spacing.sm },
+  dividedSection: { borderTopWidth: 1, borderTopColor: colors.border },
+  item: { gap: spacing.lg, minHeight: 52, paddingLeft: spacing.xl },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { useCartHeading } from '../../hooks/useCartHeading';
+import { useLayout } from '../../hooks/useLayout';
+import { useMoney } from '../../hooks/useMoney';
+import { selectCartTotals } from '../../store/selectors/cartSelectors';
+import { colors } from '../../theme';
+import { LastChangedLine } from '../cart/LastChangedLine';
+import { Button } from '../ui/Button';
+import { Footer } from '../ui/Footer';
+import { ToastClearance } from '../ui/ToastClearance';
+
+/** The last added line and Done. They share one row on a phone in landscape. */
+export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement {
+  const money = useMoney();
+  const insets = useSafeAreaInsets();
+  const { isPhoneLandscape } = useLayout();
+  const { subtitle: itemCountText } = useCartHeading();
+  const total = useAppSelector(state => selectCartTotals(state).total);
+  const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <ToastClearance style={[styles.footer, isPhoneLandscape && styles.row, sidePadding]}>
+      <View style={isPhoneLandscape && styles.lineColumn}>
+        <LastChangedLine background="surface" />
+      </View>
+      <Footer style={isPhoneLandscape && styles.buttonColumn}>
+        <Button
+          label={itemCountText ? `Done · ${itemCountText}` : 'Done'}
+          amount={money.format(total)}
+          onPress={onDone}
+        />
+      </Footer>
+    </ToastClearance>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { backgroundColor: colors.surface },
+  row: { flexDirection: 'row' },
+  lineColumn: { flex: 1 },
+  buttonColumn: { width: '48%' },
+});

@@ -1,0 +1,30 @@
+import { useEffect, type ReactElement } from 'react';
+import { CartContent } from '../components/cart/CartContent';
+import { CartHeader } from '../components/cart/CartHeader';
+import { CatalogNote } from '../components/catalog/CatalogNote';
+import { StatusBanner } from '../components/status/StatusBanner';
+import { Screen } from '../components/ui/Screen';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import { useLayout } from '../hooks/useLayout';
+import { useScanToCart } from '../hooks/useScanToCart';
+import type { ScreenProps } from '../navigation/types';
+
+export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {
+  const { isTwoPane, isPhoneLandscape } = useLayout();
+  const isScreenFocused = useIsScreenFocused();
+  useScanToCart();
+
+  // After a rotation into two panes, Sell shows the cart itself.
+  useEffect(() => {
+    if (isTwoPane && isScreenFocused) {
+      navigation.goBack();
+    }
+  }, [isScreenFocused, isTwoPane, navigation]);
+
+  return (
+    <Screen layout="full" background="surface" header={<CartHeader />} banner={<StatusBanner />}>
+      {!isPhoneLandscape && <CatalogNote />}
+      <CartContent />
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CartPane } from '../components/cart/CartPane';
+import { SellFooter } from '../components/cart/SellFooter';
+import { Catalog } from '../components/catalog/Catalog';
+import { ProductSearchBar } from '../components/catalog/ProductSearchBar';
+import { SellHeader } from '../components/menu/SellHeader';
+import { StatusBanner } from '../components/status/StatusBanner';
+import { Screen } from '../components/ui/Screen';
+import { useCheckoutRedirect } from '../hooks/useCheckoutRedirect';
+import { useLayout } from '../hooks/useLayout';
+import { useScanToCart } from '../hooks/useScanToCart';
+import { useSearchQuery } from '../hooks/useSearchQuery';
+import type { ScreenProps } from '../navigation/types';
+import { spacing } from '../theme';
+
+export function SellScreen({ route }: ScreenProps<'Sell'>): ReactElement {
+  const { isTwoPane, isPhoneLandscape } = useLayout();
+  const { query, setQuery, fieldKey, clearQuery } = useSearchQuery(route.params?.searchText);
+  // Results never hold up the next keystroke, which a scanner sends within milliseconds.
+  const deferredQuery = useDeferredValue(query);
+  useScanToCart();
+  useCheckoutRedirect();
+
+  const searchBar = (
+    <ProductSearchBar
+      key={fieldKey}
+      query={query}
+      onQueryChange={setQuery}
+      style={isPhoneLandscape ? styles.headerSearch : styles.search}
+    />
+  );
+
+  return (
+    <Screen
+      layout="full"
+      header={<SellHeader searchBar={isPhoneLandscape ? searchBar : undefined} />}
+      banner={<StatusBanner />}
+      contentStyle={isTwoPane && styles.panes}
+    >
+      <View style={styles.catalog}>
+        {!isPhoneLandscape && searchBar}
+        <Catalog query={deferredQuery} onClearQuery={clearQuery} />
+      </View>
+      {isTwoPane ? <CartPane /> : <SellFooter />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row' },
+  catalog: { flex: 1 },
+  search: { paddingTop: spacing.md, paddingBottom: 6, paddingHorizontal: spacing.lg },
+  headerSearch: { flex: 1, paddingVertical: spacing.xs },
+});
