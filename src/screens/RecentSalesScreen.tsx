@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MAX_SALE_QUERY_LENGTH } from '../api/schemas/sales';
 import { SaleList } from '../components/sales/SaleList';
-import { SaleReceiptPane } from '../components/sales/SaleReceiptPane';
+import { SaleDetailPane } from '../components/sales/SaleDetailPane';
 import { useReceiptLookup } from '../components/sales/useReceiptLookup';
 import { StatusBadges } from '../components/status/StatusBadges';
 import { StatusBanner } from '../components/status/StatusBanner';
@@ -66,7 +66,7 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
       {isTwoPane && (
         <View style={styles.receiptPane}>
           {selectedSaleId ? (
-            <SaleReceiptPane saleId={selectedSaleId} />
+            <SaleDetailPane saleId={selectedSaleId} />
           ) : (
             <EmptyState
               icon={ReceiptText}

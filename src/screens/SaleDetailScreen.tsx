@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useGetSaleQuery } from '../api/salesApi';
-import { SaleReceiptPane } from '../components/sales/SaleReceiptPane';
+import { SaleDetailPane } from '../components/sales/SaleDetailPane';
 import { useReceiptLookup } from '../components/sales/useReceiptLookup';
 import { StatusBadges } from '../components/status/StatusBadges';
 import { StatusBanner } from '../components/status/StatusBanner';
@@ -24,7 +24,7 @@ export function SaleDetailScreen({ navigation, route }: ScreenProps<'SaleDetail'
       }
       banner={<StatusBanner />}
     >
-      <SaleReceiptPane saleId={route.params.saleId} />
+      <SaleDetailPane saleId={route.params.saleId} />
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ function PrintableReceipt({ sale }: { sale: Sale }): ReactElement {
 }
 
 /** Loads a sale and shows its receipt. It fills a column, and ends in its own Footer. */
-export function SaleReceiptPane({ saleId }: { saleId: string }): ReactElement {
+export function SaleDetailPane({ saleId }: { saleId: string }): ReactElement {
   const { currentData: sale, error, isFetching, refetch } = useGetSaleQuery(saleId);
   if (sale) {
     return <PrintableReceipt key={sale.id} sale={sale} />;

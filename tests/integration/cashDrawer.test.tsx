@@ -1,0 +1,173 @@
+import { screen } from '@testing-library/react-native';
+import { CASHIER, MANAGER } from '../../dev/fixtures';
+import { renderApp } from '../support/renderApp';
+import { press, pressDigits, typeText } from '../support/userActions';
+import { waitUntil } from '../support/waitUntil';
+
+const SAVE_ROUTE = { method: 'PUT', path: '/cash-movements/:id', count: Infinity };
+const REJECTION = { type: 'reject', status: 400, code: 'paused', message: 'The books are locked.' };
+
+async function openCashDrawer() {
+  await press('Menu');
+  await press('Cash drawer');
+}
+
+async function renderCashDrawer(options = {}) {
+  const app = await renderApp(options);
+  await openCashDrawer();
+  return app;
+}
+
+async function recordCashIn() {
+  await press('Cash in');
+  await pressDigits('2000');
+  await press('Change', 'radio');
+  await press('Record cash in');
+}
+
+async function recordCashOut() {
+  await press('Cash out');
+  await pressDigits('5000');
+  await typeText('Reason', ' Window cleaner ');
+  await press('Record cash out');
+}
+
+/** The server records a cash in, and every response to it is lost. */
+async function renderUnconfirmedMovement() {
+  const app = await renderCashDrawer({ config: { retryWindowMs: 100 } });
+  app.server.addFault({ ...SAVE_ROUTE, fault: { type: 'drop_response' } });
+  await recordCashIn();
+  await screen.findByText('Cash in not confirmed');
+  app.server.clearFaults();
+  return app;
+}
+
+test('records and lists a cash in without a manager, and opens the drawer', async () => {
+  const { printer } = await renderCashDrawer();
+
+  await recordCashIn();
+
+  expect(await screen.findByLabelText(/^Cash in, \+\$20\.00, Change, .*Sam Rivera$/)).toBeVisible();
+  await waitUntil(() => printer.drawerPulseCount === 1);
+});
+
+test('asks for the missing amount and reason', async () => {
+  await renderCashDrawer();
+  await press('Cash in');
+
+  await press('Record cash in');
+
+  expect(await screen.findByText('Enter an amount.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose or type a reason.')).toBeOnTheScreen();
+});
+
+test('asks before it discards an entry', async () => {
+  await renderCashDrawer();
+  await press('Cash in');
+  await pressDigits('5');
+  await screen.findByLabelText('Amount $0.05');
+
+  await press('Back');
+  await press('Discard');
+
+  expect(await screen.findByText('No cash movements yet')).toBeOnTheScreen();
+});
+
+test('records no cash out without a manager PIN', async () => {
+  const { server } = await renderCashDrawer();
+  await recordCashOut();
+  await screen.findByText('Manager approval');
+
+  await pressDigits(CASHIER.pin);
+  await press('Approve');
+
+  expect(await screen.findByText('Wrong PIN. Try again.')).toBeOnTheScreen();
+  expect(server.listCashMovements()).toEqual([]);
+});
+
+test('records a cash out with the manager who approved it', async () => {
+  await renderCashDrawer();
+  await recordCashOut();
+  await screen.findByText('Manager approval');
+
+  await pressDigits(MANAGER.pin);
+  await press('Approve');
+
+  const label = /^Cash out, -\$50\.00, Window cleaner, .*Sam Rivera, Approved by Dana Whitfield$/;
+  expect(await screen.findByLabelText(label)).toBeOnTheScreen();
+});
+
+test('opens the drawer for a signed-in manager without a PIN', async () => {
+  const { printer } = await renderCashDrawer({ login: MANAGER });
+  await press('Open drawer');
+  await press('Swap bills', 'radio');
+
+  await press('Open the drawer');
+
+  expect(await screen.findByLabelText(/^Open drawer, No sale, Swap bills/)).toBeOnTheScreen();
+  await waitUntil(() => printer.drawerPulseCount === 1);
+});
+
+test('says that the drawer did not open when the printer is off', async () => {
+  const { printer } = await renderCashDrawer({ config: { printerConnectTimeoutMs: 200 } });
+  await printer.stop();
+
+  await recordCashIn();
+
+  expect(await screen.findByText(/but the drawer did not open/)).toBeOnTheScreen();
+});
+
+test('offers no new movement while one is not confirmed', async () => {
+  await renderUnconfirmedMovement();
+
+  expect(screen.queryByRole('button', { name: 'Cash out' })).toBeNull();
+});
+
+test('records a movement once when its response is lost and the app restarts', async () => {
+  const { server, printer, restart } = await renderUnconfirmedMovement();
+  await restart();
+  await openCashDrawer();
+
+  await press('Try again');
+
+  await screen.findByText('Cash in recorded');
+  await waitUntil(() => printer.drawerPulseCount === 1);
+  expect(server.listCashMovements()).toMatchObject([{ type: 'cash_in', amount: 2000 }]);
+});
+
+test('shows the message of a rejected resend', async () => {
+  const { server } = await renderUnconfirmedMovement();
+  server.addFault({ ...SAVE_ROUTE, fault: REJECTION });
+
+  await press('Try again');
+
+  expect(await screen.findByText('The books are locked.')).toBeOnTheScreen();
+});
+
+test('shows the message of a rejected movement and keeps the entry', async () => {
+  const { server } = await renderCashDrawer();
+  server.addFault({ ...SAVE_ROUTE, fault: REJECTION });
+
+  await recordCashIn();
+
+  expect(await screen.findByText('The books are locked.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount $20.00')).toBeOnTheScreen();
+});
+
+test('shows the message of a rejected movement list', async () => {
+  const { server } = await renderApp();
+  const path = '/register-sessions/:id/cash-movements';
+  server.addFault({ path, fault: REJECTION, count: Infinity });
+
+  await openCashDrawer();
+
+  expect(await screen.findByText('The books are locked.')).toBeOnTheScreen();
+});
+
+test('disables movements while offline', async () => {
+  const { server } = await renderCashDrawer({ config: { offlineAfterMs: 1_000 } });
+
+  await server.stop();
+
+  expect(await screen.findByRole('button', { name: 'Cash in', disabled: true })).toBeOnTheScreen();
+});

@@ -1,0 +1,239 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { STORE_PROFILE } from '../../dev/fixtures';
+import { startNewSale } from '../../src/store/thunks/saleThunks';
+import { unwrapResult } from '../support/headlessRegister';
+import { addTenDollarProduct, payExactCash } from '../support/registerActions';
+import { renderApp } from '../support/renderApp';
+import { press, scanBarcode, typeText } from '../support/userActions';
+import { waitUntil } from '../support/waitUntil';
+
+const SEARCH_LABEL = 'Search or scan a receipt number';
+const REJECTION = { type: 'reject', status: 400, code: 'paused', message: 'History is paused.' };
+
+async function openRecentSales() {
+  await press('Menu');
+  await press('Recent sales');
+}
+
+/** The seeded sales are numbered from 1001, and were made on the register "Front counter". */
+async function renderSeededSales(saleCount, options = {}) {
+  const app = await renderApp(options);
+  app.server.seedSales(saleCount);
+  await openRecentSales();
+  await findSaleRow(1000 + saleCount);
+  return app;
+}
+
+/** Makes sale 1001 with the printer off, then restarts the app with the printer on. */
+async function renderUnprintedSale() {
+  const app = await renderApp({
+    config: { printerConnectTimeoutMs: 1_000 },
+    async arrange(register, { printer }) {
+      await printer.stop();
+      addTenDollarProduct(register);
+      unwrapResult(await payExactCash(register));
+      await waitUntil(() => register.getState().printer.receiptJob?.outcome);
+      register.dispatch(startNewSale());
+      await printer.start();
+    },
+  });
+  await openRecentSales();
+  return app;
+}
+
+function findSaleRow(saleNumber) {
+  return screen.findByLabelText(new RegExp(`^Sale ${saleNumber},`));
+}
+
+function listSaleNumbers() {
+  return screen.getAllByText(/^#\d+$/).map(element => element.children.join(''));
+}
+
+function listSaleRequests(server) {
+  return server.listRequests().filter(({ method, path }) => method === 'GET' && path === '/sales');
+}
+
+function submitSearch(text) {
+  fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing', { nativeEvent: { text } });
+}
+
+describe('the list', () => {
+  test('shows the newest sale first', async () => {
+    await renderSeededSales(3);
+
+    expect(listSaleNumbers()).toEqual(['#1003', '#1002', '#1001']);
+  });
+
+  test('describes a sale with its tender, cashier, other register and customer', async () => {
+    await renderSeededSales(1);
+
+    expect(await findSaleRow(1001)).toHaveAccessibleName(
+      /^Sale 1001, \$[\d.]+, Cash, [\d:]+ [AP]M · Sam Rivera · Front counter, For Maya Okafor$/,
+    );
+  });
+
+  test('loads the next page from the cursor of the first', async () => {
+    const { server } = await renderSeededSales(60);
+
+    await press('Show older sales');
+
+    await waitUntil(() => screen.queryByLabelText('Show older sales') === null);
+    expect(listSaleRequests(server).at(-1).query).toEqual({ cursor: '1010' });
+  });
+
+  test('shows a sale from another register after a poll', async () => {
+    const { server } = await renderSeededSales(1, { config: { catalogPollIntervalMs: 300 } });
+
+    server.seedSales(1);
+
+    expect(await findSaleRow(1002)).toBeOnTheScreen();
+  });
+
+  test('refetches no page on a poll once older sales are loaded', async () => {
+    const { server } = await renderSeededSales(60, { config: { catalogPollIntervalMs: 500 } });
+    await press('Show older sales');
+    await waitUntil(() => screen.queryByLabelText('Show older sales') === null);
+    server.clearRequests();
+
+    await waitUntil(() => server.listRequests().filter(({ path }) => path === '/catalog')[1]);
+
+    expect(listSaleRequests(server)).toEqual([]);
+  });
+
+  test('shows the message of a rejection', async () => {
+    const { server } = await renderApp();
+    server.addFault({ method: 'GET', path: '/sales', fault: REJECTION, count: Infinity });
+
+    await openRecentSales();
+
+    expect(await screen.findByText('History is paused.')).toBeOnTheScreen();
+  });
+
+  test('loads by itself when the server is back', async () => {
+    const { server } = await renderApp({ config: { offlineAfterMs: 1_500 } });
+    await server.stop();
+    await openRecentSales();
+    await screen.findByText('The register is offline');
+
+    await server.start();
+
+    expect(await screen.findByText('No sales yet')).toBeOnTheScreen();
+  });
+});
+
+describe('search and scan', () => {
+  test('finds a number that is typed with a hash and spaces', async () => {
+    await renderSeededSales(60);
+
+    await typeText(SEARCH_LABEL, ' # 1004 ');
+
+    await findSaleRow(1004);
+    expect(listSaleNumbers()).toEqual(['#1004']);
+  });
+
+  test('opens the sale of a scanned receipt with a beep', async () => {
+    const { adapters } = await renderSeededSales(60);
+
+    scanBarcode('1002');
+
+    expect(await screen.findByLabelText('Sale: #1002')).toBeOnTheScreen();
+    expect(adapters.sound.playedSounds).toEqual(['scan_success']);
+  });
+
+  test('opens the sale on Enter in the search field', async () => {
+    await renderSeededSales(3);
+
+    submitSearch('#1002');
+
+    expect(await screen.findByLabelText('Sale: #1002')).toBeOnTheScreen();
+  });
+
+  test('rejects a scan that is only part of a number', async () => {
+    const { adapters } = await renderSeededSales(3);
+
+    scanBarcode('100');
+
+    expect(await screen.findByText('No sale #100')).toBeOnTheScreen();
+    expect(adapters.sound.playedSounds).toEqual(['scan_failure']);
+  });
+});
+
+describe('a receipt', () => {
+  test('prints a sale made with the printer off once after a restart, without a pulse', async () => {
+    const { printer } = await renderUnprintedSale();
+    await press(/^Sale 1001, .*Not printed$/);
+    const button = await screen.findByRole('button', { name: 'Print receipt' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await screen.findByText('Receipt printed');
+    await waitUntil(() => printer.receipts.length > 0);
+    expect(printer.receipts.map(({ text }) => text.includes('COPY'))).toEqual([false]);
+    expect(printer.drawerPulseCount).toBe(0);
+  });
+
+  test('marks the second print as a copy', async () => {
+    const { printer } = await renderUnprintedSale();
+    await press(/^Sale 1001,/);
+    await press('Print receipt');
+    await screen.findByText('Receipt printed');
+
+    await press('Print copy');
+
+    await waitUntil(() => printer.receipts.length === 2);
+    expect(printer.receipts[1].text).toContain('*** COPY ***');
+    expect(printer.drawerPulseCount).toBe(0);
+  });
+
+  test('says why it did not print', async () => {
+    const { printer } = await renderSeededSales(1);
+    printer.setFault('paper_out', true);
+    await press(/^Sale 1001,/);
+
+    await press('Print copy');
+
+    expect(await screen.findByText(/^The printer is out of paper/)).toBeOnTheScreen();
+  });
+
+  test('opens beside the list on a tablet', async () => {
+    await renderSeededSales(2, { device: 'tablet' });
+
+    await press(/^Sale 1001,/);
+
+    expect(await screen.findByLabelText('Sale: #1001')).toBeOnTheScreen();
+    expect(await findSaleRow(1002)).toBeOnTheScreen();
+  });
+
+  test('shows the message of a rejection', async () => {
+    const { server } = await renderSeededSales(1);
+    server.addFault({ method: 'GET', path: '/sales/:id', fault: REJECTION, count: Infinity });
+
+    await press(/^Sale 1001,/);
+
+    expect(await screen.findByText('History is paused.')).toBeOnTheScreen();
+  });
+});
+
+describe('a server that lists no features', () => {
+  const serverOptions = { storeProfile: { ...STORE_PROFILE, features: undefined } };
+
+  test('gets a menu without the optional items', async () => {
+    await renderApp({ serverOptions });
+
+    await press('Menu');
+
+    await screen.findByRole('button', { name: 'Close register' });
+    expect(screen.queryByText(/^(Recent sales|Cash drawer|Shift report)$/)).toBeNull();
+  });
+
+  test('gets receipts without a barcode', async () => {
+    const { printer } = await renderApp({ serverOptions, arrange: addTenDollarProduct });
+
+    await press('Pay $11.00');
+    await press('Confirm payment');
+
+    await waitUntil(() => printer.receipts.length === 1);
+    expect(printer.receipts[0].text).not.toContain('[barcode');
+  });
+});

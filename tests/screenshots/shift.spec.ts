@@ -1,0 +1,124 @@
+import type { Page } from '@playwright/test';
+import { MANAGER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { pressButton, pressDigits, startShift } from '../e2e/support/flows';
+import { scanBarcode } from '../e2e/support/scanBarcode';
+import { expect, test } from './support/fixtures';
+
+const QUERY = '?pressGuardMs=0&retryWindowMs=300&healthIntervalMs=500&offlineAfterMs=3000';
+const LONG_TEXT = 'Refund to the neighboring bakery for the shared window cleaning in December';
+const REJECTION = {
+  type: 'reject',
+  status: 400,
+  code: 'maintenance',
+  message: 'The server is making a backup. Try again in a minute.',
+} as const;
+const DELAY = { type: 'delay', delayMs: 3_000 } as const;
+
+async function openMenuItem(page: Page, name: string): Promise<void> {
+  await pressButton(page, 'Menu');
+  await pressButton(page, name);
+}
+
+async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
+async function sellToteBag(page: Page): Promise<void> {
+  await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0] ?? '');
+  await pressButton(page, /^Pay \$[1-9]/);
+  await pressButton(page, 'Confirm payment');
+  await pressButton(page, 'New sale');
+}
+
+test('recent sales', async ({ page, server, printer, allowNetworkFailures, capture }) => {
+  allowNetworkFailures();
+  server.updateProduct(TEN_DOLLAR_PRODUCT.id, { name: LONG_TEXT, price: 90_000_000 });
+  await startShift(page, server, { query: QUERY });
+  server.addFault({ method: 'GET', path: '/sales', fault: DELAY });
+  await openMenuItem(page, 'Recent sales');
+  await capture('recent-sales-loading');
+  await waitForText(page, 'No sales yet');
+  await capture('recent-sales-empty');
+  await pressButton(page, 'Back to selling');
+
+  server.seedSales(5_000);
+  printer.setFault('paper_out', true);
+  await sellToteBag(page);
+  await openMenuItem(page, 'Recent sales');
+  await waitForText(page, '#6001');
+  await capture('recent-sales');
+  await page.getByRole('searchbox').fill('77777');
+  await waitForText(page, 'No sale has that number');
+  await capture('recent-sales-no-match');
+  server.addFault({ method: 'GET', path: '/sales', fault: REJECTION });
+  await page.getByRole('searchbox').fill('600');
+  await waitForText(page, REJECTION.message);
+  await capture('recent-sales-error');
+  await pressButton(page, 'Try again');
+
+  server.addFault({ path: '/sales/:id', fault: DELAY });
+  await pressButton(page, /^Sale 6000,/);
+  await capture('sale-loading');
+  await waitForText(page, 'Print copy');
+  await capture('sale');
+  await scanBarcode(page, '6001');
+  await pressButton(page, 'Print receipt');
+  await waitForText(page, 'Receipt not printed');
+  await capture('sale-not-printed');
+});
+
+test('recent sales offline', async ({ page, server, allowNetworkFailures, capture }) => {
+  allowNetworkFailures();
+  await startShift(page, server, { query: QUERY });
+  await server.stop();
+  await openMenuItem(page, 'Recent sales');
+  await waitForText(page, 'The register is offline');
+  await capture('recent-sales-offline');
+  await pressButton(page, 'Back');
+  await openMenuItem(page, 'Cash drawer');
+  await waitForText(page, 'The register is offline');
+  await capture('cash-drawer-offline');
+});
+
+test('cash drawer and shift report', async ({ page, server, allowNetworkFailures, capture }) => {
+  allowNetworkFailures();
+  await startShift(page, server, { query: QUERY });
+  await sellToteBag(page);
+  await openMenuItem(page, 'Cash drawer');
+  await waitForText(page, 'No cash movements yet');
+  await capture('cash-drawer-empty');
+
+  await pressButton(page, 'Cash in');
+  await pressButton(page, 'Record cash in');
+  await capture('cash-in-invalid');
+  await pressDigits(page, '99999999');
+  await page.getByRole('radio', { name: 'From safe' }).click();
+  await capture('cash-in');
+  server.addFault({ method: 'PUT', fault: { type: 'drop_response' }, count: Infinity });
+  await pressButton(page, 'Record cash in');
+  await waitForText(page, 'Cash in not confirmed');
+  await capture('cash-drawer-not-confirmed');
+  server.clearFaults();
+  await pressButton(page, 'Try again');
+
+  await pressButton(page, 'Open drawer');
+  await page.getByRole('textbox', { name: 'Reason' }).fill(LONG_TEXT);
+  await capture('open-drawer');
+  await pressButton(page, 'Open the drawer');
+  await waitForText(page, 'Manager approval');
+  await pressDigits(page, MANAGER.pin);
+  await pressButton(page, 'Approve');
+  await waitForText(page, '2 movements');
+  await capture('cash-drawer');
+  await pressButton(page, 'Back');
+
+  server.addFault({ path: '/register-sessions/:id/report', fault: DELAY });
+  await openMenuItem(page, 'Shift report');
+  await pressDigits(page, MANAGER.pin);
+  await pressButton(page, 'Approve');
+  await capture('shift-report-loading');
+  await waitForText(page, 'Print report');
+  await capture('shift-report');
+  await page.getByText('Approved by').scrollIntoViewIfNeeded();
+  await capture('shift-report-end');
+});
