@@ -1,0 +1,216 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  CUSTOMER_WITH_140_POINTS,
+  CUSTOMER_WITH_40_POINTS,
+  CUSTOMER_WITH_60_POINTS,
+  FIFTY_POINT_REWARD,
+} from '../../dev/fixtures';
+import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
+import { setUpRegister } from '../support/headlessRegister';
+import { REJECTION_MESSAGE, rejectRequests, SHORT_OFFLINE_CONFIG } from '../support/orderSteps';
+import { addTenDollarProduct, payExactCash } from '../support/registerActions';
+import { renderApp } from '../support/renderApp';
+import { press, scanBarcode, typeText } from '../support/userActions';
+import { waitUntil } from '../support/waitUntil';
+
+const SEARCH_FIELD = 'Name, phone or card number';
+
+/** Opens Customer on a cart of 11.00. */
+async function openCustomer({ customer, reward, ...options } = {}) {
+  const app = await renderApp({
+    ...options,
+    arrange(register) {
+      addTenDollarProduct(register);
+      if (customer) {
+        register.dispatch(attachCustomer(customer));
+      }
+      if (reward) {
+        register.dispatch(redeemReward(customer, reward));
+      }
+    },
+  });
+  await press(/^Customer/);
+  await screen.findByLabelText(SEARCH_FIELD);
+  return app;
+}
+
+async function submitSearch(text) {
+  await typeText(SEARCH_FIELD, text);
+  fireEvent(screen.getByLabelText(SEARCH_FIELD), 'submitEditing', { nativeEvent: { text } });
+}
+
+describe('search', () => {
+  test('finds a phone number typed without its punctuation', async () => {
+    await openCustomer();
+
+    await typeText(SEARCH_FIELD, '5550104477');
+
+    expect(await screen.findByText('(555) 010-4477 · Card 20041')).toBeOnTheScreen();
+  });
+
+  test('disables the results of earlier text until the new ones arrive', async () => {
+    await openCustomer({ config: { searchDebounceMs: 60_000 } });
+    await typeText(SEARCH_FIELD, 'ma');
+    await screen.findByRole('button', { name: /^Maya Okafor/, disabled: false });
+
+    await typeText(SEARCH_FIELD, 'marcus');
+
+    expect(screen.getByRole('button', { name: /^Maya Okafor/ })).toBeDisabled();
+  });
+
+  test('states the length limit of a search', async () => {
+    await openCustomer();
+
+    await typeText(SEARCH_FIELD, 'a'.repeat(101));
+
+    expect(await screen.findByText('Search with at most 100 characters.')).toBeOnTheScreen();
+  });
+
+  test('shows the message of a rejected search and keeps the cart', async () => {
+    const { server } = await openCustomer();
+    rejectRequests(server, 'GET', '/customers');
+
+    await typeText(SEARCH_FIELD, 'maya');
+
+    expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
+    await press('Back');
+    expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
+  });
+});
+
+describe('cards', () => {
+  test('attaches the customer of a scanned card', async () => {
+    const { adapters } = await openCustomer();
+
+    scanBarcode(']C020041');
+
+    expect(await screen.findByText('60 more points to $20 off')).toBeOnTheScreen();
+    expect(adapters.sound.playedSounds).toEqual(['scan_success']);
+  });
+
+  test('attaches the customer of a card entered in the search field', async () => {
+    await openCustomer();
+
+    await submitSearch(' 20041 ');
+
+    expect(await screen.findByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
+  });
+
+  test('rejects a scan that is only part of a card number', async () => {
+    const { adapters } = await openCustomer();
+
+    scanBarcode('2004');
+
+    expect(await screen.findByText('No customer for card 2004')).toBeOnTheScreen();
+    expect(adapters.sound.playedSounds).toEqual(['scan_failure']);
+  });
+
+  test('explains an unknown card entered in the search field', async () => {
+    const { adapters } = await openCustomer();
+
+    await submitSearch('77777');
+
+    expect(await screen.findByText('No customer found')).toBeOnTheScreen();
+    await waitUntil(() => adapters.sound.playedSounds.length > 0);
+    expect(adapters.sound.playedSounds).toEqual(['scan_failure']);
+  });
+});
+
+describe('rewards', () => {
+  test('a reward of 50 points is not selectable for a customer with 40', async () => {
+    await openCustomer();
+    await typeText(SEARCH_FIELD, CUSTOMER_WITH_40_POINTS.name);
+
+    await press(/^Marcus Lindqvist/);
+
+    expect(await screen.findByText('50 points · needs 10 more')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /\$5 off/ })).toBeNull();
+  });
+
+  test('takes a redeemed reward off the order', async () => {
+    await openCustomer({ customer: CUSTOMER_WITH_140_POINTS });
+
+    await press('Redeem $5 off');
+    await press('Done');
+
+    expect(await screen.findByRole('button', { name: 'Pay $5.50' })).toBeOnTheScreen();
+  });
+
+  test('says how much of a reward would go unused', async () => {
+    const customer = { ...CUSTOMER_WITH_140_POINTS, loyaltyPoints: 200 };
+
+    await openCustomer({ customer, serverOptions: { customers: [customer] } });
+
+    expect(await screen.findByText('200 points · $10.00 would go unused')).toBeOnTheScreen();
+  });
+
+  test('changing the customer removes the reward', async () => {
+    await openCustomer({ customer: CUSTOMER_WITH_140_POINTS, reward: FIFTY_POINT_REWARD });
+    await typeText(SEARCH_FIELD, 'luis');
+
+    await press(/^Luis Ferreira/);
+    await press('Done');
+
+    expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
+  });
+
+  test('removing the customer removes the reward', async () => {
+    await openCustomer({ customer: CUSTOMER_WITH_140_POINTS, reward: FIFTY_POINT_REWARD });
+
+    await press('Remove customer');
+    await press('Back');
+
+    expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
+  });
+
+  test('a reward that is no longer affordable leaves the cart with a message', async () => {
+    const customer = CUSTOMER_WITH_60_POINTS;
+    const { server } = await openCustomer({ customer, reward: FIFTY_POINT_REWARD });
+    await screen.findByLabelText('60 points');
+
+    server.updateCustomer(customer.id, { loyaltyPoints: 10 });
+
+    expect(
+      await screen.findByText('Luis Ferreira no longer has enough points, so $5 off was removed.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('points', () => {
+  test('a sale on a second register changes the points without a poll', async () => {
+    const customer = CUSTOMER_WITH_140_POINTS;
+    const { server } = await openCustomer({ customer, config: { catalogPollIntervalMs: 600_000 } });
+    await screen.findByLabelText('140 points');
+    await waitUntil(() => server.countEventStreams() === 1);
+    const secondRegister = await setUpRegister(server);
+    addTenDollarProduct(secondRegister);
+    secondRegister.dispatch(attachCustomer(customer));
+
+    await payExactCash(secondRegister);
+
+    expect(await screen.findByLabelText('150 points')).toBeOnTheScreen();
+  });
+
+  test('shows the message of a rejected customer record beside the name', async () => {
+    const { server, restart } = await openCustomer({ customer: CUSTOMER_WITH_140_POINTS });
+    rejectRequests(server, 'GET', '/customers/:id');
+    await restart();
+
+    await press(/^Customer/);
+
+    expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
+  });
+
+  test('shows the name of the attached customer after an offline launch', async () => {
+    const customer = CUSTOMER_WITH_140_POINTS;
+    const { server, restart } = await openCustomer({ customer, config: SHORT_OFFLINE_CONFIG });
+    await server.stop();
+    await restart();
+
+    await press(/^Customer/);
+
+    await screen.findByText('Points will load when the store server is back.');
+    expect(screen.getByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
+  });
+});
