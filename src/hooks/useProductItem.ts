@@ -1,12 +1,14 @@
 import type { Product } from '../domain/product';
 import { getLowStockQty } from '../domain/stock';
 import { selectCartLine } from '../store/selectors/cartSelectors';
-import { selectProductById } from '../store/slices/productsSlice';
+import { selectCategories, selectProductById } from '../store/slices/productsSlice';
 import { useAppSelector } from './storeHooks';
 import { useMoney } from './useMoney';
 
 interface ProductItem {
   product: Product;
+  /** The position of its category among the chips, if it has one. */
+  categoryIndex: number | undefined;
   price: string;
   cartQty: number;
   lowStockQty: number | null;
@@ -18,9 +20,11 @@ export function useProductItem(productId: string): ProductItem | null {
   const money = useMoney();
   const product = useAppSelector(state => selectProductById(state, productId));
   const cartQty = useAppSelector(state => selectCartLine(state, productId)?.qty ?? 0);
+  const categories = useAppSelector(selectCategories);
   if (!product) {
     return null;
   }
+  const categoryIndex = product.category ? categories.indexOf(product.category) : undefined;
   const price = money.format(product.price);
   const lowStockQty = getLowStockQty(product);
   const accessibleName = [
@@ -29,5 +33,5 @@ export function useProductItem(productId: string): ProductItem | null {
     ...(lowStockQty === null ? [] : [`${lowStockQty} left`]),
     ...(cartQty === 0 ? [] : [`${cartQty} in cart`]),
   ].join(', ');
-  return { product, price, cartQty, lowStockQty, accessibleName };
+  return { product, categoryIndex, price, cartQty, lowStockQty, accessibleName };
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenOrderScreen } from '../../hooks/useOpenOrderScreen';
 import { colors, sizes, spacing } from '../../theme';
@@ -11,12 +11,9 @@ import { CartSummary } from './CartSummary';
 import { CustomerStrip } from './CustomerStrip';
 import { PayButton } from './PayButton';
 
-/** The share of the window that the totals may take before they scroll. */
-const MAX_SUMMARY_HEIGHT_RATIO = 0.42;
-
 /** The cart under its title. On a phone in landscape, the totals move beside the lines. */
 export function CartContent(): ReactElement {
-  const { isPhoneLandscape, height } = useLayout();
+  const { isPhoneLandscape } = useLayout();
   const openScreen = useOpenOrderScreen();
 
   return (
@@ -30,13 +27,7 @@ export function CartContent(): ReactElement {
       </View>
       <View style={isPhoneLandscape && styles.sideColumn}>
         <Footer variant={isPhoneLandscape ? 'plain' : 'bar'}>
-          <ScrollView
-            keyboardShouldPersistTaps="always"
-            alwaysBounceVertical={false}
-            style={{ maxHeight: height * MAX_SUMMARY_HEIGHT_RATIO }}
-          >
-            <CartSummary />
-          </ScrollView>
+          <CartSummary />
           <CartActions />
           <PayButton />
         </Footer>

@@ -1,24 +1,34 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { sumAmounts } from '../../domain/money';
 import { getReceivedAmount } from '../../domain/tender';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useLayout } from '../../hooks/useLayout';
 import { useMoney } from '../../hooks/useMoney';
 import { selectCartLines, selectSettlement } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
 import { SummaryRow } from '../ui/SummaryRow';
 import { TotalsSummary } from './TotalsSummary';
 
+/** The share of the window that the rows may take before they scroll. */
+const MAX_HEIGHT_RATIO = 0.34;
+
 /** The totals, and what recorded payments leave to pay. Renders nothing for an empty cart. */
 export function CartSummary(): ReactElement | null {
   const money = useMoney();
+  const { height } = useLayout();
   const hasLines = useAppSelector(state => selectCartLines(state).length > 0);
   const { tenders, remaining } = useAppSelector(selectSettlement);
   if (!hasLines && tenders.length === 0) {
     return null;
   }
   return (
-    <View style={styles.rows}>
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      alwaysBounceVertical={false}
+      style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
+      contentContainerStyle={styles.rows}
+    >
       <TotalsSummary />
       {tenders.length > 0 && (
         <>
@@ -30,7 +40,7 @@ export function CartSummary(): ReactElement | null {
           <SummaryRow label="Left to pay" value={money.format(remaining)} />
         </>
       )}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -8,9 +8,9 @@ import { CartLineRow } from './CartLineRow';
 
 /** The line that changed last, for the screens that do not show the cart. */
 export function LastChangedLine({
-  background,
+  isHighlighted = false,
 }: {
-  background: 'highlight' | 'surface';
+  isHighlighted?: boolean;
 }): ReactElement | null {
   const { isPhoneLandscape } = useLayout();
   const line = useAppSelector(selectLastChangedLine);
@@ -18,7 +18,7 @@ export function LastChangedLine({
     return null;
   }
   return (
-    <View style={[styles.strip, { backgroundColor: colors[background] }]}>
+    <View style={isHighlighted && styles.highlighted}>
       <View style={!isPhoneLandscape && styles.centered}>
         <CartLineRow line={line} />
       </View>
@@ -27,7 +27,11 @@ export function LastChangedLine({
 }
 
 const styles = StyleSheet.create({
-  strip: { borderTopWidth: 1, borderTopColor: colors.border },
+  highlighted: {
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.highlight,
+  },
   centered: {
     alignSelf: 'center',
     width: '100%',

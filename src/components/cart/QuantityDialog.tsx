@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyAmountKey, type KeypadKey } from '../../domain/amountEntry';
 import { MAX_QTY, type CartLine } from '../../domain/cart';
+import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Dialog } from '../ui/Dialog';
@@ -69,4 +70,4 @@ export function QuantityDialog({ line, onClose }: QuantityDialogProps): ReactEle
 }
 
 // The minimum height keeps the keys in position when the message appears.
-const styles = StyleSheet.create({ summary: { minHeight: 94, marginVertical: -10 } });
+const styles = StyleSheet.create({ summary: { minHeight: 94, marginTop: -spacing.md } });

@@ -19,9 +19,9 @@ export const SellFooter = memo((): ReactElement | null => {
     return null;
   }
   return (
-    <ToastClearance>
+    <ToastClearance style={styles.container}>
       <CartNotices />
-      {!isCompact && <LastChangedLine background="highlight" />}
+      {!isCompact && <LastChangedLine isHighlighted />}
       <Footer isFullWidth={isPhoneLandscape}>
         {!isPhoneLandscape && !isCompact && <CartActions />}
         <View style={styles.row}>
@@ -35,6 +35,8 @@ export const SellFooter = memo((): ReactElement | null => {
 });
 
 const styles = StyleSheet.create({
+  // On a low window the notices scroll, so that Pay stays on screen.
+  container: { flexShrink: 1 },
   row: { flexDirection: 'row', gap: spacing.sm },
   pay: { flex: 1 },
   inlinePay: { width: '35%' },

@@ -21,7 +21,7 @@ export const ProductTile = memo(({ productId, onPress }: ProductTileProps): Reac
   if (item === null) {
     return null;
   }
-  const { product, price, cartQty, lowStockQty, accessibleName } = item;
+  const { product, categoryIndex, price, cartQty, lowStockQty, accessibleName } = item;
   return (
     <Touchable
       aria-label={accessibleName}
@@ -30,7 +30,7 @@ export const ProductTile = memo(({ productId, onPress }: ProductTileProps): Reac
       style={[styles.tile, cartQty > 0 && styles.inCart]}
     >
       <View style={styles.top}>
-        <InitialsTile name={product.name} colorKey={product.category ?? product.name} />
+        <InitialsTile name={product.name} colorIndex={categoryIndex} />
         {cartQty > 0 && <CountBadge count={cartQty} />}
       </View>
       <Text weight="medium" numberOfLines={2} style={styles.name}>

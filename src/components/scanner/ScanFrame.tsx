@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { Text } from '../ui/Text';
 
-const CORNER_SIZE = 40;
+const CORNER_SIZE = 34;
 const CORNER_WIDTH = 4;
 
 /** The aiming guide over the camera image. It shrinks when notices need the room. */
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   },
   line: { height: 2, marginHorizontal: spacing.xl, backgroundColor: colors.cameraScanLine },
   hint: {
+    flexShrink: 0,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.tile,

@@ -6,7 +6,7 @@ import { useCartHeading } from '../../hooks/useCartHeading';
 import { useLayout } from '../../hooks/useLayout';
 import { useMoney } from '../../hooks/useMoney';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
-import { colors } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { LastChangedLine } from '../cart/LastChangedLine';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
@@ -24,7 +24,7 @@ export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement 
   return (
     <ToastClearance style={[styles.footer, isPhoneLandscape && styles.row, sidePadding]}>
       <View style={isPhoneLandscape && styles.lineColumn}>
-        <LastChangedLine background="surface" />
+        <LastChangedLine />
       </View>
       <Footer style={isPhoneLandscape && styles.buttonColumn}>
         <Button
@@ -40,6 +40,6 @@ export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement 
 const styles = StyleSheet.create({
   footer: { backgroundColor: colors.surface },
   row: { flexDirection: 'row' },
-  lineColumn: { flex: 1 },
+  lineColumn: { flex: 1, paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
   buttonColumn: { width: '48%' },
 });

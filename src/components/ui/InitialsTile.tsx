@@ -5,13 +5,14 @@ import { Text } from './Text';
 
 interface InitialsTileProps {
   name: string;
-  /** Tiles with the same key, such as a category, have the same color. */
-  colorKey: string;
+  /** A position in the palette, which repeats. Without it, the name decides. */
+  colorIndex?: number;
 }
 
 /** The first two characters of a product's name, in place of an image. */
-export function InitialsTile({ name, colorKey }: InitialsTileProps): ReactElement {
-  const { background, foreground } = getTileColors(colorKey);
+export function InitialsTile({ name, colorIndex = name.length }: InitialsTileProps): ReactElement {
+  const { background, foreground } =
+    categoryColors[colorIndex % categoryColors.length] ?? categoryColors[0];
   const [first = '', second = ''] = name.trim();
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: background }]}>
@@ -25,14 +26,6 @@ export function InitialsTile({ name, colorKey }: InitialsTileProps): ReactElemen
       </Text>
     </View>
   );
-}
-
-function getTileColors(colorKey: string): (typeof categoryColors)[number] {
-  const hash = Array.from(colorKey).reduce(
-    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 1009,
-    0,
-  );
-  return categoryColors[hash % categoryColors.length] ?? categoryColors[0];
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,119 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { AppState, Linking } from 'react-native';
+import { UNKNOWN_BARCODE } from '../../dev/fixtures';
+import { renderSell, SEARCH_LABEL, TOTE_BARCODE } from '../support/sellSteps';
+import { press, scanBarcode } from '../support/userActions';
+import { waitUntil } from '../support/waitUntil';
+
+async function renderScanner(options = {}) {
+  const { adapters } = await renderSell(options);
+  await press('Scan with camera');
+  await waitUntil(adapters.camera.isActive);
+  return adapters;
+}
+
+async function renderScannerWithCamera(cameraFields) {
+  const { adapters } = await renderSell();
+  Object.assign(adapters.camera, cameraFields);
+  await press('Scan with camera');
+  return adapters;
+}
+
+function changeAppState(appState: string): void {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  calls.filter(([type]) => type === 'change').forEach(([, listener]) => listener(appState));
+}
+
+beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+
+test('scanning a barcode twice gives one line with quantity 2', async () => {
+  const { camera, sound } = await renderScanner({ config: { cameraRepeatIntervalMs: 0 } });
+
+  camera.showCodes([TOTE_BARCODE]);
+  camera.showCodes([TOTE_BARCODE]);
+  await press('Done · 2 items $22.00');
+  await press('Cart, 2 items');
+
+  expect(await screen.findAllByLabelText(/^Quantity of/)).toHaveLength(1);
+  expect(screen.getByLabelText('Quantity of Canvas Tote Bag, 2')).toBeOnTheScreen();
+  expect(sound.playedSounds).toEqual(['scan_success', 'scan_success']);
+});
+
+test('a barcode that stays in view counts once', async () => {
+  const { camera } = await renderScanner({ config: { cameraRepeatIntervalMs: 60_000 } });
+
+  camera.showCodes([TOTE_BARCODE]);
+  camera.showCodes([TOTE_BARCODE]);
+
+  expect(await screen.findByLabelText('Quantity of Canvas Tote Bag, 1')).toBeOnTheScreen();
+});
+
+test('Search on an unknown code opens Sell with that code in the search field', async () => {
+  const { camera } = await renderScanner();
+  camera.showCodes([UNKNOWN_BARCODE]);
+
+  await press('Search');
+
+  expect(await screen.findByText('No products found')).toBeOnTheScreen();
+  expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('036000291452');
+});
+
+test('a hardware scan counts while the camera is open', async () => {
+  await renderScanner();
+
+  scanBarcode(TOTE_BARCODE);
+
+  expect(await screen.findByLabelText('Done · 1 item $11.00')).toBeOnTheScreen();
+});
+
+test('the light button turns the torch on', async () => {
+  const { camera } = await renderScanner();
+
+  await press('Turn light on');
+
+  expect(camera.isTorchOn()).toBe(true);
+});
+
+test('the camera pauses in the background', async () => {
+  const { camera } = await renderScanner();
+
+  changeAppState('background');
+
+  await waitFor(() => expect(camera.isActive()).toBe(false));
+});
+
+test('a denied permission leads to the system settings', async () => {
+  await renderScannerWithCamera({ permission: 'denied' });
+
+  await press('Open settings');
+
+  expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('the camera starts on return from the settings once it is allowed', async () => {
+  const { camera } = await renderScannerWithCamera({ permission: 'denied' });
+  await press('Open settings');
+  changeAppState('background');
+  await screen.findByText('Camera access is off');
+
+  camera.permission = 'granted';
+  changeAppState('active');
+
+  await waitFor(() => expect(camera.isActive()).toBe(true));
+});
+
+test('a device without a camera says so', async () => {
+  await renderScannerWithCamera({ hasCamera: false });
+
+  expect(await screen.findByText('No camera found')).toBeOnTheScreen();
+});
+
+test('Try again restarts a camera that failed', async () => {
+  const { camera } = await renderScanner();
+  camera.emitError();
+
+  await press('Try again');
+
+  await waitFor(() => expect(camera.isActive()).toBe(true));
+});

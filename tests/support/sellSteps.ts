@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+import { getProductByName, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { addProductsByName } from './orderSteps';
+import { renderApp, type AppOptions, type RenderedApp } from './renderApp';
+
+export const SEARCH_LABEL = 'Search name, SKU or barcode';
+export const TOTE_BARCODE = TEN_DOLLAR_PRODUCT.barcode[0];
+
+/** A catalog of a few tiles renders several times faster than the whole fixture. */
+const PRODUCTS = [
+  'Birthday Card',
+  'Canvas Tote Bag',
+  'Crème Brûlée',
+  'Free-Range Eggs, Dozen',
+  'Pumpkin Pie',
+  'Thank You Card',
+  'Whole Milk 1 gal',
+].map(getProductByName);
+
+interface SellOptions extends AppOptions {
+  /** Each name adds one unit to the cart, before `arrange` runs. */
+  cart?: string[];
+}
+
+/** Renders the app with a small catalog, and resolves once Sell shows its tiles. */
+export async function renderSell(options: SellOptions = {}): Promise<RenderedApp> {
+  const app = await renderApp({
+    ...options,
+    serverOptions: { products: PRODUCTS, ...options.serverOptions },
+    arrange(register, testStore) {
+      addProductsByName(register, options.cart ?? []);
+      return options.arrange?.(register, testStore);
+    },
+  });
+  await screen.findByLabelText(/^Birthday Card, \$/);
+  return app;
+}
