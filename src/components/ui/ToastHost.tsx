@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -8,6 +9,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors, durationsMs, radii, shadows, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { LinkButton } from './LinkButton';
 import { TONE_ICONS } from './Notice';
 import { useIsDialogOpen } from './overlayContexts';
@@ -46,7 +48,12 @@ export function ToastHost({ footerHeight }: { footerHeight: number }): ReactElem
   );
 }
 
-function ToastMessage({ message, tone = 'success', action }: ToastOptions): ReactElement {
+function ToastMessage({
+  message,
+  tone = 'success',
+  action,
+  isPersistent,
+}: ToastOptions): ReactElement {
   useAnnouncement(message);
 
   function handleActionPress() {
@@ -66,6 +73,15 @@ function ToastMessage({ message, tone = 'success', action }: ToastOptions): Reac
           color="loyalty"
           weight="semibold"
           onPress={handleActionPress}
+        />
+      )}
+      {isPersistent && (
+        <IconButton
+          icon={X}
+          label="Dismiss"
+          color="textInverse"
+          onPress={hideToast}
+          style={styles.dismiss}
         />
       )}
     </View>
@@ -92,5 +108,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceInverse,
     boxShadow: shadows.floating,
   },
+  dismiss: { marginHorizontal: -spacing.md },
   message: { flex: 1, paddingVertical: spacing.md },
 });
