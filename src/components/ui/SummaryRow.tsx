@@ -41,7 +41,13 @@ export function SummaryRow({
   const { textVariant, labelColor, labelWeight, valueWeight } = VARIANTS[variant];
   return (
     <View accessible role="group" aria-label={`${label} ${value}`} style={styles.row}>
-      <Text variant={textVariant} weight={labelWeight} color={labelColor} style={styles.label}>
+      <Text
+        variant={textVariant}
+        weight={labelWeight}
+        color={labelColor}
+        numberOfLines={2}
+        style={styles.label}
+      >
         {label}
       </Text>
       <Text

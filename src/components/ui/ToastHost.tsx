@@ -64,7 +64,7 @@ function ToastMessage({
   return (
     <View style={styles.toast}>
       <Icon icon={TONE_ICONS[tone]} color="textInverse" />
-      <Text role="alert" color="textInverse" style={styles.message}>
+      <Text role="alert" color="textInverse" numberOfLines={5} style={styles.message}>
         {message}
       </Text>
       {action && (
