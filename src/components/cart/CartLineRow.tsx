@@ -8,9 +8,9 @@ import { useMoney } from '../../hooks/useMoney';
 import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
 import { selectProductById } from '../../store/slices/productsSlice';
 import { spacing } from '../../theme';
-import { Icon } from '../ui/Icon';
 import { QuantityStepper } from '../ui/QuantityStepper';
 import { Text } from '../ui/Text';
+import { WarningText } from '../ui/WarningText';
 import { useLineActions } from './useLineActions';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove' }];
@@ -38,14 +38,7 @@ export function CartLineRow({ line }: { line: CartLine }): ReactElement {
         <Text variant="caption" color="textSecondary">
           {money.format(line.unitPrice)} each
         </Text>
-        {warning !== null && (
-          <View style={styles.warning}>
-            <Icon icon={TriangleAlert} size={14} color="warning" />
-            <Text variant="caption" weight="medium" color="warning" style={styles.text}>
-              {warning}
-            </Text>
-          </View>
-        )}
+        {warning !== null && <WarningText icon={TriangleAlert} message={warning} />}
       </View>
       <QuantityStepper
         itemName={nameSnapshot}
@@ -70,6 +63,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   text: { flex: 1 },
-  warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   total: { minWidth: 58 },
 });

@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { selectCatalogSyncedAt } from '../../store/slices/catalogSlice';
 import { selectCatalogFailureMessage } from '../../store/slices/catalogSyncSlice';
@@ -8,8 +8,7 @@ import { selectConnectionValue } from '../../store/slices/connectionSlice';
 import type { RootState } from '../../store/types';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { WarningText } from '../ui/WarningText';
 
 function selectNote(state: RootState): string | null {
   switch (selectConnectionValue(state)) {
@@ -27,26 +26,7 @@ function selectNote(state: RootState): string | null {
 /** Says why the products on screen may differ from the server's. */
 export function CatalogNote(): ReactElement | null {
   const note = useAppSelector(selectNote);
-  if (note === null) {
-    return null;
-  }
-  return (
-    <View style={styles.note}>
-      <Icon icon={History} size={16} color="warning" />
-      <Text variant="caption" weight="medium" color="warning" style={styles.text}>
-        {note}
-      </Text>
-    </View>
-  );
+  return note === null ? null : <WarningText icon={History} message={note} style={styles.note} />;
 }
 
-const styles = StyleSheet.create({
-  note: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 6,
-  },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ note: { paddingHorizontal: spacing.lg, paddingVertical: 6 } });
