@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   dismiss: { marginHorizontal: -spacing.md },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, marginVertical: spacing.md },
 });
