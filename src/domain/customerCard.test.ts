@@ -13,8 +13,8 @@ test.each(['20041', 'AB-2004', '--', ''])('matches no card for "%s"', text => {
 });
 
 test.each([
-  [{ phone: '555', cardNumber: '7' }, '555 · Card 7'],
-  [{ phone: null, cardNumber: '7' }, 'Card 7'],
+  [{ phone: '555', cardNumber: '7' }, '555 · Card\u00A07'],
+  [{ phone: null, cardNumber: '7' }, 'Card\u00A07'],
   [{ phone: '555', cardNumber: null }, '555'],
 ])('formats %j as "%s"', (fields, expected) => {
   expect(formatPhoneAndCard({ ...CARDHOLDER, ...fields })).toBe(expected);

@@ -13,7 +13,7 @@ export function filterByCardNumber(customers: readonly Customer[], cardNumber: s
   );
 }
 
-/** Formats "(555) 010-4477 · Card 20041", leaving out the absent parts. */
+/** Formats "(555) 010-4477 · Card 20041", leaving out the absent parts. The card never wraps. */
 export function formatPhoneAndCard({ phone, cardNumber }: Customer): string {
-  return [phone, cardNumber && `Card ${cardNumber}`].filter(Boolean).join(' · ');
+  return [phone, cardNumber && `Card\u00A0${cardNumber}`].filter(Boolean).join(' · ');
 }

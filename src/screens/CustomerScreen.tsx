@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { CustomerDetails } from '../components/customer/CustomerDetails';
 import { CustomerSearchResults } from '../components/customer/CustomerSearchResults';
 import { useCustomerEntry } from '../components/customer/useCustomerEntry';
@@ -10,12 +11,14 @@ import { SearchField } from '../components/ui/SearchField';
 import { showFailure } from '../components/ui/showFailure';
 import { SkeletonList } from '../components/ui/Skeleton';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useLayout } from '../hooks/useLayout';
 import type { ScreenProps } from '../navigation/types';
 import { selectCart } from '../store/slices/cartsSlice';
 import { detachCustomer } from '../store/thunks/loyaltyThunks';
 
 export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactElement {
   const dispatch = useAppDispatch();
+  const { isTablet, isPhoneLandscape } = useLayout();
   const hasCustomer = useAppSelector(state => Boolean(selectCart(state).customerId));
   const { inputRef, query, isLookingUpCard, ...entry } = useCustomerEntry();
   const isSearching = query !== '';
@@ -26,7 +29,7 @@ export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactEl
       headerAction={
         hasCustomer && (
           <LinkButton
-            label="Remove"
+            label={isTablet ? 'Remove customer' : 'Remove'}
             aria-label="Remove customer"
             onPress={() => showFailure(dispatch(detachCustomer()))}
           />
@@ -36,7 +39,7 @@ export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactEl
         hasCustomer && !isSearching && <Button label="Done" onPress={() => navigation.goBack()} />
       }
     >
-      <ScrollArea>
+      <ScrollArea contentStyle={isPhoneLandscape && styles.fullWidth}>
         <SearchField
           ref={inputRef}
           placeholder="Name, phone or card number"
@@ -55,3 +58,5 @@ export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactEl
     </OrderScreen>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { maxWidth: '100%' } });

@@ -201,6 +201,19 @@ describe('delete', () => {
 });
 
 describe('without the server', () => {
+  test('an order that was set aside unconfirmed is marked', async () => {
+    await openHeldOrders({
+      async arrange(register, { server }) {
+        server.addFault({ path: '/sales', count: Infinity, fault: { type: 'drop_request' } });
+        await payExactCash(register);
+        await register.dispatch(holdCart('Window'));
+      },
+    });
+
+    const name = 'Recall Window, $11.00, Payment not confirmed';
+    expect(await screen.findByRole('button', { name })).toBeEnabled();
+  });
+
   test('an offline hold is marked, and uploads when the server is back', async () => {
     const { server } = await renderApp({
       arrange: addTenDollarProduct,

@@ -138,6 +138,31 @@ test('held orders', async ({ page, server, allowNetworkFailures, capture }) => {
   await capture('held-orders-error');
 });
 
+test('redeeming on Payment, and orders set aside', async ({
+  page,
+  server,
+  allowNetworkFailures,
+  capture,
+}) => {
+  allowNetworkFailures();
+  await startShift(page, server, { query: '?pressGuardMs=0&retryWindowMs=0' });
+  await scanProducts(page, ['Sourdough Loaf']);
+  await pressButton(page, 'Customer');
+  await searchCustomers(page, 'maya');
+  await pressButton(page, /^Maya Okafor/);
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Pay/);
+  await pressButton(page, /^Redeem/);
+  await pressButton(page, 'Redeem $5 off');
+  await capture('customer-redeem-dialog');
+  await pressButton(page, 'Done');
+  server.addFault({ path: '/sales', count: Infinity, fault: { type: 'drop_request' } });
+  await pressButton(page, /^Confirm payment/);
+  await pressButton(page, 'Set aside');
+  await pressButton(page, /^Held Orders/);
+  await capture('held-orders-set-aside');
+});
+
 test.describe('long names and large amounts', () => {
   test.use({
     serverOptions: {

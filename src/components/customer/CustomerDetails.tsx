@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useAttachedCustomer } from '../../hooks/useAttachedCustomer';
+import { useLayout } from '../../hooks/useLayout';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { spacing } from '../../theme';
 import { EmptyState } from '../ui/EmptyState';
@@ -14,17 +15,20 @@ import { RewardList } from './RewardList';
 /** The attached customer's card and rewards, or how to attach a customer. */
 export function CustomerDetails(): ReactElement {
   const attached = useAttachedCustomer();
+  const { isPhoneLandscape } = useLayout();
   const isOffline = useAppSelector(selectIsOffline);
 
   if (attached) {
     return (
-      <>
-        <LoyaltyCard attached={attached} />
-        <View style={styles.rewards}>
-          <SectionHeading title="Rewards" />
+      <View style={[styles.details, isPhoneLandscape && styles.columns]}>
+        <View style={isPhoneLandscape && styles.column}>
+          <LoyaltyCard attached={attached} />
+        </View>
+        <View style={[styles.rewards, isPhoneLandscape && styles.column]}>
+          {!isPhoneLandscape && <SectionHeading title="Rewards" />}
           <RewardList attached={attached} />
         </View>
-      </>
+      </View>
     );
   }
   return isOffline ? (
@@ -38,9 +42,14 @@ export function CustomerDetails(): ReactElement {
     <EmptyState
       icon={UserRoundSearch}
       title="Add a customer"
-      message="Scan their loyalty card, or search by name or phone."
+      message="Scan their loyalty card, or search for them by name or phone number."
     />
   );
 }
 
-const styles = StyleSheet.create({ rewards: { gap: spacing.sm, marginTop: spacing.xs } });
+const styles = StyleSheet.create({
+  details: { gap: spacing.lg },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  rewards: { gap: spacing.sm },
+});

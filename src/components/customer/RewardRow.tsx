@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Gift from 'lucide-react-native/icons/gift';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Customer, LoyaltyReward } from '../../domain/customer';
 import { formatCount } from '../../domain/formatCount';
 import { getMissingPoints, getUnusedRewardAmount } from '../../domain/loyalty';
@@ -11,28 +11,42 @@ import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { useMoney } from '../../hooks/useMoney';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
 import { redeemReward, removeReward } from '../../store/thunks/loyaltyThunks';
+import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { showFailure } from '../ui/showFailure';
+import { Text } from '../ui/Text';
 
-/** Formats "100 points", or "100 points · $2.50 would go unused". */
-function useRewardSubtitle(reward: LoyaltyReward): string {
+interface SelectableRewardProps extends Pick<ListRowProps, 'title' | 'leading' | 'trailing'> {
+  reward: LoyaltyReward;
+}
+
+/** A row with the cost of `reward`, and the part of its value that the order is too small for. */
+function SelectableReward({ reward, ...rowProps }: SelectableRewardProps): ReactElement {
   const money = useMoney();
   const unusedAmount = useAppSelector(state => {
     const totals = selectCartTotals(state);
     return totals.lines.length > 0 ? getUnusedRewardAmount(reward, totals) : 0;
   });
-  const cost = formatCount(reward.pointsCost, 'point');
-  return unusedAmount > 0 ? `${cost} · ${money.format(unusedAmount)} would go unused` : cost;
+  return (
+    <View>
+      <ListRow subtitle={formatCount(reward.pointsCost, 'point')} {...rowProps} />
+      {unusedAmount > 0 && (
+        <Text variant="caption" weight="medium" color="warning" style={styles.unusedAmount}>
+          {`${money.format(unusedAmount)} would go unused`}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 export function RedeemedRewardRow({ reward }: { reward: LoyaltyReward }): ReactElement {
   const dispatch = useAppDispatch();
   return (
-    <ListRow
+    <SelectableReward
+      reward={reward}
       title={`${reward.name} redeemed`}
-      subtitle={useRewardSubtitle(reward)}
       leading={<IconTile icon={Check} tone="success" />}
       trailing={
         <Button
@@ -56,7 +70,6 @@ interface RewardRowProps {
 /** A reward that is not redeemed. It has no button while `customer` cannot afford it. */
 export function RewardRow({ customer, reward }: RewardRowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const subtitle = useRewardSubtitle(reward);
   const missingPoints = getMissingPoints(customer, reward);
 
   if (missingPoints > 0) {
@@ -70,9 +83,9 @@ export function RewardRow({ customer, reward }: RewardRowProps): ReactElement {
     );
   }
   return (
-    <ListRow
+    <SelectableReward
+      reward={reward}
       title={reward.name}
-      subtitle={subtitle}
       leading={<IconTile icon={Gift} />}
       trailing={
         <Button
@@ -88,4 +101,13 @@ export function RewardRow({ customer, reward }: RewardRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { minWidth: 88 } });
+const styles = StyleSheet.create({
+  button: { minWidth: 88 },
+  // Starts under the row's title.
+  unusedAmount: {
+    paddingLeft: 68,
+    paddingRight: spacing.lg,
+    paddingBottom: spacing.sm,
+    marginTop: -spacing.xs,
+  },
+});

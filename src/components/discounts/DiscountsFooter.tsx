@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useLayout } from '../../hooks/useLayout';
 import { useMoney } from '../../hooks/useMoney';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
-import { TotalsSummary } from '../cart/TotalsSummary';
+import { CartSummary } from '../cart/CartSummary';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { Button } from '../ui/Button';
 
 /** The totals and Done. A short screen has room for the total alone. */
 export function DiscountsFooter({ onDone }: { onDone: () => void }): ReactElement {
   const money = useMoney();
-  const { isShort, height } = useLayout();
+  const { isShort } = useLayout();
   const total = useAppSelector(state => selectCartTotals(state).total);
-  const totalsBounds = { maxHeight: height / 3 };
 
   return isShort ? (
     <View style={styles.row}>
@@ -29,9 +28,7 @@ export function DiscountsFooter({ onDone }: { onDone: () => void }): ReactElemen
     </View>
   ) : (
     <>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="always" style={totalsBounds}>
-        <TotalsSummary />
-      </ScrollView>
+      <CartSummary />
       <Button label="Done" onPress={onDone} />
     </>
   );

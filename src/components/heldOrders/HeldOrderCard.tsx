@@ -67,7 +67,7 @@ export function HeldOrderCard({
             variant="subheading"
             color={isUnavailable ? 'textSecondary' : 'text'}
             numberOfLines={2}
-            style={styles.shrinking}
+            style={styles.title}
           >
             {title}
           </Text>
@@ -80,7 +80,10 @@ export function HeldOrderCard({
             {lineNames || 'No items'}
           </Text>
           {unnamedLineCount > 0 && (
-            <Text color="textSecondary">{`, +${formatInteger(unnamedLineCount)}`}</Text>
+            <Text
+              color="textSecondary"
+              style={styles.lineCount}
+            >{`, +${formatInteger(unnamedLineCount)}`}</Text>
           )}
         </View>
         <View style={[styles.details, isDeletable && styles.detailsBesideAction]}>
@@ -116,8 +119,10 @@ const styles = StyleSheet.create({
   content: { gap: 6, padding: spacing.lg, paddingBottom: spacing.md },
   pressed: { backgroundColor: colors.neutralSurface },
   recalling: { backgroundColor: colors.secondarySurface },
-  heading: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  heading: { flexDirection: 'row', gap: spacing.md },
+  title: { flex: 1, minWidth: 0 },
   lines: { flexDirection: 'row' },
+  lineCount: { flexShrink: 0 },
   shrinking: { flexShrink: 1 },
   details: {
     flexDirection: 'row',

@@ -14,7 +14,7 @@ import { Screen } from '../ui/Screen';
 
 interface OrderScreenProps {
   title: string;
-  /** A link in the header, after the badges. */
+  /** A link in the header. On a phone it replaces the status badges. */
   headerAction?: ReactNode;
   /** Shown in one pane only: beside the cart, Pay is the main action. */
   footer?: ReactNode;
@@ -30,11 +30,11 @@ export function OrderScreen({
   children,
 }: OrderScreenProps): ReactElement {
   const navigation = useAppNavigation();
-  const { isTwoPane } = useLayout();
+  const { isTablet, isTwoPane } = useLayout();
   const hasCartMessages = useAppSelector(state => selectCartMessages(state).length > 0);
   const trailing = (
     <>
-      <StatusBadges />
+      {(isTablet || !headerAction) && <StatusBadges />}
       {headerAction}
     </>
   );
@@ -48,7 +48,11 @@ export function OrderScreen({
       contentStyle={styles.panes}
     >
       <View style={styles.mainPane}>
-        {hasCartMessages && !isTwoPane && <CartNotices />}
+        {hasCartMessages && !isTwoPane && (
+          <View style={styles.notices}>
+            <CartNotices />
+          </View>
+        )}
         {children}
       </View>
       {isTwoPane && <CartPane />}
@@ -59,5 +63,6 @@ export function OrderScreen({
 const styles = StyleSheet.create({
   panes: { flexDirection: 'row' },
   mainPane: { flex: 1 },
+  notices: { flexShrink: 0 },
   footer: { alignSelf: 'center', gap: spacing.sm, width: '100%', maxWidth: sizes.contentMaxWidth },
 });

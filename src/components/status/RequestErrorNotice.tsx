@@ -17,7 +17,8 @@ export function RequestErrorNotice({
     <Notice
       tone="neutral"
       icon={WifiOff}
-      title={`${subject} will load when the store server is back.`}
+      title="Waiting for the store server"
+      message={`${subject} will load when it is back.`}
     />
   ) : (
     <Notice
