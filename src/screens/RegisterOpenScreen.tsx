@@ -88,7 +88,7 @@ export function RegisterOpenScreen(): ReactElement {
             <Notice
               tone="warning"
               title="The register was closed"
-              message="The sale was not recorded. Open the register to finish it; your cart is saved."
+              message="The sale was not recorded. Count the float, then finish it."
             />
           )
         }

@@ -41,7 +41,7 @@ function TypedTotal(props: CashCountPaneProps): ReactElement {
       {!notice && <CenteredHeading title={title} message={message} />}
       <View style={styles.amount}>
         <AmountDisplay
-          label={notice ? amountLabel : undefined}
+          label={notice && !isShort ? amountLabel : undefined}
           aria-label={amountLabel}
           amount={money.format(form.total)}
           color="secondary"

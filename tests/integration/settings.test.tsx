@@ -1,0 +1,173 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { MANAGER, PAIRING_CODE, PRODUCTS, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { signIn } from '../../src/store/thunks/authThunks';
+import { addProduct } from '../../src/store/thunks/cartThunks';
+import { holdCart } from '../../src/store/thunks/holdThunks';
+import { pairDevice } from '../../src/store/thunks/pairingThunks';
+import { addTender } from '../../src/store/thunks/tenderThunks';
+import { startCatalogProxy } from '../support/catalogProxy';
+import { renderApp } from '../support/renderApp';
+import { startTestStore } from '../support/testStore';
+import { press, typeText } from '../support/userActions';
+import { waitUntil } from '../support/waitUntil';
+
+async function renderSettings(options = {}) {
+  const app = await renderApp({ stage: 'signed_in', login: MANAGER, ...options });
+  await press('Settings');
+  await screen.findByText('Receipt printer');
+  return app;
+}
+
+describe('the printer form', () => {
+  test('keeps saved settings through a restart', async () => {
+    const { restart } = await renderSettings();
+    await press('58 mm', 'radio');
+    await press('Auto-open drawer', 'switch');
+
+    await press('Save');
+    await screen.findByText('Settings saved');
+    await restart();
+
+    await press('Settings');
+    expect(await screen.findByRole('radio', { name: '58 mm' })).toBeChecked();
+    expect(screen.getByRole('switch', { name: 'Auto-open drawer' })).not.toBeChecked();
+  });
+
+  test('sends the test page to the typed printer before it is saved', async () => {
+    const typedPrinter = (await startTestStore()).printer;
+    const { printer } = await renderSettings();
+    await typeText('Port', String(typedPrinter.port));
+
+    await press('Test print');
+
+    await waitUntil(() => typedPrinter.receipts.length > 0);
+    expect(await screen.findByText('Test page printed')).toBeOnTheScreen();
+    expect(printer.receipts).toEqual([]);
+  });
+
+  test('says why the test page did not print', async () => {
+    const { printer } = await renderSettings();
+    printer.setFault('paper_out', true);
+
+    await press('Test print');
+
+    expect(await screen.findByText(/^The printer is out of paper/)).toBeOnTheScreen();
+  });
+
+  test('rejects an incomplete IP', async () => {
+    await renderSettings();
+    await typeText('Printer IP', '192.168.1');
+
+    await press('Save');
+
+    expect(await screen.findByText('Enter an address like 192.168.1.20.')).toBeOnTheScreen();
+  });
+
+  test('keeps unsaved edits when the manager declines to discard them', async () => {
+    await renderSettings();
+    await press('58 mm', 'radio');
+    await press('Back');
+
+    await press('Keep editing');
+
+    expect(await screen.findByRole('radio', { name: '58 mm' })).toBeChecked();
+  });
+
+  test('leaves once the manager discards the edits', async () => {
+    await renderSettings();
+    await press('58 mm', 'radio');
+    await press('Back');
+
+    await press('Discard changes');
+
+    expect(await screen.findByText('Hello, Dana')).toBeOnTheScreen();
+  });
+
+  test('leaves without asking after a save', async () => {
+    await renderSettings();
+    await press('58 mm', 'radio');
+    await press('Save');
+    await screen.findByText('Settings saved');
+
+    await press('Back');
+
+    expect(await screen.findByText('Hello, Dana')).toBeOnTheScreen();
+  });
+});
+
+test('shows how many products the catalog has', async () => {
+  await renderSettings({ serverOptions: { products: PRODUCTS.slice(0, 3) } });
+
+  expect(await screen.findByLabelText('Catalog 3 products')).toBeOnTheScreen();
+});
+
+test('counts the malformed products that were skipped', async () => {
+  await renderSettings({
+    stage: 'unpaired',
+    serverOptions: { products: PRODUCTS.slice(0, 2) },
+    async arrange({ dispatch }, { server }) {
+      const proxy = await startCatalogProxy(server);
+      proxy.rewritePage = page => ({
+        ...page,
+        products: page.products.map(product => ({ ...product, price: 'free' })),
+      });
+      const address = { protocol: 'http', host: server.host, port: proxy.server.port };
+      await dispatch(pairDevice({ address, pairingCode: PAIRING_CODE }));
+      await dispatch(signIn({ pin: MANAGER.pin }));
+    },
+  });
+
+  expect(await screen.findByText('2 products skipped')).toBeOnTheScreen();
+});
+
+describe('Unpair, with unfinished work', () => {
+  async function renderUnpairDialog() {
+    const app = await renderApp({
+      login: MANAGER,
+      async arrange({ dispatch }, { server }) {
+        const fault = { type: 'drop_request' };
+        server.addFault({ method: 'PUT', path: '/held-carts/:id', fault, count: Infinity });
+        dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
+        await dispatch(holdCart('Table 4'));
+        dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
+        dispatch(addTender({ method: 'card', amount: 500 }));
+      },
+    });
+    await press('Menu');
+    await press('Settings');
+    await press('Unpair this device');
+    return app;
+  }
+
+  test('lists what would be lost', async () => {
+    await renderUnpairDialog();
+
+    expect(await screen.findByText('The cart, with 1 item')).toBeOnTheScreen();
+    expect(screen.getByText('1 held order not yet sent')).toBeOnTheScreen();
+    expect(screen.getByText('1 unconfirmed payment')).toBeOnTheScreen();
+    expect(screen.getByText('The open register, not yet counted')).toBeOnTheScreen();
+  });
+
+  test('removes the token, the catalog and unsent holds from the device', async () => {
+    const { adapters, server } = await renderUnpairDialog();
+    const [{ token }] = server.listDevices();
+    const storedValuesPattern = new RegExp(`${token}|Table 4|${TEN_DOLLAR_PRODUCT.name}`);
+    const readStoredText = () =>
+      [...adapters.storage.entries.values(), ...adapters.secureStorage.entries.values()].join();
+    expect(readStoredText()).toMatch(storedValuesPattern);
+
+    await press('Unpair');
+
+    await screen.findByText('Pair with your store');
+    await waitFor(() => expect(readStoredText()).not.toMatch(storedValuesPattern));
+  });
+
+  test('keeps the cart when it is cancelled', async () => {
+    await renderUnpairDialog();
+
+    await press('Cancel');
+    await press('Back');
+
+    expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
+  });
+});

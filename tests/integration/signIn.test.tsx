@@ -1,0 +1,181 @@
+import { screen } from '@testing-library/react-native';
+import { CASHIER, SECOND_CASHIER } from '../../dev/fixtures';
+import { signIn } from '../../src/store/thunks/authThunks';
+import { addTenDollarProduct } from '../support/registerActions';
+import { renderApp } from '../support/renderApp';
+import { press, pressDigits, typeText } from '../support/userActions';
+import { waitUntil } from '../support/waitUntil';
+
+const WRONG_PIN = '0000';
+
+async function submitPin(pin) {
+  await pressDigits(pin);
+  await press('Sign in');
+}
+
+async function submitPassword(username, password) {
+  await press('Password', 'radio');
+  await typeText('Username', username);
+  await typeText('Password', password);
+  await press('Sign in');
+}
+
+function renderWithWrongPins(wrongPinCount, config = {}) {
+  return renderApp({
+    stage: 'paired',
+    config,
+    async arrange({ dispatch }) {
+      for (let count = 0; count < wrongPinCount; count += 1) {
+        await dispatch(signIn({ pin: WRONG_PIN }));
+      }
+    },
+  });
+}
+
+async function readStoredLockoutEnd(storage) {
+  const readValue = () => Number(JSON.parse(storage.entries.get('persist:auth')).lockedUntilMs);
+  await waitUntil(readValue);
+  return readValue();
+}
+
+function renderWithCart() {
+  return renderApp({ arrange: addTenDollarProduct });
+}
+
+describe('signing in', () => {
+  test('leads to Register Open, not Sell, while the register is closed', async () => {
+    await renderApp({ stage: 'paired' });
+
+    await submitPin(CASHIER.pin);
+
+    expect(await screen.findByText('Hello, Sam')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
+  });
+
+  test('accepts a username with a trailing space and its password', async () => {
+    await renderApp({ stage: 'paired' });
+
+    await submitPassword(`${CASHIER.username} `, CASHIER.password);
+
+    expect(await screen.findByText('Hello, Sam')).toBeOnTheScreen();
+  });
+
+  test("shows the server's message for a wrong password", async () => {
+    await renderApp({ stage: 'paired' });
+
+    await submitPassword(CASHIER.username, 'wrong');
+
+    expect(await screen.findByText('Wrong username or password.')).toBeOnTheScreen();
+  });
+
+  test('keeps the cart through an expired sign-in', async () => {
+    const { server } = await renderWithCart();
+    server.expireSessions();
+    await press(/^Held Orders/);
+    await screen.findByText('Sign in again. Your cart is saved.');
+
+    await submitPin(CASHIER.pin);
+
+    expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
+  });
+
+  test('offers Pair again while the server is unreachable', async () => {
+    const { server } = await renderApp({ stage: 'paired', config: { offlineAfterMs: 500 } });
+
+    await server.stop();
+
+    expect(await screen.findByText('The store server is not answering')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Pair again' })).toBeEnabled();
+  });
+});
+
+describe('the lockout', () => {
+  test('disables the keypad for 60 seconds after five wrong PINs', async () => {
+    const { adapters } = await renderApp({ stage: 'paired' });
+    for (let count = 0; count < 4; count += 1) {
+      await submitPin(WRONG_PIN);
+      await screen.findByText('Wrong PIN.');
+    }
+    const submittedAtMs = Date.now();
+
+    await submitPin(WRONG_PIN);
+
+    await screen.findByText(/^Try again in \d+ seconds\.$/);
+    expect(screen.getByRole('button', { name: '1' })).toBeDisabled();
+    const lockedUntilMs = await readStoredLockoutEnd(adapters.storage);
+    expect(lockedUntilMs).toBeGreaterThanOrEqual(submittedAtMs + 60_000);
+    expect(lockedUntilMs).toBeLessThanOrEqual(Date.now() + 60_000);
+  });
+
+  test('accepts a PIN again once it ends', async () => {
+    await renderWithWrongPins(4, { lockoutDurationMs: 1_500 });
+    await submitPin(WRONG_PIN);
+    await screen.findByText('Too many tries');
+
+    await submitPin(CASHIER.pin);
+
+    expect(await screen.findByText('Hello, Sam')).toBeOnTheScreen();
+  });
+
+  test('survives a restart', async () => {
+    const { restart } = await renderWithWrongPins(5);
+
+    await restart();
+
+    expect(await screen.findByText('Too many tries')).toBeOnTheScreen();
+  });
+
+  test('covers the password too', async () => {
+    await renderWithWrongPins(5);
+
+    await press('Password', 'radio');
+
+    await screen.findByLabelText('Username');
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
+  });
+
+  test('does not count a request that got no response', async () => {
+    const { server } = await renderWithWrongPins(4);
+    server.addFault({ path: '/sign-in', fault: { type: 'drop_request' } });
+
+    await submitPin(WRONG_PIN);
+
+    expect(await screen.findByText('Server not found')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '1' })).toBeEnabled();
+  });
+});
+
+describe('Switch cashier', () => {
+  async function renderSwitchCashier() {
+    const app = await renderWithCart();
+    await press('Menu');
+    await press('Switch cashier');
+    return app;
+  }
+
+  async function payExactCash() {
+    await press('Pay $11.00');
+    await press('Confirm payment');
+    await screen.findByRole('button', { name: 'New sale' });
+  }
+
+  test("records the kept cart as the new cashier's sale", async () => {
+    const { server } = await renderSwitchCashier();
+
+    await submitPin(SECOND_CASHIER.pin);
+    await payExactCash();
+
+    expect(server.listSales()).toMatchObject([{ cashierName: 'Priya Nair' }]);
+  });
+
+  test('keeps the current cashier after a wrong PIN and Cancel', async () => {
+    const { server } = await renderSwitchCashier();
+    await submitPin(WRONG_PIN);
+    await screen.findByText('Wrong PIN.');
+
+    await press('Cancel');
+    await payExactCash();
+
+    expect(server.listSales()).toMatchObject([{ cashierName: 'Sam Rivera' }]);
+  });
+});

@@ -1,0 +1,85 @@
+import type { Page } from '@playwright/test';
+import { MANAGER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { pressButton, pressDigits, startShift } from '../e2e/support/flows';
+import { scanBarcode } from '../e2e/support/scanBarcode';
+import { expect, test } from './support/fixtures';
+
+async function startShiftWithCart(page: Page, server, query = ''): Promise<void> {
+  await startShift(page, server, { login: MANAGER, query: `?pressGuardMs=0${query}` });
+  await expect(page.getByLabel('Barcode scanner input')).toBeFocused();
+  await scanBarcode(page, TEN_DOLLAR_PRODUCT.sku);
+  await expect(page.getByRole('button', { name: 'Pay $11.00' })).toBeVisible();
+}
+
+async function openMenuItem(page: Page, name: string): Promise<void> {
+  await pressButton(page, 'Menu');
+  await pressButton(page, name);
+}
+
+test('settings', async ({ page, server, printer, capture }) => {
+  await startShiftWithCart(page, server);
+  await openMenuItem(page, 'Switch cashier');
+  await capture('sign-in-switch-cashier');
+
+  await pressButton(page, 'Cancel');
+  await openMenuItem(page, 'Settings');
+  await expect(page.getByText('Receipt printer')).toBeVisible();
+  await capture('settings');
+
+  printer.setFault('paper_out', true);
+  await pressButton(page, 'Test print');
+  await expect(page.getByText('Test page not printed')).toBeVisible();
+  await capture('settings-test-failed');
+
+  await page.getByRole('radio', { name: '58 mm' }).click();
+  await pressButton(page, 'Back');
+  await capture('settings-discard');
+
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Unpair this device');
+  await capture('settings-unpair');
+
+  await pressButton(page, 'Unpair');
+  await expect(page.getByText('Pair with your store')).toBeVisible();
+});
+
+test('a register closed on the server', async ({ page, server, capture, allowNetworkFailures }) => {
+  allowNetworkFailures();
+  await startShiftWithCart(page, server);
+  server.closeRegisterSession();
+  await pressButton(page, 'Pay $11.00');
+  await pressButton(page, 'Confirm payment');
+  await expect(page.getByText('The register was closed')).toBeVisible();
+  await capture('open-closed-during-sale');
+});
+
+test('closing', async ({ page, server, printer, capture, allowNetworkFailures }) => {
+  allowNetworkFailures();
+  await startShiftWithCart(page, server, '&healthIntervalMs=300&offlineAfterMs=3000');
+  await openMenuItem(page, 'Close register');
+  await capture('close-hold-cart');
+
+  await pressButton(page, 'Hold and continue');
+  await pressDigits(page, '10000');
+  await capture('close-count');
+
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('Drawer balances')).toBeVisible();
+  await capture('close-review');
+
+  await pressButton(page, 'Count again');
+  await pressDigits(page, '99999999');
+  await pressButton(page, 'Continue');
+  await expect(page.getByText('Drawer is over')).toBeVisible();
+  await capture('close-review-over');
+
+  await server.stop();
+  await expect(page.getByText('The register is offline')).toBeVisible();
+  await capture('close-offline');
+
+  await server.start();
+  printer.setFault('paper_out', true);
+  await pressButton(page, 'Close register');
+  await expect(page.getByRole('button', { name: 'Print again' })).toBeVisible();
+  await capture('close-report-not-printed');
+});
