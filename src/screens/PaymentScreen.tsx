@@ -29,7 +29,7 @@ export function PaymentScreen(): ReactElement {
   const isSettled = settlement.remaining === 0;
   const hasKeypad = !isSettled && (entry.method === 'cash' || entry.isSplit);
   // Where height is scarce, the amount and the reward move to the header.
-  const isAmountInHeader = isShort || (!isTablet && settlement.tenders.length > 1);
+  const isAmountInHeader = isShort || (!isTablet && !isSettled && settlement.tenders.length > 1);
   const isRewardInHeader = isShort || (!isTablet && entry.isSplit);
 
   return (
@@ -50,6 +50,8 @@ export function PaymentScreen(): ReactElement {
       }
     >
       <KeypadLayout
+        // Scrolls to the top after each tender, where a rejection is shown.
+        key={settlement.tenders.length}
         onKeyPress={hasKeypad ? key => updateEntry({ type: 'keyPressed', key }) : undefined}
         isKeypadDisabled={isSending}
         footer={<PaymentFooter payment={payment} rewardOffer={rewardOffer} />}

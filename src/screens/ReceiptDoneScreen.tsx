@@ -17,6 +17,7 @@ import { usePressGuard } from '../hooks/usePressGuard';
 import { selectReceiptStatus } from '../store/selectors/receiptSelectors';
 import { isDrawerPulseDue, printSaleReceipt } from '../store/thunks/printThunks';
 import { startNewSale } from '../store/thunks/saleThunks';
+import { truncateText } from '../utils/truncateText';
 
 export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactElement {
   const { sale } = cart;
@@ -37,7 +38,7 @@ export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactEleme
             <TenderSummaryRows tenders={sale.tenders} />
             {sale.customerName ? (
               <SummaryRow
-                label={`${sale.customerName} earned`}
+                label={`${truncateText(sale.customerName)} earned`}
                 value={`+${formatCount(sale.pointsEarned, 'point')}`}
                 valueColor="secondary"
               />

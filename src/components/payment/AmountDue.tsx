@@ -16,7 +16,7 @@ interface AmountDueProps {
 /** The total, or in a split payment what remains of it. */
 export function AmountDue({ payment, variant }: AmountDueProps): ReactElement {
   const money = useMoney();
-  const { isTwoPane } = useLayout();
+  const { isTablet, isTwoPane } = useLayout();
   const { total, settlement, entry } = payment;
   const splitLabel = isTwoPane ? 'Remaining' : `Remaining of ${money.format(total)}`;
   const label = entry.isSplit ? splitLabel : 'Amount due';
@@ -26,7 +26,13 @@ export function AmountDue({ payment, variant }: AmountDueProps): ReactElement {
 
   switch (variant) {
     case 'display':
-      return <AmountDisplay {...displayProps} style={styles.display} />;
+      return (
+        <AmountDisplay
+          {...displayProps}
+          size={isTablet && !isTwoPane ? 'displayLarge' : 'display'}
+          style={[styles.display, settlement.remaining === 0 && styles.settled]}
+        />
+      );
     case 'stacked':
       return <AmountDisplay {...displayProps} size="title" align="left" style={styles.stacked} />;
     case 'inline':
@@ -42,7 +48,8 @@ export function AmountDue({ payment, variant }: AmountDueProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  display: { flexGrow: 1, maxHeight: 240 },
+  display: { flexGrow: 1 },
+  settled: { maxHeight: 200 },
   stacked: { flex: 1 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

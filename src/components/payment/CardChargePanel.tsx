@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   // As high as the cash fields and keypad, so that the method selector stays under the thumb.
   keypadSpace: { flexGrow: 100, maxHeight: 408 },
   card: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.lg },
   instructions: { paddingHorizontal: 0, paddingBottom: 0 },
   column: { flex: 1 },
 });

@@ -29,11 +29,15 @@ export function OutcomePane({
     return (
       <>
         <View style={styles.columns}>
-          <ScrollArea>{headline}</ScrollArea>
-          <ScrollArea contentStyle={styles.centered}>
-            {notice}
-            {details}
-          </ScrollArea>
+          <View style={styles.column}>
+            <ScrollArea>{headline}</ScrollArea>
+          </View>
+          <View style={styles.column}>
+            <ScrollArea contentStyle={styles.centered}>
+              {notice}
+              {details}
+            </ScrollArea>
+          </View>
         </View>
         <Footer isFullWidth>
           <ButtonRow>
@@ -63,5 +67,6 @@ export function OutcomePane({
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
   centered: { justifyContent: 'center', paddingLeft: spacing.xs },
 });

@@ -28,7 +28,7 @@ export function PaymentNotices(): ReactElement {
       {messages.length > 0 && (
         <Notice
           tone="warning"
-          title="The order changed"
+          title="The cart changed"
           message={messages.join('\n')}
           action={{ label: 'OK', onPress: () => dispatch(cartMessagesDismissed()) }}
         />

@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { sumReceived, type Settlement } from '../../domain/tender';
 import { useMoney } from '../../hooks/useMoney';
@@ -15,7 +14,6 @@ export function SettledPanel({ settlement }: { settlement: Settlement }): ReactE
     return (
       <Notice
         tone="error"
-        icon={CircleAlert}
         title={`Card payments are ${money.format(cardExcess)} over the total`}
         message="Remove a card payment and void it on the terminal, or go back and change the order."
       />
@@ -31,10 +29,7 @@ export function SettledPanel({ settlement }: { settlement: Settlement }): ReactE
       />
     );
   }
-  const nextStep =
-    changeDue > 0
-      ? `Confirm to finish, with ${money.format(changeDue)} change.`
-      : 'Confirm to finish.';
+  const changeText = changeDue > 0 ? `, with ${money.format(changeDue)} change` : '';
   return (
     <Notice
       tone="warning"
@@ -43,7 +38,7 @@ export function SettledPanel({ settlement }: { settlement: Settlement }): ReactE
           ? 'Do not charge the card again'
           : 'Do not take the cash again'
       }
-      message={`The order is paid in full. ${nextStep} If the sale is off, remove the payments and return the money.`}
+      message={`Paid in full${changeText}. Confirm to finish, go back to change the order, or remove the payments and return the money.`}
     />
   );
 }

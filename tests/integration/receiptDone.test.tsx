@@ -1,0 +1,123 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { CUSTOMER_WITH_40_POINTS, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { selectCart } from '../../src/store/slices/cartsSlice';
+import { selectReceiptJob } from '../../src/store/slices/printerSlice';
+import { attachCustomer } from '../../src/store/thunks/loyaltyThunks';
+import { renderPayment, renderWithOrder } from '../support/checkoutSteps';
+import { unwrapResult } from '../support/headlessRegister';
+import { payExactCash } from '../support/registerActions';
+import { press, scanBarcode } from '../support/userActions';
+import { waitUntil } from '../support/waitUntil';
+
+/** Launches the app on a cash sale whose print job ended before the launch. */
+async function renderCompletedSale({ arrange, ...options } = {}) {
+  const app = await renderWithOrder({
+    ...options,
+    async arrange(register, testStore) {
+      await arrange?.(register, testStore);
+      unwrapResult(await payExactCash(register));
+      const saleId = selectCart(register.getState()).sale.id;
+      await waitUntil(() => selectReceiptJob(register.getState(), saleId)?.outcome);
+    },
+  });
+  await screen.findByText('Sale 1001 complete');
+  return app;
+}
+
+test('with the printer off the sale is saved, and Reprint works once it is on', async () => {
+  const { server, printer } = await renderPayment({ config: { printerConnectTimeoutMs: 800 } });
+  await printer.stop();
+  await press('Confirm payment');
+  await screen.findByText('Receipt not printed');
+  expect(screen.getByText(/The cash drawer did not open/)).toBeOnTheScreen();
+  expect(server.listSales()).toHaveLength(1);
+
+  await printer.start();
+  await press('Reprint');
+
+  await screen.findByText('Receipt printed');
+  await waitFor(() => expect(printer.receipts).toHaveLength(1));
+  expect(printer.drawerPulseCount).toBe(1);
+});
+
+test('three reprints without paper, then one with paper, print exactly one receipt', async () => {
+  const { printer } = await renderPayment();
+  printer.setFault('paper_out', true);
+  await press('Confirm payment');
+  for (let reprintCount = 0; reprintCount < 3; reprintCount += 1) {
+    await screen.findByText(/The printer is out of paper/);
+    await press('Reprint');
+  }
+  await screen.findByText('Receipt not printed');
+
+  printer.setFault('paper_out', false);
+  await press('Reprint');
+
+  await screen.findByText('Receipt printed');
+  await waitFor(() => expect(printer.receipts).toHaveLength(1));
+  expect(printer.drawerPulseCount).toBe(1);
+});
+
+test('a completed sale signals success and shows the points earned', async () => {
+  const { adapters } = await renderPayment({
+    arrange: ({ dispatch }) => dispatch(attachCustomer(CUSTOMER_WITH_40_POINTS)),
+  });
+
+  await press('Confirm payment');
+
+  expect(await screen.findByLabelText('Marcus Lindqvist earned +18 points')).toBeOnTheScreen();
+  await waitFor(() => expect(adapters.haptics.triggeredHaptics).toEqual(['success']));
+});
+
+test('a restart prints nothing, and Reprint then makes a COPY with no drawer pulse', async () => {
+  const { printer } = await renderCompletedSale();
+
+  await press('Reprint');
+
+  await waitFor(() => expect(printer.receipts.at(-1)?.text).toMatch('COPY'));
+  expect(printer.receipts).toHaveLength(2);
+  expect(printer.drawerPulseCount).toBe(1);
+});
+
+test('a receipt that never printed is still reported after a restart', async () => {
+  await renderCompletedSale({ arrange: (_, { printer }) => printer.setFault('cover_open', true) });
+
+  expect(screen.getByText('Receipt not printed')).toBeOnTheScreen();
+});
+
+test('a register without a printer reports no failure and offers no Reprint', async () => {
+  await renderCompletedSale({ serverOptions: { storeProfile: { defaultPrinter: null } } });
+
+  expect(screen.getByText('The sale is saved')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Reprint' })).toBeNull();
+});
+
+test('New sale returns to an empty Sell screen', async () => {
+  await renderCompletedSale();
+
+  await press('New sale');
+
+  expect(await screen.findByRole('button', { name: 'Pay $0.00' })).toBeOnTheScreen();
+});
+
+test('the second tap of a double tap on Confirm leaves the change on screen', async () => {
+  await renderCompletedSale({ config: { pressGuardMs: 60_000 } });
+
+  await press('New sale');
+
+  expect(screen.getByLabelText('Change due $0.00')).toBeOnTheScreen();
+});
+
+test('a scan starts the next sale', async () => {
+  await renderCompletedSale();
+
+  scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]);
+
+  expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
+});
+
+test('a tablet shows the receipt beside the change', async () => {
+  await renderCompletedSale({ device: 'tablet' });
+
+  expect(screen.getByLabelText('Receipt')).toHaveTextContent(/Canvas Tote Bag/);
+});
