@@ -13,6 +13,8 @@ export const registerStateSchema = z.object({
   session: registerSessionSchema.nullable(),
   /** The id of an open request without a known outcome. Retries reuse it. */
   pendingSessionId: idSchema.nullable(),
+  /** The register session whose close request may have reached the server, or may still. */
+  closingSessionId: idSchema.nullable().default(null),
   /** A cash movement without a known outcome. It is stored before it is sent. */
   pendingMovement: pendingMovementSchema.nullable(),
 });
@@ -22,6 +24,7 @@ export type PendingMovement = z.infer<typeof pendingMovementSchema>;
 const initialState: z.infer<typeof registerStateSchema> = {
   session: null,
   pendingSessionId: null,
+  closingSessionId: null,
   pendingMovement: null,
 };
 
@@ -35,6 +38,9 @@ const registerSlice = createSlice({
     registerSessionReceived(state, { payload }: PayloadAction<RegisterSession>) {
       state.session = payload.status === 'open' ? payload : null;
       state.pendingSessionId = null;
+    },
+    closingSessionChanged(state, { payload }: PayloadAction<string | null>) {
+      state.closingSessionId = payload;
     },
     registerClosed(state, { payload }: PayloadAction<{ registerSessionId: string }>) {
       if (state.session?.id === payload.registerSessionId) {
@@ -58,6 +64,7 @@ const registerSlice = createSlice({
   selectors: {
     selectRegisterSession: state => state.session,
     selectPendingSessionId: state => state.pendingSessionId,
+    selectIsCloseUnconfirmed: state => state.session?.id === state.closingSessionId,
     selectPendingMovement: state => state.pendingMovement,
   },
 });
@@ -66,9 +73,14 @@ export const registerReducer = registerSlice.reducer;
 export const {
   registerOpenStarted,
   registerSessionReceived,
+  closingSessionChanged,
   registerClosed,
   movementSubmitted,
   movementSettled,
 } = registerSlice.actions;
-export const { selectRegisterSession, selectPendingSessionId, selectPendingMovement } =
-  registerSlice.selectors;
+export const {
+  selectRegisterSession,
+  selectPendingSessionId,
+  selectIsCloseUnconfirmed,
+  selectPendingMovement,
+} = registerSlice.selectors;

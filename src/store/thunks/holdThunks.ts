@@ -22,14 +22,23 @@ import {
   selectLocalHolds,
 } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
+import { selectIsCloseUnconfirmed } from '../slices/registerSlice';
 import { selectSubmission } from '../slices/submissionSlice';
 import type { AppThunk, RootState } from '../types';
-import { CART_LOCKED, OFFLINE, TOTAL_TOO_LARGE } from './failures';
+import { CART_LOCKED, OFFLINE, STORAGE_FAILED, TOTAL_TOO_LARGE } from './failures';
 import { deleteServerCart, syncHold } from './holdSyncThunks';
 
 const HOLD_NOT_STORED = createFailure(
   'storage_failed',
   'The order is held, but this device could not save it. Keep the app open and free up some storage space.',
+);
+const DELETION_NOT_STORED = createFailure(
+  'storage_failed',
+  'The order is deleted, but this device could not save that. Keep the app open and free up some storage space.',
+);
+const CLOSE_UNCONFIRMED = createFailure(
+  'unconfirmed_close',
+  'Closing this register was not confirmed. Finish closing it, then recall the order.',
 );
 
 function findLocalHold(state: RootState, cartId: string): LocalHold | undefined {
@@ -92,11 +101,13 @@ function switchToCart(cart: LocalCart): AppThunk<Result> {
 
 /** Makes sure that the server has the order, uploading it if it is still on this device. */
 function requireServerCopy(cartId: string): AppThunk<Promise<Result>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { persistence }) => {
     if (selectIsOffline(getState())) {
       return OFFLINE;
     }
-    return findLocalHold(getState(), cartId) ? dispatch(syncHold(cartId)) : SUCCESS;
+    const upload = findLocalHold(getState(), cartId) ? await dispatch(syncHold(cartId)) : SUCCESS;
+    // The local copy must be gone from storage too, or a crash would list its old revision again.
+    return !upload.ok || (await persistence.save()) ? upload : STORAGE_FAILED;
   };
 }
 
@@ -106,6 +117,9 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
     const hold = findLocalHold(getState(), id);
     if (hold && !hold.uploadStarted) {
       return dispatch(switchToCart(hold.cart));
+    }
+    if (selectIsCloseUnconfirmed(getState())) {
+      return CLOSE_UNCONFIRMED;
     }
     const serverCopy = await dispatch(requireServerCopy(id));
     if (!serverCopy.ok) {
@@ -135,8 +149,7 @@ export function deleteHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
     }
     if (hold && !hold.uploadStarted && hold.cart.claimedRevision === null) {
       dispatch(holdRemoved({ id, revision }));
-      await persistence.save();
-      return SUCCESS;
+      return (await persistence.save()) ? SUCCESS : DELETION_NOT_STORED;
     }
     const serverCopy = await dispatch(requireServerCopy(id));
     if (!serverCopy.ok) {

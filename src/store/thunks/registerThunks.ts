@@ -12,9 +12,11 @@ import { selectCart } from '../slices/cartsSlice';
 import { selectHasFeature } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import {
+  closingSessionChanged,
   registerClosed,
   registerOpenStarted,
   registerSessionReceived,
+  selectIsCloseUnconfirmed,
   selectPendingSessionId,
   selectRegisterSession,
 } from '../slices/registerSlice';
@@ -68,6 +70,21 @@ function handOverCarts(): AppThunk<Promise<Result<unknown>>> {
   };
 }
 
+function sendClose(id: string, countedCash: Cents): AppThunk<Promise<Result<RegisterSession>>> {
+  return async (dispatch, getState, { persistence }) => {
+    const previousId = selectIsCloseUnconfirmed(getState()) ? id : null;
+    // Stored first: a close that arrives late releases claims, so none may be made until it is known.
+    dispatch(closingSessionChanged(id));
+    const result = (await persistence.save())
+      ? await getResult(dispatch(closeRegisterSession.initiate({ id, countedCash }, UNTRACKED)))
+      : STORAGE_FAILED;
+    if (!result.ok && (result === STORAGE_FAILED || isRejection(result.error))) {
+      dispatch(closingSessionChanged(previousId));
+    }
+    return result;
+  };
+}
+
 /** Closes the register and signs out. A cart with lines is held; the caller has asked about it. */
 export function closeRegister(countedCash: Cents): AppThunk<Promise<Result<ClosedRegister>>> {
   return async (dispatch, getState, { persistence }) => {
@@ -84,9 +101,7 @@ export function closeRegister(countedCash: Cents): AppThunk<Promise<Result<Close
     if (!handOver.ok && !isRejection(handOver.error)) {
       return handOver;
     }
-    const closed = await getResult(
-      dispatch(closeRegisterSession.initiate({ id, countedCash }, UNTRACKED)),
-    );
+    const closed = await dispatch(sendClose(id, countedCash));
     if (!closed.ok) {
       return closed;
     }
