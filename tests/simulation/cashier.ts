@@ -1,0 +1,186 @@
+import { CASHIER } from '../../dev/fixtures';
+import { hasPayment } from '../../src/domain/localCart';
+import { selectAppStatus } from '../../src/store/slices/appSlice';
+import { selectCashier } from '../../src/store/slices/authSlice';
+import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
+import { selectRegisterSession } from '../../src/store/slices/registerSlice';
+import { signIn } from '../../src/store/thunks/authThunks';
+import { probePrinter } from '../../src/store/thunks/printThunks';
+import { closeRegister, openRegister } from '../../src/store/thunks/registerThunks';
+import { startNewSale } from '../../src/store/thunks/saleThunks';
+import { sleep } from '../../src/utils/sleep';
+import { ProcessKilledError } from './appProcess';
+import type { Context, Register } from './commands/context';
+import {
+  beginImplicitHold,
+  chooseRow,
+  clearCurrentCart,
+  deleteOrder,
+  holdCurrentCart,
+  recallOrder,
+} from './commands/holdCommands';
+import { moveCash, resolveMovement } from './commands/movementCommands';
+import {
+  enterOrder,
+  removeTenders,
+  reprintReceipt,
+  resolvePayment,
+  sellOrder,
+} from './commands/saleCommands';
+import type { Command, Step } from './scenario';
+
+const STEP_TIMEOUT_MS = 60_000;
+const ACTION_INTERVAL_MS = 1;
+
+type Choices = Omit<Step, 'fault' | 'command'>;
+
+const FINAL_CHOICES: Choices = { resolution: 'try_again', shouldReprint: true, openingFloat: 0 };
+
+/** Takes one action toward an editable cart, and returns whether one was needed. */
+async function advanceToSell(context: Context, choices: Choices): Promise<boolean> {
+  const { app, register } = context;
+  const state = app.getState();
+  const session = selectRegisterSession(state);
+  const cart = selectCart(state);
+  if (selectAppStatus(state) !== 'ready') {
+    throw new Error(`${register.name} could not load its stored data`);
+  }
+  if (selectCashier(state) === null) {
+    await app.dispatchAsync(signIn({ pin: CASHIER.pin }));
+    return true;
+  }
+  if (session === null) {
+    await app.dispatchAsync(openRegister(choices.openingFloat));
+    return true;
+  }
+  register.ledger.floatsBySessionId.set(session.id, session.openingFloat);
+
+  switch (cart.status) {
+    case 'active':
+      return false;
+    case 'submitting':
+      if (choices.resolution === 'set_aside') {
+        register.counts.increment('command set_aside');
+        await holdCurrentCart(context);
+      } else {
+        await resolvePayment(context, cart.request.attemptId, choices.resolution);
+      }
+      return true;
+    case 'completed':
+      register.ledger.recordOutcome(cart.sale.attemptId, 'completed');
+      if (choices.shouldReprint) {
+        await reprintReceipt(context, cart.sale.id);
+      }
+      break;
+    case 'already_sold':
+      register.ledger.violations.push(`order ${cart.id} was paid for twice`);
+  }
+  app.dispatch(startNewSale());
+  return true;
+}
+
+/** Takes one action on what blocks closing, and returns whether one was needed. */
+async function advanceToClose(context: Context, choices: Choices): Promise<boolean> {
+  const resolution = choices.resolution === 'set_aside' ? 'try_again' : choices.resolution;
+  if (
+    (await advanceToSell(context, { ...choices, resolution })) ||
+    (await resolveMovement(context))
+  ) {
+    return true;
+  }
+  removeTenders(context);
+  const setAside = selectLocalHolds(context.app.getState()).find(hold => hasPayment(hold.cart));
+  if (setAside) {
+    await recallOrder(context, setAside.cart);
+  }
+  return setAside !== undefined;
+}
+
+async function closeOnce(context: Context, countedCash: number): Promise<boolean> {
+  beginImplicitHold(context);
+  const { ok } = await context.app.dispatchAsync(closeRegister(countedCash));
+  context.register.counts.increment(ok ? 'closes' : 'closes without a confirmation');
+  return ok;
+}
+
+async function prepareCommand(context: Context, step: Step): Promise<boolean> {
+  if (step.command.type === 'close') {
+    return advanceToClose(context, step);
+  }
+  const needsMovementResolved = step.command.type === 'move_cash';
+  return (
+    (await advanceToSell(context, step)) || (needsMovementResolved && resolveMovement(context))
+  );
+}
+
+async function runCommand(context: Context, command: Command): Promise<unknown> {
+  switch (command.type) {
+    case 'sell':
+      return sellOrder(context, command);
+    case 'hold':
+      await enterOrder(context, command.order);
+      return holdCurrentCart(context);
+    case 'recall':
+    case 'delete': {
+      const row = await chooseRow(context, command.rowIndex);
+      return row && (command.type === 'recall' ? recallOrder : deleteOrder)(context, row);
+    }
+    case 'clear':
+      return clearCurrentCart(context);
+    case 'switch_cashier':
+      return context.app.dispatchAsync(signIn({ pin: command.login.pin }));
+    case 'move_cash':
+      return moveCash(context, command);
+    case 'close':
+      return closeOnce(context, command.countedCash);
+  }
+}
+
+/** Repeats `takeAction` while it returns true, and launches the app again after each kill. */
+async function repeatAction(
+  register: Register,
+  takeAction: (context: Context) => Promise<boolean>,
+): Promise<void> {
+  const deadline = Date.now() + STEP_TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    try {
+      if (!(await takeAction({ register, app: await register.device.launchApp() }))) {
+        return;
+      }
+    } catch (error) {
+      if (!(error instanceof ProcessKilledError)) {
+        throw error;
+      }
+    }
+    await sleep(ACTION_INTERVAL_MS);
+  }
+  throw new Error(`${register.name} did not finish a step within ${STEP_TIMEOUT_MS} ms`);
+}
+
+/** Runs the step's command once, after whatever the screen asks for first. */
+export function runStep(register: Register, step: Step): Promise<void> {
+  let hasStarted = false;
+  return repeatAction(register, async context => {
+    if (hasStarted) {
+      return false;
+    }
+    if (await prepareCommand(context, step)) {
+      return true;
+    }
+    hasStarted = true;
+    register.counts.increment(`command ${step.command.type}`);
+    await runCommand(context, step.command);
+    return false;
+  });
+}
+
+/** Resolves everything pending, closes the register, and waits for its print jobs. */
+export function finishShift(register: Register): Promise<void> {
+  return repeatAction(register, async context => {
+    if ((await advanceToClose(context, FINAL_CHOICES)) || !(await closeOnce(context, 0))) {
+      return true;
+    }
+    await context.app.dispatchAsync(probePrinter());
+    return false;
+  });
+}

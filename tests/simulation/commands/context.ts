@@ -1,0 +1,21 @@
+import type { AppProcess } from '../appProcess';
+import type { Counts } from '../counts';
+import type { Ledger, Movement } from '../ledger';
+import type { SimulatedDevice } from '../simulatedDevice';
+
+/** One register, and what outlives its app process. */
+export interface Register {
+  name: string;
+  device: SimulatedDevice;
+  otherDevices: SimulatedDevice[];
+  ledger: Ledger;
+  counts: Counts;
+  /** The cashier's last cash movement. */
+  lastMovement: Movement | null;
+}
+
+/** A register with the app process that one command runs in. */
+export interface Context {
+  register: Register;
+  app: AppProcess;
+}

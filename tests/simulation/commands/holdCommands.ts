@@ -1,0 +1,91 @@
+import { isRejection } from '../../../src/api/apiError';
+import { UNCACHED } from '../../../src/api/baseApi';
+import { heldCartsApi, type CartRevision } from '../../../src/api/heldCartsApi';
+import { hasContent } from '../../../src/domain/localCart';
+import { selectHeldOrders } from '../../../src/store/selectors/heldOrderSelectors';
+import { selectCart, selectLocalHolds } from '../../../src/store/slices/cartsSlice';
+import { clearCart } from '../../../src/store/thunks/cartThunks';
+import { deleteHeldOrder, holdCart, recallHeldOrder } from '../../../src/store/thunks/holdThunks';
+import type { RootState } from '../../../src/store/types';
+import type { Context } from './context';
+import { removeTenders } from './saleCommands';
+
+/** Hold, or Set aside for a cart with a payment. */
+export async function holdCurrentCart({ app, register }: Context): Promise<void> {
+  const hold = register.ledger.holds.beginHold(selectCart(app.getState()));
+  if ((await app.dispatchAsync(holdCart())).ok) {
+    hold.confirm();
+    register.counts.increment('holds');
+  }
+}
+
+/** Call it before a command that holds the current cart as a side effect. */
+export function beginImplicitHold({ app, register }: Context): void {
+  const cart = selectCart(app.getState());
+  if (hasContent(cart)) {
+    register.ledger.holds.beginHold(cart);
+    // Until it is held, a sale on another register can make its reward unaffordable.
+    register.ledger.holds.beginHold({ ...cart, redeemedRewardId: null });
+  }
+}
+
+/** Opens Held Orders and returns a row, which is stale if the list failed to load. */
+export async function chooseRow({ app }: Context, rowIndex: number): Promise<CartRevision | null> {
+  const query = heldCartsApi.endpoints.listHeldCarts.initiate(undefined, UNCACHED);
+  await app.dispatchAsync(async dispatch => dispatch(query));
+  const rows = selectHeldOrders(app.getState());
+  return rows[rowIndex % rows.length]?.cart ?? null;
+}
+
+/** Whether the register can edit and sell the order without asking the server. */
+function ownsOrder(state: RootState, cartId: string): boolean {
+  return (
+    selectCart(state).id === cartId ||
+    selectLocalHolds(state).some(hold => hold.cart.id === cartId && !hold.uploadStarted)
+  );
+}
+
+export async function recallOrder(context: Context, row: CartRevision): Promise<void> {
+  const { app, register } = context;
+  beginImplicitHold(context);
+  const result = await app.dispatchAsync(recallHeldOrder(row));
+  if (!result.ok) {
+    register.counts.increment(`recalls ended by ${result.error.code}`);
+    return;
+  }
+  register.counts.increment('recalls');
+  const cart = selectCart(app.getState());
+  // A restart can bring back a set-aside payment that is already sold. Try again then shows its sale.
+  if (cart.status === 'active') {
+    register.ledger.holds.recordRecall(cart);
+  }
+  const otherApps = register.otherDevices.flatMap(device => device.runningApp ?? []);
+  if (otherApps.some(otherApp => ownsOrder(otherApp.getState(), row.id))) {
+    register.ledger.violations.push(`order ${row.id} was recalled while another register had it`);
+  }
+}
+
+export async function deleteOrder({ app, register }: Context, row: CartRevision): Promise<void> {
+  const deletion = register.ledger.holds.beginDeletion(row.id);
+  const result = await app.dispatchAsync(deleteHeldOrder(row));
+  if (result.ok) {
+    deletion.confirm();
+    register.counts.increment('deletions');
+  } else if (isRejection(result.error) || ['has_payment', 'offline'].includes(result.error.code)) {
+    deletion.reject();
+  }
+}
+
+export async function clearCurrentCart(context: Context): Promise<void> {
+  const { app, register } = context;
+  removeTenders(context);
+  const deletion = register.ledger.holds.beginDeletion(selectCart(app.getState()).id);
+  if (!app.dispatch(clearCart()).ok) {
+    deletion.reject();
+    return;
+  }
+  // Clear does not wait for its write, so it is final only once that write has succeeded.
+  if (await app.dispatchAsync((_dispatch, _getState, { persistence }) => persistence.save())) {
+    deletion.confirm();
+  }
+}

@@ -1,0 +1,135 @@
+import { MANAGER } from '../../../dev/fixtures';
+import { getResult } from '../../../src/api/apiError';
+import { UNCACHED } from '../../../src/api/baseApi';
+import { customersApi } from '../../../src/api/customersApi';
+import { createCardTender, createCashTender, type Tender } from '../../../src/domain/tender';
+import {
+  selectCartTotals,
+  selectRedeemedReward,
+  selectSettlement,
+} from '../../../src/store/selectors/cartSelectors';
+import { selectCashier } from '../../../src/store/slices/authSlice';
+import { selectCart } from '../../../src/store/slices/cartsSlice';
+import { selectIsOffline } from '../../../src/store/slices/connectionSlice';
+import { selectReceiptJob } from '../../../src/store/slices/printerSlice';
+import { selectRegisterSession } from '../../../src/store/slices/registerSlice';
+import { addProduct } from '../../../src/store/thunks/cartThunks';
+import { attachCustomer, redeemReward } from '../../../src/store/thunks/loyaltyThunks';
+import { printSaleReceipt } from '../../../src/store/thunks/printThunks';
+import { applyRule } from '../../../src/store/thunks/ruleThunks';
+import { cancelSale, resendSale, submitSale } from '../../../src/store/thunks/saleThunks';
+import { addTender, removeTender } from '../../../src/store/thunks/tenderThunks';
+import type { RootState } from '../../../src/store/types';
+import { waitUntil } from '../../support/waitUntil';
+import { listReceivedAmounts, type Payment } from '../ledger';
+import type { Command, Order } from '../scenario';
+import type { Context } from './context';
+
+/** Adds `order` to whatever the cart has. The cashier goes on without a part that fails. */
+export async function enterOrder({ app }: Context, order: Order): Promise<void> {
+  const { products, rule, customer, reward } = order;
+  products.forEach(product => app.dispatch(addProduct(product.id)));
+  if (rule) {
+    await app.dispatchAsync(applyRule(rule, MANAGER.pin));
+  }
+  if (customer) {
+    const query = customersApi.endpoints.getCustomer.initiate(customer.id, UNCACHED);
+    const found = await app.dispatchAsync(dispatch => getResult(dispatch(query)));
+    if (found.ok && found.value) {
+      app.dispatch(attachCustomer(found.value));
+      if (reward) {
+        app.dispatch(redeemReward(found.value, reward));
+      }
+    }
+  }
+}
+
+export function removeTenders({ app }: Context): void {
+  selectCart(app.getState()).tenders.forEach(() => app.dispatch(removeTender(0)));
+}
+
+function readPaymentScreen(state: RootState, finalTender: Tender | null): Payment {
+  const cart = selectCart(state);
+  const { subtotal, discountTotal, total } = selectCartTotals(state);
+  return {
+    cartId: cart.id,
+    registerSessionId: selectRegisterSession(state)?.id ?? '',
+    cashierName: selectCashier(state)?.name ?? '',
+    lines: cart.lines,
+    customerId: cart.customerId ?? null,
+    pointsCost: selectRedeemedReward(state)?.pointsCost ?? 0,
+    discountedSubtotal: subtotal - discountTotal,
+    total,
+    receivedAmounts: listReceivedAmounts([...cart.tenders, ...(finalTender ? [finalTender] : [])]),
+    outcome: 'unknown',
+  };
+}
+
+/** Records what the screen says about `attemptId` after Confirm, Try again or Cancel sale. */
+function readOutcome({ app, register }: Context, attemptId: string): void {
+  const cart = selectCart(app.getState());
+  if (cart.status === 'completed') {
+    register.ledger.recordOutcome(attemptId, 'completed');
+  } else if (cart.status === 'active') {
+    const code = cart.rejection?.code;
+    register.ledger.recordOutcome(attemptId, code === 'storage_failed' ? 'not_sent' : 'declined');
+    register.counts.increment(`attempts ended by ${code}`);
+  }
+}
+
+async function confirmPayment(context: Context, finalTender: Tender | null): Promise<void> {
+  const { app, register } = context;
+  const payment = readPaymentScreen(app.getState(), finalTender);
+  const submission = app.dispatchAsync(submitSale(payment.total, finalTender));
+  const cart = selectCart(app.getState());
+  if (cart.status !== 'submitting') {
+    await submission;
+    return;
+  }
+  register.ledger.paymentsByAttemptId.set(cart.request.attemptId, payment);
+  await submission;
+  readOutcome(context, cart.request.attemptId);
+}
+
+export async function sellOrder(context: Context, command: Command<'sell'>): Promise<void> {
+  const { app, register } = context;
+  const getSettlement = () => selectSettlement(app.getState());
+  await enterOrder(context, command.order);
+  await waitUntil(() => !selectIsOffline(app.getState()));
+  // A rejected or set-aside cart still has its tenders.
+  if (getSettlement().cardExcess > 0) {
+    removeTenders(context);
+  }
+  if (command.method === 'split') {
+    app.dispatch(addTender(createCardTender(Math.floor(getSettlement().remaining / 2))));
+  }
+  const { remaining } = getSettlement();
+  const tender =
+    command.method === 'card'
+      ? createCardTender(remaining)
+      : createCashTender(remaining + command.overpayment);
+  register.counts.increment(`command sell by ${command.method}`);
+  await confirmPayment(context, remaining > 0 ? tender : null);
+}
+
+/** Presses Try again or Cancel sale on "Payment not confirmed". */
+export async function resolvePayment(
+  context: Context,
+  attemptId: string,
+  resolution: 'try_again' | 'cancel',
+): Promise<void> {
+  const { app, register } = context;
+  await waitUntil(() => !selectIsOffline(app.getState()));
+  // After "it was not sent", the cashier has returned the money.
+  const wasNotSent = register.ledger.getPayment(attemptId).outcome === 'not_sent';
+  const shouldCancel = resolution === 'cancel' || wasNotSent;
+  register.counts.increment(shouldCancel ? 'command cancel' : 'command try_again');
+  await app.dispatchAsync(shouldCancel ? cancelSale() : resendSale());
+  readOutcome(context, attemptId);
+}
+
+export async function reprintReceipt({ app, register }: Context, saleId: string): Promise<void> {
+  await waitUntil(() => selectReceiptJob(app.getState(), saleId)?.outcome !== null);
+  register.counts.increment('command reprint');
+  await app.dispatchAsync(printSaleReceipt());
+}

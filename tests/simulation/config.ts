@@ -1,0 +1,17 @@
+import type { AppConfig } from '../../src/config';
+import { TEST_CONFIG } from '../support/testStore';
+
+/** On a loaded machine these timeouts expire more often, which only adds faults. */
+export const SIMULATION_CONFIG: AppConfig = {
+  ...TEST_CONFIG,
+  requestTimeoutMs: 1_000,
+  retryInitialDelayMs: 5,
+  healthIntervalMs: 400,
+  offlineAfterMs: 1_000,
+  catalogWriteDelayMs: 1_000,
+  printerConnectTimeoutMs: 200,
+  printerRetryDelayMs: 50,
+};
+
+/** One for each register. The first never retries, so it often leaves an outcome unknown. */
+export const RETRY_WINDOWS_MS = [0, 20, 200];

@@ -1,0 +1,92 @@
+import fc from 'fast-check';
+import type { Fault } from '../../dev/server/faults/fault';
+import { SIMULATION_CONFIG } from './config';
+import type { SimulatedDevice } from './simulatedDevice';
+import type { SimulatedServer } from './simulatedServer';
+
+const IMMEDIATE_FAULTS: Fault[] = [
+  { type: 'drop_request' },
+  { type: 'drop_response' },
+  { type: 'error_before_commit' },
+  { type: 'error_after_commit' },
+  { type: 'truncated_body' },
+  { type: 'html_body' },
+  { type: 'deliver_twice' },
+];
+
+/** A fault that the server applies to one request. */
+export const requestFaultArbitrary: fc.Arbitrary<Fault> = fc.oneof(
+  { weight: 74, arbitrary: fc.constantFrom(...IMMEDIATE_FAULTS) },
+  { weight: 25, arbitrary: fc.nat(1_000).map(delayMs => ({ type: 'deliver_late', delayMs })) },
+  {
+    weight: 1,
+    arbitrary: fc.constant({ type: 'delay', delayMs: SIMULATION_CONFIG.requestTimeoutMs + 50 }),
+  },
+);
+
+/** A fault that starts before a cashier's step. */
+type StepFault =
+  | { type: 'kill_at_write'; writeCount: number; timing: 'before' | 'after' }
+  | { type: 'kill_after_delay'; delayMs: number }
+  | { type: 'fail_writes'; writeCount: number; keyPattern: RegExp }
+  | { type: 'printer_off'; connectionCount: number }
+  | { type: 'expire_tokens' | 'cut_streams' | 'restart_server' };
+
+export const stepFaultArbitrary: fc.Arbitrary<StepFault> = fc.oneof(
+  {
+    weight: 7,
+    arbitrary: fc.record({
+      type: fc.constant('kill_at_write'),
+      writeCount: fc.integer({ min: 1, max: 6 }),
+      timing: fc.constantFrom('before', 'after'),
+    }),
+  },
+  {
+    weight: 3,
+    arbitrary: fc.record({ type: fc.constant('kill_after_delay'), delayMs: fc.nat(60) }),
+  },
+  {
+    weight: 5,
+    arbitrary: fc.record({
+      type: fc.constant('fail_writes'),
+      writeCount: fc.integer({ min: 1, max: 20 }),
+      keyPattern: fc.constantFrom(/./, /carts/, /register|auth|catalog|tokens/),
+    }),
+  },
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      type: fc.constant('printer_off'),
+      connectionCount: fc.integer({ min: 1, max: 10 }),
+    }),
+  },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      type: fc.constantFrom('expire_tokens', 'cut_streams', 'restart_server'),
+    }),
+  },
+);
+
+export async function injectFault(
+  fault: StepFault,
+  device: SimulatedDevice,
+  server: SimulatedServer,
+): Promise<void> {
+  switch (fault.type) {
+    case 'kill_at_write':
+      return device.killAtWrite(fault.writeCount, fault.timing);
+    case 'kill_after_delay':
+      return device.killAfterDelay(fault.delayMs);
+    case 'fail_writes':
+      return device.failWrites(fault.writeCount, fault.keyPattern);
+    case 'printer_off':
+      return device.refusePrinterConnections(fault.connectionCount);
+    case 'expire_tokens':
+      return server.current.expireSessions();
+    case 'cut_streams':
+      return server.current.cutEventStreams();
+    case 'restart_server':
+      return server.restart();
+  }
+}

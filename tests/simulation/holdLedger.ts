@@ -1,0 +1,96 @@
+import type { Cart } from '../../src/domain/cart';
+
+interface OrderEntry {
+  /** The last stored content, followed by that of each later hold without a confirmation. */
+  contents: { text: string }[];
+  /** `unstored` until a register confirms a hold. */
+  status: 'unstored' | 'stored' | 'sold' | 'deleted';
+  /** Deletions without a known outcome. While there is one, the order may be gone. */
+  openDeletions: Set<object>;
+}
+
+function formatContent(cart: Cart): string {
+  const lines = cart.lines.map(line => `${line.qty} x ${line.productId} at ${line.unitPrice}`);
+  const extras = [cart.customerId, cart.redeemedRewardId, ...cart.appliedRuleIds];
+  return [...lines, ...extras.filter(Boolean)].join(', ');
+}
+
+/** What the cashiers were told about each order. */
+export class HoldLedger {
+  private readonly entriesByCartId = new Map<string, OrderEntry>();
+
+  constructor(private readonly violations: string[]) {}
+
+  /** Call `confirm` once the register has said that the hold is stored. */
+  beginHold(cart: Cart): { confirm(): void } {
+    const entry = this.getEntry(cart.id);
+    const content = { text: formatContent(cart) };
+    entry.contents.push(content);
+    return {
+      confirm() {
+        entry.contents = entry.contents.slice(Math.max(entry.contents.indexOf(content), 0));
+        entry.status = entry.status === 'unstored' ? 'stored' : entry.status;
+      },
+    };
+  }
+
+  beginDeletion(cartId: string): { confirm(): void; reject(): void } {
+    const entry = this.getEntry(cartId);
+    const deletion = {
+      confirm() {
+        entry.status = 'deleted';
+      },
+      reject() {
+        entry.openDeletions.delete(deletion);
+      },
+    };
+    entry.openDeletions.add(deletion);
+    return deletion;
+  }
+
+  recordSale(cartId: string): void {
+    const entry = this.getEntry(cartId);
+    if (entry.status === 'deleted') {
+      this.violations.push(`order ${cartId} was deleted, then sold`);
+    }
+    entry.status = 'sold';
+  }
+
+  /** A recalled order belongs to its cashier, so no earlier deletion may take effect any more. */
+  recordRecall(cart: Cart): void {
+    this.checkHeldOrder(cart);
+    this.getEntry(cart.id).openDeletions.clear();
+  }
+
+  /** `heldCarts` is every order that can still be recalled. */
+  checkRemainingOrders(heldCarts: readonly Cart[]): void {
+    heldCarts.forEach(cart => this.checkHeldOrder(cart));
+    for (const [cartId, { status, openDeletions }] of this.entriesByCartId) {
+      const isRequired = status === 'stored' && openDeletions.size === 0;
+      if (isRequired && !heldCarts.some(cart => cart.id === cartId)) {
+        this.violations.push(`order ${cartId} was held and stored, and is lost`);
+      }
+    }
+  }
+
+  private checkHeldOrder(cart: Cart): void {
+    const { status, contents } = this.getEntry(cart.id);
+    const content = formatContent(cart);
+    if (status === 'sold' || status === 'deleted') {
+      this.violations.push(`order ${cart.id} was ${status}, and is held again`);
+    } else if (!contents.some(({ text }) => text === content)) {
+      const expected = contents.at(-1)?.text;
+      this.violations.push(`order ${cart.id} has "${content}", but was held with "${expected}"`);
+    }
+  }
+
+  private getEntry(cartId: string): OrderEntry {
+    const entry = this.entriesByCartId.get(cartId) ?? {
+      contents: [],
+      status: 'unstored',
+      openDeletions: new Set(),
+    };
+    this.entriesByCartId.set(cartId, entry);
+    return entry;
+  }
+}

@@ -1,0 +1,144 @@
+import { EscPosDecoder } from '../../dev/printer/escPosDecoder';
+import type { FakePrinter } from '../../dev/printer/fakePrinter';
+import type { FakeServer } from '../../dev/server/fakeServer';
+import type { Sale } from '../../src/domain/sale';
+import { CATALOG } from './catalog';
+import { listReceivedAmounts, type Ledger, type Payment } from './ledger';
+
+/* Each check returns its violations. */
+
+function compareValues(subject: string, actual: unknown, expected: unknown): string[] {
+  const [actualText, expectedText] = [actual, expected].map(value => JSON.stringify(value));
+  return actualText === expectedText
+    ? []
+    : [`${subject} is ${actualText}, expected ${expectedText}`];
+}
+
+function checkSaleCounts(ledger: Ledger, server: FakeServer): string[] {
+  const sales = server.listSales();
+  return Array.from(ledger.paymentsByAttemptId).flatMap(([attemptId, { outcome }]) =>
+    compareValues(
+      `sale count of attempt ${attemptId}, which the cashier saw as ${outcome},`,
+      sales.filter(sale => sale.attemptId === attemptId).length,
+      outcome === 'completed' ? 1 : 0,
+    ),
+  );
+}
+
+function summarizeSale(sale: Sale | Payment, receivedAmounts: Payment['receivedAmounts']) {
+  const { cartId, registerSessionId, cashierName, total } = sale;
+  const lines = sale.lines.map(line => [line.productId, line.qty, line.unitPrice, line.taxRate]);
+  return { cartId, registerSessionId, cashierName, total, lines, receivedAmounts };
+}
+
+function checkSaleContents(ledger: Ledger, server: FakeServer): string[] {
+  return server.listSales().flatMap(sale => {
+    const payment = ledger.getPayment(sale.attemptId);
+    return compareValues(
+      `sale ${sale.number}`,
+      summarizeSale(sale, listReceivedAmounts(sale.tenders)),
+      summarizeSale(payment, payment.receivedAmounts),
+    );
+  });
+}
+
+function checkOrdersSoldOnce(server: FakeServer): string[] {
+  return server
+    .listSales()
+    .map(sale => sale.cartId)
+    .filter((cartId, index, cartIds) => cartIds.indexOf(cartId) !== index)
+    .map(cartId => `order ${cartId} was sold twice`);
+}
+
+function checkBalances(ledger: Ledger, server: FakeServer): string[] {
+  return [
+    ...CATALOG.products.flatMap(({ id, stockQty }) =>
+      compareValues(
+        `stock of ${id}`,
+        server.getProduct(id)?.stockQty,
+        stockQty - ledger.countSoldUnits(id),
+      ),
+    ),
+    ...CATALOG.customers.flatMap(({ id, loyaltyPoints }) =>
+      compareValues(
+        `points balance of ${id}`,
+        server.getCustomer(id)?.loyaltyPoints,
+        loyaltyPoints + ledger.calculatePointsDelta(id),
+      ),
+    ),
+    ...server
+      .listCustomers()
+      .filter(customer => customer.loyaltyPoints < 0)
+      .map(({ id }) => `points of ${id} were spent twice`),
+    ...server
+      .listRegisterSessions()
+      .flatMap(({ id, expectedCash }) =>
+        compareValues(
+          `expected cash of register session ${id}`,
+          expectedCash,
+          ledger.calculateExpectedCash(id),
+        ),
+      ),
+  ];
+}
+
+function checkMovements(ledger: Ledger, server: FakeServer): string[] {
+  const recordedMovements = server.listCashMovements();
+  return ledger.movements.flatMap(({ reason, outcome }) =>
+    compareValues(
+      `record count of "${reason}", which the cashier saw as ${outcome},`,
+      recordedMovements.filter(movement => movement.reason === reason).length,
+      outcome === 'recorded' ? 1 : 0,
+    ),
+  );
+}
+
+/** Returns, for each pulse, the sale number of the receipt in the same job, or null for none. */
+export function listDrawerPulses(printer: FakePrinter): (string | null)[] {
+  const pulses: (string | null)[] = [];
+  let saleNumber: string | null = null;
+  const decoder = new EscPosDecoder(event => {
+    if (event.type === 'line' && event.line.kind === 'barcode') {
+      saleNumber = event.line.value;
+    } else if (event.type === 'drawer_pulse') {
+      pulses.push(saleNumber);
+    } else if (event.type === 'status_query') {
+      // Every job starts and ends with a status query.
+      saleNumber = null;
+    }
+  });
+  decoder.decodeChunk(printer.receivedBytes);
+  return pulses;
+}
+
+function checkDrawerPulses(server: FakeServer, printers: readonly FakePrinter[]): string[] {
+  const pulses = printers.flatMap(listDrawerPulses);
+  const violations = server.listSales().flatMap(({ number, tenders }) => {
+    const pulseCount = pulses.filter(saleNumber => saleNumber === number).length;
+    const maxCount = tenders.some(tender => tender.method === 'cash') ? 1 : 0;
+    return pulseCount > maxCount ? [`sale ${number} pulsed a drawer ${pulseCount} times`] : [];
+  });
+  const otherCount = pulses.filter(saleNumber => saleNumber === null).length;
+  const movementCount = server.listCashMovements().length;
+  return otherCount > movementCount
+    ? [...violations, `${movementCount} movements pulsed a drawer ${otherCount} times`]
+    : violations;
+}
+
+/** Call it once the faults have ended and every register has finished its work and closed. */
+export function findViolations(
+  ledger: Ledger,
+  server: FakeServer,
+  printers: readonly FakePrinter[],
+): string[] {
+  ledger.holds.checkRemainingOrders(server.listHeldCarts().map(record => record.cart));
+  return [
+    ...ledger.violations,
+    ...checkSaleCounts(ledger, server),
+    ...checkSaleContents(ledger, server),
+    ...checkOrdersSoldOnce(server),
+    ...checkBalances(ledger, server),
+    ...checkMovements(ledger, server),
+    ...checkDrawerPulses(server, printers),
+  ];
+}

@@ -1,0 +1,98 @@
+import type { CartLine } from '../../src/domain/cart';
+import type { Cents } from '../../src/domain/money';
+import type { Tender } from '../../src/domain/tender';
+import { HoldLedger } from './holdLedger';
+
+/** What Payment showed when the cashier pressed Confirm payment. */
+export interface Payment {
+  cartId: string;
+  registerSessionId: string;
+  cashierName: string;
+  lines: CartLine[];
+  customerId: string | null;
+  pointsCost: number;
+  discountedSubtotal: Cents;
+  total: Cents;
+  /** The money that changed hands, before any change. */
+  receivedAmounts: { method: Tender['method']; amount: Cents }[];
+  /** What the cashier last saw. A killed app can leave an attempt `unknown` that it never sent. */
+  outcome: 'unknown' | 'not_sent' | 'declined' | 'completed';
+}
+
+export interface Movement {
+  /** Unique, so that it identifies the movement on a screen. */
+  reason: string;
+  registerSessionId: string;
+  cashDelta: number;
+  outcome: 'unknown' | 'declined' | 'recorded';
+}
+
+export function listReceivedAmounts(tenders: readonly Tender[]): Payment['receivedAmounts'] {
+  return tenders.map(({ method, amount, tendered }) => ({ method, amount: tendered ?? amount }));
+}
+
+/** What the cashiers did and saw. Nothing in it is read from the server's state. */
+export class Ledger {
+  readonly violations: string[] = [];
+  readonly paymentsByAttemptId = new Map<string, Payment>();
+  readonly movements: Movement[] = [];
+  readonly floatsBySessionId = new Map<string, Cents>();
+  readonly holds = new HoldLedger(this.violations);
+
+  getPayment(attemptId: string): Payment {
+    const payment = this.paymentsByAttemptId.get(attemptId);
+    if (!payment) {
+      throw new Error(`the app shows attempt ${attemptId}, which no cashier confirmed`);
+    }
+    return payment;
+  }
+
+  recordOutcome(attemptId: string, outcome: 'not_sent' | 'declined' | 'completed'): void {
+    const payment = this.getPayment(attemptId);
+    const wasCompleted = payment.outcome === 'completed';
+    if (payment.outcome !== 'unknown' && wasCompleted !== (outcome === 'completed')) {
+      this.violations.push(`attempt ${attemptId} was shown as ${payment.outcome}, then ${outcome}`);
+    }
+    payment.outcome = outcome;
+    if (outcome === 'completed') {
+      this.holds.recordSale(payment.cartId);
+    }
+  }
+
+  listCompletedPayments(): Payment[] {
+    return Array.from(this.paymentsByAttemptId.values()).filter(
+      payment => payment.outcome === 'completed',
+    );
+  }
+
+  countSoldUnits(productId: string): number {
+    return this.listCompletedPayments()
+      .flatMap(payment => payment.lines)
+      .filter(line => line.productId === productId)
+      .reduce((sum, line) => sum + line.qty, 0);
+  }
+
+  /** One point for each whole 1.00 after discounts, less the points of each reward. */
+  calculatePointsDelta(customerId: string): number {
+    return this.listCompletedPayments()
+      .filter(payment => payment.customerId === customerId)
+      .reduce((sum, paid) => sum + Math.floor(paid.discountedSubtotal / 100) - paid.pointsCost, 0);
+  }
+
+  /** The float, what the cards did not pay of each sale, and the movements. */
+  calculateExpectedCash(registerSessionId: string): number {
+    let cash = this.floatsBySessionId.get(registerSessionId) ?? NaN;
+    for (const payment of this.listCompletedPayments()) {
+      if (payment.registerSessionId === registerSessionId) {
+        const cards = payment.receivedAmounts.filter(({ method }) => method === 'card');
+        cash += cards.reduce((remaining, { amount }) => remaining - amount, payment.total);
+      }
+    }
+    for (const movement of this.movements) {
+      if (movement.registerSessionId === registerSessionId && movement.outcome === 'recorded') {
+        cash += movement.cashDelta;
+      }
+    }
+    return cash;
+  }
+}

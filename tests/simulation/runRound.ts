@@ -1,0 +1,96 @@
+import { startFakePrinter, type FakePrinter } from '../../dev/printer/fakePrinter';
+import type { FakeServer } from '../../dev/server/fakeServer';
+import { savePrinterSettings } from '../../src/store/thunks/printThunks';
+import { setUpRegister, unwrapResult } from '../support/headlessRegister';
+import { finishShift, runStep } from './cashier';
+import type { Register } from './commands/context';
+import { RETRY_WINDOWS_MS, SIMULATION_CONFIG } from './config';
+import type { Counts } from './counts';
+import { injectFault } from './faults';
+import { findViolations, listDrawerPulses } from './invariants';
+import { Ledger } from './ledger';
+import type { Scenario, Step } from './scenario';
+import { SimulatedDevice } from './simulatedDevice';
+import { startSimulatedServer, type SimulatedServer } from './simulatedServer';
+
+/** Returns the adapters of a paired device that prints on `printer`. */
+async function pairWithPrinter(server: FakeServer, { host, port }: FakePrinter) {
+  const register = await setUpRegister(server, { stage: 'paired' });
+  const printerConfig = { ip: host, port, paperWidthMm: 80, autoOpenDrawer: true } as const;
+  unwrapResult(await register.dispatch(savePrinterSettings(printerConfig)));
+  await register.quit();
+  return register.adapters;
+}
+
+async function runScript(
+  register: Register,
+  server: SimulatedServer,
+  steps: Step[],
+): Promise<void> {
+  for (const step of steps) {
+    if (step.fault) {
+      register.counts.increment(`step fault ${step.fault.type}`);
+      await injectFault(step.fault, register.device, server);
+    }
+    await runStep(register, step);
+  }
+}
+
+/** Like Promise.all, but nothing is still running when it rejects. */
+async function waitForAll(tasks: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(tasks);
+  await Promise.all(tasks);
+}
+
+function countResults(ledger: Ledger, printers: FakePrinter[], counts: Counts): void {
+  for (const payment of ledger.listCompletedPayments()) {
+    counts.increment('sales');
+    if (payment.pointsCost > 0) {
+      counts.increment('sales with a reward');
+    }
+  }
+  ledger.movements.forEach(({ outcome }) => counts.increment(`movements ${outcome}`));
+  for (const saleNumber of printers.flatMap(listDrawerPulses)) {
+    counts.increment(saleNumber ? 'drawer pulses for sales' : 'drawer pulses for movements');
+  }
+}
+
+/** Runs `scenario` in a new store, adds to `counts`, and returns the violations. */
+export async function runRound(scenario: Scenario, counts: Counts): Promise<string[]> {
+  const ledger = new Ledger();
+  const server = await startSimulatedServer(counts);
+  const printers = await Promise.all(scenario.scripts.map(() => startFakePrinter()));
+  const devices: SimulatedDevice[] = [];
+  try {
+    for (const [index, printer] of printers.entries()) {
+      const config = { ...SIMULATION_CONFIG, retryWindowMs: RETRY_WINDOWS_MS[index] };
+      devices.push(
+        new SimulatedDevice(await pairWithPrinter(server.current, printer), config, counts),
+      );
+    }
+    const registers = devices.map((device, index): Register => ({
+      name: `register ${index + 1}`,
+      device,
+      otherDevices: devices.filter(other => other !== device),
+      ledger,
+      counts,
+      lastMovement: null,
+    }));
+
+    server.setRequestFaults(scenario.requestFaults);
+    await waitForAll(
+      registers.map((register, index) => runScript(register, server, scenario.scripts[index])),
+    );
+
+    server.setRequestFaults([]);
+    devices.forEach(device => device.clearFaults());
+    await waitForAll(registers.map(finishShift));
+    await server.current.deliverLateRequests();
+
+    countResults(ledger, printers, counts);
+    return findViolations(ledger, server.current, printers);
+  } finally {
+    devices.forEach(device => device.shutDown());
+    await Promise.all([server.stop(), ...printers.map(printer => printer.stop())]);
+  }
+}

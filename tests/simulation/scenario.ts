@@ -1,0 +1,82 @@
+import fc from 'fast-check';
+import { LOGINS } from '../../dev/fixtures';
+import { CATALOG } from './catalog';
+import { requestFaultArbitrary, stepFaultArbitrary } from './faults';
+
+const STEP_COUNT = 60;
+const REQUEST_FAULT_COUNT = 1_000;
+
+type ValueOf<Generator> = Generator extends fc.Arbitrary<infer Value> ? Value : never;
+
+function createOption<Value>(arbitrary: fc.Arbitrary<Value>, percent: number) {
+  return fc.oneof(
+    { arbitrary, weight: percent },
+    { arbitrary: fc.constant(null), weight: 100 - percent },
+  );
+}
+
+function createCommand<const Type extends string, Fields>(
+  type: Type,
+  weight: number,
+  fields: { [Key in keyof Fields]: fc.Arbitrary<Fields[Key]> },
+) {
+  return { weight, arbitrary: fc.record(fields).map(values => ({ ...values, type })) };
+}
+
+const orderArbitrary = fc.record({
+  products: fc.array(fc.constantFrom(...CATALOG.products), { minLength: 1, maxLength: 3 }),
+  rule: createOption(fc.constantFrom(...CATALOG.rules), 25),
+  customer: createOption(fc.constantFrom(...CATALOG.customers), 35),
+  reward: createOption(fc.constantFrom(...CATALOG.rewards), 60),
+});
+
+/** The newest rows of Held Orders, so that two registers often choose the same one. */
+const rowIndex = fc.nat(2);
+const amount = fc.integer({ min: 1, max: 20_000 });
+
+const commandArbitrary = fc.oneof(
+  createCommand('sell', 50, {
+    order: orderArbitrary,
+    method: fc.constantFrom('cash', 'card', 'split'),
+    overpayment: fc.nat(2_000),
+  }),
+  createCommand('hold', 14, { order: orderArbitrary }),
+  createCommand('recall', 15, { rowIndex }),
+  createCommand('delete', 4, { rowIndex }),
+  createCommand('clear', 5, {}),
+  createCommand('switch_cashier', 3, { login: fc.constantFrom(...LOGINS) }),
+  createCommand('move_cash', 6, { direction: fc.constantFrom('cash_in', 'cash_out'), amount }),
+  createCommand('close', 3, { countedCash: amount }),
+);
+
+const stepArbitrary = fc.record({
+  fault: createOption(stepFaultArbitrary, 20),
+  /** What the cashier does if the step starts on "Payment not confirmed". */
+  resolution: fc.constantFrom('try_again', 'cancel', 'set_aside'),
+  /** Whether the cashier reprints if the step starts on Receipt Done. */
+  shouldReprint: createOption(fc.constant(true), 15).map(Boolean),
+  /** The float, if the step starts on Register Open. */
+  openingFloat: amount,
+  command: commandArbitrary,
+});
+
+const scriptArbitrary = fc.array(stepArbitrary, { minLength: STEP_COUNT, maxLength: STEP_COUNT });
+
+const scenarioArbitrary = fc.record({
+  /** One script for each register. */
+  scripts: fc.tuple(scriptArbitrary, scriptArbitrary, scriptArbitrary),
+  /** One entry for each request, in order of arrival. The list repeats. */
+  requestFaults: fc.array(createOption(requestFaultArbitrary, 33), {
+    minLength: REQUEST_FAULT_COUNT,
+    maxLength: REQUEST_FAULT_COUNT,
+  }),
+});
+
+export type Order = ValueOf<typeof orderArbitrary>;
+export type Step = ValueOf<typeof stepArbitrary>;
+export type Command<Type = string> = Extract<Step['command'], { type: Type }>;
+export type Scenario = ValueOf<typeof scenarioArbitrary>;
+
+export function generateScenario(seed: number): Scenario {
+  return fc.sample(scenarioArbitrary, { seed, numRuns: 1, unbiased: true })[0];
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { Counts } from './counts';
+import { runRound } from './runRound';
+import { generateScenario } from './scenario';
+
+const SHORT_RUN_SALE_COUNT = 100;
+const TIMEOUT_PER_SALE_MS = 3_000;
+
+const { SIMULATION_SALES: saleCount, SIMULATION_SEED: firstSeed } = z
+  .object({
+    SIMULATION_SALES: z.coerce.number().int().positive().default(SHORT_RUN_SALE_COUNT),
+    SIMULATION_SEED: z.coerce.number().int().default(1),
+  })
+  .parse(process.env);
+
+test(
+  'three registers under faults neither lose nor repeat a sale, a hold or a cash movement',
+  async () => {
+    const counts = new Counts();
+
+    for (let seed = firstSeed; counts.getCount('sales') < saleCount; seed += 1) {
+      const violations = await runRound(generateScenario(seed), counts);
+      counts.increment('rounds');
+      expect({ seed, violations }).toEqual({ seed, violations: [] });
+    }
+
+    if (process.env.SIMULATION_SALES) {
+      process.stdout.write(counts.formatLines());
+    }
+    const requiredEvents = [
+      'holds',
+      'recalls',
+      'kills',
+      'failed writes',
+      'movements recorded',
+      'drawer pulses for sales',
+    ];
+    expect(requiredEvents.filter(name => counts.getCount(name) === 0)).toEqual([]);
+    const faultRate = counts.getCount('requests with a fault') / counts.getCount('requests');
+    expect(faultRate).toBeGreaterThanOrEqual(0.2);
+  },
+  Math.max(saleCount, SHORT_RUN_SALE_COUNT) * TIMEOUT_PER_SALE_MS,
+);
