@@ -32,9 +32,15 @@ interface CashMovementForm {
   } | null;
 }
 
+interface CashMovementHandlers {
+  onRecorded(recorded: RecordedMovement): void;
+  /** This rejection removes the form's screen, so the form cannot show its message. */
+  onRegisterClosed(result: Result<unknown>): void;
+}
+
 export function useCashMovementForm(
   type: CashMovementType,
-  onRecorded: (recorded: RecordedMovement) => void,
+  { onRecorded, onRegisterClosed }: CashMovementHandlers,
 ): CashMovementForm {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
@@ -53,6 +59,9 @@ export function useCashMovementForm(
     pin?: string,
   ): Promise<Result<Submission>> {
     const result = await dispatch(recordCashMovement({ type, ...fields }, pin));
+    if (!result.ok && result.error.code === 'register_closed') {
+      onRegisterClosed(result);
+    }
     return !result.ok && selectPendingMovement(store.getState()) ? createSuccess(null) : result;
   }
 

@@ -6,6 +6,8 @@ import { StatusBadges } from '../components/status/StatusBadges';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
+import { hideToast } from '../components/ui/showToast';
+import type { CashMovementType } from '../domain/cashMovement';
 import { useAppSelector } from '../hooks/storeHooks';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import type { ScreenProps } from '../navigation/types';
@@ -19,6 +21,11 @@ export function CashDrawerScreen({ navigation }: ScreenProps<'CashDrawer'>): Rea
   // A movement is also pending while the form above this screen sends it for the first time.
   const isFocused = useIsScreenFocused();
 
+  function openForm(type: CashMovementType): void {
+    hideToast();
+    navigation.navigate('CashMovement', { type });
+  }
+
   return (
     <Screen
       header={<Header title="Cash drawer" onBack={navigation.goBack} trailing={<StatusBadges />} />}
@@ -27,10 +34,7 @@ export function CashDrawerScreen({ navigation }: ScreenProps<'CashDrawer'>): Rea
       {pendingMovement && isFocused ? (
         <PendingMovementCard request={pendingMovement.request} isOffline={isOffline} />
       ) : (
-        <MovementActions
-          disabled={isOffline}
-          onSelect={type => navigation.navigate('CashMovement', { type })}
-        />
+        <MovementActions disabled={isOffline} onSelect={openForm} />
       )}
       <SessionMovements />
     </Screen>

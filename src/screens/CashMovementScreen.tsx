@@ -12,6 +12,7 @@ import { ErrorText } from '../components/ui/ErrorText';
 import { Header } from '../components/ui/Header';
 import { KeypadLayout } from '../components/ui/KeypadLayout';
 import { Screen } from '../components/ui/Screen';
+import { showFailure } from '../components/ui/showFailure';
 import { CASH_MOVEMENT_LABELS } from '../domain/cashMovement';
 import { hasAmount } from '../domain/cashMovementForm';
 import { useAppSelector } from '../hooks/storeHooks';
@@ -28,7 +29,10 @@ export function CashMovementScreen({
   const title = CASH_MOVEMENT_LABELS[type];
   const isOffline = useAppSelector(selectIsOffline);
   const isFocused = useIsScreenFocused();
-  const form = useCashMovementForm(type, reportRecordedMovement);
+  const form = useCashMovementForm(type, {
+    onRecorded: reportRecordedMovement,
+    onRegisterClosed: showFailure,
+  });
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(form.isDirty && !form.isFinished, ({ data }) => {

@@ -65,12 +65,10 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
       </View>
       {isTwoPane && (
         <View style={styles.receiptPane}>
-          {selectedSaleId ? (
-            <SaleDetailPane saleId={selectedSaleId} />
-          ) : (
+          {selectedSaleId !== null && <SaleDetailPane saleId={selectedSaleId} />}
+          {selectedSaleId === null && Boolean(list.sales?.length) && (
             <EmptyState
               icon={ReceiptText}
-              tone="neutral"
               title="Choose a sale"
               message="Its receipt appears here, ready to print."
             />
@@ -85,5 +83,5 @@ const styles = StyleSheet.create({
   panes: { flexDirection: 'row', justifyContent: 'center' },
   listPane: { flex: 1, maxWidth: sizes.contentMaxWidth + 2 * spacing.lg },
   search: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
-  receiptPane: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.border },
+  receiptPane: { flex: 1, backgroundColor: colors.neutralSurface },
 });

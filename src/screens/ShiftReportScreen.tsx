@@ -6,8 +6,8 @@ import { ShiftDashboard, ShiftDashboardSkeleton } from '../components/shiftRepor
 import { RequestErrorState } from '../components/status/RequestErrorState';
 import { StatusBadges } from '../components/status/StatusBadges';
 import { StatusBanner } from '../components/status/StatusBanner';
-import { Header } from '../components/ui/Header';
 import { Footer } from '../components/ui/Footer';
+import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { ScrollArea } from '../components/ui/ScrollArea';
 import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';

@@ -154,6 +154,16 @@ test('shows the message of a rejected movement and keeps the entry', async () =>
   expect(screen.getByLabelText('Amount $20.00')).toBeOnTheScreen();
 });
 
+test('leads to Register Open with the message when the register was closed elsewhere', async () => {
+  const { server } = await renderCashDrawer();
+  server.addFault({ ...SAVE_ROUTE, fault: { ...REJECTION, status: 409, code: 'register_closed' } });
+
+  await recordCashIn();
+
+  expect(await screen.findByText('The books are locked.')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Open register' })).toBeOnTheScreen();
+});
+
 test('shows the message of a rejected movement list', async () => {
   const { server } = await renderApp();
   const path = '/register-sessions/:id/cash-movements';

@@ -121,4 +121,15 @@ test('cash drawer and shift report', async ({ page, server, allowNetworkFailures
   await capture('shift-report');
   await page.getByText('Approved by').scrollIntoViewIfNeeded();
   await capture('shift-report-end');
+  await pressButton(page, 'Back');
+
+  server.addFault({ path: '/register-sessions/:id/report', fault: REJECTION });
+  await openMenuItem(page, 'Shift report');
+  await pressDigits(page, MANAGER.pin);
+  await pressButton(page, 'Approve');
+  await waitForText(page, REJECTION.message);
+  await capture('shift-report-error');
+  await server.stop();
+  await waitForText(page, 'The register is offline');
+  await capture('shift-report-offline');
 });

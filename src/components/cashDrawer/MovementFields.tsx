@@ -8,6 +8,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { spacing } from '../../theme';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { Card } from '../ui/Card';
+import { CenteredHeading } from '../ui/CenteredHeading';
 import { ChoiceButtons } from '../ui/ChoiceButtons';
 import { ControlledTextField } from '../ui/ControlledTextField';
 import { EmptyState } from '../ui/EmptyState';
@@ -28,10 +29,11 @@ interface MovementFieldsProps {
 
 export function MovementFields({ type, control, disabled }: MovementFieldsProps): ReactElement {
   const money = useMoney();
-  const { isShort } = useLayout();
+  const { isShort, isPhoneLandscape } = useLayout();
   const amount = useController({ control, name: 'amount' });
   const reason = useController({ control, name: 'reason' });
   const { icon, tone } = MOVEMENT_APPEARANCES[type];
+  const hasPrompt = hasAmount(type) ? !isShort : !isPhoneLandscape;
   const amountView = hasAmount(type) && (
     <View style={styles.amount}>
       <AmountDisplay
@@ -45,9 +47,7 @@ export function MovementFields({ type, control, disabled }: MovementFieldsProps)
 
   return (
     <>
-      {isShort && amountView ? (
-        <View style={styles.summary}>{amountView}</View>
-      ) : (
+      {hasPrompt ? (
         <EmptyState
           icon={icon}
           tone={tone}
@@ -57,6 +57,8 @@ export function MovementFields({ type, control, disabled }: MovementFieldsProps)
         >
           {amountView}
         </EmptyState>
+      ) : (
+        <View style={styles.summary}>{amountView || <CenteredHeading {...PROMPTS[type]} />}</View>
       )}
       <Card style={styles.card}>
         <ChoiceButtons

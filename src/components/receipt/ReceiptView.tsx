@@ -8,7 +8,7 @@ import { ReceiptRowView } from './ReceiptRowView';
 
 function renderRow({ item }: ListRenderItemInfo<ReceiptRow>): ReactElement {
   return (
-    <ReceiptPaper>
+    <ReceiptPaper style={styles.row}>
       <ReceiptRowView row={item} />
     </ReceiptPaper>
   );
@@ -37,5 +37,7 @@ export function ReceiptView({ receipt }: { receipt: Receipt }): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  // Rows overlap, because rounded positions would otherwise show hairline gaps in the paper.
+  row: { paddingBottom: 2, marginBottom: -2 },
   content: { padding: spacing.lg },
 });

@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatRate } from '../../domain/money';
 import type { ShiftReport } from '../../domain/shiftReport';
 import { getCashSales } from '../../domain/shiftReportReceipt';
+import { hasFeature } from '../../domain/storeProfile';
+import { useAppSelector } from '../../hooks/storeHooks';
 import { useLayout } from '../../hooks/useLayout';
 import { useMoney } from '../../hooks/useMoney';
+import { selectStoreProfile } from '../../store/slices/catalogSlice';
 import { radii, spacing } from '../../theme';
 import { MovementList } from '../cashDrawer/MovementList';
 import { Card } from '../ui/Card';
@@ -46,8 +49,26 @@ export function ShiftDashboardSkeleton(): ReactElement {
   );
 }
 
+function MovementSection({ movements }: Pick<ShiftReport, 'movements'>): ReactElement {
+  return (
+    <>
+      <SectionHeading title="Cash movements" />
+      {movements.length > 0 ? (
+        <MovementList movements={movements} />
+      ) : (
+        <Card>
+          <Text color="textSecondary">No cash has gone in or out without a sale.</Text>
+        </Card>
+      )}
+    </>
+  );
+}
+
 export function ShiftDashboard({ report }: { report: ShiftReport }): ReactElement {
   const { format } = useMoney();
+  const hasMovements = useAppSelector(state =>
+    hasFeature(selectStoreProfile(state), 'cash_movements'),
+  );
   const sales = (
     <>
       <SalesHighlight report={report} />
@@ -71,8 +92,12 @@ export function ShiftDashboard({ report }: { report: ShiftReport }): ReactElemen
       <Card>
         <SummaryRow label="Opening float" value={format(report.openingFloat)} />
         <SummaryRow label="Cash sales" value={format(getCashSales(report))} />
-        <SummaryRow label="Cash in" value={format(report.cashInTotal ?? 0)} />
-        <SummaryRow label="Cash out" value={format(-(report.cashOutTotal ?? 0))} />
+        {hasMovements && (
+          <>
+            <SummaryRow label="Cash in" value={format(report.cashInTotal ?? 0)} />
+            <SummaryRow label="Cash out" value={format(-(report.cashOutTotal ?? 0))} />
+          </>
+        )}
         <Divider />
         <SummaryRow
           variant="strong"
@@ -81,14 +106,7 @@ export function ShiftDashboard({ report }: { report: ShiftReport }): ReactElemen
           valueColor="secondary"
         />
       </Card>
-      <SectionHeading title="Cash movements" />
-      {report.movements.length > 0 ? (
-        <MovementList movements={report.movements} />
-      ) : (
-        <Card>
-          <Text color="textSecondary">No cash has gone in or out without a sale.</Text>
-        </Card>
-      )}
+      {hasMovements && <MovementSection movements={report.movements} />}
     </>
   );
   return <Columns first={sales} second={drawer} />;
