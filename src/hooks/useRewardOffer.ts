@@ -13,7 +13,7 @@ export function useRewardOffer(openDialog: () => void): RewardOffer | null {
   const attached = useAttachedCustomer();
   if (attached?.redeemedReward) {
     const summary = `${attached.redeemedReward.name} redeemed`;
-    return { summary, actionLabel: 'Change', openDialog };
+    return { summary, actionLabel: 'Rewards', openDialog };
   }
   if (!attached || attached.affordableRewards.length === 0) {
     return null;
