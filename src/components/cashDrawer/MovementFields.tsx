@@ -82,7 +82,7 @@ export function MovementFields({ type, control, disabled }: MovementFieldsProps)
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, justifyContent: 'center' },
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   prompt: { gap: spacing.sm, padding: 0 },
   amount: { alignSelf: 'stretch' },
   card: { padding: spacing.md },
