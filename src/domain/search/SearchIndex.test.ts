@@ -58,6 +58,26 @@ describe('matching', () => {
   });
 });
 
+describe('a change between two keystrokes', () => {
+  test('finds a product that was added', () => {
+    const index = buildIndex([{ id: 'old', sku: '91234' }]);
+    index.search({ query: '123', limit: 60 });
+
+    index.set(buildProduct({ id: 'new', sku: '81234' }));
+
+    expect(index.search({ query: '1234', limit: 60 })).toEqual(['old', 'new']);
+  });
+
+  test('omits a product that was removed', () => {
+    const index = buildIndex([{ id: 'old', sku: '91234' }]);
+    index.search({ query: '123', limit: 60 });
+
+    index.delete('old');
+
+    expect(index.search({ query: '1234', limit: 60 })).toEqual([]);
+  });
+});
+
 describe('order', () => {
   test('ranks an exact code, then name starts, then word starts, then substrings', () => {
     const index = buildIndex([
@@ -111,18 +131,40 @@ describe('against a plain filter', () => {
     return terms.every(matchesTerm) || codes.includes(terms.join(''));
   }
 
+  function filterProductIds(
+    versions: Partial<Product>[],
+    terms: string[],
+    categoryFilter: string | null,
+  ) {
+    return [...new Map(versions.map(product => [product.id, buildProduct(product)])).values()]
+      .filter(product => product.active && matchesTerms(product, terms))
+      .filter(product => categoryFilter === null || product.category === categoryFilter)
+      .map(product => product.id)
+      .sort();
+  }
+
   test('returns the same products after any sequence of updates', () => {
     fc.assert(
       fc.property(productVersions, queryTerms, category, (versions, terms, categoryFilter) => {
-        const expectedIds = [...new Map(versions.map(product => [product.id, product])).values()]
-          .filter(product => product.active && matchesTerms(product, terms))
-          .filter(product => categoryFilter === null || product.category === categoryFilter)
-          .map(product => product.id);
         const query = terms.join(' ');
 
         const ids = buildIndex(versions).search({ query, category: categoryFilter, limit: 100 });
 
-        expect(ids.sort()).toEqual(expectedIds.sort());
+        expect(ids.sort()).toEqual(filterProductIds(versions, terms, categoryFilter));
+      }),
+      options,
+    );
+  });
+
+  test('returns the same products after each keystroke of a typed word', () => {
+    fc.assert(
+      fc.property(productVersions, word, (versions, typedWord) => {
+        const index = buildIndex(versions);
+        const queries = [...typedWord].map((_, length) => typedWord.slice(0, length + 1));
+
+        const results = queries.map(query => index.search({ query, limit: 100 }).sort());
+
+        expect(results).toEqual(queries.map(query => filterProductIds(versions, [query], null)));
       }),
       options,
     );

@@ -1,11 +1,13 @@
 import type { Product } from '../product';
-import { GramIndex } from './GramIndex';
+import { CodeIndex } from './CodeIndex';
 import { SortedList } from './SortedList';
-import { tokenize, tokenizeName } from './tokenize';
+import { tokenize } from './tokenize';
 import { WordIndex } from './WordIndex';
 
 /** Bounds the work for pasted text. No name, SKU or barcode is longer. */
 const MAX_QUERY_LENGTH = 1_000;
+/** A shorter pattern is seldom the rarest, and is slow to count. */
+const MIN_COUNTED_LENGTH = 3;
 const SHORT_LATIN_TERM = /^[a-z]{1,2}$/;
 
 export interface SearchOptions {
@@ -14,8 +16,8 @@ export interface SearchOptions {
   limit: number;
 }
 
-interface Entry extends Pick<Product, 'id' | 'category' | 'sku' | 'barcode'> {
-  /** The folded name, then the id. */
+interface Entry extends Pick<Product, 'id' | 'name' | 'category' | 'sku' | 'barcode'> {
+  /** The words of the name, each after a space, then the id. */
   sortKey: string;
   /** The words of the name and the codes, each after a space, so that it includes its patterns. */
   text: string;
@@ -24,31 +26,22 @@ interface Entry extends Pick<Product, 'id' | 'category' | 'sku' | 'barcode'> {
 /** Returns true to end the iteration. */
 type EntryVisitor = (entry: Entry) => boolean;
 
-/** "AB-12" is found as "ab", "12" and "ab12". */
-function analyzeCodes({ sku, barcode }: Pick<Product, 'sku' | 'barcode'>) {
+/** Follows a whole code, which tells it from the start of a longer code and from a part. */
+const CODE_END = ';';
+
+/** Returns the words of the codes, each after a space. "AB-12" is found as "ab12" and "12". */
+function getCodeWords({ sku, barcode }: Pick<Product, 'sku' | 'barcode'>): string[] {
   const words: string[] = [];
-  const gramTexts: string[] = [];
   const addCode = (code: string) => {
     const parts = tokenize(code);
-    const wholeCode = parts.join('');
-    words.push(wholeCode);
-    // The trailing space lets an exact lookup tell a whole code from the start of many.
-    gramTexts.push(` ${wholeCode} `);
-    parts.forEach((part, index) => {
-      if (index > 0) {
-        words.push(part);
-        // The whole code already has the trigrams inside this part.
-        gramTexts.push(` ${part.slice(0, 2)}`);
-      }
-    });
+    words.push(` ${parts.length === 1 ? parts[0] : parts.join('')}${CODE_END}`);
+    for (let index = 1; index < parts.length; index++) {
+      words.push(` ${parts[index]}`);
+    }
   };
   addCode(sku);
   barcode.forEach(addCode);
-  return { words, gramTexts };
-}
-
-function hasCode({ sku, barcode }: Entry, wholeCode: string): boolean {
-  return [sku, ...barcode].some(code => tokenize(code).join('') === wholeCode);
+  return words;
 }
 
 /** Searches the active products by name, SKU and barcode. */
@@ -56,35 +49,43 @@ export class SearchIndex {
   private readonly entriesById = new Map<string, Entry>();
   private readonly entriesByName = new SortedList<Entry>();
   private readonly entriesByNameWord = new WordIndex<Entry>();
-  /** Codes are unique, so indexing them as words would only add a level. */
-  private readonly entriesByCodeGram = new GramIndex<Entry>();
+  private readonly entriesByCode = new CodeIndex<Entry>();
 
   /** Adds `product` or replaces its previous version. An inactive product is removed. */
   set(product: Product): void {
-    const { id, category, sku, barcode } = product;
+    const { id, name, category, sku, barcode, active } = product;
     this.delete(id);
-    if (!product.active) {
+    if (!active) {
       return;
     }
-    const { words, searchWords } = tokenizeName(product.name);
-    const codes = analyzeCodes(product);
+    const nameParts = this.entriesByNameWord.splitName(name);
+    const codeWords = getCodeWords(product);
     // `join` gives flat strings, which are smaller and faster to compare than concatenated ones.
-    const sortKey = [words.join(' '), id].join('\0');
-    const text = ['', searchWords.join(' '), codes.words.join(' ')].join(' ');
-    const entry = { id, category, sku, barcode, sortKey, text };
+    const sortTexts = nameParts.map(part => part.sortText);
+    sortTexts.push('\0', id);
+    const searchTexts = nameParts.map(part => part.searchText).concat(codeWords);
+    const entry = {
+      id,
+      name,
+      category,
+      sku,
+      barcode,
+      sortKey: sortTexts.join(''),
+      text: searchTexts.join(''),
+    };
     this.entriesById.set(id, entry);
-    this.entriesByName.add(entry);
-    this.entriesByNameWord.add(entry, searchWords);
-    this.entriesByCodeGram.add(entry, codes.gramTexts);
+    this.entriesByName.add(entry.sortKey, entry);
+    this.entriesByNameWord.add(entry, nameParts);
+    this.entriesByCode.add(entry, codeWords);
   }
 
   delete(productId: string): void {
     const entry = this.entriesById.get(productId);
     if (entry) {
       this.entriesById.delete(productId);
-      this.entriesByName.delete(entry);
-      this.entriesByNameWord.delete(entry, entry.text.split(' '));
-      this.entriesByCodeGram.delete(entry, analyzeCodes(entry).gramTexts);
+      this.entriesByName.delete(entry.sortKey);
+      this.entriesByNameWord.delete(entry, this.entriesByNameWord.splitName(entry.name));
+      this.entriesByCode.delete(entry, getCodeWords(entry));
     }
   }
 
@@ -119,7 +120,7 @@ export class SearchIndex {
   private getRanks(terms: string[]): ((visit: EntryVisitor) => void)[] {
     const wordStartRanks = [
       (visit: EntryVisitor) => this.visitExactCode(terms.join(''), visit),
-      (visit: EntryVisitor) => this.entriesByName.visitByPrefix(terms.join(' '), visit),
+      (visit: EntryVisitor) => this.entriesByName.visitByPrefix(` ${terms.join(' ')}`, visit),
       (visit: EntryVisitor) => this.visitMatches(terms.map(toWordStartPattern), visit),
     ];
     return terms.every(term => SHORT_LATIN_TERM.test(term))
@@ -128,41 +129,33 @@ export class SearchIndex {
   }
 
   private visitExactCode(wholeCode: string, visit: EntryVisitor): void {
-    const pattern = ` ${wholeCode}`;
-    this.entriesByCodeGram
-      .getCandidates(`${pattern} `)
-      .some(entry => entry.text.includes(pattern) && hasCode(entry, wholeCode) && visit(entry));
+    this.entriesByCode.visitItemLists(` ${wholeCode}${CODE_END}`, entries => entries.some(visit));
   }
 
   /** Visits the entries that contain every pattern, starting from the pattern with the fewest. */
   private visitMatches(patterns: string[], visit: EntryVisitor): void {
-    const visitIfMatch: EntryVisitor = entry => {
-      for (const pattern of patterns) {
-        if (!entry.text.includes(pattern)) {
-          return false;
-        }
-      }
-      return visit(entry);
-    };
-    this.visitCandidateLists(this.findRarestPattern(patterns), entries =>
-      entries.some(visitIfMatch),
-    );
+    const rarestPattern = this.findRarestPattern(patterns);
+    const visitIfMatch = patterns
+      .filter(pattern => pattern !== rarestPattern)
+      .reduce(requirePattern, visit);
+    this.visitEntryLists(rarestPattern, entries => entries.some(visitIfMatch));
   }
 
-  private visitCandidateLists(pattern: string, visit: (entries: readonly Entry[]) => boolean) {
+  private visitEntryLists(pattern: string, visit: (entries: readonly Entry[]) => boolean): void {
     if (!this.entriesByNameWord.visitItemLists(pattern, visit)) {
-      visit(this.entriesByCodeGram.getCandidates(pattern));
+      this.entriesByCode.visitItemLists(pattern, visit);
     }
   }
 
   private findRarestPattern(patterns: string[]): string {
     // Long patterns tend to be rare, and a low count found early cuts the other counts short.
     const longestFirst = [...patterns].sort((a, b) => b.length - a.length);
+    const countedPatterns = longestFirst.filter(pattern => pattern.length >= MIN_COUNTED_LENGTH);
     let rarestPattern = longestFirst[0] ?? '';
     let lowestCount = Infinity;
-    for (const pattern of patterns.length > 1 ? longestFirst : []) {
+    for (const pattern of countedPatterns.length > 1 ? countedPatterns : []) {
       let count = 0;
-      this.visitCandidateLists(pattern, entries => (count += entries.length) >= lowestCount);
+      this.visitEntryLists(pattern, entries => (count += entries.length) >= lowestCount);
       if (count < lowestCount) {
         lowestCount = count;
         rarestPattern = pattern;
@@ -170,6 +163,11 @@ export class SearchIndex {
     }
     return rarestPattern;
   }
+}
+
+/** Returns a visitor that skips the entries without `pattern`. */
+function requirePattern(visit: EntryVisitor, pattern: string): EntryVisitor {
+  return entry => entry.text.includes(pattern) && visit(entry);
 }
 
 function toWordStartPattern(term: string): string {

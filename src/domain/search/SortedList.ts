@@ -1,62 +1,53 @@
-const MAX_BLOCK_LENGTH = 512;
+import { findLowerBound } from './findLowerBound';
 
-interface Sortable {
-  /** Unique within a list. */
-  readonly sortKey: string;
+const MAX_BLOCK_LENGTH = 128;
+
+interface Block<Item> {
+  keys: string[];
+  items: Item[];
 }
 
-/** A list in `sortKey` order, held in blocks so that an insertion moves few items. */
-export class SortedList<Item extends Sortable> {
-  private readonly blocks: Item[][] = [[]];
-  /** Separator `i` is above every key of block `i`, and not above any key of the later blocks. */
-  private readonly separators: Sortable[] = [];
+/** Items in the order of their unique keys, held in blocks so that an insertion moves few. */
+export class SortedList<Item> {
+  private readonly lastBlock: Block<Item> = { keys: [], items: [] };
+  /** The blocks before `lastBlock`. */
+  private readonly blocks: Block<Item>[] = [];
+  /** For each of `blocks`, the highest key that belongs in it. */
+  private readonly upperBounds: string[] = [];
 
-  add(item: Item): void {
-    const { block, blockIndex, itemIndex } = this.findPosition(item.sortKey);
-    block.splice(itemIndex, 0, item);
-    const middleItem = block[MAX_BLOCK_LENGTH / 2];
-    if (middleItem && block.length > MAX_BLOCK_LENGTH) {
-      this.blocks.splice(blockIndex + 1, 0, block.splice(MAX_BLOCK_LENGTH / 2));
-      this.separators.splice(blockIndex, 0, middleItem);
+  add(key: string, item: Item): void {
+    const blockIndex = findLowerBound(this.upperBounds, key);
+    const { keys, items } = this.blocks[blockIndex] ?? this.lastBlock;
+    const index = findLowerBound(keys, key);
+    keys.splice(index, 0, key);
+    items.splice(index, 0, item);
+    if (keys.length > MAX_BLOCK_LENGTH) {
+      const halfLength = MAX_BLOCK_LENGTH / 2;
+      this.upperBounds.splice(blockIndex, 0, ...keys.slice(halfLength - 1, halfLength));
+      const lowerHalf = { keys: keys.splice(0, halfLength), items: items.splice(0, halfLength) };
+      this.blocks.splice(blockIndex, 0, lowerHalf);
     }
   }
 
-  delete(item: Item): void {
-    const { block, itemIndex } = this.findPosition(item.sortKey);
-    if (block[itemIndex] === item) {
-      block.splice(itemIndex, 1);
+  delete(key: string): void {
+    const { keys, items } = this.blocks[findLowerBound(this.upperBounds, key)] ?? this.lastBlock;
+    const index = findLowerBound(keys, key);
+    if (keys[index] === key) {
+      keys.splice(index, 1);
+      items.splice(index, 1);
     }
   }
 
   /** Visits, in order, the items whose key starts with `prefix`, until `visit` returns true. */
   visitByPrefix(prefix: string, visit: (item: Item) => boolean): void {
-    const { block, blockIndex, itemIndex } = this.findPosition(prefix);
-    const visitItem = (item: Item) => !item.sortKey.startsWith(prefix) || visit(item);
-    [block.slice(itemIndex), ...this.blocks.slice(blockIndex + 1)].some(items =>
-      items.some(visitItem),
-    );
-  }
-
-  private findPosition(sortKey: string) {
-    const separatorIndex = findLowerBound(this.separators, sortKey);
-    const isSeparator = this.separators[separatorIndex]?.sortKey === sortKey;
-    const blockIndex = isSeparator ? separatorIndex + 1 : separatorIndex;
-    const block = this.blocks[blockIndex] ?? [];
-    return { block, blockIndex, itemIndex: findLowerBound(block, sortKey) };
-  }
-}
-
-/** Returns the index of the first item whose key is not below `sortKey`. */
-function findLowerBound(items: readonly Sortable[], sortKey: string): number {
-  let low = 0;
-  let high = items.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((items[middle]?.sortKey ?? '') < sortKey) {
-      low = middle + 1;
-    } else {
-      high = middle;
+    const endKey = `${prefix}\uffff`;
+    const startIndex = findLowerBound(this.upperBounds, prefix);
+    const endIndex = findLowerBound(this.upperBounds, endKey);
+    for (let blockIndex = startIndex; blockIndex <= endIndex; blockIndex++) {
+      const { keys, items } = this.blocks[blockIndex] ?? this.lastBlock;
+      if (items.slice(findLowerBound(keys, prefix), findLowerBound(keys, endKey)).some(visit)) {
+        return;
+      }
     }
   }
-  return low;
 }

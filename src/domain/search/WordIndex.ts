@@ -1,27 +1,41 @@
 import { removeItem } from '../../utils/removeItem';
 import { GramIndex } from './GramIndex';
+import { tokenizeName } from './tokenize';
 
-/** Finds items through their words. Words repeat, so each one's grams are indexed only once. */
+/** What lies between two spaces of a name, such as "Coca-Cola,". */
+export interface NamePart<Item> {
+  /** Its words, each after a space. */
+  readonly sortText: string;
+  /** `sortText`, with the other ways to type its compounds. */
+  readonly searchText: string;
+  /** The item list of each word of `searchText`. */
+  readonly itemLists: Item[][];
+}
+
+/**
+ * Finds items through the words of their names. Names repeat their parts, so each distinct part is
+ * tokenized and indexed once. A part stays after its last item is removed, until the next launch.
+ */
 export class WordIndex<Item> {
-  /** A word stays after its last item is removed. The index is rebuilt at each launch. */
+  private readonly partsByText = new Map<string, NamePart<Item>>();
   private readonly itemsByWord = new Map<string, Item[]>();
-  private readonly wordsByGram = new GramIndex<string>();
+  private readonly wordsByGram = new GramIndex();
 
-  add(item: Item, words: readonly string[]): void {
-    words.forEach(word => {
-      const items = this.itemsByWord.get(word);
-      if (items) {
-        items.push(item);
-      } else {
-        this.itemsByWord.set(word, [item]);
-        this.wordsByGram.add(word, [` ${word}`]);
-      }
-    });
+  splitName(name: string): NamePart<Item>[] {
+    return name
+      .toLowerCase()
+      .split(' ')
+      .map(text => this.partsByText.get(text) ?? this.createPart(text));
   }
 
-  /** `words` must include each word as often as when `item` was added. */
-  delete(item: Item, words: readonly string[]): void {
-    words.forEach(word => removeItem(this.itemsByWord.get(word) ?? [], item));
+  add(item: Item, parts: readonly NamePart<Item>[]): void {
+    const addToList = (items: Item[]) => items.push(item);
+    parts.forEach(part => part.itemLists.forEach(addToList));
+  }
+
+  /** `item` must have been added with `parts`. */
+  delete(item: Item, parts: readonly NamePart<Item>[]): void {
+    parts.forEach(part => part.itemLists.forEach(items => removeItem(items, item)));
   }
 
   /**
@@ -40,4 +54,27 @@ export class WordIndex<Item> {
         .some(word => isMatch(word) && word !== term && visitWord(word))
     );
   }
+
+  private createPart(text: string): NamePart<Item> {
+    const { words, searchWords } = tokenizeName(text);
+    const sortText = joinWords(words);
+    const part = {
+      sortText,
+      searchText: searchWords === words ? sortText : joinWords(searchWords),
+      itemLists: searchWords.map(word => this.itemsByWord.get(word) ?? this.createItemList(word)),
+    };
+    this.partsByText.set(text, part);
+    return part;
+  }
+
+  private createItemList(word: string): Item[] {
+    const items: Item[] = [];
+    this.itemsByWord.set(word, items);
+    this.wordsByGram.add(word);
+    return items;
+  }
+}
+
+function joinWords(words: string[]): string {
+  return words.length === 0 ? '' : ` ${words.join(' ')}`;
 }
