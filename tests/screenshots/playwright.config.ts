@@ -11,6 +11,8 @@ const VIEWPORTS_BY_LAYOUT = {
 
 export default defineConfig(baseConfig, {
   testDir: __dirname,
+  // One test captures and audits many states.
+  timeout: 180_000,
   projects: Object.entries(VIEWPORTS_BY_LAYOUT).map(([name, viewport]) => ({
     name,
     use: { viewport },

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { auditAccessibility } from '../../e2e/support/auditAccessibility';
 import { test as baseTest } from '../../e2e/support/fixtures';
 
 export { expect } from '@playwright/test';
@@ -30,7 +31,7 @@ function waitUntilStill(page: Page): Promise<void> {
 }
 
 export const test = baseTest.extend<{
-  /** Writes the page to build/screenshots/<layout>/<name>.png. */
+  /** Writes the page to build/screenshots/<layout>/<name>.png, and audits its accessibility. */
   capture: (name: string) => Promise<void>;
 }>({
   capture: async ({ page }, provide, { project }) => {
@@ -41,6 +42,7 @@ export const test = baseTest.extend<{
         path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
         animations: 'disabled',
       });
+      await auditAccessibility(page, name);
     });
   },
 });
