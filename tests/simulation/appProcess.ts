@@ -7,7 +7,7 @@ import type { AppThunk, RootState } from '../../src/store/types';
 export class ProcessKilledError extends Error {}
 
 /** Performs one storage write. It may delay it, fail it, or kill the process around it. */
-export type WriteInterceptor = (key: string, applyWrite: () => Promise<void>) => Promise<void>;
+type WriteInterceptor = (key: string, applyWrite: () => Promise<void>) => Promise<void>;
 
 /** One launch of the app. After `kill`, it cannot write, print, send or show anything. */
 export class AppProcess {

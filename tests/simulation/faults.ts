@@ -17,7 +17,10 @@ const IMMEDIATE_FAULTS: Fault[] = [
 /** A fault that the server applies to one request. */
 export const requestFaultArbitrary: fc.Arbitrary<Fault> = fc.oneof(
   { weight: 74, arbitrary: fc.constantFrom(...IMMEDIATE_FAULTS) },
-  { weight: 25, arbitrary: fc.nat(1_000).map(delayMs => ({ type: 'deliver_late', delayMs })) },
+  {
+    weight: 25,
+    arbitrary: fc.nat(1_000).map((delayMs): Fault => ({ type: 'deliver_late', delayMs })),
+  },
   {
     weight: 1,
     arbitrary: fc.constant({ type: 'delay', delayMs: SIMULATION_CONFIG.requestTimeoutMs + 50 }),

@@ -18,6 +18,8 @@ import { waitUntil } from '../support/waitUntil';
 /** No retries, and no health check after the first. */
 const config = { retryWindowMs: 0, healthIntervalMs: 60_000, offlineAfterMs: 60_000 };
 
+const WITHOUT_PRINTER = { storeProfile: { defaultPrinter: undefined } };
+
 async function holdOneItem({ dispatch, getState }: HeadlessRegister) {
   dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
   const { id } = selectCart(getState());
@@ -33,7 +35,7 @@ async function setUpUploadedHold(server: FakeServer) {
 }
 
 test('reports a deletion that a restart would undo', async () => {
-  const { server } = await startTestStore();
+  const { server } = await startTestStore(WITHOUT_PRINTER);
   const register = await setUpRegister(server, { config });
   register.dispatch(offlineTimerElapsed());
   const order = await holdOneItem(register);
@@ -45,7 +47,7 @@ test('reports a deletion that a restart would undo', async () => {
 });
 
 test('claims no order while storage still has its local copy', async () => {
-  const { server } = await startTestStore();
+  const { server } = await startTestStore(WITHOUT_PRINTER);
   const adapters = createFakeAdapters();
   const register = await setUpRegister(server, { adapters, config });
   server.setFaultChooser(({ method }) => {
@@ -63,7 +65,7 @@ test('claims no order while storage still has its local copy', async () => {
 });
 
 test('claims no order while a close can still arrive and release it, even after a restart', async () => {
-  const { server } = await startTestStore();
+  const { server } = await startTestStore(WITHOUT_PRINTER);
   const { register, order } = await setUpUploadedHold(server);
   server.addFault({ path: '/register-sessions/:id/close', fault: { type: 'deliver_late' } });
   await register.dispatch(closeRegister(10_000));
@@ -76,7 +78,7 @@ test('claims no order while a close can still arrive and release it, even after 
 });
 
 test('recalls an order after the server rejected a close', async () => {
-  const { server } = await startTestStore();
+  const { server } = await startTestStore(WITHOUT_PRINTER);
   const { register, order } = await setUpUploadedHold(server);
   const fault = { type: 'reject', status: 409, code: 'locked', message: 'Not now.' } as const;
   server.addFault({ path: '/register-sessions/:id/close', fault });
