@@ -7,20 +7,18 @@ import type { Product } from './product';
  * and the scan is converted to its other forms, which keeps indexing at launch cheap.
  */
 export class BarcodeIndex {
-  private readonly idsByBarcode = new MultiMap<string>();
-  private readonly idsBySku = new MultiMap<string>();
+  private readonly idsByBarcode = new MultiMap();
+  private readonly idsBySku = new MultiMap();
 
-  add(product: Product): void {
-    this.idsByBarcode.addToAll(product.barcode, product.id);
-    this.idsBySku.addToAll([product.sku], product.id);
+  add({ id, sku, barcode }: Product): void {
+    barcode.forEach(code => this.idsByBarcode.add(code, id));
+    this.idsBySku.add(sku, id);
   }
 
-  /** `product` must have the codes with which it was added. */
-  remove(product: Product): void {
-    for (const barcode of product.barcode) {
-      this.idsByBarcode.delete(barcode, product.id);
-    }
-    this.idsBySku.delete(product.sku, product.id);
+  /** The product must have the codes with which it was added. */
+  remove({ id, sku, barcode }: Product): void {
+    barcode.forEach(code => this.idsByBarcode.delete(code, id));
+    this.idsBySku.delete(sku, id);
   }
 
   /** Tries the exact barcode, then the same GTIN in another form, then the exact SKU. */

@@ -1,32 +1,40 @@
 import { removeItem } from './removeItem';
 
-const NO_VALUES: readonly never[] = [];
+/** Maps a string to a list of strings. A value added twice must be deleted twice. */
+export class MultiMap {
+  /** Nearly every key has one value, and an array for each would slow the launch by a fifth. */
+  private readonly firstValueByKey = new Map<string, string>();
+  private readonly otherValuesByKey = new Map<string, string[]>();
 
-/** Maps a string to a list of values, in insertion order. */
-export class MultiMap<Value> {
-  private readonly valuesByKey = new Map<string, Value[]>();
-
-  get(key: string): readonly Value[] {
-    return this.valuesByKey.get(key) ?? NO_VALUES;
+  get(key: string): string[] {
+    const firstValue = this.firstValueByKey.get(key);
+    return firstValue === undefined ? [] : [firstValue, ...(this.otherValuesByKey.get(key) ?? [])];
   }
 
-  /** Adds `value` to each of `keys`. A repeated key gets it once. */
-  addToAll(keys: readonly string[], value: Value): void {
-    for (const key of keys) {
-      const values = this.valuesByKey.get(key);
-      if (!values) {
-        this.valuesByKey.set(key, [value]);
-      } else if (values[values.length - 1] !== value) {
-        values.push(value);
-      }
+  add(key: string, value: string): void {
+    if (!this.firstValueByKey.has(key)) {
+      this.firstValueByKey.set(key, value);
+      return;
     }
+    const otherValues = this.otherValuesByKey.get(key) ?? [];
+    otherValues.push(value);
+    this.otherValuesByKey.set(key, otherValues);
   }
 
-  delete(key: string, value: Value): void {
-    const values = this.valuesByKey.get(key) ?? [];
-    removeItem(values, value);
-    if (values.length === 0) {
-      this.valuesByKey.delete(key);
+  delete(key: string, value: string): void {
+    const otherValues = this.otherValuesByKey.get(key) ?? [];
+    if (this.firstValueByKey.get(key) === value) {
+      const nextValue = otherValues.shift();
+      if (nextValue === undefined) {
+        this.firstValueByKey.delete(key);
+      } else {
+        this.firstValueByKey.set(key, nextValue);
+      }
+    } else {
+      removeItem(otherValues, value);
+    }
+    if (otherValues.length === 0) {
+      this.otherValuesByKey.delete(key);
     }
   }
 }

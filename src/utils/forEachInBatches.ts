@@ -1,7 +1,7 @@
 import { sleep } from './sleep';
 
-/** Less than a frame, so that input and rendering go on between batches. */
-const BATCH_DURATION_MS = 12;
+/** Half a frame, because a batch of the sync and one of the indexer can run back to back. */
+const BATCH_DURATION_MS = 8;
 
 /** Returns a function that reports whether the batch that starts now has used up its time. */
 export function startBatch(): () => boolean {

@@ -4,6 +4,7 @@ import { MAX_PRODUCT_COUNT, productSchema, type Product } from '../../domain/pro
 import { forEachInBatches } from '../../utils/forEachInBatches';
 import { sleep } from '../../utils/sleep';
 import type { CatalogSession } from './productCache';
+import { getShardIndex, SHARD_INDEXES } from './shards';
 import type { FullSync, SyncState } from './syncState';
 import { catalogMetadataReceived } from '../slices/catalogSlice';
 import { catalogSyncProgressed } from '../slices/catalogSyncSlice';
@@ -16,8 +17,8 @@ import {
 } from '../slices/productsSlice';
 import type { AppThunk, RootState } from '../types';
 
-/** Keeps one action short, even when it copies every shard of the largest catalog. */
-const MAX_CHANGES_PER_ACTION = 500;
+/** Keeps one action short, even in the largest catalog. */
+const MAX_CHANGES_PER_ACTION = 250;
 
 const identifierSchema = z.string().min(1).optional().catch(undefined);
 /** What can still identify a malformed product. */
@@ -58,9 +59,13 @@ function limitProducts(state: RootState, products: Product[]): Product[] {
     : products.filter(product => selectProductById(state, product.id) || capacity-- > 0);
 }
 
-function splitIntoChunks<Item>(items: readonly Item[]): Item[][] {
+/** An action copies each shard that it changes, so the changes of a shard are kept together. */
+function splitIntoChunks<Item>(items: readonly Item[], getId: (item: Item) => string): Item[][] {
+  const itemsByShard = SHARD_INDEXES.map((): Item[] => []);
+  items.forEach(item => itemsByShard[getShardIndex(getId(item))]?.push(item));
+  const sortedItems = itemsByShard.flat();
   return Array.from({ length: Math.ceil(items.length / MAX_CHANGES_PER_ACTION) }, (_, index) =>
-    items.slice(index * MAX_CHANGES_PER_ACTION, (index + 1) * MAX_CHANGES_PER_ACTION),
+    sortedItems.slice(index * MAX_CHANGES_PER_ACTION, (index + 1) * MAX_CHANGES_PER_ACTION),
   );
 }
 
@@ -74,12 +79,15 @@ function dispatchChanges(chunks: ProductChanges[], signal: AbortSignal): AppThun
 }
 
 function setProducts(allProducts: Product[], signal: AbortSignal): AppThunk<Promise<void>> {
-  const chunks = splitIntoChunks(allProducts).map(products => ({ products, removedIds: [] }));
+  const chunks = splitIntoChunks(allProducts, product => product.id).map(products => ({
+    products,
+    removedIds: [],
+  }));
   return dispatchChanges(chunks, signal);
 }
 
 function removeProducts(ids: string[], signal: AbortSignal): AppThunk<Promise<void>> {
-  const chunks = splitIntoChunks(ids).map(removedIds => ({ products: [], removedIds }));
+  const chunks = splitIntoChunks(ids, id => id).map(removedIds => ({ products: [], removedIds }));
   return dispatchChanges(chunks, signal);
 }
 

@@ -3,7 +3,6 @@ import type { KeyValueStorage } from '../../adapters/types';
 import type { AppConfig } from '../../config';
 import { BarcodeIndex } from '../../domain/barcodeIndex';
 import { createCoalescingQueue, type CoalescingQueue } from '../../utils/createCoalescingQueue';
-import { forEachInBatches } from '../../utils/forEachInBatches';
 import { storeDataCleared } from '../actions';
 import { searchIndexUpdated, shardWriteHealthChanged } from '../slices/catalogSyncSlice';
 import {
@@ -102,16 +101,17 @@ export function createProductCache({ storage, config }: ProductCacheOptions): Pr
 
   async function loadShards({ signal, barcodeIndex, searchIndexer }: CatalogSession) {
     const loadedIds: string[] = [];
-    await forEachInBatches(SHARD_INDEXES, async shardIndex => {
+    // Each read yields to the event loop, so one shard is one task.
+    for (const shardIndex of SHARD_INDEXES) {
       const products = await readShard(storage, shardIndex);
       if (products.length > 0 && !signal.aborted) {
         store.dispatch(shardLoaded({ shardIndex, products }));
-        for (const product of products) {
+        products.forEach(product => {
           barcodeIndex.add(product);
           loadedIds.push(product.id);
-        }
+        });
       }
-    });
+    }
     if (loadedIds.length > 0 && !signal.aborted) {
       store.dispatch(searchIndexUpdated({ isComplete: false }));
       searchIndexer.enqueue(loadedIds);
