@@ -6,7 +6,11 @@ import { cameraAdapter } from './camera';
 jest.mock('react-native-vision-camera', () => ({
   Camera: Object.assign(
     jest.fn(() => null),
-    { requestCameraPermission: jest.fn(), getAvailableCameraDevices: jest.fn() },
+    {
+      getCameraPermissionStatus: jest.fn(),
+      requestCameraPermission: jest.fn(),
+      getAvailableCameraDevices: jest.fn(),
+    },
   ),
   getCameraDevice: (devices: { position: string }[], position: string) =>
     devices.find(device => device.position === position),
@@ -38,9 +42,20 @@ test.each([
   ['denied', 'denied'],
   ['restricted', 'denied'],
 ])('reports the permission result %s as %s', async (result, expectedResult) => {
+  jest.mocked(Camera.getCameraPermissionStatus).mockReturnValue('denied');
   jest.mocked(Camera.requestCameraPermission).mockResolvedValue(result);
 
   expect(await cameraAdapter.requestPermission()).toBe(expectedResult);
+});
+
+test('does not request a permission that is already granted', async () => {
+  jest.mocked(Camera.getCameraPermissionStatus).mockReturnValue('granted');
+  jest.mocked(Camera.requestCameraPermission).mockClear();
+
+  const permission = await cameraAdapter.requestPermission();
+
+  expect(permission).toBe('granted');
+  expect(Camera.requestCameraPermission).not.toHaveBeenCalled();
 });
 
 test('reports the capabilities of the back camera', () => {

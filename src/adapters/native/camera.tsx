@@ -65,7 +65,11 @@ function CameraView({
 
 export const cameraAdapter: CameraAdapter = {
   async requestPermission() {
-    // Android reports "denied" before the first request, so the status is never read instead.
+    // On Android even a redundant request can pause the activity, which ends the event stream.
+    // Only "granted" is conclusive: Android reports "denied" before the first request.
+    if (Camera.getCameraPermissionStatus() === 'granted') {
+      return 'granted';
+    }
     const result = await Camera.requestCameraPermission();
     // iOS can also return "restricted".
     return result === 'granted' ? 'granted' : 'denied';
