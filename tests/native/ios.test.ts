@@ -75,6 +75,12 @@ describe('device capabilities', () => {
   test('keeps the light appearance in dark mode', () => {
     expect(infoPlist.UIUserInterfaceStyle).toBe('Light');
   });
+
+  test('plays scan sounds with the silent switch on, mixed with other audio', () => {
+    expect(readProjectLines('ios/Tillway/AppDelegate.swift')).toContain(
+      'try? AVAudioSession.sharedInstance().setCategory(.playback, options: .mixWithOthers)',
+    );
+  });
 });
 
 describe('packaging', () => {

@@ -9,8 +9,8 @@ function loadSound(name: SoundName): Sound {
 }
 
 export function createSoundAdapter(): SoundAdapter {
-  // Playback overrides the silent switch; mixing leaves the store's music playing.
-  // Android reads the category while loading, so it is set first.
+  // Mixing leaves the store's music playing. Android reads the category while loading, so it is
+  // set first. For iOS, AppDelegate.swift sets the same category.
   Sound.setCategory('Playback', MIX_WITH_OTHERS);
   const sounds: Record<SoundName, Sound> = {
     scan_success: loadSound('scan_success'),
