@@ -1,6 +1,7 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
+import { ActionPair } from '../components/ui/ActionPair';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { ConfirmDialog } from '../components/ui/ConfirmDialog';
@@ -58,16 +59,18 @@ export function StorageErrorScreen({ onRestart }: { onRestart: () => void }): Re
   return (
     <Screen
       footer={
-        <>
-          {!isNewerVersion && (
-            <Button
-              variant="destructive"
-              label="Continue without it"
-              onPress={() => setIsConfirming(true)}
-            />
-          )}
-          <Button label="Try again" onPress={onRestart} />
-        </>
+        <ActionPair
+          secondaryAction={
+            !isNewerVersion && (
+              <Button
+                variant="destructive"
+                label="Continue without it"
+                onPress={() => setIsConfirming(true)}
+              />
+            )
+          }
+          mainAction={<Button label="Try again" onPress={onRestart} />}
+        />
       }
     >
       <EmptyState

@@ -51,6 +51,7 @@ export function SideMenu({ sections, onClose }: SideMenuProps): ReactElement {
       <Animated.View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label="Register menu"
         onAccessibilityEscape={onClose}
         style={[

@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import { createScanBuffer } from '../../domain/scanBuffer';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import {
@@ -20,6 +20,14 @@ import { KEEP_FOCUS_ON_SUBMIT } from './keepFocusOnSubmit';
 
 /** Lets a tapped text field report its focus before the hidden input would take it back. */
 const REFOCUS_DELAY_MS = 50;
+
+function focusInput(input: TextInput | null): void {
+  if (input && !input.isFocused()) {
+    // Android leaves the soft keyboard open when the focus only moves to another input.
+    Keyboard.dismiss();
+    input.focus();
+  }
+}
 
 /**
  * Bluetooth and USB scanners type like keyboards. One hidden input outlives every screen and
@@ -49,7 +57,7 @@ export function HardwareScannerProvider({ children }: PropsWithChildren): ReactE
       },
       restoreFocus() {
         if (shouldHoldFocusRef.current) {
-          inputRef.current?.focus();
+          focusInput(inputRef.current);
         }
       },
     }),
@@ -63,7 +71,7 @@ export function HardwareScannerProvider({ children }: PropsWithChildren): ReactE
       inputRef.current?.blur();
       return undefined;
     }
-    const timer = setTimeout(() => inputRef.current?.focus(), REFOCUS_DELAY_MS);
+    const timer = setTimeout(() => focusInput(inputRef.current), REFOCUS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [blurCount, focusedFieldCount, isForeground]);
 
@@ -90,6 +98,8 @@ export function HardwareScannerProvider({ children }: PropsWithChildren): ReactE
         caretHidden
         contextMenuHidden
         disableFullscreenUI
+        // Otherwise an iPad shows its shortcut bar for as long as the input has the focus.
+        disableKeyboardShortcuts
         showSoftInputOnFocus={false}
         {...KEEP_FOCUS_ON_SUBMIT}
         onBlur={() => setBlurCount(count => count + 1)}

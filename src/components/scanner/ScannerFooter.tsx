@@ -23,7 +23,7 @@ export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement 
 
   return (
     <ToastClearance style={[styles.footer, isPhoneLandscape && styles.row, sidePadding]}>
-      <View style={isPhoneLandscape && styles.lineColumn}>
+      <View style={isPhoneLandscape && [styles.lineColumn, { paddingBottom: insets.bottom }]}>
         <LastChangedLine />
       </View>
       <Footer style={isPhoneLandscape && styles.buttonColumn}>
@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   footer: { backgroundColor: colors.surface },
   row: { flexDirection: 'row' },
   lineColumn: { flex: 1, paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
-  buttonColumn: { width: '48%' },
+  buttonColumn: { justifyContent: 'flex-end', width: '44%' },
 });

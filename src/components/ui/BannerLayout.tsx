@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSoftKeyboardOpen } from '../../hooks/useIsSoftKeyboardOpen';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, radii, spacing } from '../../theme';
 import { BrandPattern } from './BrandPattern';
@@ -37,8 +38,8 @@ export function BannerLayout({
 }: BannerLayoutProps): ReactElement {
   const { height, isLandscape, isPhoneLandscape, isShort, isTablet } = useLayout();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  const isCompact = !isLandscape && (isShort || isKeyboardVisible);
+  const isSoftKeyboardOpen = useIsSoftKeyboardOpen();
+  const isCompact = !isLandscape && (isShort || isSoftKeyboardOpen);
   const bannerFrame = {
     paddingTop: insets.top,
     paddingLeft: insets.left,

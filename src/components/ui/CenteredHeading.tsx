@@ -16,7 +16,7 @@ export function CenteredHeading({
 }: CenteredHeadingProps): ReactElement {
   return (
     <View style={styles.container}>
-      <Text role="heading" variant={variant} align="center">
+      <Text role="heading" variant={variant} align="center" numberOfLines={3}>
         {title}
       </Text>
       {message ? (

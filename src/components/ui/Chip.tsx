@@ -27,6 +27,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: 240,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: 18,

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ActionPair } from './ActionPair';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import type { DialogPanelProps } from './DialogPanel';
@@ -35,10 +36,13 @@ export function ConfirmDialog({
       {...dialogProps}
       onDismiss={handleDismiss}
       actions={
-        <>
-          <Button label={confirmLabel} busy={busy} onPress={onConfirm} />
-          <Button label={cancelLabel} variant="outline" disabled={busy} onPress={onCancel} />
-        </>
+        <ActionPair
+          isMainFirst
+          mainAction={<Button label={confirmLabel} busy={busy} onPress={onConfirm} />}
+          secondaryAction={
+            <Button label={cancelLabel} variant="outline" disabled={busy} onPress={onCancel} />
+          }
+        />
       }
     />
   );

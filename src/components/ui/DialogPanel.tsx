@@ -70,11 +70,13 @@ export function DialogPanel({
           <View
             role="dialog"
             aria-modal
+            accessibilityViewIsModal
             aria-label={title}
             onAccessibilityEscape={onDismiss}
             style={[
               styles.panel,
               isShort && styles.compactPanel,
+              isPhoneLandscape && styles.landscapePanel,
               hasSideKeypad && styles.widePanel,
             ]}
           >
@@ -128,6 +130,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   compactPanel: { padding: spacing.lg },
+  landscapePanel: { maxWidth: 500 },
   widePanel: { maxWidth: 640 },
   main: { flex: 1, justifyContent: 'space-between', gap: spacing.lg },
   scroll: { flexGrow: 0 },

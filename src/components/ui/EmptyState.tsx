@@ -32,10 +32,18 @@ export function EmptyState({
   children,
   style,
 }: EmptyStateProps): ReactElement {
-  const { isShort } = useLayout();
+  const { isPhoneLandscape, isShort } = useLayout();
+  const shortIconSize = isPhoneLandscape || iconSize === 'small' ? 'small' : 'medium';
   return (
-    <View style={[styles.container, isShort && styles.compact, style]}>
-      <IconTile icon={icon} tone={tone} size={isShort ? 'small' : iconSize} />
+    <View
+      style={[
+        styles.container,
+        isShort && styles.short,
+        isPhoneLandscape && styles.landscape,
+        style,
+      ]}
+    >
+      <IconTile icon={icon} tone={tone} size={isShort ? shortIconSize : iconSize} />
       <CenteredHeading title={title} message={message} variant={titleVariant} />
       {children}
       {action && (
@@ -58,6 +66,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.sm,
   },
-  compact: { gap: spacing.sm, paddingVertical: 0 },
-  action: { paddingHorizontal: 20 },
+  short: { gap: spacing.md, paddingVertical: 0 },
+  landscape: { gap: spacing.sm },
+  action: { marginTop: spacing.xs, paddingHorizontal: 20 },
 });

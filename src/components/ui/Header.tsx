@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   // Aligns the icon, rather than its touch target, with the content's edge.
   leading: { marginLeft: -10, marginRight: -spacing.xs },
   center: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  titles: { flexShrink: 1 },
+  titles: { flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -1,23 +1,31 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { categoryColors, sizes } from '../../theme';
+import { categoryColors, radii, sizes } from '../../theme';
 import { Text } from './Text';
 
 interface InitialsTileProps {
   name: string;
   /** A position in the palette, which repeats. Without it, the name decides. */
   colorIndex?: number;
+  isCompact?: boolean;
 }
 
 /** The first two characters of a product's name, in place of an image. */
-export function InitialsTile({ name, colorIndex = name.length }: InitialsTileProps): ReactElement {
+export function InitialsTile({
+  name,
+  colorIndex = name.length,
+  isCompact = false,
+}: InitialsTileProps): ReactElement {
   const { background, foreground } =
     categoryColors[colorIndex % categoryColors.length] ?? categoryColors[0];
   const [first = '', second = ''] = name.trim();
   return (
-    <View aria-hidden style={[styles.tile, { backgroundColor: background }]}>
+    <View
+      aria-hidden
+      style={[styles.tile, isCompact && styles.compact, { backgroundColor: background }]}
+    >
       <Text
-        variant="subheading"
+        variant={isCompact ? 'body' : 'subheading'}
         weight="semibold"
         allowFontScaling={false}
         style={{ color: foreground }}
@@ -36,4 +44,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: 10,
   },
+  compact: { width: 32, height: 32, borderRadius: radii.control },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { KeypadKey } from '../../domain/amountEntry';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useLayout } from '../../hooks/useLayout';
@@ -14,6 +14,8 @@ interface KeypadLayoutProps {
   /** Shows a money keypad. */
   onKeyPress?: (key: KeypadKey) => void;
   isKeypadDisabled?: boolean;
+  /** On a phone in landscape, shown in the keypad's column, above the keypad if there is one. */
+  sideContent?: ReactNode;
   /** The main action, which is always visible. */
   footer: ReactNode;
 }
@@ -23,6 +25,7 @@ export function KeypadLayout({
   children,
   onKeyPress,
   isKeypadDisabled,
+  sideContent,
   footer,
 }: KeypadLayoutProps): ReactElement {
   const { isPhoneLandscape, isTwoPane } = useLayout();
@@ -45,7 +48,18 @@ export function KeypadLayout({
         </ScrollArea>
         <Footer variant={isPhoneLandscape || isTwoPane ? 'plain' : 'bar'}>{footer}</Footer>
       </View>
-      {isPhoneLandscape && keypad && <View style={[styles.side, { paddingBottom }]}>{keypad}</View>}
+      {isPhoneLandscape && (keypad || sideContent) ? (
+        <View style={styles.side}>
+          <ScrollView
+            keyboardShouldPersistTaps="always"
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.sideContent, { paddingBottom }]}
+          >
+            {sideContent}
+            {keypad}
+          </ScrollView>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -54,5 +68,6 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
   landscapeContent: { paddingBottom: spacing.xs },
-  side: { width: '42%', paddingTop: spacing.md, paddingRight: spacing.lg },
+  side: { width: '42%' },
+  sideContent: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.md, paddingRight: spacing.lg },
 });

@@ -32,7 +32,13 @@ export function StatusBadge({
     >
       {hasDot && <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />}
       {icon && <Icon icon={icon} size={14} color={foreground} />}
-      <Text variant="caption" weight="medium" color={foreground} numberOfLines={1}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color={foreground}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -40,8 +46,15 @@ export function StatusBadge({
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 6, borderRadius: radii.pill },
+  badge: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    borderRadius: radii.pill,
+  },
   regular: { paddingHorizontal: 10, paddingVertical: 5 },
   small: { paddingHorizontal: spacing.sm, paddingVertical: 2 },
+  label: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
 });

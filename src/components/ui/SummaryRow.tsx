@@ -55,6 +55,7 @@ export function SummaryRow({
         weight={valueWeight}
         color={valueColor}
         align="right"
+        numberOfLines={2}
         style={styles.value}
       >
         {value}

@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -7,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useLayout } from '../../hooks/useLayout';
 import { colors, durationsMs, radii, shadows, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 import { LinkButton } from './LinkButton';
 import { TONE_ICONS } from './Notice';
 import { useIsDialogOpen } from './overlayContexts';
@@ -30,9 +29,12 @@ export function ToastHost({ footerHeight }: { footerHeight: number }): ReactElem
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const duration = useReducedMotion() ? 0 : durationsMs.short;
   const topInset = useSafeAreaInsets().top;
+  const { width, isTwoPane } = useLayout();
+  // With two panes a toast stays over the right one, where the cart and the main action are.
+  const left = spacing.lg + (isTwoPane ? width - sizes.sidePaneWidth : 0);
   const area = useIsDialogOpen()
     ? { height: topInset + TOP_AREA_HEIGHT }
-    : { bottom: Math.max(footerHeight, bottomInset) + keyboardHeight };
+    : { left, bottom: Math.max(footerHeight, bottomInset) + keyboardHeight };
 
   return (
     <View style={[styles.host, area]}>
@@ -48,12 +50,7 @@ export function ToastHost({ footerHeight }: { footerHeight: number }): ReactElem
   );
 }
 
-function ToastMessage({
-  message,
-  tone = 'success',
-  action,
-  isPersistent,
-}: ToastOptions): ReactElement {
+function ToastMessage({ message, tone = 'success', action }: ToastOptions): ReactElement {
   useAnnouncement(message);
 
   function handleActionPress() {
@@ -73,15 +70,6 @@ function ToastMessage({
           color="loyalty"
           weight="semibold"
           onPress={handleActionPress}
-        />
-      )}
-      {isPersistent && (
-        <IconButton
-          icon={X}
-          label="Dismiss"
-          color="textInverse"
-          onPress={hideToast}
-          style={styles.dismiss}
         />
       )}
     </View>
@@ -108,6 +96,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceInverse,
     boxShadow: shadows.floating,
   },
-  dismiss: { marginHorizontal: -spacing.md },
   message: { flex: 1, marginVertical: spacing.md },
 });

@@ -1,5 +1,6 @@
 import { useContext, useRef, type ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -9,7 +10,12 @@ import {
 } from 'react-native';
 import { HardwareScannerContext } from '../../hooks/useHardwareScan';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+
+interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress' | 'accessibilityActions' | 'onAccessibilityAction'
+> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   /** Replaces the default dimming while pressed. */
@@ -35,12 +41,19 @@ export function Touchable({
     onPress();
   }
 
+  // On Android, `focusable={false}` also removes the click action that assistive services use.
+  const needsActivateAction = Platform.OS === 'android' && !pressableProps.disabled;
+
   return (
     <Pressable
       ref={viewRef}
       role="button"
       focusable={false}
       onPress={handlePress}
+      {...(needsActivateAction && {
+        accessibilityActions: ACTIVATE_ACTIONS,
+        onAccessibilityAction: handlePress,
+      })}
       style={({ pressed }) => [style, pressed && pressedStyle]}
       {...pressableProps}
     />

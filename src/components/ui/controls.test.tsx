@@ -1,10 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { renderComponent } from '../../../tests/support/renderComponent';
 import { Button } from './Button';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
 import { TextField } from './TextField';
 import { ToggleRow } from './ToggleRow';
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('Button', () => {
   test('ignores a press while busy', async () => {
@@ -20,6 +23,18 @@ describe('Button', () => {
     renderComponent(<Button label="Pay" amount="$32.80" onPress={jest.fn()} />);
 
     expect(screen.getByRole('button', { name: 'Pay $32.80' })).toHaveProp('focusable', false);
+  });
+
+  test("responds to Android's activate action", () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const onPress = jest.fn();
+    renderComponent(<Button label="Pay" onPress={onPress} />);
+
+    fireEvent(screen.getByRole('button', { name: 'Pay' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'activate' },
+    });
+
+    expect(onPress).toHaveBeenCalledTimes(1);
   });
 });
 

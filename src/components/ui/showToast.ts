@@ -10,16 +10,13 @@ export interface ToastOptions {
   message: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
-  /** Stays until it is acted on, dismissed or replaced. */
-  isPersistent?: boolean;
 }
 
 /** Shows a toast, replacing the current one. A toast to act on or a failure stays longer. */
-export function showToast({ message, tone = 'success', action, isPersistent }: ToastOptions): void {
+export function showToast({ message, tone = 'success', action }: ToastOptions): void {
   Toast.show({
     type: TOAST_TYPE,
-    props: { message, tone, action, isPersistent },
-    autoHide: !isPersistent,
+    props: { message, tone, action },
     visibilityTime: action || tone !== 'success' ? LONG_VISIBILITY_MS : VISIBILITY_MS,
   });
 }
