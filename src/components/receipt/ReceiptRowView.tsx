@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import type { ReceiptRow } from '../../domain/receipt';
-import { colors, radii, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { Text } from '../ui/Text';
+import { ReceiptBarcode } from './ReceiptBarcode';
 
 const TEXT_APPEARANCES = {
   normal: { variant: 'body', weight: 'regular' },
@@ -45,13 +46,7 @@ export function ReceiptRowView({ row }: { row: ReceiptRow }): ReactElement {
     case 'spacer':
       return <View style={styles.spacer} />;
     case 'barcode':
-      return (
-        <View style={styles.barcode}>
-          <Text variant="caption" weight="medium" color="textSecondary">
-            Receipt number {row.value}
-          </Text>
-        </View>
-      );
+      return <ReceiptBarcode value={row.value} />;
   }
 }
 
@@ -61,11 +56,4 @@ const styles = StyleSheet.create({
   value: { maxWidth: '65%' },
   detail: { paddingLeft: spacing.md, paddingBottom: 2 },
   spacer: { height: spacing.md },
-  barcode: {
-    alignSelf: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.background,
-  },
 });
