@@ -1,4 +1,5 @@
 import { formatCount } from '../domain/formatCount';
+import { getFirstName } from '../domain/getFirstName';
 import { useAttachedCustomer } from './useAttachedCustomer';
 
 export interface RewardOffer {
@@ -18,7 +19,7 @@ export function useRewardOffer(openDialog: () => void): RewardOffer | null {
   if (!attached || attached.affordableRewards.length === 0) {
     return null;
   }
-  const [firstName] = attached.name.trim().split(' ');
+  const firstName = getFirstName(attached.name);
   const summary = `${firstName} has ${formatCount(attached.affordableRewards.length, 'reward')}`;
   return { summary, actionLabel: 'Redeem', openDialog };
 }

@@ -10,7 +10,7 @@ import { useScanToCart } from '../hooks/useScanToCart';
 import type { ScreenProps } from '../navigation/types';
 
 export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {
-  const { isTwoPane, isPhoneLandscape } = useLayout();
+  const { isTablet, isTwoPane, isPhoneLandscape } = useLayout();
   const isScreenFocused = useIsScreenFocused();
   useScanToCart();
 
@@ -22,7 +22,12 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {
   }, [isScreenFocused, isTwoPane, navigation]);
 
   return (
-    <Screen layout="full" background="surface" header={<CartHeader />} banner={<StatusBanner />}>
+    <Screen
+      layout="full"
+      background={isTablet ? 'background' : 'surface'}
+      header={<CartHeader />}
+      banner={<StatusBanner />}
+    >
       {!isPhoneLandscape && <CatalogNote />}
       <CartContent />
     </Screen>

@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { RedeemDialog } from '../components/customer/RedeemDialog';
 import { AmountDue } from '../components/payment/AmountDue';
+import { CardInstructions } from '../components/payment/CardInstructions';
 import { CheckoutLayout } from '../components/payment/CheckoutLayout';
 import { OrderSummaryPane } from '../components/payment/OrderSummaryPane';
 import { PaymentFooter } from '../components/payment/PaymentFooter';
@@ -31,6 +32,8 @@ export function PaymentScreen(): ReactElement {
   // Where height is scarce, the amount and the reward move to the header.
   const isAmountInHeader = isShort || (!isTablet && !isSettled && settlement.tenders.length > 1);
   const isRewardInHeader = isShort || (!isTablet && entry.isSplit);
+  // In landscape the notices go to the second column, so that the entered amount stays in view.
+  const hasSideColumn = isPhoneLandscape && !isSettled;
 
   return (
     <CheckoutLayout
@@ -41,7 +44,7 @@ export function PaymentScreen(): ReactElement {
           rewardOffer={isRewardInHeader ? rewardOffer : null}
         />
       }
-      banner={<StatusBanner />}
+      banner={<StatusBanner offlineMessage="Confirming needs the store server." />}
       sidePane={
         <OrderSummaryPane
           rewardActionLabel={isSending ? undefined : rewardOffer?.actionLabel}
@@ -54,10 +57,18 @@ export function PaymentScreen(): ReactElement {
         key={settlement.tenders.length}
         onKeyPress={hasKeypad ? key => updateEntry({ type: 'keyPressed', key }) : undefined}
         isKeypadDisabled={isSending}
+        sideContent={
+          hasSideColumn && (
+            <>
+              <PaymentNotices />
+              {!hasKeypad && <CardInstructions amount={settlement.remaining} />}
+            </>
+          )
+        }
         footer={<PaymentFooter payment={payment} rewardOffer={rewardOffer} />}
       >
         {!isAmountInHeader && <AmountDue payment={payment} variant="display" />}
-        <PaymentNotices />
+        {!hasSideColumn && <PaymentNotices />}
         {isSettled && <SettledPanel settlement={settlement} />}
         {rewardOffer && !isRewardInHeader && !isTwoPane && (
           <RewardStrip offer={rewardOffer} isDisabled={isSending} />

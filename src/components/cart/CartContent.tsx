@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenOrderScreen } from '../../hooks/useOpenOrderScreen';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { Footer } from '../ui/Footer';
 import { CartActions } from './CartActions';
 import { CartLineList } from './CartLineList';
@@ -13,12 +14,19 @@ import { PayButton } from './PayButton';
 
 /** The cart under its title. On a phone in landscape, the totals move beside the lines. */
 export function CartContent(): ReactElement {
-  const { isPhoneLandscape } = useLayout();
+  const { isPhoneLandscape, isTablet, isTwoPane } = useLayout();
+  const insets = useSafeAreaInsets();
   const openScreen = useOpenOrderScreen();
 
   return (
     <View style={[styles.fill, isPhoneLandscape && styles.columns]}>
-      <View style={[styles.fill, !isPhoneLandscape && styles.centered]}>
+      <View
+        style={[
+          styles.fill,
+          isPhoneLandscape ? { paddingBottom: insets.bottom } : styles.centered,
+          isTablet && !isTwoPane && styles.card,
+        ]}
+      >
         <CustomerStrip onPress={() => openScreen('Customer')} />
         <View style={styles.fill}>
           <CartLineList />
@@ -43,6 +51,14 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
+  },
+  card: {
+    marginVertical: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
   },
   sideColumn: {
     justifyContent: 'flex-end',

@@ -14,6 +14,8 @@ import { WarningText } from '../ui/WarningText';
 import { useLineActions } from './useLineActions';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove' }];
+/** A longer total, from "$1,000.00", moves above the stepper and leaves its width to the name. */
+const MAX_INLINE_TOTAL_LENGTH = 8;
 
 export function CartLineRow({ line }: { line: CartLine }): ReactElement {
   const { productId, nameSnapshot, qty } = line;
@@ -23,6 +25,7 @@ export function CartLineRow({ line }: { line: CartLine }): ReactElement {
   const warning = useAppSelector(state =>
     getLineWarning(line, selectProductById(state, productId)),
   );
+  const total = money.format(getLineTotal(line));
 
   return (
     <View style={styles.row}>
@@ -40,16 +43,18 @@ export function CartLineRow({ line }: { line: CartLine }): ReactElement {
         </Text>
         {warning !== null && <WarningText icon={TriangleAlert} message={warning} />}
       </View>
-      <QuantityStepper
-        itemName={nameSnapshot}
-        value={qty}
-        onDecrement={() => setQty(qty - 1)}
-        onIncrement={() => setQty(qty + 1)}
-        onValuePress={() => dispatch(cartDialogOpened({ type: 'quantity', productId }))}
-      />
-      <Text weight="semibold" align="right" style={styles.total}>
-        {money.format(getLineTotal(line))}
-      </Text>
+      <View style={total.length > MAX_INLINE_TOTAL_LENGTH ? styles.stacked : styles.inline}>
+        <QuantityStepper
+          itemName={nameSnapshot}
+          value={qty}
+          onDecrement={() => setQty(qty - 1)}
+          onIncrement={() => setQty(qty + 1)}
+          onValuePress={() => dispatch(cartDialogOpened({ type: 'quantity', productId }))}
+        />
+        <Text weight="semibold" align="right" style={styles.total}>
+          {total}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -63,5 +68,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   text: { flex: 1 },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 2 },
   total: { minWidth: 58 },
 });

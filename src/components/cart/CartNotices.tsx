@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppSelector } from '../../hooks/storeHooks';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useLayout } from '../../hooks/useLayout';
 import { selectPriceChanges } from '../../store/selectors/cartSelectors';
-import {
-  cartMessagesDismissed,
-  selectCartMessages,
-  selectScanFailure,
-} from '../../store/slices/cartFeedbackSlice';
+import { selectCartMessages, selectScanFailure } from '../../store/slices/cartFeedbackSlice';
 import { sizes, spacing } from '../../theme';
-import { Notice } from '../ui/Notice';
+import { CartChangedNotice } from './CartChangedNotice';
 import { PriceChangeNotice } from './PriceChangeNotice';
 import { ScanFailureNotice } from './ScanFailureNotice';
 
@@ -19,7 +15,6 @@ const MAX_HEIGHT_RATIO = 0.4;
 
 /** What the cashier has to see about the cart: a failed scan, removed rules and changed prices. */
 export function CartNotices(): ReactElement | null {
-  const dispatch = useAppDispatch();
   const { height } = useLayout();
   const isScreenFocused = useIsScreenFocused();
   const scanFailure = useAppSelector(selectScanFailure);
@@ -38,14 +33,7 @@ export function CartNotices(): ReactElement | null {
       contentContainerStyle={styles.content}
     >
       {scanFailure && <ScanFailureNotice failure={scanFailure} />}
-      {messages.length > 0 && (
-        <Notice
-          tone="warning"
-          title="The cart changed"
-          message={messages.join('\n')}
-          action={{ label: 'OK', onPress: () => dispatch(cartMessagesDismissed()) }}
-        />
-      )}
+      <CartChangedNotice />
       {priceChanges.length > 0 && <PriceChangeNotice changes={priceChanges} />}
     </ScrollView>
   );

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';
 import { useLayout } from '../../hooks/useLayout';
 import { selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import { colors, sizes, spacing } from '../../theme';
 import { CartLineRow } from './CartLineRow';
+import { LineHighlight } from './LineHighlight';
 
 /** The line that changed last, for the screens that do not show the cart. */
 export function LastChangedLine({
@@ -13,12 +15,14 @@ export function LastChangedLine({
   isHighlighted?: boolean;
 }): ReactElement | null {
   const { isPhoneLandscape } = useLayout();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   const line = useAppSelector(selectLastChangedLine);
   if (!line) {
     return null;
   }
   return (
-    <View style={isHighlighted && styles.highlighted}>
+    <View style={isHighlighted && [styles.bar, edgeToEdgeStyle]}>
+      {isHighlighted && <LineHighlight line={line} />}
       <View style={!isPhoneLandscape && styles.centered}>
         <CartLineRow line={line} />
       </View>
@@ -27,10 +31,10 @@ export function LastChangedLine({
 }
 
 const styles = StyleSheet.create({
-  highlighted: {
+  bar: {
     borderTopWidth: 1,
     borderTopColor: colors.border,
-    backgroundColor: colors.highlight,
+    backgroundColor: colors.surface,
   },
   centered: {
     alignSelf: 'center',

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyAmountKey, type KeypadKey } from '../../domain/amountEntry';
 import { MAX_QTY, type CartLine } from '../../domain/cart';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -22,6 +23,7 @@ export function QuantityDialog({ line, onClose }: QuantityDialogProps): ReactEle
   const [typedQty, setTypedQty] = useState<number | null>(null);
   const [isOverLimit, setIsOverLimit] = useState(false);
   const qty = typedQty ?? line.qty;
+  useAnnouncement(typedQty === null ? null : `Quantity ${typedQty}`);
 
   function pressKey(key: KeypadKey): void {
     const nextQty = applyAmountKey(key === 'backspace' ? qty : (typedQty ?? 0), key);
@@ -56,7 +58,6 @@ export function QuantityDialog({ line, onClose }: QuantityDialogProps): ReactEle
           variant="display"
           color={typedQty === null ? 'textSecondary' : 'secondary'}
           align="center"
-          aria-live="polite"
         >
           {qty}
         </Text>

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';
 import { useIsSoftKeyboardOpen } from '../../hooks/useIsSoftKeyboardOpen';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
@@ -14,6 +15,7 @@ import { PayButton } from './PayButton';
 /** The cart as one-pane Sell shows it. Over a phone's soft keyboard it leaves room for results. */
 export const SellFooter = memo((): ReactElement | null => {
   const { isPhoneLandscape, isTablet } = useLayout();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   const isCompact = useIsSoftKeyboardOpen() && !isTablet;
   if (isCompact && isPhoneLandscape) {
     return null;
@@ -22,7 +24,7 @@ export const SellFooter = memo((): ReactElement | null => {
     <ToastClearance style={styles.container}>
       <CartNotices />
       {!isCompact && <LastChangedLine isHighlighted />}
-      <Footer isFullWidth={isPhoneLandscape}>
+      <Footer isFullWidth={isPhoneLandscape} style={edgeToEdgeStyle}>
         {!isPhoneLandscape && !isCompact && <CartActions />}
         <View style={styles.row}>
           {isPhoneLandscape && <CartActions />}
@@ -39,5 +41,5 @@ const styles = StyleSheet.create({
   container: { flexShrink: 1 },
   row: { flexDirection: 'row', gap: spacing.sm },
   pay: { flex: 1 },
-  inlinePay: { width: '35%' },
+  inlinePay: { minWidth: '35%' },
 });

@@ -7,6 +7,7 @@ import { colors, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { CartLineRow } from './CartLineRow';
+import { LineHighlight } from './LineHighlight';
 import { useLineActions } from './useLineActions';
 
 const ACTION_WIDTH = 92;
@@ -51,7 +52,8 @@ export const SwipeableCartLine = memo(
         onSwipeableOpen={handleOpen}
         containerStyle={styles.container}
       >
-        <View style={[styles.content, isHighlighted && styles.highlighted]}>
+        <View style={styles.content}>
+          {isHighlighted && <LineHighlight line={line} />}
           <CartLineRow line={line} />
         </View>
       </Swipeable>
@@ -62,7 +64,6 @@ export const SwipeableCartLine = memo(
 const styles = StyleSheet.create({
   container: { borderBottomWidth: 1, borderBottomColor: colors.border },
   content: { paddingVertical: spacing.xs, backgroundColor: colors.surface },
-  highlighted: { backgroundColor: colors.highlight },
   action: {
     width: ACTION_WIDTH,
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useProductItem } from '../../hooks/useProductItem';
 import { colors, radii, spacing } from '../../theme';
 import { CountBadge } from '../ui/CountBadge';
@@ -17,6 +18,7 @@ interface ProductTileProps {
 }
 
 export const ProductTile = memo(({ productId, onPress }: ProductTileProps): ReactElement | null => {
+  const { isPhoneLandscape } = useLayout();
   const item = useProductItem(productId);
   if (item === null) {
     return null;
@@ -27,10 +29,10 @@ export const ProductTile = memo(({ productId, onPress }: ProductTileProps): Reac
       aria-label={accessibleName}
       onPress={() => onPress(productId)}
       pressedStyle={styles.pressed}
-      style={[styles.tile, cartQty > 0 && styles.inCart]}
+      style={[styles.tile, isPhoneLandscape && styles.compact, cartQty > 0 && styles.inCart]}
     >
       <View style={styles.top}>
-        <InitialsTile name={product.name} colorIndex={categoryIndex} />
+        <InitialsTile name={product.name} colorIndex={categoryIndex} isCompact={isPhoneLandscape} />
         {cartQty > 0 && <CountBadge count={cartQty} />}
       </View>
       <Text weight="medium" numberOfLines={2} style={styles.name}>
@@ -57,10 +59,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surface,
   },
+  // A whole row fits between the categories and the last changed line.
+  compact: { minHeight: 0 },
   inCart: { padding: spacing.md - 1, borderWidth: 2, borderColor: colors.secondary },
   pressed: { backgroundColor: colors.secondarySurface },
   top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
-  name: { flexGrow: 1, marginTop: spacing.sm },
+  name: { flexGrow: 1, marginTop: 6 },
   bottom: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -24,6 +25,7 @@ export function OutcomePane({
   mainAction,
 }: OutcomePaneProps): ReactElement {
   const { isPhoneLandscape, isShort, isTwoPane } = useLayout();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
 
   if (isPhoneLandscape) {
     return (
@@ -39,7 +41,7 @@ export function OutcomePane({
             </ScrollArea>
           </View>
         </View>
-        <Footer isFullWidth>
+        <Footer isFullWidth style={edgeToEdgeStyle}>
           <ButtonRow>
             {secondaryAction}
             {mainAction}

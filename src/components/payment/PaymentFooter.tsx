@@ -1,14 +1,11 @@
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../hooks/storeHooks';
 import { useLayout } from '../../hooks/useLayout';
 import type { Payment } from '../../hooks/usePayment';
 import type { RewardOffer } from '../../hooks/useRewardOffer';
-import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
-import { ErrorText } from '../ui/ErrorText';
 import { PaymentButton } from './PaymentButton';
 
 interface PaymentFooterProps {
@@ -18,29 +15,23 @@ interface PaymentFooterProps {
 
 export function PaymentFooter({ payment, rewardOffer }: PaymentFooterProps): ReactElement {
   const { isPhoneLandscape } = useLayout();
-  const isOffline = useAppSelector(selectIsOffline);
 
   return (
-    <>
-      {isOffline && !payment.isSending && (
-        <ErrorText message="Confirming needs the store server." align="center" />
+    <View style={styles.row}>
+      {isPhoneLandscape && rewardOffer && (
+        <Button
+          variant="tinted"
+          size="medium"
+          icon={Gift}
+          label={rewardOffer.actionLabel}
+          disabled={payment.isSending}
+          onPress={rewardOffer.openDialog}
+        />
       )}
-      <View style={styles.row}>
-        {isPhoneLandscape && rewardOffer && (
-          <Button
-            variant="tinted"
-            size="medium"
-            icon={Gift}
-            label={rewardOffer.actionLabel}
-            disabled={payment.isSending}
-            onPress={rewardOffer.openDialog}
-          />
-        )}
-        <View style={styles.mainAction}>
-          <PaymentButton payment={payment} />
-        </View>
+      <View style={styles.mainAction}>
+        <PaymentButton payment={payment} />
       </View>
-    </>
+    </View>
   );
 }
 

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { cartMessagesDismissed, selectCartMessages } from '../../store/slices/cartFeedbackSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { dismissRejection } from '../../store/thunks/tenderThunks';
+import { CartChangedNotice } from '../cart/CartChangedNotice';
 import { Notice } from '../ui/Notice';
 
 /** Why the last attempt was not recorded, and what changed in the order. */
 export function PaymentNotices(): ReactElement {
   const dispatch = useAppDispatch();
-  const messages = useAppSelector(selectCartMessages);
   const rejection = useAppSelector(state => {
     const cart = selectCart(state);
     return cart.status === 'active' ? cart.rejection : null;
@@ -25,14 +24,7 @@ export function PaymentNotices(): ReactElement {
           action={{ label: 'Dismiss', onPress: () => dispatch(dismissRejection()) }}
         />
       )}
-      {messages.length > 0 && (
-        <Notice
-          tone="warning"
-          title="The cart changed"
-          message={messages.join('\n')}
-          action={{ label: 'OK', onPress: () => dispatch(cartMessagesDismissed()) }}
-        />
-      )}
+      <CartChangedNotice />
     </>
   );
 }

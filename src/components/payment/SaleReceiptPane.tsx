@@ -1,18 +1,12 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { buildReceipt } from '../../domain/receipt';
 import type { Sale } from '../../domain/sale';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { selectReceiptProfile } from '../../store/selectors/storeSelectors';
+import { useSaleReceipt } from '../../hooks/useSaleReceipt';
 import { colors } from '../../theme';
 import { ReceiptView } from '../receipt/ReceiptView';
 
 export function SaleReceiptPane({ sale }: { sale: Sale }): ReactElement {
-  const storeProfile = useAppSelector(selectReceiptProfile);
-  const receipt = useMemo(
-    () => buildReceipt({ sale, storeProfile, isCopy: false }),
-    [sale, storeProfile],
-  );
+  const receipt = useSaleReceipt(sale);
   return (
     <View style={styles.pane}>
       <ReceiptView receipt={receipt} />

@@ -5,7 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useLayout } from '../../hooks/useLayout';
 import { selectIsWriteHealthy } from '../../store/slices/appSlice';
 import { selectIsOffline, selectOfflineSince } from '../../store/slices/connectionSlice';
@@ -45,6 +47,13 @@ function Banner({ icon, title, message, children }: BannerProps): ReactElement {
   );
 }
 
+function WriteFailureBanner(): ReactElement {
+  const title = 'This device cannot save';
+  // Covered screens keep their banners mounted.
+  useAnnouncement(useIsScreenFocused() ? title : null);
+  return <Banner icon={HardDrive} title={title} message="Keep the app open and free up storage." />;
+}
+
 /** The red strip under a header, while the server is unreachable or storage writes fail. */
 export function StatusBanner({
   offlineMessage = 'You can build and hold orders, but not take payment.',
@@ -57,13 +66,7 @@ export function StatusBanner({
   const isWriteHealthy = useAppSelector(selectIsWriteHealthy);
 
   if (!isWriteHealthy) {
-    return (
-      <Banner
-        icon={HardDrive}
-        title="This device cannot save"
-        message="Keep the app open and free up some storage space."
-      />
-    );
+    return <WriteFailureBanner />;
   }
   if (!isOffline) {
     return null;

@@ -1,0 +1,26 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { CartLine } from '../../domain/cart';
+import { colors, durationsMs } from '../../theme';
+
+/** Tints its parent, and fades in again at each change of `line`, so that a repeated scan shows. */
+export function LineHighlight({ line }: { line: CartLine }): ReactElement {
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
+
+  useEffect(() => {
+    opacity.set(0);
+    opacity.set(withTiming(1, { duration: durationsMs.long }));
+  }, [line.productId, line.qty, opacity]);
+
+  return <Animated.View style={[styles.highlight, fadeStyle]} />;
+}
+
+const styles = StyleSheet.create({
+  highlight: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: colors.highlight,
+    pointerEvents: 'none',
+  },
+});

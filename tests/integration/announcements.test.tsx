@@ -1,0 +1,45 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { UNKNOWN_BARCODE } from '../../dev/fixtures';
+import { renderSell, TOTE_BARCODE } from '../support/sellSteps';
+import { scanBarcode } from '../support/userActions';
+
+const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+
+beforeEach(() => announce.mockClear());
+
+test('announces a scan that matches no product', async () => {
+  await renderSell();
+
+  scanBarcode(UNKNOWN_BARCODE);
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('No product for barcode 036000291452'));
+});
+
+test('announces that the register is offline', async () => {
+  const { server } = await renderSell({ config: { offlineAfterMs: 1_500 } });
+
+  await server.stop();
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('Offline'));
+});
+
+test('announces that the connection is back', async () => {
+  const { server } = await renderSell();
+  await server.stop();
+  await screen.findByLabelText('Connection: Reconnecting');
+  announce.mockClear();
+
+  await server.start();
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('Online'));
+});
+
+test('announces that the device cannot save', async () => {
+  const { adapters } = await renderSell();
+  adapters.storage.failWrites();
+
+  scanBarcode(TOTE_BARCODE);
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('This device cannot save'));
+});
