@@ -56,6 +56,10 @@ export function PreviewCameraView(props: CameraViewProps): ReactElement {
     }
   }, []);
 
+  if (deviceOptions.camera === 'crash') {
+    throw new Error('PreviewCameraView throws while the camera query parameter is "crash"');
+  }
+
   // The portal keeps the samples clickable whatever the app draws over the camera image.
   return (
     <div className="camera-image" data-torch={isTorchOn}>

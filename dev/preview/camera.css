@@ -10,8 +10,8 @@
 /* One row between the Scanner's header and its frame. */
 .camera-samples {
   position: fixed;
-  top: 68px;
-  left: 0;
+  top: calc(68px + env(safe-area-inset-top));
+  left: env(safe-area-inset-left);
   right: 0;
   display: flex;
   justify-content: safe center;
