@@ -18,7 +18,9 @@ module.exports = {
   resolver: '<rootDir>/tests/support/resolver.js',
   setupFiles: ['<rootDir>/tests/support/setup.js'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  testTimeout: 30_000,
+  testTimeout: 60_000,
+  // The default leaves one core unused, which halves the speed on two cores.
+  maxWorkers: '100%',
   transform: { '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
 };

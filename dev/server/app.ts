@@ -1,6 +1,10 @@
 import cors from '@fastify/cors';
 import { fastify, type FastifyError, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
 import { registerAccessControl } from './access';
 import { ApiError, HttpError } from './errors';
 import { authRoutes } from './routes/auth';
@@ -76,7 +80,13 @@ export function createApp(state: ServerState): FastifyInstance {
 
 export function registerRoutes(app: FastifyInstance, state: ServerState): void {
   registerAccessControl(app, state);
-  for (const plugin of ROUTE_PLUGINS) {
-    app.register(plugin, { prefix: API_PREFIX, state });
-  }
+  // One registration, because under Jest each one spends 10 ms searching the module cache.
+  app.register(
+    async api => {
+      for (const addRoutes of ROUTE_PLUGINS) {
+        await addRoutes(api.withTypeProvider<ZodTypeProvider>(), { state });
+      }
+    },
+    { prefix: API_PREFIX },
+  );
 }

@@ -1,6 +1,7 @@
 import { configure, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
+import { getProductByName } from '../../dev/fixtures';
 import type { FakeServerOptions } from '../../dev/server/fakeServer';
 import { App } from '../../src/App';
 import { setUpRegister, type HeadlessRegister, type RegisterOptions } from './headlessRegister';
@@ -11,6 +12,11 @@ const DEVICES = {
   phone: { deviceType: 'phone', width: 390, height: 844 },
   tablet: { deviceType: 'tablet', width: 1180, height: 820 },
 } as const;
+
+/** A catalog of a few tiles renders several times faster than the whole fixture. */
+const PRODUCTS = ['Canvas Tote Bag', 'Hass Avocado', 'Sourdough Loaf', 'Whole Milk 1 gal'].map(
+  getProductByName,
+);
 
 export interface AppOptions extends Omit<RegisterOptions, 'adapters'> {
   serverOptions?: FakeServerOptions;
@@ -26,6 +32,9 @@ export interface RenderedApp extends TestStore {
   restart(): Promise<void>;
 }
 
+// React's development build captures a stack for every element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 6;
+
 configure({ asyncUtilTimeout: 15_000, concurrentRoot: true });
 
 // Real sockets and timers update the tree at any moment, as on a phone, so act() cannot wrap them.
@@ -35,7 +44,7 @@ beforeEach(() => {
 
 /** Renders the whole App against its own server and printer, and resolves once it has launched. */
 export async function renderApp(options: AppOptions = {}): Promise<RenderedApp> {
-  const testStore = await startTestStore(options.serverOptions);
+  const testStore = await startTestStore({ products: PRODUCTS, ...options.serverOptions });
   const adapters = createFakeAdapters();
   const { deviceType, width, height } = DEVICES[options.device ?? 'phone'];
   adapters.deviceInfo.deviceType = deviceType;

@@ -6,7 +6,7 @@ import { renderApp, type AppOptions, type RenderedApp } from './renderApp';
 export const SEARCH_LABEL = 'Search name, SKU or barcode';
 export const TOTE_BARCODE = TEN_DOLLAR_PRODUCT.barcode[0];
 
-/** A catalog of a few tiles renders several times faster than the whole fixture. */
+/** One product of each kind that Sell treats differently. */
 const PRODUCTS = [
   'Birthday Card',
   'Canvas Tote Bag',
