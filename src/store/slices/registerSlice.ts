@@ -14,7 +14,7 @@ export const registerStateSchema = z.object({
   /** The id of an open request without a known outcome. Retries reuse it. */
   pendingSessionId: idSchema.nullable(),
   /** The register session whose close request may have reached the server, or may still. */
-  closingSessionId: idSchema.nullable().default(null),
+  closingSessionId: idSchema.nullable(),
   /** A cash movement without a known outcome. It is stored before it is sent. */
   pendingMovement: pendingMovementSchema.nullable(),
 });
