@@ -7,6 +7,7 @@ import { cartFeedbackReducer } from './slices/cartFeedbackSlice';
 import { cartsReducer, cartsStateSchema } from './slices/cartsSlice';
 import { catalogReducer, catalogStateSchema } from './slices/catalogSlice';
 import { catalogSyncReducer } from './slices/catalogSyncSlice';
+import { closingReducer } from './slices/closingSlice';
 import { connectionReducer } from './slices/connectionSlice';
 import { pairingReducer, pairingStateSchema } from './slices/pairingSlice';
 import { printerSettingsReducer, printerSettingsStateSchema } from './slices/printerSettingsSlice';
@@ -20,6 +21,7 @@ const PLAIN_REDUCERS = {
   app: appReducer,
   cartFeedback: cartFeedbackReducer,
   catalogSync: catalogSyncReducer,
+  closing: closingReducer,
   connection: connectionReducer,
   printer: printerReducer,
   submission: submissionReducer,

@@ -168,6 +168,17 @@ describe('closing', () => {
     expect(printer.receipts).toHaveLength(1);
   });
 
+  test('drops an unprinted report that the cashier dismisses', async () => {
+    const { printer } = await renderCloseRegister();
+    printer.setFault('paper_out', true);
+    await submitCount('0');
+    await confirmClose();
+
+    await press('Dismiss');
+
+    expect(screen.queryByText('Shift report not printed')).not.toBeOnTheScreen();
+  });
+
   test('says so when the shift report does not arrive', async () => {
     const { server } = await renderCloseRegister();
     const fault = { type: 'drop_request' };

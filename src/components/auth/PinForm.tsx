@@ -17,22 +17,21 @@ export function PinForm({ entry, notice }: PinFormProps): ReactElement {
   const { isPhoneLandscape } = useLayout();
   const isLockedOut = entry.lockoutSeconds > 0;
   const rejection = entry.failure?.code === 'invalid_credentials' ? entry.failure : null;
+  const errorText = <ErrorText message={rejection?.message} align="center" />;
 
   return (
     <>
       <View style={styles.status}>
         {notice}
         {!isLockedOut && (
-          <View style={!isPhoneLandscape && styles.prompt}>
+          <View style={isPhoneLandscape ? styles.promptRow : styles.prompt}>
             {!isPhoneLandscape && (
               <Text variant="subheading" weight="regular" align="center" style={styles.title}>
                 Enter your PIN
               </Text>
             )}
             <PinDots length={entry.digitCount} rejectionCount={entry.rejectionCount} />
-            <View style={!isPhoneLandscape && styles.message}>
-              <ErrorText message={rejection?.message} align="center" />
-            </View>
+            {isPhoneLandscape ? errorText : <View style={styles.message}>{errorText}</View>}
           </View>
         )}
       </View>
@@ -43,8 +42,14 @@ export function PinForm({ entry, notice }: PinFormProps): ReactElement {
 
 // The minimum heights keep the keys in place when a message appears.
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, minHeight: 32 },
+  status: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.md, minHeight: 32 },
   prompt: { gap: spacing.sm },
+  promptRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
   title: { marginBottom: spacing.sm },
   message: { minHeight: typography.caption.lineHeight },
 });

@@ -7,6 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { selectItemCount } from '../../store/selectors/cartSelectors';
 import { selectHasSessionExpired } from '../../store/slices/authSlice';
 import type { Failure } from '../../utils/result';
+import { ClosingNotice } from '../register/ClosingNotice';
 import { Notice } from '../ui/Notice';
 import { LockoutNotice } from './LockoutNotice';
 
@@ -19,7 +20,7 @@ interface SignInNoticeProps {
 }
 
 /** The most pressing thing that a cashier needs to know at Sign-in, if any. */
-export function SignInNotice({ failure, lockoutSeconds }: SignInNoticeProps): ReactElement | null {
+export function SignInNotice({ failure, lockoutSeconds }: SignInNoticeProps): ReactElement {
   const navigation = useAppNavigation();
   const hasSessionExpired = useAppSelector(selectHasSessionExpired);
   const hasCart = useAppSelector(state => selectItemCount(state) > 0);
@@ -51,5 +52,5 @@ export function SignInNotice({ failure, lockoutSeconds }: SignInNoticeProps): Re
       />
     );
   }
-  return null;
+  return <ClosingNotice />;
 }

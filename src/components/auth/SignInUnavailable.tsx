@@ -3,6 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ClosingNotice } from '../register/ClosingNotice';
 import { BannerLayout } from '../ui/BannerLayout';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -46,6 +47,7 @@ export function SignInUnavailable({ reason, ...banner }: SignInUnavailableProps)
         />
       }
     >
+      <ClosingNotice />
       <EmptyState {...APPEARANCES[reason]} />
     </BannerLayout>
   );

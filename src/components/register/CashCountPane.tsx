@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/storeHooks';
 import type { CashCountForm } from '../../hooks/useCashCountForm';
 import { useLayout } from '../../hooks/useLayout';
 import { useMoney } from '../../hooks/useMoney';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { spacing } from '../../theme';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { CenteredHeading } from '../ui/CenteredHeading';
@@ -30,20 +32,27 @@ interface CashCountPaneProps {
 }
 
 function TypedTotal(props: CashCountPaneProps): ReactElement {
-  const { form, icon, title, message, amountLabel, notice } = props;
-  const { isShort } = useLayout();
+  const { form, icon, title, message, amountLabel, notice, quickAmounts } = props;
+  const { isShort, isTablet, isLandscape } = useLayout();
+  const isTabletPortrait = isTablet && !isLandscape;
+  const isOffline = useAppSelector(selectIsOffline);
+  // A short screen has no room for both the heading and the offline banner.
+  const hasHeading = !notice && !(isShort && isOffline);
   const money = useMoney();
   const [firstDenomination] = form.denominations;
 
   return (
     <View style={[styles.summary, isShort && styles.shortSummary]}>
-      {!notice && !isShort && <IconTile icon={icon} size="medium" />}
-      {!notice && <CenteredHeading title={title} message={message} />}
+      {hasHeading && !isShort && (
+        <IconTile icon={icon} size={isTabletPortrait || !quickAmounts ? 'large' : 'medium'} />
+      )}
+      {hasHeading && <CenteredHeading title={title} message={message} />}
       <View style={styles.amount}>
         <AmountDisplay
           label={notice && !isShort ? amountLabel : undefined}
           aria-label={amountLabel}
           amount={money.format(form.total)}
+          size={isTabletPortrait ? 'displayLarge' : 'display'}
           color="secondary"
         />
         {firstDenomination !== undefined && (

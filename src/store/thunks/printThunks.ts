@@ -18,6 +18,7 @@ import {
   selectCart,
   selectIsSaleUnprinted,
 } from '../slices/cartsSlice';
+import { unprintedReportChanged } from '../slices/closingSlice';
 import { printerSettingsSaved } from '../slices/printerSettingsSlice';
 import {
   printerStatusChanged,
@@ -124,6 +125,15 @@ export function printShiftReport(report: ShiftReport): AppThunk<Promise<PrintOut
   return runPrintJob({
     getReceipt: storeProfile => buildShiftReportReceipt({ report, storeProfile }),
   });
+}
+
+/** Keeps a report that fails to print, because the closed register session cannot be reopened. */
+export function printClosingReport(report: ShiftReport): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const { isPrinted, printerStatus } = await dispatch(printShiftReport(report));
+    const hasFailed = !isPrinted && printerStatus !== 'not_set_up';
+    dispatch(unprintedReportChanged(hasFailed ? { report, printerStatus } : null));
+  };
 }
 
 export function pulseDrawer(): AppThunk<Promise<PrintOutcome>> {
