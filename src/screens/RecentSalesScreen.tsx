@@ -1,26 +1,50 @@
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MAX_SALE_QUERY_LENGTH } from '../api/schemas/sales';
-import { SaleList } from '../components/sales/SaleList';
+import { ReceiptSkeleton } from '../components/receipt/ReceiptSkeleton';
 import { SaleDetailPane } from '../components/sales/SaleDetailPane';
+import { SaleList } from '../components/sales/SaleList';
 import { useReceiptLookup } from '../components/sales/useReceiptLookup';
 import { StatusBadges } from '../components/status/StatusBadges';
 import { StatusBanner } from '../components/status/StatusBanner';
-import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
+import { Text } from '../components/ui/Text';
 import { useLayout } from '../hooks/useLayout';
 import { useSaleList } from '../hooks/useSaleList';
 import type { ScreenProps } from '../navigation/types';
 import { colors, sizes, spacing } from '../theme';
+
+interface ReceiptPreviewProps {
+  saleId: string | null;
+  isLoading: boolean;
+}
+
+function ReceiptPreview({ saleId, isLoading }: ReceiptPreviewProps): ReactElement {
+  if (saleId !== null) {
+    return <SaleDetailPane saleId={saleId} />;
+  }
+  return isLoading ? (
+    <ReceiptSkeleton />
+  ) : (
+    <View style={styles.placeholder}>
+      <Text color="textSecondary">The receipt of the selected sale appears here.</Text>
+    </View>
+  );
+}
 
 export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): ReactElement {
   const { isTwoPane } = useLayout();
   const [searchText, setSearchText] = useState('');
   const [selectedSaleId, setSelectedSaleId] = useState<string | null>(null);
   const list = useSaleList(searchText);
+  const shownSaleId = selectedSaleId ?? list.sales?.[0]?.id ?? null;
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    setSelectedSaleId(null);
+  }
 
   const openSale = useCallback(
     (saleId: string) => {
@@ -51,28 +75,21 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
           placeholder="Search or scan a receipt number"
           value={searchText}
           maxLength={MAX_SALE_QUERY_LENGTH}
-          onChangeText={setSearchText}
+          onChangeText={changeSearchText}
           onClear={() => setSearchText('')}
           onSubmitEditing={event => submitSearch(event.nativeEvent.text)}
           containerStyle={styles.search}
         />
         <SaleList
           list={list}
-          selectedSaleId={isTwoPane ? selectedSaleId : null}
+          selectedSaleId={isTwoPane ? shownSaleId : null}
           onOpen={openSale}
           onClearSearch={() => setSearchText('')}
         />
       </View>
       {isTwoPane && (
         <View style={styles.receiptPane}>
-          {selectedSaleId !== null && <SaleDetailPane saleId={selectedSaleId} />}
-          {selectedSaleId === null && Boolean(list.sales?.length) && (
-            <EmptyState
-              icon={ReceiptText}
-              title="Choose a sale"
-              message="Its receipt appears here, ready to print."
-            />
-          )}
+          <ReceiptPreview saleId={shownSaleId} isLoading={list.sales === null && !list.error} />
         </View>
       )}
     </Screen>
@@ -83,5 +100,6 @@ const styles = StyleSheet.create({
   panes: { flexDirection: 'row', justifyContent: 'center' },
   listPane: { flex: 1, maxWidth: sizes.contentMaxWidth + 2 * spacing.lg },
   search: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
-  receiptPane: { flex: 1, backgroundColor: colors.neutralSurface },
+  receiptPane: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.inputBorder },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -196,6 +196,12 @@ describe('a receipt', () => {
     expect(await screen.findByText(/^The printer is out of paper/)).toBeOnTheScreen();
   });
 
+  test('shows the newest sale without a tap on a tablet', async () => {
+    await renderSeededSales(2, { device: 'tablet' });
+
+    expect(await screen.findByLabelText('Sale: #1002')).toBeOnTheScreen();
+  });
+
   test('opens beside the list on a tablet', async () => {
     await renderSeededSales(2, { device: 'tablet' });
 
