@@ -29,7 +29,7 @@ export function CashDrawerScreen({ navigation }: ScreenProps<'CashDrawer'>): Rea
   return (
     <Screen
       header={<Header title="Cash drawer" onBack={navigation.goBack} trailing={<StatusBadges />} />}
-      banner={<StatusBanner />}
+      banner={<StatusBanner offlineMessage="Recording needs the store server." />}
     >
       {pendingMovement && isFocused ? (
         <PendingMovementCard request={pendingMovement.request} isOffline={isOffline} />

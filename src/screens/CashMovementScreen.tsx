@@ -1,5 +1,4 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ManagerApprovalDialog } from '../components/auth/ManagerApprovalDialog';
 import { MOVEMENT_APPEARANCES } from '../components/cashDrawer/movementAppearances';
 import { MovementFields } from '../components/cashDrawer/MovementFields';
@@ -7,7 +6,6 @@ import { reportRecordedMovement } from '../components/cashDrawer/reportRecordedM
 import { StatusBadges } from '../components/status/StatusBadges';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Button } from '../components/ui/Button';
-import { ConfirmDialog } from '../components/ui/ConfirmDialog';
 import { ErrorText } from '../components/ui/ErrorText';
 import { Header } from '../components/ui/Header';
 import { KeypadLayout } from '../components/ui/KeypadLayout';
@@ -18,6 +16,7 @@ import { hasAmount } from '../domain/cashMovementForm';
 import { useAppSelector } from '../hooks/storeHooks';
 import { useCashMovementForm } from '../hooks/useCashMovementForm';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import { DiscardChangesGuard } from '../navigation/DiscardChangesGuard';
 import type { ScreenProps } from '../navigation/types';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 
@@ -33,13 +32,6 @@ export function CashMovementScreen({
     onRecorded: reportRecordedMovement,
     onRegisterClosed: showFailure,
   });
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(form.isDirty && !form.isFinished, ({ data }) => {
-    if (!form.isBusy) {
-      setLeaveAction(data.action);
-    }
-  });
 
   useEffect(() => {
     if (form.isFinished && isFocused) {
@@ -51,7 +43,7 @@ export function CashMovementScreen({
     <Screen
       layout="full"
       header={<Header title={title} onBack={navigation.goBack} trailing={<StatusBadges />} />}
-      banner={<StatusBanner />}
+      banner={<StatusBanner offlineMessage="Recording needs the store server." />}
     >
       <KeypadLayout
         onKeyPress={hasAmount(type) ? form.pressAmountKey : undefined}
@@ -71,16 +63,12 @@ export function CashMovementScreen({
         <MovementFields type={type} control={form.control} disabled={form.isBusy} />
       </KeypadLayout>
       {form.approval && <ManagerApprovalDialog subject={title} {...form.approval} />}
-      {leaveAction && (
-        <ConfirmDialog
-          title="Discard this entry?"
-          message="It has not been recorded."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={() => navigation.dispatch(leaveAction)}
-          onCancel={() => setLeaveAction(null)}
-        />
-      )}
+      <DiscardChangesGuard
+        hasChanges={form.isDirty && !form.isFinished}
+        isSaving={form.isBusy}
+        title="Discard this entry?"
+        message="It has not been recorded."
+      />
     </Screen>
   );
 }

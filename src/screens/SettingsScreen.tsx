@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
-import { DiscardChangesGuard } from '../components/settings/DiscardChangesGuard';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Columns, TWO_COLUMN_MAX_WIDTH } from '../components/layout/Columns';
 import { PrinterSection } from '../components/settings/PrinterSection';
 import { ServerSection } from '../components/settings/ServerSection';
 import { StatusBanner } from '../components/status/StatusBanner';
@@ -13,12 +13,15 @@ import type { PrinterConfig } from '../domain/printerConfig';
 import { getPrinterFormValues } from '../domain/setupForms';
 import { useAppDispatch } from '../hooks/storeHooks';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useLayout } from '../hooks/useLayout';
 import { usePrinterForm } from '../hooks/usePrinterForm';
+import { DiscardChangesGuard } from '../navigation/DiscardChangesGuard';
 import type { ScreenProps } from '../navigation/types';
 import { savePrinterSettings } from '../store/thunks/printThunks';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();
+  const { isLandscape } = useLayout();
   const form = usePrinterForm();
   const saving = useAsyncAction(async (printerConfig: PrinterConfig) => {
     Keyboard.dismiss();
@@ -34,6 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     <Screen
       header={<Header title="Settings" onBack={navigation.goBack} />}
       banner={<StatusBanner offlineMessage="You can still change the printer settings." />}
+      contentStyle={isLandscape && styles.wide}
       footer={
         <>
           <ErrorText message={saving.failure?.message} align="center" />
@@ -45,9 +49,19 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         </>
       }
     >
-      <PrinterSection form={form} />
-      <ServerSection />
-      <DiscardChangesGuard hasChanges={form.formState.isDirty} />
+      <Columns
+        isSideBySide={isLandscape}
+        first={<PrinterSection form={form} />}
+        second={<ServerSection />}
+      />
+      <DiscardChangesGuard
+        hasChanges={form.formState.isDirty}
+        isSaving={saving.isBusy}
+        title="Discard your changes?"
+        message="The printer settings are not saved yet."
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ wide: { maxWidth: TWO_COLUMN_MAX_WIDTH } });

@@ -78,7 +78,7 @@ describe('the printer form', () => {
     await press('58 mm', 'radio');
     await press('Back');
 
-    await press('Discard changes');
+    await press('Discard');
 
     expect(await screen.findByText('Hello, Dana')).toBeOnTheScreen();
   });

@@ -23,6 +23,7 @@ interface MovementActionsProps {
 export function MovementActions({ disabled, onSelect }: MovementActionsProps): ReactElement {
   const isManager = useAppSelector(selectIsManager);
   const { isPhoneLandscape } = useLayout();
+  const textAlign = isPhoneLandscape ? undefined : 'center';
   return (
     <View style={styles.row}>
       {cashMovementSchema.shape.type.options.map(type => (
@@ -39,12 +40,12 @@ export function MovementActions({ disabled, onSelect }: MovementActionsProps): R
             size="small"
           />
           <View>
-            <Text weight="semibold" color={disabled ? 'textSecondary' : 'text'} align="center">
+            <Text weight="medium" color={disabled ? 'textSecondary' : 'text'} align={textAlign}>
               {CASH_MOVEMENT_LABELS[type]}
             </Text>
-            {!isManager && requiresManager(type) && (
-              <Text variant="caption" color="textSecondary" align="center">
-                Manager PIN
+            {!isManager && (
+              <Text variant="caption" color="textSecondary" align={textAlign}>
+                {requiresManager(type) ? 'Manager PIN' : 'No PIN'}
               </Text>
             )}
           </View>
@@ -67,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  lowTile: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.sm },
+  lowTile: { flexDirection: 'row', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

@@ -11,8 +11,8 @@ import { Card } from '../ui/Card';
 import { CenteredHeading } from '../ui/CenteredHeading';
 import { ChoiceButtons } from '../ui/ChoiceButtons';
 import { ControlledTextField } from '../ui/ControlledTextField';
-import { EmptyState } from '../ui/EmptyState';
 import { ErrorText } from '../ui/ErrorText';
+import { IconTile } from '../ui/IconTile';
 import { MOVEMENT_APPEARANCES } from './movementAppearances';
 
 const PROMPTS: Record<CashMovementType, { title: string; message: string }> = {
@@ -29,61 +29,65 @@ interface MovementFieldsProps {
 
 export function MovementFields({ type, control, disabled }: MovementFieldsProps): ReactElement {
   const money = useMoney();
-  const { isShort, isPhoneLandscape } = useLayout();
+  const { isShort, isPhoneLandscape, isTablet, isLandscape } = useLayout();
+  const isTabletPortrait = isTablet && !isLandscape;
   const amount = useController({ control, name: 'amount' });
   const reason = useController({ control, name: 'reason' });
   const { icon, tone } = MOVEMENT_APPEARANCES[type];
-  const hasPrompt = hasAmount(type) ? !isShort : !isPhoneLandscape;
-  const amountView = hasAmount(type) && (
-    <View style={styles.amount}>
-      <AmountDisplay
-        aria-label="Amount"
-        amount={money.format(amount.field.value)}
-        color="secondary"
+  const reasonCard = (
+    <Card style={styles.card}>
+      <ChoiceButtons
+        label="Common reasons"
+        options={QUICK_REASONS[type].map(text => ({ value: text, label: text }))}
+        value={reason.field.value}
+        onChange={reason.field.onChange}
+        disabled={disabled}
       />
-      <ErrorText message={amount.fieldState.error?.message} align="center" />
-    </View>
+      <ControlledTextField
+        control={control}
+        name="reason"
+        label="Reason"
+        autoCapitalize="sentences"
+        returnKeyType="done"
+        editable={!disabled}
+      />
+    </Card>
   );
 
+  if (!hasAmount(type)) {
+    return (
+      <View style={[styles.summary, !isPhoneLandscape && styles.spacious]}>
+        {!isPhoneLandscape && <IconTile icon={icon} tone={tone} size="large" />}
+        <CenteredHeading {...PROMPTS[type]} />
+        {reasonCard}
+      </View>
+    );
+  }
   return (
     <>
-      {hasPrompt ? (
-        <EmptyState
-          icon={icon}
-          tone={tone}
-          iconSize="small"
-          {...PROMPTS[type]}
-          style={styles.prompt}
-        >
-          {amountView}
-        </EmptyState>
-      ) : (
-        <View style={styles.summary}>{amountView || <CenteredHeading {...PROMPTS[type]} />}</View>
-      )}
-      <Card style={styles.card}>
-        <ChoiceButtons
-          label="Common reasons"
-          options={QUICK_REASONS[type].map(text => ({ value: text, label: text }))}
-          value={reason.field.value}
-          onChange={reason.field.onChange}
-          disabled={disabled}
-        />
-        <ControlledTextField
-          control={control}
-          name="reason"
-          label="Reason"
-          autoCapitalize="sentences"
-          returnKeyType="done"
-          editable={!disabled}
-        />
-      </Card>
+      <View style={styles.summary}>
+        {!isShort && (
+          <IconTile icon={icon} tone={tone} size={isTabletPortrait ? 'large' : 'small'} />
+        )}
+        {!isShort && <CenteredHeading {...PROMPTS[type]} />}
+        <View style={styles.amount}>
+          <AmountDisplay
+            aria-label="Amount"
+            amount={money.format(amount.field.value)}
+            size={isTabletPortrait ? 'displayLarge' : 'display'}
+            color="secondary"
+          />
+          <ErrorText message={amount.fieldState.error?.message} align="center" />
+        </View>
+      </View>
+      {reasonCard}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  prompt: { gap: spacing.sm, padding: 0 },
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  spacious: { gap: spacing.lg },
   amount: { alignSelf: 'stretch' },
-  card: { padding: spacing.md },
+  card: { alignSelf: 'stretch', padding: spacing.md },
 });

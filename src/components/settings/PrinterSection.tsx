@@ -81,14 +81,6 @@ export function PrinterSection({ form }: { form: PrinterForm }): ReactElement {
           onValueChange={autoOpenDrawer.onChange}
           style={styles.toggle}
         />
-        <Button
-          variant="tinted"
-          size="small"
-          icon={Printer}
-          label="Test print"
-          busy={testPrint.isBusy}
-          onPress={form.handleSubmit(printerConfig => testPrint.run(printerConfig))}
-        />
         {testPrint.failure && (
           <Notice
             tone="warning"
@@ -97,6 +89,14 @@ export function PrinterSection({ form }: { form: PrinterForm }): ReactElement {
             message={testPrint.failure.message}
           />
         )}
+        <Button
+          variant="tinted"
+          size="small"
+          icon={Printer}
+          label="Test print"
+          busy={testPrint.isBusy}
+          onPress={form.handleSubmit(printerConfig => testPrint.run(printerConfig))}
+        />
       </Card>
     </>
   );

@@ -13,6 +13,7 @@ import { selectServerPairing } from '../../store/slices/pairingSlice';
 import { selectProductCount } from '../../store/slices/productsSlice';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
+import { truncateText } from '../../utils/truncateText';
 import { ConnectionBadge } from '../status/ConnectionBadge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -34,7 +35,7 @@ export function ServerSection(): ReactElement {
     <>
       <SectionHeading title="Store server" trailing={<ConnectionBadge />} />
       <Card>
-        <SummaryRow label="Store" value={storeName} />
+        <SummaryRow label="Store" value={truncateText(storeName)} />
         {server && <SummaryRow label="Address" value={`${server.host}:${server.port}`} />}
         <SummaryRow label="Catalog" value={formatCount(productCount, 'product')} />
         <SummaryRow label="Last sync" value={syncedAt ? formatDayAndTime(syncedAt) : 'Not yet'} />

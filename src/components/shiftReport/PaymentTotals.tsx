@@ -6,9 +6,9 @@ import type { ShiftReport } from '../../domain/shiftReport';
 import { getCashSales } from '../../domain/shiftReportReceipt';
 import { useMoney } from '../../hooks/useMoney';
 import { colors, radii, spacing } from '../../theme';
-import { AmountDisplay } from '../ui/AmountDisplay';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
+import { SummaryRow } from '../ui/SummaryRow';
 
 /** The cash and card totals, above a bar that shows their shares. */
 export function PaymentTotals({ report }: { report: ShiftReport }): ReactElement {
@@ -26,20 +26,14 @@ export function PaymentTotals({ report }: { report: ShiftReport }): ReactElement
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        {payments.map(({ label, icon, tone, total }) => (
-          <View key={label} style={[styles.row, styles.fill]}>
-            <IconTile icon={icon} tone={tone} />
-            <AmountDisplay
-              label={label}
-              amount={money.format(total)}
-              size="title"
-              align="left"
-              style={styles.fill}
-            />
+      {payments.map(({ label, icon, tone, total }) => (
+        <View key={label} style={styles.row}>
+          <IconTile icon={icon} tone={tone} />
+          <View style={styles.fill}>
+            <SummaryRow variant="emphasized" label={label} value={money.format(total)} />
           </View>
-        ))}
-      </View>
+        </View>
+      ))}
       <View style={styles.bar}>
         {payments.map(({ label, color, total }) => (
           <View key={label} style={{ flexGrow: total, backgroundColor: colors[color] }} />
@@ -51,7 +45,7 @@ export function PaymentTotals({ report }: { report: ShiftReport }): ReactElement
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
   bar: {
     flexDirection: 'row',

@@ -22,7 +22,7 @@ export function SalesHighlight({ report }: { report: ShiftReport }): ReactElemen
           color="textInverse"
           align="left"
         />
-        <Text variant="caption" color="textInverseSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textInverseSecondary" numberOfLines={1}>
           Opened {formatDayAndTime(report.openedAt)} by {report.cashierName}
         </Text>
       </View>
@@ -31,5 +31,11 @@ export function SalesHighlight({ report }: { report: ShiftReport }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', padding: spacing.lg, borderRadius: radii.card },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    padding: spacing.lg,
+    borderRadius: radii.card,
+  },
 });

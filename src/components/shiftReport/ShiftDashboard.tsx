@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatRate } from '../../domain/money';
 import type { ShiftReport } from '../../domain/shiftReport';
@@ -8,8 +8,9 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useLayout } from '../../hooks/useLayout';
 import { useMoney } from '../../hooks/useMoney';
 import { selectStoreProfile } from '../../store/slices/catalogSlice';
-import { radii, spacing } from '../../theme';
+import { radii } from '../../theme';
 import { MovementList } from '../cashDrawer/MovementList';
+import { Columns, TWO_COLUMN_MAX_WIDTH } from '../layout/Columns';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { ScrollArea } from '../ui/ScrollArea';
@@ -21,30 +22,25 @@ import { PaymentTotals } from './PaymentTotals';
 import { SalesHighlight } from './SalesHighlight';
 
 const TWO_COLUMN_MIN_WIDTH = 720;
-const TWO_COLUMN_MAX_WIDTH = 1040;
 
-function Columns({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
-  const hasTwoColumns = useLayout().width >= TWO_COLUMN_MIN_WIDTH;
-  const columnStyle = [styles.column, hasTwoColumns && styles.fill];
-  return (
-    <ScrollArea contentStyle={hasTwoColumns && styles.row}>
-      <View style={columnStyle}>{first}</View>
-      <View style={columnStyle}>{second}</View>
-    </ScrollArea>
-  );
+function useHasTwoColumns(): boolean {
+  return useLayout().width >= TWO_COLUMN_MIN_WIDTH;
 }
 
 export function ShiftDashboardSkeleton(): ReactElement {
+  const hasTwoColumns = useHasTwoColumns();
   return (
     <View accessible role="progressbar" aria-label="Loading shift report" style={styles.fill}>
-      <Columns
-        first={[126, 104, 200].map(height => (
-          <Skeleton key={height} height={height} radius={radii.card} />
+      <ScrollArea contentStyle={hasTwoColumns && styles.wide}>
+        {[146, 220].map(height => (
+          <Columns
+            key={height}
+            isSideBySide={hasTwoColumns}
+            first={<Skeleton height={height} radius={radii.card} />}
+            second={<Skeleton height={height} radius={radii.card} />}
+          />
         ))}
-        second={[220, 140].map(height => (
-          <Skeleton key={height} height={height} radius={radii.card} />
-        ))}
-      />
+      </ScrollArea>
     </View>
   );
 }
@@ -66,13 +62,12 @@ function MovementSection({ movements }: Pick<ShiftReport, 'movements'>): ReactEl
 
 export function ShiftDashboard({ report }: { report: ShiftReport }): ReactElement {
   const { format } = useMoney();
+  const hasTwoColumns = useHasTwoColumns();
   const hasMovements = useAppSelector(state =>
     hasFeature(selectStoreProfile(state), 'cash_movements'),
   );
   const sales = (
     <>
-      <SalesHighlight report={report} />
-      <PaymentTotals report={report} />
       <SectionHeading title="Sales" />
       <Card>
         <SummaryRow label="Gross sales" value={format(report.subtotal)} />
@@ -106,14 +101,23 @@ export function ShiftDashboard({ report }: { report: ShiftReport }): ReactElemen
           valueColor="secondary"
         />
       </Card>
-      {hasMovements && <MovementSection movements={report.movements} />}
     </>
   );
-  return <Columns first={sales} second={drawer} />;
+
+  return (
+    <ScrollArea contentStyle={hasTwoColumns && styles.wide}>
+      <Columns
+        isSideBySide={hasTwoColumns}
+        first={<SalesHighlight report={report} />}
+        second={<PaymentTotals report={report} />}
+      />
+      <Columns isSideBySide={hasTwoColumns} first={sales} second={drawer} />
+      {hasMovements && <MovementSection movements={report.movements} />}
+    </ScrollArea>
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.lg, maxWidth: TWO_COLUMN_MAX_WIDTH },
-  column: { gap: spacing.md },
+  wide: { maxWidth: TWO_COLUMN_MAX_WIDTH },
   fill: { flex: 1 },
 });
