@@ -4,7 +4,7 @@ import { quoteHeldCartTitle, summarizeHeldCart } from './heldCartSummary';
 const HELD_CART = {
   label: 'Table 4',
   lines: [],
-  cashierName: 'Sam',
+  cashierName: 'Sam Rivera',
   updatedAt: new Date(2020, 0, 4, 14, 38).toISOString(),
 };
 
@@ -24,6 +24,12 @@ test('lists the time, the cashier and the customer', () => {
   const summary = summarizeHeldCart({ ...HELD_CART, customerName: 'Maya Okafor' });
 
   expect(summary.details).toBe('Jan 4, 2:38 PM · Sam · Maya Okafor');
+});
+
+test('leaves out a customer who is already the title', () => {
+  const summary = summarizeHeldCart({ ...HELD_CART, label: null, customerName: 'Maya Okafor' });
+
+  expect(summary.details).toBe('Jan 4, 2:38 PM · Sam');
 });
 
 test('titles a cart without a label or customer by its time', () => {

@@ -1,6 +1,7 @@
 import { formatDayAndTime, formatTime } from '../utils/formatTime';
 import { truncateText } from '../utils/truncateText';
 import type { HeldCart } from './cart';
+import { getFirstName } from './getFirstName';
 
 const NAMED_LINE_COUNT = 2;
 
@@ -9,7 +10,7 @@ interface HeldCartSummary {
   /** "2 × Cold Brew Coffee, Sourdough Loaf" */
   lineNames: string;
   unnamedLineCount: number;
-  /** "2:38 PM · Sam Rivera · Maya Okafor" */
+  /** "2:38 PM · Sam · Maya Okafor" */
   details: string;
 }
 
@@ -23,13 +24,15 @@ export function quoteHeldCartTitle(cart: HeldCart): string {
 
 export function summarizeHeldCart(cart: HeldCart): HeldCartSummary {
   const namedLines = cart.lines.slice(0, NAMED_LINE_COUNT);
+  const title = getHeldCartTitle(cart);
+  const customerName = cart.customerName === title ? null : cart.customerName;
   return {
-    title: getHeldCartTitle(cart),
+    title,
     lineNames: namedLines
       .map(({ qty, nameSnapshot }) => (qty > 1 ? `${qty} × ${nameSnapshot}` : nameSnapshot))
       .join(', '),
     unnamedLineCount: cart.lines.length - namedLines.length,
-    details: [formatDayAndTime(cart.updatedAt), cart.cashierName, cart.customerName]
+    details: [formatDayAndTime(cart.updatedAt), getFirstName(cart.cashierName), customerName]
       .filter(Boolean)
       .join(' · '),
   };

@@ -7,6 +7,7 @@ import { useAttachedCustomer } from '../../hooks/useAttachedCustomer';
 import { useLayout } from '../../hooks/useLayout';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { spacing } from '../../theme';
+import { Columns } from '../layout/Columns';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeading } from '../ui/SectionHeading';
 import { LoyaltyCard } from './LoyaltyCard';
@@ -20,15 +21,16 @@ export function CustomerDetails(): ReactElement {
 
   if (attached) {
     return (
-      <View style={[styles.details, isPhoneLandscape && styles.columns]}>
-        <View style={isPhoneLandscape && styles.column}>
-          <LoyaltyCard attached={attached} />
-        </View>
-        <View style={[styles.rewards, isPhoneLandscape && styles.column]}>
-          {!isPhoneLandscape && <SectionHeading title="Rewards" />}
-          <RewardList attached={attached} />
-        </View>
-      </View>
+      <Columns
+        isSideBySide={isPhoneLandscape}
+        first={<LoyaltyCard attached={attached} />}
+        second={
+          <View style={styles.rewards}>
+            {!isPhoneLandscape && <SectionHeading title="Rewards" />}
+            <RewardList attached={attached} />
+          </View>
+        }
+      />
     );
   }
   return isOffline ? (
@@ -48,8 +50,5 @@ export function CustomerDetails(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: spacing.lg },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
   rewards: { gap: spacing.sm },
 });

@@ -1,12 +1,14 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_CUSTOMER_QUERY_LENGTH } from '../../api/schemas/customers';
 import type { Customer } from '../../domain/customer';
 import { formatPhoneAndCard } from '../../domain/customerCard';
 import { formatCount } from '../../domain/formatCount';
+import { formatInteger } from '../../domain/money';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCustomerSearch } from '../../hooks/useCustomerSearch';
+import { useLayout } from '../../hooks/useLayout';
 import { RequestErrorState } from '../status/RequestErrorState';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
@@ -19,6 +21,24 @@ import { Text } from '../ui/Text';
 
 /** Bounds the render time of a keystroke, whatever the server returns. */
 const MAX_ROW_COUNT = 25;
+
+/** In a narrower row, a badge would make the phone and card numbers wrap. */
+const BADGE_MIN_WINDOW_WIDTH = 430;
+
+function PointsBalance({ points }: { points: number }): ReactElement {
+  return useLayout().width >= BADGE_MIN_WINDOW_WIDTH ? (
+    <StatusBadge tone="info" label={formatCount(points, 'point')} />
+  ) : (
+    <View>
+      <Text weight="semibold" color="secondary" align="right">
+        {formatInteger(points)}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="right">
+        {points === 1 ? 'point' : 'points'}
+      </Text>
+    </View>
+  );
+}
 
 interface CustomerListProps {
   customers: Customer[];
@@ -41,7 +61,7 @@ function CustomerList({ customers, isStale, onSelect }: CustomerListProps): Reac
               subtitle={contact}
               aria-label={[customer.name, contact, points].filter(Boolean).join(', ')}
               leading={<Avatar name={customer.name} />}
-              trailing={<StatusBadge tone="info" label={points} />}
+              trailing={<PointsBalance points={customer.loyaltyPoints} />}
               disabled={isStale}
               onPress={() => onSelect(customer)}
             />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PricingRule } from '../../domain/pricingRule';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useLayout } from '../../hooks/useLayout';
 import { selectPricingRules, selectStoreProfile } from '../../store/slices/catalogSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { spacing } from '../../theme';
@@ -14,8 +15,9 @@ import { SkeletonList } from '../ui/Skeleton';
 import { RuleRow } from './RuleRow';
 
 function RuleGroup({ title, rules }: { title: string; rules: PricingRule[] }): ReactElement | null {
+  const { isPhoneLandscape } = useLayout();
   return rules.length === 0 ? null : (
-    <View style={styles.group}>
+    <View style={[styles.group, isPhoneLandscape && styles.fill]}>
       <SectionHeading title={title} />
       <Card variant="list">
         {rules.map(rule => (
@@ -31,6 +33,7 @@ export function RuleList(): ReactElement {
   const rules = useAppSelector(selectPricingRules).filter(rule => rule.active);
   const hasCatalog = useAppSelector(state => selectStoreProfile(state) !== null);
   const isOffline = useAppSelector(selectIsOffline);
+  const { isPhoneLandscape } = useLayout();
 
   if (!hasCatalog) {
     return isOffline ? (
@@ -49,16 +52,21 @@ export function RuleList(): ReactElement {
       <EmptyState
         icon={BadgePercent}
         title="No discounts or fees"
-        message="A manager can set them up on the store server."
+        message="A manager can set them up on the admin server."
       />
     );
   }
   return (
-    <>
+    <View style={[styles.groups, isPhoneLandscape && styles.row]}>
       <RuleGroup title="Discounts" rules={rules.filter(({ kind }) => kind === 'discount')} />
       <RuleGroup title="Fees" rules={rules.filter(({ kind }) => kind !== 'discount')} />
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  groups: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  group: { gap: spacing.sm },
+  fill: { flex: 1 },
+});
