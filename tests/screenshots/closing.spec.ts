@@ -1,19 +1,22 @@
 import type { Page } from '@playwright/test';
 import { MANAGER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { pressButton, pressDigits, startShift } from '../e2e/support/flows';
+import type { FakeServer } from '../../dev/server/fakeServer';
+import {
+  openMenuItem,
+  pressButton,
+  pressDigits,
+  startShift,
+  waitForText,
+} from '../e2e/support/flows';
 import { scanBarcode } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
+import { lengthenStaffNames, LONG_NAME, rewriteResponses } from './support/serverResponses';
 
-async function startShiftWithCart(page: Page, server, query = ''): Promise<void> {
+async function startShiftWithCart(page: Page, server: FakeServer, query = ''): Promise<void> {
   await startShift(page, server, { login: MANAGER, query: `?pressGuardMs=0${query}` });
   await expect(page.getByLabel('Barcode scanner input')).toBeFocused();
   await scanBarcode(page, TEN_DOLLAR_PRODUCT.sku);
   await expect(page.getByRole('button', { name: 'Pay $11.00' })).toBeVisible();
-}
-
-async function openMenuItem(page: Page, name: string): Promise<void> {
-  await pressButton(page, 'Menu');
-  await pressButton(page, name);
 }
 
 test('settings', async ({ page, server, printer, capture }) => {
@@ -82,4 +85,57 @@ test('closing', async ({ page, server, printer, capture, allowNetworkFailures })
   await pressButton(page, 'Close register');
   await expect(page.getByRole('button', { name: 'Print again' })).toBeVisible();
   await capture('close-report-not-printed');
+
+  printer.setFault('paper_out', false);
+  await pressButton(page, 'Print again');
+  await expect(page.getByText('Shift report not printed')).toBeHidden();
+  await capture('close-done');
+});
+
+test('closing blockers', async ({ page, server, capture, allowNetworkFailures }) => {
+  allowNetworkFailures();
+  await startShiftWithCart(page, server, '&retryWindowMs=0');
+  server.addFault({
+    path: '/cash-movements/:id',
+    fault: { type: 'drop_request' },
+    count: Infinity,
+  });
+  await openMenuItem(page, 'Cash drawer');
+  await pressButton(page, 'Cash in');
+  await pressDigits(page, '5');
+  await page.getByRole('radio', { name: 'From safe' }).click();
+  await pressButton(page, 'Record cash in');
+  await waitForText(page, 'Cash in not confirmed');
+  await pressButton(page, 'Back');
+  await openMenuItem(page, 'Close register');
+  await capture('close-blocked-by-movement');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Pay $11.00');
+  await page.getByRole('radio', { name: 'Split' }).click();
+  await pressDigits(page, '500');
+  await pressButton(page, /^Add \$5\.00/);
+  await pressButton(page, 'Back');
+  await openMenuItem(page, 'Close register');
+  await capture('close-blocked-by-payment');
+});
+
+test('long names and a skipped product', async ({ page, server, capture }) => {
+  server.updateStoreProfile({ name: LONG_NAME });
+  await rewriteResponses(page, server, body =>
+    lengthenStaffNames(body).replace('"Sourdough Loaf"', 'null'),
+  );
+  await startShift(page, server, { login: MANAGER });
+  await openMenuItem(page, 'Settings');
+  await waitForText(page, '1 product skipped');
+  await page.getByRole('button', { name: 'Unpair this device' }).scrollIntoViewIfNeeded();
+  await capture('settings-skipped-products');
+  await pressButton(page, 'Back');
+
+  await openMenuItem(page, 'Close register');
+  await pressButton(page, 'Continue');
+  await waitForText(page, 'Drawer is short');
+  await page.getByText('Card payments').scrollIntoViewIfNeeded();
+  await capture('close-review-short');
+  await page.unrouteAll({ behavior: 'wait' });
 });

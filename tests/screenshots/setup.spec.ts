@@ -1,6 +1,15 @@
 import { CASHIER, EXPIRED_PAIRING_CODE } from '../../dev/fixtures';
-import { pairDevice, pressButton, pressDigits, signIn } from '../e2e/support/flows';
+import { startFakeServer } from '../../dev/server/fakeServer';
+import {
+  pairDevice,
+  pressButton,
+  pressDigits,
+  signIn,
+  startShift,
+  waitForText,
+} from '../e2e/support/flows';
 import { expect, test } from './support/fixtures';
+import { lengthenStaffNames, rewriteResponses } from './support/serverResponses';
 
 test('pairing', async ({ page, server, capture, allowNetworkFailures }) => {
   allowNetworkFailures();
@@ -23,6 +32,27 @@ test('pairing', async ({ page, server, capture, allowNetworkFailures }) => {
   await pressButton(page, 'Pair device');
   await expect(page.getByText('Server not found')).toBeVisible();
   await capture('pairing-server-not-found');
+
+  await page.goto('/?retryMaxDelayMs=0&network=cellular');
+  await pairDevice(page, server);
+  await waitForText(page, 'Not on store Wi-Fi');
+  await capture('pairing-not-on-wifi');
+});
+
+test('pairing with another server', async ({ page, server, capture, allowNetworkFailures }) => {
+  allowNetworkFailures();
+  await startShift(page, server, { query: '?healthIntervalMs=300' });
+  await server.stop();
+  const otherServer = await startFakeServer({ port: server.port });
+  try {
+    await waitForText(page, 'This device is no longer paired');
+    await pressButton(page, 'Pair again');
+    await pairDevice(page, otherServer);
+    await waitForText(page, 'Switch to a different server?');
+    await capture('pairing-different-server');
+  } finally {
+    await otherServer.stop();
+  }
 });
 
 test('sign-in', async ({ page, server, capture, allowNetworkFailures }) => {
@@ -75,7 +105,11 @@ test.describe('with a long store name', () => {
     await expect(page.getByText('Your sign-in expired')).toBeVisible();
     await capture('sign-in-expired');
 
+    await rewriteResponses(page, server, lengthenStaffNames);
     await signIn(page);
+    await pressDigits(page, '99999999');
+    await capture('open-long');
+    await page.unrouteAll({ behavior: 'wait' });
     await pressButton(page, 'Count notes and coins');
     await pressDigits(page, '1204');
     await page.getByRole('radio', { name: /^\$0\.25,/ }).click();

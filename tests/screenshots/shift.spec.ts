@@ -1,27 +1,24 @@
 import type { Page } from '@playwright/test';
-import { MANAGER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { pressButton, pressDigits, startShift } from '../e2e/support/flows';
+import { CUSTOMERS, MANAGER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import {
+  openMenuItem,
+  pressButton,
+  pressDigits,
+  startShift,
+  waitForText,
+} from '../e2e/support/flows';
 import { scanBarcode } from '../e2e/support/scanBarcode';
-import { expect, test } from './support/fixtures';
+import { test } from './support/fixtures';
+import {
+  DELAY,
+  lengthenStaffNames,
+  LONG_NAME,
+  REJECTION,
+  rewriteResponses,
+} from './support/serverResponses';
 
 const QUERY = '?pressGuardMs=0&retryWindowMs=300&healthIntervalMs=500&offlineAfterMs=3000';
 const LONG_TEXT = 'Refund to the neighboring bakery for the shared window cleaning in December';
-const REJECTION = {
-  type: 'reject',
-  status: 400,
-  code: 'maintenance',
-  message: 'The server is making a backup. Try again in a minute.',
-} as const;
-const DELAY = { type: 'delay', delayMs: 3_000 } as const;
-
-async function openMenuItem(page: Page, name: string): Promise<void> {
-  await pressButton(page, 'Menu');
-  await pressButton(page, name);
-}
-
-async function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-}
 
 async function sellToteBag(page: Page): Promise<void> {
   await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0] ?? '');
@@ -55,9 +52,11 @@ test('recent sales', async ({ page, server, printer, allowNetworkFailures, captu
   await waitForText(page, REJECTION.message);
   await capture('recent-sales-error');
   await pressButton(page, 'Try again');
+  await pressButton(page, 'Clear search');
+  await waitForText(page, '#5999');
 
   server.addFault({ path: '/sales/:id', fault: DELAY });
-  await pressButton(page, /^Sale 6000,/);
+  await pressButton(page, /^Sale 5999,/);
   await capture('sale-loading');
   await waitForText(page, 'Print copy');
   await capture('sale');
@@ -65,6 +64,20 @@ test('recent sales', async ({ page, server, printer, allowNetworkFailures, captu
   await pressButton(page, 'Print receipt');
   await waitForText(page, 'Receipt not printed');
   await capture('sale-not-printed');
+});
+
+test('a sale that does not load', async ({ page, server, allowNetworkFailures, capture }) => {
+  allowNetworkFailures();
+  server.seedSales(3);
+  await startShift(page, server, { query: QUERY });
+  server.addFault({ path: '/sales/:id', fault: REJECTION, count: Infinity });
+  await openMenuItem(page, 'Recent sales');
+  await pressButton(page, /^Sale 1002,/);
+  await waitForText(page, REJECTION.message);
+  await capture('sale-error');
+  await server.stop();
+  await waitForText(page, 'The register is offline');
+  await capture('sale-offline');
 });
 
 test('recent sales offline', async ({ page, server, allowNetworkFailures, capture }) => {
@@ -84,7 +97,9 @@ test('cash drawer and shift report', async ({ page, server, allowNetworkFailures
   allowNetworkFailures();
   await startShift(page, server, { query: QUERY });
   await sellToteBag(page);
+  server.addFault({ method: 'GET', path: /cash-movements$/, fault: DELAY });
   await openMenuItem(page, 'Cash drawer');
+  await capture('cash-drawer-loading');
   await waitForText(page, 'No cash movements yet');
   await capture('cash-drawer-empty');
 
@@ -94,12 +109,16 @@ test('cash drawer and shift report', async ({ page, server, allowNetworkFailures
   await pressDigits(page, '99999999');
   await page.getByRole('radio', { name: 'From safe' }).click();
   await capture('cash-in');
+  await pressButton(page, 'Back');
+  await capture('cash-in-discard');
+  await pressButton(page, 'Keep editing');
   server.addFault({ method: 'PUT', fault: { type: 'drop_response' }, count: Infinity });
   await pressButton(page, 'Record cash in');
   await waitForText(page, 'Cash in not confirmed');
   await capture('cash-drawer-not-confirmed');
   server.clearFaults();
   await pressButton(page, 'Try again');
+  await waitForText(page, '1 movement');
 
   await pressButton(page, 'Open drawer');
   await page.getByRole('textbox', { name: 'Reason' }).fill(LONG_TEXT);
@@ -132,4 +151,36 @@ test('cash drawer and shift report', async ({ page, server, allowNetworkFailures
   await server.stop();
   await waitForText(page, 'The register is offline');
   await capture('shift-report-offline');
+});
+
+test('a shift with no sales', async ({ page, server, allowNetworkFailures, capture }) => {
+  allowNetworkFailures();
+  await startShift(page, server, { login: MANAGER });
+  await openMenuItem(page, 'Shift report');
+  await waitForText(page, 'Print report');
+  await capture('shift-report-empty');
+  await pressButton(page, 'Back');
+
+  server.addFault({ method: 'GET', path: /cash-movements$/, fault: REJECTION });
+  await openMenuItem(page, 'Cash drawer');
+  await waitForText(page, REJECTION.message);
+  await capture('cash-drawer-error');
+});
+
+test('long names and large amounts', async ({ page, server, capture }) => {
+  server.updateProduct(TEN_DOLLAR_PRODUCT.id, { price: 99_999_999, taxRate: 0 });
+  CUSTOMERS.forEach(({ id }) => server.updateCustomer(id, { name: LONG_NAME }));
+  server.seedSales(12);
+  await rewriteResponses(page, server, lengthenStaffNames);
+  await startShift(page, server, { login: MANAGER, query: '?pressGuardMs=0' });
+  await sellToteBag(page);
+  await openMenuItem(page, 'Recent sales');
+  await waitForText(page, '#1013');
+  await capture('recent-sales-long');
+  await pressButton(page, 'Back');
+
+  await openMenuItem(page, 'Shift report');
+  await waitForText(page, 'Print report');
+  await capture('shift-report-long');
+  await page.unrouteAll({ behavior: 'wait' });
 });

@@ -12,6 +12,16 @@ export async function pressDigits(page: Page, digits: string): Promise<void> {
   }
 }
 
+export async function openMenuItem(page: Page, name: string): Promise<void> {
+  await pressButton(page, 'Menu');
+  await pressButton(page, name);
+}
+
+/** Screens lower in the stack stay in the DOM, so hidden matches are skipped. */
+export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+}
+
 export async function pairDevice(page: Page, server: FakeServer): Promise<void> {
   await page.getByRole('textbox', { name: 'Server address' }).fill(server.host);
   await page.getByRole('textbox', { name: 'Port' }).fill(String(server.port));
