@@ -1,10 +1,15 @@
 import { CodeGroup } from './CodeGroup';
 
-/** A space and three characters. */
-const PREFIX_LENGTH = 4;
+const THREE_DIGIT_START = /^ \d\d\d/;
+const SHORT_NUMBER = /^ \d\d?$/;
 
 /** Returns true to end the iteration. */
 type ListVisitor<Item> = (items: readonly Item[]) => boolean;
+
+/** Three digits or else one character, which keeps the groups both small and few. */
+function getPrefix(code: string): string {
+  return code.slice(0, THREE_DIGIT_START.test(code) ? 4 : 2);
+}
 
 /**
  * Finds items by part of a code. Codes are unique, so indexing their trigrams would add half to the
@@ -32,11 +37,16 @@ export class CodeIndex<Item extends object> {
   visitItemLists(pattern: string, visit: ListVisitor<Item>): void {
     if (!pattern.startsWith(' ')) {
       this.scanCodes(pattern, visit);
-    } else if (pattern.length < PREFIX_LENGTH) {
-      this.groups.some(group => group.sharedText.startsWith(pattern) && visit(group.items));
-    } else {
-      const group = this.groupsByPrefix.get(pattern.slice(0, PREFIX_LENGTH));
-      group?.visitMatches(pattern, item => visit([item]));
+      return;
+    }
+    const prefixGroup = this.groupsByPrefix.get(getPrefix(pattern));
+    const hasEnded = prefixGroup?.visitMatches(pattern, item => visit([item]));
+    // One or two digits also start every code of several three-digit groups.
+    if (!hasEnded && SHORT_NUMBER.test(pattern)) {
+      this.groups.some(
+        group =>
+          group !== prefixGroup && group.sharedText.startsWith(pattern) && visit(group.items),
+      );
     }
   }
 
@@ -55,7 +65,7 @@ export class CodeIndex<Item extends object> {
   }
 
   private getGroup(code: string): CodeGroup<Item> {
-    const prefix = code.slice(0, PREFIX_LENGTH);
+    const prefix = getPrefix(code);
     let group = this.groupsByPrefix.get(prefix);
     if (!group) {
       group = new CodeGroup(prefix);

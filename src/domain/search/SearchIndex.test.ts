@@ -92,6 +92,15 @@ describe('order', () => {
     expect(ids).toEqual(['code', 'name start', 'word start', 'substring']);
   });
 
+  test.each(['1', '12', '123'])('ranks the codes that start with %s first', query => {
+    const index = buildIndex([
+      { id: 'substring', sku: '91234' },
+      { id: 'start', sku: '12345' },
+    ]);
+
+    expect(index.search({ query, limit: 60 })).toEqual(['start', 'substring']);
+  });
+
   test('lists a blank query by name, ignoring case and accents', () => {
     expect(searchNames(['Fig', 'éclair', 'Date'], ' ')).toEqual(['Date', 'éclair', 'Fig']);
   });

@@ -34,7 +34,7 @@ function getCodeWords({ sku, barcode }: Pick<Product, 'sku' | 'barcode'>): strin
   const words: string[] = [];
   const addCode = (code: string) => {
     const parts = tokenize(code);
-    words.push(` ${parts.length === 1 ? parts[0] : parts.join('')}${CODE_END}`);
+    words.push(` ${parts.join('')}${CODE_END}`);
     for (let index = 1; index < parts.length; index++) {
       words.push(` ${parts[index]}`);
     }
