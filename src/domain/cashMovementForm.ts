@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { removeInvisibleCharacters } from '../utils/removeInvisibleCharacters';
 import { MAX_REASON_LENGTH, type CashMovementType } from './cashMovement';
 import { amountSchema } from './money';
 
@@ -24,6 +25,7 @@ export function createCashMovementFormSchema(
     amount: hasAmount(type) ? amountSchema.min(1, 'Enter an amount.') : amountSchema,
     reason: z
       .string()
+      .overwrite(removeInvisibleCharacters)
       .trim()
       .min(1, 'Choose or type a reason.')
       .max(MAX_REASON_LENGTH, `Use at most ${MAX_REASON_LENGTH} characters.`),

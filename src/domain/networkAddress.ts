@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeTypedCode } from '../utils/normalizeTypedCode';
 import { createFailure, createSuccess, type Result } from '../utils/result';
 import { portSchema } from './primitives';
 
@@ -49,9 +50,9 @@ function parseHost(host: string): Result<string> {
   return isPrivateIpv4(octets) ? createSuccess(octets.join('.')) : OUTSIDE_NETWORK;
 }
 
-/** Folds full-width characters, case, spaces, and the comma that some decimal keypads type. */
+/** Also folds case, and the comma that some decimal keypads type. */
 function normalizeInput(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/\s/g, '').replace(/,/g, '.');
+  return normalizeTypedCode(text).toLowerCase().replace(/,/g, '.');
 }
 
 /**

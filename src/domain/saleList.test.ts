@@ -1,9 +1,12 @@
 import dayjs from 'dayjs';
 import { areOnSameDay, formatDayHeading, getPaymentKind, normalizeSaleNumber } from './saleList';
 
-test.each(['1042', '#1042', ' # 10 42 ', ']C01042\r'])('reads %j as sale number 1042', text => {
-  expect(normalizeSaleNumber(text)).toBe('1042');
-});
+test.each(['1042', '#1042', ' # 10 42 ', '＃１０４２', ']C01042\r'])(
+  'reads %j as sale number 1042',
+  text => {
+    expect(normalizeSaleNumber(text)).toBe('1042');
+  },
+);
 
 test.each([
   [['cash'], 'cash'],

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { normalizeTypedCode } from '../utils/normalizeTypedCode';
 import { normalizeScan } from './barcode';
 import type { SaleSummary } from './sale';
 
@@ -6,7 +7,7 @@ export type PaymentKind = 'cash' | 'card' | 'split' | 'none';
 
 /** Reduces typed or scanned text to the characters of a sale number: " # 10 42" becomes "1042". */
 export function normalizeSaleNumber(text: string): string {
-  return normalizeScan(text).replace(/\s/g, '').replace(/^#+/, '');
+  return normalizeTypedCode(normalizeScan(text)).replace(/^#+/, '');
 }
 
 export function getPaymentKind(tenderMethods: SaleSummary['tenderMethods']): PaymentKind {

@@ -2,7 +2,7 @@ import { getPairingFormValues, pairingFormSchema, printerFormSchema } from './se
 
 const ADDRESS = { host: '192.168.1.20', port: '8080' };
 
-test.each(['482913', ' 482 913 ', '482-913', '482–913', '４８２９１３'])(
+test.each(['482913', ' 482 913 ', '482-913', '482–913', '\u200B482913', '４８２９１３'])(
   'reads the pairing code %j as 482913',
   pairingCode => {
     const values = pairingFormSchema.parse({ address: ADDRESS, pairingCode });

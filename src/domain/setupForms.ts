@@ -1,12 +1,14 @@
 import { z } from 'zod';
+import { normalizeTypedCode } from '../utils/normalizeTypedCode';
+import { removeInvisibleCharacters } from '../utils/removeInvisibleCharacters';
 import { DEFAULT_SERVER_PORT, parseNetworkAddress, type ServerAddress } from './networkAddress';
 import { DEFAULT_PRINTER_PORT, printerConfigSchema, type PrinterConfig } from './printerConfig';
 
 const MAX_PAIRING_CODE_LENGTH = 64;
 const MAX_CREDENTIAL_LENGTH = 200;
 
-/** Whitespace, and the hyphens and dashes that keyboards type or substitute. */
-const CODE_SEPARATOR_PATTERN = /[\s\-\u2010-\u2015\u2212]/g;
+/** The hyphens and dashes that keyboards type or substitute. */
+const DASH_PATTERN = /[-\u2010-\u2015\u2212]/g;
 
 /** The host and port fields of a server or printer. */
 const addressFieldsSchema = z
@@ -31,7 +33,7 @@ export const pairingFormSchema = z.object({
   address: addressFieldsSchema,
   pairingCode: z
     .string()
-    .overwrite(text => text.normalize('NFKC').replace(CODE_SEPARATOR_PATTERN, ''))
+    .overwrite(text => normalizeTypedCode(text).replace(DASH_PATTERN, ''))
     .min(1, 'Enter the pairing code.')
     .max(MAX_PAIRING_CODE_LENGTH, 'That is too long for a pairing code.'),
 });
@@ -71,6 +73,7 @@ export function getPrinterFormValues(config: PrinterConfig | null): PrinterFormV
 export const passwordFormSchema = z.object({
   username: z
     .string()
+    .overwrite(removeInvisibleCharacters)
     .trim()
     .min(1, 'Enter your username.')
     .max(MAX_CREDENTIAL_LENGTH, 'That is too long for a username.'),

@@ -3,6 +3,7 @@ import { createCardTender } from '../../src/domain/tender';
 import { selectCartTotals } from '../../src/store/selectors/cartSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
 import { selectReceiptJob } from '../../src/store/slices/printerSlice';
+import { selectSubmission } from '../../src/store/slices/submissionSlice';
 import { signIn } from '../../src/store/thunks/authThunks';
 import { addProduct } from '../../src/store/thunks/cartThunks';
 import { savePrinterSettings } from '../../src/store/thunks/printThunks';
@@ -128,4 +129,16 @@ test('a cash sale opens the drawer although the printer is out of paper', async 
 
   await waitUntil(() => printer.drawerPulseCount === 1);
   expect(printer.receipts).toEqual([]);
+});
+
+test('the message about an expired sign-in ends with the next sign-in', async () => {
+  const { server } = await startTestStore();
+  const register = await setUpRegister(server);
+  addTenDollarProduct(register);
+  server.expireSessions();
+  await payExactCash(register);
+
+  await register.dispatch(signIn({ pin: CASHIER.pin }));
+
+  expect(selectSubmission(register.getState()).failure).toBeNull();
 });

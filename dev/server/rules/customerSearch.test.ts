@@ -5,6 +5,7 @@ test.each([
   ['OKAFOR maya', 'Maya Okafor'],
   ['zoe belanger', 'Zoë Bélanger'],
   ['5550104477', 'Maya Okafor'],
+  ['15550104477', 'Maya Okafor'],
   ['555.010 4477', 'Maya Okafor'],
   ["o'connell", 'Grace O’Connell'],
 ])('finds only one customer for "%s"', (query, expectedName) => {

@@ -21,7 +21,11 @@ export function searchCustomers(customers: readonly Customer[], query: string): 
   return customers
     .filter(({ name, phone, cardNumber }) => {
       const fields = [name, phone, cardNumber].map(compactText);
-      return terms.every(term => fields.some(field => field.includes(term)));
+      const phoneDigits = compactText(phone);
+      const isPhoneWithCountryCode = phoneDigits !== '' && compactQuery.endsWith(phoneDigits);
+      return (
+        isPhoneWithCountryCode || terms.every(term => fields.some(field => field.includes(term)))
+      );
     })
     .sort((a, b) => Number(hasExactCard(b)) - Number(hasExactCard(a)))
     .slice(0, MAX_RESULT_COUNT);

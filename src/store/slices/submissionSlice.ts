@@ -1,6 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { Failure } from '../../utils/result';
 import { storeDataCleared } from '../actions';
+import { signedIn } from './authSlice';
 import { cartHeld, cartReplaced } from './cartsSlice';
 
 /**
@@ -20,6 +21,8 @@ const submissionSlice = createSlice({
     submissionChanged: (_state, { payload }: PayloadAction<Submission>) => payload,
   },
   extraReducers: builder => {
+    // "Your sign-in has expired" is no longer true.
+    builder.addCase(signedIn, state => (state.activity === 'idle' ? getInitialState() : state));
     builder.addMatcher(isAnyOf(cartHeld, cartReplaced, storeDataCleared), getInitialState);
   },
   selectors: { selectSubmission: state => state },

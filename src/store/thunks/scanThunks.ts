@@ -2,6 +2,7 @@ import { MAX_SCAN_LENGTH, normalizeScan } from '../../domain/barcode';
 import { createFailure, SUCCESS, type Result } from '../../utils/result';
 import { productChoiceOffered, scanFailed } from '../slices/cartFeedbackSlice';
 import { selectCart } from '../slices/cartsSlice';
+import { selectCatalogSyncedAt } from '../slices/catalogSlice';
 import type { AppThunk } from '../types';
 import { addProduct } from './cartThunks';
 import { findProductsByBarcode } from './catalogThunks';
@@ -16,7 +17,7 @@ export function signalScan(isSuccess: boolean): AppThunk {
 }
 
 function addScannedProduct(scan: string): AppThunk<Result> {
-  return dispatch => {
+  return (dispatch, getState) => {
     if (scan.length > MAX_SCAN_LENGTH) {
       return createFailure(
         'scan_too_long',
@@ -30,8 +31,11 @@ function addScannedProduct(scan: string): AppThunk<Result> {
       return SUCCESS;
     }
     const product = activeProducts[0] ?? products[0];
-    return product
-      ? dispatch(addProduct(product.id))
+    if (product) {
+      return dispatch(addProduct(product.id));
+    }
+    return selectCatalogSyncedAt(getState()) === null
+      ? createFailure('catalog_loading', 'Products are still loading. Scan it again in a moment.')
       : createFailure('unknown_barcode', `No product for barcode ${normalizeScan(scan)}`);
   };
 }
