@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { CartContent } from '../components/cart/CartContent';
 import { CartHeader } from '../components/cart/CartHeader';
-import { CatalogNote } from '../components/catalog/CatalogNote';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Screen } from '../components/ui/Screen';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
@@ -10,7 +9,7 @@ import { useScanToCart } from '../hooks/useScanToCart';
 import type { ScreenProps } from '../navigation/types';
 
 export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {
-  const { isTablet, isTwoPane, isPhoneLandscape } = useLayout();
+  const { isTablet, isTwoPane } = useLayout();
   const isScreenFocused = useIsScreenFocused();
   useScanToCart();
 
@@ -28,7 +27,6 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {
       header={<CartHeader />}
       banner={<StatusBanner />}
     >
-      {!isPhoneLandscape && <CatalogNote />}
       <CartContent />
     </Screen>
   );

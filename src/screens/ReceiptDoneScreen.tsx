@@ -19,6 +19,9 @@ import { isDrawerPulseDue, printSaleReceipt } from '../store/thunks/printThunks'
 import { startNewSale } from '../store/thunks/saleThunks';
 import { truncateText } from '../utils/truncateText';
 
+/** Leaves room for the word that follows the customer's name. */
+const MAX_NAME_LENGTH = 24;
+
 export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactElement {
   const { sale } = cart;
   const dispatch = useAppDispatch();
@@ -38,7 +41,7 @@ export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactEleme
             <TenderSummaryRows tenders={sale.tenders} />
             {sale.customerName ? (
               <SummaryRow
-                label={`${truncateText(sale.customerName)} earned`}
+                label={`${truncateText(sale.customerName, MAX_NAME_LENGTH)} earned`}
                 value={`+${formatCount(sale.pointsEarned, 'point')}`}
                 valueColor="secondary"
               />

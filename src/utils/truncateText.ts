@@ -1,9 +1,7 @@
-const MAX_CHARACTER_COUNT = 60;
+const DEFAULT_MAX_LENGTH = 60;
 
 /** Shortens `text` for quoting inside a sentence, where `numberOfLines` would cut the sentence. */
-export function truncateText(text: string): string {
+export function truncateText(text: string, maxLength = DEFAULT_MAX_LENGTH): string {
   const characters = Array.from(text);
-  return characters.length > MAX_CHARACTER_COUNT
-    ? `${characters.slice(0, MAX_CHARACTER_COUNT - 1).join('')}…`
-    : text;
+  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text;
 }

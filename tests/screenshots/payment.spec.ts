@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { CUSTOMER_WITH_140_POINTS, PRODUCTS, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
-import { pressButton, pressDigits, startShift } from '../e2e/support/flows';
+import { pressButton, pressDigits, startShift, waitForText } from '../e2e/support/flows';
 import { scanBarcode } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
 
@@ -10,10 +10,6 @@ const SALES_ROUTE = { method: 'POST', path: '/sales' };
 
 function selectRadio(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
-}
-
-function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  return expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }
 
 async function openPayment(page: Page, barcodes: string[]): Promise<void> {
@@ -88,7 +84,7 @@ test('payment and receipt', async ({ page, server, printer, capture, allowNetwor
 test('payment limits', async ({ page, server, capture, allowNetworkFailures }) => {
   allowNetworkFailures();
   const name = 'Hand-stitched canvas tote with leather handles '.repeat(11).slice(0, 500);
-  server.updateProduct(TEN_DOLLAR_PRODUCT.id, { name, price: 98_765_432, taxRate: 0 });
+  server.updateProduct(TEN_DOLLAR_PRODUCT.id, { name, price: 99_999_999, taxRate: 0 });
   server.updateCustomer(CUSTOMER_WITH_140_POINTS.id, { name: `Maya ${'Okafor-'.repeat(12)}Reyes` });
   await startShift(page, server, { query: `${QUERY}&offlineAfterMs=4000` });
   await openPayment(page, TEN_DOLLAR_PRODUCT.barcode.slice(0, 1));
@@ -105,6 +101,12 @@ test('payment limits', async ({ page, server, capture, allowNetworkFailures }) =
   await pressButton(page, 'Confirm payment');
   await waitForText(page, 'Already paid on another register');
   await capture('payment-already-sold');
+
+  await pressButton(page, 'New sale');
+  await openPayment(page, TEN_DOLLAR_PRODUCT.barcode.slice(0, 1));
+  await pressButton(page, 'Confirm payment');
+  await waitForText(page, 'Receipt printed');
+  await capture('receipt-done-large-amount');
 });
 
 test('payment with a changing total', async ({ page, server, capture }) => {

@@ -10,6 +10,7 @@ const LONG_NAMED_PRODUCT = {
   sku: 'LONG-1',
   barcode: ['LONG-BARCODE'],
   name: 'A hand-finished walnut dining table with twelve chairs '.repeat(9),
+  category: 'Antique and hand-finished furniture '.repeat(3),
   price: 89_999_999,
   stockQty: 0,
 };

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenOrderScreen } from '../../hooks/useOpenOrderScreen';
 import { colors, radii, sizes, spacing } from '../../theme';
+import { CatalogNote } from '../catalog/CatalogNote';
 import { Footer } from '../ui/Footer';
 import { CartActions } from './CartActions';
 import { CartLineList } from './CartLineList';
@@ -27,6 +28,8 @@ export function CartContent(): ReactElement {
           isTablet && !isTwoPane && styles.card,
         ]}
       >
+        {/* With two panes the catalog shows the note. */}
+        {!isPhoneLandscape && !isTwoPane && <CatalogNote />}
         <CustomerStrip onPress={() => openScreen('Customer')} />
         <View style={styles.fill}>
           <CartLineList />

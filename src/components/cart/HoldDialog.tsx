@@ -6,6 +6,7 @@ import { hasPayment } from '../../domain/localCart';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { holdCart } from '../../store/thunks/holdThunks';
+import { truncateText } from '../../utils/truncateText';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ControlledTextField } from '../ui/ControlledTextField';
 import { showFailure } from '../ui/showFailure';
@@ -33,7 +34,9 @@ export function HoldDialog({ onClose }: { onClose: () => void }): ReactElement {
     onClose();
     const result = await dispatch(holdCart(getValues('label')));
     if (result.ok) {
-      showToast({ message: `Order ${isSetAside ? 'set aside' : 'held'} as “${result.value}”` });
+      showToast({
+        message: `Order ${isSetAside ? 'set aside' : 'held'} as “${truncateText(result.value)}”`,
+      });
     }
     showFailure(result);
   }

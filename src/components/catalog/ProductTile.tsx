@@ -64,11 +64,12 @@ const styles = StyleSheet.create({
   inCart: { padding: spacing.md - 1, borderWidth: 2, borderColor: colors.secondary },
   pressed: { backgroundColor: colors.secondarySurface },
   top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
-  name: { flexGrow: 1, marginTop: 6 },
+  name: { marginTop: 6 },
   bottom: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginTop: 'auto',
   },
 });

@@ -43,7 +43,8 @@ export function OutcomePane({
         </View>
         <Footer isFullWidth style={edgeToEdgeStyle}>
           <ButtonRow>
-            {secondaryAction}
+            {/* An empty cell keeps the main action in the right half. */}
+            <View>{secondaryAction}</View>
             {mainAction}
           </ButtonRow>
         </Footer>

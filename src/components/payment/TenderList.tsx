@@ -11,6 +11,7 @@ import { sizes, spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Divider } from '../ui/Divider';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -26,6 +27,7 @@ interface TenderRowProps {
 
 function TenderRow({ tender, isDisabled, onRemove }: TenderRowProps): ReactElement {
   const amount = useMoney().format(getReceivedAmount(tender));
+  const { isPhoneLandscape } = useLayout();
   const [isConfirming, setIsConfirming] = useState(false);
   const { label, icon } = TENDER_METHODS[tender.method];
 
@@ -34,8 +36,10 @@ function TenderRow({ tender, isDisabled, onRemove }: TenderRowProps): ReactEleme
       <ListRow
         title={label}
         subtitle={tender.reference ? `Reference ${tender.reference}` : undefined}
-        leading={<IconTile icon={icon} />}
-        style={styles.row}
+        leading={
+          isPhoneLandscape ? <Icon icon={icon} color="secondary" /> : <IconTile icon={icon} />
+        }
+        style={[styles.row, isPhoneLandscape && styles.compactRow]}
         trailing={
           <>
             <Text variant="subheading">{amount}</Text>
@@ -77,10 +81,11 @@ function TenderRow({ tender, isDisabled, onRemove }: TenderRowProps): ReactEleme
 /** The recorded tenders. Above a keypad the list scrolls, and follows the newest tender. */
 export function TenderList({ payment }: { payment: Payment }): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { isPhoneLandscape, isShort } = useLayout();
+  const { isPhoneLandscape, isShort, isTablet, isTwoPane } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
   const { tenders, remaining } = payment.settlement;
   const isAboveKeypad = remaining > 0 && !isPhoneLandscape;
+  const listStyle = isTablet && !isTwoPane ? styles.tallList : styles.list;
 
   if (tenders.length === 0) {
     return null;
@@ -93,7 +98,7 @@ export function TenderList({ payment }: { payment: Payment }): ReactElement | nu
         keyboardShouldPersistTaps="always"
         alwaysBounceVertical={false}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
-        style={isAboveKeypad && (isShort ? styles.shortList : styles.list)}
+        style={isAboveKeypad && (isShort ? styles.shortList : listStyle)}
       >
         {tenders.map((tender, index) => (
           <Fragment key={index}>
@@ -115,7 +120,9 @@ const ROW_HEIGHT = 58;
 const styles = StyleSheet.create({
   // Half a row shows that the list scrolls.
   list: { maxHeight: 2.5 * ROW_HEIGHT },
+  tallList: { maxHeight: 5.5 * ROW_HEIGHT },
   shortList: { maxHeight: 1.5 * ROW_HEIGHT },
   row: { minHeight: ROW_HEIGHT, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  compactRow: { minHeight: sizes.touchTarget, paddingVertical: 0 },
   removeButton: { marginLeft: -spacing.md },
 });

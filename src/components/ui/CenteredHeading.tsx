@@ -29,5 +29,5 @@ export function CenteredHeading({
 }
 
 const styles = StyleSheet.create({
-  container: { width: '100%', maxWidth: 400, gap: spacing.xs },
+  container: { alignSelf: 'center', width: '100%', maxWidth: 400, gap: spacing.xs },
 });
