@@ -62,7 +62,9 @@ export function ProductList({
 
   return (
     <FlashList
-      key={variant}
+      // Each query mounts its own list. FlashList drops layouts while it renders fewer rows, and
+      // throws if a row reports its size before a deferred render commits (flash-list issue 2291).
+      key={variant === 'rows' ? filterKey : null}
       ref={listRef}
       data={productIds}
       keyExtractor={productId => productId}
