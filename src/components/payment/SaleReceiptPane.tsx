@@ -15,5 +15,5 @@ export function SaleReceiptPane({ sale }: { sale: Sale }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pane: { flex: 1, backgroundColor: colors.neutralSurface },
+  pane: { flex: 1, backgroundColor: colors.background },
 });

@@ -26,7 +26,12 @@ export function ReceiptRowView({ row }: { row: ReceiptRow }): ReactElement {
           <Text {...TEXT_APPEARANCES[row.style]} style={styles.label}>
             {row.label}
           </Text>
-          <Text {...TEXT_APPEARANCES[row.style]} align="right" style={styles.value}>
+          <Text
+            {...TEXT_APPEARANCES[row.style]}
+            align="right"
+            numberOfLines={3}
+            style={styles.value}
+          >
             {row.value}
           </Text>
         </View>

@@ -92,7 +92,13 @@ export function BannerLayout({
             </View>
           )}
         </View>
-        <View style={[styles.formPane, isLandscape ? styles.half : styles.sheet, formFrame]}>
+        <View
+          style={[
+            styles.formPane,
+            isLandscape ? [styles.half, styles.centered] : styles.sheet,
+            formFrame,
+          ]}
+        >
           <View style={[styles.fill, isTablet && styles.tabletColumn]}>
             <ScrollArea
               contentStyle={[
@@ -131,6 +137,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   formPane: { justifyContent: 'flex-end' },
+  centered: { justifyContent: 'center' },
   tabletColumn: { alignSelf: 'center', width: '100%', maxWidth: 480, maxHeight: 760 },
   form: {
     paddingHorizontal: spacing.xl,
