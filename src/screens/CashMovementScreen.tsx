@@ -3,6 +3,7 @@ import { ManagerApprovalDialog } from '../components/auth/ManagerApprovalDialog'
 import { MOVEMENT_APPEARANCES } from '../components/cashDrawer/movementAppearances';
 import { MovementFields } from '../components/cashDrawer/MovementFields';
 import { reportRecordedMovement } from '../components/cashDrawer/reportRecordedMovement';
+import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
 import { StatusBadges } from '../components/status/StatusBadges';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Button } from '../components/ui/Button';
@@ -16,7 +17,6 @@ import { hasAmount } from '../domain/cashMovementForm';
 import { useAppSelector } from '../hooks/storeHooks';
 import { useCashMovementForm } from '../hooks/useCashMovementForm';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
-import { DiscardChangesGuard } from '../navigation/DiscardChangesGuard';
 import type { ScreenProps } from '../navigation/types';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
 import { Columns, TWO_COLUMN_MAX_WIDTH } from '../components/layout/Columns';
 import { PrinterSection } from '../components/settings/PrinterSection';
 import { ServerSection } from '../components/settings/ServerSection';
@@ -15,7 +16,6 @@ import { useAppDispatch } from '../hooks/storeHooks';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useLayout } from '../hooks/useLayout';
 import { usePrinterForm } from '../hooks/usePrinterForm';
-import { DiscardChangesGuard } from '../navigation/DiscardChangesGuard';
 import type { ScreenProps } from '../navigation/types';
 import { savePrinterSettings } from '../store/thunks/printThunks';
 

@@ -1,8 +1,8 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { ConfirmDialog } from '../components/ui/ConfirmDialog';
-import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 interface DiscardChangesGuardProps {
   hasChanges: boolean;
