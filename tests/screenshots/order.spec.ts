@@ -148,7 +148,7 @@ test('redeeming on Payment, and orders set aside', async ({
   await pressButton(page, /^Maya Okafor/);
   await pressButton(page, 'Back');
   await pressButton(page, /^Pay/);
-  await pressButton(page, /^Redeem/);
+  await pressButton(page, /Redeem/);
   await pressButton(page, 'Redeem $5 off');
   await capture('customer-redeem-dialog');
   await pressButton(page, 'Done');

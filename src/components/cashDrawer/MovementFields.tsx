@@ -35,7 +35,7 @@ export function MovementFields({ type, control, disabled }: MovementFieldsProps)
   const reason = useController({ control, name: 'reason' });
   const { icon, tone } = MOVEMENT_APPEARANCES[type];
   const reasonCard = (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isPhoneLandscape && styles.lowCard]}>
       <ChoiceButtons
         label="Common reasons"
         options={QUICK_REASONS[type].map(text => ({ value: text, label: text }))}
@@ -90,4 +90,5 @@ const styles = StyleSheet.create({
   spacious: { gap: spacing.lg },
   amount: { alignSelf: 'stretch' },
   card: { alignSelf: 'stretch', padding: spacing.md },
+  lowCard: { padding: spacing.sm },
 });

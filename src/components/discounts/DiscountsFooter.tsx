@@ -24,7 +24,9 @@ export function DiscountsFooter({ onDone }: { onDone: () => void }): ReactElemen
         align="left"
         style={styles.column}
       />
-      <Button label="Done" onPress={onDone} style={styles.column} />
+      <View style={styles.column}>
+        <Button label="Done" onPress={onDone} />
+      </View>
     </View>
   ) : (
     <>

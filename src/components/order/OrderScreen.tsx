@@ -30,7 +30,7 @@ export function OrderScreen({
   children,
 }: OrderScreenProps): ReactElement {
   const navigation = useAppNavigation();
-  const { isTablet, isTwoPane } = useLayout();
+  const { isTablet, isTwoPane, isPhoneLandscape } = useLayout();
   const hasCartMessages = useAppSelector(state => selectCartMessages(state).length > 0);
   const trailing = (
     <>
@@ -44,7 +44,12 @@ export function OrderScreen({
       layout="full"
       header={<Header title={title} onBack={() => navigation.goBack()} trailing={trailing} />}
       banner={<StatusBanner />}
-      footer={footer && !isTwoPane && <View style={styles.footer}>{footer}</View>}
+      footer={
+        footer &&
+        !isTwoPane && (
+          <View style={[styles.footer, !isPhoneLandscape && styles.centered]}>{footer}</View>
+        )
+      }
       contentStyle={styles.panes}
     >
       <View style={styles.mainPane}>
@@ -64,5 +69,6 @@ const styles = StyleSheet.create({
   panes: { flexDirection: 'row' },
   mainPane: { flex: 1 },
   notices: { flexShrink: 0 },
-  footer: { alignSelf: 'center', gap: spacing.sm, width: '100%', maxWidth: sizes.contentMaxWidth },
+  footer: { gap: spacing.sm },
+  centered: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentMaxWidth },
 });

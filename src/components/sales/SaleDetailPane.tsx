@@ -1,38 +1,61 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useGetSaleQuery } from '../../api/salesApi';
 import type { Sale } from '../../domain/sale';
 import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useLayout } from '../../hooks/useLayout';
+import { useMoney } from '../../hooks/useMoney';
 import { useSaleReceipt } from '../../hooks/useSaleReceipt';
 import { selectIsSaleUnprinted } from '../../store/slices/cartsSlice';
 import { printSale } from '../../store/thunks/printThunks';
+import { colors, spacing } from '../../theme';
 import { PrintButton } from '../receipt/PrintButton';
 import { ReceiptSkeleton } from '../receipt/ReceiptSkeleton';
 import { ReceiptView } from '../receipt/ReceiptView';
 import { RequestErrorState } from '../status/RequestErrorState';
+import { AmountDisplay } from '../ui/AmountDisplay';
 import { Footer } from '../ui/Footer';
 import { ScrollArea } from '../ui/ScrollArea';
+
+const SIDE_PANE_WIDTH = '42%';
 
 function PrintableReceipt({ sale }: { sale: Sale }): ReactElement {
   const dispatch = useAppDispatch();
   const receipt = useSaleReceipt(sale);
   const isUnprinted = useAppSelector(state => selectIsSaleUnprinted(state, sale.id));
+  const money = useMoney();
+  const { isPhoneLandscape } = useLayout();
+
   return (
-    <>
-      <ReceiptView receipt={receipt} />
-      <Footer>
-        <PrintButton
-          label={isUnprinted ? 'Print receipt' : 'Print copy'}
-          subject="Receipt"
-          onPrint={() => dispatch(printSale(sale))}
-        />
-      </Footer>
-    </>
+    <View style={[styles.fill, isPhoneLandscape && styles.row]}>
+      <View style={styles.fill}>
+        <ReceiptView receipt={receipt} />
+      </View>
+      <View style={isPhoneLandscape && styles.sidePane}>
+        {isPhoneLandscape && (
+          <AmountDisplay
+            label="Total"
+            amount={money.format(sale.total)}
+            color="secondary"
+            style={styles.total}
+          />
+        )}
+        <Footer variant={isPhoneLandscape ? 'plain' : 'bar'}>
+          <PrintButton
+            label={isUnprinted ? 'Print receipt' : 'Print copy'}
+            subject="Receipt"
+            onPrint={() => dispatch(printSale(sale))}
+          />
+        </Footer>
+      </View>
+    </View>
   );
 }
 
 /** Loads a sale and shows its receipt. It fills a column, and ends in its own Footer. */
 export function SaleDetailPane({ saleId }: { saleId: string }): ReactElement {
   const { currentData: sale, error, isFetching, refetch } = useGetSaleQuery(saleId);
+  const { isPhoneLandscape } = useLayout();
   if (sale) {
     return <PrintableReceipt key={sale.id} sale={sale} />;
   }
@@ -46,6 +69,21 @@ export function SaleDetailPane({ saleId }: { saleId: string }): ReactElement {
       />
     </ScrollArea>
   ) : (
-    <ReceiptSkeleton />
+    <View style={[styles.fill, isPhoneLandscape && styles.besideSidePane]}>
+      <ReceiptSkeleton />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  sidePane: {
+    width: SIDE_PANE_WIDTH,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  besideSidePane: { marginRight: SIDE_PANE_WIDTH },
+  total: { flex: 1, justifyContent: 'center', marginHorizontal: spacing.lg },
+});
