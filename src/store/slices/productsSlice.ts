@@ -5,7 +5,7 @@ import type { Product } from '../../domain/product';
 import { tokenize } from '../../domain/search/tokenize';
 import { compareStrings } from '../../utils/compareStrings';
 import { storeDataCleared } from '../actions';
-import { areProductsEqual } from '../products/compareProducts';
+import { areIndexedFieldsEqual, areProductsEqual } from '../products/compareProducts';
 import { getShardIndex, SHARD_INDEXES, type Shard } from '../products/shards';
 
 export interface ProductsState {
@@ -62,6 +62,14 @@ function loadShard(state: ProductsState, { shardIndex, products }: LoadedShard):
   return { shards: replaceShard(state, shardIndex, shard), categoryCounts };
 }
 
+/** The indexes hold the text of `previous`, so an equal copy in `product` would double its memory. */
+function reuseIndexedFields(previous: Product, product: Product): Product {
+  const { id, name, sku, barcode } = previous;
+  return areIndexedFieldsEqual(previous, product)
+    ? { ...product, id, name, sku, barcode }
+    : product;
+}
+
 /** Copies only the shards that change, and keeps the identity of each unchanged product. */
 function applyChanges(state: ProductsState, changes: ProductChanges): ProductsState {
   const copiedShards = new Map<number, Map<string, Product>>();
@@ -76,7 +84,7 @@ function applyChanges(state: ProductsState, changes: ProductChanges): ProductsSt
     const shard = copiedShards.get(shardIndex) ?? new Map(state.shards[shardIndex]);
     copiedShards.set(shardIndex, shard);
     if (product) {
-      shard.set(id, product);
+      shard.set(id, previous ? reuseIndexedFields(previous, product) : product);
     } else {
       shard.delete(id);
     }
