@@ -65,3 +65,24 @@ test('forgets a removed product', () => {
 
   expect(index.findProductIds('77')).toEqual([]);
 });
+
+describe('a deferred SKU', () => {
+  const product = buildProduct({ id: 'tea', sku: 'TEA-1' });
+
+  test('is found before it is indexed', () => {
+    const index = new BarcodeIndex();
+
+    index.addWithDeferredSkus([product]);
+
+    expect(index.findProductIds('TEA-1')).toEqual(['tea']);
+  });
+
+  test('is not found after its product is removed', () => {
+    const index = new BarcodeIndex();
+    index.addWithDeferredSkus([product]);
+
+    index.remove(product);
+
+    expect(index.findProductIds('TEA-1')).toEqual([]);
+  });
+});

@@ -3,6 +3,8 @@ import type { KeyValueStorage } from '../../adapters/types';
 import type { AppConfig } from '../../config';
 import { BarcodeIndex } from '../../domain/barcodeIndex';
 import { createCoalescingQueue, type CoalescingQueue } from '../../utils/createCoalescingQueue';
+import { forEachInBatches } from '../../utils/forEachInBatches';
+import { sleep } from '../../utils/sleep';
 import { storeDataCleared } from '../actions';
 import { searchIndexUpdated, shardWriteHealthChanged } from '../slices/catalogSyncSlice';
 import {
@@ -106,15 +108,15 @@ export function createProductCache({ storage, config }: ProductCacheOptions): Pr
       const products = await readShard(storage, shardIndex);
       if (products.length > 0 && !signal.aborted) {
         store.dispatch(shardLoaded({ shardIndex, products }));
-        products.forEach(product => {
-          barcodeIndex.add(product);
-          loadedIds.push(product.id);
-        });
+        barcodeIndex.addWithDeferredSkus(products);
+        products.forEach(product => loadedIds.push(product.id));
       }
     }
     if (loadedIds.length > 0 && !signal.aborted) {
       store.dispatch(searchIndexUpdated({ isComplete: false }));
       searchIndexer.enqueue(loadedIds);
+      // Not awaited: a lookup by SKU completes this itself if it comes first.
+      sleep(0).then(() => forEachInBatches(SHARD_INDEXES, () => barcodeIndex.indexDeferredList()));
     }
   }
 
