@@ -7,7 +7,7 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-export interface TcpConnectOptions {
+interface TcpConnectOptions {
   host: string;
   port: number;
   onConnect(): void;

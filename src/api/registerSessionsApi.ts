@@ -47,4 +47,4 @@ export const registerSessionsApi = baseApi.injectEndpoints({
   }),
 });
 
-export const { useGetRegisterSummaryQuery, useGetShiftReportQuery } = registerSessionsApi;
+export const { useGetShiftReportQuery } = registerSessionsApi;

@@ -3,7 +3,7 @@ import { amountSchema } from './money';
 import { printerConfigSchema } from './printerConfig';
 
 /** The optional capabilities of an admin server. The app hides those that a server does not list. */
-export const FEATURES = ['recent_sales', 'cash_movements', 'cash_count', 'shift_report'] as const;
+const FEATURES = ['recent_sales', 'cash_movements', 'cash_count', 'shift_report'] as const;
 
 export type Feature = (typeof FEATURES)[number];
 

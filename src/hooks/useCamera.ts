@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from './storeHooks';
 import { useConfig } from './useConfig';
 import { useIsScreenFocused } from './useIsScreenFocused';
 
-export type CameraStatus = 'starting' | 'ready' | 'denied' | 'no_camera' | 'failed';
+type CameraStatus = 'starting' | 'ready' | 'denied' | 'no_camera' | 'failed';
 
 export interface CameraControls {
   status: CameraStatus;

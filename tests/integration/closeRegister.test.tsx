@@ -3,6 +3,7 @@ import { MANAGER, TEN_DOLLAR_PRODUCT, TEN_PERCENT_RULE } from '../../dev/fixture
 import { addProduct, editCart } from '../../src/store/thunks/cartThunks';
 import { recordCashMovement } from '../../src/store/thunks/cashMovementThunks';
 import { holdCart } from '../../src/store/thunks/holdThunks';
+import { closeRegister } from '../../src/store/thunks/registerThunks';
 import { startNewSale, submitSale } from '../../src/store/thunks/saleThunks';
 import { addTender } from '../../src/store/thunks/tenderThunks';
 import { unwrapResult } from '../support/headlessRegister';
@@ -267,5 +268,37 @@ describe('blockers', () => {
     await server.start();
 
     expect(await screen.findByLabelText('Counted cash $0.42')).toBeOnTheScreen();
+  });
+});
+
+describe('after a close without a response', () => {
+  function renderAfterUnconfirmedClose() {
+    return renderApp({
+      async arrange({ dispatch }, { server }) {
+        const fault = { type: 'drop_response' };
+        server.addFault({ path: '/register-sessions/:id/close', fault, count: Infinity });
+        await dispatch(closeRegister(10_000));
+        server.clearFaults();
+        dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
+      },
+    });
+  }
+
+  test('Pay is disabled, and a banner says why', async () => {
+    await renderAfterUnconfirmedClose();
+
+    expect(await screen.findByText('Closing is not confirmed')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Pay $11.00' })).toBeDisabled();
+  });
+
+  test('the banner leads to finishing the close', async () => {
+    await renderAfterUnconfirmedClose();
+
+    await press('Finish closing');
+    await press('Hold and continue');
+    await submitCount('10000');
+    await press('Close register');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 });

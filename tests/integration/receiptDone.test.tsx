@@ -121,3 +121,17 @@ test('a tablet shows the receipt beside the change', async () => {
 
   expect(screen.getByLabelText('Receipt')).toHaveTextContent(/Canvas Tote Bag/);
 });
+
+test('reports a receipt that fails after the next sale has started', async () => {
+  const { printer } = await renderPayment();
+  await printer.stop();
+  await press('Confirm payment');
+
+  await press('New sale');
+
+  expect(
+    await screen.findByText(
+      'Sale 1001 is saved. The cash drawer did not open. Check the printer, then print it from Recent sales.',
+    ),
+  ).toBeOnTheScreen();
+});

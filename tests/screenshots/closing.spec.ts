@@ -13,7 +13,7 @@ import { expect, test } from './support/fixtures';
 import { lengthenStaffNames, LONG_NAME, rewriteResponses } from './support/serverResponses';
 
 async function startShiftWithCart(page: Page, server: FakeServer, query = ''): Promise<void> {
-  await startShift(page, server, { login: MANAGER, query: `?pressGuardMs=0${query}` });
+  await startShift(page, server, { login: MANAGER, query });
   await expect(page.getByLabel('Barcode scanner input')).toBeFocused();
   await scanBarcode(page, TEN_DOLLAR_PRODUCT.sku);
   await expect(page.getByRole('button', { name: 'Pay $11.00' })).toBeVisible();
@@ -58,7 +58,7 @@ test('a register closed on the server', async ({ page, server, capture, allowNet
 
 test('closing', async ({ page, server, printer, capture, allowNetworkFailures }) => {
   allowNetworkFailures();
-  await startShiftWithCart(page, server, '&healthIntervalMs=300&offlineAfterMs=3000');
+  await startShiftWithCart(page, server, '?healthIntervalMs=300&offlineAfterMs=3000');
   await openMenuItem(page, 'Close register');
   await capture('close-hold-cart');
 
@@ -94,7 +94,7 @@ test('closing', async ({ page, server, printer, capture, allowNetworkFailures })
 
 test('closing blockers', async ({ page, server, capture, allowNetworkFailures }) => {
   allowNetworkFailures();
-  await startShiftWithCart(page, server, '&retryWindowMs=0');
+  await startShiftWithCart(page, server, '?retryWindowMs=0');
   server.addFault({
     path: '/cash-movements/:id',
     fault: { type: 'drop_request' },

@@ -7,7 +7,7 @@ import { expect, test } from './support/fixtures';
 test('a sale at 130% text size, within safe areas', async ({ page, server, capture }) => {
   const layout = test.info().project.name;
   await emulateSafeArea(page, layout);
-  await startShift(page, server, { query: '?pressGuardMs=0' });
+  await startShift(page, server);
   await emulateFontScale(page, 1.3);
   await expect(page.getByRole('button', { name: /^Aged Cheddar/ })).toBeVisible();
   for (const name of ['Aged Cheddar 8 oz', 'Baby Spinach 5 oz', 'Lemon Dish Soap']) {

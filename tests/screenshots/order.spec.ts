@@ -141,7 +141,7 @@ test('redeeming on Payment, and orders set aside', async ({
   capture,
 }) => {
   allowNetworkFailures();
-  await startShift(page, server, { query: '?pressGuardMs=0&retryWindowMs=0' });
+  await startShift(page, server, { query: '?retryWindowMs=0' });
   await scanProducts(page, ['Sourdough Loaf']);
   await pressButton(page, 'Customer');
   await searchCustomers(page, 'maya');

@@ -5,7 +5,7 @@ import { pressButton, pressDigits, startShift, waitForText } from '../e2e/suppor
 import { scanBarcode } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
 
-const QUERY = '?pressGuardMs=0&retryWindowMs=300&printerConnectTimeoutMs=800&healthIntervalMs=300';
+const QUERY = '?retryWindowMs=300&printerConnectTimeoutMs=800&healthIntervalMs=300';
 const SALES_ROUTE = { method: 'POST', path: '/sales' };
 
 function selectRadio(page: Page, name: string): Promise<void> {

@@ -17,7 +17,7 @@ import {
   rewriteResponses,
 } from './support/serverResponses';
 
-const QUERY = '?pressGuardMs=0&retryWindowMs=300&healthIntervalMs=500&offlineAfterMs=3000';
+const QUERY = '?retryWindowMs=300&healthIntervalMs=500&offlineAfterMs=3000';
 const LONG_TEXT = 'Refund to the neighboring bakery for the shared window cleaning in December';
 
 async function sellToteBag(page: Page): Promise<void> {
@@ -172,7 +172,7 @@ test('long names and large amounts', async ({ page, server, capture }) => {
   CUSTOMERS.forEach(({ id }) => server.updateCustomer(id, { name: LONG_NAME }));
   server.seedSales(12);
   await rewriteResponses(page, server, lengthenStaffNames);
-  await startShift(page, server, { login: MANAGER, query: '?pressGuardMs=0' });
+  await startShift(page, server, { login: MANAGER });
   await sellToteBag(page);
   await openMenuItem(page, 'Recent sales');
   await waitForText(page, '#1013');

@@ -4,7 +4,7 @@ import { appendFileSync, existsSync, readFileSync, truncateSync } from 'node:fs'
 type Change = [tableName: string, key: string, json: string | null];
 
 /** A map whose changes are journaled. A row is replaced with `set`, never mutated. */
-export interface Table<Row> {
+interface Table<Row> {
   readonly rows: ReadonlyMap<string, Row>;
   get(key: string): Row | undefined;
   list(): Row[];

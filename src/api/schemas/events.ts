@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { customerSchema } from '../../domain/customer';
 import { idSchema, revisionSchema } from '../../domain/primitives';
 
-export const stockChangeSchema = z.object({
+const stockChangeSchema = z.object({
   productId: idSchema,
   stockQty: z.int(),
   revision: revisionSchema,

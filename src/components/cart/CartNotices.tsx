@@ -4,9 +4,14 @@ import { useAppSelector } from '../../hooks/storeHooks';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useLayout } from '../../hooks/useLayout';
 import { selectPriceChanges } from '../../store/selectors/cartSelectors';
-import { selectCartMessages, selectScanFailure } from '../../store/slices/cartFeedbackSlice';
+import {
+  selectCartMessages,
+  selectMissedReceipt,
+  selectScanFailure,
+} from '../../store/slices/cartFeedbackSlice';
 import { sizes, spacing } from '../../theme';
 import { CartChangedNotice } from './CartChangedNotice';
+import { MissedReceiptNotice } from './MissedReceiptNotice';
 import { PriceChangeNotice } from './PriceChangeNotice';
 import { ScanFailureNotice } from './ScanFailureNotice';
 
@@ -20,9 +25,11 @@ export function CartNotices(): ReactElement | null {
   const scanFailure = useAppSelector(selectScanFailure);
   const messages = useAppSelector(selectCartMessages);
   const priceChanges = useAppSelector(selectPriceChanges);
+  const missedReceipt = useAppSelector(selectMissedReceipt);
+  const hasNotice = scanFailure || missedReceipt || messages.length > 0 || priceChanges.length > 0;
 
   // A notice on a covered screen would still be announced, and so interrupt Payment.
-  if (!isScreenFocused || (!scanFailure && messages.length === 0 && priceChanges.length === 0)) {
+  if (!isScreenFocused || !hasNotice) {
     return null;
   }
   return (
@@ -33,6 +40,7 @@ export function CartNotices(): ReactElement | null {
       contentContainerStyle={styles.content}
     >
       {scanFailure && <ScanFailureNotice failure={scanFailure} />}
+      {missedReceipt && <MissedReceiptNotice receipt={missedReceipt} />}
       <CartChangedNotice />
       {priceChanges.length > 0 && <PriceChangeNotice changes={priceChanges} />}
     </ScrollView>

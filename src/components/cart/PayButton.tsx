@@ -6,13 +6,15 @@ import { useOpenOrderScreen } from '../../hooks/useOpenOrderScreen';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
+import { selectIsCloseUnconfirmed } from '../../store/slices/registerSlice';
 import type { RootState } from '../../store/types';
 import { Button } from '../ui/Button';
 
 /** Recorded tenders are removed on Payment, so it stays reachable while the cart has any. */
 function selectCanOpenPayment(state: RootState): boolean {
   const { lines, tenders } = selectCart(state);
-  return tenders.length > 0 || (lines.length > 0 && !selectIsOffline(state));
+  const canSell = !selectIsOffline(state) && !selectIsCloseUnconfirmed(state);
+  return tenders.length > 0 || (lines.length > 0 && canSell);
 }
 
 export function PayButton({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {

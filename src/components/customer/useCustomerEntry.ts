@@ -1,11 +1,13 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import type { Customer } from '../../domain/customer';
+import { findTrailingNumber } from '../../domain/extractScan';
 import { useAppDispatch } from '../../hooks/storeHooks';
 import { useCardLookup } from '../../hooks/useCardLookup';
 import { useHardwareScan } from '../../hooks/useHardwareScan';
 import { attachCustomer } from '../../store/thunks/loyaltyThunks';
 import { signalScan } from '../../store/thunks/scanThunks';
+import type { Result } from '../../utils/result';
 import { showFailure } from '../ui/showFailure';
 
 interface CustomerEntry {
@@ -39,12 +41,21 @@ export function useCustomerEntry(): CustomerEntry {
     showFailure(result);
   });
 
+  /** A scanner appends to whatever the cashier had typed, so the card may be a suffix. */
+  async function attachByTypedText(text: string): Promise<Result> {
+    const result = await attachByCard(text);
+    const suffix = /^\D+\d+$/.test(text) ? findTrailingNumber(text) : undefined;
+    return !result.ok && result.error.code === 'unknown_card' && suffix
+      ? attachByCard(suffix)
+      : result;
+  }
+
   async function submitText(text: string): Promise<void> {
     if (text.trim() === '') {
       return;
     }
     // The search state under the field explains a failure, and its results are not one.
-    const result = await attachByCard(text);
+    const result = await attachByTypedText(text);
     if (result.ok || result.error.code !== 'ambiguous_card') {
       dispatch(signalScan(result.ok));
     }

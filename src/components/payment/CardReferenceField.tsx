@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { findTrailingCode } from '../../domain/extractScan';
 import { MAX_REFERENCE_LENGTH } from '../../domain/tender';
+import { useAppDispatch } from '../../hooks/storeHooks';
 import { useInputFocus } from '../../hooks/useInputFocus';
 import type { Payment } from '../../hooks/usePayment';
+import { findProductsByBarcode } from '../../store/thunks/catalogThunks';
+import { signalScan } from '../../store/thunks/scanThunks';
 import { colors, radii, sizes, spacing, typography } from '../../theme';
 import { BaseInput, type BaseInputProps } from '../ui/BaseInput';
 import { TextField } from '../ui/TextField';
@@ -30,11 +34,29 @@ interface CardReferenceFieldProps {
   isInline?: boolean;
 }
 
-/** Enter only ends editing, because a hardware scan also ends with Enter. */
 export function CardReferenceField({ payment, isInline }: CardReferenceFieldProps): ReactElement {
+  const dispatch = useAppDispatch();
+
+  function changeReference(reference: string): void {
+    payment.updateEntry({ type: 'referenceChanged', reference });
+  }
+
+  /** A hardware scan types into the focused field and ends with Enter, which confirms nothing. */
+  function rejectScannedProduct(text: string): void {
+    const code = findTrailingCode(
+      text,
+      suffix => dispatch(findProductsByBarcode(suffix)).length > 0,
+    );
+    if (code !== undefined) {
+      changeReference(text.slice(0, -code.length));
+      dispatch(signalScan(false));
+    }
+  }
+
   const inputProps: BaseInputProps = {
     value: payment.entry.reference,
-    onChangeText: reference => payment.updateEntry({ type: 'referenceChanged', reference }),
+    onChangeText: changeReference,
+    onSubmitEditing: event => rejectScannedProduct(event.nativeEvent.text),
     editable: !payment.isSending,
     maxLength: MAX_REFERENCE_LENGTH,
     autoCapitalize: 'characters',

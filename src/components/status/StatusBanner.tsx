@@ -1,5 +1,7 @@
+import { useRoute } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +13,7 @@ import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useLayout } from '../../hooks/useLayout';
 import { selectIsWriteHealthy } from '../../store/slices/appSlice';
 import { selectIsOffline, selectOfflineSince } from '../../store/slices/connectionSlice';
+import { selectIsCloseUnconfirmed } from '../../store/slices/registerSlice';
 import { colors, spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { Icon } from '../ui/Icon';
@@ -54,13 +57,29 @@ function WriteFailureBanner(): ReactElement {
   return <Banner icon={HardDrive} title={title} message="Keep the app open and free up storage." />;
 }
 
-/** The red strip under a header, while the server is unreachable or storage writes fail. */
+function UnconfirmedCloseBanner(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Banner icon={Lock} title="Closing is not confirmed" message="Finish it before taking payment.">
+      <LinkButton
+        label="Finish closing"
+        color="textInverse"
+        weight="semibold"
+        onPress={() => navigation.navigate('CloseRegister')}
+      />
+    </Banner>
+  );
+}
+
+/** The red strip under a header, which says why the register cannot take payment. */
 export function StatusBanner({
   offlineMessage = 'You can build and hold orders, but not take payment.',
 }: {
   offlineMessage?: string;
 }): ReactElement | null {
   const navigation = useAppNavigation();
+  const isClosing = useRoute().name === 'CloseRegister';
+  const isCloseUnconfirmed = useAppSelector(selectIsCloseUnconfirmed);
   const isOffline = useAppSelector(selectIsOffline);
   const offlineSince = useAppSelector(selectOfflineSince);
   const isWriteHealthy = useAppSelector(selectIsWriteHealthy);
@@ -69,7 +88,7 @@ export function StatusBanner({
     return <WriteFailureBanner />;
   }
   if (!isOffline) {
-    return null;
+    return isCloseUnconfirmed && !isClosing ? <UnconfirmedCloseBanner /> : null;
   }
   return (
     <Banner

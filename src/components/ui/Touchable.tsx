@@ -3,12 +3,14 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
   type ViewStyle,
 } from 'react-native';
 import { HardwareScannerContext } from '../../hooks/useHardwareScan';
+import { useStrayTapFilter } from '../../hooks/useStrayTapFilter';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
@@ -34,11 +36,14 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const viewRef = useRef<View>(null);
   const scanner = useContext(HardwareScannerContext);
+  const isStrayTap = useStrayTapFilter();
 
-  function handlePress() {
+  function handlePress(event?: GestureResponderEvent): void {
     viewRef.current?.blur();
     scanner?.restoreFocus();
-    onPress();
+    if (!isStrayTap(event)) {
+      onPress();
+    }
   }
 
   // On Android, `focusable={false}` also removes the click action that assistive services use.
@@ -52,7 +57,7 @@ export function Touchable({
       onPress={handlePress}
       {...(needsActivateAction && {
         accessibilityActions: ACTIVATE_ACTIONS,
-        onAccessibilityAction: handlePress,
+        onAccessibilityAction: () => handlePress(),
       })}
       style={({ pressed }) => [style, pressed && pressedStyle]}
       {...pressableProps}

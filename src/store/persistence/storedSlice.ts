@@ -11,7 +11,7 @@ type StoredSlice<State> = { state: State | null } | { failureReason: ReadFailure
 
 const envelopeSchema = z.object({ _persist: z.object({ version: z.int() }) });
 
-export function getStorageKey(sliceName: string): string {
+function getStorageKey(sliceName: string): string {
   return `persist:${sliceName}`;
 }
 

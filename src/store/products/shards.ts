@@ -1,6 +1,6 @@
 import type { Product } from '../../domain/product';
 
-export const SHARD_COUNT = 64;
+const SHARD_COUNT = 64;
 export const SHARD_INDEXES = Array.from({ length: SHARD_COUNT }, (_, index) => index);
 
 /** Products by id. */

@@ -8,6 +8,12 @@ export interface ScanFailure extends Failure {
   barcode: string;
 }
 
+/** A receipt whose job failed after the next sale had started. */
+export interface MissedReceipt {
+  saleNumber: string;
+  isDrawerClosed: boolean;
+}
+
 type CartDialog = { type: 'hold' } | { type: 'clear' } | { type: 'quantity'; productId: string };
 
 interface CartFeedbackState {
@@ -18,6 +24,7 @@ interface CartFeedbackState {
   productChoices: string[][];
   /** Changes that the cashier did not make, such as a withdrawn discount. */
   messages: string[];
+  missedReceipt: MissedReceipt | null;
   /** Kept here because rotating a tablet remounts the controls that open these dialogs. */
   dialog: CartDialog | null;
 }
@@ -27,6 +34,7 @@ const initialState: CartFeedbackState = {
   scanFailure: null,
   productChoices: [],
   messages: [],
+  missedReceipt: null,
   dialog: null,
 };
 
@@ -58,6 +66,9 @@ const cartFeedbackSlice = createSlice({
     cartMessagesDismissed(state) {
       state.messages = [];
     },
+    missedReceiptChanged(state, { payload }: PayloadAction<MissedReceipt | null>) {
+      state.missedReceipt = payload;
+    },
     cartDialogOpened(state, { payload }: PayloadAction<CartDialog>) {
       state.dialog = payload;
     },
@@ -73,6 +84,7 @@ const cartFeedbackSlice = createSlice({
     selectScanFailure: state => state.scanFailure,
     selectProductChoice: state => state.productChoices[0] ?? null,
     selectCartMessages: state => state.messages,
+    selectMissedReceipt: state => state.missedReceipt,
     selectCartDialog: state => state.dialog,
   },
 });
@@ -86,6 +98,7 @@ export const {
   productChoiceClosed,
   cartMessageAdded,
   cartMessagesDismissed,
+  missedReceiptChanged,
   cartDialogOpened,
   cartDialogClosed,
 } = cartFeedbackSlice.actions;
@@ -94,5 +107,6 @@ export const {
   selectScanFailure,
   selectProductChoice,
   selectCartMessages,
+  selectMissedReceipt,
   selectCartDialog,
 } = cartFeedbackSlice.selectors;

@@ -23,7 +23,7 @@ export const catalogStateSchema = z.object({
   syncedAt: timestampSchema.nullable(),
 });
 
-export type CatalogState = z.infer<typeof catalogStateSchema>;
+type CatalogState = z.infer<typeof catalogStateSchema>;
 type CatalogMetadata = Pick<CatalogPage, 'pricingRules' | 'loyaltyRewards' | 'storeProfile'>;
 
 const initialState: CatalogState = {

@@ -6,9 +6,9 @@ const PRODUCT_LIMIT_MESSAGE =
 const WRITE_FAILURE_MESSAGE =
   'The catalog could not be saved on this device, so it may be incomplete offline. Free some storage space.';
 
-export type CatalogSyncStatus = 'idle' | 'syncing' | 'synced' | 'failed';
+type CatalogSyncStatus = 'idle' | 'syncing' | 'synced' | 'failed';
 
-export interface SyncProgress {
+interface SyncProgress {
   /** Products received since the last full sync started, not counting later changes. */
   receivedCount: number;
   /** Malformed products that the server still lists. */
@@ -16,7 +16,7 @@ export interface SyncProgress {
   isOverLimit: boolean;
 }
 
-export interface CatalogSyncState extends SyncProgress {
+interface CatalogSyncState extends SyncProgress {
   status: CatalogSyncStatus;
   /** Why the last sync failed. Kept during the next one, so that a message does not flicker. */
   syncFailureMessage: string | null;

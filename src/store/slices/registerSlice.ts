@@ -19,7 +19,7 @@ export const registerStateSchema = z.object({
   pendingMovement: pendingMovementSchema.nullable(),
 });
 
-export type PendingMovement = z.infer<typeof pendingMovementSchema>;
+type PendingMovement = z.infer<typeof pendingMovementSchema>;
 
 const initialState: z.infer<typeof registerStateSchema> = {
   session: null,

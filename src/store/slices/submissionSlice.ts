@@ -8,7 +8,7 @@ import { cartHeld, cartReplaced } from './cartsSlice';
  * The request in flight for a `submitting` cart. Not stored, so after a restart such a cart is
  * `idle`, which Payment shows as "Payment not confirmed".
  */
-export type Submission =
+type Submission =
   | { activity: 'idle'; failure: Failure | null }
   | { activity: 'sending' | 'resending' | 'cancelling' };
 

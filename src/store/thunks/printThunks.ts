@@ -11,7 +11,7 @@ import { sendPrintJob } from '../../printing/printJob';
 import { SUCCESS, type Result } from '../../utils/result';
 import { selectPrinterConfig } from '../selectors/printerSelectors';
 import { selectReceiptProfile } from '../selectors/storeSelectors';
-import { cartMessageAdded } from '../slices/cartFeedbackSlice';
+import { missedReceiptChanged } from '../slices/cartFeedbackSlice';
 import {
   drawerPulseChanged,
   receiptPrinted,
@@ -108,15 +108,14 @@ export function printSaleReceipt(): AppThunk<Promise<void>> {
       ? await dispatch(printSale(cart.sale, shouldPulseDrawer))
       : { printerStatus: 'storage_failed', ...NOTHING_SENT };
 
-    if (shouldPulseDrawer && !outcome.isDrawerPulseSent) {
+    const isDrawerClosed = shouldPulseDrawer && !outcome.isDrawerPulseSent;
+    if (isDrawerClosed) {
       dispatch(drawerPulseChanged({ saleId, isSent: false }));
     }
     dispatch(receiptJobFinished({ saleId, outcome }));
     const hasLeftReceiptDone = selectCart(getState()).id !== cart.id;
     if (hasLeftReceiptDone && !outcome.isPrinted && outcome.printerStatus !== 'not_set_up') {
-      dispatch(
-        cartMessageAdded(`Receipt not printed for sale ${cart.sale.number}. The sale is saved.`),
-      );
+      dispatch(missedReceiptChanged({ saleNumber: cart.sale.number, isDrawerClosed }));
     }
   };
 }

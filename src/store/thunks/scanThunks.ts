@@ -1,6 +1,11 @@
 import { MAX_SCAN_LENGTH, normalizeScan } from '../../domain/barcode';
 import { createFailure, SUCCESS, type Result } from '../../utils/result';
-import { productChoiceOffered, scanFailed } from '../slices/cartFeedbackSlice';
+import {
+  cartDialogClosed,
+  productChoiceOffered,
+  scanFailed,
+  selectCartDialog,
+} from '../slices/cartFeedbackSlice';
 import { selectCart } from '../slices/cartsSlice';
 import { selectCatalogSyncedAt } from '../slices/catalogSlice';
 import type { AppThunk } from '../types';
@@ -45,6 +50,10 @@ export function scanBarcode(scan: string): AppThunk<Result> {
   return (dispatch, getState) => {
     if (selectCart(getState()).status === 'completed') {
       dispatch(startNewSale());
+    }
+    // A Clear or Hold that was asked for before this scan must not take its item along.
+    if (selectCartDialog(getState()) !== null) {
+      dispatch(cartDialogClosed());
     }
     const result = dispatch(addScannedProduct(scan));
     if (!result.ok) {

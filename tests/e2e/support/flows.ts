@@ -2,6 +2,15 @@ import { expect, type Page } from '@playwright/test';
 import { CASHIER, PAIRING_CODE, type Login } from '../../../dev/fixtures';
 import type { FakeServer } from '../../../dev/server/fakeServer';
 
+/**
+ * Opens the app with the preview options in `query`: "?camera=denied". Unless `query` sets
+ * `pressGuardMs`, the double-tap guards are off, because a script taps faster than any cashier.
+ */
+export async function launchApp(page: Page, query = ''): Promise<void> {
+  const options = { pressGuardMs: '0', ...Object.fromEntries(new URLSearchParams(query)) };
+  await page.goto(`/?${new URLSearchParams(options)}`);
+}
+
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }
@@ -41,13 +50,13 @@ export async function openRegister(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: /^Pay/ })).toBeVisible();
 }
 
-/** Goes from a fresh install to Sell. `query` holds preview options: "?pressGuardMs=0". */
+/** Goes from a fresh install to Sell. */
 export async function startShift(
   page: Page,
   server: FakeServer,
   { login = CASHIER, query = '' } = {},
 ): Promise<void> {
-  await page.goto(`/${query}`);
+  await launchApp(page, query);
   await pairDevice(page, server);
   await signIn(page, login);
   await openRegister(page);

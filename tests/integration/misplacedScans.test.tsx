@@ -1,0 +1,42 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { CUSTOMER_WITH_140_POINTS } from '../../dev/fixtures';
+import { renderPayment } from '../support/checkoutSteps';
+import { renderApp } from '../support/renderApp';
+import { renderSell, TOTE_BARCODE } from '../support/sellSteps';
+import { press, scanBarcode } from '../support/userActions';
+
+async function submitField(label, text) {
+  const field = await screen.findByLabelText(label);
+  fireEvent.changeText(field, text);
+  fireEvent(field, 'submitEditing', { nativeEvent: { text } });
+}
+
+test('a product scanned into the card reference is removed, with the failure sound', async () => {
+  const { adapters } = await renderPayment();
+  await press('Card', 'radio');
+
+  await submitField('Reference (optional)', `A1${TOTE_BARCODE}`);
+
+  expect(screen.getByLabelText('Reference (optional)')).toHaveDisplayValue('A1');
+  expect(adapters.sound.playedSounds).toEqual(['scan_failure']);
+});
+
+test('a card scanned after typed text attaches its customer', async () => {
+  await renderApp();
+  await press('Customer');
+
+  await submitField(/phone or card/, `ma${CUSTOMER_WITH_140_POINTS.cardNumber}`);
+
+  expect(await screen.findByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
+});
+
+test('a scan cancels the Hold dialog and adds its product', async () => {
+  await renderSell({ cart: ['Canvas Tote Bag'] });
+  await press('Hold');
+  await screen.findByText('Hold this order?');
+
+  scanBarcode(TOTE_BARCODE);
+
+  await waitFor(() => expect(screen.queryByText('Hold this order?')).toBeNull());
+  expect(screen.getByRole('button', { name: 'Pay $22.00' })).toBeOnTheScreen();
+});
