@@ -99,6 +99,7 @@ const cartsSlice = createSlice({
   selectors: {
     selectCart: state => state.current,
     selectLocalHolds: state => state.holds,
+    selectLocalHold: (state, cartId: string) => state.holds.find(hold => hold.cart.id === cartId),
     selectPendingDeletions: state => state.pendingDeletions,
     selectIsSaleUnprinted: (state, saleId: string) => state.unprintedSaleIds.includes(saleId),
   },
@@ -116,5 +117,10 @@ export const {
   drawerPulseChanged,
   receiptPrinted,
 } = cartsSlice.actions;
-export const { selectCart, selectLocalHolds, selectPendingDeletions, selectIsSaleUnprinted } =
-  cartsSlice.selectors;
+export const {
+  selectCart,
+  selectLocalHolds,
+  selectLocalHold,
+  selectPendingDeletions,
+  selectIsSaleUnprinted,
+} = cartsSlice.selectors;

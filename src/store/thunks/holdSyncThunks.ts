@@ -1,12 +1,14 @@
-import { getResult, type ApiError } from '../../api/apiError';
+import { getResult, isRejection, type ApiError } from '../../api/apiError';
 import { UNTRACKED } from '../../api/baseApi';
 import { heldCartsApi, type CartRevision } from '../../api/heldCartsApi';
+import type { HeldCart } from '../../domain/cart';
 import { hasPayment, toHeldCart } from '../../domain/localCart';
-import { SUCCESS, type Result } from '../../utils/result';
+import { SUCCESS, type Failure, type Result } from '../../utils/result';
 import { selectCashier } from '../slices/authSlice';
 import {
   deletionSettled,
   holdRemoved,
+  selectLocalHold,
   selectLocalHolds,
   selectPendingDeletions,
   uploadStartedChanged,
@@ -15,9 +17,23 @@ import { selectIsOffline } from '../slices/connectionSlice';
 import type { AppThunk } from '../types';
 import { OFFLINE, STORAGE_FAILED } from './failures';
 
+/**
+ * Replaces the row of `cartId` in the cached server list, or with null removes it. Otherwise Held
+ * Orders would omit an uploaded cart, or list a deleted one, until the list is refetched.
+ */
+function updateCachedRow(cartId: string, heldCart: HeldCart | null): AppThunk {
+  return dispatch => {
+    dispatch(
+      heldCartsApi.util.updateQueryData('listHeldCarts', undefined, list => {
+        list.carts = list.carts.filter(({ id }) => id !== cartId).concat(heldCart ?? []);
+      }),
+    );
+  };
+}
+
 function uploadHold(cartId: string): AppThunk<Promise<Result>> {
   return async (dispatch, getState, { persistence }) => {
-    const hold = selectLocalHolds(getState()).find(({ cart }) => cart.id === cartId);
+    const hold = selectLocalHold(getState(), cartId);
     if (!hold || hasPayment(hold.cart)) {
       return SUCCESS;
     }
@@ -36,10 +52,12 @@ function uploadHold(cartId: string): AppThunk<Promise<Result>> {
       dispatch(restoreUploadStarted);
       return STORAGE_FAILED;
     }
+    const heldCart = toHeldCart(hold);
     const result = await getResult(
-      dispatch(heldCartsApi.endpoints.saveHeldCart.initiate(toHeldCart(hold), UNTRACKED)),
+      dispatch(heldCartsApi.endpoints.saveHeldCart.initiate(heldCart, UNTRACKED)),
     );
     if (result.ok) {
+      dispatch(updateCachedRow(cartId, heldCart));
       dispatch(holdRemoved(cartRevision));
       return SUCCESS;
     }
@@ -52,8 +70,15 @@ function uploadHold(cartId: string): AppThunk<Promise<Result>> {
 }
 
 export function deleteServerCart(cart: CartRevision): AppThunk<Promise<Result<unknown, ApiError>>> {
-  return dispatch =>
-    getResult(dispatch(heldCartsApi.endpoints.deleteHeldCart.initiate(cart, UNTRACKED)));
+  return async dispatch => {
+    const result = await getResult(
+      dispatch(heldCartsApi.endpoints.deleteHeldCart.initiate(cart, UNTRACKED)),
+    );
+    if (result.ok) {
+      dispatch(updateCachedRow(cart.id, null));
+    }
+    return result;
+  };
 }
 
 function sendDeletion(cart: CartRevision): AppThunk<Promise<Result>> {
@@ -80,7 +105,7 @@ export function syncHold(cartId: string): AppThunk<Promise<Result>> {
     enqueueHoldSync(() => dispatch(uploadHold(cartId)));
 }
 
-/** Sends every waiting hold and deletion, and resolves with the last failure, if any. */
+/** Sends every waiting hold and deletion. It fails with a rejection only if every failure is one. */
 export function syncHolds(): AppThunk<Promise<Result>> {
   return (dispatch, getState, { enqueueHoldSync }) =>
     enqueueHoldSync(async () => {
@@ -88,15 +113,19 @@ export function syncHolds(): AppThunk<Promise<Result>> {
         ...selectLocalHolds(getState()).map(hold => uploadHold(hold.cart.id)),
         ...selectPendingDeletions(getState()).map(sendDeletion),
       ];
-      let syncResult: Result = SUCCESS;
+      const failures: Failure[] = [];
       for (const task of tasks) {
         const result = await dispatch(task);
-        syncResult = result.ok ? syncResult : result;
-        // Going on would make the remaining holds need a server that is not answering.
-        if (!result.ok && result.error.code === 'no_response') {
+        if (result.ok) {
+          continue;
+        }
+        failures.push(result.error);
+        // Each further upload would set `uploadStarted`, which prevents an offline recall.
+        if (result.error.code === 'no_response') {
           break;
         }
       }
-      return syncResult;
+      const error = failures.find(failure => !isRejection(failure)) ?? failures[0];
+      return error ? { ok: false, error } : SUCCESS;
     });
 }

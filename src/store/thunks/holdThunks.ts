@@ -1,13 +1,7 @@
 import { getResult } from '../../api/apiError';
 import { UNTRACKED } from '../../api/baseApi';
 import { heldCartsApi, type CartRevision } from '../../api/heldCartsApi';
-import {
-  createClaimedCart,
-  hasContent,
-  hasPayment,
-  type LocalCart,
-  type LocalHold,
-} from '../../domain/localCart';
+import { createClaimedCart, hasContent, hasPayment, type LocalCart } from '../../domain/localCart';
 import { MAX_AMOUNT } from '../../domain/money';
 import { formatTime } from '../../utils/formatTime';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
@@ -19,12 +13,12 @@ import {
   createNewCart,
   holdRemoved,
   selectCart,
-  selectLocalHolds,
+  selectLocalHold,
 } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../slices/registerSlice';
 import { selectSubmission } from '../slices/submissionSlice';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk } from '../types';
 import { CART_LOCKED, OFFLINE, STORAGE_FAILED, TOTAL_TOO_LARGE } from './failures';
 import { deleteServerCart, syncHold } from './holdSyncThunks';
 
@@ -40,10 +34,6 @@ const CLOSE_UNCONFIRMED = createFailure(
   'unconfirmed_close',
   'Closing this register was not confirmed. Finish closing it, then recall the order.',
 );
-
-function findLocalHold(state: RootState, cartId: string): LocalHold | undefined {
-  return selectLocalHolds(state).find(hold => hold.cart.id === cartId);
-}
 
 /** Moves the current cart to this device's holds, and returns its label. */
 function moveCartToHolds(typedLabel: string): AppThunk<Result<string>> {
@@ -99,13 +89,13 @@ function switchToCart(cart: LocalCart): AppThunk<Result> {
   };
 }
 
-/** Makes sure that the server has the order, uploading it if it is still on this device. */
+/** Ensures that the server has `cartId`, by uploading it if it is still a local hold. */
 function requireServerCopy(cartId: string): AppThunk<Promise<Result>> {
   return async (dispatch, getState, { persistence }) => {
     if (selectIsOffline(getState())) {
       return OFFLINE;
     }
-    const upload = findLocalHold(getState(), cartId) ? await dispatch(syncHold(cartId)) : SUCCESS;
+    const upload = selectLocalHold(getState(), cartId) ? await dispatch(syncHold(cartId)) : SUCCESS;
     // The local copy must be gone from storage too, or a crash would list its old revision again.
     return !upload.ok || (await persistence.save()) ? upload : STORAGE_FAILED;
   };
@@ -114,7 +104,7 @@ function requireServerCopy(cartId: string): AppThunk<Promise<Result>> {
 /** Recalls the listed order. If the current cart has content, the caller has asked to hold it. */
 export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
-    const hold = findLocalHold(getState(), id);
+    const hold = selectLocalHold(getState(), id);
     if (hold && !hold.uploadStarted) {
       return dispatch(switchToCart(hold.cart));
     }
@@ -132,7 +122,7 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
       return claim;
     }
     // A repeated claim must not create a second copy on this device.
-    const isAlreadyLocal = selectCart(getState()).id === id || findLocalHold(getState(), id);
+    const isAlreadyLocal = selectCart(getState()).id === id || selectLocalHold(getState(), id);
     return isAlreadyLocal ? SUCCESS : dispatch(switchToCart(createClaimedCart(claim.value)));
   };
 }
@@ -140,7 +130,7 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
 /** Deletes the listed order. The caller has asked for confirmation. */
 export function deleteHeldOrder({ id, revision }: CartRevision): AppThunk<Promise<Result>> {
   return async (dispatch, getState, { persistence }) => {
-    const hold = findLocalHold(getState(), id);
+    const hold = selectLocalHold(getState(), id);
     if (hold && hasPayment(hold.cart)) {
       return createFailure(
         'has_payment',
