@@ -37,7 +37,7 @@ export type CashMovementInput = Pick<CashMovementRequest, 'type' | 'amount' | 'r
 
 export interface RecordedMovement {
   movement: CashMovement;
-  /** Resolves when the drawer has been told to open, or could not be. */
+  /** Resolves when the drawer pulse has been sent, or has failed. */
   drawerOutcome: Promise<Pick<PrintOutcome, 'isDrawerPulseSent'>>;
 }
 
@@ -110,6 +110,8 @@ export function recordCashMovement(
     // Stored before it is sent, so that a retry after a crash reuses the id.
     if (!(await persistence.save())) {
       dispatch(movementSettled());
+      // The failed write may be another slice's, in which case the movement is still in storage.
+      await persistence.save();
       return STORAGE_FAILED;
     }
     return dispatch(sendPendingMovement());
