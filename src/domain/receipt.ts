@@ -1,4 +1,5 @@
 import { countItems, getLineTotal, type CartLine } from './cart';
+import { formatCount } from './formatCount';
 import { formatInteger, formatMoney } from './money';
 import {
   buildDetailRow,
@@ -62,8 +63,7 @@ function buildLineRows(line: CartLine, currencySymbol: string): ReceiptRow[] {
 }
 
 function buildTotalRows(sale: Sale, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
-  const itemCount = countItems(sale.lines);
-  const itemCountText = `${formatInteger(itemCount)} ${itemCount === 1 ? 'item' : 'items'}`;
+  const itemCountText = formatCount(countItems(sale.lines), 'item');
   return [
     buildAmountRow(`Subtotal (${itemCountText})`, sale.subtotal),
     ...sale.adjustments.map(adjustment =>

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { normalizeTypedCode } from '../utils/normalizeTypedCode';
 import { removeInvisibleCharacters } from '../utils/removeInvisibleCharacters';
+import { MAX_CREDENTIAL_LENGTH } from './cashier';
 import { DEFAULT_SERVER_PORT, parseNetworkAddress, type ServerAddress } from './networkAddress';
 import { DEFAULT_PRINTER_PORT, printerConfigSchema, type PrinterConfig } from './printerConfig';
 
-const MAX_PAIRING_CODE_LENGTH = 64;
-const MAX_CREDENTIAL_LENGTH = 200;
+export const MAX_PAIRING_CODE_LENGTH = 64;
 
 /** The hyphens and dashes that keyboards type or substitute. */
 const DASH_PATTERN = /[-\u2010-\u2015\u2212]/g;

@@ -18,19 +18,13 @@ import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useCashCountForm } from '../hooks/useCashCountForm';
 import { useMoney } from '../hooks/useMoney';
+import { selectWasClosedDuringSale } from '../store/selectors/registerSelectors';
 import { selectCashier } from '../store/slices/authSlice';
-import { selectCart } from '../store/slices/cartsSlice';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { signOut } from '../store/thunks/authThunks';
 import { openRegister } from '../store/thunks/registerThunks';
-import type { RootState } from '../store/types';
 
 const QUICK_FLOATS: Cents[] = [0, 10_000, 15_000, 20_000];
-
-function selectWasClosedDuringSale(state: RootState): boolean {
-  const cart = selectCart(state);
-  return cart.status === 'active' && cart.rejection?.code === 'register_closed';
-}
 
 export function RegisterOpenScreen(): ReactElement {
   const dispatch = useAppDispatch();

@@ -1,12 +1,15 @@
 import { z } from 'zod';
-import { cashierSchema, pinSchema } from '../../domain/cashier';
+import { cashierSchema, MAX_CREDENTIAL_LENGTH, pinSchema } from '../../domain/cashier';
 import { idSchema, timestampSchema } from '../../domain/primitives';
 import { registerSessionSchema } from '../../domain/registerSession';
 import { tokenSchema } from './pairing';
 
 export const signInRequestSchema = z.union([
   z.object({ pin: pinSchema }),
-  z.object({ username: z.string().min(1).max(200), password: z.string().min(1).max(200) }),
+  z.object({
+    username: z.string().min(1).max(MAX_CREDENTIAL_LENGTH),
+    password: z.string().min(1).max(MAX_CREDENTIAL_LENGTH),
+  }),
 ]);
 
 export type SignInRequest = z.infer<typeof signInRequestSchema>;

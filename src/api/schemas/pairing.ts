@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../../domain/primitives';
+import { MAX_PAIRING_CODE_LENGTH } from '../../domain/setupForms';
 
 /** Printable ASCII without spaces, because a token is sent in a header. */
 export const tokenSchema = z.string().regex(/^[!-~]{1,2048}$/);
@@ -9,7 +10,7 @@ export const healthResponseSchema = z.object({ serverId: idSchema, serverTime: t
 export type HealthResponse = z.infer<typeof healthResponseSchema>;
 
 export const pairRequestSchema = z.object({
-  pairingCode: z.string().min(1).max(64),
+  pairingCode: z.string().min(1).max(MAX_PAIRING_CODE_LENGTH),
   deviceId: idSchema,
   deviceName: z.string(),
 });

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { formatRate } from '../../domain/money';
 import type { ShiftReport } from '../../domain/shiftReport';
 import { getCashSales } from '../../domain/shiftReportReceipt';
-import { hasFeature } from '../../domain/storeProfile';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useLayout } from '../../hooks/useLayout';
 import { useMoney } from '../../hooks/useMoney';
-import { selectStoreProfile } from '../../store/slices/catalogSlice';
+import { selectHasFeature } from '../../store/slices/catalogSlice';
 import { radii } from '../../theme';
 import { MovementList } from '../cashDrawer/MovementList';
 import { Columns, TWO_COLUMN_MAX_WIDTH } from '../layout/Columns';
@@ -63,9 +62,7 @@ function MovementSection({ movements }: Pick<ShiftReport, 'movements'>): ReactEl
 export function ShiftDashboard({ report }: { report: ShiftReport }): ReactElement {
   const { format } = useMoney();
   const hasTwoColumns = useHasTwoColumns();
-  const hasMovements = useAppSelector(state =>
-    hasFeature(selectStoreProfile(state), 'cash_movements'),
-  );
+  const hasMovements = useAppSelector(state => selectHasFeature(state, 'cash_movements'));
   const sales = (
     <>
       <SectionHeading title="Sales" />

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../adapters/types';
 import { createSerialQueue } from '../../utils/createSerialQueue';
+import { didSucceed } from '../../utils/didSucceed';
 
 const STORAGE_KEY = 'tokens';
 
@@ -29,22 +30,20 @@ export function createTokenStore(secureStorage: KeyValueStorage): TokenStore {
   const enqueue = createSerialQueue();
   let tokens = NO_TOKENS;
 
-  async function readTokens(): Promise<boolean> {
+  async function readTokens(): Promise<void> {
     const value = await secureStorage.getItem(STORAGE_KEY);
     tokens = value === null ? NO_TOKENS : storedTokensSchema.parse(JSON.parse(value));
-    return true;
   }
 
-  async function writeTokens(changes: Partial<StoredTokens>): Promise<boolean> {
+  async function writeTokens(changes: Partial<StoredTokens>): Promise<void> {
     const updatedTokens = { ...tokens, ...changes };
     await secureStorage.setItem(STORAGE_KEY, JSON.stringify(updatedTokens));
     tokens = updatedTokens;
-    return true;
   }
 
   return {
     getTokens: () => tokens,
-    load: () => readTokens().catch(() => false),
-    update: changes => enqueue(() => writeTokens(changes)).catch(() => false),
+    load: () => didSucceed(readTokens()),
+    update: changes => didSucceed(enqueue(() => writeTokens(changes))),
   };
 }

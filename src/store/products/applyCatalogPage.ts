@@ -92,7 +92,11 @@ function removeProducts(ids: string[], signal: AbortSignal): AppThunk<Promise<vo
 }
 
 /** Returns the cached products that a completed full sync neither returned nor skipped. */
-async function findStaleIds(state: RootState, syncState: SyncState, fullSync: FullSync) {
+async function findStaleIds(
+  state: RootState,
+  syncState: SyncState,
+  fullSync: FullSync,
+): Promise<string[]> {
   const { receivedIds, skippedSkus } = fullSync;
   const staleIds: string[] = [];
   // A server that sends only malformed products says nothing about what the catalog holds.

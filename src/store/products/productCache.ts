@@ -101,7 +101,11 @@ export function createProductCache({ storage, config }: ProductCacheOptions): Pr
     };
   }
 
-  async function loadShards({ signal, barcodeIndex, searchIndexer }: CatalogSession) {
+  async function loadShards({
+    signal,
+    barcodeIndex,
+    searchIndexer,
+  }: CatalogSession): Promise<void> {
     const loadedIds: string[] = [];
     // Each read yields to the event loop, so one shard is one task.
     for (const shardIndex of SHARD_INDEXES) {

@@ -1,6 +1,7 @@
 import { createPersistoid, getStoredState, purgeStoredState } from 'redux-persist';
 import type { KeyValueStorage } from '../../adapters/types';
 import type { Product } from '../../domain/product';
+import { didSucceed } from '../../utils/didSucceed';
 import type { Shard } from './shards';
 
 const SHARD_VERSION = 1;
@@ -9,13 +10,6 @@ const SHARD_VERSION = 1;
 interface StoredShard {
   _persist?: { version?: unknown };
   products?: unknown;
-}
-
-function didSucceed(write: Promise<void>): Promise<boolean> {
-  return write.then(
-    () => true,
-    () => false,
-  );
 }
 
 /**

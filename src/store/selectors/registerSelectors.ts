@@ -39,3 +39,8 @@ export function selectCloseBlocker(state: RootState): CloseBlocker | null {
   }
   return selectIsOffline(state) ? CLOSE_BLOCKERS.offline : null;
 }
+
+export function selectWasClosedDuringSale(state: RootState): boolean {
+  const cart = selectCart(state);
+  return cart.status === 'active' && cart.rejection?.code === 'register_closed';
+}

@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { formatInteger } from '../../domain/money';
+import { MAX_PRODUCT_COUNT } from '../../domain/product';
 import { storeDataCleared } from '../actions';
 
-const PRODUCT_LIMIT_MESSAGE =
-  'The catalog has more than 200,000 products. This register holds only the first 200,000.';
+const PRODUCT_LIMIT_TEXT = formatInteger(MAX_PRODUCT_COUNT);
+const PRODUCT_LIMIT_MESSAGE = `The catalog has more than ${PRODUCT_LIMIT_TEXT} products. This register holds only the first ${PRODUCT_LIMIT_TEXT}.`;
 const WRITE_FAILURE_MESSAGE =
   'The catalog could not be saved on this device, so it may be incomplete offline. Free some storage space.';
 

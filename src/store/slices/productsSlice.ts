@@ -42,7 +42,11 @@ function findProduct(state: ProductsState, id: string): Product | undefined {
   return state.shards[getShardIndex(id)]?.get(id);
 }
 
-function adjustCount(counts: Map<string, number>, product: Product | undefined, delta: number) {
+function adjustCount(
+  counts: Map<string, number>,
+  product: Product | undefined,
+  delta: number,
+): void {
   if (product?.active && product.category) {
     counts.set(product.category, (counts.get(product.category) ?? 0) + delta);
   }

@@ -13,7 +13,7 @@ import { selectCashier } from '../slices/authSlice';
 import { selectCart } from '../slices/cartsSlice';
 import { selectRegisterSession } from '../slices/registerSlice';
 import type { RootState } from '../types';
-import { REGISTER_NOT_OPEN, TOTAL_TOO_LARGE } from './failures';
+import { CARD_EXCEEDS_REMAINING, REGISTER_NOT_OPEN, TOTAL_TOO_LARGE } from './failures';
 
 /** Snapshots the current cart under a new attemptId, if its tenders settle `confirmedTotal`. */
 export function buildSaleRequest(
@@ -45,7 +45,7 @@ export function buildSaleRequest(
   const isCardTooLarge =
     finalTender?.method === 'card' && finalTender.amount > selectSettlement(state).remaining;
   if (isCardTooLarge || settlement.cardExcess > 0) {
-    return createFailure('card_exceeds_remaining', 'A card cannot pay more than what remains.');
+    return CARD_EXCEEDS_REMAINING;
   }
   if (settlement.remaining > 0) {
     return createFailure('amount_remaining', 'The payments do not cover the total yet.');

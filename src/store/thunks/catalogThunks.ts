@@ -63,7 +63,7 @@ function runSync(session: CatalogSession): AppThunk<Promise<void>> {
     if (session.signal.aborted) {
       return;
     }
-    // Products that were left out come only with a full sync, which is useful once there is room.
+    // Only a full sync returns the products omitted at `MAX_PRODUCT_COUNT`.
     if (session.syncState.isOverLimit && selectProductCount(getState()) < MAX_PRODUCT_COUNT) {
       session.syncState = createSyncState();
     }

@@ -11,7 +11,7 @@ import type { AppThunk } from '../types';
 import { applyServerEvent, checkHealth, refreshStoreData } from './connectionThunks';
 import { probePrinter } from './printThunks';
 
-/* Each of these thunks runs until `signal` aborts. */
+/* Each exported thunk runs until `signal` aborts. */
 
 /** Expiry is judged by the server's clock, so nobody is signed out while offline. */
 function expireSessionAt(serverTime: string): AppThunk {
@@ -80,7 +80,7 @@ export function pollStoreData(signal: AbortSignal): AppThunk<Promise<void>> {
     await sleep(config.catalogPollIntervalMs, signal);
     while (!signal.aborted) {
       await dispatch(refreshStoreData());
-      // A healthy printer is left alone, because it may accept only one connection at a time.
+      // A ready printer is not probed, because it may accept only one connection at a time.
       if (['unreachable', 'paper_out', 'cover_open'].includes(selectPrinterState(getState()))) {
         await dispatch(probePrinter());
       }

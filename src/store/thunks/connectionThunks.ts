@@ -22,7 +22,7 @@ export function checkHealth(
   };
 }
 
-/** Catches up with whatever the event stream may have missed, and sends waiting holds. */
+/** Refetches the data whose events may have been missed, and uploads the waiting holds. */
 export function refreshStoreData(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectIsOffline(getState()) || selectIsRevoked(getState())) {

@@ -22,3 +22,8 @@ export const TOTAL_TOO_LARGE = createFailure(
   'total_too_large',
   `A sale can total at most ${formatMoney(MAX_AMOUNT, '')}.`,
 );
+
+export const CARD_EXCEEDS_REMAINING = createFailure(
+  'card_exceeds_remaining',
+  'A card cannot pay more than what remains.',
+);

@@ -1,3 +1,4 @@
+import { didSucceed } from '../../utils/didSucceed';
 import { SUCCESS, type Result } from '../../utils/result';
 import { deviceRevoked } from '../actions';
 import type { LoadFailure } from '../persistence/persistence';
@@ -9,7 +10,7 @@ import type { AppThunk } from '../types';
 import { loadProducts } from './catalogThunks';
 import { STORAGE_FAILED } from './failures';
 
-/** The tokens and the slices are written separately, so a crash or a reinstall can part them. */
+/** Tokens and slices are written separately, so a crash or reinstall can leave them inconsistent. */
 function reconcileTokens(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { tokenStore }) => {
     const { deviceToken, cashierId } = tokenStore.getTokens();
@@ -48,10 +49,7 @@ export function discardUnreadableData(): AppThunk<Promise<Result>> {
     for (const { name } of selectLoadFailures(getState())) {
       const isDiscarded = await (name === 'tokens'
         ? tokenStore.update(NO_TOKENS)
-        : persistence.discardSlice(name).then(
-            () => true,
-            () => false,
-          ));
+        : didSucceed(persistence.discardSlice(name)));
       if (!isDiscarded) {
         return STORAGE_FAILED;
       }

@@ -32,15 +32,15 @@ import { STORAGE_FAILED } from './failures';
 
 const NOTHING_SENT = { isPrinted: false, isDrawerPulseSent: false };
 
-interface PrintJob {
-  /** Called when the job's turn comes, so that it sees the results of earlier jobs. */
+interface PrintJobOptions {
+  /** Called when the job is dequeued, so that it reads the results of earlier jobs. */
   getReceipt?(storeProfile: StoreProfile): Receipt;
   shouldPulseDrawer?: boolean;
   onPrinted?(): void;
 }
 
 /** Runs `job` on the configured printer, after every earlier job, and tracks the printer's state. */
-function runPrintJob(job: PrintJob): AppThunk<Promise<PrintOutcome>> {
+function runPrintJob(job: PrintJobOptions): AppThunk<Promise<PrintOutcome>> {
   return (dispatch, getState, { adapters, config, enqueuePrintJob, stopSignal }) =>
     enqueuePrintJob(async () => {
       const printerConfig = selectPrinterConfig(getState());
@@ -80,7 +80,7 @@ export function printSale(sale: Sale, shouldPulseDrawer = false): AppThunk<Promi
     );
 }
 
-/** Whether the drawer should open for `cart` and has not been told to yet. */
+/** Whether the drawer should open for `cart` and its pulse has not been sent. */
 export function isDrawerPulseDue(state: RootState, cart: CompletedCart): boolean {
   const isAutoOpenOn = selectPrinterConfig(state)?.autoOpenDrawer ?? false;
   return isAutoOpenOn && !cart.isDrawerPulseSent && sumReceived(cart.sale.tenders, 'cash') > 0;

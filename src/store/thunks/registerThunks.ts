@@ -61,7 +61,7 @@ export function openRegister(openingFloat: Cents): AppThunk<Promise<Result<Regis
 }
 
 /** Sends the current cart and every hold to the server, because closing releases all claims. */
-function handOverCarts(): AppThunk<Promise<Result<unknown>>> {
+function uploadAllCarts(): AppThunk<Promise<Result<unknown>>> {
   return async (dispatch, getState) => {
     const result = hasContent(selectCart(getState()))
       ? await dispatch(holdCart())
@@ -96,10 +96,10 @@ export function closeRegister(countedCash: Cents): AppThunk<Promise<Result<Close
     if (blocker !== null) {
       return { ok: false, error: blocker };
     }
-    const handOver = await dispatch(handOverCarts());
+    const upload = await dispatch(uploadAllCarts());
     // A hold that the server rejects stays on this device, and must not keep the register open.
-    if (!handOver.ok && !isRejection(handOver.error)) {
-      return handOver;
+    if (!upload.ok && !isRejection(upload.error)) {
+      return upload;
     }
     const closed = await dispatch(sendClose(id, countedCash));
     if (!closed.ok) {

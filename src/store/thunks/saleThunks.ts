@@ -5,7 +5,7 @@ import { getCartFields, type LocalCart, type SubmittingCart } from '../../domain
 import type { Cents } from '../../domain/money';
 import type { Sale } from '../../domain/sale';
 import type { Tender } from '../../domain/tender';
-import { SUCCESS, type Failure, type Result } from '../../utils/result';
+import { createSuccess, SUCCESS, type Failure, type Result } from '../../utils/result';
 import { cartReplaced, cartStatusChanged, createNewCart, selectCart } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { registerClosed } from '../slices/registerSlice';
@@ -138,7 +138,7 @@ function beginResolution(activity: 'resending' | 'cancelling'): AppThunk<Result<
       return OFFLINE;
     }
     dispatch(submissionChanged({ activity }));
-    return { ok: true, value: cart };
+    return createSuccess(cart);
   };
 }
 

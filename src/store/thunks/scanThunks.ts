@@ -51,7 +51,7 @@ export function scanBarcode(scan: string): AppThunk<Result> {
     if (selectCart(getState()).status === 'completed') {
       dispatch(startNewSale());
     }
-    // A Clear or Hold that was asked for before this scan must not take its item along.
+    // A Clear or Hold dialog that opened before this scan must not apply to the scanned item.
     if (selectCartDialog(getState()) !== null) {
       dispatch(cartDialogClosed());
     }

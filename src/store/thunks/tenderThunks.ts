@@ -4,6 +4,7 @@ import { selectSettlement } from '../selectors/cartSelectors';
 import { selectCart } from '../slices/cartsSlice';
 import type { AppThunk } from '../types';
 import { editCart } from './cartThunks';
+import { CARD_EXCEEDS_REMAINING } from './failures';
 
 /** Records one part of a split payment. It stays with the cart until it is removed. */
 export function addTender(tender: Tender): AppThunk<Result> {
@@ -12,7 +13,7 @@ export function addTender(tender: Tender): AppThunk<Result> {
       return createFailure('invalid_tender', 'Enter an amount above zero.');
     }
     if (tender.method === 'card' && tender.amount > selectSettlement(getState()).remaining) {
-      return createFailure('card_exceeds_remaining', 'A card cannot pay more than what remains.');
+      return CARD_EXCEEDS_REMAINING;
     }
     const tenders = [...selectCart(getState()).tenders, tender];
     return dispatch(editCart({ tenders, rejection: null }));

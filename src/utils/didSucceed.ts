@@ -1,0 +1,7 @@
+/** Resolves with whether `operation` fulfilled. It never rejects. */
+export function didSucceed(operation: Promise<unknown>): Promise<boolean> {
+  return operation.then(
+    () => true,
+    () => false,
+  );
+}
