@@ -30,6 +30,10 @@ const DELETION_NOT_STORED = createFailure(
   'storage_failed',
   'The order is deleted, but this device could not save that. Keep the app open and free up some storage space.',
 );
+const CART_CHANGED_DURING_RECALL = createFailure(
+  'cart_changed',
+  'The cart changed, so the order was not recalled. It is still in Held Orders.',
+);
 const CLOSE_UNCONFIRMED = createFailure(
   'unconfirmed_close',
   'Closing this register was not confirmed. Finish closing it, then recall the order.',
@@ -111,6 +115,7 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
     if (selectIsCloseUnconfirmed(getState())) {
       return CLOSE_UNCONFIRMED;
     }
+    const linesBeforeClaim = selectCart(getState()).lines;
     const serverCopy = await dispatch(requireServerCopy(id));
     if (!serverCopy.ok) {
       return serverCopy;
@@ -122,8 +127,13 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
       return claim;
     }
     // A repeated claim must not create a second copy on this device.
-    const isAlreadyLocal = selectCart(getState()).id === id || selectLocalHold(getState(), id);
-    return isAlreadyLocal ? SUCCESS : dispatch(switchToCart(createClaimedCart(claim.value)));
+    if (selectCart(getState()).id === id || selectLocalHold(getState(), id)) {
+      return SUCCESS;
+    }
+    // A slow claim must not swap out a sale that has been rung up since. The order stays listed.
+    return selectCart(getState()).lines === linesBeforeClaim
+      ? dispatch(switchToCart(createClaimedCart(claim.value)))
+      : CART_CHANGED_DURING_RECALL;
   };
 }
 
