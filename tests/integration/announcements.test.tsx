@@ -1,12 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { UNKNOWN_BARCODE } from '../../dev/fixtures';
+import { goOffline } from '../support/goOffline';
 import { renderSell, TOTE_BARCODE } from '../support/sellSteps';
 import { scanBarcode } from '../support/userActions';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
 beforeEach(() => announce.mockClear());
+
+test('announces the product and quantity of a scan', async () => {
+  await renderSell({ cart: ['Canvas Tote Bag'] });
+
+  scanBarcode(TOTE_BARCODE);
+
+  expect(announce).toHaveBeenLastCalledWith('Canvas Tote Bag, quantity 2');
+});
 
 test('announces a scan that matches no product', async () => {
   await renderSell();
@@ -17,9 +26,9 @@ test('announces a scan that matches no product', async () => {
 });
 
 test('announces that the register is offline', async () => {
-  const { server } = await renderSell({ config: { offlineAfterMs: 1_500 } });
+  const { server } = await renderSell();
 
-  await server.stop();
+  await goOffline(server);
 
   await waitFor(() => expect(announce).toHaveBeenCalledWith('Offline'));
 });

@@ -5,8 +5,9 @@ import { selectCart } from '../../src/store/slices/cartsSlice';
 import { selectSubmission } from '../../src/store/slices/submissionSlice';
 import { signIn } from '../../src/store/thunks/authThunks';
 import { buildSale } from '../support/builders';
-import { setUpRegister } from '../support/headlessRegister';
+import { relaunchRegister, setUpRegister } from '../support/headlessRegister';
 import { addTenDollarProduct, payExactCash } from '../support/registerActions';
+import { STALL_FAULT } from '../support/serverFaults';
 import { startTestStore } from '../support/testStore';
 
 const UNREADABLE_BODIES = [
@@ -37,9 +38,9 @@ test.each(UNREADABLE_BODIES)('records one sale when its response is a $type', as
 test('retries with the same key and body after a timeout', async () => {
   const { server } = await startTestStore();
   const config = { requestTimeoutMs: 1_500, retryWindowMs: 15_000 };
-  const register = await setUpRegister(server, { config });
+  const register = await relaunchRegister(await setUpRegister(server), config);
   addTenDollarProduct(register);
-  server.addFault({ method: 'POST', path: '/sales', fault: { type: 'delay', delayMs: 2_500 } });
+  server.addFault({ method: 'POST', path: '/sales', fault: STALL_FAULT });
 
   await payExactCash(register);
 

@@ -1,20 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { CASHIER, MANAGER } from '../../dev/fixtures';
+import { goOffline } from '../support/goOffline';
 import { renderApp } from '../support/renderApp';
-import { press, pressDigits, typeText } from '../support/userActions';
+import { approveWithPin, openMenuItem, press, pressDigits, typeText } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 const SAVE_ROUTE = { method: 'PUT', path: '/cash-movements/:id', count: Infinity };
 const REJECTION = { type: 'reject', status: 400, code: 'paused', message: 'The books are locked.' };
 
-async function openCashDrawer() {
-  await press('Menu');
-  await press('Cash drawer');
-}
-
 async function renderCashDrawer(options = {}) {
   const app = await renderApp(options);
-  await openCashDrawer();
+  await openMenuItem('Cash drawer');
   return app;
 }
 
@@ -78,8 +74,7 @@ test('records no cash out without a manager PIN', async () => {
   await recordCashOut();
   await screen.findByText('Manager approval');
 
-  await pressDigits(CASHIER.pin);
-  await press('Approve');
+  await approveWithPin(CASHIER.pin);
 
   expect(await screen.findByText('Wrong PIN. Try again.')).toBeOnTheScreen();
   expect(server.listCashMovements()).toEqual([]);
@@ -90,8 +85,7 @@ test('records a cash out with the manager who approved it', async () => {
   await recordCashOut();
   await screen.findByText('Manager approval');
 
-  await pressDigits(MANAGER.pin);
-  await press('Approve');
+  await approveWithPin(MANAGER.pin);
 
   const label = /^Cash out, -\$50\.00, Window cleaner, .*Sam Rivera, Approved by Dana Whitfield$/;
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
@@ -126,7 +120,7 @@ test('offers no new movement while one is not confirmed', async () => {
 test('records a movement once when its response is lost and the app restarts', async () => {
   const { server, printer, restart } = await renderUnconfirmedMovement();
   await restart();
-  await openCashDrawer();
+  await openMenuItem('Cash drawer');
 
   await press('Try again');
 
@@ -169,15 +163,15 @@ test('shows the message of a rejected movement list', async () => {
   const path = '/register-sessions/:id/cash-movements';
   server.addFault({ path, fault: REJECTION, count: Infinity });
 
-  await openCashDrawer();
+  await openMenuItem('Cash drawer');
 
   expect(await screen.findByText('The books are locked.')).toBeOnTheScreen();
 });
 
 test('disables movements while offline', async () => {
-  const { server } = await renderCashDrawer({ config: { offlineAfterMs: 1_000 } });
+  const { server } = await renderCashDrawer();
 
-  await server.stop();
+  await goOffline(server);
 
   expect(await screen.findByRole('button', { name: 'Cash in', disabled: true })).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
 import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
 import {
   selectCatalogFailureMessage,
@@ -20,7 +21,6 @@ import {
   unwrapResult,
   type HeadlessRegister,
 } from '../support/headlessRegister';
-import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
 import { waitUntil } from '../support/waitUntil';
 
 const SHARD_KEY = /^persist:products-/;
@@ -86,20 +86,20 @@ describe.each([
   ['truncated', (value: string) => value.slice(0, 40)],
   ['of another version', (value: string) => value.replace('"version":1', '"version":2')],
   ['missing a field', (value: string) => value.replace('"barcode"', '"other"')],
-])('a shard that is %s', (_description, damageValue) => {
+])('a shard that is %s', (_description, corruptValue) => {
   /** The two products are in different shards. */
-  async function storeDamagedShard() {
+  async function storeCorruptShard() {
     const server = await startCatalogServer(2);
     const register = await pairRegister(server);
     await register.quit();
     const { entries } = register.adapters.storage;
     const [key] = listShardKeys(register);
-    entries.set(key, damageValue(entries.get(key) ?? ''));
+    entries.set(key, corruptValue(entries.get(key) ?? ''));
     return { server, register };
   }
 
   test('is dropped without the other shards', async () => {
-    const { server, register } = await storeDamagedShard();
+    const { server, register } = await storeCorruptShard();
     await server.stop();
 
     const restarted = await launchRegister({ adapters: register.adapters });
@@ -108,7 +108,7 @@ describe.each([
   });
 
   test('is fetched again', async () => {
-    const { register } = await storeDamagedShard();
+    const { register } = await storeCorruptShard();
 
     const restarted = await relaunchAndSync(register);
 

@@ -1,3 +1,4 @@
+import { PAIRING_CODE, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import type { CatalogPage } from '../../src/api/schemas/catalog';
 import { selectPricingRules } from '../../src/store/slices/catalogSlice';
 import {
@@ -6,6 +7,8 @@ import {
 } from '../../src/store/slices/catalogSyncSlice';
 import { selectProductById, selectProductCount } from '../../src/store/slices/productsSlice';
 import { searchProducts, syncCatalog } from '../../src/store/thunks/catalogThunks';
+import { pairDevice } from '../../src/store/thunks/pairingThunks';
+import { scanBarcode } from '../../src/store/thunks/scanThunks';
 import { buildPricingRule } from '../support/builders';
 import { startCatalogProxy } from '../support/catalogProxy';
 import {
@@ -14,6 +17,8 @@ import {
   relaunchAndSync,
   startCatalogServer,
 } from '../support/catalogSteps';
+import { launchRegister } from '../support/headlessRegister';
+import { startTestStore } from '../support/testStore';
 
 test('fetches every page of the catalog', async () => {
   const register = await pairRegister(await startCatalogServer(2_500));
@@ -165,4 +170,16 @@ test('keeps the catalog when the server cannot be reached', async () => {
 
   expect(selectCatalogFailureMessage(register.getState())).toMatch('did not answer');
   expect(selectProductCount(register.getState())).toBe(3);
+});
+
+test('a scan before the first sync ends says that products are still loading', async () => {
+  const { server } = await startTestStore();
+  server.addFault({ path: '/catalog', fault: { type: 'drop_request' }, count: Infinity });
+  const { dispatch } = await launchRegister();
+  const address = { protocol: 'http', host: server.host, port: server.port };
+  await dispatch(pairDevice({ address, pairingCode: PAIRING_CODE }));
+
+  const result = dispatch(scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]));
+
+  expect(result.error.message).toBe('Products are still loading. Scan it again in a moment.');
 });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { CASHIER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { dropSales, renderPayment, renderWithOrder } from '../support/checkoutSteps';
+import { renderPayment, renderWithOrder } from '../support/checkoutSteps';
 import { payExactCash } from '../support/registerActions';
-import { press, pressDigits } from '../support/userActions';
+import { dropSales } from '../support/serverFaults';
+import { press, signInWithPin } from '../support/userActions';
 
 const SERVER_OPTIONS = { products: [TEN_DOLLAR_PRODUCT] };
 
@@ -27,8 +28,7 @@ test('a sign-in that expires at Confirm leads back to the payment', async () => 
   await press('Confirm payment');
   await screen.findByText('Your sign-in expired');
 
-  await pressDigits(CASHIER.pin);
-  await press('Sign in');
+  await signInWithPin(CASHIER.pin);
   await press('Try again');
 
   expect(await screen.findByText('Sale 1001 complete')).toBeOnTheScreen();

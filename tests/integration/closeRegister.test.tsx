@@ -1,48 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { MANAGER, TEN_DOLLAR_PRODUCT, TEN_PERCENT_RULE } from '../../dev/fixtures';
-import { addProduct, editCart } from '../../src/store/thunks/cartThunks';
+import { MANAGER } from '../../dev/fixtures';
 import { recordCashMovement } from '../../src/store/thunks/cashMovementThunks';
-import { holdCart } from '../../src/store/thunks/holdThunks';
-import { closeRegister } from '../../src/store/thunks/registerThunks';
-import { startNewSale, submitSale } from '../../src/store/thunks/saleThunks';
-import { addTender } from '../../src/store/thunks/tenderThunks';
-import { unwrapResult } from '../support/headlessRegister';
-import { renderApp } from '../support/renderApp';
+import { confirmClose, renderCloseRegister, submitCount } from '../support/closingSteps';
+import { sellDiscountedOrder } from '../support/registerActions';
 import { press, pressDigits } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
-
-/** Sells a 19.80 order for `tendered` in cash. */
-async function sellForCash({ dispatch }, tendered) {
-  dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
-  dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
-  dispatch(editCart({ appliedRuleIds: [TEN_PERCENT_RULE.id] }));
-  unwrapResult(await dispatch(submitSale(1_980, { method: 'cash', amount: 1_980, tendered })));
-  dispatch(startNewSale());
-}
-
-function addPartlyPaidCart({ dispatch }) {
-  dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
-  dispatch(addTender({ method: 'card', amount: 500 }));
-}
-
-/** The register has a float of 100.00. */
-async function renderCloseRegister(options = {}) {
-  const app = await renderApp(options);
-  await press('Menu');
-  await press('Close register');
-  return app;
-}
-
-async function submitCount(digits) {
-  await pressDigits(digits);
-  await press('Continue');
-  await screen.findByText('Difference');
-}
-
-async function confirmClose() {
-  await press('Close register');
-  await screen.findByText('Enter your PIN');
-}
 
 function findShiftReport(printer) {
   return printer.receipts.find(({ text }) => text.includes('Expected cash'));
@@ -51,7 +13,7 @@ function findShiftReport(printer) {
 describe('the count', () => {
   test('closes the session with no difference when the count matches float plus cash sales', async () => {
     const { server } = await renderCloseRegister({
-      arrange: register => sellForCash(register, 1_980),
+      arrange: register => sellDiscountedOrder(register),
     });
 
     await submitCount('11980');
@@ -64,7 +26,7 @@ describe('the count', () => {
   });
 
   test('does not count change as cash', async () => {
-    await renderCloseRegister({ arrange: register => sellForCash(register, 5_000) });
+    await renderCloseRegister({ arrange: register => sellDiscountedOrder(register, 5_000) });
 
     await submitCount('0');
 
@@ -76,7 +38,7 @@ describe('the count', () => {
       login: MANAGER,
       async arrange(register) {
         const { dispatch } = register;
-        await sellForCash(register, 1_980);
+        await sellDiscountedOrder(register);
         await dispatch(recordCashMovement({ type: 'cash_in', amount: 2_000, reason: 'Coins' }));
         await dispatch(recordCashMovement({ type: 'cash_out', amount: 5_000, reason: 'Safe' }));
       },
@@ -96,13 +58,13 @@ describe('the count', () => {
   test.each([
     ['10250', 'Difference +$2.50', 'Drawer is over'],
     ['9750', 'Difference -$2.50', 'Drawer is short'],
-  ])('shows a count of %s as "%s"', async (digits, difference, verdict) => {
+  ])('shows a count of %s as "%s"', async (digits, expectedLabel, expectedMessage) => {
     await renderCloseRegister();
 
     await submitCount(digits);
 
-    expect(screen.getByLabelText(difference)).toBeOnTheScreen();
-    expect(screen.getByText(verdict)).toBeOnTheScreen();
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('keeps the other quantities when one is counted again', async () => {
@@ -198,107 +160,5 @@ describe('closing', () => {
     await confirmClose();
 
     expect(await screen.findByText('Register closed')).toBeOnTheScreen();
-  });
-});
-
-describe('a cart with items', () => {
-  const arrange = ({ dispatch }) => dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
-
-  test('is on the server after the cashier agrees to hold it', async () => {
-    const { server } = await renderCloseRegister({ arrange });
-
-    await press('Hold and continue');
-    await submitCount('0');
-    await confirmClose();
-
-    expect(server.listHeldCarts()).toHaveLength(1);
-  });
-
-  test('stays on Sell when the cashier declines', async () => {
-    await renderCloseRegister({ arrange });
-
-    await press('Cancel');
-
-    expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
-  });
-});
-
-describe('blockers', () => {
-  test('leads to Payment while the cart has a tender', async () => {
-    await renderCloseRegister({ arrange: addPartlyPaidCart });
-
-    await press('Go to payment');
-
-    expect(await screen.findByRole('heading', { name: 'Split payment' })).toBeOnTheScreen();
-  });
-
-  test('leads to Held Orders while a payment is set aside', async () => {
-    await renderCloseRegister({
-      arrange(register) {
-        addPartlyPaidCart(register);
-        return register.dispatch(holdCart('Table 4'));
-      },
-    });
-
-    await press('Go to Held Orders');
-
-    expect(await screen.findByText('Table 4')).toBeOnTheScreen();
-  });
-
-  test('leads to Cash drawer while a movement is unconfirmed', async () => {
-    await renderCloseRegister({
-      config: { retryWindowMs: 0 },
-      arrange({ dispatch }, { server }) {
-        server.addFault({ path: '/cash-movements/:id', fault: { type: 'drop_request' } });
-        return dispatch(recordCashMovement({ type: 'cash_in', amount: 2_000, reason: 'Coins' }));
-      },
-    });
-
-    await press('Go to Cash drawer');
-
-    expect(await screen.findByRole('heading', { name: 'Cash drawer' })).toBeOnTheScreen();
-  });
-
-  test('waits while offline, and keeps the count', async () => {
-    const { server } = await renderCloseRegister({ config: { offlineAfterMs: 1_500 } });
-    await pressDigits('42');
-
-    await server.stop();
-    await screen.findByText('The register is offline');
-    await server.start();
-
-    expect(await screen.findByLabelText('Counted cash $0.42')).toBeOnTheScreen();
-  });
-});
-
-describe('after a close without a response', () => {
-  function renderAfterUnconfirmedClose() {
-    return renderApp({
-      async arrange({ dispatch }, { server }) {
-        const fault = { type: 'drop_response' };
-        server.addFault({ path: '/register-sessions/:id/close', fault, count: Infinity });
-        await dispatch(closeRegister(10_000));
-        server.clearFaults();
-        dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
-      },
-    });
-  }
-
-  test('Pay is disabled, and a banner says why', async () => {
-    await renderAfterUnconfirmedClose();
-
-    expect(await screen.findByText('Closing is not confirmed')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Pay $11.00' })).toBeDisabled();
-  });
-
-  test('the banner leads to finishing the close', async () => {
-    await renderAfterUnconfirmedClose();
-
-    await press('Finish closing');
-    await press('Hold and continue');
-    await submitCount('10000');
-    await press('Close register');
-
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 });

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { CASHIER, MANAGER, TEN_DOLLAR_PRODUCT, TEN_PERCENT_RULE } from '../../dev/fixtures';
 import { signIn } from '../../src/store/thunks/authThunks';
-import { REJECTION_MESSAGE, rejectRequests, SHORT_OFFLINE_CONFIG } from '../support/orderSteps';
+import { goOffline } from '../support/goOffline';
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
-import { press, pressDigits, scanBarcode } from '../support/userActions';
+import { REJECTION_MESSAGE, rejectRequests } from '../support/serverFaults';
+import { approveWithPin, press, scanBarcode } from '../support/userActions';
 
 const WRONG_PIN_MESSAGE = 'Wrong PIN. The discount is still off.';
 
@@ -24,8 +25,7 @@ async function openDiscounts({ arrange, ...options } = {}) {
 
 async function approveStaffDiscount(pin) {
   await press('Staff 25%', 'switch');
-  await pressDigits(pin);
-  await press('Approve');
+  await approveWithPin(pin);
 }
 
 test('lists the active rules only', async () => {
@@ -120,9 +120,9 @@ describe('a manager-only discount', () => {
   });
 
   test('is the only rule that cannot be turned on offline', async () => {
-    const { server } = await openDiscounts({ config: SHORT_OFFLINE_CONFIG });
+    const { server } = await openDiscounts();
 
-    await server.stop();
+    await goOffline(server);
 
     await screen.findByRole('switch', { name: 'Staff 25%', disabled: true });
     expect(screen.getAllByRole('switch', { disabled: true })).toHaveLength(1);

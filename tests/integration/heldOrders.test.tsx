@@ -10,16 +10,16 @@ import { holdCart, recallHeldOrder } from '../../src/store/thunks/holdThunks';
 import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
 import { applyRule } from '../../src/store/thunks/ruleThunks';
 import { addTender } from '../../src/store/thunks/tenderThunks';
+import { goOffline } from '../support/goOffline';
 import { setUpRegister, unwrapResult } from '../support/headlessRegister';
 import {
   addProductsByName,
+  addTenDollarProduct,
   holdOnServer,
-  REJECTION_MESSAGE,
-  rejectRequests,
-  SHORT_OFFLINE_CONFIG,
-} from '../support/orderSteps';
-import { addTenDollarProduct, payExactCash } from '../support/registerActions';
+  payExactCash,
+} from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
+import { REJECTION_MESSAGE, rejectRequests } from '../support/serverFaults';
 import { press, typeText } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
@@ -215,12 +215,8 @@ describe('without the server', () => {
   });
 
   test('an offline hold is marked, and uploads when the server is back', async () => {
-    const { server } = await renderApp({
-      arrange: addTenDollarProduct,
-      config: SHORT_OFFLINE_CONFIG,
-    });
-    await server.stop();
-    await screen.findByLabelText('Connection: Offline');
+    const { server } = await renderApp({ arrange: addTenDollarProduct });
+    await goOffline(server);
     await holdWithLabel('Table 4');
     await press(/^Held Orders/);
     await screen.findByRole('button', { name: 'Recall Table 4, $11.00, Not sent yet' });
@@ -232,10 +228,10 @@ describe('without the server', () => {
   });
 
   test('an order on the server cannot be recalled or deleted', async () => {
-    const { server } = await openHeldOrders({ config: SHORT_OFFLINE_CONFIG });
+    const { server } = await openHeldOrders();
     await screen.findByRole('button', { name: /^Recall Table 4/ });
 
-    await server.stop();
+    await goOffline(server);
 
     expect(await screen.findByRole('button', { name: /Needs the server$/ })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Delete Table 4' })).toBeDisabled();

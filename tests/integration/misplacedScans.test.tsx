@@ -1,21 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { CUSTOMER_WITH_140_POINTS } from '../../dev/fixtures';
 import { renderPayment } from '../support/checkoutSteps';
 import { renderApp } from '../support/renderApp';
 import { renderSell, TOTE_BARCODE } from '../support/sellSteps';
-import { press, scanBarcode } from '../support/userActions';
-
-async function submitField(label, text) {
-  const field = await screen.findByLabelText(label);
-  fireEvent.changeText(field, text);
-  fireEvent(field, 'submitEditing', { nativeEvent: { text } });
-}
+import { press, scanBarcode, submitText } from '../support/userActions';
 
 test('a product scanned into the card reference is removed, with the failure sound', async () => {
   const { adapters } = await renderPayment();
   await press('Card', 'radio');
+  await screen.findByLabelText('Reference (optional)');
 
-  await submitField('Reference (optional)', `A1${TOTE_BARCODE}`);
+  submitText('Reference (optional)', `A1${TOTE_BARCODE}`);
 
   expect(screen.getByLabelText('Reference (optional)')).toHaveDisplayValue('A1');
   expect(adapters.sound.playedSounds).toEqual(['scan_failure']);
@@ -24,8 +19,9 @@ test('a product scanned into the card reference is removed, with the failure sou
 test('a card scanned after typed text attaches its customer', async () => {
   await renderApp();
   await press('Customer');
+  await screen.findByLabelText(/phone or card/);
 
-  await submitField(/phone or card/, `ma${CUSTOMER_WITH_140_POINTS.cardNumber}`);
+  submitText(/phone or card/, `ma${CUSTOMER_WITH_140_POINTS.cardNumber}`);
 
   expect(await screen.findByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { CASHIER, EXPIRED_PAIRING_CODE, PAIRING_CODE } from '../../dev/fixtures'
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
 import { startTestStore } from '../support/testStore';
-import { press, pressDigits, typeText } from '../support/userActions';
+import { press, signInWithPin, typeText } from '../support/userActions';
 
 async function submitPairing({ host, port }, pairingCode = PAIRING_CODE) {
   await typeText('Server address', host);
@@ -106,8 +106,7 @@ describe('a revoked device with a cart', () => {
 
     await typeText('Pairing code', PAIRING_CODE);
     await press('Pair device');
-    await pressDigits(CASHIER.pin);
-    await press('Sign in');
+    await signInWithPin(CASHIER.pin);
 
     expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
   });
@@ -136,8 +135,7 @@ describe('a revoked device with a cart', () => {
     await submitPairing(otherStore.server);
 
     await press('Clear data and pair');
-    await pressDigits(CASHIER.pin);
-    await press('Sign in');
+    await signInWithPin(CASHIER.pin);
     await press('Open register');
 
     expect(await screen.findByRole('button', { name: 'Pay $0.00' })).toBeOnTheScreen();

@@ -8,22 +8,23 @@ import {
 import { cartReplaced, selectCart } from '../../src/store/slices/cartsSlice';
 import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
 import {
-  dropSales,
   observeHardwareBack,
   openPayment,
   renderPayment,
   renderWithOrder,
 } from '../support/checkoutSteps';
+import { goOffline } from '../support/goOffline';
 import { setUpRegister, unwrapResult } from '../support/headlessRegister';
 import { addTenDollarProduct, payExactCash } from '../support/registerActions';
+import { dropSales } from '../support/serverFaults';
 import { press } from '../support/userActions';
 
 const NOT_CONFIRMED = 'Payment not confirmed';
 
 /** Launches the app on a cash sale of 19.80 whose outcome is unknown, with the server healthy. */
-async function renderUnconfirmedSale(faultType, config = {}) {
+async function renderUnconfirmedSale(faultType) {
   const app = await renderWithOrder({
-    config: { retryWindowMs: 100, ...config },
+    config: { retryWindowMs: 100 },
     async arrange(register, { server }) {
       dropSales(server, faultType);
       await payExactCash(register);
@@ -156,9 +157,9 @@ describe('an unknown outcome', () => {
   });
 
   test('offline, only Set aside is enabled', async () => {
-    const { server } = await renderUnconfirmedSale('drop_request', { offlineAfterMs: 1_500 });
+    const { server } = await renderUnconfirmedSale('drop_request');
 
-    await server.stop();
+    await goOffline(server);
 
     await screen.findByRole('button', { name: 'Try again', disabled: true });
     expect(screen.getByRole('button', { name: 'Cancel sale' })).toBeDisabled();

@@ -1,13 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { CUSTOMER_WITH_40_POINTS, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { selectCart } from '../../src/store/slices/cartsSlice';
-import { selectReceiptJob } from '../../src/store/slices/printerSlice';
+import { DEFAULT_CONFIG } from '../../src/config';
 import { attachCustomer } from '../../src/store/thunks/loyaltyThunks';
 import { renderPayment, renderWithOrder } from '../support/checkoutSteps';
-import { unwrapResult } from '../support/headlessRegister';
-import { payExactCash } from '../support/registerActions';
+import { disableTcp, unwrapResult } from '../support/headlessRegister';
+import { payExactCash, waitForReceiptJob } from '../support/registerActions';
 import { press, scanBarcode } from '../support/userActions';
-import { waitUntil } from '../support/waitUntil';
 
 /** Launches the app on a cash sale whose print job ended before the launch. */
 async function renderCompletedSale({ arrange, ...options } = {}) {
@@ -16,8 +14,7 @@ async function renderCompletedSale({ arrange, ...options } = {}) {
     async arrange(register, testStore) {
       await arrange?.(register, testStore);
       unwrapResult(await payExactCash(register));
-      const saleId = selectCart(register.getState()).sale.id;
-      await waitUntil(() => selectReceiptJob(register.getState(), saleId)?.outcome);
+      await waitForReceiptJob(register);
     },
   });
   await screen.findByText('Sale 1001 complete');
@@ -25,7 +22,8 @@ async function renderCompletedSale({ arrange, ...options } = {}) {
 }
 
 test('with the printer off the sale is saved, and Reprint works once it is on', async () => {
-  const { server, printer } = await renderPayment({ config: { printerConnectTimeoutMs: 800 } });
+  const { printerConnectTimeoutMs } = DEFAULT_CONFIG;
+  const { server, printer } = await renderPayment({ config: { printerConnectTimeoutMs } });
   await printer.stop();
   await press('Confirm payment');
   await screen.findByText('Receipt not printed');
@@ -58,14 +56,22 @@ test('three reprints without paper, then one with paper, print exactly one recei
   expect(printer.drawerPulseCount).toBe(1);
 });
 
-test('a completed sale signals success and shows the points earned', async () => {
-  const { adapters } = await renderPayment({
+test('a completed sale shows the points earned', async () => {
+  await renderPayment({
     arrange: ({ dispatch }) => dispatch(attachCustomer(CUSTOMER_WITH_40_POINTS)),
   });
 
   await press('Confirm payment');
 
   expect(await screen.findByLabelText('Marcus Lindqvist earned +18 points')).toBeOnTheScreen();
+});
+
+test('a completed sale triggers the success haptic', async () => {
+  const { adapters } = await renderPayment();
+
+  await press('Confirm payment');
+
+  await screen.findByText('Sale 1001 complete');
   await waitFor(() => expect(adapters.haptics.triggeredHaptics).toEqual(['success']));
 });
 
@@ -119,15 +125,21 @@ test('a scan starts the next sale', async () => {
 test('a tablet shows the receipt beside the change', async () => {
   await renderCompletedSale({ device: 'tablet' });
 
-  expect(screen.getByLabelText('Receipt')).toHaveTextContent(/Canvas Tote Bag/);
+  await waitFor(() =>
+    expect(screen.getByLabelText('Receipt')).toHaveTextContent(/Canvas Tote Bag/),
+  );
 });
 
 test('reports a receipt that fails after the next sale has started', async () => {
-  const { printer } = await renderPayment();
+  const { adapters, printer } = await renderPayment({
+    config: { printerConnectTimeoutMs: 60_000 },
+  });
   await printer.stop();
   await press('Confirm payment');
-
   await press('New sale');
+
+  // A short timeout could end the print job before New sale is pressed.
+  disableTcp(adapters);
 
   expect(
     await screen.findByText(

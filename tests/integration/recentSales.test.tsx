@@ -1,25 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { STORE_PROFILE } from '../../dev/fixtures';
 import { startNewSale } from '../../src/store/thunks/saleThunks';
+import { goOffline } from '../support/goOffline';
 import { unwrapResult } from '../support/headlessRegister';
-import { addTenDollarProduct, payExactCash } from '../support/registerActions';
+import { addTenDollarProduct, payExactCash, waitForReceiptJob } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
-import { press, scanBarcode, typeText } from '../support/userActions';
+import { REJECTION_MESSAGE, rejectRequests } from '../support/serverFaults';
+import { openMenuItem, press, scanBarcode, submitText, typeText } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 const SEARCH_LABEL = 'Search or scan a receipt number';
-const REJECTION = { type: 'reject', status: 400, code: 'paused', message: 'History is paused.' };
-
-async function openRecentSales() {
-  await press('Menu');
-  await press('Recent sales');
-}
 
 /** The seeded sales are numbered from 1001, and were made on the register "Front counter". */
 async function renderSeededSales(saleCount, options = {}) {
   const app = await renderApp(options);
   app.server.seedSales(saleCount);
-  await openRecentSales();
+  await openMenuItem('Recent sales');
   await findSaleRow(1000 + saleCount);
   return app;
 }
@@ -27,17 +23,17 @@ async function renderSeededSales(saleCount, options = {}) {
 /** Makes sale 1001 with the printer off, then restarts the app with the printer on. */
 async function renderUnprintedSale() {
   const app = await renderApp({
-    config: { printerConnectTimeoutMs: 1_000 },
+    arrangeConfig: { printerConnectTimeoutMs: 200 },
     async arrange(register, { printer }) {
       await printer.stop();
       addTenDollarProduct(register);
       unwrapResult(await payExactCash(register));
-      await waitUntil(() => register.getState().printer.receiptJob?.outcome);
+      await waitForReceiptJob(register);
       register.dispatch(startNewSale());
       await printer.start();
     },
   });
-  await openRecentSales();
+  await openMenuItem('Recent sales');
   return app;
 }
 
@@ -51,10 +47,6 @@ function listSaleNumbers() {
 
 function listSaleRequests(server) {
   return server.listRequests().filter(({ method, path }) => method === 'GET' && path === '/sales');
-}
-
-function submitSearch(text) {
-  fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing', { nativeEvent: { text } });
 }
 
 describe('the list', () => {
@@ -102,17 +94,17 @@ describe('the list', () => {
 
   test('shows the message of a rejection', async () => {
     const { server } = await renderApp();
-    server.addFault({ method: 'GET', path: '/sales', fault: REJECTION, count: Infinity });
+    rejectRequests(server, 'GET', '/sales');
 
-    await openRecentSales();
+    await openMenuItem('Recent sales');
 
-    expect(await screen.findByText('History is paused.')).toBeOnTheScreen();
+    expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
   });
 
   test('loads by itself when the server is back', async () => {
-    const { server } = await renderApp({ config: { offlineAfterMs: 1_500 } });
-    await server.stop();
-    await openRecentSales();
+    const { server } = await renderApp();
+    await goOffline(server);
+    await openMenuItem('Recent sales');
     await screen.findByText('The register is offline');
 
     await server.start();
@@ -143,7 +135,7 @@ describe('search and scan', () => {
   test('opens the sale on Enter in the search field', async () => {
     await renderSeededSales(3);
 
-    submitSearch('#1002');
+    submitText(SEARCH_LABEL, '#1002');
 
     expect(await screen.findByLabelText('Sale: #1002')).toBeOnTheScreen();
   });
@@ -213,11 +205,11 @@ describe('a receipt', () => {
 
   test('shows the message of a rejection', async () => {
     const { server } = await renderSeededSales(1);
-    server.addFault({ method: 'GET', path: '/sales/:id', fault: REJECTION, count: Infinity });
+    rejectRequests(server, 'GET', '/sales/:id');
 
     await press(/^Sale 1001,/);
 
-    expect(await screen.findByText('History is paused.')).toBeOnTheScreen();
+    expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
   });
 });
 

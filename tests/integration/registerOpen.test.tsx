@@ -3,8 +3,9 @@ import { MANAGER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { addProduct } from '../../src/store/thunks/cartThunks';
 import { openRegister } from '../../src/store/thunks/registerThunks';
 import { submitSale } from '../../src/store/thunks/saleThunks';
+import { goOffline } from '../support/goOffline';
 import { renderApp } from '../support/renderApp';
-import { press, pressDigits } from '../support/userActions';
+import { approveWithPin, press, pressDigits } from '../support/userActions';
 
 async function submitFloat() {
   await press('Open register');
@@ -103,9 +104,9 @@ test('explains that the register was closed during a sale', async () => {
 });
 
 test('disables Open register while offline', async () => {
-  const { server } = await renderApp({ stage: 'signed_in', config: { offlineAfterMs: 500 } });
+  const { server } = await renderApp({ stage: 'signed_in' });
 
-  await server.stop();
+  await goOffline(server);
 
   await screen.findByText('Opening needs the store server.');
   expect(screen.getByRole('button', { name: 'Open register' })).toBeDisabled();
@@ -124,8 +125,7 @@ test('opens Settings for a cashier who gets a manager PIN', async () => {
 
   await press('Settings');
   await screen.findByText('Manager approval');
-  await pressDigits(MANAGER.pin);
-  await press('Approve');
+  await approveWithPin(MANAGER.pin);
 
   expect(await screen.findByText('Receipt printer')).toBeOnTheScreen();
 });

@@ -2,29 +2,18 @@ import { CASHIER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { createCardTender } from '../../src/domain/tender';
 import { selectCartTotals } from '../../src/store/selectors/cartSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
-import { selectReceiptJob } from '../../src/store/slices/printerSlice';
 import { selectSubmission } from '../../src/store/slices/submissionSlice';
 import { signIn } from '../../src/store/thunks/authThunks';
 import { addProduct } from '../../src/store/thunks/cartThunks';
 import { savePrinterSettings } from '../../src/store/thunks/printThunks';
 import { cancelSale, resendSale, submitSale } from '../../src/store/thunks/saleThunks';
-import { dropSales } from '../support/checkoutSteps';
-import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
-import { REJECTION_MESSAGE, rejectRequests } from '../support/orderSteps';
-import { addTenDollarProduct, payExactCash } from '../support/registerActions';
+import { setUpRegister, unwrapResult } from '../support/headlessRegister';
+import { addTenDollarProduct, payExactCash, waitForReceiptJob } from '../support/registerActions';
+import { dropSales, REJECTION_MESSAGE, rejectRequests } from '../support/serverFaults';
 import { startTestStore } from '../support/testStore';
 import { waitUntil } from '../support/waitUntil';
 
 const NO_RETRY_CONFIG = { retryWindowMs: 0 };
-
-function waitForReceiptJob(register: HeadlessRegister): Promise<void> {
-  return waitUntil(() => {
-    const cart = selectCart(register.getState());
-    return (
-      cart.status === 'completed' && selectReceiptJob(register.getState(), cart.sale.id)?.outcome
-    );
-  });
-}
 
 test('a device without an open register sends no sale', async () => {
   const { server } = await startTestStore();

@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MANAGER } from '../../dev/fixtures';
 import { buildProduct } from '../support/builders';
-import { rejectRequests, REJECTION_MESSAGE, SHORT_OFFLINE_CONFIG } from '../support/orderSteps';
+import { goOffline } from '../support/goOffline';
 import { renderApp } from '../support/renderApp';
 import { renderSell, SEARCH_LABEL } from '../support/sellSteps';
-import { press, pressDigits, typeText } from '../support/userActions';
+import { REJECTION_MESSAGE, rejectRequests, STALL_FAULT } from '../support/serverFaults';
+import { approveWithPin, openMenuItem, press, typeText } from '../support/userActions';
 
 function listProductNames(): string[] {
   return screen
@@ -13,15 +14,16 @@ function listProductNames(): string[] {
 }
 
 describe('search', () => {
-  test('finds an accented name however it is typed', async () => {
-    await renderSell();
+  test.each(['creme', 'CRÈME', 'brulee creme', 'cre\u0300me'])(
+    'finds an accented name by %j',
+    async query => {
+      await renderSell();
 
-    for (const query of ['creme', 'CRÈME', 'brulee creme', 'cre\u0300me']) {
       await typeText(SEARCH_LABEL, query);
 
-      expect(listProductNames()).toEqual(['Crème Brûlée']);
-    }
-  });
+      await waitFor(() => expect(listProductNames()).toEqual(['Crème Brûlée']));
+    },
+  );
 
   test('offers all products when nothing matches', async () => {
     await renderSell();
@@ -29,7 +31,7 @@ describe('search', () => {
 
     await press('Show all products');
 
-    expect(listProductNames()).toHaveLength(6);
+    await waitFor(() => expect(listProductNames()).toHaveLength(6));
   });
 
   test('ignores the selected category', async () => {
@@ -38,12 +40,13 @@ describe('search', () => {
 
     await typeText(SEARCH_LABEL, 'milk');
 
-    expect(listProductNames()).toEqual(['Whole Milk 1 gal']);
+    await waitFor(() => expect(listProductNames()).toEqual(['Whole Milk 1 gal']));
   });
 
   test('resets for a new cart', async () => {
     await renderSell({ cart: ['Canvas Tote Bag'] });
     await typeText(SEARCH_LABEL, 'milk');
+    await waitFor(() => expect(listProductNames()).toHaveLength(1));
 
     await press('Hold');
     await press('Hold order');
@@ -58,7 +61,9 @@ describe('the catalog', () => {
 
     await press('Dairy', 'radio');
 
-    expect(listProductNames()).toEqual(['Free-Range Eggs, Dozen', 'Whole Milk 1 gal']);
+    await waitFor(() =>
+      expect(listProductNames()).toEqual(['Free-Range Eggs, Dozen', 'Whole Milk 1 gal']),
+    );
   });
 
   test('has no chips when no product has a category', async () => {
@@ -74,9 +79,9 @@ describe('the catalog', () => {
   });
 
   test('marks prices as stale while offline', async () => {
-    const { server } = await renderSell({ config: SHORT_OFFLINE_CONFIG });
+    const { server } = await renderSell();
 
-    await server.stop();
+    await goOffline(server);
 
     expect(await screen.findByText(/^Prices from .* may be out of date$/)).toBeOnTheScreen();
   });
@@ -89,9 +94,7 @@ describe('the catalog', () => {
       async arrange(register, { server }) {
         await register.quit();
         register.adapters.storage.entries.delete('persist:catalog');
-        server.setFaultChooser(({ query }) =>
-          query.cursor ? { type: 'delay', delayMs: 4_000 } : undefined,
-        );
+        server.setFaultChooser(({ query }) => (query.cursor ? STALL_FAULT : undefined));
       },
     });
 
@@ -134,11 +137,9 @@ describe('the menu', () => {
 
   test('opens Settings for a cashier after a manager PIN', async () => {
     await renderSell();
-    await press('Menu');
-    await press('Settings');
+    await openMenuItem('Settings');
 
-    await pressDigits(MANAGER.pin);
-    await press('Approve');
+    await approveWithPin(MANAGER.pin);
 
     expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
@@ -147,8 +148,7 @@ describe('the menu', () => {
     const { server } = await renderSell({ login: MANAGER });
     await server.stop();
 
-    await press('Menu');
-    await press('Settings');
+    await openMenuItem('Settings');
 
     expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });

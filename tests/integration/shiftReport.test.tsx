@@ -1,39 +1,28 @@
 import { screen } from '@testing-library/react-native';
-import { MANAGER, TEN_PERCENT_RULE } from '../../dev/fixtures';
+import { MANAGER } from '../../dev/fixtures';
 import { recordCashMovement } from '../../src/store/thunks/cashMovementThunks';
-import { editCart } from '../../src/store/thunks/cartThunks';
-import { startNewSale } from '../../src/store/thunks/saleThunks';
 import { unwrapResult } from '../support/headlessRegister';
-import { addTenDollarProduct, payExactCash } from '../support/registerActions';
+import { sellDiscountedOrder } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
-import { press, pressDigits } from '../support/userActions';
+import { REJECTION_MESSAGE, rejectRequests } from '../support/serverFaults';
+import { approveWithPin, openMenuItem, press } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 /** On the float of 100.00: a cash sale of 19.80, 20.00 in and 50.00 out. */
 async function arrangeShift(register) {
-  const { dispatch } = register;
-  addTenDollarProduct(register);
-  addTenDollarProduct(register);
-  unwrapResult(dispatch(editCart({ appliedRuleIds: [TEN_PERCENT_RULE.id] })));
-  unwrapResult(await payExactCash(register));
-  dispatch(startNewSale());
+  await sellDiscountedOrder(register);
   for (const movement of [
     { type: 'cash_in', amount: 2000, reason: 'Change' },
     { type: 'cash_out', amount: 5000, reason: 'Safe drop' },
   ]) {
-    await unwrapResult(await dispatch(recordCashMovement(movement))).drawerOutcome;
+    await unwrapResult(await register.dispatch(recordCashMovement(movement))).drawerOutcome;
   }
-}
-
-async function openShiftReport() {
-  await press('Menu');
-  await press('Shift report');
 }
 
 test('shows the figures of the shift', async () => {
   await renderApp({ login: MANAGER, arrange: arrangeShift });
 
-  await openShiftReport();
+  await openMenuItem('Shift report');
 
   expect(await screen.findByLabelText('Expected cash $89.80')).toBeOnTheScreen();
   expect(screen.getByLabelText('Discounts -$2.00')).toBeOnTheScreen();
@@ -44,7 +33,7 @@ test('shows the figures of the shift', async () => {
 
 test('prints a mid-shift report', async () => {
   const { printer } = await renderApp({ login: MANAGER, arrange: arrangeShift });
-  await openShiftReport();
+  await openMenuItem('Shift report');
 
   await press('Print report');
 
@@ -54,24 +43,22 @@ test('prints a mid-shift report', async () => {
 
 test('opens for a cashier with a manager PIN', async () => {
   await renderApp();
-  await openShiftReport();
+  await openMenuItem('Shift report');
 
-  await pressDigits(MANAGER.pin);
-  await press('Approve');
+  await approveWithPin(MANAGER.pin);
 
   expect(await screen.findByLabelText('Expected cash $100.00')).toBeOnTheScreen();
 });
 
 test('requests the report again on each visit, and shows the message of a rejection', async () => {
   const { server } = await renderApp({ login: MANAGER });
-  await openShiftReport();
+  await openMenuItem('Shift report');
   await screen.findByLabelText('Expected cash $100.00');
   await press('Back');
-  const fault = { type: 'reject', status: 400, code: 'paused', message: 'Reports are paused.' };
-  server.addFault({ path: '/register-sessions/:id/report', fault, count: Infinity });
+  rejectRequests(server, 'GET', '/register-sessions/:id/report');
 
-  await openShiftReport();
+  await openMenuItem('Shift report');
 
-  expect(await screen.findByText('Reports are paused.')).toBeOnTheScreen();
+  expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Print report' })).toBeNull();
 });

@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { CASHIER, SECOND_CASHIER } from '../../dev/fixtures';
 import { signIn } from '../../src/store/thunks/authThunks';
+import { goOffline } from '../support/goOffline';
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
-import { press, pressDigits, typeText } from '../support/userActions';
+import { openMenuItem, press, signInWithPin, typeText } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 const WRONG_PIN = '0000';
-
-async function submitPin(pin) {
-  await pressDigits(pin);
-  await press('Sign in');
-}
 
 async function submitPassword(username, password) {
   await press('Password', 'radio');
@@ -46,7 +42,7 @@ describe('signing in', () => {
   test('leads to Register Open, not Sell, while the register is closed', async () => {
     await renderApp({ stage: 'paired' });
 
-    await submitPin(CASHIER.pin);
+    await signInWithPin(CASHIER.pin);
 
     expect(await screen.findByText('Hello, Sam')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
@@ -74,15 +70,15 @@ describe('signing in', () => {
     await press(/^Held Orders/);
     await screen.findByText('Sign in again. Your cart is saved.');
 
-    await submitPin(CASHIER.pin);
+    await signInWithPin(CASHIER.pin);
 
     expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
   });
 
   test('offers Pair again while the server is unreachable', async () => {
-    const { server } = await renderApp({ stage: 'paired', config: { offlineAfterMs: 500 } });
+    const { server } = await renderApp({ stage: 'paired' });
 
-    await server.stop();
+    await goOffline(server);
 
     expect(await screen.findByText('The store server is not answering')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Pair again' })).toBeEnabled();
@@ -93,12 +89,12 @@ describe('the lockout', () => {
   test('disables the keypad for 60 seconds after five wrong PINs', async () => {
     const { adapters } = await renderApp({ stage: 'paired' });
     for (let count = 0; count < 4; count += 1) {
-      await submitPin(WRONG_PIN);
+      await signInWithPin(WRONG_PIN);
       await screen.findByText('Wrong PIN.');
     }
     const submittedAtMs = Date.now();
 
-    await submitPin(WRONG_PIN);
+    await signInWithPin(WRONG_PIN);
 
     await screen.findByText(/^Try again in \d+ seconds\.$/);
     expect(screen.getByRole('button', { name: '1' })).toBeDisabled();
@@ -109,10 +105,10 @@ describe('the lockout', () => {
 
   test('accepts a PIN again once it ends', async () => {
     await renderWithWrongPins(4, { lockoutDurationMs: 1_500 });
-    await submitPin(WRONG_PIN);
+    await signInWithPin(WRONG_PIN);
     await screen.findByText('Too many tries');
 
-    await submitPin(CASHIER.pin);
+    await signInWithPin(CASHIER.pin);
 
     expect(await screen.findByText('Hello, Sam')).toBeOnTheScreen();
   });
@@ -138,7 +134,7 @@ describe('the lockout', () => {
     const { server } = await renderWithWrongPins(4);
     server.addFault({ path: '/sign-in', fault: { type: 'drop_request' } });
 
-    await submitPin(WRONG_PIN);
+    await signInWithPin(WRONG_PIN);
 
     expect(await screen.findByText('Server not found')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: '1' })).toBeEnabled();
@@ -148,12 +144,11 @@ describe('the lockout', () => {
 describe('Switch cashier', () => {
   async function renderSwitchCashier() {
     const app = await renderWithCart();
-    await press('Menu');
-    await press('Switch cashier');
+    await openMenuItem('Switch cashier');
     return app;
   }
 
-  async function payExactCash() {
+  async function confirmExactCashPayment() {
     await press('Pay $11.00');
     await press('Confirm payment');
     await screen.findByRole('button', { name: 'New sale' });
@@ -162,19 +157,19 @@ describe('Switch cashier', () => {
   test("records the kept cart as the new cashier's sale", async () => {
     const { server } = await renderSwitchCashier();
 
-    await submitPin(SECOND_CASHIER.pin);
-    await payExactCash();
+    await signInWithPin(SECOND_CASHIER.pin);
+    await confirmExactCashPayment();
 
     expect(server.listSales()).toMatchObject([{ cashierName: 'Priya Nair' }]);
   });
 
   test('keeps the current cashier after a wrong PIN and Cancel', async () => {
     const { server } = await renderSwitchCashier();
-    await submitPin(WRONG_PIN);
+    await signInWithPin(WRONG_PIN);
     await screen.findByText('Wrong PIN.');
 
     await press('Cancel');
-    await payExactCash();
+    await confirmExactCashPayment();
 
     expect(server.listSales()).toMatchObject([{ cashierName: 'Sam Rivera' }]);
   });

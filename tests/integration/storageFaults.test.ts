@@ -34,10 +34,10 @@ describe.each([
     'a newer format',
     storage => storage.entries.set(CARTS_KEY, '{"_persist":"{\\"version\\":99}"}'),
   ],
-])('%s data, from %s', (reason, _cause, damageStorage) => {
+])('%s data, from %s', (reason, _cause, corruptStorage) => {
   test('stops the launch and names the slice', async () => {
     const adapters = await storeCartAndQuit();
-    damageStorage(adapters.storage);
+    corruptStorage(adapters.storage);
 
     const { getState } = await launchRegister({ adapters });
 
@@ -46,7 +46,7 @@ describe.each([
 
   test('is never overwritten', async () => {
     const adapters = await storeCartAndQuit();
-    damageStorage(adapters.storage);
+    corruptStorage(adapters.storage);
     const expectedEntries = new Map(adapters.storage.entries);
 
     await (await launchRegister({ adapters })).quit();

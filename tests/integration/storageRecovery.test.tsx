@@ -1,17 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { addProduct } from '../../src/store/thunks/cartThunks';
+import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
 import { press } from '../support/userActions';
 
 const CARTS_KEY = 'persist:carts';
 
-function renderWithStoredCart(damageStorage) {
+function renderWithStoredCart(corruptStorage) {
   return renderApp({
     async arrange(register) {
-      register.dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
+      addTenDollarProduct(register);
       await register.quit();
-      damageStorage(register.adapters.storage);
+      corruptStorage(register.adapters.storage);
     },
   });
 }

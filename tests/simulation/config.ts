@@ -7,10 +7,12 @@ export const SIMULATION_CONFIG: AppConfig = {
   requestTimeoutMs: 1_000,
   retryInitialDelayMs: 5,
   healthIntervalMs: 400,
+  healthTimeoutMs: 2_500,
   offlineAfterMs: 1_000,
   catalogWriteDelayMs: 1_000,
   printerConnectTimeoutMs: 200,
   printerRetryDelayMs: 50,
+  printerStatusTimeoutMs: 3_000,
 };
 
 /** One for each register. The first never retries, so it often leaves an outcome unknown. */

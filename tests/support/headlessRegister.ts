@@ -43,6 +43,13 @@ export function unwrapResult<Value>(result: Result<Value>): Value {
   return result.value;
 }
 
+/** Makes every later printer connection fail at once, which also ends a print job's retries. */
+export function disableTcp({ tcp }: FakeAdapters): void {
+  tcp.connect = () => {
+    throw new Error('tcp.connect was called after disableTcp');
+  };
+}
+
 /** Launches a register on whatever `adapters` have stored. */
 export async function launchRegister({
   adapters = createFakeAdapters(),
@@ -50,6 +57,8 @@ export async function launchRegister({
 }: Pick<RegisterOptions, 'adapters' | 'config'> = {}): Promise<HeadlessRegister> {
   const { store, started, stop } = createStore(adapters, { ...TEST_CONFIG, ...config });
   addCleanup(stop);
+  // A print job outlives `stop`. Its retries would keep Jest running, and aim at a released port.
+  addCleanup(() => disableTcp(adapters));
   await started;
   return {
     adapters,
@@ -83,4 +92,13 @@ export async function setUpRegister(
     unwrapResult(await dispatch(openRegister(openingFloat)));
   }
   return register;
+}
+
+/** Quits `register` and launches it with `config`, whose short timeouts could break the setup. */
+export async function relaunchRegister(
+  register: HeadlessRegister,
+  config: Partial<AppConfig>,
+): Promise<HeadlessRegister> {
+  await register.quit();
+  return launchRegister({ adapters: register.adapters, config });
 }

@@ -1,10 +1,15 @@
-import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { getProductByName, TEN_DOLLAR_PRODUCT, TEN_PERCENT_RULE } from '../../dev/fixtures';
 import { createCashTender } from '../../src/domain/tender';
 import { selectCartTotals } from '../../src/store/selectors/cartSelectors';
+import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
+import { selectReceiptJob } from '../../src/store/slices/printerSlice';
 import { addProduct } from '../../src/store/thunks/cartThunks';
-import { submitSale } from '../../src/store/thunks/saleThunks';
+import { holdCart } from '../../src/store/thunks/holdThunks';
+import { applyRule } from '../../src/store/thunks/ruleThunks';
+import { startNewSale, submitSale } from '../../src/store/thunks/saleThunks';
 import type { Result } from '../../src/utils/result';
 import { unwrapResult, type HeadlessRegister } from './headlessRegister';
+import { waitUntil } from './waitUntil';
 
 /** Adds one 10.00 product, which totals 11.00 with tax. */
 export function addTenDollarProduct(register: HeadlessRegister): void {
@@ -15,4 +20,42 @@ export function addTenDollarProduct(register: HeadlessRegister): void {
 export function payExactCash(register: HeadlessRegister): Promise<Result> {
   const { total } = selectCartTotals(register.getState());
   return register.dispatch(submitSale(total, createCashTender(total)));
+}
+
+/** Adds an order of 19.80: 2 × 10.00, 10% off, 10% tax. */
+export async function addDiscountedOrder(register: HeadlessRegister): Promise<void> {
+  addTenDollarProduct(register);
+  addTenDollarProduct(register);
+  unwrapResult(await register.dispatch(applyRule(TEN_PERCENT_RULE)));
+}
+
+/** Sells the order of `addDiscountedOrder` for `tendered` in cash, and starts the next sale. */
+export async function sellDiscountedOrder(
+  register: HeadlessRegister,
+  tendered = 1_980,
+): Promise<void> {
+  await addDiscountedOrder(register);
+  const tender = { method: 'cash', amount: 1_980, tendered } as const;
+  unwrapResult(await register.dispatch(submitSale(1_980, tender)));
+  register.dispatch(startNewSale());
+}
+
+/** Resolves once the print job of the completed sale has an outcome. */
+export function waitForReceiptJob(register: HeadlessRegister): Promise<void> {
+  return waitUntil(() => {
+    const cart = selectCart(register.getState());
+    return (
+      cart.status === 'completed' && selectReceiptJob(register.getState(), cart.sale.id)?.outcome
+    );
+  });
+}
+
+export function addProductsByName(register: HeadlessRegister, names: string[]): void {
+  names.forEach(name => unwrapResult(register.dispatch(addProduct(getProductByName(name).id))));
+}
+
+/** Holds the current cart, and resolves once the server has acknowledged it. */
+export async function holdOnServer(register: HeadlessRegister, label: string): Promise<void> {
+  unwrapResult(await register.dispatch(holdCart(label)));
+  await waitUntil(() => selectLocalHolds(register.getState()).length === 0);
 }

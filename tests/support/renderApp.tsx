@@ -1,11 +1,12 @@
 import { configure, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
+import type { FakeStore } from '../../dev/fakeStore';
 import { getProductByName } from '../../dev/fixtures';
 import type { FakeServerOptions } from '../../dev/server/fakeServer';
 import { App } from '../../src/App';
 import { setUpRegister, type HeadlessRegister, type RegisterOptions } from './headlessRegister';
-import { addCleanup, startTestStore, TEST_CONFIG, type TestStore } from './testStore';
+import { addCleanup, startTestStore, TEST_CONFIG } from './testStore';
 import { waitUntil } from './waitUntil';
 
 const DEVICES = {
@@ -23,10 +24,12 @@ export interface AppOptions extends Omit<RegisterOptions, 'adapters'> {
   /** `tablet` has two panes. Defaults to `phone`. */
   device?: keyof typeof DEVICES;
   /** Prepares state through thunks before the app launches, such as a filled cart. */
-  arrange?(register: HeadlessRegister, testStore: TestStore): unknown;
+  arrange?(register: HeadlessRegister, testStore: FakeStore): unknown;
+  /** Replaces `config` until the app launches. */
+  arrangeConfig?: RegisterOptions['config'];
 }
 
-export interface RenderedApp extends TestStore {
+export interface RenderedApp extends FakeStore {
   adapters: FakeAdapters;
   /** Kills the app and launches it again on the same storage. */
   restart(): Promise<void>;
@@ -51,7 +54,11 @@ export async function renderApp(options: AppOptions = {}): Promise<RenderedApp> 
   const size = { width, height, scale: 2, fontScale: 1 };
   Dimensions.set({ window: size, screen: size });
 
-  const register = await setUpRegister(testStore.server, { ...options, adapters });
+  const register = await setUpRegister(testStore.server, {
+    ...options,
+    adapters,
+    config: options.arrangeConfig ?? options.config,
+  });
   await options.arrange?.(register, testStore);
   await register.quit();
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getProductByName, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { addProductsByName } from './orderSteps';
+import { addProductsByName } from './registerActions';
 import { renderApp, type AppOptions, type RenderedApp } from './renderApp';
 
 export const SEARCH_LABEL = 'Search name, SKU or barcode';

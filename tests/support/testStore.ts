@@ -4,24 +4,25 @@ import type { FakeServerOptions } from '../../dev/server/fakeServer';
 import { DEFAULT_CONFIG, type AppConfig } from '../../src/config';
 
 /**
- * Short retries and intervals. Timeouts stay long, because on a loaded machine a short one
- * expires on a healthy connection.
+ * Short retries and intervals, and long timeouts. On a loaded machine, one render can block the
+ * event loop for seconds, and a default timeout would then expire on a healthy connection.
  */
 export const TEST_CONFIG: AppConfig = {
   ...DEFAULT_CONFIG,
+  requestTimeoutMs: 30_000,
   retryWindowMs: 1_000,
   retryInitialDelayMs: 20,
   retryMaxDelayMs: 200,
   healthIntervalMs: 250,
+  healthTimeoutMs: 30_000,
+  offlineAfterMs: 60_000,
   catalogWriteDelayMs: 20,
+  printerConnectTimeoutMs: 10_000,
   printerRetryDelayMs: 20,
-  printerStatusTimeoutMs: 3_000,
+  printerStatusTimeoutMs: 10_000,
   pressGuardMs: 0,
   searchDebounceMs: 0,
 };
-
-/** One store's admin server and receipt printer. */
-export type TestStore = FakeStore;
 
 const cleanups: (() => unknown)[] = [];
 
@@ -39,8 +40,8 @@ afterEach(async () => {
 });
 
 /** Starts a server with fresh state and its default printer, on ephemeral ports. */
-export async function startTestStore(options: FakeServerOptions = {}): Promise<TestStore> {
-  const printer = await startFakePrinter({});
+export async function startTestStore(options: FakeServerOptions = {}): Promise<FakeStore> {
+  const printer = await startFakePrinter();
   const server = await startServerWithPrinter(printer, options);
   addCleanup(() => Promise.all([server.stop(), printer.stop()]));
   return { server, printer };

@@ -1,8 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-/** Presses the control once it exists and is enabled. */
-export async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+/**
+ * Presses the control once it exists and is enabled. The query and the press share one task,
+ * because a render between them could unmount the control and lose the press.
+ */
+export function press(name: string | RegExp, role = 'button'): Promise<void> {
+  return waitFor(() => {
+    fireEvent.press(screen.getByRole(role, { name, disabled: false }));
+  });
 }
 
 /** Presses one keypad key for each character of `digits`. */
@@ -12,13 +17,35 @@ export async function pressDigits(digits: string): Promise<void> {
   }
 }
 
-export async function typeText(label: string | RegExp, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export function typeText(label: string | RegExp, text: string): Promise<void> {
+  return waitFor(() => {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  });
 }
 
-/** Types `text` and Enter into the hidden input, as a hardware scanner does. */
-export function scanBarcode(text: string): void {
-  const input = screen.getByLabelText('Barcode scanner input');
-  fireEvent.changeText(input, text);
-  fireEvent(input, 'submitEditing', { nativeEvent: { text } });
+/** Types `text` and Enter into a field that is already on the screen. */
+export function submitText(label: string | RegExp, text: string): void {
+  const field = screen.getByLabelText(label);
+  fireEvent.changeText(field, text);
+  fireEvent(field, 'submitEditing', { nativeEvent: { text } });
+}
+
+/** Types `code` and Enter into the hidden input, as a hardware scanner does. */
+export function scanBarcode(code: string): void {
+  submitText('Barcode scanner input', code);
+}
+
+export async function openMenuItem(name: string): Promise<void> {
+  await press('Menu');
+  await press(name);
+}
+
+export async function signInWithPin(pin: string): Promise<void> {
+  await pressDigits(pin);
+  await press('Sign in');
+}
+
+export async function approveWithPin(pin: string): Promise<void> {
+  await pressDigits(pin);
+  await press('Approve');
 }

@@ -1,9 +1,7 @@
 import { createFakeAdapters } from '../../dev/adapters/fakeAdapters';
-import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
-import { offlineTimerElapsed } from '../../src/store/slices/connectionSlice';
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
-import { addProduct } from '../../src/store/thunks/cartThunks';
+import { offlineTimerElapsed } from '../../src/store/slices/connectionSlice';
 import { deleteHeldOrder, holdCart, recallHeldOrder } from '../../src/store/thunks/holdThunks';
 import { closeRegister } from '../../src/store/thunks/registerThunks';
 import {
@@ -12,23 +10,24 @@ import {
   unwrapResult,
   type HeadlessRegister,
 } from '../support/headlessRegister';
+import { addTenDollarProduct, payExactCash } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
 import { waitUntil } from '../support/waitUntil';
 
 /** No retries, and no health check after the first. */
-const config = { retryWindowMs: 0, healthIntervalMs: 60_000, offlineAfterMs: 60_000 };
+const config = { retryWindowMs: 0, healthIntervalMs: 60_000 };
 
 const WITHOUT_PRINTER = { storeProfile: { defaultPrinter: undefined } };
 
-async function holdOneItem({ dispatch, getState }: HeadlessRegister) {
-  dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
-  const { id } = selectCart(getState());
-  unwrapResult(await dispatch(holdCart()));
+async function holdOneItem(register: HeadlessRegister) {
+  addTenDollarProduct(register);
+  const { id } = selectCart(register.getState());
+  unwrapResult(await register.dispatch(holdCart()));
   return { id, revision: 1 };
 }
 
-async function setUpUploadedHold(server: FakeServer) {
-  const register = await setUpRegister(server, { config });
+async function setUpUploadedHold(server: FakeServer, configOverrides = {}) {
+  const register = await setUpRegister(server, { config: { ...config, ...configOverrides } });
   const order = await holdOneItem(register);
   await waitUntil(() => selectLocalHolds(register.getState()).length === 0);
   return { register, order };
@@ -87,4 +86,17 @@ test('recalls an order after the server rejected a close', async () => {
   await register.dispatch(recallHeldOrder(order));
 
   expect(selectCart(register.getState()).id).toBe(order.id);
+});
+
+test('sells a recalled order once and ends its hold when a 500 follows the commit', async () => {
+  const { server } = await startTestStore(WITHOUT_PRINTER);
+  const { register, order } = await setUpUploadedHold(server, { retryWindowMs: 30_000 });
+  unwrapResult(await register.dispatch(recallHeldOrder(order)));
+  server.addFault({ method: 'POST', path: '/sales', fault: { type: 'error_after_commit' } });
+
+  await payExactCash(register);
+
+  expect(selectCart(register.getState()).status).toBe('completed');
+  expect(server.listSales().map(sale => sale.total)).toEqual([1100]);
+  expect(server.listHeldCarts()).toEqual([]);
 });

@@ -1,0 +1,68 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import {
+  getConfirmButton,
+  observeHardwareBack,
+  renderPayment,
+  renderWithOrder,
+} from '../support/checkoutSteps';
+import { goOffline } from '../support/goOffline';
+import { STALL_FAULT } from '../support/serverFaults';
+import { press, scanBarcode } from '../support/userActions';
+
+test('a double tap on Pay opens Payment and sells nothing', async () => {
+  await renderWithOrder({ config: { pressGuardMs: 60_000 } });
+
+  await press('Pay $19.80');
+  await press('Confirm payment');
+
+  expect(getConfirmButton()).toBeEnabled();
+});
+
+test('confirming twice against a slow server makes one sale, receipt and pulse', async () => {
+  const { server, printer } = await renderPayment();
+  server.addFault({ method: 'POST', path: '/sales', fault: { type: 'delay', delayMs: 300 } });
+  const confirmButton = getConfirmButton();
+
+  fireEvent.press(confirmButton);
+  fireEvent.press(confirmButton);
+
+  await screen.findByText('Receipt printed');
+  await waitFor(() => expect(printer.receipts).toHaveLength(1));
+  expect(printer.drawerPulseCount).toBe(1);
+  expect(server.listSales()).toHaveLength(1);
+});
+
+test('while sending, the form stays and can be neither changed nor left', async () => {
+  const pressHardwareBack = observeHardwareBack();
+  const { server } = await renderPayment();
+  server.addFault({ method: 'POST', path: '/sales', fault: STALL_FAULT });
+  await press('$20', 'radio');
+
+  await press('Confirm payment');
+  pressHardwareBack();
+
+  await waitFor(() => expect(getConfirmButton()).toBeBusy());
+  expect(screen.getByLabelText('Cash received $20.00')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Back' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: '5' })).toBeDisabled();
+});
+
+test('offline, Confirm is disabled with the reason', async () => {
+  const { server } = await renderPayment();
+
+  await goOffline(server);
+
+  expect(await screen.findByText('Confirming needs the store server.')).toBeOnTheScreen();
+  expect(getConfirmButton()).toBeDisabled();
+});
+
+test('a scan is rejected with the failure sound', async () => {
+  const { adapters } = await renderPayment();
+
+  scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]);
+
+  expect(await screen.findByText('Items cannot be added during payment.')).toBeOnTheScreen();
+  expect(adapters.sound.playedSounds).toEqual(['scan_failure']);
+  expect(screen.getByLabelText('Cash received $19.80')).toBeOnTheScreen();
+});
