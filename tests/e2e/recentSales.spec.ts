@@ -1,11 +1,10 @@
 import { expect, test } from './support/fixtures';
-import { pressButton, startShift } from './support/flows';
+import { openMenuItem, startShift } from './support/flows';
 
 test('scrolling loads older pages of 5,000 sales and mounts few rows', async ({ page, server }) => {
   server.seedSales(5_000);
   await startShift(page, server);
-  await pressButton(page, 'Menu');
-  await pressButton(page, 'Recent sales');
+  await openMenuItem(page, 'Recent sales');
   await page.getByText('#5998').hover();
 
   await expect(async () => {

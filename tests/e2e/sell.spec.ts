@@ -1,20 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
 import { getProductByName, PRODUCTS, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { expect, test } from './support/fixtures';
-import { pressButton, startShift } from './support/flows';
+import { getButton, getSearchField, pressButton, startShift } from './support/flows';
 import { scanBarcode } from './support/scanBarcode';
 
 const TOTE_BARCODE = TEN_DOLLAR_PRODUCT.barcode[0];
 const TABLET_LANDSCAPE = { width: 1180, height: 820 };
 const TABLET_PORTRAIT = { width: 820, height: 1180 };
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getSearchField(page: Page): Locator {
-  return page.getByRole('searchbox', { name: 'Search name, SKU or barcode' });
-}
 
 test.beforeEach(async ({ page, server }) => {
   await startShift(page, server);

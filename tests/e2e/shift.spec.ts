@@ -1,14 +1,16 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { CUSTOMER_WITH_140_POINTS, MANAGER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import type { FakePrinter } from '../../dev/printer/fakePrinter';
 import { expect, test } from './support/fixtures';
 import {
+  getButton,
   launchApp,
   openMenuItem,
   openRegister,
   pairDevice,
   pressButton,
   pressDigits,
+  selectRadio,
   signIn,
   waitForText,
 } from './support/flows';
@@ -19,14 +21,6 @@ const VIEWPORTS = {
   phone: { width: 390, height: 844 },
   'tablet in landscape': { width: 1180, height: 820 },
 };
-
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function selectRadio(page: Page, name: string): Promise<void> {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
 
 async function approveAsManager(page: Page): Promise<void> {
   await expect(getButton(page, 'Approve')).toBeVisible();

@@ -5,6 +5,7 @@ import {
   openMenuItem,
   pressButton,
   pressDigits,
+  selectRadio,
   startShift,
   waitForText,
 } from '../e2e/support/flows';
@@ -34,7 +35,7 @@ test('settings', async ({ page, server, printer, capture }) => {
   await expect(page.getByText('Test page not printed')).toBeVisible();
   await capture('settings-test-failed');
 
-  await page.getByRole('radio', { name: '58 mm' }).click();
+  await selectRadio(page, '58 mm');
   await pressButton(page, 'Back');
   await capture('settings-discard');
 
@@ -103,7 +104,7 @@ test('closing blockers', async ({ page, server, capture, allowNetworkFailures })
   await openMenuItem(page, 'Cash drawer');
   await pressButton(page, 'Cash in');
   await pressDigits(page, '5');
-  await page.getByRole('radio', { name: 'From safe' }).click();
+  await selectRadio(page, 'From safe');
   await pressButton(page, 'Record cash in');
   await waitForText(page, 'Cash in not confirmed');
   await pressButton(page, 'Back');
@@ -112,7 +113,7 @@ test('closing blockers', async ({ page, server, capture, allowNetworkFailures })
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Pay $11.00');
-  await page.getByRole('radio', { name: 'Split' }).click();
+  await selectRadio(page, 'Split');
   await pressDigits(page, '500');
   await pressButton(page, /^Add \$5\.00/);
   await pressButton(page, 'Back');

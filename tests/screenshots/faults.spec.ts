@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { pressButton, startShift } from '../e2e/support/flows';
+import { launchApp, pressButton, startShift } from '../e2e/support/flows';
 import { scanBarcode } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
 
@@ -23,13 +23,13 @@ function overwriteStoredCarts(page: Page, value: string): Promise<unknown> {
 test('launch', async ({ page, capture }) => {
   // A read that never completes keeps the launch screen up.
   await page.addInitScript('IDBObjectStore.prototype.get = () => ({})');
-  await page.goto('/');
+  await launchApp(page);
   await expect(page.getByRole('progressbar', { name: 'Starting Tillway' })).toBeVisible();
   await capture('launch');
 });
 
 test('stored data that does not load', async ({ page, capture }) => {
-  await page.goto('/');
+  await launchApp(page);
   await expect(page.getByRole('button', { name: 'Pair device' })).toBeVisible();
   await overwriteStoredCarts(page, '{"current":');
   await page.reload();

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import {
   CUSTOMERS,
-  getProductByName,
   LOYALTY_REWARDS,
   PRICING_RULES,
   TEN_DOLLAR_PRODUCT,
@@ -9,24 +8,17 @@ import {
 } from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { pressButton, pressDigits, startShift, waitForText } from '../e2e/support/flows';
-import { scanBarcode } from '../e2e/support/scanBarcode';
+import { scanProducts } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
 
 const QUERY = '?offlineAfterMs=3000&healthIntervalMs=300';
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff '.repeat(10).trim();
-const BASKET = [
+const PRODUCT_NAMES = [
   'Cold Brew Coffee 12 oz',
   'Cold Brew Coffee 12 oz',
   'Sourdough Loaf',
   'Hass Avocado',
 ];
-
-async function scanProducts(page: Page, names: string[]): Promise<void> {
-  for (const name of names) {
-    await expect(page.getByLabel('Barcode scanner input')).toBeFocused();
-    await scanBarcode(page, getProductByName(name).barcode[0]);
-  }
-}
 
 async function holdOrder(page: Page, label: string, names: string[]): Promise<void> {
   await scanProducts(page, names);
@@ -47,7 +39,7 @@ function failRequests(server: FakeServer, path: string): void {
 test('customer and discounts', async ({ page, server, allowNetworkFailures, capture }) => {
   allowNetworkFailures();
   await startShift(page, server, { query: QUERY });
-  await scanProducts(page, BASKET);
+  await scanProducts(page, PRODUCT_NAMES);
 
   await pressButton(page, /^Customer/);
   await capture('customer-empty');
@@ -106,12 +98,12 @@ test('held orders', async ({ page, server, allowNetworkFailures, capture }) => {
   await pressButton(page, 'Back to selling');
 
   await holdOrder(page, 'Phone order', ['Whole Milk 1 gal', TEN_DOLLAR_PRODUCT.name]);
-  await holdOrder(page, 'Table 4', BASKET);
+  await holdOrder(page, 'Table 4', PRODUCT_NAMES);
   await expect.poll(() => server.listHeldCarts().length).toBe(2);
   const fault = { type: 'reject', status: 429, code: 'busy', message: 'Busy.' } as const;
   server.addFault({ method: 'PUT', path: '/held-carts/:id', count: Infinity, fault });
   await holdOrder(page, 'Back for wallet', ['Dark Chocolate 70%']);
-  await scanProducts(page, BASKET);
+  await scanProducts(page, PRODUCT_NAMES);
   await pressButton(page, /^Held Orders/);
   await capture('held-orders');
   await pressButton(page, /^Recall Table 4/);

@@ -1,16 +1,18 @@
 import type { Page } from '@playwright/test';
 import { CUSTOMER_WITH_140_POINTS, PRODUCTS, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
-import { pressButton, pressDigits, startShift, waitForText } from '../e2e/support/flows';
+import {
+  pressButton,
+  pressDigits,
+  selectRadio,
+  startShift,
+  waitForText,
+} from '../e2e/support/flows';
 import { scanBarcode } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
 
 const QUERY = '?retryWindowMs=300&printerConnectTimeoutMs=800&healthIntervalMs=300';
 const SALES_ROUTE = { method: 'POST', path: '/sales' };
-
-function selectRadio(page: Page, name: string): Promise<void> {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
 
 async function openPayment(page: Page, barcodes: string[]): Promise<void> {
   for (const barcode of barcodes) {

@@ -1,10 +1,16 @@
 import type { Page } from '@playwright/test';
 import { getProductByName, TEN_DOLLAR_PRODUCT, UNKNOWN_BARCODE } from '../../dev/fixtures';
-import { pressButton, pressDigits, startShift } from '../e2e/support/flows';
-import { scanBarcode } from '../e2e/support/scanBarcode';
+import {
+  getSearchField,
+  launchApp,
+  pressButton,
+  pressDigits,
+  startShift,
+} from '../e2e/support/flows';
+import { scanBarcode, scanProducts } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
 
-const LONG_NAMED_PRODUCT = {
+const LONG_NAME_PRODUCT = {
   ...TEN_DOLLAR_PRODUCT,
   id: 'long-name',
   sku: 'LONG-1',
@@ -14,16 +20,6 @@ const LONG_NAMED_PRODUCT = {
   price: 89_999_999,
   stockQty: 0,
 };
-
-function getSearchField(page: Page) {
-  return page.getByRole('searchbox', { name: 'Search name, SKU or barcode' });
-}
-
-async function scanProducts(page: Page, names: string[]): Promise<void> {
-  for (const name of names) {
-    await scanBarcode(page, getProductByName(name).barcode[0]);
-  }
-}
 
 async function showCart(page: Page): Promise<void> {
   if (test.info().project.name !== 'tablet-landscape') {
@@ -76,7 +72,7 @@ test('Sell, the menu and the cart', async ({ page, server, capture }) => {
 });
 
 test.describe(() => {
-  test.use({ serverOptions: { extraProducts: [LONG_NAMED_PRODUCT] } });
+  test.use({ serverOptions: { extraProducts: [LONG_NAME_PRODUCT] } });
 
   test('notices, long names and offline', async ({
     page,
@@ -92,7 +88,7 @@ test.describe(() => {
     await capture('sell-unknown-barcode');
     await scanProducts(page, ['Whole Milk 1 gal']);
     server.updateProduct(getProductByName('Whole Milk 1 gal').id, { price: 449 });
-    server.updateProduct(LONG_NAMED_PRODUCT.id, { taxRate: 0.05, active: false });
+    server.updateProduct(LONG_NAME_PRODUCT.id, { taxRate: 0.05, active: false });
     await expect(page.getByText('2 prices changed')).toBeVisible();
     await capture('sell-price-change');
     await pressButton(page, 'Keep');
@@ -139,7 +135,7 @@ test('the camera scanner', async ({ page, server, capture }) => {
   await capture('scanner-unknown-barcode');
 
   for (const camera of ['denied', 'none', 'error']) {
-    await page.goto(`/?camera=${camera}`);
+    await launchApp(page, `?camera=${camera}`);
     await pressButton(page, 'Scan with camera');
     await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
     await capture(`scanner-${camera}`);

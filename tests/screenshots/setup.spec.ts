@@ -1,9 +1,11 @@
 import { CASHIER, EXPIRED_PAIRING_CODE } from '../../dev/fixtures';
 import { startFakeServer } from '../../dev/server/fakeServer';
 import {
+  launchApp,
   pairDevice,
   pressButton,
   pressDigits,
+  selectRadio,
   signIn,
   startShift,
   waitForText,
@@ -13,7 +15,7 @@ import { lengthenStaffNames, rewriteResponses } from './support/serverResponses'
 
 test('pairing', async ({ page, server, capture, allowNetworkFailures }) => {
   allowNetworkFailures();
-  await page.goto('/?retryMaxDelayMs=0');
+  await launchApp(page, '?retryMaxDelayMs=0');
   await expect(page.getByText('Pair with your store')).toBeVisible();
   await capture('pairing');
 
@@ -33,7 +35,7 @@ test('pairing', async ({ page, server, capture, allowNetworkFailures }) => {
   await expect(page.getByText('Server not found')).toBeVisible();
   await capture('pairing-server-not-found');
 
-  await page.goto('/?retryMaxDelayMs=0&network=cellular');
+  await launchApp(page, '?retryMaxDelayMs=0&network=cellular');
   await pairDevice(page, server);
   await waitForText(page, 'Not on store Wi-Fi');
   await capture('pairing-not-on-wifi');
@@ -57,7 +59,7 @@ test('pairing with another server', async ({ page, server, capture, allowNetwork
 
 test('sign-in', async ({ page, server, capture, allowNetworkFailures }) => {
   allowNetworkFailures();
-  await page.goto('/?healthIntervalMs=300');
+  await launchApp(page, '?healthIntervalMs=300');
   await pairDevice(page, server);
   await pressDigits(page, '000');
   await capture('sign-in');
@@ -67,7 +69,7 @@ test('sign-in', async ({ page, server, capture, allowNetworkFailures }) => {
   await expect(page.getByText('Wrong PIN.')).toBeVisible();
   await capture('sign-in-wrong-pin');
 
-  await page.getByRole('radio', { name: 'Password' }).click();
+  await selectRadio(page, 'Password');
   await page.getByRole('textbox', { name: 'Username' }).fill(CASHIER.username);
   for (const attemptNumber of [2, 3, 4, 5]) {
     await page.getByRole('textbox', { name: 'Password' }).fill('wrong');
@@ -77,7 +79,7 @@ test('sign-in', async ({ page, server, capture, allowNetworkFailures }) => {
       await capture('sign-in-wrong-password');
     }
   }
-  await page.getByRole('radio', { name: 'PIN' }).click();
+  await selectRadio(page, 'PIN');
   await expect(page.getByText('Too many tries')).toBeVisible();
   await capture('sign-in-locked');
 
@@ -94,10 +96,10 @@ test.describe('with a long store name', () => {
 
   test('opening', async ({ page, server, capture, allowNetworkFailures }) => {
     allowNetworkFailures();
-    await page.goto('/?healthIntervalMs=300&offlineAfterMs=3000');
+    await launchApp(page, '?healthIntervalMs=300&offlineAfterMs=3000');
     await pairDevice(page, server);
     await signIn(page);
-    await page.getByRole('radio', { name: '$150' }).click();
+    await selectRadio(page, '$150');
     await capture('open');
 
     server.expireSessions();
@@ -112,7 +114,7 @@ test.describe('with a long store name', () => {
     await page.unrouteAll({ behavior: 'wait' });
     await pressButton(page, 'Count notes and coins');
     await pressDigits(page, '1204');
-    await page.getByRole('radio', { name: /^\$0\.25,/ }).click();
+    await selectRadio(page, /^\$0\.25,/);
     await pressDigits(page, '38');
     await capture('open-notes-and-coins');
 

@@ -4,6 +4,7 @@ import {
   openMenuItem,
   pressButton,
   pressDigits,
+  selectRadio,
   startShift,
   waitForText,
 } from '../e2e/support/flows';
@@ -107,7 +108,7 @@ test('cash drawer and shift report', async ({ page, server, allowNetworkFailures
   await pressButton(page, 'Record cash in');
   await capture('cash-in-invalid');
   await pressDigits(page, '99999999');
-  await page.getByRole('radio', { name: 'From safe' }).click();
+  await selectRadio(page, 'From safe');
   await capture('cash-in');
   await pressButton(page, 'Back');
   await capture('cash-in-discard');

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { CASHIER, PAIRING_CODE, type Login } from '../../../dev/fixtures';
 import type { FakeServer } from '../../../dev/server/fakeServer';
 
@@ -11,8 +11,20 @@ export async function launchApp(page: Page, query = ''): Promise<void> {
   await page.goto(`/?${new URLSearchParams(options)}`);
 }
 
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getSearchField(page: Page): Locator {
+  return page.getByRole('searchbox', { name: 'Search name, SKU or barcode' });
+}
+
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
+  await getButton(page, name).click();
+}
+
+export async function selectRadio(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).click();
 }
 
 export async function pressDigits(page: Page, digits: string): Promise<void> {
@@ -45,7 +57,7 @@ export async function signIn(page: Page, login: Login = CASHIER): Promise<void> 
 
 /** Opens the register with a float of 100.00. */
 export async function openRegister(page: Page): Promise<void> {
-  await page.getByRole('radio', { name: '$100' }).click();
+  await selectRadio(page, '$100');
   await pressButton(page, 'Open register');
   await expect(page.getByRole('button', { name: /^Pay/ })).toBeVisible();
 }

@@ -1,24 +1,24 @@
-import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { auditAccessibility } from '../../e2e/support/auditAccessibility';
 import { test as baseTest } from '../../e2e/support/fixtures';
+import path from 'node:path';
 
 export { expect } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../build/screenshots');
-const QUIET_PERIOD_MS = 150;
-/** Skeletons and the scan line animate forever, so the wait for a still page is bounded. */
+const IDLE_PERIOD_MS = 150;
+/** Skeletons and the scan line animate forever, so the wait for an idle DOM is bounded. */
 const MAX_WAIT_MS = 1_000;
 
 /** Reanimated animates by writing styles on each frame, which Playwright cannot fast-forward. */
-function waitUntilStill(page: Page): Promise<void> {
+function waitForIdleDom(page: Page): Promise<void> {
   return page.evaluate(
-    ([quietPeriodMs, maxWaitMs]) =>
+    ([idlePeriodMs, maxWaitMs]) =>
       new Promise<void>(resolve => {
-        let quietTimer = setTimeout(resolve, quietPeriodMs);
+        let idleTimer = setTimeout(resolve, idlePeriodMs);
         const observer = new MutationObserver(() => {
-          clearTimeout(quietTimer);
-          quietTimer = setTimeout(resolve, quietPeriodMs);
+          clearTimeout(idleTimer);
+          idleTimer = setTimeout(resolve, idlePeriodMs);
         });
         observer.observe(document.body, { attributes: true, childList: true, subtree: true });
         setTimeout(() => {
@@ -26,7 +26,7 @@ function waitUntilStill(page: Page): Promise<void> {
           resolve();
         }, maxWaitMs);
       }),
-    [QUIET_PERIOD_MS, MAX_WAIT_MS],
+    [IDLE_PERIOD_MS, MAX_WAIT_MS],
   );
 }
 
@@ -37,7 +37,7 @@ export const test = baseTest.extend<{
   capture: async ({ page }, provide, { project }) => {
     await provide(async name => {
       await page.evaluate(() => document.fonts.ready);
-      await waitUntilStill(page);
+      await waitForIdleDom(page);
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
         animations: 'disabled',
