@@ -3,6 +3,11 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
 import { AdaptersContext } from '../../src/adapters/AdaptersContext';
 import { OverlayProvider } from '../../src/components/ui/OverlayProvider';
+import { DEFAULT_CONFIG } from '../../src/config';
+import { ConfigContext } from '../../src/hooks/useConfig';
+
+/** Consecutive tests press the same position faster than a double tap. */
+const CONFIG = { ...DEFAULT_CONFIG, pressGuardMs: 0 };
 
 /** Renders a component that needs no store. */
 export function renderComponent(element: ReactElement): { adapters: FakeAdapters } {
@@ -11,7 +16,9 @@ export function renderComponent(element: ReactElement): { adapters: FakeAdapters
   function Providers({ children }: PropsWithChildren) {
     return (
       <AdaptersContext value={adapters}>
-        <OverlayProvider>{children}</OverlayProvider>
+        <ConfigContext value={CONFIG}>
+          <OverlayProvider>{children}</OverlayProvider>
+        </ConfigContext>
       </AdaptersContext>
     );
   }
