@@ -13,6 +13,7 @@ import { TenderForm } from '../components/payment/TenderForm';
 import { TenderList } from '../components/payment/TenderList';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { KeypadLayout } from '../components/ui/KeypadLayout';
+import type { KeypadKey } from '../domain/amountEntry';
 import { useLayout } from '../hooks/useLayout';
 import { usePayment } from '../hooks/usePayment';
 import { usePaymentBack } from '../hooks/usePaymentBack';
@@ -27,6 +28,10 @@ export function PaymentScreen(): ReactElement {
   const rewardOffer = useRewardOffer(openRedeemDialog);
 
   const { entry, settlement, updateEntry, isSending } = payment;
+  const pressKey = useCallback(
+    (key: KeypadKey) => updateEntry({ type: 'keyPressed', key }),
+    [updateEntry],
+  );
   const isSettled = settlement.remaining === 0;
   const hasKeypad = !isSettled && (entry.method === 'cash' || entry.isSplit);
   // Where height is scarce, the amount and the reward move to the header.
@@ -55,7 +60,7 @@ export function PaymentScreen(): ReactElement {
       <KeypadLayout
         // Scrolls to the top after each tender, where a rejection is shown.
         key={settlement.tenders.length}
-        onKeyPress={hasKeypad ? key => updateEntry({ type: 'keyPressed', key }) : undefined}
+        onKeyPress={hasKeypad ? pressKey : undefined}
         isKeypadDisabled={isSending}
         sideContent={
           hasSideColumn && (

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CartPane } from '../components/cart/CartPane';
 import { SellFooter } from '../components/cart/SellFooter';
@@ -8,6 +8,7 @@ import { SellHeader } from '../components/menu/SellHeader';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Screen } from '../components/ui/Screen';
 import { useCheckoutRedirect } from '../hooks/useCheckoutRedirect';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useLayout } from '../hooks/useLayout';
 import { useScanToCart } from '../hooks/useScanToCart';
 import { useSearchQuery } from '../hooks/useSearchQuery';
@@ -17,8 +18,8 @@ import { spacing } from '../theme';
 export function SellScreen({ route }: ScreenProps<'Sell'>): ReactElement {
   const { isTwoPane, isPhoneLandscape } = useLayout();
   const { query, setQuery, fieldKey, clearQuery } = useSearchQuery(route.params?.searchText);
-  // Results never hold up the next keystroke, which a scanner sends within milliseconds.
-  const deferredQuery = useDeferredValue(query);
+  // Keystrokes that are already queued, as a scanner's are, share one render of the results.
+  const resultQuery = useDebouncedValue(query, 0);
   useScanToCart();
   useCheckoutRedirect();
 
@@ -40,7 +41,7 @@ export function SellScreen({ route }: ScreenProps<'Sell'>): ReactElement {
     >
       <View style={styles.catalog}>
         {!isPhoneLandscape && searchBar}
-        <Catalog query={deferredQuery} onClearQuery={clearQuery} />
+        <Catalog query={resultQuery} onClearQuery={clearQuery} />
       </View>
       {isTwoPane ? <CartPane /> : <SellFooter />}
     </Screen>

@@ -1,23 +1,42 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { createSelector } from '@reduxjs/toolkit';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import type { CartLine } from '../../domain/cart';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks/storeHooks';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { selectCartLines, selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollArea } from '../ui/ScrollArea';
+import { VirtualList } from '../ui/VirtualList';
 import { SwipeableCartLine } from './SwipeableCartLine';
+
+const selectProductIds = createSelector([selectCartLines], lines =>
+  lines.map(line => line.productId),
+);
+
+function renderLine({ item }: ListRenderItemInfo<string>): ReactElement {
+  return <SwipeableCartLine productId={item} />;
+}
+
+function getLineKey(productId: string): string {
+  return productId;
+}
 
 /** The lines of the cart. The one that changed last is highlighted and scrolled into view. */
 export function CartLineList(): ReactElement {
-  const lines = useAppSelector(selectCartLines);
-  const lastChangedLine = useAppSelector(selectLastChangedLine);
-  const listRef = useRef<FlashListRef<CartLine>>(null);
+  const productIds = useAppSelector(selectProductIds, shallowEqual);
+  const lastChangedLine = useAppSelector(selectLastChangedLine, shallowEqual);
+  // The list has all of its rows again just after its screen regains the focus.
+  const isScreenFocused = useDebouncedValue(useIsScreenFocused(), 0);
+  const listRef = useRef<FlashListRef<string>>(null);
   const [loadCount, setLoadCount] = useState(0);
+  const countLoad = useCallback(() => setLoadCount(count => count + 1), []);
 
-  const scrollIntoView = useEffectEvent((line: CartLine) => {
+  const scrollIntoView = useEffectEvent((productId: string) => {
     const list = listRef.current;
-    const index = lines.indexOf(line);
+    const index = productIds.indexOf(productId);
     const { startIndex = 0, endIndex = 0 } = list?.computeVisibleIndices() ?? {};
     // The rows at both ends of the range may be partly hidden.
     if (index <= startIndex || index >= endIndex) {
@@ -26,12 +45,12 @@ export function CartLineList(): ReactElement {
   });
 
   useEffect(() => {
-    if (lastChangedLine && loadCount > 0) {
-      scrollIntoView(lastChangedLine);
+    if (lastChangedLine && loadCount > 0 && isScreenFocused) {
+      scrollIntoView(lastChangedLine.productId);
     }
-  }, [lastChangedLine, loadCount]);
+  }, [isScreenFocused, lastChangedLine, loadCount]);
 
-  if (lines.length === 0) {
+  if (productIds.length === 0) {
     return (
       <ScrollArea>
         <EmptyState
@@ -43,16 +62,12 @@ export function CartLineList(): ReactElement {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
-      data={lines}
-      keyExtractor={line => line.productId}
-      renderItem={({ item }) => (
-        <SwipeableCartLine line={item} isHighlighted={item === lastChangedLine} />
-      )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="always"
-      onLoad={() => setLoadCount(count => count + 1)}
+      data={productIds}
+      keyExtractor={getLineKey}
+      renderItem={renderLine}
+      onLoad={countLoad}
     />
   );
 }

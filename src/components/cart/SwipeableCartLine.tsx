@@ -2,7 +2,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import type { CartLine } from '../../domain/cart';
+import { shallowEqual } from 'react-redux';
+import { useAppSelector } from '../../hooks/storeHooks';
+import { selectCartLine } from '../../store/selectors/cartSelectors';
+import { selectLastChangedProductId } from '../../store/slices/cartFeedbackSlice';
 import { colors, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -13,11 +16,6 @@ import { useLineActions } from './useLineActions';
 const ACTION_WIDTH = 92;
 /** A spring that settles without the long tail of the default, which would delay the removal. */
 const ANIMATION_OPTIONS = { mass: 1, damping: 60, stiffness: 900, energyThreshold: 0.001 };
-
-interface SwipeableCartLineProps {
-  line: CartLine;
-  isHighlighted: boolean;
-}
 
 function renderRemoveAction(): ReactElement {
   return (
@@ -30,36 +28,48 @@ function renderRemoveAction(): ReactElement {
   );
 }
 
-/** A cart line that a swipe to the left removes. */
-export const SwipeableCartLine = memo(
-  ({ line, isHighlighted }: SwipeableCartLineProps): ReactElement => {
-    const swipeableRef = useRef<SwipeableMethods>(null);
-    const { remove } = useLineActions(line);
+function LineContent({ productId }: { productId: string }): ReactElement | null {
+  const line = useAppSelector(state => selectCartLine(state, productId), shallowEqual);
+  const isHighlighted = useAppSelector(state => selectLastChangedProductId(state) === productId);
+  if (!line) {
+    return null;
+  }
+  return (
+    <View style={styles.content}>
+      {isHighlighted && <LineHighlight line={line} />}
+      <CartLineRow line={line} />
+    </View>
+  );
+}
 
-    function handleOpen(): void {
-      // The list reuses this component for another line.
-      swipeableRef.current?.reset();
-      remove();
-    }
+/** A cart line that a swipe to the left removes. A change to the line re-renders its content only. */
+export const SwipeableCartLine = memo(({ productId }: { productId: string }): ReactElement => {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const nameSnapshot = useAppSelector(
+    state => selectCartLine(state, productId)?.nameSnapshot ?? '',
+  );
+  const { remove } = useLineActions({ productId, nameSnapshot });
 
-    return (
-      <Swipeable
-        ref={swipeableRef}
-        rightThreshold={ACTION_WIDTH * 0.75}
-        overshootRight={false}
-        animationOptions={ANIMATION_OPTIONS}
-        renderRightActions={renderRemoveAction}
-        onSwipeableOpen={handleOpen}
-        containerStyle={styles.container}
-      >
-        <View style={styles.content}>
-          {isHighlighted && <LineHighlight line={line} />}
-          <CartLineRow line={line} />
-        </View>
-      </Swipeable>
-    );
-  },
-);
+  function handleOpen(): void {
+    // The list reuses this component for another line.
+    swipeableRef.current?.reset();
+    remove();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      rightThreshold={ACTION_WIDTH * 0.75}
+      overshootRight={false}
+      animationOptions={ANIMATION_OPTIONS}
+      renderRightActions={renderRemoveAction}
+      onSwipeableOpen={handleOpen}
+      containerStyle={styles.container}
+    >
+      <LineContent productId={productId} />
+    </Swipeable>
+  );
+});
 
 const styles = StyleSheet.create({
   container: { borderBottomWidth: 1, borderBottomColor: colors.border },

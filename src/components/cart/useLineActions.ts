@@ -13,7 +13,10 @@ interface LineActions {
   setQty(qty: number): void;
 }
 
-export function useLineActions({ productId, nameSnapshot }: CartLine): LineActions {
+export function useLineActions({
+  productId,
+  nameSnapshot,
+}: Pick<CartLine, 'productId' | 'nameSnapshot'>): LineActions {
   const dispatch = useAppDispatch();
 
   function remove(): void {

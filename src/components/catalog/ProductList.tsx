@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
@@ -7,6 +7,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { addProduct } from '../../store/thunks/cartThunks';
 import { colors, radii, spacing } from '../../theme';
 import { showFailure } from '../ui/showFailure';
+import { VirtualList } from '../ui/VirtualList';
 import { ProductRow } from './ProductRow';
 import { ProductTile, TILE_MARGIN } from './ProductTile';
 import { useColumnCount } from './useColumnCount';
@@ -48,23 +49,26 @@ export function ProductList({
     [dispatch, haptics],
   );
 
-  function renderItem({ item, index }: ListRenderItemInfo<string>): ReactElement {
-    if (variant === 'tiles') {
-      return <ProductTile productId={item} onPress={addToCart} />;
-    }
-    const isLast = index === productIds.length - 1;
-    return (
-      <View style={[styles.row, index === 0 && styles.firstRow, isLast && styles.lastRow]}>
-        <ProductRow productId={item} onPress={addToCart} />
-      </View>
-    );
-  }
+  // Tiles do not depend on the last id, so another page of them re-renders none.
+  const lastRowId = variant === 'rows' ? productIds.at(-1) : undefined;
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<string>) => {
+      if (variant === 'tiles') {
+        return <ProductTile productId={item} onPress={addToCart} />;
+      }
+      const isLast = item === lastRowId;
+      return (
+        <View style={[styles.row, index === 0 && styles.firstRow, isLast && styles.lastRow]}>
+          <ProductRow productId={item} onPress={addToCart} />
+        </View>
+      );
+    },
+    [addToCart, lastRowId, variant],
+  );
 
   return (
-    <FlashList
-      // Each query mounts its own list. FlashList drops layouts while it renders fewer rows, and
-      // throws if a row reports its size before a deferred render commits (flash-list issue 2291).
-      key={variant === 'rows' ? filterKey : null}
+    <VirtualList
+      key={variant}
       ref={listRef}
       data={productIds}
       keyExtractor={productId => productId}
@@ -72,8 +76,6 @@ export function ProductList({
       numColumns={variant === 'tiles' ? columnCount : 1}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="always"
       onScrollBeginDrag={variant === 'rows' ? Keyboard.dismiss : undefined}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}

@@ -1,5 +1,5 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 import { extractScan, type CatalogLookup } from '../../domain/extractScan';
 import { createScanBuffer } from '../../domain/scanBuffer';
@@ -21,67 +21,65 @@ interface ProductSearchBarProps {
 }
 
 /** The search field, which also receives hardware scans while focused, and the camera button. */
-export function ProductSearchBar({
-  query,
-  onQueryChange,
-  style,
-}: ProductSearchBarProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
-  const isKeyboardOpen = useIsSoftKeyboardOpen();
-  const inputRef = useRef<TextInput>(null);
-  const [initialQuery] = useState(query);
-  const [scanBuffer] = useState(createScanBuffer);
+export const ProductSearchBar = memo(
+  ({ query, onQueryChange, style }: ProductSearchBarProps): ReactElement => {
+    const dispatch = useAppDispatch();
+    const navigation = useAppNavigation();
+    const isKeyboardOpen = useIsSoftKeyboardOpen();
+    const inputRef = useRef<TextInput>(null);
+    const [initialQuery] = useState(query);
+    const [scanBuffer] = useState(createScanBuffer);
 
-  const catalog: CatalogLookup = {
-    isKnownCode: text => dispatch(findProductsByBarcode(text)).length > 0,
-    hasSearchResults: text => dispatch(searchProducts({ query: text, limit: 1 })).length > 0,
-  };
+    const catalog: CatalogLookup = {
+      isKnownCode: text => dispatch(findProductsByBarcode(text)).length > 0,
+      hasSearchResults: text => dispatch(searchProducts({ query: text, limit: 1 })).length > 0,
+    };
 
-  function clearField(): void {
-    inputRef.current?.clear();
-    onQueryChange('');
-  }
-
-  function handleChangeText(text: string): void {
-    scanBuffer.noteChange(text);
-    onQueryChange(scanBuffer.getRemainder(text));
-  }
-
-  function handleSubmit(text: string): void {
-    const remainder = scanBuffer.getRemainder(text).trim();
-    const scan = remainder === '' ? null : extractScan(remainder, catalog);
-    if (scan !== null) {
-      scanBuffer.consumeScan(text);
-      clearField();
-      dispatch(scanBarcode(scan));
-    } else if (isKeyboardOpen && remainder !== '') {
-      inputRef.current?.blur();
+    function clearField(): void {
+      inputRef.current?.clear();
+      onQueryChange('');
     }
-  }
 
-  return (
-    <View style={[styles.bar, style]}>
-      <SearchField
-        ref={inputRef}
-        placeholder="Search name, SKU or barcode"
-        defaultValue={initialQuery}
-        hasText={query !== ''}
-        {...KEEP_FOCUS_ON_SUBMIT}
-        onChangeText={handleChangeText}
-        onSubmitEditing={event => handleSubmit(event.nativeEvent.text)}
-        onClear={clearField}
-        containerStyle={styles.field}
-      />
-      <IconButton
-        variant="solid"
-        icon={ScanBarcode}
-        label="Scan with camera"
-        onPress={() => navigation.navigate('Scanner')}
-      />
-    </View>
-  );
-}
+    function handleChangeText(text: string): void {
+      scanBuffer.noteChange(text);
+      onQueryChange(scanBuffer.getRemainder(text));
+    }
+
+    function handleSubmit(text: string): void {
+      const remainder = scanBuffer.getRemainder(text).trim();
+      const scan = remainder === '' ? null : extractScan(remainder, catalog);
+      if (scan !== null) {
+        scanBuffer.consumeScan(text);
+        clearField();
+        dispatch(scanBarcode(scan));
+      } else if (isKeyboardOpen && remainder !== '') {
+        inputRef.current?.blur();
+      }
+    }
+
+    return (
+      <View style={[styles.bar, style]}>
+        <SearchField
+          ref={inputRef}
+          placeholder="Search name, SKU or barcode"
+          defaultValue={initialQuery}
+          hasText={query !== ''}
+          {...KEEP_FOCUS_ON_SUBMIT}
+          onChangeText={handleChangeText}
+          onSubmitEditing={event => handleSubmit(event.nativeEvent.text)}
+          onClear={clearField}
+          containerStyle={styles.field}
+        />
+        <IconButton
+          variant="solid"
+          icon={ScanBarcode}
+          label="Scan with camera"
+          onPress={() => navigation.navigate('Scanner')}
+        />
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: spacing.sm },

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,11 +12,9 @@ import { RequestErrorNotice } from '../status/RequestErrorNotice';
 import { RequestErrorState } from '../status/RequestErrorState';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollArea } from '../ui/ScrollArea';
+import { VirtualList } from '../ui/VirtualList';
 import { HeldOrderCard } from './HeldOrderCard';
 import { HeldOrdersSkeleton } from './HeldOrdersSkeleton';
-
-/** FlashList would otherwise insert a new hold above the visible area. */
-const SCROLL_ANCHORING = { disabled: true };
 
 interface HeldOrderListProps {
   recallingCartId: string | null;
@@ -56,7 +53,7 @@ export function HeldOrderList({ recallingCartId, ...handlers }: HeldOrderListPro
   }
   return (
     <View style={styles.column}>
-      <FlashList
+      <VirtualList
         data={orders}
         extraData={recallingCartId}
         keyExtractor={order => order.cart.id}
@@ -76,8 +73,6 @@ export function HeldOrderList({ recallingCartId, ...handlers }: HeldOrderListPro
           ) : null
         }
         ListFooterComponent={isLoading ? <HeldOrdersSkeleton /> : null}
-        keyboardShouldPersistTaps="always"
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={[styles.content, bottomPadding]}
       />
     </View>

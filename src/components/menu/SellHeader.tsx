@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useLayout } from '../../hooks/useLayout';
@@ -16,7 +16,7 @@ import { MenuButton } from './MenuButton';
 const WIDE_MIN_WIDTH = 700;
 
 /** `searchBar` takes the position of the title. */
-export function SellHeader({ searchBar }: { searchBar?: ReactNode }): ReactElement {
+export const SellHeader = memo(({ searchBar }: { searchBar?: ReactNode }): ReactElement => {
   const { isTablet, width } = useLayout();
   const storeName = useAppSelector(selectStoreName);
   const cashierName = useAppSelector(state => selectCashier(state)?.name ?? '');
@@ -48,7 +48,7 @@ export function SellHeader({ searchBar }: { searchBar?: ReactNode }): ReactEleme
       )}
     </Header>
   );
-}
+});
 
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getLineTotal, type CartLine } from '../../domain/cart';
@@ -10,6 +10,7 @@ import { CustomerStrip } from '../cart/CustomerStrip';
 import { TotalsSummary } from '../cart/TotalsSummary';
 import { Footer } from '../ui/Footer';
 import { Text } from '../ui/Text';
+import { VirtualList } from '../ui/VirtualList';
 
 function SummaryLine({ line }: { line: CartLine }): ReactElement {
   const money = useMoney();
@@ -65,11 +66,10 @@ export const OrderSummaryPane = memo(function OrderSummaryPaneContent({
           ) : null
         }
       />
-      <FlashList
+      <VirtualList
         data={lines}
         renderItem={renderLine}
         keyExtractor={getLineKey}
-        keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.list}
       />
       <Footer style={styles.totals}>

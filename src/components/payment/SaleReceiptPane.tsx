@@ -1,18 +1,19 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Sale } from '../../domain/sale';
 import { useSaleReceipt } from '../../hooks/useSaleReceipt';
 import { colors } from '../../theme';
 import { ReceiptView } from '../receipt/ReceiptView';
 
-export function SaleReceiptPane({ sale }: { sale: Sale }): ReactElement {
-  const receipt = useSaleReceipt(sale);
-  return (
-    <View style={styles.pane}>
-      <ReceiptView receipt={receipt} />
-    </View>
-  );
+function SaleReceipt({ sale }: { sale: Sale }): ReactElement {
+  return <ReceiptView receipt={useSaleReceipt(sale)} />;
 }
+
+/** The receipt mounts after the first render, so that it does not hold up the change due. */
+export const SaleReceiptPane = memo(({ sale }: { sale: Sale }): ReactElement => {
+  const isReceiptMounted = useDeferredValue(true, false);
+  return <View style={styles.pane}>{isReceiptMounted && <SaleReceipt sale={sale} />}</View>;
+});
 
 const styles = StyleSheet.create({
   pane: { flex: 1, backgroundColor: colors.background },

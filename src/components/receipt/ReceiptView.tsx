@@ -1,8 +1,9 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Receipt, ReceiptRow } from '../../domain/receipt';
 import { spacing } from '../../theme';
+import { VirtualList } from '../ui/VirtualList';
 import { ReceiptBottomEdge, ReceiptPaper, ReceiptTopEdge } from './ReceiptPaper';
 import { ReceiptRowView } from './ReceiptRowView';
 
@@ -22,13 +23,12 @@ function getRowKind(row: ReceiptRow): string {
 export function ReceiptView({ receipt }: { receipt: Receipt }): ReactElement {
   return (
     <View role="group" aria-label="Receipt" style={styles.container}>
-      <FlashList
+      <VirtualList
         data={receipt.rows}
         renderItem={renderRow}
         getItemType={getRowKind}
         ListHeaderComponent={ReceiptTopEdge}
         ListFooterComponent={ReceiptBottomEdge}
-        keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.content}
       />
     </View>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
@@ -14,10 +13,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { ErrorText } from '../ui/ErrorText';
 import { ScrollArea } from '../ui/ScrollArea';
 import { SkeletonList } from '../ui/Skeleton';
+import { VirtualList } from '../ui/VirtualList';
 import { SaleRow } from './SaleRow';
-
-/** A new sale appears at the top, where FlashList's default would keep it out of view. */
-const SCROLL_ANCHORING = { disabled: true };
 
 interface SaleListProps {
   list: SaleListState;
@@ -102,7 +99,7 @@ export function SaleList({
     );
   }
   return (
-    <FlashList
+    <VirtualList
       // A new search starts at the top.
       key={list.query}
       data={sales}
@@ -121,8 +118,6 @@ export function SaleList({
       onEndReachedThreshold={1}
       refreshing={isRefreshing}
       onRefresh={refreshList}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="always"
       contentContainerStyle={{ ...styles.content, paddingBottom }}
     />
   );

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useLayout } from '../../hooks/useLayout';
 import { ConnectionBadge } from './ConnectionBadge';
 import { PrinterBadge } from './PrinterBadge';
 
 /** A header's trailing badges: the connection, and on a tablet the printer too. */
-export function StatusBadges(): ReactElement {
+export const StatusBadges = memo((): ReactElement => {
   const { isTablet } = useLayout();
   return (
     <>
@@ -12,4 +12,4 @@ export function StatusBadges(): ReactElement {
       {isTablet && <PrinterBadge />}
     </>
   );
-}
+});

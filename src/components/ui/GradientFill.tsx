@@ -1,4 +1,4 @@
-import { useId, type ReactElement, type ReactNode } from 'react';
+import { memo, useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { colors, type ColorName } from '../../theme';
@@ -12,28 +12,25 @@ interface GradientFillProps {
 }
 
 /** Fills its parent. A stretched viewBox follows rotation, which percentage shapes do not. */
-export function GradientFill({
-  from,
-  to,
-  isDiagonal = false,
-  children,
-}: GradientFillProps): ReactElement {
-  const gradientId = useId();
-  return (
-    <View aria-hidden style={styles.fill}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-        <Defs>
-          <LinearGradient id={gradientId} x1={0} y1={0} x2={isDiagonal ? 1 : 0} y2={1}>
-            <Stop offset={0} stopColor={colors[from]} />
-            <Stop offset={1} stopColor={colors[to]} />
-          </LinearGradient>
-        </Defs>
-        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
-        {children}
-      </Svg>
-    </View>
-  );
-}
+export const GradientFill = memo(
+  ({ from, to, isDiagonal = false, children }: GradientFillProps): ReactElement => {
+    const gradientId = useId();
+    return (
+      <View aria-hidden style={styles.fill}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+          <Defs>
+            <LinearGradient id={gradientId} x1={0} y1={0} x2={isDiagonal ? 1 : 0} y2={1}>
+              <Stop offset={0} stopColor={colors[from]} />
+              <Stop offset={1} stopColor={colors[to]} />
+            </LinearGradient>
+          </Defs>
+          <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+          {children}
+        </Svg>
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   fill: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },

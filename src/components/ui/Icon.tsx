@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, sizes, type ColorName } from '../../theme';
 
@@ -10,14 +10,12 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the meaning. */
-export function Icon({
-  icon: Glyph,
-  size = sizes.iconSmall,
-  color = 'text',
-}: IconProps): ReactElement {
-  return (
-    <View aria-hidden>
-      <Glyph size={size} color={colors[color]} />
-    </View>
-  );
-}
+export const Icon = memo(
+  ({ icon: Glyph, size = sizes.iconSmall, color = 'text' }: IconProps): ReactElement => {
+    return (
+      <View aria-hidden>
+        <Glyph size={size} color={colors[color]} />
+      </View>
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { categoryColors, radii, sizes } from '../../theme';
 import { Text } from './Text';
@@ -11,30 +11,28 @@ interface InitialsTileProps {
 }
 
 /** The first two characters of a product's name, in place of an image. */
-export function InitialsTile({
-  name,
-  colorIndex = name.length,
-  isCompact = false,
-}: InitialsTileProps): ReactElement {
-  const { background, foreground } =
-    categoryColors[colorIndex % categoryColors.length] ?? categoryColors[0];
-  const [first = '', second = ''] = name.trim();
-  return (
-    <View
-      aria-hidden
-      style={[styles.tile, isCompact && styles.compact, { backgroundColor: background }]}
-    >
-      <Text
-        variant={isCompact ? 'body' : 'subheading'}
-        weight="semibold"
-        allowFontScaling={false}
-        style={{ color: foreground }}
+export const InitialsTile = memo(
+  ({ name, colorIndex = name.length, isCompact = false }: InitialsTileProps): ReactElement => {
+    const { background, foreground } =
+      categoryColors[colorIndex % categoryColors.length] ?? categoryColors[0];
+    const [first = '', second = ''] = name.trim();
+    return (
+      <View
+        aria-hidden
+        style={[styles.tile, isCompact && styles.compact, { backgroundColor: background }]}
       >
-        {first.toUpperCase() + second.toLowerCase()}
-      </Text>
-    </View>
-  );
-}
+        <Text
+          variant={isCompact ? 'body' : 'subheading'}
+          weight="semibold"
+          allowFontScaling={false}
+          style={{ color: foreground }}
+        >
+          {first.toUpperCase() + second.toLowerCase()}
+        </Text>
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,5 +1,5 @@
 import Delete from 'lucide-react-native/icons/delete';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import type { KeypadKey } from '../../domain/amountEntry';
@@ -32,47 +32,44 @@ interface KeypadProps {
   disabled?: boolean;
 }
 
-export function Keypad({
-  variant,
-  onKeyPress,
-  sizing = 'flexible',
-  disabled = false,
-}: KeypadProps): ReactElement {
-  const { haptics } = useAdapters();
-  const { isShort } = useLayout();
+export const Keypad = memo(
+  ({ variant, onKeyPress, sizing = 'flexible', disabled = false }: KeypadProps): ReactElement => {
+    const { haptics } = useAdapters();
+    const { isShort } = useLayout();
 
-  function handleKeyPress(key: KeypadKey) {
-    haptics.triggerHaptic('tap');
-    onKeyPress(key);
-  }
+    function handleKeyPress(key: KeypadKey) {
+      haptics.triggerHaptic('tap');
+      onKeyPress(key);
+    }
 
-  return (
-    <View
-      style={[
-        styles.keypad,
-        sizing === 'fixed' && isShort ? styles.compact : styles[sizing],
-        disabled && styles.disabled,
-      ]}
-    >
-      {KEY_ROWS[variant].map(row => (
-        <View key={row[0]} style={styles.row}>
-          {row.map(key => (
-            <Touchable
-              key={key}
-              aria-label={key === 'backspace' ? 'Backspace' : undefined}
-              disabled={disabled}
-              onPress={() => handleKeyPress(key)}
-              pressedStyle={styles.pressedKey}
-              style={[styles.key, variant === 'pin' && styles.pinKey]}
-            >
-              <KeyLabel keypadKey={key} />
-            </Touchable>
-          ))}
-        </View>
-      ))}
-    </View>
-  );
-}
+    return (
+      <View
+        style={[
+          styles.keypad,
+          sizing === 'fixed' && isShort ? styles.compact : styles[sizing],
+          disabled && styles.disabled,
+        ]}
+      >
+        {KEY_ROWS[variant].map(row => (
+          <View key={row[0]} style={styles.row}>
+            {row.map(key => (
+              <Touchable
+                key={key}
+                aria-label={key === 'backspace' ? 'Backspace' : undefined}
+                disabled={disabled}
+                onPress={() => handleKeyPress(key)}
+                pressedStyle={styles.pressedKey}
+                style={[styles.key, variant === 'pin' && styles.pinKey]}
+              >
+                <KeyLabel keypadKey={key} />
+              </Touchable>
+            ))}
+          </View>
+        ))}
+      </View>
+    );
+  },
+);
 
 function KeyLabel({ keypadKey }: { keypadKey: KeypadKey }): ReactElement {
   if (keypadKey === 'backspace') {

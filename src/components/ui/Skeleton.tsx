@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue, type ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -19,12 +19,7 @@ interface SkeletonProps {
   radius?: number;
 }
 
-/** A block that stands for content that is loading. */
-export function Skeleton({
-  width = '100%',
-  height,
-  radius = radii.control,
-}: SkeletonProps): ReactElement {
+function Pulse({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
 
@@ -32,9 +27,16 @@ export function Skeleton({
     opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), PULSE_COUNT, true));
   }, [opacity]);
 
-  return (
-    <Animated.View style={[styles.block, { width, height, borderRadius: radius }, pulseStyle]} />
-  );
+  return <Animated.View style={[style, pulseStyle]}>{children}</Animated.View>;
+}
+
+/** A block that stands for content that is loading. */
+export function Skeleton({
+  width = '100%',
+  height,
+  radius = radii.control,
+}: SkeletonProps): ReactElement {
+  return <Pulse style={[styles.block, { width, height, borderRadius: radius }]} />;
 }
 
 interface SkeletonListProps {
@@ -48,20 +50,23 @@ export function SkeletonList({ label, rowCount = 3 }: SkeletonListProps): ReactE
   return (
     <Card variant="list" accessible role="progressbar" aria-label={label}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} style={styles.row}>
-          <Skeleton width={40} height={40} />
+        <Pulse key={index} style={styles.row}>
+          <View style={[styles.block, styles.avatar]} />
           <View style={styles.lines}>
-            <Skeleton width="55%" height={14} />
-            <Skeleton width="35%" height={10} />
+            <View style={[styles.block, styles.title]} />
+            <View style={[styles.block, styles.subtitle]} />
           </View>
-        </View>
+        </Pulse>
       ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { backgroundColor: colors.border },
+  block: { borderRadius: radii.control, backgroundColor: colors.border },
+  avatar: { width: 40, height: 40 },
+  title: { width: '55%', height: 14 },
+  subtitle: { width: '35%', height: 10 },
   row: {
     flexDirection: 'row',
     gap: spacing.md,

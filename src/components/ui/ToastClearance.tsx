@@ -11,7 +11,7 @@ export function ToastClearance(viewProps: Omit<ViewProps, 'onLayout'>): ReactEle
   const isScreenFocused = useIsScreenFocused();
 
   useEffect(
-    () => (isScreenFocused ? registerFooterHeight(id, height) : undefined),
+    () => (isScreenFocused && height > 0 ? registerFooterHeight(id, height) : undefined),
     [height, id, isScreenFocused, registerFooterHeight],
   );
 

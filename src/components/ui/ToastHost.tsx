@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -24,7 +24,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 /** Shows toasts above the footer and the soft keyboard, or at the top while a dialog is open. */
-export function ToastHost({ footerHeight }: { footerHeight: number }): ReactElement {
+export const ToastHost = memo(({ footerHeight }: { footerHeight: number }): ReactElement => {
   const bottomInset = useBottomInset();
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const duration = useReducedMotion() ? 0 : durationsMs.short;
@@ -48,7 +48,7 @@ export function ToastHost({ footerHeight }: { footerHeight: number }): ReactElem
       />
     </View>
   );
-}
+});
 
 function ToastMessage({ message, tone = 'success', action }: ToastOptions): ReactElement {
   useAnnouncement(message);
