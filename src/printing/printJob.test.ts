@@ -2,10 +2,10 @@ import { once } from 'node:events';
 import { connect, type Socket } from 'node:net';
 import { createNodeTcpAdapter } from '../../dev/adapters/nodeTcp';
 import { startFakePrinter, type FakePrinter } from '../../dev/printer/fakePrinter';
+import { waitUntil } from '../../tests/support/waitUntil';
 import type { TcpAdapter, TcpSocket } from '../adapters/types';
 import { DEFAULT_CONFIG } from '../config';
 import type { Receipt } from '../domain/receipt';
-import { sleep } from '../utils/sleep';
 import { sendPrintJob, type PrintJob, type PrintJobResult } from './printJob';
 
 const SHORT_CONFIG = {
@@ -44,12 +44,6 @@ function sendJob(overrides: Partial<PrintJob> = {}): Promise<PrintJobResult> {
 
 function getPrintedTexts(): string[] {
   return printer.receipts.map(receipt => receipt.text.trim());
-}
-
-async function waitUntil(isSatisfied: () => boolean): Promise<void> {
-  while (!isSatisfied()) {
-    await sleep(5);
-  }
 }
 
 /** Opens another register's connection to the printer. */
