@@ -8,9 +8,10 @@ import { deviceOptions } from './previewOptions';
 
 const TABLET_MIN_SHORTER_SIDE = 600;
 
-const SOUND_URLS: Record<SoundName, string> = {
-  scan_success: scanSuccessUrl,
-  scan_failure: scanFailureUrl,
+/** One player for each sound, because Chromium refuses to create more than 1,000. */
+const SOUNDS: Record<SoundName, HTMLAudioElement> = {
+  scan_success: new Audio(scanSuccessUrl),
+  scan_failure: new Audio(scanFailureUrl),
 };
 
 function createIndexedDbStorage(databaseName: string): KeyValueStorage {
@@ -23,8 +24,9 @@ function createIndexedDbStorage(databaseName: string): KeyValueStorage {
 }
 
 function playSound(name: SoundName): void {
+  SOUNDS[name].currentTime = 0;
   // Playback is refused on a machine without audio output, and before the first user gesture.
-  new Audio(SOUND_URLS[name]).play().catch(error => console.info(`Cannot play ${name}`, error));
+  SOUNDS[name].play().catch(error => console.info(`Cannot play ${name}`, error));
 }
 
 export const browserAdapters: DeviceAdapters = {
