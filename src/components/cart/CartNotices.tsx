@@ -24,9 +24,13 @@ export function CartNotices(): ReactElement | null {
   const isScreenFocused = useIsScreenFocused();
   const scanFailure = useAppSelector(selectScanFailure);
   const messages = useAppSelector(selectCartMessages);
-  const priceChanges = useAppSelector(selectPriceChanges);
+  // Skipped while covered: a sale sends a stock event for each line, and each would check all lines.
+  const priceChanges = useAppSelector(state =>
+    isScreenFocused ? selectPriceChanges(state) : null,
+  );
   const missedReceipt = useAppSelector(selectMissedReceipt);
-  const hasNotice = scanFailure || missedReceipt || messages.length > 0 || priceChanges.length > 0;
+  const hasNotice =
+    scanFailure || missedReceipt || messages.length > 0 || Boolean(priceChanges?.length);
 
   // A notice on a covered screen would still be announced, and so interrupt Payment.
   if (!isScreenFocused || !hasNotice) {
@@ -42,7 +46,7 @@ export function CartNotices(): ReactElement | null {
       {scanFailure && <ScanFailureNotice failure={scanFailure} />}
       {missedReceipt && <MissedReceiptNotice receipt={missedReceipt} />}
       <CartChangedNotice />
-      {priceChanges.length > 0 && <PriceChangeNotice changes={priceChanges} />}
+      {priceChanges && priceChanges.length > 0 && <PriceChangeNotice changes={priceChanges} />}
     </ScrollView>
   );
 }

@@ -16,8 +16,6 @@ import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 const SCROLL_ANCHORING = { disabled: true };
 /** How far past the visible area rows are mounted. Each costs time whenever the data changes. */
 const DRAW_DISTANCE = 150;
-/** The rows past the visible area that a covered list keeps, so that it need not mount them again. */
-const SPARE_ROW_COUNT = 2;
 /** FlashList fills a new list two rows at a time by default, with a layout pass for each pair. */
 const FIRST_DRAW_OPTIONS = { initialDrawBatchSize: 16 };
 
@@ -58,15 +56,14 @@ export function VirtualList<Item>({
   const listRef = ref ?? ownRef;
   const isScreenFocused = useIsScreenFocused();
   const [rowLimit, setRowLimit] = useState<number>();
-  const spareItemCount = SPARE_ROW_COUNT * (listProps.numColumns ?? 1);
   const isPaused = !isScreenFocused && rowLimit !== undefined;
 
-  // On a covered screen the list ends just past its visible rows, so it mounts and loads no more.
+  // On a covered screen the list ends at its last visible row, so it mounts and loads no more.
   // The other rows return one render after the focus, when the visible ones are measured again.
   useLayoutEffect(() => {
     const visibleRange = isScreenFocused ? undefined : listRef.current?.computeVisibleIndices();
-    setRowLimit(visibleRange && visibleRange.endIndex + 1 + spareItemCount);
-  }, [isScreenFocused, listRef, spareItemCount]);
+    setRowLimit(visibleRange && Math.max(0, visibleRange.endIndex + 1));
+  }, [isScreenFocused, listRef]);
   const rows = useMemo(
     () => (rowLimit === undefined ? data : data?.slice(0, rowLimit)),
     [data, rowLimit],
