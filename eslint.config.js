@@ -22,6 +22,11 @@ const COMMON_PATTERNS = [
     allowTypeImports: true,
     message: 'Import lucide-react-native/icons/<name>; the root adds 1.9 MB to the bundle.',
   },
+  {
+    regex: '^react$',
+    importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+    message: 'FlashList throws when its data changes in a deferred render. See VirtualList.',
+  },
 ];
 
 function forbidLayers(layers) {

@@ -29,6 +29,7 @@ export interface Payment {
   isSending: boolean;
 }
 
+/** Resolves as soon as the cart is submitting, so that only a failure before that is returned. */
 function confirmPayment(total: Cents, finalTender: Tender | null): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
     const submission = dispatch(submitSale(total, finalTender));

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { launchApp, pressButton, startShift } from '../e2e/support/flows';
+import {
+  launchApp,
+  openMenuItem,
+  pressButton,
+  startShift,
+  waitForText,
+} from '../e2e/support/flows';
 import { scanBarcode } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
 
@@ -77,4 +83,30 @@ test('status badges', async ({ page, server, printer, allowNetworkFailures, capt
   await expect(page.getByRole('status', { name: 'Connection: Reconnecting' })).toBeVisible();
   await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0]);
   await capture('sell-reconnecting');
+});
+
+test('a receipt that fails after New sale', async ({ page, server, printer, capture }) => {
+  await startShift(page, server);
+  await printer.stop();
+  await pressButton(page, /^Aged Cheddar/);
+  await pressButton(page, /^Pay /);
+  await pressButton(page, 'Confirm payment');
+  await pressButton(page, 'New sale');
+  await waitForText(page, 'Sale 1001 is saved');
+  await capture('sell-receipt-not-printed');
+});
+
+test('a close without a response', async ({ page, server, allowNetworkFailures, capture }) => {
+  allowNetworkFailures();
+  await startShift(page, server, { query: '?retryWindowMs=0' });
+  const fault = { type: 'drop_response' } as const;
+  server.addFault({ path: '/register-sessions/:id/close', fault, count: Infinity });
+  await openMenuItem(page, 'Close register');
+  await pressButton(page, 'Continue');
+  await waitForText(page, 'Difference');
+  await pressButton(page, 'Close register');
+  await waitForText(page, 'did not answer');
+  await pressButton(page, 'Back');
+  await waitForText(page, 'Closing is not confirmed');
+  await capture('sell-close-not-confirmed');
 });

@@ -13,9 +13,10 @@ export function ScanFailureNotice({ failure }: { failure: ScanFailure }): ReactE
   const navigation = useAppNavigation();
   const { code, message, barcode } = failure;
   const halfLength = MAX_TITLE_LENGTH / 2;
+  const characters = Array.from(message);
   const title =
-    message.length > MAX_TITLE_LENGTH
-      ? `${message.slice(0, halfLength)}…${message.slice(-halfLength)}`
+    characters.length > MAX_TITLE_LENGTH
+      ? `${characters.slice(0, halfLength).join('')}…${characters.slice(-halfLength).join('')}`
       : message;
 
   function dismiss(): void {

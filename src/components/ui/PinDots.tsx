@@ -6,6 +6,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import { formatCount } from '../../domain/formatCount';
 import { colors, durationsMs, radii, spacing } from '../../theme';
 
 const MIN_DOT_COUNT = 4;
@@ -33,7 +34,7 @@ export function PinDots({ length, rejectionCount = 0 }: PinDotsProps): ReactElem
     <Animated.View
       accessible
       role="img"
-      aria-label={`${length} ${length === 1 ? 'digit' : 'digits'} entered`}
+      aria-label={`${formatCount(length, 'digit')} entered`}
       style={[styles.row, shakeStyle]}
     >
       {Array.from({ length: Math.max(length, MIN_DOT_COUNT) }, (_, index) => (

@@ -14,7 +14,6 @@ interface QuantityStepperProps {
   onDecrement: () => void;
   onIncrement: () => void;
   onValuePress: () => void;
-  disabled?: boolean;
 }
 
 export function QuantityStepper({
@@ -23,9 +22,8 @@ export function QuantityStepper({
   onDecrement,
   onIncrement,
   onValuePress,
-  disabled,
 }: QuantityStepperProps): ReactElement {
-  const stepProps = { color: 'primary', iconSize: sizes.iconSmall, disabled } as const;
+  const stepProps = { color: 'primary', iconSize: sizes.iconSmall } as const;
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -36,7 +34,6 @@ export function QuantityStepper({
       />
       <Touchable
         aria-label={`Quantity of ${itemName}, ${value}`}
-        disabled={disabled}
         onPress={onValuePress}
         style={styles.value}
       >

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { Footer } from './Footer';
 import { ScrollArea } from './ScrollArea';
 
@@ -11,10 +11,10 @@ interface ScreenProps {
   /** A strip under the header that spans the window, such as the offline banner. */
   banner?: ReactNode;
   /**
-   * `scroll` is a padded, centered column that scrolls. `fixed` is that column without scrolling,
-   * for a list. `full` has no padding or bottom inset, for panes that end in their own Footer.
+   * `scroll` is a padded, centered column that scrolls. `full` has no padding or bottom inset,
+   * for panes that end in their own Footer.
    */
-  layout?: 'scroll' | 'fixed' | 'full';
+  layout?: 'scroll' | 'full';
   /** Pinned above the home bar and the soft keyboard. */
   footer?: ReactNode;
   background?: 'background' | 'surface';
@@ -52,9 +52,7 @@ export function Screen({
         {layout === 'scroll' ? (
           <ScrollArea contentStyle={contentStyle}>{children}</ScrollArea>
         ) : (
-          <View style={[styles.fill, layout === 'fixed' && styles.column, contentStyle]}>
-            {children}
-          </View>
+          <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
       </View>
       {footer ? (
@@ -68,12 +66,4 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: {
-    alignSelf: 'center',
-    gap: spacing.md,
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
-    paddingTop: spacing.lg,
-    paddingHorizontal: spacing.lg,
-  },
 });
