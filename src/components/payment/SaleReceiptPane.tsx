@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Sale } from '../../domain/sale';
 import { useSaleReceipt } from '../../hooks/useSaleReceipt';
@@ -11,7 +11,11 @@ function SaleReceipt({ sale }: { sale: Sale }): ReactElement {
 
 /** The receipt mounts after the first render, so that it does not hold up the change due. */
 export const SaleReceiptPane = memo(({ sale }: { sale: Sale }): ReactElement => {
-  const isReceiptMounted = useDeferredValue(true, false);
+  const [isReceiptMounted, setIsReceiptMounted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsReceiptMounted(true), 0);
+    return () => clearTimeout(timer);
+  }, []);
   return <View style={styles.pane}>{isReceiptMounted && <SaleReceipt sale={sale} />}</View>;
 });
 
