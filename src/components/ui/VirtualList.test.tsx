@@ -4,6 +4,9 @@ import { VirtualList } from './VirtualList';
 
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 400, height: 250 } } };
 
+// FlashList updates its state in an animation frame, which a real timer would run outside act().
+jest.useFakeTimers();
+
 function createList(rowCount: number, onCommitLayoutEffect?: () => void) {
   return (
     <VirtualList
