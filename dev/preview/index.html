@@ -24,6 +24,14 @@
         scrollbar-width: none;
         -webkit-tap-highlight-color: transparent;
       }
+      /*
+       * A phone keeps the layout and scroll position of a covered screen. The web stack removes
+       * them, so that a list would measure its rows as 0 high and keep mounting more.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
