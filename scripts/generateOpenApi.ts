@@ -4,21 +4,24 @@ import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import type { FastifyContextConfig } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { createApp, registerRoutes } from '../dev/server/app';
+import { createApp, addRoutes } from '../dev/server/app';
 import { ERRORS, type ErrorCode } from '../dev/server/errors';
 import { API_PREFIX } from '../dev/server/routes/routePlugin';
 import { createServerState } from '../dev/server/state/serverState';
 import { errorResponseSchema } from '../src/api/schemas/error';
 import { serverEventSchema } from '../src/api/schemas/events';
-import { cartLineSchema, heldCartSchema } from '../src/domain/cart';
-import { cashMovementSchema } from '../src/domain/cashMovement';
-import { customerSchema, loyaltyRewardSchema } from '../src/domain/customer';
-import { pricingRuleSchema } from '../src/domain/pricingRule';
-import { productSchema } from '../src/domain/product';
-import { registerSessionSchema, registerSummarySchema } from '../src/domain/registerSession';
-import { saleSchema } from '../src/domain/sale';
-import { storeProfileSchema } from '../src/domain/storeProfile';
-import { tenderSchema } from '../src/domain/tender';
+import { cartLineSchema, heldCartSchema } from '../src/domain/cart/cart';
+import { cashMovementSchema } from '../src/domain/register/cashMovement';
+import { customerSchema, loyaltyRewardSchema } from '../src/domain/customer/customer';
+import { pricingRuleSchema } from '../src/domain/pricing/pricingRule';
+import { productSchema } from '../src/domain/catalog/product';
+import {
+  registerSessionSchema,
+  registerSummarySchema,
+} from '../src/domain/register/registerSession';
+import { saleSchema } from '../src/domain/sale/sale';
+import { storeProfileSchema } from '../src/domain/setup/storeProfile';
+import { tenderSchema } from '../src/domain/payment/tender';
 
 const OUTPUT_PATH = resolve(__dirname, '../docs/openapi.json');
 
@@ -122,7 +125,7 @@ async function generateDocument(): Promise<string> {
     transform: transformRoute,
     transformObject: jsonSchemaTransformObject,
   });
-  registerRoutes(app, state);
+  addRoutes(app, state);
   await app.ready();
   return `${JSON.stringify(app.swagger(), omitClosedObjects, 2)}\n`;
 }

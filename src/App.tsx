@@ -9,8 +9,8 @@ import type { DeviceAdapters } from './adapters/types';
 import { HardwareScannerProvider } from './components/scanner/HardwareScannerProvider';
 import { OverlayProvider } from './components/ui/OverlayProvider';
 import { DEFAULT_CONFIG, type AppConfig } from './config';
-import { ConfigContext } from './hooks/useConfig';
-import { useStoreLifecycle } from './hooks/useStoreLifecycle';
+import { ConfigContext } from './hooks/app/useConfig';
+import { useRuntime } from './hooks/app/useRuntime';
 import { AppContent } from './navigation/AppContent';
 import { LaunchScreen } from './screens/LaunchScreen';
 
@@ -20,7 +20,7 @@ interface AppProps {
 }
 
 export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactElement {
-  const { store, restartStore } = useStoreLifecycle(adapters, config);
+  const { store, restartRuntime } = useRuntime(adapters, config);
   if (store === null) {
     return <LaunchScreen />;
   }
@@ -33,7 +33,7 @@ export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactEleme
               <Provider store={store}>
                 <HardwareScannerProvider>
                   <OverlayProvider>
-                    <AppContent onRestart={restartStore} />
+                    <AppContent onRestart={restartRuntime} />
                   </OverlayProvider>
                 </HardwareScannerProvider>
               </Provider>

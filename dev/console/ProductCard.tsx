@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type SubmitEvent } from 'react';
-import type { Product } from '../../src/domain/product';
+import type { Product } from '../../src/domain/catalog/product';
 import type { SendCommand } from './protocol';
 
 interface NumberFormProps {

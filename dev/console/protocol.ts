@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { productSchema, type Product } from '../../src/domain/product';
+import { productSchema, type Product } from '../../src/domain/catalog/product';
 import type { PrinterFault } from '../printer/fakePrinter';
 import type { PrintedReceipt } from '../printer/printedReceipt';
 

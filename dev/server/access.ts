@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Cashier } from '../../src/domain/cashier';
-import { hasFeature, type Feature } from '../../src/domain/storeProfile';
+import type { Cashier } from '../../src/domain/auth/cashier';
+import { hasFeature, type Feature } from '../../src/domain/setup/storeProfile';
 import { ApiError, requireRow, type ErrorCode } from './errors';
 import type { Device } from './state/records';
 import type { ServerState } from './state/serverState';
@@ -38,7 +38,7 @@ function authenticateCashier(state: ServerState, request: FastifyRequest): Cashi
 }
 
 /** Enforces each route's `access` and `feature`. */
-export function registerAccessControl(app: FastifyInstance, state: ServerState): void {
+export function addAccessControl(app: FastifyInstance, state: ServerState): void {
   app.decorateRequest('device');
   app.decorateRequest('cashier');
   app.addHook('preValidation', async request => {

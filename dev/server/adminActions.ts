@@ -3,9 +3,9 @@ import {
   loyaltyRewardSchema,
   type Customer,
   type LoyaltyReward,
-} from '../../src/domain/customer';
-import { pricingRuleSchema, type PricingRule } from '../../src/domain/pricingRule';
-import type { StoreProfile } from '../../src/domain/storeProfile';
+} from '../../src/domain/customer/customer';
+import { pricingRuleSchema, type PricingRule } from '../../src/domain/pricing/pricingRule';
+import type { StoreProfile } from '../../src/domain/setup/storeProfile';
 import type { ProductFixture } from '../fixtures';
 import { releaseClaims } from './rules/heldCarts';
 import { closeRegister } from './rules/registers';

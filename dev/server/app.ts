@@ -5,7 +5,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { registerAccessControl } from './access';
+import { addAccessControl } from './access';
 import { ApiError, HttpError } from './errors';
 import { authRoutes } from './routes/auth';
 import { cashMovementRoutes } from './routes/cashMovements';
@@ -78,13 +78,13 @@ export function createApp(state: ServerState): FastifyInstance {
   return app;
 }
 
-export function registerRoutes(app: FastifyInstance, state: ServerState): void {
-  registerAccessControl(app, state);
+export function addRoutes(app: FastifyInstance, state: ServerState): void {
+  addAccessControl(app, state);
   // One registration, because under Jest each one spends 10 ms searching the module cache.
   app.register(
     async api => {
-      for (const addRoutes of ROUTE_PLUGINS) {
-        await addRoutes(api.withTypeProvider<ZodTypeProvider>(), { state });
+      for (const addPluginRoutes of ROUTE_PLUGINS) {
+        await addPluginRoutes(api.withTypeProvider<ZodTypeProvider>(), { state });
       }
     },
     { prefix: API_PREFIX },

@@ -1,13 +1,13 @@
 import type { FastifyInstance } from 'fastify';
-import type { CashMovement } from '../../src/domain/cashMovement';
-import type { Customer } from '../../src/domain/customer';
-import type { Product } from '../../src/domain/product';
-import type { Sale } from '../../src/domain/sale';
-import type { StoreProfile } from '../../src/domain/storeProfile';
+import type { CashMovement } from '../../src/domain/register/cashMovement';
+import type { Customer } from '../../src/domain/customer/customer';
+import type { Product } from '../../src/domain/catalog/product';
+import type { Sale } from '../../src/domain/sale/sale';
+import type { StoreProfile } from '../../src/domain/setup/storeProfile';
 import { createAdminActions, type AdminActions } from './adminActions';
-import { createApp, registerRoutes } from './app';
+import { createApp, addRoutes } from './app';
 import { createFaultPlan, type FaultPlan } from './faults/fault';
-import { registerFaultHooks, type LoggedRequest } from './faults/faultHooks';
+import { addFaultHooks, type LoggedRequest } from './faults/faultHooks';
 import { createLateRequests } from './faults/lateRequests';
 import type {
   AttemptOutcome,
@@ -76,19 +76,19 @@ export async function startFakeServer(options: FakeServerOptions = {}): Promise<
   const requestLog: LoggedRequest[] = [];
   let runningApp: FastifyInstance | undefined;
 
-  async function start(): Promise<void> {
+  async function startServer(): Promise<void> {
     if (runningApp) {
       return;
     }
     // A closed Fastify instance cannot listen again.
     const app = createApp(state);
-    registerFaultHooks(app, { state, plan, lateRequests, requestLog });
-    registerRoutes(app, state);
+    addFaultHooks(app, { state, plan, lateRequests, requestLog });
+    addRoutes(app, state);
     port = Number(new URL(await app.listen({ host, port })).port || port);
     runningApp = app;
   }
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     const app = runningApp;
     runningApp = undefined;
     lateRequests.discardAll();
@@ -96,7 +96,7 @@ export async function startFakeServer(options: FakeServerOptions = {}): Promise<
     state.events.closeStreams();
   }
 
-  await start();
+  await startServer();
 
   return {
     ...createAdminActions(state),
@@ -106,8 +106,8 @@ export async function startFakeServer(options: FakeServerOptions = {}): Promise<
     url: `http://${host}:${port}`,
     serverId: state.serverId,
     isRunning: () => runningApp !== undefined,
-    stop,
-    start,
+    stop: stopServer,
+    start: startServer,
     listSales: () => state.sales.list().map(record => record.sale),
     listSaleRecords: state.sales.list,
     getAttempt: state.attempts.get,

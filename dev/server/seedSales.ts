@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { calculateTotals } from '../../src/domain/pricing';
-import type { SaleRequest } from '../../src/domain/sale';
-import { createCardTender, createCashTender } from '../../src/domain/tender';
-import { totalsSchema } from '../../src/domain/totals';
+import { calculateTotals } from '../../src/domain/pricing/pricing';
+import type { SaleRequest } from '../../src/domain/sale/sale';
+import { createCardTender, createCashTender } from '../../src/domain/payment/tender';
+import { totalsSchema } from '../../src/domain/pricing/totals';
 import { CASHIER, PRODUCTS, SECOND_CASHIER } from '../fixtures';
 import { closeRegister, openRegister, requireRegister } from './rules/registers';
 import { validateSale } from './rules/saleValidation';

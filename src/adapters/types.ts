@@ -17,7 +17,7 @@ interface TcpConnectOptions {
 }
 
 export interface TcpSocket {
-  /** Valid only after `onConnect`. May never settle on failure, so callers set a deadline. */
+  /** Valid only after `onConnect`. May stay pending on failure, so callers set a deadline. */
   write(bytes: Uint8Array): Promise<void>;
   /** Closes the connection, or aborts connecting. Call it only after writes have resolved. */
   close(): void;

@@ -1,6 +1,6 @@
 import axios, { type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
-import type { ServerAddress } from '../domain/networkAddress';
+import type { ServerAddress } from '../domain/setup/networkAddress';
 import { parseJson } from '../utils/parseJson';
 import type { Result } from '../utils/result';
 import { INVALID_RESPONSE_ERROR, NO_RESPONSE_ERROR, type ApiError } from './apiError';

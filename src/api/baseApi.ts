@@ -12,7 +12,7 @@ interface EndpointOptions {
 
 type ApiBaseQuery = BaseQueryFn<ApiRequest, unknown, ApiError, EndpointOptions>;
 
-/** Options for `initiate` that keep a mutation's arguments and response out of the store. */
+/** Options for `initiate` that keep a mutation's arguments and response out of the Redux state. */
 export const UNTRACKED = { track: false } as const;
 
 /** Options for `initiate` that send a query now, without subscribing to it. */

@@ -2,7 +2,7 @@ import {
   cashMovementSchema,
   type CashMovement,
   type CashMovementRequest,
-} from '../domain/cashMovement';
+} from '../domain/register/cashMovement';
 import { baseApi } from './baseApi';
 import { getRegisterSessionUrl } from './registerSessionsApi';
 import { cashMovementListSchema, type CashMovementList } from './schemas/registerSessions';

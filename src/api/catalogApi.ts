@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { loyaltyRewardSchema } from '../domain/customer';
-import { pricingRuleSchema } from '../domain/pricingRule';
+import { loyaltyRewardSchema } from '../domain/customer/customer';
+import { pricingRuleSchema } from '../domain/pricing/pricingRule';
 import { baseApi } from './baseApi';
 import { CATALOG_PAGE_SIZE, catalogPageSchema } from './schemas/catalog';
 
@@ -24,7 +24,7 @@ export type ReceivedPage = z.infer<typeof receivedPageSchema>;
 
 export const catalogApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    // A mutation, because an untracked one leaves no copy of the page in the store.
+    // A mutation, because an untracked one leaves no copy of the page in the Redux state.
     fetchCatalogPage: build.mutation<ReceivedPage, { cursor: string | undefined }>({
       query: params => ({ url: '/catalog', params, responseSchema: receivedPageSchema }),
     }),

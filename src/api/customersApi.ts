@@ -1,4 +1,4 @@
-import { customerSchema, type Customer } from '../domain/customer';
+import { customerSchema, type Customer } from '../domain/customer/customer';
 import { baseApi } from './baseApi';
 import { customerListSchema, type CustomerList } from './schemas/customers';
 

@@ -30,12 +30,12 @@ export function readEventStream(options: EventStreamOptions): Promise<number> {
       },
     });
     let consumedLength = 0;
-    let idleTimer = setTimeout(close, options.idleTimeoutMs);
+    let idleTimer = setTimeout(closeStream, options.idleTimeoutMs);
 
-    function close(): void {
+    function closeStream(): void {
       resolve(request.status);
       clearTimeout(idleTimer);
-      options.signal.removeEventListener('abort', close);
+      options.signal.removeEventListener('abort', closeStream);
       request.onprogress = null;
       request.onloadend = null;
       request.abort();
@@ -44,11 +44,11 @@ export function readEventStream(options: EventStreamOptions): Promise<number> {
     function readChunk(): void {
       const text = request.responseText;
       if (request.status !== 200 || text.length > MAX_STREAM_LENGTH) {
-        close();
+        closeStream();
         return;
       }
       clearTimeout(idleTimer);
-      idleTimer = setTimeout(close, options.idleTimeoutMs);
+      idleTimer = setTimeout(closeStream, options.idleTimeoutMs);
       if (consumedLength === 0 && text.length > 0) {
         options.onOpen();
       }
@@ -66,8 +66,8 @@ export function readEventStream(options: EventStreamOptions): Promise<number> {
     }
     // React Native delivers partial responses only if onprogress is set before send().
     request.onprogress = readChunk;
-    request.onloadend = close;
-    options.signal.addEventListener('abort', close);
+    request.onloadend = closeStream;
+    options.signal.addEventListener('abort', closeStream);
     request.send();
   });
 }

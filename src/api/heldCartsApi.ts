@@ -1,4 +1,4 @@
-import { heldCartSchema, type HeldCart } from '../domain/cart';
+import { heldCartSchema, type HeldCart } from '../domain/cart/cart';
 import { baseApi } from './baseApi';
 import {
   heldCartAcknowledgementSchema,

@@ -1,4 +1,4 @@
-import type { ServerAddress } from '../domain/networkAddress';
+import type { ServerAddress } from '../domain/setup/networkAddress';
 import { baseApi } from './baseApi';
 import {
   healthResponseSchema,

@@ -1,11 +1,11 @@
-import type { Cents } from '../domain/money';
+import type { Cents } from '../domain/money/money';
 import {
   registerSessionSchema,
   registerSummarySchema,
   type RegisterSession,
   type RegisterSummary,
-} from '../domain/registerSession';
-import { shiftReportSchema, type ShiftReport } from '../domain/shiftReport';
+} from '../domain/register/registerSession';
+import { shiftReportSchema, type ShiftReport } from '../domain/register/shiftReport';
 import { baseApi } from './baseApi';
 
 export function getRegisterSessionUrl(id: string): string {

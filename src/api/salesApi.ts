@@ -1,4 +1,4 @@
-import { saleSchema, type Sale, type SaleRequest } from '../domain/sale';
+import { saleSchema, type Sale, type SaleRequest } from '../domain/sale/sale';
 import { baseApi, TAG_TYPES } from './baseApi';
 import {
   cancelAttemptResponseSchema,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../hooks/storeHooks';
-import { useForegroundTracking } from '../hooks/useForegroundTracking';
+import { useAppSelector } from '../hooks/app/reduxHooks';
+import { useForegroundTracking } from '../hooks/app/useForegroundTracking';
 import { LaunchScreen } from '../screens/LaunchScreen';
 import { StorageErrorScreen } from '../screens/StorageErrorScreen';
 import { selectAppStatus } from '../store/slices/appSlice';

@@ -5,7 +5,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** Sits below the store, so that a render error loses no cart and interrupts no request. */
+/** Sits below the Redux provider, so that a render error loses no cart and interrupts no request. */
 export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasError: false };
 

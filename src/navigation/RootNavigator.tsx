@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { CartOverlays } from '../components/cart/CartOverlays';
 import { ConnectionAnnouncer } from '../components/status/ConnectionAnnouncer';
-import { useAppSelector } from '../hooks/storeHooks';
+import { useAppSelector } from '../hooks/app/reduxHooks';
 import { CartScreen } from '../screens/CartScreen';
 import { CashDrawerScreen } from '../screens/CashDrawerScreen';
 import { CashMovementScreen } from '../screens/CashMovementScreen';
@@ -49,7 +49,7 @@ function selectStage(state: RootState): 'unpaired' | 'signed_out' | 'closed' | '
   return selectRegisterSession(state) === null ? 'closed' : 'open';
 }
 
-/** The store's state decides which screens exist. A changed `navigationKey` closes its screens. */
+/** The Redux state decides which screens exist. A changed `navigationKey` closes its screens. */
 export function RootNavigator(): ReactElement {
   const stage = useAppSelector(selectStage);
   const cartId = useAppSelector(state => selectCart(state).id);

@@ -2,7 +2,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { CashMovementType } from '../domain/cashMovement';
+import type { CashMovementType } from '../domain/register/cashMovement';
 
 export type RootStackParamList = {
   Pairing: undefined;

@@ -3,9 +3,9 @@ import { EscPosDecoder, type PrinterEvent } from '../../dev/printer/escPosDecode
 import { buildPrintedReceipt, type PrintedReceipt } from '../../dev/printer/printedReceipt';
 import { buildCashMovement, buildShiftReport } from '../../tests/support/buildShiftReport';
 import { buildCartLine, buildSale } from '../../tests/support/builders';
-import type { CartLine } from '../domain/cart';
-import { buildReceipt, type Receipt } from '../domain/receipt';
-import { buildShiftReportReceipt } from '../domain/shiftReportReceipt';
+import type { CartLine } from '../domain/cart/cart';
+import { buildReceipt, type Receipt } from '../domain/receipt/receipt';
+import { buildShiftReportReceipt } from '../domain/receipt/shiftReportReceipt';
 import { encodeDrawerPulse, encodeReceipt } from './encodeReceipt';
 
 interface DecodedReceipt extends PrintedReceipt {

@@ -1,7 +1,7 @@
 import ReceiptPrinterEncoder from '@point-of-sale/receipt-printer-encoder';
-import type { PrinterConfig } from '../domain/printerConfig';
-import type { Receipt, ReceiptRow } from '../domain/receipt';
-import type { ReceiptTextStyle } from '../domain/receiptRows';
+import type { PrinterConfig } from '../domain/setup/printerConfig';
+import type { Receipt, ReceiptRow } from '../domain/receipt/receipt';
+import type { ReceiptTextStyle } from '../domain/receipt/receiptRows';
 import { encodePrintableText } from './printableText';
 import { layOutColumns, wrapText } from './textLayout';
 

@@ -1,7 +1,7 @@
 import type { TcpAdapter } from '../adapters/types';
 import type { AppConfig } from '../config';
-import type { PrinterConfig } from '../domain/printerConfig';
-import type { Receipt } from '../domain/receipt';
+import type { PrinterConfig } from '../domain/setup/printerConfig';
+import type { Receipt } from '../domain/receipt/receipt';
 import { sleep } from '../utils/sleep';
 import { encodeDrawerPulse, encodeReceipt } from './encodeReceipt';
 import { PrinterConnection } from './printerConnection';

@@ -1,5 +1,5 @@
 import type { TcpAdapter, TcpSocket } from '../adapters/types';
-import type { PrinterConfig } from '../domain/printerConfig';
+import type { PrinterConfig } from '../domain/setup/printerConfig';
 import { parsePrinterStatus, STATUS_QUERY, type PrinterStatus } from './printerStatus';
 
 /** One TCP connection to a printer. Every wait has a timeout, and no method rejects. */

@@ -10,11 +10,11 @@ import { Card } from '../components/ui/Card';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Header } from '../components/ui/Header';
 import { Notice } from '../components/ui/Notice';
-import { sumReceived, type Tender } from '../domain/tender';
-import { useAppDispatch } from '../hooks/storeHooks';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useMoney } from '../hooks/useMoney';
-import { usePressGuard } from '../hooks/usePressGuard';
+import { sumReceived, type Tender } from '../domain/payment/tender';
+import { useAppDispatch } from '../hooks/app/reduxHooks';
+import { useAnnouncement } from '../hooks/ui/useAnnouncement';
+import { useMoney } from '../hooks/app/useMoney';
+import { usePressGuard } from '../hooks/ui/usePressGuard';
 import { startNewSale } from '../store/thunks/saleThunks';
 
 const TITLE = 'Already paid on another register';

@@ -3,9 +3,9 @@ import { CartContent } from '../components/cart/CartContent';
 import { CartHeader } from '../components/cart/CartHeader';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Screen } from '../components/ui/Screen';
-import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
-import { useLayout } from '../hooks/useLayout';
-import { useScanToCart } from '../hooks/useScanToCart';
+import { useIsScreenFocused } from '../hooks/app/useIsScreenFocused';
+import { useLayout } from '../hooks/ui/useLayout';
+import { useScanToCart } from '../hooks/scanning/useScanToCart';
 import type { ScreenProps } from '../navigation/types';
 
 export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {

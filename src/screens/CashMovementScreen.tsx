@@ -12,11 +12,10 @@ import { Header } from '../components/ui/Header';
 import { KeypadLayout } from '../components/ui/KeypadLayout';
 import { Screen } from '../components/ui/Screen';
 import { showFailure } from '../components/ui/showFailure';
-import { CASH_MOVEMENT_LABELS } from '../domain/cashMovement';
-import { hasAmount } from '../domain/cashMovementForm';
-import { useAppSelector } from '../hooks/storeHooks';
-import { useCashMovementForm } from '../hooks/useCashMovementForm';
-import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import { CASH_MOVEMENT_LABELS, hasAmount } from '../domain/register/cashMovement';
+import { useAppSelector } from '../hooks/app/reduxHooks';
+import { useIsScreenFocused } from '../hooks/app/useIsScreenFocused';
+import { useCashMovementForm } from '../hooks/register/useCashMovementForm';
 import type { ScreenProps } from '../navigation/types';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 

@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { showToast } from '../components/ui/showToast';
-import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { useHardwareScan } from '../hooks/useHardwareScan';
+import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
+import { useHardwareScan } from '../hooks/scanning/useHardwareScan';
 import { selectCart } from '../store/slices/cartsSlice';
 import { selectSubmission } from '../store/slices/submissionSlice';
 import { scanBarcode, signalScan } from '../store/thunks/scanThunks';

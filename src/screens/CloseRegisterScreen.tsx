@@ -10,8 +10,8 @@ import { StatusBanner } from '../components/status/StatusBanner';
 import { Button } from '../components/ui/Button';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
-import { useAppSelector } from '../hooks/storeHooks';
-import { useClosingCount } from '../hooks/useClosingCount';
+import { useAppSelector } from '../hooks/app/reduxHooks';
+import { useClosingCount } from '../hooks/register/useClosingCount';
 import type { ScreenProps } from '../navigation/types';
 import { selectCloseBlocker } from '../store/selectors/registerSelectors';
 

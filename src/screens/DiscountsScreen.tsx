@@ -5,8 +5,8 @@ import { RuleList } from '../components/discounts/RuleList';
 import { TWO_COLUMN_MAX_WIDTH } from '../components/layout/Columns';
 import { OrderScreen } from '../components/order/OrderScreen';
 import { ScrollArea } from '../components/ui/ScrollArea';
-import { useLayout } from '../hooks/useLayout';
-import { useScanBesideCart } from '../hooks/useScanBesideCart';
+import { useLayout } from '../hooks/ui/useLayout';
+import { useScanBesideCart } from '../hooks/scanning/useScanBesideCart';
 import type { ScreenProps } from '../navigation/types';
 
 export function DiscountsScreen({ navigation }: ScreenProps<'Discounts'>): ReactElement {

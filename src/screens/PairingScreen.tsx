@@ -4,14 +4,14 @@ import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { CancelLink } from '../components/auth/CancelLink';
 import { AddressFields } from '../components/pairing/AddressFields';
-import { DataAtRiskList } from '../components/pairing/DataAtRiskList';
+import { UnsyncedDataList } from '../components/pairing/UnsyncedDataList';
 import { PairingFailureNotice } from '../components/pairing/PairingFailureNotice';
 import { BannerLayout } from '../components/ui/BannerLayout';
 import { Button } from '../components/ui/Button';
 import { ConfirmDialog } from '../components/ui/ConfirmDialog';
 import { ControlledTextField } from '../components/ui/ControlledTextField';
 import { Text } from '../components/ui/Text';
-import { usePairingForm } from '../hooks/usePairingForm';
+import { usePairingForm } from '../hooks/setup/usePairingForm';
 import type { ScreenProps } from '../navigation/types';
 
 const CODE_FAILURES = ['invalid_pairing_code', 'pairing_code_expired'];
@@ -65,7 +65,7 @@ export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): 
           onConfirm={submitAndClearData}
           onCancel={clearFailure}
         >
-          <DataAtRiskList />
+          <UnsyncedDataList />
         </ConfirmDialog>
       )}
     </BannerLayout>

@@ -18,12 +18,12 @@ import { Notice } from '../components/ui/Notice';
 import { showFailure } from '../components/ui/showFailure';
 import { showToast } from '../components/ui/showToast';
 import { SummaryRow } from '../components/ui/SummaryRow';
-import { formatCount } from '../domain/formatCount';
-import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useLayout } from '../hooks/useLayout';
-import { useMoney } from '../hooks/useMoney';
-import { usePressGuard } from '../hooks/usePressGuard';
+import { formatCount } from '../utils/formatCount';
+import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
+import { useAnnouncement } from '../hooks/ui/useAnnouncement';
+import { useLayout } from '../hooks/ui/useLayout';
+import { useMoney } from '../hooks/app/useMoney';
+import { usePressGuard } from '../hooks/ui/usePressGuard';
 import {
   selectCartTotals,
   selectItemCount,

@@ -13,11 +13,11 @@ import { TenderForm } from '../components/payment/TenderForm';
 import { TenderList } from '../components/payment/TenderList';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { KeypadLayout } from '../components/ui/KeypadLayout';
-import type { KeypadKey } from '../domain/amountEntry';
-import { useLayout } from '../hooks/useLayout';
-import { usePayment } from '../hooks/usePayment';
-import { usePaymentBack } from '../hooks/usePaymentBack';
-import { useRewardOffer } from '../hooks/useRewardOffer';
+import type { KeypadKey } from '../domain/money/amountEntry';
+import { useLayout } from '../hooks/ui/useLayout';
+import { usePayment } from '../hooks/payment/usePayment';
+import { usePaymentBack } from '../hooks/payment/usePaymentBack';
+import { useRewardOffer } from '../hooks/customer/useRewardOffer';
 
 export function PaymentScreen(): ReactElement {
   const { isPhoneLandscape, isShort, isTablet, isTwoPane } = useLayout();

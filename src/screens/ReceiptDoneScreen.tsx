@@ -9,11 +9,11 @@ import { TenderSummaryRows } from '../components/payment/TenderSummaryRows';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { SummaryRow } from '../components/ui/SummaryRow';
-import { formatCount } from '../domain/formatCount';
-import type { CompletedCart } from '../domain/localCart';
-import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { useMoney } from '../hooks/useMoney';
-import { usePressGuard } from '../hooks/usePressGuard';
+import { formatCount } from '../utils/formatCount';
+import type { CompletedCart } from '../domain/cart/localCart';
+import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
+import { useMoney } from '../hooks/app/useMoney';
+import { usePressGuard } from '../hooks/ui/usePressGuard';
 import { selectReceiptStatus } from '../store/selectors/receiptSelectors';
 import { isDrawerPulseDue, printSaleReceipt } from '../store/thunks/printThunks';
 import { startNewSale } from '../store/thunks/saleThunks';
@@ -27,7 +27,7 @@ export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactEleme
   const dispatch = useAppDispatch();
   const money = useMoney();
   const receiptStatus = useAppSelector(state => selectReceiptStatus(state, sale.id));
-  const isDrawerClosed = useAppSelector(state => isDrawerPulseDue(state, cart));
+  const isDrawerPulseUnsent = useAppSelector(state => isDrawerPulseDue(state, cart));
   const handleNewSale = usePressGuard(() => dispatch(startNewSale()));
   const handleReprint = usePressGuard(() => dispatch(printSaleReceipt()));
 
@@ -48,7 +48,7 @@ export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactEleme
             ) : null}
           </Card>
         }
-        notice={<ReceiptNotice status={receiptStatus} isDrawerClosed={isDrawerClosed} />}
+        notice={<ReceiptNotice status={receiptStatus} isDrawerPulseUnsent={isDrawerPulseUnsent} />}
         secondaryAction={
           receiptStatus !== 'not_set_up' && (
             <Button

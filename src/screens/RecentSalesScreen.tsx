@@ -11,8 +11,8 @@ import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
 import { Text } from '../components/ui/Text';
-import { useLayout } from '../hooks/useLayout';
-import { useSaleList } from '../hooks/useSaleList';
+import { useLayout } from '../hooks/ui/useLayout';
+import { useSaleList } from '../hooks/sales/useSaleList';
 import type { ScreenProps } from '../navigation/types';
 import { colors, sizes, spacing } from '../theme';
 

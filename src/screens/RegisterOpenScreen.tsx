@@ -12,12 +12,12 @@ import { LinkButton } from '../components/ui/LinkButton';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
 import { showToast } from '../components/ui/showToast';
-import { getFirstName } from '../domain/getFirstName';
-import type { Cents } from '../domain/money';
-import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useCashCountForm } from '../hooks/useCashCountForm';
-import { useMoney } from '../hooks/useMoney';
+import { getFirstName } from '../utils/getFirstName';
+import type { Cents } from '../domain/money/money';
+import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
+import { useAsyncAction } from '../hooks/app/useAsyncAction';
+import { useCashCountForm } from '../hooks/register/useCashCountForm';
+import { useMoney } from '../hooks/app/useMoney';
 import { selectWasClosedDuringSale } from '../store/selectors/registerSelectors';
 import { selectCashier } from '../store/slices/authSlice';
 import { selectIsOffline } from '../store/slices/connectionSlice';
@@ -44,7 +44,7 @@ export function RegisterOpenScreen(): ReactElement {
     }
     return result;
   });
-  const form = useCashCountForm(opening.run);
+  const form = useCashCountForm(opening.runAction);
 
   return (
     <Screen

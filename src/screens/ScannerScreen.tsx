@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { CameraUnavailable } from '../components/scanner/CameraUnavailable';
 import { ScannerFooter } from '../components/scanner/ScannerFooter';
 import { Viewfinder } from '../components/scanner/Viewfinder';
-import { useCamera } from '../hooks/useCamera';
-import { useScanToCart } from '../hooks/useScanToCart';
+import { useCamera } from '../hooks/scanning/useCamera';
+import { useScanToCart } from '../hooks/scanning/useScanToCart';
 import type { ScreenProps } from '../navigation/types';
 
 export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactElement {

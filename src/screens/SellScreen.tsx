@@ -7,11 +7,11 @@ import { ProductSearchBar } from '../components/catalog/ProductSearchBar';
 import { SellHeader } from '../components/menu/SellHeader';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Screen } from '../components/ui/Screen';
-import { useCheckoutRedirect } from '../hooks/useCheckoutRedirect';
-import { useDebouncedValue } from '../hooks/useDebouncedValue';
-import { useLayout } from '../hooks/useLayout';
-import { useScanToCart } from '../hooks/useScanToCart';
-import { useSearchQuery } from '../hooks/useSearchQuery';
+import { useCheckoutRedirect } from '../hooks/payment/useCheckoutRedirect';
+import { useDebouncedValue } from '../hooks/app/useDebouncedValue';
+import { useLayout } from '../hooks/ui/useLayout';
+import { useScanToCart } from '../hooks/scanning/useScanToCart';
+import { useSearchQuery } from '../hooks/catalog/useSearchQuery';
 import type { ScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 

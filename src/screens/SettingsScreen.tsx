@@ -10,12 +10,12 @@ import { ErrorText } from '../components/ui/ErrorText';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { showToast } from '../components/ui/showToast';
-import type { PrinterConfig } from '../domain/printerConfig';
-import { getPrinterFormValues } from '../domain/setupForms';
-import { useAppDispatch } from '../hooks/storeHooks';
-import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useLayout } from '../hooks/useLayout';
-import { usePrinterForm } from '../hooks/usePrinterForm';
+import type { PrinterConfig } from '../domain/setup/printerConfig';
+import { getPrinterFormValues } from '../hooks/setup/setupFormSchemas';
+import { useAppDispatch } from '../hooks/app/reduxHooks';
+import { useAsyncAction } from '../hooks/app/useAsyncAction';
+import { useLayout } from '../hooks/ui/useLayout';
+import { usePrinterForm } from '../hooks/setup/usePrinterForm';
 import type { ScreenProps } from '../navigation/types';
 import { savePrinterSettings } from '../store/thunks/printThunks';
 
@@ -44,7 +44,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           <Button
             label="Save"
             busy={saving.isBusy}
-            onPress={form.handleSubmit(printerConfig => saving.run(printerConfig))}
+            onPress={form.handleSubmit(printerConfig => saving.runAction(printerConfig))}
           />
         </>
       }

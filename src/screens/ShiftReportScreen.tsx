@@ -10,7 +10,7 @@ import { Footer } from '../components/ui/Footer';
 import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { ScrollArea } from '../components/ui/ScrollArea';
-import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import type { ScreenProps } from '../navigation/types';
 import { selectRegisterSession } from '../store/slices/registerSlice';
 import { printShiftReport } from '../store/thunks/printThunks';

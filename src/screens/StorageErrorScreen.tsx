@@ -9,8 +9,8 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { ErrorText } from '../components/ui/ErrorText';
 import { Screen } from '../components/ui/Screen';
 import { SummaryRow } from '../components/ui/SummaryRow';
-import { useAppDispatch, useAppSelector } from '../hooks/storeHooks';
-import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
+import { useAsyncAction } from '../hooks/app/useAsyncAction';
 import type { LoadFailure } from '../store/persistence/persistence';
 import { selectLoadFailures } from '../store/slices/appSlice';
 import { discardUnreadableData } from '../store/thunks/lifecycleThunks';
@@ -27,7 +27,7 @@ const DATA_LABELS: Record<LoadFailure['name'], string> = {
 
 const REASON_LABELS: Record<LoadFailure['reason'], string> = {
   unreadable: 'Cannot be read',
-  damaged: 'Damaged',
+  corrupt: 'Damaged',
   newer_version: 'Newer version',
 };
 
@@ -92,7 +92,7 @@ export function StorageErrorScreen({ onRestart }: { onRestart: () => void }): Re
           message="The register starts without the data listed. If a payment was in progress, check the admin server before taking it again."
           confirmLabel="Remove and continue"
           busy={discard.isBusy}
-          onConfirm={discard.run}
+          onConfirm={discard.runAction}
           onCancel={() => setIsConfirming(false)}
         >
           <ErrorText message={discard.failure?.message ?? null} align="center" />

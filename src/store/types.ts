@@ -10,26 +10,26 @@ import type { ApiClient } from '../api/apiClient';
 import type { AppConfig } from '../config';
 import type { SerialQueue } from '../utils/createSerialQueue';
 import type { Persistence } from './persistence/persistence';
-import type { TokenStore } from './persistence/tokenStore';
+import type { TokenStorage } from './persistence/tokenStorage';
 import type { ProductCache } from './products/productCache';
 import type { createRootReducer } from './rootReducer';
 
-/** The per-store services that thunks, listeners and the base query receive. */
+/** The per-runtime services that thunks, listeners and the base query receive. */
 export interface ThunkExtra {
   adapters: DeviceAdapters;
   config: AppConfig;
   apiClient: ApiClient;
-  tokenStore: TokenStore;
+  tokenStorage: TokenStorage;
   persistence: Persistence;
   productCache: ProductCache;
   enqueuePrintJob: SerialQueue;
   enqueueHoldSync: SerialQueue;
-  /** Aborts when the store is stopped. */
+  /** Aborts when the runtime is stopped. */
   stopSignal: AbortSignal;
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
 export type AppThunk<Value = void> = ThunkAction<Value, RootState, ThunkExtra, UnknownAction>;
-export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
+export type ReduxStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
 export type StartAppListening = TypedStartListening<RootState, AppDispatch, ThunkExtra>;

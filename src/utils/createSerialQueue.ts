@@ -1,4 +1,4 @@
-/** Runs `task` after every task enqueued before it has settled. */
+/** Runs `task` after every task enqueued before it has resolved or rejected. */
 export type SerialQueue = <Value>(task: () => Promise<Value>) => Promise<Value>;
 
 export function createSerialQueue(): SerialQueue {

@@ -14,3 +14,13 @@ export function formatDayAndTime(timestamp: string): string {
   const isYesterday = time.isSame(dayjs().subtract(1, 'day'), 'day');
   return `${isYesterday ? 'Yesterday' : time.format('MMM D')}, ${formatTime(timestamp)}`;
 }
+
+/** Formats `timestamp` as "Today", "Yesterday" or "Monday, Jan 4, 2027". */
+export function formatDayHeading(timestamp: string): string {
+  const time = dayjs(timestamp);
+  if (time.isSame(dayjs(), 'day')) {
+    return 'Today';
+  }
+  const isYesterday = time.isSame(dayjs().subtract(1, 'day'), 'day');
+  return isYesterday ? 'Yesterday' : time.format('dddd, MMM D, YYYY');
+}

@@ -2,12 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { UNKNOWN_BARCODE } from '../../dev/fixtures';
 import { renderSell, SEARCH_LABEL, TOTE_BARCODE } from '../support/sellSteps';
-import { press, scanBarcode } from '../support/userActions';
+import { pressControl, scanBarcode } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 async function renderScanner(options = {}) {
   const { adapters } = await renderSell(options);
-  await press('Scan with camera');
+  await pressControl('Scan with camera');
   await waitUntil(adapters.camera.isActive);
   return adapters;
 }
@@ -15,7 +15,7 @@ async function renderScanner(options = {}) {
 async function renderScannerWithCamera(cameraFields) {
   const { adapters } = await renderSell();
   Object.assign(adapters.camera, cameraFields);
-  await press('Scan with camera');
+  await pressControl('Scan with camera');
   return adapters;
 }
 
@@ -31,8 +31,8 @@ test('scanning a barcode twice gives one line with quantity 2', async () => {
 
   camera.showCodes([TOTE_BARCODE]);
   camera.showCodes([TOTE_BARCODE]);
-  await press('Done · 2 items $22.00');
-  await press('Cart, 2 items');
+  await pressControl('Done · 2 items $22.00');
+  await pressControl('Cart, 2 items');
 
   expect(await screen.findAllByLabelText(/^Quantity of/)).toHaveLength(1);
   expect(screen.getByLabelText('Quantity of Canvas Tote Bag, 2')).toBeOnTheScreen();
@@ -52,7 +52,7 @@ test('Search on an unknown code opens Sell with that code in the search field', 
   const { camera } = await renderScanner();
   camera.showCodes([UNKNOWN_BARCODE]);
 
-  await press('Search');
+  await pressControl('Search');
 
   expect(await screen.findByText('No products found')).toBeOnTheScreen();
   expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('036000291452');
@@ -69,7 +69,7 @@ test('a hardware scan counts while the camera is open', async () => {
 test('the light button turns the torch on', async () => {
   const { camera } = await renderScanner();
 
-  await press('Turn light on');
+  await pressControl('Turn light on');
 
   expect(camera.isTorchOn()).toBe(true);
 });
@@ -85,7 +85,7 @@ test('the camera pauses in the background', async () => {
 test('a denied permission leads to the system settings', async () => {
   await renderScannerWithCamera({ permission: 'denied' });
 
-  await press('Open settings');
+  await pressControl('Open settings');
 
   expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
   expect(Linking.openSettings).toHaveBeenCalled();
@@ -93,7 +93,7 @@ test('a denied permission leads to the system settings', async () => {
 
 test('the camera starts on return from the settings once it is allowed', async () => {
   const { camera } = await renderScannerWithCamera({ permission: 'denied' });
-  await press('Open settings');
+  await pressControl('Open settings');
   changeAppState('background');
   await screen.findByText('Camera access is off');
 
@@ -113,7 +113,7 @@ test('Try again restarts a camera that failed', async () => {
   const { camera } = await renderScanner();
   camera.emitError();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   await waitFor(() => expect(camera.isActive()).toBe(true));
 });

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEN_DOLLAR_PRODUCT, TEN_PERCENT_RULE } from '../../dev/fixtures';
-import { createCardTender } from '../../src/domain/tender';
+import { createCardTender } from '../../src/domain/payment/tender';
 import { editCart, removeLine, setLineQty } from '../../src/store/thunks/cartThunks';
 import { applyRule } from '../../src/store/thunks/ruleThunks';
 import { addTender } from '../../src/store/thunks/tenderThunks';
 import { buildCartLine, buildProduct } from '../support/builders';
 import { renderSell } from '../support/sellSteps';
-import { press, pressDigits, typeText } from '../support/userActions';
+import { pressControl, pressDigits, typeText } from '../support/userActions';
 
 const TOTE = 'Canvas Tote Bag';
 
@@ -29,27 +29,27 @@ describe('a line', () => {
   test('gains a unit from its stepper', async () => {
     await renderTwoPanes();
 
-    await press(`Increase ${TOTE}`);
+    await pressControl(`Increase ${TOTE}`);
 
     expect(await screen.findByLabelText('Total $22.00')).toBeOnTheScreen();
   });
 
   test('takes a typed quantity, whose first digit replaces the old one', async () => {
     await renderTwoPanes();
-    await press(`Quantity of ${TOTE}, 1`);
+    await pressControl(`Quantity of ${TOTE}, 1`);
 
     await pressDigits('24');
-    await press('Done');
+    await pressControl('Done');
 
     expect(await screen.findByLabelText(`Quantity of ${TOTE}, 24`)).toBeOnTheScreen();
   });
 
   test('is removed by minus at 1, and restored by Undo', async () => {
     await renderTwoPanes();
-    await press(`Decrease ${TOTE}`);
+    await pressControl(`Decrease ${TOTE}`);
     await screen.findByText('Ready to sell');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByLabelText(`Quantity of ${TOTE}, 1`)).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe('a line', () => {
   test('beyond the stock shows a warning above the footer, and can be paid', async () => {
     await renderSell({ cart: Array(3).fill('Free-Range Eggs, Dozen') });
 
-    await press(/^Free-Range Eggs/);
+    await pressControl(/^Free-Range Eggs/);
 
     expect(await screen.findByText('Only 3 in stock')).toBeOnTheScreen();
     expect(screen.getByLabelText('Pay $23.16')).toBeEnabled();
@@ -88,7 +88,7 @@ describe('limits', () => {
       arrange: register => register.dispatch(setLineQty(TEN_DOLLAR_PRODUCT.id, 999)),
     });
 
-    await press(`Increase ${TOTE}`);
+    await pressControl(`Increase ${TOTE}`);
 
     expect(await screen.findByText('A line can have 1 to 999 units.')).toBeOnTheScreen();
     expect(screen.getByLabelText(`Quantity of ${TOTE}, 999`)).toBeOnTheScreen();
@@ -96,7 +96,7 @@ describe('limits', () => {
 
   test('the keypad rejects a fourth digit', async () => {
     await renderTwoPanes();
-    await press(`Quantity of ${TOTE}, 1`);
+    await pressControl(`Quantity of ${TOTE}, 1`);
 
     await pressDigits('1234');
 
@@ -108,7 +108,7 @@ describe('limits', () => {
     const extraProducts = [buildProduct({ name: 'Boat', price: 99_999_999 })];
     await renderSell({ cart: [TOTE], serverOptions: { extraProducts } });
 
-    await press(/^Boat/);
+    await pressControl(/^Boat/);
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/999,999\.99/);
     expect(screen.getByLabelText('Pay $11.00')).toBeOnTheScreen();
@@ -117,7 +117,7 @@ describe('limits', () => {
   test('a cart of 2,000 lines takes no other', async () => {
     await renderSell({ arrange: fillCart });
 
-    await press(/^Canvas Tote Bag/);
+    await pressControl(/^Canvas Tote Bag/);
 
     expect(await screen.findByText('A cart can have at most 2,000 lines.')).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('a price change', () => {
   test('applies on Update', async () => {
     await renderPriceChange();
 
-    await press('Update');
+    await pressControl('Update');
 
     expect(await screen.findByLabelText('Pay $13.20')).toBeOnTheScreen();
   });
@@ -147,7 +147,7 @@ describe('a price change', () => {
   test('leaves the line as it is on Keep', async () => {
     await renderPriceChange();
 
-    await press('Keep');
+    await pressControl('Keep');
 
     expect(screen.queryByText('Price changed')).toBeNull();
     expect(screen.getByLabelText('Pay $11.00')).toBeOnTheScreen();
@@ -168,18 +168,18 @@ test('a withdrawn rule is reported on Sell', async () => {
 test('Clear empties the cart once confirmed', async () => {
   await renderTwoPanes();
 
-  await press('Clear');
-  await press('Clear cart');
+  await pressControl('Clear');
+  await pressControl('Clear cart');
 
   expect(await screen.findByText('Ready to sell')).toBeOnTheScreen();
 });
 
 test('Hold confirms the label and counts the order', async () => {
   await renderSell({ cart: [TOTE] });
-  await press('Hold');
+  await pressControl('Hold');
 
   await typeText('Label (optional)', 'Table 4');
-  await press('Hold order');
+  await pressControl('Hold order');
 
   expect(await screen.findByText('Order held as “Table 4”')).toBeOnTheScreen();
   expect(await screen.findByLabelText('Held Orders, 1')).toBeOnTheScreen();
@@ -195,8 +195,8 @@ describe('a cart with a recorded payment', () => {
   test('cannot be cleared', async () => {
     await renderTwoPanes({ arrange: addCardTender });
 
-    await press('Clear');
-    await press('Clear cart');
+    await pressControl('Clear');
+    await pressControl('Clear cart');
 
     expect(await screen.findByText(/^Remove the payments from this cart/)).toBeOnTheScreen();
   });
@@ -204,8 +204,8 @@ describe('a cart with a recorded payment', () => {
   test('is set aside instead of held', async () => {
     await renderSell({ cart: [TOTE], arrange: addCardTender });
 
-    await press('Hold');
-    await press('Set aside');
+    await pressControl('Hold');
+    await pressControl('Set aside');
 
     expect(await screen.findByText(/^Order set aside as/)).toBeOnTheScreen();
   });

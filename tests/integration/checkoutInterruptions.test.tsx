@@ -3,7 +3,7 @@ import { CASHIER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { renderPayment, renderWithOrder } from '../support/checkoutSteps';
 import { payExactCash } from '../support/registerActions';
 import { dropSales } from '../support/serverFaults';
-import { press, signInWithPin } from '../support/userActions';
+import { pressControl, signInWithPin } from '../support/userActions';
 
 const SERVER_OPTIONS = { products: [TEN_DOLLAR_PRODUCT] };
 
@@ -25,11 +25,11 @@ test('a launch with an unconfirmed payment opens it and resends nothing', async 
 test('a sign-in that expires at Confirm leads back to the payment', async () => {
   const { server } = await renderPayment({ serverOptions: SERVER_OPTIONS });
   server.expireSessions();
-  await press('Confirm payment');
+  await pressControl('Confirm payment');
   await screen.findByText('Your sign-in expired');
 
   await signInWithPin(CASHIER.pin);
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Sale 1001 complete')).toBeOnTheScreen();
   expect(server.listSales().map(sale => sale.total)).toEqual([1980]);
@@ -42,7 +42,7 @@ test('a price change waits on the cart while Payment keeps its amount', async ()
   await screen.findByLabelText(/^Canvas Tote Bag, \$12\.00/, { includeHiddenElements: true });
 
   expect(screen.queryByText('Price changed')).toBeNull();
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByText('Price changed')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay $19.80' })).toBeOnTheScreen();
 });

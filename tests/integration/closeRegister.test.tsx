@@ -3,7 +3,7 @@ import { MANAGER } from '../../dev/fixtures';
 import { recordCashMovement } from '../../src/store/thunks/cashMovementThunks';
 import { confirmClose, renderCloseRegister, submitCount } from '../support/closingSteps';
 import { sellDiscountedOrder } from '../support/registerActions';
-import { press, pressDigits } from '../support/userActions';
+import { pressControl, pressDigits } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 function findShiftReport(printer) {
@@ -69,12 +69,12 @@ describe('the count', () => {
 
   test('keeps the other quantities when one is counted again', async () => {
     await renderCloseRegister();
-    await press('Count notes and coins');
+    await pressControl('Count notes and coins');
     await pressDigits('1');
-    await press('$5, 0 counted', 'radio');
+    await pressControl('$5, 0 counted', 'radio');
     await submitCount('3');
 
-    await press('Count again');
+    await pressControl('Count again');
     await submitCount('2');
 
     expect(screen.getByLabelText('Counted cash $110.00')).toBeOnTheScreen();
@@ -83,11 +83,11 @@ describe('the count', () => {
   test('shows no earlier figures when the server cannot give fresh ones', async () => {
     const { server } = await renderCloseRegister();
     await submitCount('1');
-    await press('Count again');
+    await pressControl('Count again');
     const fault = { type: 'error_before_commit' };
     server.addFault({ path: '/register-sessions/:id', fault, count: Infinity });
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(await screen.findByText(/^The store server had a problem/)).toBeOnTheScreen();
     expect(screen.queryByText('Expected cash')).toBeNull();
@@ -101,7 +101,7 @@ describe('closing', () => {
     server.addFault({ path: '/register-sessions/:id/close', fault });
     await submitCount('0');
 
-    await press('Close register');
+    await pressControl('Close register');
 
     expect(await screen.findByText('An audit is running.')).toBeOnTheScreen();
   });
@@ -110,8 +110,8 @@ describe('closing', () => {
     await renderCloseRegister({ config: { pressGuardMs: 60_000 } });
     await submitCount('0');
 
-    await press('Close register');
-    await press('Count again');
+    await pressControl('Close register');
+    await pressControl('Count again');
 
     expect(await screen.findByText('Count the drawer')).toBeOnTheScreen();
   });
@@ -125,7 +125,7 @@ describe('closing', () => {
     await screen.findByText(/^Shift report not printed/);
     expect(server.listRegisterSessions()).toMatchObject([{ status: 'closed' }]);
     printer.setFault('paper_out', false);
-    await press('Print again');
+    await pressControl('Print again');
 
     await waitUntil(() => findShiftReport(printer));
     expect(printer.receipts).toHaveLength(1);
@@ -137,7 +137,7 @@ describe('closing', () => {
     await submitCount('0');
     await confirmClose();
 
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     expect(screen.queryByText('Shift report not printed')).not.toBeOnTheScreen();
   });

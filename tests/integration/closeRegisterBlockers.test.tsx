@@ -9,7 +9,7 @@ import { confirmClose, renderCloseRegister, submitCount } from '../support/closi
 import { goOffline } from '../support/goOffline';
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
-import { press, pressDigits } from '../support/userActions';
+import { pressControl, pressDigits } from '../support/userActions';
 
 function addPartlyPaidCart({ dispatch }) {
   dispatch(addProduct(TEN_DOLLAR_PRODUCT.id));
@@ -20,7 +20,7 @@ describe('a cart with items', () => {
   test('is on the server after the cashier agrees to hold it', async () => {
     const { server } = await renderCloseRegister({ arrange: addTenDollarProduct });
 
-    await press('Hold and continue');
+    await pressControl('Hold and continue');
     await submitCount('0');
     await confirmClose();
 
@@ -30,7 +30,7 @@ describe('a cart with items', () => {
   test('stays on Sell when the cashier declines', async () => {
     await renderCloseRegister({ arrange: addTenDollarProduct });
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
   });
@@ -40,7 +40,7 @@ describe('blockers', () => {
   test('leads to Payment while the cart has a tender', async () => {
     await renderCloseRegister({ arrange: addPartlyPaidCart });
 
-    await press('Go to payment');
+    await pressControl('Go to payment');
 
     expect(await screen.findByRole('heading', { name: 'Split payment' })).toBeOnTheScreen();
   });
@@ -53,7 +53,7 @@ describe('blockers', () => {
       },
     });
 
-    await press('Go to Held Orders');
+    await pressControl('Go to Held Orders');
 
     expect(await screen.findByText('Table 4')).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe('blockers', () => {
       },
     });
 
-    await press('Go to Cash drawer');
+    await pressControl('Go to Cash drawer');
 
     expect(await screen.findByRole('heading', { name: 'Cash drawer' })).toBeOnTheScreen();
   });
@@ -107,10 +107,10 @@ describe('after a close without a response', () => {
   test('the banner leads to finishing the close', async () => {
     await renderAfterUnconfirmedClose();
 
-    await press('Finish closing');
-    await press('Hold and continue');
+    await pressControl('Finish closing');
+    await pressControl('Hold and continue');
     await submitCount('10000');
-    await press('Close register');
+    await pressControl('Close register');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });

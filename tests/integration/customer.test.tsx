@@ -10,7 +10,7 @@ import { goOffline } from '../support/goOffline';
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
 import { REJECTION_MESSAGE, rejectRequests } from '../support/serverFaults';
-import { press, scanBarcode, submitText, typeText } from '../support/userActions';
+import { pressControl, scanBarcode, submitText, typeText } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 const SEARCH_LABEL = 'Name, phone or card number';
@@ -29,7 +29,7 @@ async function openCustomer({ customer, reward, ...options } = {}) {
       }
     },
   });
-  await press(/^Customer/);
+  await pressControl(/^Customer/);
   await screen.findByLabelText(SEARCH_LABEL);
   return app;
 }
@@ -68,7 +68,7 @@ describe('search', () => {
     await typeText(SEARCH_LABEL, 'maya');
 
     expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
   });
 });
@@ -116,7 +116,7 @@ describe('rewards', () => {
     await openCustomer();
     await typeText(SEARCH_LABEL, CUSTOMER_WITH_40_POINTS.name);
 
-    await press(/^Marcus Lindqvist/);
+    await pressControl(/^Marcus Lindqvist/);
 
     expect(await screen.findByText('50 points · needs 10 more')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /\$5 off/ })).toBeNull();
@@ -125,8 +125,8 @@ describe('rewards', () => {
   test('takes a redeemed reward off the order', async () => {
     await openCustomer({ customer: CUSTOMER_WITH_140_POINTS });
 
-    await press('Redeem $5 off');
-    await press('Done');
+    await pressControl('Redeem $5 off');
+    await pressControl('Done');
 
     expect(await screen.findByRole('button', { name: 'Pay $5.50' })).toBeOnTheScreen();
   });
@@ -143,8 +143,8 @@ describe('rewards', () => {
     await openCustomer({ customer: CUSTOMER_WITH_140_POINTS, reward: FIFTY_POINT_REWARD });
     await typeText(SEARCH_LABEL, 'luis');
 
-    await press(/^Luis Ferreira/);
-    await press('Done');
+    await pressControl(/^Luis Ferreira/);
+    await pressControl('Done');
 
     expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
   });
@@ -152,8 +152,8 @@ describe('rewards', () => {
   test('removing the customer removes the reward', async () => {
     await openCustomer({ customer: CUSTOMER_WITH_140_POINTS, reward: FIFTY_POINT_REWARD });
 
-    await press('Remove customer');
-    await press('Back');
+    await pressControl('Remove customer');
+    await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
   });
@@ -177,7 +177,7 @@ describe('points', () => {
     rejectRequests(server, 'GET', '/customers/:id');
     await restart();
 
-    await press(/^Customer/);
+    await pressControl(/^Customer/);
 
     expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
@@ -190,7 +190,7 @@ describe('points', () => {
     await restart();
     await goOffline(server);
 
-    await press(/^Customer/);
+    await pressControl(/^Customer/);
 
     await screen.findByText('Points will load when it is back.');
     expect(screen.getByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();

@@ -5,7 +5,7 @@ import { goOffline } from '../support/goOffline';
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
 import { REJECTION_MESSAGE, rejectRequests } from '../support/serverFaults';
-import { approveWithPin, press, scanBarcode } from '../support/userActions';
+import { approveWithPin, pressControl, scanBarcode } from '../support/userActions';
 
 const WRONG_PIN_MESSAGE = 'Wrong PIN. The discount is still off.';
 
@@ -18,13 +18,13 @@ async function openDiscounts({ arrange, ...options } = {}) {
       return arrange?.(register);
     },
   });
-  await press(/^Discount\/Fees/);
+  await pressControl(/^Discount\/Fees/);
   await screen.findByRole('heading', { name: 'Discount/Fees' });
   return app;
 }
 
 async function approveStaffDiscount(pin) {
-  await press('Staff 25%', 'switch');
+  await pressControl('Staff 25%', 'switch');
   await approveWithPin(pin);
 }
 
@@ -39,17 +39,17 @@ test('lists the active rules only', async () => {
 test('updates the total as rules are turned on and off', async () => {
   await openDiscounts();
 
-  await press('Member 10%', 'switch');
-  await press('Local delivery', 'switch');
+  await pressControl('Member 10%', 'switch');
+  await pressControl('Local delivery', 'switch');
   await screen.findByLabelText('Total $14.40');
-  await press('Member 10%', 'switch');
+  await pressControl('Member 10%', 'switch');
 
   expect(await screen.findByLabelText('Total $15.50')).toBeOnTheScreen();
 });
 
 test('a withdrawn rule leaves the cart with a message', async () => {
   const { server } = await openDiscounts();
-  await press('Member 10%', 'switch');
+  await pressControl('Member 10%', 'switch');
 
   server.updateRule(TEN_PERCENT_RULE.id, { active: false });
 
@@ -72,7 +72,7 @@ describe('a manager-only discount', () => {
     await approveStaffDiscount('0000');
 
     await screen.findByText(WRONG_PIN_MESSAGE);
-    await press('Cancel');
+    await pressControl('Cancel');
     expect(await screen.findByRole('switch', { name: 'Staff 25%' })).not.toBeChecked();
   });
 
@@ -87,7 +87,7 @@ describe('a manager-only discount', () => {
   test('needs no PIN from a signed-in manager', async () => {
     await openDiscounts({ login: MANAGER });
 
-    await press('Staff 25%', 'switch');
+    await pressControl('Staff 25%', 'switch');
 
     expect(await screen.findByLabelText('Total $8.25')).toBeOnTheScreen();
   });
@@ -104,8 +104,8 @@ describe('a manager-only discount', () => {
     await approveStaffDiscount(CASHIER.pin);
 
     await screen.findByText('Too many tries');
-    await press('Cancel');
-    await press('Done');
+    await pressControl('Cancel');
+    await pressControl('Done');
     expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeEnabled();
   });
 
@@ -113,7 +113,7 @@ describe('a manager-only discount', () => {
     const { server } = await openDiscounts({ login: MANAGER });
     rejectRequests(server, 'POST', '/approvals');
 
-    await press('Staff 25%', 'switch');
+    await pressControl('Staff 25%', 'switch');
 
     expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText('Total $11.00')).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { getProductByName, UNKNOWN_BARCODE } from '../../dev/fixtures';
 import { sleep } from '../../src/utils/sleep';
 import { buildProduct } from '../support/builders';
 import { renderSell, SEARCH_LABEL, TOTE_BARCODE } from '../support/sellSteps';
-import { press, scanBarcode, submitText, typeText } from '../support/userActions';
+import { pressControl, scanBarcode, submitText, typeText } from '../support/userActions';
 
 const SCANNER_LABEL = 'Barcode scanner input';
 
@@ -58,7 +58,7 @@ test.each([
 
 test('a scan after a tap on another product gives one of each', async () => {
   await renderSell();
-  await press('Whole Milk 1 gal, $4.29');
+  await pressControl('Whole Milk 1 gal, $4.29');
 
   scanBarcode(TOTE_BARCODE);
 
@@ -86,7 +86,7 @@ test('Enter on text that has search results keeps them', async () => {
 
 test('a scan on the cart screen adds a line', async () => {
   await renderSell();
-  await press('Cart, 0 items');
+  await pressControl('Cart, 0 items');
 
   scanBarcode(TOTE_BARCODE);
 
@@ -115,15 +115,15 @@ test('a shared barcode adds the product that the cashier chooses', async () => {
   scanBarcode(getBarcode('Birthday Card'));
   await screen.findByText('Which product?');
 
-  await press('Thank You Card, $3.50');
+  await pressControl('Thank You Card, $3.50');
 
   expect(await screen.findByLabelText('Quantity of Thank You Card, 1')).toBeOnTheScreen();
 });
 
 test('no scan is lost while New sale returns to Sell', async () => {
   await renderSell({ cart: ['Whole Milk 1 gal'] });
-  await press('Pay $4.29');
-  await press('Confirm payment');
+  await pressControl('Pay $4.29');
+  await pressControl('Confirm payment');
   const newSaleButton = await screen.findByRole('button', { name: 'New sale', disabled: false });
   const input = screen.getByLabelText(SCANNER_LABEL);
 

@@ -5,7 +5,7 @@ import {
   getProductByName,
   TEN_PERCENT_RULE,
 } from '../../dev/fixtures';
-import { createCardTender } from '../../src/domain/tender';
+import { createCardTender } from '../../src/domain/payment/tender';
 import { holdCart, recallHeldOrder } from '../../src/store/thunks/holdThunks';
 import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
 import { applyRule } from '../../src/store/thunks/ruleThunks';
@@ -20,7 +20,7 @@ import {
 } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
 import { REJECTION_MESSAGE, rejectRequests } from '../support/serverFaults';
-import { press, typeText } from '../support/userActions';
+import { pressControl, typeText } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 /** They total 12.38. */
@@ -41,24 +41,24 @@ async function openHeldOrders(options = {}) {
       await options.arrange?.(register, testStore);
     },
   });
-  await press(/^Held Orders/);
+  await pressControl(/^Held Orders/);
   return app;
 }
 
 async function holdWithLabel(label) {
-  await press('Hold');
+  await pressControl('Hold');
   await typeText(/^Label/, label);
-  await press('Hold order');
+  await pressControl('Hold order');
 }
 
 async function recallTable4() {
-  await press(/^Held Orders/);
-  await press(/^Recall Table 4/);
+  await pressControl(/^Held Orders/);
+  await pressControl(/^Recall Table 4/);
 }
 
 async function openCart(payLabel) {
   await screen.findByRole('button', { name: payLabel });
-  await press(/^Cart/);
+  await pressControl(/^Cart/);
   await screen.findByRole('heading', { name: 'Table 4' });
 }
 
@@ -120,13 +120,13 @@ describe('recall', () => {
 
   test('holds the current cart once the cashier agrees', async () => {
     await openHeldOrders();
-    await press(/^Recall Table 4/);
+    await pressControl(/^Recall Table 4/);
     await screen.findByText('It has 1 item. Hold it to recall “Table 4”.');
 
-    await press('Hold and recall');
+    await pressControl('Hold and recall');
 
     await screen.findByRole('button', { name: 'Pay $12.38' });
-    await press(/^Held Orders/);
+    await pressControl(/^Held Orders/);
     expect(await screen.findByRole('button', { name: /^Recall .*\$11\.00/ })).toBeOnTheScreen();
   });
 
@@ -137,16 +137,16 @@ describe('recall', () => {
         testStore.server.setEventStreamsEnabled(false);
       },
     });
-    await press(/^Held Orders/);
+    await pressControl(/^Held Orders/);
     await screen.findByRole('button', { name: /^Recall Table 4/ });
     const secondRegister = await setUpRegister(server);
     unwrapResult(await secondRegister.dispatch(recallHeldOrder(server.listHeldCarts()[0].cart)));
     unwrapResult(await payExactCash(secondRegister));
 
-    await press(/^Recall Table 4/);
+    await pressControl(/^Recall Table 4/);
 
     expect(await screen.findByText(/^This order was already paid as sale/)).toBeOnTheScreen();
-    await press('Back to selling');
+    await pressControl('Back to selling');
     expect(await screen.findByRole('button', { name: 'Pay $0.00' })).toBeOnTheScreen();
     expect(server.listSales()).toHaveLength(1);
   });
@@ -155,11 +155,11 @@ describe('recall', () => {
     const { server } = await openHeldOrders();
     rejectRequests(server, 'POST', '/held-carts/:id/claim');
 
-    await press(/^Recall Table 4/);
-    await press('Hold and recall');
+    await pressControl(/^Recall Table 4/);
+    await pressControl('Hold and recall');
 
     expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
-    await press('Back');
+    await pressControl('Back');
     expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
   });
 });
@@ -168,8 +168,8 @@ describe('delete', () => {
   test('removes the order from the server once the cashier confirms', async () => {
     const { server } = await openHeldOrders();
 
-    await press('Delete Table 4');
-    await press('Delete order');
+    await pressControl('Delete Table 4');
+    await pressControl('Delete order');
 
     expect(await screen.findByText('No held orders')).toBeOnTheScreen();
     expect(server.listHeldCarts()).toEqual([]);
@@ -179,8 +179,8 @@ describe('delete', () => {
     const { server } = await openHeldOrders();
     rejectRequests(server, 'DELETE', '/held-carts/:id');
 
-    await press('Delete Table 4');
-    await press('Delete order');
+    await pressControl('Delete Table 4');
+    await pressControl('Delete order');
 
     expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: /^Recall Table 4/ })).toBeEnabled();
@@ -218,7 +218,7 @@ describe('without the server', () => {
     const { server } = await renderApp({ arrange: addTenDollarProduct });
     await goOffline(server);
     await holdWithLabel('Table 4');
-    await press(/^Held Orders/);
+    await pressControl(/^Held Orders/);
     await screen.findByRole('button', { name: 'Recall Table 4, $11.00, Not sent yet' });
 
     await server.start();

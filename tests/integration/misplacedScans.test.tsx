@@ -3,11 +3,11 @@ import { CUSTOMER_WITH_140_POINTS } from '../../dev/fixtures';
 import { renderPayment } from '../support/checkoutSteps';
 import { renderApp } from '../support/renderApp';
 import { renderSell, TOTE_BARCODE } from '../support/sellSteps';
-import { press, scanBarcode, submitText } from '../support/userActions';
+import { pressControl, scanBarcode, submitText } from '../support/userActions';
 
 test('a product scanned into the card reference is removed, with the failure sound', async () => {
   const { adapters } = await renderPayment();
-  await press('Card', 'radio');
+  await pressControl('Card', 'radio');
   await screen.findByLabelText('Reference (optional)');
 
   submitText('Reference (optional)', `A1${TOTE_BARCODE}`);
@@ -18,7 +18,7 @@ test('a product scanned into the card reference is removed, with the failure sou
 
 test('a card scanned after typed text attaches its customer', async () => {
   await renderApp();
-  await press('Customer');
+  await pressControl('Customer');
   await screen.findByLabelText(/phone or card/);
 
   submitText(/phone or card/, `ma${CUSTOMER_WITH_140_POINTS.cardNumber}`);
@@ -28,7 +28,7 @@ test('a card scanned after typed text attaches its customer', async () => {
 
 test('a scan cancels the Hold dialog and adds its product', async () => {
   await renderSell({ cart: ['Canvas Tote Bag'] });
-  await press('Hold');
+  await pressControl('Hold');
   await screen.findByText('Hold this order?');
 
   scanBarcode(TOTE_BARCODE);

@@ -4,13 +4,13 @@ import { CASHIER, EXPIRED_PAIRING_CODE, PAIRING_CODE } from '../../dev/fixtures'
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
 import { startTestStore } from '../support/testStore';
-import { press, signInWithPin, typeText } from '../support/userActions';
+import { pressControl, signInWithPin, typeText } from '../support/userActions';
 
 async function submitPairing({ host, port }, pairingCode = PAIRING_CODE) {
   await typeText('Server address', host);
   await typeText('Port', String(port));
   await typeText('Pairing code', pairingCode);
-  await press('Pair device');
+  await pressControl('Pair device');
 }
 
 describe('a fresh install', () => {
@@ -84,7 +84,7 @@ describe('a fresh install', () => {
     await server.stop();
     await submitPairing(server);
 
-    await press('Allow Local Network in Settings');
+    await pressControl('Allow Local Network in Settings');
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -97,7 +97,7 @@ describe('a revoked device with a cart', () => {
     });
     app.server.revokeDevice();
     await screen.findByText('This device is no longer paired');
-    await press('Pair again');
+    await pressControl('Pair again');
     return app;
   }
 
@@ -105,7 +105,7 @@ describe('a revoked device with a cart', () => {
     await renderPairAgain();
 
     await typeText('Pairing code', PAIRING_CODE);
-    await press('Pair device');
+    await pressControl('Pair device');
     await signInWithPin(CASHIER.pin);
 
     expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
@@ -114,7 +114,7 @@ describe('a revoked device with a cart', () => {
   test('returns to Sign-in when Pair again is cancelled', async () => {
     await renderPairAgain();
 
-    await press('Cancel');
+    await pressControl('Cancel');
 
     expect(await screen.findByText('This device is no longer paired')).toBeOnTheScreen();
   });
@@ -134,9 +134,9 @@ describe('a revoked device with a cart', () => {
     await renderPairAgain();
     await submitPairing(otherStore.server);
 
-    await press('Clear data and pair');
+    await pressControl('Clear data and pair');
     await signInWithPin(CASHIER.pin);
-    await press('Open register');
+    await pressControl('Open register');
 
     expect(await screen.findByRole('button', { name: 'Pay $0.00' })).toBeOnTheScreen();
   });

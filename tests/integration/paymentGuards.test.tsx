@@ -8,13 +8,13 @@ import {
 } from '../support/checkoutSteps';
 import { goOffline } from '../support/goOffline';
 import { STALL_FAULT } from '../support/serverFaults';
-import { press, scanBarcode } from '../support/userActions';
+import { pressControl, scanBarcode } from '../support/userActions';
 
 test('a double tap on Pay opens Payment and sells nothing', async () => {
   await renderWithOrder({ config: { pressGuardMs: 60_000 } });
 
-  await press('Pay $19.80');
-  await press('Confirm payment');
+  await pressControl('Pay $19.80');
+  await pressControl('Confirm payment');
 
   expect(getConfirmButton()).toBeEnabled();
 });
@@ -37,9 +37,9 @@ test('while sending, the form stays and can be neither changed nor left', async 
   const pressHardwareBack = observeHardwareBack();
   const { server } = await renderPayment();
   server.addFault({ method: 'POST', path: '/sales', fault: STALL_FAULT });
-  await press('$20', 'radio');
+  await pressControl('$20', 'radio');
 
-  await press('Confirm payment');
+  await pressControl('Confirm payment');
   pressHardwareBack();
 
   await waitFor(() => expect(getConfirmButton()).toBeBusy());

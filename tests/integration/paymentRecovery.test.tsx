@@ -17,7 +17,7 @@ import { goOffline } from '../support/goOffline';
 import { setUpRegister, unwrapResult } from '../support/headlessRegister';
 import { addTenDollarProduct, payExactCash } from '../support/registerActions';
 import { dropSales } from '../support/serverFaults';
-import { press } from '../support/userActions';
+import { pressControl } from '../support/userActions';
 
 const NOT_CONFIRMED = 'Payment not confirmed';
 
@@ -40,8 +40,8 @@ async function renderRejectedCardSale() {
   const message = 'Canvas Tote Bag is out of stock.';
   const fault = { type: 'reject', status: 409, code: 'out_of_stock', message };
   app.server.addFault({ method: 'POST', path: '/sales', fault });
-  await press('Card', 'radio');
-  await press('Confirm payment');
+  await pressControl('Card', 'radio');
+  await pressControl('Confirm payment');
   await screen.findByText(message);
   return app;
 }
@@ -51,7 +51,7 @@ describe('a rejection', () => {
     const { server } = await renderRejectedCardSale();
     await screen.findByText('Do not charge the card again');
 
-    await press('Confirm payment');
+    await pressControl('Confirm payment');
 
     await screen.findByText('Sale 1001 complete');
     expect(server.listSales()[0].tenders).toEqual([{ method: 'card', amount: 1_980 }]);
@@ -60,7 +60,7 @@ describe('a rejection', () => {
   test('loses its message, but not its tender, when the cashier goes back', async () => {
     await renderRejectedCardSale();
 
-    await press('Back');
+    await pressControl('Back');
     await openPayment();
 
     expect(screen.queryByText('Sale not recorded')).toBeNull();
@@ -83,7 +83,7 @@ describe('a rejection', () => {
     redeemFiftyPoints(otherRegister);
     unwrapResult(await payExactCash(otherRegister));
 
-    await press('Confirm payment');
+    await pressControl('Confirm payment');
 
     await screen.findByText('Luis Ferreira has 15 points, and $5 off needs 50.');
     expect(await screen.findByLabelText('Remaining of $19.80 $5.50')).toBeOnTheScreen();
@@ -97,12 +97,12 @@ describe('an unknown outcome', () => {
       arrange: ({ dispatch }) => dispatch(attachCustomer(CUSTOMER_WITH_40_POINTS)),
     });
     dropSales(server, 'drop_response');
-    await press('Confirm payment');
+    await pressControl('Confirm payment');
     await waitFor(() => expect(server.listSales()).toHaveLength(1));
     await restart();
     server.clearFaults();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     await screen.findByText('Sale 1001 complete');
     expect(server.listSales()).toHaveLength(1);
@@ -115,7 +115,7 @@ describe('an unknown outcome', () => {
     const fault = { type: 'reject', status: 503, code: 'busy', message: 'A backup is running.' };
     server.addFault({ method: 'POST', path: '/sales', fault, count: Infinity });
 
-    await press('Confirm payment');
+    await pressControl('Confirm payment');
 
     await screen.findByText(NOT_CONFIRMED);
     expect(screen.getByText('A backup is running.')).toBeOnTheScreen();
@@ -124,9 +124,9 @@ describe('an unknown outcome', () => {
   test('Cancel sale reopens an unrecorded sale with its tender', async () => {
     const { server } = await renderUnconfirmedSale('drop_request');
 
-    await press('Cancel sale');
+    await pressControl('Cancel sale');
     await screen.findByText('Cancel this sale?');
-    await press('Cancel sale');
+    await pressControl('Cancel sale');
 
     await screen.findByText('Sale cancelled');
     expect(screen.getByRole('button', { name: 'Remove $19.80 cash payment' })).toBeOnTheScreen();
@@ -136,9 +136,9 @@ describe('an unknown outcome', () => {
   test('Cancel sale shows Receipt Done for a sale that was recorded', async () => {
     await renderUnconfirmedSale('drop_response');
 
-    await press('Cancel sale');
+    await pressControl('Cancel sale');
     await screen.findByText('Cancel this sale?');
-    await press('Cancel sale');
+    await pressControl('Cancel sale');
 
     expect(await screen.findByText('Sale 1001 complete')).toBeOnTheScreen();
   });
@@ -146,11 +146,11 @@ describe('an unknown outcome', () => {
   test('a sale that was set aside is recalled and finished', async () => {
     const { server } = await renderUnconfirmedSale('drop_request');
 
-    await press('Set aside');
+    await pressControl('Set aside');
     await screen.findByRole('button', { name: 'Pay $0.00' });
-    await press(/^Held Orders/);
-    await press(/\$19\.80/);
-    await press('Try again');
+    await pressControl(/^Held Orders/);
+    await pressControl(/\$19\.80/);
+    await pressControl('Try again');
 
     await screen.findByText('Sale 1001 complete');
     expect(server.listHeldCarts()).toEqual([]);
@@ -186,9 +186,9 @@ test('an order that another register sold names its sale and the money to return
       unwrapResult(await payExactCash(otherRegister));
     },
   });
-  await press('$20', 'radio');
+  await pressControl('$20', 'radio');
 
-  await press('Confirm payment');
+  await pressControl('Confirm payment');
 
   await screen.findByText('Already paid on another register');
   expect(screen.getByText(/^This order is sale 1001\./)).toBeOnTheScreen();

@@ -11,7 +11,7 @@ import { applyRule } from '../../src/store/thunks/ruleThunks';
 import { buildCartLine, buildProduct } from '../support/builders';
 import { openPayment, renderPayment } from '../support/checkoutSteps';
 import { renderApp } from '../support/renderApp';
-import { press, pressDigits } from '../support/userActions';
+import { pressControl, pressDigits } from '../support/userActions';
 
 test('the tablet shows subtotal 20.00, discount 2.00, tax 1.80 and total 19.80', async () => {
   await renderPayment({ device: 'tablet' });
@@ -47,9 +47,9 @@ test('the cart, Payment, the receipt and the server round to the same 2.98', asy
     },
   });
 
-  await press('Pay $2.98');
+  await pressControl('Pay $2.98');
   await screen.findByLabelText('Amount due $2.98');
-  await press('Confirm payment');
+  await pressControl('Confirm payment');
 
   await waitFor(() => expect(printer.receipts[0]?.text).toMatch(/total +\$2\.98/i));
   expect(server.listSales()[0].total).toBe(298);
@@ -64,7 +64,7 @@ test('2.15 in cash pays for 2.00 at 7.25% tax with no change', async () => {
   await openPayment();
 
   await pressDigits('215');
-  await press('Confirm payment');
+  await pressControl('Confirm payment');
 
   expect(await screen.findByLabelText('Change due $0.00')).toBeOnTheScreen();
   expect(server.listSales()[0].taxTotal).toBe(15);
@@ -81,7 +81,7 @@ test('a total of zero is confirmed with no tender', async () => {
   });
   await screen.findByText('Nothing to pay');
 
-  await press('Confirm payment');
+  await pressControl('Confirm payment');
 
   await screen.findByText('Sale 1001 complete');
   expect(server.listSales()).toMatchObject([{ total: 0, tenders: [] }]);
@@ -92,9 +92,9 @@ test('redeeming a reward on Payment lowers the amount due', async () => {
     arrange: ({ dispatch }) => dispatch(attachCustomer(CUSTOMER_WITH_140_POINTS)),
   });
 
-  await press('Redeem, Maya has 2 rewards');
-  await press(`Redeem ${FIFTY_POINT_REWARD.name}`);
-  await press('Done');
+  await pressControl('Redeem, Maya has 2 rewards');
+  await pressControl(`Redeem ${FIFTY_POINT_REWARD.name}`);
+  await pressControl('Done');
 
   expect(await screen.findByLabelText('Amount due $14.30')).toBeOnTheScreen();
 });

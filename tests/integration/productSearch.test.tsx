@@ -2,8 +2,8 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { Provider } from 'react-redux';
 import { createFakeAdapters } from '../../dev/adapters/fakeAdapters';
-import { useProductSearch } from '../../src/hooks/useProductSearch';
-import { createStore } from '../../src/store/createStore';
+import { useProductSearch } from '../../src/hooks/catalog/useProductSearch';
+import { createRuntime } from '../../src/store/createRuntime';
 import {
   selectSearchIndexVersion,
   selectIsIndexing,
@@ -15,7 +15,7 @@ import { addCleanup, TEST_CONFIG } from '../support/testStore';
 import { waitUntil } from '../support/waitUntil';
 
 async function renderSearch(productCount: number) {
-  const { store, started, stop } = createStore(createFakeAdapters(), TEST_CONFIG);
+  const { store, started, stop } = createRuntime(createFakeAdapters(), TEST_CONFIG);
   addCleanup(stop);
   await started;
   store.dispatch(productsChanged({ products: generateProducts(productCount), removedIds: [] }));

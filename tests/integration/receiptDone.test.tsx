@@ -5,7 +5,7 @@ import { attachCustomer } from '../../src/store/thunks/loyaltyThunks';
 import { renderPayment, renderWithOrder } from '../support/checkoutSteps';
 import { disableTcp, unwrapResult } from '../support/headlessRegister';
 import { payExactCash, waitForReceiptJob } from '../support/registerActions';
-import { press, scanBarcode } from '../support/userActions';
+import { pressControl, scanBarcode } from '../support/userActions';
 
 /** Launches the app on a cash sale whose print job ended before the launch. */
 async function renderCompletedSale({ arrange, ...options } = {}) {
@@ -25,13 +25,13 @@ test('with the printer off the sale is saved, and Reprint works once it is on', 
   const { printerConnectTimeoutMs } = DEFAULT_CONFIG;
   const { server, printer } = await renderPayment({ config: { printerConnectTimeoutMs } });
   await printer.stop();
-  await press('Confirm payment');
+  await pressControl('Confirm payment');
   await screen.findByText('Receipt not printed');
   expect(screen.getByText(/The cash drawer did not open/)).toBeOnTheScreen();
   expect(server.listSales()).toHaveLength(1);
 
   await printer.start();
-  await press('Reprint');
+  await pressControl('Reprint');
 
   await screen.findByText('Receipt printed');
   await waitFor(() => expect(printer.receipts).toHaveLength(1));
@@ -41,15 +41,15 @@ test('with the printer off the sale is saved, and Reprint works once it is on', 
 test('three reprints without paper, then one with paper, print exactly one receipt', async () => {
   const { printer } = await renderPayment();
   printer.setFault('paper_out', true);
-  await press('Confirm payment');
+  await pressControl('Confirm payment');
   for (let reprintCount = 0; reprintCount < 3; reprintCount += 1) {
     await screen.findByText(/The printer is out of paper/);
-    await press('Reprint');
+    await pressControl('Reprint');
   }
   await screen.findByText('Receipt not printed');
 
   printer.setFault('paper_out', false);
-  await press('Reprint');
+  await pressControl('Reprint');
 
   await screen.findByText('Receipt printed');
   await waitFor(() => expect(printer.receipts).toHaveLength(1));
@@ -61,7 +61,7 @@ test('a completed sale shows the points earned', async () => {
     arrange: ({ dispatch }) => dispatch(attachCustomer(CUSTOMER_WITH_40_POINTS)),
   });
 
-  await press('Confirm payment');
+  await pressControl('Confirm payment');
 
   expect(await screen.findByLabelText('Marcus Lindqvist earned +18 points')).toBeOnTheScreen();
 });
@@ -69,7 +69,7 @@ test('a completed sale shows the points earned', async () => {
 test('a completed sale triggers the success haptic', async () => {
   const { adapters } = await renderPayment();
 
-  await press('Confirm payment');
+  await pressControl('Confirm payment');
 
   await screen.findByText('Sale 1001 complete');
   await waitFor(() => expect(adapters.haptics.triggeredHaptics).toEqual(['success']));
@@ -78,7 +78,7 @@ test('a completed sale triggers the success haptic', async () => {
 test('a restart prints nothing, and Reprint then makes a COPY with no drawer pulse', async () => {
   const { printer } = await renderCompletedSale();
 
-  await press('Reprint');
+  await pressControl('Reprint');
 
   await waitFor(() => expect(printer.receipts.at(-1)?.text).toMatch('COPY'));
   expect(printer.receipts).toHaveLength(2);
@@ -101,7 +101,7 @@ test('a register without a printer reports no failure and offers no Reprint', as
 test('New sale returns to an empty Sell screen', async () => {
   await renderCompletedSale();
 
-  await press('New sale');
+  await pressControl('New sale');
 
   expect(await screen.findByRole('button', { name: 'Pay $0.00' })).toBeOnTheScreen();
 });
@@ -109,7 +109,7 @@ test('New sale returns to an empty Sell screen', async () => {
 test('the second tap of a double tap on Confirm leaves the change on screen', async () => {
   await renderCompletedSale({ config: { pressGuardMs: 60_000 } });
 
-  await press('New sale');
+  await pressControl('New sale');
 
   expect(screen.getByLabelText('Change due $0.00')).toBeOnTheScreen();
 });
@@ -135,8 +135,8 @@ test('reports a receipt that fails after the next sale has started', async () =>
     config: { printerConnectTimeoutMs: 60_000 },
   });
   await printer.stop();
-  await press('Confirm payment');
-  await press('New sale');
+  await pressControl('Confirm payment');
+  await pressControl('New sale');
 
   // A short timeout could end the print job before New sale is pressed.
   disableTcp(adapters);

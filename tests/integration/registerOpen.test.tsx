@@ -5,17 +5,17 @@ import { openRegister } from '../../src/store/thunks/registerThunks';
 import { submitSale } from '../../src/store/thunks/saleThunks';
 import { goOffline } from '../support/goOffline';
 import { renderApp } from '../support/renderApp';
-import { approveWithPin, press, pressDigits } from '../support/userActions';
+import { approveWithPin, pressControl, pressDigits } from '../support/userActions';
 
 async function submitFloat() {
-  await press('Open register');
+  await pressControl('Open register');
   await screen.findByRole('button', { name: 'Pay $0.00' });
 }
 
 test('opens the register with a quick float', async () => {
   const { server } = await renderApp({ stage: 'signed_in' });
 
-  await press('$150', 'radio');
+  await pressControl('$150', 'radio');
   await submitFloat();
 
   expect(server.listRegisterSessions()).toMatchObject([{ status: 'open', openingFloat: 15_000 }]);
@@ -23,7 +23,7 @@ test('opens the register with a quick float', async () => {
 
 test('replaces a quick float with typed digits', async () => {
   await renderApp({ stage: 'signed_in' });
-  await press('$150', 'radio');
+  await pressControl('$150', 'radio');
 
   await pressDigits('8750');
 
@@ -34,11 +34,11 @@ test("counts the float in the store's own notes and coins", async () => {
   const storeProfile = { currencySymbol: '€', denominations: [20, 2_000] };
   const { server } = await renderApp({ stage: 'signed_in', serverOptions: { storeProfile } });
 
-  await press('Count notes and coins');
+  await pressControl('Count notes and coins');
   await pressDigits('3');
-  await press('€0.20, 0 counted', 'radio');
+  await pressControl('€0.20, 0 counted', 'radio');
   await pressDigits('12');
-  await press('Open register');
+  await pressControl('Open register');
 
   await screen.findByRole('button', { name: 'Pay €0.00' });
   expect(server.listRegisterSessions()).toMatchObject([{ openingFloat: 6_240 }]);
@@ -47,10 +47,10 @@ test("counts the float in the store's own notes and coins", async () => {
 test('explains a count that is too large', async () => {
   const storeProfile = { denominations: [50_000_000] };
   await renderApp({ stage: 'signed_in', serverOptions: { storeProfile } });
-  await press('Count notes and coins');
+  await pressControl('Count notes and coins');
   await pressDigits('2');
 
-  await press('Open register');
+  await pressControl('Open register');
 
   expect(await screen.findByText('A count can total at most 999,999.99.')).toBeOnTheScreen();
 });
@@ -68,7 +68,7 @@ test("shows the server's message when it rejects the float", async () => {
   const fault = { type: 'reject', status: 409, code: 'day_closed', message: 'The day is closed.' };
   server.addFault({ path: '/register-sessions/:id', fault });
 
-  await press('Open register');
+  await pressControl('Open register');
 
   expect(await screen.findByText('The day is closed.')).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ test('names the recorded float when an earlier request had opened the register',
     },
   });
 
-  await press('$150', 'radio');
+  await pressControl('$150', 'radio');
   await submitFloat();
 
   expect(
@@ -115,7 +115,7 @@ test('disables Open register while offline', async () => {
 test('signs out', async () => {
   await renderApp({ stage: 'signed_in' });
 
-  await press('Sign out');
+  await pressControl('Sign out');
 
   expect(await screen.findByText('Enter your PIN')).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test('signs out', async () => {
 test('opens Settings for a cashier who gets a manager PIN', async () => {
   await renderApp({ stage: 'signed_in' });
 
-  await press('Settings');
+  await pressControl('Settings');
   await screen.findByText('Manager approval');
   await approveWithPin(MANAGER.pin);
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderSell } from '../support/sellSteps';
-import { press } from '../support/userActions';
+import { pressControl } from '../support/userActions';
 
 function ThrowingCameraView(): never {
   throw new Error('ThrowingCameraView always throws');
@@ -13,10 +13,10 @@ afterEach(() => jest.mocked(console.error).mockRestore());
 test('keeps the cart after a render error', async () => {
   const { adapters } = await renderSell({ cart: ['Canvas Tote Bag'] });
   adapters.camera.CameraView = ThrowingCameraView;
-  await press('Scan with camera');
+  await pressControl('Scan with camera');
   await screen.findByText('This screen stopped working');
 
-  await press('Back to the register');
+  await pressControl('Back to the register');
 
   expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
 });

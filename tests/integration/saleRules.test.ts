@@ -1,5 +1,5 @@
 import { CASHIER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { createCardTender } from '../../src/domain/tender';
+import { createCardTender } from '../../src/domain/payment/tender';
 import { selectCartTotals } from '../../src/store/selectors/cartSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
 import { selectSubmission } from '../../src/store/slices/submissionSlice';

@@ -5,7 +5,7 @@ import { goOffline } from '../support/goOffline';
 import { renderApp } from '../support/renderApp';
 import { renderSell, SEARCH_LABEL } from '../support/sellSteps';
 import { REJECTION_MESSAGE, rejectRequests, STALL_FAULT } from '../support/serverFaults';
-import { approveWithPin, openMenuItem, press, typeText } from '../support/userActions';
+import { approveWithPin, openMenuItem, pressControl, typeText } from '../support/userActions';
 
 function listProductNames(): string[] {
   return screen
@@ -29,14 +29,14 @@ describe('search', () => {
     await renderSell();
     await typeText(SEARCH_LABEL, 'xyzzy');
 
-    await press('Show all products');
+    await pressControl('Show all products');
 
     await waitFor(() => expect(listProductNames()).toHaveLength(6));
   });
 
   test('ignores the selected category', async () => {
     await renderSell();
-    await press('Bakery', 'radio');
+    await pressControl('Bakery', 'radio');
 
     await typeText(SEARCH_LABEL, 'milk');
 
@@ -48,8 +48,8 @@ describe('search', () => {
     await typeText(SEARCH_LABEL, 'milk');
     await waitFor(() => expect(listProductNames()).toHaveLength(1));
 
-    await press('Hold');
-    await press('Hold order');
+    await pressControl('Hold');
+    await pressControl('Hold order');
 
     await waitFor(() => expect(listProductNames()).toHaveLength(6));
   });
@@ -59,7 +59,7 @@ describe('the catalog', () => {
   test('shows the products of the selected category', async () => {
     await renderSell();
 
-    await press('Dairy', 'radio');
+    await pressControl('Dairy', 'radio');
 
     await waitFor(() =>
       expect(listProductNames()).toEqual(['Free-Range Eggs, Dozen', 'Whole Milk 1 gal']),
@@ -118,7 +118,7 @@ describe('the catalog', () => {
     await screen.findByRole('button', { name: 'Try again', disabled: false });
     server.clearFaults();
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('No products yet')).toBeOnTheScreen();
   });
@@ -128,7 +128,7 @@ describe('the menu', () => {
   test('hides the features that the server does not list', async () => {
     await renderSell({ serverOptions: { storeProfile: { features: ['recent_sales'] } } });
 
-    await press('Menu');
+    await pressControl('Menu');
 
     expect(await screen.findByLabelText('Recent sales')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Cash drawer')).toBeNull();
@@ -156,10 +156,10 @@ describe('the menu', () => {
 
 test('the cart pane swaps the screens beside it, so one Back returns to Sell', async () => {
   await renderSell({ device: 'tablet' });
-  await press('Customer');
-  await press('Discount/Fees');
+  await pressControl('Customer');
+  await pressControl('Discount/Fees');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(await screen.findByLabelText(SEARCH_LABEL)).toBeOnTheScreen();
 });

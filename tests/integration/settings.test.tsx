@@ -5,12 +5,12 @@ import { pairDevice } from '../../src/store/thunks/pairingThunks';
 import { startCatalogProxy } from '../support/catalogProxy';
 import { renderApp } from '../support/renderApp';
 import { startTestStore } from '../support/testStore';
-import { press, typeText } from '../support/userActions';
+import { pressControl, typeText } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 async function renderSettings(options = {}) {
   const app = await renderApp({ stage: 'signed_in', login: MANAGER, ...options });
-  await press('Settings');
+  await pressControl('Settings');
   await screen.findByText('Receipt printer');
   return app;
 }
@@ -18,14 +18,14 @@ async function renderSettings(options = {}) {
 describe('the printer form', () => {
   test('keeps saved settings through a restart', async () => {
     const { restart } = await renderSettings();
-    await press('58 mm', 'radio');
-    await press('Auto-open drawer', 'switch');
+    await pressControl('58 mm', 'radio');
+    await pressControl('Auto-open drawer', 'switch');
 
-    await press('Save');
+    await pressControl('Save');
     await screen.findByText('Settings saved');
     await restart();
 
-    await press('Settings');
+    await pressControl('Settings');
     expect(await screen.findByRole('radio', { name: '58 mm' })).toBeChecked();
     expect(screen.getByRole('switch', { name: 'Auto-open drawer' })).not.toBeChecked();
   });
@@ -35,7 +35,7 @@ describe('the printer form', () => {
     const { printer } = await renderSettings();
     await typeText('Port', String(typedPrinter.port));
 
-    await press('Test print');
+    await pressControl('Test print');
 
     await waitUntil(() => typedPrinter.receipts.length > 0);
     expect(await screen.findByText('Test page printed')).toBeOnTheScreen();
@@ -46,7 +46,7 @@ describe('the printer form', () => {
     const { printer } = await renderSettings();
     printer.setFault('paper_out', true);
 
-    await press('Test print');
+    await pressControl('Test print');
 
     expect(await screen.findByText(/^The printer is out of paper/)).toBeOnTheScreen();
   });
@@ -55,38 +55,38 @@ describe('the printer form', () => {
     await renderSettings();
     await typeText('Printer IP', '192.168.1');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('Enter an address like 192.168.1.20.')).toBeOnTheScreen();
   });
 
   test('keeps unsaved edits when the manager declines to discard them', async () => {
     await renderSettings();
-    await press('58 mm', 'radio');
-    await press('Back');
+    await pressControl('58 mm', 'radio');
+    await pressControl('Back');
 
-    await press('Keep editing');
+    await pressControl('Keep editing');
 
     expect(await screen.findByRole('radio', { name: '58 mm' })).toBeChecked();
   });
 
   test('leaves once the manager discards the edits', async () => {
     await renderSettings();
-    await press('58 mm', 'radio');
-    await press('Back');
+    await pressControl('58 mm', 'radio');
+    await pressControl('Back');
 
-    await press('Discard');
+    await pressControl('Discard');
 
     expect(await screen.findByText('Hello, Dana')).toBeOnTheScreen();
   });
 
   test('leaves without asking after a save', async () => {
     await renderSettings();
-    await press('58 mm', 'radio');
-    await press('Save');
+    await pressControl('58 mm', 'radio');
+    await pressControl('Save');
     await screen.findByText('Settings saved');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await screen.findByText('Hello, Dana')).toBeOnTheScreen();
   });

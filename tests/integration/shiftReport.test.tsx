@@ -5,7 +5,7 @@ import { unwrapResult } from '../support/headlessRegister';
 import { sellDiscountedOrder } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
 import { REJECTION_MESSAGE, rejectRequests } from '../support/serverFaults';
-import { approveWithPin, openMenuItem, press } from '../support/userActions';
+import { approveWithPin, openMenuItem, pressControl } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 /** On the float of 100.00: a cash sale of 19.80, 20.00 in and 50.00 out. */
@@ -35,7 +35,7 @@ test('prints a mid-shift report', async () => {
   const { printer } = await renderApp({ login: MANAGER, arrange: arrangeShift });
   await openMenuItem('Shift report');
 
-  await press('Print report');
+  await pressControl('Print report');
 
   await waitUntil(() => printer.receipts.at(-1)?.text.includes('Mid-shift'));
   expect(printer.receipts.at(-1).text).toMatch(/Expected cash +\$89\.80/);
@@ -54,7 +54,7 @@ test('requests the report again on each visit, and shows the message of a reject
   const { server } = await renderApp({ login: MANAGER });
   await openMenuItem('Shift report');
   await screen.findByLabelText('Expected cash $100.00');
-  await press('Back');
+  await pressControl('Back');
   rejectRequests(server, 'GET', '/register-sessions/:id/report');
 
   await openMenuItem('Shift report');

@@ -4,16 +4,16 @@ import { signIn } from '../../src/store/thunks/authThunks';
 import { goOffline } from '../support/goOffline';
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
-import { openMenuItem, press, signInWithPin, typeText } from '../support/userActions';
+import { openMenuItem, pressControl, signInWithPin, typeText } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 const WRONG_PIN = '0000';
 
 async function submitPassword(username, password) {
-  await press('Password', 'radio');
+  await pressControl('Password', 'radio');
   await typeText('Username', username);
   await typeText('Password', password);
-  await press('Sign in');
+  await pressControl('Sign in');
 }
 
 function renderWithWrongPins(wrongPinCount, config = {}) {
@@ -67,7 +67,7 @@ describe('signing in', () => {
   test('keeps the cart through an expired sign-in', async () => {
     const { server } = await renderWithCart();
     server.expireSessions();
-    await press(/^Held Orders/);
+    await pressControl(/^Held Orders/);
     await screen.findByText('Sign in again. Your cart is saved.');
 
     await signInWithPin(CASHIER.pin);
@@ -124,7 +124,7 @@ describe('the lockout', () => {
   test('covers the password too', async () => {
     await renderWithWrongPins(5);
 
-    await press('Password', 'radio');
+    await pressControl('Password', 'radio');
 
     await screen.findByLabelText('Username');
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
@@ -149,8 +149,8 @@ describe('Switch cashier', () => {
   }
 
   async function confirmExactCashPayment() {
-    await press('Pay $11.00');
-    await press('Confirm payment');
+    await pressControl('Pay $11.00');
+    await pressControl('Confirm payment');
     await screen.findByRole('button', { name: 'New sale' });
   }
 
@@ -168,7 +168,7 @@ describe('Switch cashier', () => {
     await signInWithPin(WRONG_PIN);
     await screen.findByText('Wrong PIN.');
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await confirmExactCashPayment();
 
     expect(server.listSales()).toMatchObject([{ cashierName: 'Sam Rivera' }]);

@@ -27,8 +27,8 @@ async function storeCartAndQuit() {
 
 describe.each([
   ['unreadable', 'a failed read', storage => storage.failReads(CARTS_KEY)],
-  ['damaged', 'truncated JSON', storage => storage.entries.set(CARTS_KEY, '{"current":"{')],
-  ['damaged', 'a wrong shape', storage => storage.entries.set(CARTS_KEY, '{"current":"7"}')],
+  ['corrupt', 'truncated JSON', storage => storage.entries.set(CARTS_KEY, '{"current":"{')],
+  ['corrupt', 'a wrong shape', storage => storage.entries.set(CARTS_KEY, '{"current":"7"}')],
   [
     'newer_version',
     'a newer format',
@@ -55,7 +55,7 @@ describe.each([
   });
 });
 
-test('keeps a copy of damaged data that the user discards', async () => {
+test('keeps a copy of corrupt data that the user discards', async () => {
   const adapters = await storeCartAndQuit();
   adapters.storage.entries.set(CARTS_KEY, '{"current":"{');
   const register = await launchRegister({ adapters });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
-import { press } from '../support/userActions';
+import { pressControl } from '../support/userActions';
 
 const CARTS_KEY = 'persist:carts';
 
@@ -25,16 +25,16 @@ test('opens the stored cart when a later read succeeds', async () => {
   const { adapters } = await renderWithStoredCart(storage => storage.failReads(CARTS_KEY));
   adapters.storage.clearFaults();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
 });
 
-test('continues without damaged data once the user confirms', async () => {
+test('continues without corrupt data once the user confirms', async () => {
   await renderWithStoredCart(storage => storage.entries.set(CARTS_KEY, '{"current":'));
 
-  await press('Continue without it');
-  await press('Remove and continue');
+  await pressControl('Continue without it');
+  await pressControl('Remove and continue');
 
   expect(await screen.findByRole('button', { name: 'Pay $0.00' })).toBeOnTheScreen();
 });

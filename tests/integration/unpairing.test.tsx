@@ -4,7 +4,7 @@ import { addProduct } from '../../src/store/thunks/cartThunks';
 import { holdCart } from '../../src/store/thunks/holdThunks';
 import { addTender } from '../../src/store/thunks/tenderThunks';
 import { renderApp } from '../support/renderApp';
-import { openMenuItem, press } from '../support/userActions';
+import { openMenuItem, pressControl } from '../support/userActions';
 
 describe('Unpair, with unfinished work', () => {
   async function renderUnpairDialog() {
@@ -20,7 +20,7 @@ describe('Unpair, with unfinished work', () => {
       },
     });
     await openMenuItem('Settings');
-    await press('Unpair this device');
+    await pressControl('Unpair this device');
     return app;
   }
 
@@ -41,7 +41,7 @@ describe('Unpair, with unfinished work', () => {
       [...adapters.storage.entries.values(), ...adapters.secureStorage.entries.values()].join();
     expect(readStoredText()).toMatch(storedValuesPattern);
 
-    await press('Unpair');
+    await pressControl('Unpair');
 
     await screen.findByText('Pair with your store');
     await waitFor(() => expect(readStoredText()).not.toMatch(storedValuesPattern));
@@ -50,8 +50,8 @@ describe('Unpair, with unfinished work', () => {
   test('keeps the cart when it is cancelled', async () => {
     await renderUnpairDialog();
 
-    await press('Cancel');
-    await press('Back');
+    await pressControl('Cancel');
+    await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
   });

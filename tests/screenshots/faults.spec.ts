@@ -40,7 +40,7 @@ test('stored data that does not load', async ({ page, capture }) => {
   await overwriteStoredCarts(page, '{"current":');
   await page.reload();
   await expect(page.getByText('Saved data did not open')).toBeVisible();
-  await capture('storage-damaged');
+  await capture('storage-corrupt');
   await pressButton(page, 'Continue without it');
   await capture('storage-discard');
 

@@ -1,6 +1,6 @@
 import type { DeviceAdapters, KeyValueStorage, TcpSocket } from '../../src/adapters/types';
 import type { AppConfig } from '../../src/config';
-import { createStore, type StoreHandle } from '../../src/store/createStore';
+import { createRuntime, type Runtime } from '../../src/store/createRuntime';
 import type { AppThunk, RootState } from '../../src/store/types';
 
 /** Ends a cashier's step: a killed app shows no result. */
@@ -13,7 +13,7 @@ type WriteInterceptor = (key: string, applyWrite: () => Promise<void>) => Promis
 export class AppProcess {
   isAlive = true;
 
-  private readonly handle: StoreHandle;
+  private readonly handle: Runtime;
   private readonly sockets: TcpSocket[] = [];
 
   constructor(
@@ -34,7 +34,7 @@ export class AppProcess {
         },
       },
     };
-    this.handle = createStore(guardedAdapters, config);
+    this.handle = createRuntime(guardedAdapters, config);
   }
 
   waitUntilStarted(): Promise<void> {
@@ -61,7 +61,7 @@ export class AppProcess {
   kill(): void {
     this.isAlive = false;
     // A stopped store sends no further request.
-    this.handle.stop();
+    this.handle.stopRuntime();
     this.sockets.forEach(socket => socket.close());
   }
 

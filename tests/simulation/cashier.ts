@@ -1,5 +1,5 @@
 import { CASHIER } from '../../dev/fixtures';
-import { hasPayment } from '../../src/domain/localCart';
+import { hasPayment } from '../../src/domain/cart/localCart';
 import { selectAppStatus } from '../../src/store/slices/appSlice';
 import { selectCashier } from '../../src/store/slices/authSlice';
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';

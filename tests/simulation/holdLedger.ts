@@ -1,4 +1,4 @@
-import type { Cart } from '../../src/domain/cart';
+import type { Cart } from '../../src/domain/cart/cart';
 
 interface OrderEntry {
   /** The last stored content, followed by that of each later hold without a confirmation. */

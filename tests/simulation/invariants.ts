@@ -1,7 +1,7 @@
 import { EscPosDecoder } from '../../dev/printer/escPosDecoder';
 import type { FakePrinter } from '../../dev/printer/fakePrinter';
 import type { FakeServer } from '../../dev/server/fakeServer';
-import type { Sale } from '../../src/domain/sale';
+import type { Sale } from '../../src/domain/sale/sale';
 import { CATALOG } from './catalog';
 import { listReceivedAmounts, type Ledger, type Payment } from './ledger';
 

@@ -1,6 +1,6 @@
-import type { CartLine } from '../../src/domain/cart';
-import type { Cents } from '../../src/domain/money';
-import type { Tender } from '../../src/domain/tender';
+import type { CartLine } from '../../src/domain/cart/cart';
+import type { Cents } from '../../src/domain/money/money';
+import type { Tender } from '../../src/domain/payment/tender';
 import { HoldLedger } from './holdLedger';
 
 /** What Payment showed when the cashier pressed Confirm payment. */
@@ -13,7 +13,7 @@ export interface Payment {
   pointsCost: number;
   discountedSubtotal: Cents;
   total: Cents;
-  /** The money that changed hands, before any change. */
+  /** The amounts received, before any change. */
   receivedAmounts: { method: Tender['method']; amount: Cents }[];
   /** What the cashier last saw. A killed app can leave an attempt `unknown` that it never sent. */
   outcome: 'unknown' | 'not_sent' | 'declined' | 'completed';

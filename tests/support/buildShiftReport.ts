@@ -1,5 +1,5 @@
-import type { CashMovement } from '../../src/domain/cashMovement';
-import type { ShiftReport } from '../../src/domain/shiftReport';
+import type { CashMovement } from '../../src/domain/register/cashMovement';
+import type { ShiftReport } from '../../src/domain/register/shiftReport';
 
 export function buildCashMovement(overrides: Partial<CashMovement> = {}): CashMovement {
   return {

@@ -1,8 +1,8 @@
-import type { CartLine } from '../../src/domain/cart';
-import type { LoyaltyReward } from '../../src/domain/customer';
-import type { PricingRule } from '../../src/domain/pricingRule';
-import type { Product } from '../../src/domain/product';
-import type { Sale } from '../../src/domain/sale';
+import type { CartLine } from '../../src/domain/cart/cart';
+import type { LoyaltyReward } from '../../src/domain/customer/customer';
+import type { PricingRule } from '../../src/domain/pricing/pricingRule';
+import type { Product } from '../../src/domain/catalog/product';
+import type { Sale } from '../../src/domain/sale/sale';
 
 export function buildCartLine(overrides: Partial<CartLine> = {}): CartLine {
   return { productId: 'a', nameSnapshot: 'Tea', unitPrice: 1000, qty: 1, taxRate: 0, ...overrides };

@@ -1,5 +1,5 @@
 import type { FakeServer } from '../../dev/server/fakeServer';
-import type { Product } from '../../src/domain/product';
+import type { Product } from '../../src/domain/catalog/product';
 import { findProductsByBarcode, syncCatalog } from '../../src/store/thunks/catalogThunks';
 import { buildProduct } from './builders';
 import { launchRegister, setUpRegister, type HeadlessRegister } from './headlessRegister';

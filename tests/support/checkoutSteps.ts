@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 import { addDiscountedOrder } from './registerActions';
 import { renderApp, type AppOptions, type RenderedApp } from './renderApp';
 import { addCleanup } from './testStore';
-import { press } from './userActions';
+import { pressControl } from './userActions';
 
 /** Renders the app with the 19.80 order of `addDiscountedOrder`. `arrange` runs after that. */
 export function renderWithOrder({ arrange, ...options }: AppOptions = {}): Promise<RenderedApp> {
@@ -17,7 +17,7 @@ export function renderWithOrder({ arrange, ...options }: AppOptions = {}): Promi
 }
 
 export async function openPayment(): Promise<void> {
-  await press(/^Pay \$/);
+  await pressControl(/^Pay \$/);
   await screen.findByLabelText('Confirm payment');
 }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp, type AppOptions, type RenderedApp } from './renderApp';
-import { openMenuItem, press, pressDigits } from './userActions';
+import { openMenuItem, pressControl, pressDigits } from './userActions';
 
 /** The register has a float of 100.00. */
 export async function renderCloseRegister(options: AppOptions = {}): Promise<RenderedApp> {
@@ -11,11 +11,11 @@ export async function renderCloseRegister(options: AppOptions = {}): Promise<Ren
 
 export async function submitCount(digits: string): Promise<void> {
   await pressDigits(digits);
-  await press('Continue');
+  await pressControl('Continue');
   await screen.findByText('Difference');
 }
 
 export async function confirmClose(): Promise<void> {
-  await press('Close register');
+  await pressControl('Close register');
   await screen.findByText('Enter your PIN');
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { offlineTimerElapsed } from '../../src/store/slices/connectionSlice';
-import type { AppStore } from '../../src/store/types';
+import type { ReduxStore } from '../../src/store/types';
 import { waitUntil } from './waitUntil';
 
 /**
@@ -10,7 +10,7 @@ import { waitUntil } from './waitUntil';
  * substitute: it also expires during a slow render, while the server is up.
  */
 export async function goOffline(server: FakeServer): Promise<void> {
-  const store: AppStore = screen.UNSAFE_getByType(Provider).props.store;
+  const store: ReduxStore = screen.UNSAFE_getByType(Provider).props.store;
   await server.stop();
   // Health checks are serial, so after a miss no earlier response can restore Online.
   await waitUntil(() => store.getState().connection.missedCheckCount > 0);

@@ -2,7 +2,7 @@ import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAd
 import { CASHIER, PAIRING_CODE, type Login } from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import type { AppConfig } from '../../src/config';
-import { createStore } from '../../src/store/createStore';
+import { createRuntime } from '../../src/store/createRuntime';
 import { selectCatalogSyncedAt } from '../../src/store/slices/catalogSlice';
 import { signIn } from '../../src/store/thunks/authThunks';
 import { setForeground } from '../../src/store/thunks/lifecycleThunks';
@@ -55,19 +55,19 @@ export async function launchRegister({
   adapters = createFakeAdapters(),
   config,
 }: Pick<RegisterOptions, 'adapters' | 'config'> = {}): Promise<HeadlessRegister> {
-  const { store, started, stop } = createStore(adapters, { ...TEST_CONFIG, ...config });
-  addCleanup(stop);
-  // A print job outlives `stop`. Its retries would keep Jest running, and aim at a released port.
+  const { store, started, stopRuntime } = createRuntime(adapters, { ...TEST_CONFIG, ...config });
+  addCleanup(stopRuntime);
+  // A print job outlives `stopRuntime`. Its retries would keep Jest running, and aim at a released port.
   addCleanup(() => disableTcp(adapters));
   await started;
   return {
     adapters,
     dispatch: store.dispatch,
     getState: store.getState,
-    kill: stop,
+    kill: stopRuntime,
     async quit() {
       await store.dispatch(setForeground(false));
-      stop();
+      stopRuntime();
     },
   };
 }

@@ -1,5 +1,5 @@
 import { getProductByName, TEN_DOLLAR_PRODUCT, TEN_PERCENT_RULE } from '../../dev/fixtures';
-import { createCashTender } from '../../src/domain/tender';
+import { createCashTender } from '../../src/domain/payment/tender';
 import { selectCartTotals } from '../../src/store/selectors/cartSelectors';
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
 import { selectReceiptJob } from '../../src/store/slices/printerSlice';

@@ -65,19 +65,19 @@ export async function renderApp(options: AppOptions = {}): Promise<RenderedApp> 
   const config = { ...TEST_CONFIG, ...options.config };
   let unmount: () => void;
 
-  async function launch(): Promise<void> {
+  async function launchApp(): Promise<void> {
     unmount = render(<App adapters={adapters} config={config} />).unmount;
     await waitUntil(() => screen.queryByLabelText('Starting Tillway') === null);
   }
 
   addCleanup(() => unmount());
-  await launch();
+  await launchApp();
   return {
     ...testStore,
     adapters,
     restart() {
       unmount();
-      return launch();
+      return launchApp();
     },
   };
 }

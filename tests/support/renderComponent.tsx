@@ -4,7 +4,7 @@ import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAd
 import { AdaptersContext } from '../../src/adapters/AdaptersContext';
 import { OverlayProvider } from '../../src/components/ui/OverlayProvider';
 import { DEFAULT_CONFIG } from '../../src/config';
-import { ConfigContext } from '../../src/hooks/useConfig';
+import { ConfigContext } from '../../src/hooks/app/useConfig';
 
 /** Consecutive tests press the same position faster than a double tap. */
 const CONFIG = { ...DEFAULT_CONFIG, pressGuardMs: 0 };

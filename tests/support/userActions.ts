@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
  * Presses the control once it exists and is enabled. The query and the press share one task,
  * because a render between them could unmount the control and lose the press.
  */
-export function press(name: string | RegExp, role = 'button'): Promise<void> {
+export function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   return waitFor(() => {
     fireEvent.press(screen.getByRole(role, { name, disabled: false }));
   });
@@ -13,7 +13,7 @@ export function press(name: string | RegExp, role = 'button'): Promise<void> {
 /** Presses one keypad key for each character of `digits`. */
 export async function pressDigits(digits: string): Promise<void> {
   for (const digit of digits) {
-    await press(digit);
+    await pressControl(digit);
   }
 }
 
@@ -36,16 +36,16 @@ export function scanBarcode(code: string): void {
 }
 
 export async function openMenuItem(name: string): Promise<void> {
-  await press('Menu');
-  await press(name);
+  await pressControl('Menu');
+  await pressControl(name);
 }
 
 export async function signInWithPin(pin: string): Promise<void> {
   await pressDigits(pin);
-  await press('Sign in');
+  await pressControl('Sign in');
 }
 
 export async function approveWithPin(pin: string): Promise<void> {
   await pressDigits(pin);
-  await press('Approve');
+  await pressControl('Approve');
 }

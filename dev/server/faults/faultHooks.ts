@@ -96,7 +96,7 @@ function replaceBody(fault: Fault, reply: FastifyReply, body: string): string | 
 }
 
 /** Logs requests and applies their faults. CORS answers a preflight before these hooks run. */
-export function registerFaultHooks(app: FastifyInstance, context: FaultContext): void {
+export function addFaultHooks(app: FastifyInstance, context: FaultContext): void {
   const { state, plan, lateRequests, requestLog } = context;
   const logEntries = new WeakMap<FastifyRequest, LoggedRequest>();
 

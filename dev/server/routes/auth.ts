@@ -6,7 +6,7 @@ import {
   signInResponseSchema,
   type SignInRequest,
 } from '../../../src/api/schemas/auth';
-import type { Cashier } from '../../../src/domain/cashier';
+import type { Cashier } from '../../../src/domain/auth/cashier';
 import { LOGINS } from '../../fixtures';
 import { ApiError, requireRow } from '../errors';
 import { grantApproval } from '../rules/approvals';

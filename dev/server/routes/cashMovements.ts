@@ -6,7 +6,7 @@ import {
   requiresManager,
   type CashMovement,
   type CashMovementRequest,
-} from '../../../src/domain/cashMovement';
+} from '../../../src/domain/register/cashMovement';
 import { ApiError, requireRow } from '../errors';
 import { requireApproval } from '../rules/approvals';
 import {

@@ -1,5 +1,5 @@
 import { customerListSchema, customerQuerySchema } from '../../../src/api/schemas/customers';
-import { customerSchema } from '../../../src/domain/customer';
+import { customerSchema } from '../../../src/domain/customer/customer';
 import { requireRow } from '../errors';
 import { searchCustomers } from '../rules/customerSearch';
 import { idParamsSchema, type RoutePlugin } from './routePlugin';

@@ -4,7 +4,7 @@ import {
   heldCartAcknowledgementSchema,
   heldCartListSchema,
 } from '../../../src/api/schemas/heldCarts';
-import { heldCartSchema } from '../../../src/domain/cart';
+import { heldCartSchema } from '../../../src/domain/cart/cart';
 import { ApiError } from '../errors';
 import { claimCart, deleteCart, holdCart, isAvailableTo } from '../rules/heldCarts';
 import { idParamsSchema, type RoutePlugin } from './routePlugin';

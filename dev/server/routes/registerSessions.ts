@@ -3,8 +3,11 @@ import {
   openRegisterRequestSchema,
   shiftReportQuerySchema,
 } from '../../../src/api/schemas/registerSessions';
-import { registerSessionSchema, registerSummarySchema } from '../../../src/domain/registerSession';
-import { shiftReportSchema } from '../../../src/domain/shiftReport';
+import {
+  registerSessionSchema,
+  registerSummarySchema,
+} from '../../../src/domain/register/registerSession';
+import { shiftReportSchema } from '../../../src/domain/register/shiftReport';
 import { requireApproval } from '../rules/approvals';
 import { closeRegister, listMovements, openRegister, requireRegister } from '../rules/registers';
 import { idParamsSchema, type RoutePlugin } from './routePlugin';

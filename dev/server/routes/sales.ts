@@ -5,7 +5,7 @@ import {
   salePageSchema,
 } from '../../../src/api/schemas/sales';
 import { idSchema } from '../../../src/domain/primitives';
-import { saleRequestSchema, saleSchema } from '../../../src/domain/sale';
+import { saleRequestSchema, saleSchema } from '../../../src/domain/sale/sale';
 import { requireRow } from '../errors';
 import { searchSales } from '../rules/saleSearch';
 import { cancelAttempt, submitSale } from '../rules/sales';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ApprovalRequest } from '../../../src/api/schemas/auth';
-import type { Cashier } from '../../../src/domain/cashier';
+import type { Cashier } from '../../../src/domain/auth/cashier';
 import { ApiError } from '../errors';
 import type { Approval } from '../state/records';
 import type { ServerState } from '../state/serverState';

@@ -1,4 +1,4 @@
-import type { Customer } from '../../../src/domain/customer';
+import type { Customer } from '../../../src/domain/customer/customer';
 import { tokenize } from '../../../src/domain/search/tokenize';
 
 const MAX_RESULT_COUNT = 50;

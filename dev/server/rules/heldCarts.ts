@@ -1,4 +1,4 @@
-import type { HeldCart } from '../../../src/domain/cart';
+import type { HeldCart } from '../../../src/domain/cart/cart';
 import { ApiError, requireRow } from '../errors';
 import type { HeldCartRecord } from '../state/records';
 import type { ServerState } from '../state/serverState';

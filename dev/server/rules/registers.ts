@@ -1,9 +1,9 @@
-import { getCashDelta, type CashMovement } from '../../../src/domain/cashMovement';
-import type { Cashier } from '../../../src/domain/cashier';
-import type { Cents } from '../../../src/domain/money';
-import type { Sale } from '../../../src/domain/sale';
-import { sumReceived } from '../../../src/domain/tender';
-import { groupTaxesByRate } from '../../../src/domain/totals';
+import { getCashDelta, type CashMovement } from '../../../src/domain/register/cashMovement';
+import type { Cashier } from '../../../src/domain/auth/cashier';
+import type { Cents } from '../../../src/domain/money/money';
+import type { Sale } from '../../../src/domain/sale/sale';
+import { sumReceived } from '../../../src/domain/payment/tender';
+import { groupTaxesByRate } from '../../../src/domain/pricing/totals';
 import { ApiError, requireRow } from '../errors';
 import type { RegisterRecord } from '../state/records';
 import type { ServerState } from '../state/serverState';

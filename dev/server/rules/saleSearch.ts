@@ -1,5 +1,5 @@
 import type { SalePage } from '../../../src/api/schemas/sales';
-import type { SaleSummary } from '../../../src/domain/sale';
+import type { SaleSummary } from '../../../src/domain/sale/sale';
 import { ApiError, requireRow } from '../errors';
 import type { ServerState } from '../state/serverState';
 import { FIRST_SALE_NUMBER } from './saleValidation';

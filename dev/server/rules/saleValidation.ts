@@ -1,16 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { canAffordReward, type Customer, type LoyaltyReward } from '../../../src/domain/customer';
-import type { Cents } from '../../../src/domain/money';
-import { calculateTotals } from '../../../src/domain/pricing';
-import type { PricingRule } from '../../../src/domain/pricingRule';
-import type { Sale, SaleRequest } from '../../../src/domain/sale';
+import {
+  canAffordReward,
+  type Customer,
+  type LoyaltyReward,
+} from '../../../src/domain/customer/customer';
+import type { Cents } from '../../../src/domain/money/money';
+import { calculateTotals } from '../../../src/domain/pricing/pricing';
+import type { PricingRule } from '../../../src/domain/pricing/pricingRule';
+import type { Sale, SaleRequest } from '../../../src/domain/sale/sale';
 import {
   getReceivedAmount,
   settleTenders,
   type Settlement,
   type Tender,
-} from '../../../src/domain/tender';
-import { totalsSchema } from '../../../src/domain/totals';
+} from '../../../src/domain/payment/tender';
+import { totalsSchema } from '../../../src/domain/pricing/totals';
 import { ApiError, requireRow } from '../errors';
 import type { ServerState } from '../state/serverState';
 import { requireApproval } from './approvals';

@@ -1,6 +1,6 @@
-import type { Customer } from '../../../src/domain/customer';
-import type { Product } from '../../../src/domain/product';
-import type { Sale, SaleRequest } from '../../../src/domain/sale';
+import type { Customer } from '../../../src/domain/customer/customer';
+import type { Product } from '../../../src/domain/catalog/product';
+import type { Sale, SaleRequest } from '../../../src/domain/sale/sale';
 import { ApiError, HttpError, requireRow } from '../errors';
 import type { AttemptOutcome, Device, SaleRecord } from '../state/records';
 import type { ServerState } from '../state/serverState';

@@ -1,8 +1,8 @@
 import type { ErrorResponse } from '../../../src/api/schemas/error';
-import type { HeldCart } from '../../../src/domain/cart';
-import type { RegisterSummary } from '../../../src/domain/registerSession';
-import type { Sale, SaleRequest } from '../../../src/domain/sale';
-import type { TaxByRate, Totals } from '../../../src/domain/totals';
+import type { HeldCart } from '../../../src/domain/cart/cart';
+import type { RegisterSummary } from '../../../src/domain/register/registerSession';
+import type { Sale, SaleRequest } from '../../../src/domain/sale/sale';
+import type { TaxByRate, Totals } from '../../../src/domain/pricing/totals';
 
 export interface Device {
   id: string;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { CashMovement } from '../../../src/domain/cashMovement';
-import type { Customer, LoyaltyReward } from '../../../src/domain/customer';
-import type { PricingRule } from '../../../src/domain/pricingRule';
-import type { StoreProfile } from '../../../src/domain/storeProfile';
+import type { CashMovement } from '../../../src/domain/register/cashMovement';
+import type { Customer, LoyaltyReward } from '../../../src/domain/customer/customer';
+import type { PricingRule } from '../../../src/domain/pricing/pricingRule';
+import type { StoreProfile } from '../../../src/domain/setup/storeProfile';
 import * as fixtures from '../../fixtures';
 import { createEventHub } from '../eventHub';
 import { createCatalog } from './catalog';

@@ -16,16 +16,16 @@ test('accepts only the new token after a revoked device pairs again', async () =
 
   const newClient = await connectClient(server);
 
-  expect((await client.send('GET', '/catalog')).body.code).toBe('device_revoked');
-  expect((await newClient.send('GET', '/catalog')).status).toBe(200);
+  expect((await client.sendRequest('GET', '/catalog')).body.code).toBe('device_revoked');
+  expect((await newClient.sendRequest('GET', '/catalog')).status).toBe(200);
 });
 
 test('keeps a session valid after another sign-in', async () => {
   const { client } = await startTestServer();
 
-  await client.send('POST', '/sign-in', { username: ' Dana ', password: MANAGER.password });
+  await client.sendRequest('POST', '/sign-in', { username: ' Dana ', password: MANAGER.password });
 
-  expect((await client.send('GET', '/held-carts')).status).toBe(200);
+  expect((await client.sendRequest('GET', '/held-carts')).status).toBe(200);
 });
 
 test('stores no outcome for a sale with an expired session', async () => {
@@ -41,10 +41,10 @@ test('stores no outcome for a sale with an expired session', async () => {
 test('locks sign-in after 10 wrong PINs', async () => {
   const { client } = await startTestServer();
   await Promise.all(
-    Array.from({ length: 10 }, () => client.send('POST', '/sign-in', { pin: '0000' })),
+    Array.from({ length: 10 }, () => client.sendRequest('POST', '/sign-in', { pin: '0000' })),
   );
 
-  const { status } = await client.send('POST', '/sign-in', { pin: CASHIER.pin });
+  const { status } = await client.sendRequest('POST', '/sign-in', { pin: CASHIER.pin });
 
   expect(status).toBe(429);
 });
@@ -55,7 +55,10 @@ test.each([
 ])('gives a cashier no approval for %s', async (_title, pin, expectedCode) => {
   const { client } = await startTestServer();
 
-  const { body } = await client.send('POST', '/approvals', { approvalType: 'settings', pin });
+  const { body } = await client.sendRequest('POST', '/approvals', {
+    approvalType: 'settings',
+    pin,
+  });
 
   expect(body.code).toBe(expectedCode);
 });
@@ -64,7 +67,9 @@ test('gives a signed-in manager an approval without a PIN', async () => {
   const { server } = await startTestServer();
   const managerClient = await connectClient(server, 'b', MANAGER);
 
-  const { body } = await managerClient.send('POST', '/approvals', { approvalType: 'settings' });
+  const { body } = await managerClient.sendRequest('POST', '/approvals', {
+    approvalType: 'settings',
+  });
 
   expect(body.managerName).toBe('Dana Whitfield');
 });

@@ -8,11 +8,11 @@ const PRODUCTS = Array.from({ length: 1_002 }, (_, index) => ({
 
 test('delivers changes made during a sync on a later page', async () => {
   const { server, client } = await startTestServer({ products: PRODUCTS });
-  const firstPage = (await client.send('GET', '/catalog')).body;
+  const firstPage = (await client.sendRequest('GET', '/catalog')).body;
   server.updateProduct('p0', { price: 5 });
   server.deleteProduct('p1');
 
-  const { body } = await client.send('GET', `/catalog?cursor=${firstPage.cursor}`);
+  const { body } = await client.sendRequest('GET', `/catalog?cursor=${firstPage.cursor}`);
 
   expect(firstPage.hasMore).toBe(true);
   expect(body).toMatchObject({
@@ -24,9 +24,9 @@ test('delivers changes made during a sync on a later page', async () => {
 
 test('returns no products when nothing changed', async () => {
   const { client } = await startTestServer();
-  const { cursor } = (await client.send('GET', '/catalog')).body;
+  const { cursor } = (await client.sendRequest('GET', '/catalog')).body;
 
-  const { body } = await client.send('GET', `/catalog?cursor=${cursor}`);
+  const { body } = await client.sendRequest('GET', `/catalog?cursor=${cursor}`);
 
   expect(body).toMatchObject({ products: [], cursor, hasMore: false });
 });
@@ -35,17 +35,17 @@ test('returns a product once after many changes', async () => {
   const { server, client } = await startTestServer({ products: PRODUCTS.slice(0, 2) });
   [5, 4, 3, 2, 1].forEach(stockQty => server.updateProduct('p0', { stockQty }));
 
-  const { body } = await client.send('GET', '/catalog');
+  const { body } = await client.sendRequest('GET', '/catalog');
 
   expect(body.products).toMatchObject([{ id: 'p1' }, { id: 'p0', stockQty: 1 }]);
 });
 
 test('answers 410 for an expired cursor', async () => {
   const { server, client } = await startTestServer();
-  const { cursor } = (await client.send('GET', '/catalog')).body;
+  const { cursor } = (await client.sendRequest('GET', '/catalog')).body;
   server.expireCursors();
 
-  const response = await client.send('GET', `/catalog?cursor=${cursor}`);
+  const response = await client.sendRequest('GET', `/catalog?cursor=${cursor}`);
 
   expect(response).toMatchObject({ status: 410, body: { code: 'cursor_expired' } });
 });

@@ -51,7 +51,7 @@ test('applies a fault to `count` requests of its route', async () => {
   server.addFault({ path: '/held-carts/:id', count: 2, fault: { type: 'error_before_commit' } });
 
   const responses = [
-    await client.send('GET', '/health'),
+    await client.sendRequest('GET', '/health'),
     await client.holdCart(),
     await client.holdCart(),
     await client.holdCart(),

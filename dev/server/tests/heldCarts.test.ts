@@ -30,8 +30,8 @@ test('lists a claimed cart only for the device that claimed it', async () => {
 
   await client.claimCart(1);
 
-  expect((await client.send('GET', '/held-carts')).body.carts).toHaveLength(1);
-  expect((await otherClient.send('GET', '/held-carts')).body.carts).toEqual([]);
+  expect((await client.sendRequest('GET', '/held-carts')).body.carts).toHaveLength(1);
+  expect((await otherClient.sendRequest('GET', '/held-carts')).body.carts).toEqual([]);
 });
 
 test('keeps another device’s claim when a higher revision is uploaded', async () => {
@@ -57,7 +57,7 @@ test.each([
 
 test.each([
   ['sold', ({ client }) => client.submitSale()],
-  ['deleted', ({ client }) => client.send('DELETE', '/held-carts/cart?revision=1')],
+  ['deleted', ({ client }) => client.sendRequest('DELETE', '/held-carts/cart?revision=1')],
 ])('does not restore a %s cart on upload', async (_title, removeCart) => {
   const context = await startWithHeldCart();
   await removeCart(context);
@@ -72,7 +72,7 @@ test('rejects deleting a cart that another device claimed', async () => {
   const { client, otherClient } = await startWithHeldCart();
   await otherClient.claimCart(1);
 
-  const { body } = await client.send('DELETE', '/held-carts/cart?revision=2');
+  const { body } = await client.sendRequest('DELETE', '/held-carts/cart?revision=2');
 
   expect(body.code).toBe('revision_conflict');
 });
@@ -80,7 +80,7 @@ test('rejects deleting a cart that another device claimed', async () => {
 test.each([
   [
     'its register closes',
-    ({ client }) => client.send('POST', `${client.registerPath}/close`, { countedCash: 0 }),
+    ({ client }) => client.sendRequest('POST', `${client.registerPath}/close`, { countedCash: 0 }),
   ],
   ['it is revoked', ({ server }) => server.revokeDevice('a')],
 ])('releases the claims of a device when %s', async (_title, releaseClaims) => {

@@ -68,5 +68,5 @@ test('keeps its port and state across stop and start', async () => {
   await server.stop();
   await server.start();
 
-  expect((await client.send('GET', '/held-carts')).body.carts).toHaveLength(1);
+  expect((await client.sendRequest('GET', '/held-carts')).body.carts).toHaveLength(1);
 });

@@ -4,19 +4,19 @@ import { startTestServer } from './testServer';
 
 function sendMovement(client: TestClient, id: string, fields: object) {
   const defaults = { registerSessionId: client.registerId, cashierId: CASHIER.id, reason: 'Safe' };
-  return client.send('PUT', `/cash-movements/${id}`, { ...defaults, ...fields });
+  return client.sendRequest('PUT', `/cash-movements/${id}`, { ...defaults, ...fields });
 }
 
 function closeRegister(client: TestClient, countedCash = 10_000) {
-  return client.send('POST', `${client.registerPath}/close`, { countedCash });
+  return client.sendRequest('POST', `${client.registerPath}/close`, { countedCash });
 }
 
 test('opens no session for a duplicate that arrives after the close', async () => {
   const { server, client } = await startTestServer();
-  await client.send('PUT', '/register-sessions/alias', { openingFloat: 500 });
+  await client.sendRequest('PUT', '/register-sessions/alias', { openingFloat: 500 });
   await closeRegister(client);
 
-  await client.send('PUT', '/register-sessions/alias', { openingFloat: 500 });
+  await client.sendRequest('PUT', '/register-sessions/alias', { openingFloat: 500 });
 
   expect(server.listRegisterSessions()).toMatchObject([{ id: 'register-a', status: 'closed' }]);
 });
@@ -32,7 +32,7 @@ test('keeps the first count when the close is repeated', async () => {
 
 test('includes sales and movements, but not change, in expected cash', async () => {
   const { client } = await startTestServer();
-  const approval = await client.send('POST', '/approvals', {
+  const approval = await client.sendRequest('POST', '/approvals', {
     approvalType: 'cash_movement',
     movementId: 'out',
     pin: MANAGER.pin,
@@ -45,7 +45,7 @@ test('includes sales and movements, but not change, in expected cash', async () 
   await sendMovement(client, 'out', { type: 'cash_out', amount: 5000, ...approval.body });
   await closeRegister(client);
 
-  const { body } = await client.send('GET', `${client.registerPath}/report`);
+  const { body } = await client.sendRequest('GET', `${client.registerPath}/report`);
 
   expect(body).toMatchObject({
     expectedCash: 8980,
@@ -79,7 +79,7 @@ test.each([
 test('rejects a cashier’s request for the report of an open register', async () => {
   const { client } = await startTestServer();
 
-  const { body } = await client.send('GET', `${client.registerPath}/report`);
+  const { body } = await client.sendRequest('GET', `${client.registerPath}/report`);
 
   expect(body.code).toBe('approval_required');
 });

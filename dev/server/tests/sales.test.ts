@@ -62,7 +62,7 @@ test('repeats a stored rejection after its cause is gone', async () => {
 
 test('rejects an attempt that arrives after its cancellation', async () => {
   const { client } = await startTestServer();
-  await client.send('POST', '/sale-attempts/attempt/cancel');
+  await client.sendRequest('POST', '/sale-attempts/attempt/cancel');
 
   const response = await client.submitSale();
 
@@ -76,7 +76,7 @@ test('returns the sale when a recorded attempt is cancelled', async () => {
   const { client } = await startTestServer();
   await client.submitSale();
 
-  const { body } = await client.send('POST', '/sale-attempts/attempt/cancel');
+  const { body } = await client.sendRequest('POST', '/sale-attempts/attempt/cancel');
 
   expect(body).toMatchObject({ attemptId: 'attempt', sale: { number: '1001' } });
 });
@@ -147,7 +147,7 @@ test.each([
   ['rejects an approval that was given for another cart', 'other-cart', 403],
 ])('%s', async (_title, cartId, expectedStatus) => {
   const { server, client } = await startTestServer();
-  const { approvalId } = (await client.send('POST', '/approvals', RULE_APPROVAL)).body;
+  const { approvalId } = (await client.sendRequest('POST', '/approvals', RULE_APPROVAL)).body;
   const otherClient = await connectClient(server, 'b');
   const approvals = [{ ruleId: MANAGER_ONLY_RULE.id, approvalId }];
 
@@ -162,10 +162,10 @@ test.each([
 test('keeps the pages of recent sales stable when a sale is added', async () => {
   const { server, client } = await startTestServer();
   server.seedSales(60);
-  const firstPage = (await client.send('GET', '/sales')).body;
+  const firstPage = (await client.sendRequest('GET', '/sales')).body;
   await client.submitSale();
 
-  const lastPage = (await client.send('GET', `/sales?cursor=${firstPage.cursor}`)).body;
+  const lastPage = (await client.sendRequest('GET', `/sales?cursor=${firstPage.cursor}`)).body;
 
   expect(firstPage.sales.at(-1).number).toBe('1011');
   expect(lastPage.sales[0].number).toBe('1010');
@@ -176,7 +176,7 @@ test('ranks the exact sale number before newer partial matches', async () => {
   const { server, client } = await startTestServer();
   server.seedSales(9_011);
 
-  const { body } = await client.send('GET', '/sales?query=%231001');
+  const { body } = await client.sendRequest('GET', '/sales?query=%231001');
 
   expect(body.sales.map(sale => sale.number)).toEqual(['1001', '10011', '10010']);
 });
@@ -184,7 +184,7 @@ test('ranks the exact sale number before newer partial matches', async () => {
 test('answers 404 for a feature that the store does not list', async () => {
   const { client } = await startTestServer({ storeProfile: { features: [] } });
 
-  const { status } = await client.send('GET', '/sales');
+  const { status } = await client.sendRequest('GET', '/sales');
 
   expect(status).toBe(404);
 });

@@ -1,8 +1,8 @@
-import type { HeldCart } from '../../../src/domain/cart';
-import { calculateTotals } from '../../../src/domain/pricing';
-import type { SaleRequest } from '../../../src/domain/sale';
-import { createCashTender } from '../../../src/domain/tender';
-import { totalsSchema } from '../../../src/domain/totals';
+import type { HeldCart } from '../../../src/domain/cart/cart';
+import { calculateTotals } from '../../../src/domain/pricing/pricing';
+import type { SaleRequest } from '../../../src/domain/sale/sale';
+import { createCashTender } from '../../../src/domain/payment/tender';
+import { totalsSchema } from '../../../src/domain/pricing/totals';
 import { CASHIER, PAIRING_CODE, TEN_DOLLAR_PRODUCT, type Login } from '../../fixtures';
 import type { FakeServer } from '../fakeServer';
 import { API_PREFIX } from '../routes/routePlugin';
@@ -49,36 +49,36 @@ export async function connectClient(server: FakeServer, deviceId = 'a', login: L
     });
   }
 
-  async function send(...args: Parameters<typeof sendRaw>) {
+  async function sendRequest(...args: Parameters<typeof sendRaw>) {
     const response = await sendRaw(...args);
     return { status: response.status, body: await response.json() };
   }
 
-  const pairing = await send('POST', '/pair', {
+  const pairing = await sendRequest('POST', '/pair', {
     pairingCode: PAIRING_CODE,
     deviceId,
     deviceName: deviceId,
   });
   headers.authorization = `Bearer ${pairing.body.deviceToken}`;
-  const session = await send('POST', '/sign-in', { pin: login.pin });
+  const session = await sendRequest('POST', '/sign-in', { pin: login.pin });
   headers['x-session-token'] = session.body.sessionToken;
   const registerId = `register-${deviceId}`;
   const registerPath = `/register-sessions/${registerId}`;
-  await send('PUT', registerPath, { openingFloat: 10_000 });
+  await sendRequest('PUT', registerPath, { openingFloat: 10_000 });
 
   return {
     deviceToken: String(pairing.body.deviceToken),
     registerId,
     registerPath,
-    send,
+    sendRequest,
     sendRaw,
     submitSale: (overrides: Partial<SaleRequest> = {}, cartId = 'cart') =>
-      send('POST', '/sales', buildSaleRequest(registerId, overrides), {
+      sendRequest('POST', '/sales', buildSaleRequest(registerId, overrides), {
         'idempotency-key': cartId,
       }),
     holdCart: (overrides: Partial<HeldCart> = {}) =>
-      send('PUT', '/held-carts/cart', buildHeldCart(overrides)),
-    claimCart: (revision: number) => send('POST', '/held-carts/cart/claim', { revision }),
+      sendRequest('PUT', '/held-carts/cart', buildHeldCart(overrides)),
+    claimCart: (revision: number) => sendRequest('POST', '/held-carts/cart/claim', { revision }),
   };
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { cashierSchema, MAX_CREDENTIAL_LENGTH, pinSchema } from '../../domain/cashier';
+import { cashierSchema, MAX_CREDENTIAL_LENGTH, pinSchema } from '../../domain/auth/cashier';
 import { idSchema, timestampSchema } from '../../domain/primitives';
-import { registerSessionSchema } from '../../domain/registerSession';
+import { registerSessionSchema } from '../../domain/register/registerSession';
 import { tokenSchema } from './pairing';
 
 export const signInRequestSchema = z.union([

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { loyaltyRewardSchema } from '../../domain/customer';
-import { pricingRuleSchema } from '../../domain/pricingRule';
+import { loyaltyRewardSchema } from '../../domain/customer/customer';
+import { pricingRuleSchema } from '../../domain/pricing/pricingRule';
 import { idSchema } from '../../domain/primitives';
-import { productSchema } from '../../domain/product';
-import { storeProfileSchema } from '../../domain/storeProfile';
+import { productSchema } from '../../domain/catalog/product';
+import { storeProfileSchema } from '../../domain/setup/storeProfile';
 
 export const CATALOG_PAGE_SIZE = 1_000;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { customerSchema } from '../../domain/customer';
+import { customerSchema } from '../../domain/customer/customer';
 
 export const MAX_CUSTOMER_QUERY_LENGTH = 100;
 

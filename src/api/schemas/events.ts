@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { customerSchema } from '../../domain/customer';
+import { customerSchema } from '../../domain/customer/customer';
 import { idSchema, revisionSchema } from '../../domain/primitives';
 
 const stockChangeSchema = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { heldCartSchema } from '../../domain/cart';
+import { heldCartSchema } from '../../domain/cart/cart';
 import { idSchema, revisionSchema } from '../../domain/primitives';
 
 export const heldCartListSchema = z.object({ carts: z.array(heldCartSchema) });

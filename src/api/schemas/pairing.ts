@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../../domain/primitives';
-import { MAX_PAIRING_CODE_LENGTH } from '../../domain/setupForms';
+
+export const MAX_PAIRING_CODE_LENGTH = 64;
 
 /** Printable ASCII without spaces, because a token is sent in a header. */
 export const tokenSchema = z.string().regex(/^[!-~]{1,2048}$/);

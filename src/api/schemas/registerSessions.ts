@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { cashMovementSchema } from '../../domain/cashMovement';
-import { amountSchema } from '../../domain/money';
+import { cashMovementSchema } from '../../domain/register/cashMovement';
+import { amountSchema } from '../../domain/money/money';
 import { idSchema } from '../../domain/primitives';
 
 export const openRegisterRequestSchema = z.object({ openingFloat: amountSchema });

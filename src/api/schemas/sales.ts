@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../../domain/primitives';
-import { saleSchema, saleSummarySchema } from '../../domain/sale';
+import { saleSchema, saleSummarySchema } from '../../domain/sale/sale';
 
 export const MAX_SALE_QUERY_LENGTH = 64;
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { LinkButton } from '../ui/LinkButton';
 
 /** Leaves Switch cashier or Pair again, from the banner. */

@@ -1,6 +1,6 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { formatCount } from '../../domain/formatCount';
+import { formatCount } from '../../utils/formatCount';
 import { Notice } from '../ui/Notice';
 
 export function LockoutNotice({ seconds }: { seconds: number }): ReactElement {

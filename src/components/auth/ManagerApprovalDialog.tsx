@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePinEntry } from '../../hooks/usePinEntry';
+import { usePinEntry } from '../../hooks/auth/usePinEntry';
 import { spacing } from '../../theme';
 import type { Result } from '../../utils/result';
 import { Button } from '../ui/Button';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { PasswordEntry } from '../../hooks/usePasswordEntry';
+import type { PasswordEntry } from '../../hooks/auth/usePasswordEntry';
 import { ControlledTextField } from '../ui/ControlledTextField';
 import { ErrorText } from '../ui/ErrorText';
 

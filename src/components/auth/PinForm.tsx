@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
-import type { usePinEntry } from '../../hooks/usePinEntry';
+import { useLayout } from '../../hooks/ui/useLayout';
+import type { usePinEntry } from '../../hooks/auth/usePinEntry';
 import { spacing, typography } from '../../theme';
 import { ErrorText } from '../ui/ErrorText';
 import { Keypad } from '../ui/Keypad';

@@ -1,8 +1,8 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { ClosingNotice } from '../register/ClosingNotice';
 import { BannerLayout } from '../ui/BannerLayout';
 import { Button } from '../ui/Button';

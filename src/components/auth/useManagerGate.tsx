@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { ApprovalRequest } from '../../api/schemas/auth';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectIsManager } from '../../store/slices/authSlice';
 import { requestApproval } from '../../store/thunks/authThunks';
 import { ManagerApprovalDialog } from './ManagerApprovalDialog';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useManagerGate } from './useManagerGate';
 
 interface SettingsAccess {

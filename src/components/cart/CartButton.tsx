@@ -1,11 +1,10 @@
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount } from '../../domain/formatCount';
-import { formatInteger } from '../../domain/money';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { selectItemCount } from '../../store/selectors/cartSelectors';
+import { formatCount, formatInteger } from '../../utils/formatCount';
 import { Button } from '../ui/Button';
 
 export function CartButton(): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { cartMessagesDismissed, selectCartMessages } from '../../store/slices/cartFeedbackSlice';
 import { Notice } from '../ui/Notice';
 

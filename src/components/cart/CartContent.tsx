@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout } from '../../hooks/useLayout';
-import { useOpenOrderScreen } from '../../hooks/useOpenOrderScreen';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useOpenOrderScreen } from '../../hooks/cart/useOpenOrderScreen';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { CatalogNote } from '../catalog/CatalogNote';
 import { Footer } from '../ui/Footer';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCartHeading } from '../../hooks/useCartHeading';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useCartHeading } from '../../hooks/cart/useCartHeading';
 import { StatusBadges } from '../status/StatusBadges';
 import { Header } from '../ui/Header';
 import { ClearCartButton } from './ClearCartButton';

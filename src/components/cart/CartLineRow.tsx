@@ -1,16 +1,16 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getLineTotal, type CartLine } from '../../domain/cart';
-import { getLineWarning } from '../../domain/stock';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useMoney } from '../../hooks/useMoney';
+import { getLineTotal, type CartLine } from '../../domain/cart/cart';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useMoney } from '../../hooks/app/useMoney';
 import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
 import { selectProductById } from '../../store/slices/productsSlice';
 import { spacing } from '../../theme';
 import { QuantityStepper } from '../ui/QuantityStepper';
 import { Text } from '../ui/Text';
 import { WarningText } from '../ui/WarningText';
+import { getLineWarning } from './getLineWarning';
 import { useLineActions } from './useLineActions';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove' }];
@@ -21,7 +21,7 @@ export function CartLineRow({ line }: { line: CartLine }): ReactElement {
   const { productId, nameSnapshot, qty } = line;
   const dispatch = useAppDispatch();
   const money = useMoney();
-  const { remove, setQty } = useLineActions(line);
+  const { removeWithUndo, setQty } = useLineActions(line);
   const warning = useAppSelector(state =>
     getLineWarning(line, selectProductById(state, productId)),
   );
@@ -32,7 +32,7 @@ export function CartLineRow({ line }: { line: CartLine }): ReactElement {
       <View
         accessible
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={remove}
+        onAccessibilityAction={removeWithUndo}
         style={styles.text}
       >
         <Text weight="medium" numberOfLines={2}>

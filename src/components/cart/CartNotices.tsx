@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
-import { useLayout } from '../../hooks/useLayout';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { selectPriceChanges } from '../../store/selectors/cartSelectors';
 import {
   selectCartMessages,
-  selectMissedReceipt,
+  selectReceiptFailure,
   selectScanFailure,
 } from '../../store/slices/cartFeedbackSlice';
 import { sizes, spacing } from '../../theme';
 import { CartChangedNotice } from './CartChangedNotice';
-import { MissedReceiptNotice } from './MissedReceiptNotice';
+import { ReceiptFailureNotice } from './ReceiptFailureNotice';
 import { PriceChangeNotice } from './PriceChangeNotice';
 import { ScanFailureNotice } from './ScanFailureNotice';
 
@@ -28,9 +28,9 @@ export function CartNotices(): ReactElement | null {
   const priceChanges = useAppSelector(state =>
     isScreenFocused ? selectPriceChanges(state) : null,
   );
-  const missedReceipt = useAppSelector(selectMissedReceipt);
+  const receiptFailure = useAppSelector(selectReceiptFailure);
   const hasNotice =
-    scanFailure || missedReceipt || messages.length > 0 || Boolean(priceChanges?.length);
+    scanFailure || receiptFailure || messages.length > 0 || Boolean(priceChanges?.length);
 
   // A notice on a covered screen would still be announced, and so interrupt Payment.
   if (!isScreenFocused || !hasNotice) {
@@ -44,7 +44,7 @@ export function CartNotices(): ReactElement | null {
       contentContainerStyle={styles.content}
     >
       {scanFailure && <ScanFailureNotice failure={scanFailure} />}
-      {missedReceipt && <MissedReceiptNotice receipt={missedReceipt} />}
+      {receiptFailure && <ReceiptFailureNotice receipt={receiptFailure} />}
       <CartChangedNotice />
       {priceChanges && priceChanges.length > 0 && <PriceChangeNotice changes={priceChanges} />}
     </ScrollView>

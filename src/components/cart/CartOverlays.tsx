@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { getLineWarning } from '../../domain/stock';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { selectCartLine, selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import {
   cartDialogClosed,
@@ -12,6 +11,7 @@ import { selectCart } from '../../store/slices/cartsSlice';
 import { selectProductById } from '../../store/slices/productsSlice';
 import type { RootState } from '../../store/types';
 import { ClearCartDialog } from './ClearCartDialog';
+import { getLineWarning } from './getLineWarning';
 import { HoldDialog } from './HoldDialog';
 import { ProductChoiceDialog } from './ProductChoiceDialog';
 import { QuantityDialog } from './QuantityDialog';

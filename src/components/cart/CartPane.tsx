@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCartHeading } from '../../hooks/useCartHeading';
+import { useCartHeading } from '../../hooks/cart/useCartHeading';
 import { colors, sizes, spacing } from '../../theme';
 import { Text } from '../ui/Text';
 import { CartContent } from './CartContent';

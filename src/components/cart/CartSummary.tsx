@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { sumAmounts } from '../../domain/money';
-import { getReceivedAmount } from '../../domain/tender';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
+import { sumAmounts } from '../../domain/money/money';
+import { getReceivedAmount } from '../../domain/payment/tender';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useMoney } from '../../hooks/app/useMoney';
 import { selectCartLines, selectSettlement } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
 import { SummaryRow } from '../ui/SummaryRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { hasContent } from '../../domain/localCart';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { hasContent } from '../../domain/cart/localCart';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
 import type { RootState } from '../../store/types';

@@ -1,6 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { clearCart } from '../../store/thunks/cartThunks';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

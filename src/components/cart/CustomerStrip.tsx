@@ -1,8 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../domain/formatCount';
-import { useAttachedCustomer, type AttachedCustomer } from '../../hooks/useAttachedCustomer';
+import { formatCount } from '../../utils/formatCount';
+import {
+  useAttachedCustomer,
+  type AttachedCustomer,
+} from '../../hooks/customer/useAttachedCustomer';
 import { colors, spacing } from '../../theme';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';

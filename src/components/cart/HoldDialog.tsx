@@ -1,9 +1,9 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { MAX_LABEL_LENGTH } from '../../domain/cart';
-import { hasPayment } from '../../domain/localCart';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { MAX_LABEL_LENGTH } from '../../domain/cart/cart';
+import { hasPayment } from '../../domain/cart/localCart';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { holdCart } from '../../store/thunks/holdThunks';
 import { truncateText } from '../../utils/truncateText';

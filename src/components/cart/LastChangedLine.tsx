@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';
-import { useLayout } from '../../hooks/useLayout';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import { colors, sizes, spacing } from '../../theme';
 import { CartLineRow } from './CartLineRow';

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import type { CartLine } from '../../domain/cart';
+import type { CartLine } from '../../domain/cart/cart';
 import { colors, durationsMs } from '../../theme';
 
 /** Tints its parent, and fades in again at each change of `line`, so that a repeated scan shows. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useMoney } from '../../hooks/useMoney';
-import { useOpenOrderScreen } from '../../hooks/useOpenOrderScreen';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useMoney } from '../../hooks/app/useMoney';
+import { useOpenOrderScreen } from '../../hooks/cart/useOpenOrderScreen';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';

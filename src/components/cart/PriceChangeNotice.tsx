@@ -1,10 +1,10 @@
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describePriceChange } from '../../domain/describePriceChange';
-import { formatCount } from '../../domain/formatCount';
-import { useAppDispatch } from '../../hooks/storeHooks';
-import { useMoney } from '../../hooks/useMoney';
+import { describePriceChange } from './describePriceChange';
+import { formatCount } from '../../utils/formatCount';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useMoney } from '../../hooks/app/useMoney';
 import type { PriceChange } from '../../store/selectors/cartSelectors';
 import { acceptPriceChanges, declinePriceChanges } from '../../store/thunks/cartThunks';
 import { spacing } from '../../theme';

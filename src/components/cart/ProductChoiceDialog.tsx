@@ -1,6 +1,6 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactElement } from 'react';
-import { useAppDispatch } from '../../hooks/storeHooks';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { productChoiceClosed } from '../../store/slices/cartFeedbackSlice';
 import { addProduct } from '../../store/thunks/cartThunks';
 import { ProductRow } from '../catalog/ProductRow';

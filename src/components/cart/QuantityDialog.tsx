@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { applyAmountKey, type KeypadKey } from '../../domain/amountEntry';
-import { MAX_QTY, type CartLine } from '../../domain/cart';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { applyAmountKey, type KeypadKey } from '../../domain/money/amountEntry';
+import { MAX_QTY, type CartLine } from '../../domain/cart/cart';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { useAppDispatch } from '../../hooks/storeHooks';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { scanFailureDismissed, type ScanFailure } from '../../store/slices/cartFeedbackSlice';
 import { Notice } from '../ui/Notice';
 
@@ -19,12 +19,12 @@ export function ScanFailureNotice({ failure }: { failure: ScanFailure }): ReactE
       ? `${characters.slice(0, halfLength).join('')}…${characters.slice(-halfLength).join('')}`
       : message;
 
-  function dismiss(): void {
+  function dismissFailure(): void {
     dispatch(scanFailureDismissed());
   }
 
   function searchBarcode(): void {
-    dismiss();
+    dismissFailure();
     navigation.popTo('Sell', { searchText: barcode });
   }
 
@@ -36,6 +36,6 @@ export function ScanFailureNotice({ failure }: { failure: ScanFailure }): ReactE
       action={{ label: 'Search', onPress: searchBarcode }}
     />
   ) : (
-    <Notice tone="warning" title={title} action={{ label: 'Dismiss', onPress: dismiss }} />
+    <Notice tone="warning" title={title} action={{ label: 'Dismiss', onPress: dismissFailure }} />
   );
 }

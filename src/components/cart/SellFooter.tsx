@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';
-import { useIsSoftKeyboardOpen } from '../../hooks/useIsSoftKeyboardOpen';
-import { useLayout } from '../../hooks/useLayout';
+import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
+import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing } from '../../theme';
 import { Footer } from '../ui/Footer';
-import { ToastClearance } from '../ui/ToastClearance';
+import { ToastAnchor } from '../ui/ToastAnchor';
 import { CartActions } from './CartActions';
 import { CartButton } from './CartButton';
 import { CartNotices } from './CartNotices';
@@ -21,7 +21,7 @@ export const SellFooter = memo((): ReactElement | null => {
     return null;
   }
   return (
-    <ToastClearance style={styles.container}>
+    <ToastAnchor style={styles.container}>
       <CartNotices />
       {!isCompact && <LastChangedLine isHighlighted />}
       <Footer isFullWidth={isPhoneLandscape} style={edgeToEdgeStyle}>
@@ -32,7 +32,7 @@ export const SellFooter = memo((): ReactElement | null => {
           <PayButton style={isPhoneLandscape ? styles.inlinePay : styles.pay} />
         </View>
       </Footer>
-    </ToastClearance>
+    </ToastAnchor>
   );
 });
 

@@ -3,7 +3,7 @@ import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { shallowEqual } from 'react-redux';
-import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCartLine } from '../../store/selectors/cartSelectors';
 import { selectLastChangedProductId } from '../../store/slices/cartFeedbackSlice';
 import { colors, spacing } from '../../theme';
@@ -14,7 +14,7 @@ import { LineHighlight } from './LineHighlight';
 import { useLineActions } from './useLineActions';
 
 const ACTION_WIDTH = 92;
-/** A spring that settles without the long tail of the default, which would delay the removal. */
+/** A spring without the long tail of the default, which would delay the removal. */
 const ANIMATION_OPTIONS = { mass: 1, damping: 60, stiffness: 900, energyThreshold: 0.001 };
 
 function renderRemoveAction(): ReactElement {
@@ -48,12 +48,12 @@ export const SwipeableCartLine = memo(({ productId }: { productId: string }): Re
   const nameSnapshot = useAppSelector(
     state => selectCartLine(state, productId)?.nameSnapshot ?? '',
   );
-  const { remove } = useLineActions({ productId, nameSnapshot });
+  const { removeWithUndo } = useLineActions({ productId, nameSnapshot });
 
   function handleOpen(): void {
     // The list reuses this component for another line.
     swipeableRef.current?.reset();
-    remove();
+    removeWithUndo();
   }
 
   return (

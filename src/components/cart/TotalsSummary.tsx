@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getSignedAmount } from '../../domain/totals';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useMoney } from '../../hooks/useMoney';
+import { getSignedAmount } from '../../domain/pricing/totals';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useMoney } from '../../hooks/app/useMoney';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
 import { SummaryRow } from '../ui/SummaryRow';

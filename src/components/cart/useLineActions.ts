@@ -1,5 +1,5 @@
-import type { CartLine } from '../../domain/cart';
-import { useAppDispatch } from '../../hooks/storeHooks';
+import type { CartLine } from '../../domain/cart/cart';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { removeLine, restoreLine, setLineQty } from '../../store/thunks/cartThunks';
 import { showFailure } from '../ui/showFailure';
 import { showToast } from '../ui/showToast';
@@ -8,7 +8,7 @@ const MAX_TOAST_NAME_LENGTH = 40;
 
 interface LineActions {
   /** Removes the line and offers Undo. */
-  remove(): void;
+  removeWithUndo(): void;
   /** A `qty` of 0 removes the line. */
   setQty(qty: number): void;
 }
@@ -19,7 +19,7 @@ export function useLineActions({
 }: Pick<CartLine, 'productId' | 'nameSnapshot'>): LineActions {
   const dispatch = useAppDispatch();
 
-  function remove(): void {
+  function removeWithUndo(): void {
     const result = dispatch(removeLine(productId));
     if (!result.ok) {
       showFailure(result);
@@ -32,7 +32,8 @@ export function useLineActions({
   }
 
   return {
-    remove,
-    setQty: qty => (qty === 0 ? remove() : showFailure(dispatch(setLineQty(productId, qty)))),
+    removeWithUndo,
+    setQty: qty =>
+      qty === 0 ? removeWithUndo() : showFailure(dispatch(setLineQty(productId, qty))),
   };
 }

@@ -5,9 +5,9 @@ import {
   cashMovementSchema,
   requiresManager,
   type CashMovementType,
-} from '../../domain/cashMovement';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useLayout } from '../../hooks/useLayout';
+} from '../../domain/register/cashMovement';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { selectIsManager } from '../../store/slices/authSlice';
 import { colors, radii, spacing } from '../../theme';
 import { IconTile } from '../ui/IconTile';

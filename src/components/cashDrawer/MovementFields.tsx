@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { CashMovementType } from '../../domain/cashMovement';
-import { hasAmount, QUICK_REASONS, type CashMovementFields } from '../../domain/cashMovementForm';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
+import { hasAmount, type CashMovementType } from '../../domain/register/cashMovement';
+import { useMoney } from '../../hooks/app/useMoney';
+import type { CashMovementFields } from '../../hooks/register/cashMovementFormSchema';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing } from '../../theme';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { Card } from '../ui/Card';
@@ -14,6 +14,12 @@ import { ControlledTextField } from '../ui/ControlledTextField';
 import { ErrorText } from '../ui/ErrorText';
 import { IconTile } from '../ui/IconTile';
 import { MOVEMENT_APPEARANCES } from './movementAppearances';
+
+const QUICK_REASONS: Record<CashMovementType, readonly string[]> = {
+  cash_in: ['Change', 'From safe', 'Correction'],
+  cash_out: ['Safe drop', 'Supplier', 'Expense'],
+  drawer_open: ['Swap bills', 'Check cash', 'Correction'],
+};
 
 const PROMPTS: Record<CashMovementType, { title: string; message: string }> = {
   cash_in: { title: 'Put cash in', message: 'Enter what you add to the drawer.' },

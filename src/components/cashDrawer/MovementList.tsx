@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { CashMovement } from '../../domain/cashMovement';
+import type { CashMovement } from '../../domain/register/cashMovement';
 import { Card } from '../ui/Card';
 import { MovementRow } from './MovementRow';
 

@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CASH_MOVEMENT_LABELS, getCashDelta, type CashMovement } from '../../domain/cashMovement';
-import { hasAmount } from '../../domain/cashMovementForm';
-import { useMoney } from '../../hooks/useMoney';
+import {
+  CASH_MOVEMENT_LABELS,
+  getCashDelta,
+  hasAmount,
+  type CashMovement,
+} from '../../domain/register/cashMovement';
+import { useMoney } from '../../hooks/app/useMoney';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { IconTile } from '../ui/IconTile';

@@ -1,12 +1,15 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { CASH_MOVEMENT_LABELS, type CashMovementRequest } from '../../domain/cashMovement';
-import { hasAmount } from '../../domain/cashMovementForm';
-import { useAppDispatch } from '../../hooks/storeHooks';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useMoney } from '../../hooks/useMoney';
+import {
+  CASH_MOVEMENT_LABELS,
+  hasAmount,
+  type CashMovementRequest,
+} from '../../domain/register/cashMovement';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useAsyncAction } from '../../hooks/app/useAsyncAction';
+import { useMoney } from '../../hooks/app/useMoney';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { sendPendingMovement } from '../../store/thunks/cashMovementThunks';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
@@ -22,7 +25,7 @@ interface PendingMovementCardProps {
   isOffline: boolean;
 }
 
-/** A movement whose outcome is unknown, with the way to settle it. */
+/** A movement whose outcome is unknown, with the button that resends it. */
 export function PendingMovementCard({
   request,
   isOffline,
@@ -33,7 +36,7 @@ export function PendingMovementCard({
   useAnnouncement(title);
   const resend = useAsyncAction(async () => {
     const result = await dispatch(sendPendingMovement());
-    // A rejection settles the movement and removes this card, so its message goes in a toast.
+    // A rejection clears the movement and removes this card, so its message goes in a toast.
     showFailure(result);
     return result;
   }, reportRecordedMovement);
@@ -52,7 +55,12 @@ export function PendingMovementCard({
         <SummaryRow label="Amount" value={money.format(request.amount)} />
       )}
       <SummaryRow label="Reason" value={request.reason} />
-      <Button label="Try again" disabled={isOffline} busy={resend.isBusy} onPress={resend.run} />
+      <Button
+        label="Try again"
+        disabled={isOffline}
+        busy={resend.isBusy}
+        onPress={resend.runAction}
+      />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import type { CashMovementType } from '../../domain/cashMovement';
+import type { CashMovementType } from '../../domain/register/cashMovement';
 import type { Tone } from '../../theme';
 
 export const MOVEMENT_APPEARANCES: Record<

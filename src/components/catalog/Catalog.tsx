@@ -1,8 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, useState, type ReactElement } from 'react';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useLayout } from '../../hooks/useLayout';
-import { useProductSearch } from '../../hooks/useProductSearch';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useProductSearch } from '../../hooks/catalog/useProductSearch';
 import { selectCatalogSyncedAt } from '../../store/slices/catalogSlice';
 import { selectCatalogFailureMessage } from '../../store/slices/catalogSyncSlice';
 import { selectCategories } from '../../store/slices/productsSlice';

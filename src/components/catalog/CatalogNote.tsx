@@ -1,7 +1,7 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCatalogSyncedAt } from '../../store/slices/catalogSlice';
 import { selectCatalogFailureMessage } from '../../store/slices/catalogSyncSlice';
 import { selectConnectionValue } from '../../store/slices/connectionSlice';

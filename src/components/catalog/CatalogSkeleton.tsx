@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../domain/formatCount';
-import { useAppSelector } from '../../hooks/storeHooks';
+import { formatCount } from '../../utils/formatCount';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectReceivedProductCount } from '../../store/slices/catalogSyncSlice';
 import { radii, sizes, spacing } from '../../theme';
 import { Card } from '../ui/Card';

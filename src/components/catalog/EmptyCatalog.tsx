@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import type { ReactElement } from 'react';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import {
   selectCatalogFailureMessage,
   selectCatalogSyncStatus,

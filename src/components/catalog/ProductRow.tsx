@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useProductItem } from '../../hooks/useProductItem';
+import { useProductItem } from '../../hooks/catalog/useProductItem';
 import { spacing } from '../../theme';
 import { CountBadge } from '../ui/CountBadge';
 import { InitialsTile } from '../ui/InitialsTile';

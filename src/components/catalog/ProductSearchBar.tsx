@@ -1,11 +1,11 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
-import { extractScan, type CatalogLookup } from '../../domain/extractScan';
-import { createScanBuffer } from '../../domain/scanBuffer';
-import { useAppDispatch } from '../../hooks/storeHooks';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsSoftKeyboardOpen } from '../../hooks/useIsSoftKeyboardOpen';
+import { extractScan, type CatalogLookup } from '../../domain/scanning/extractScan';
+import { createScanBuffer } from '../../domain/scanning/scanBuffer';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { findProductsByBarcode, searchProducts } from '../../store/thunks/catalogThunks';
 import { scanBarcode } from '../../store/thunks/scanThunks';
 import { spacing } from '../../theme';

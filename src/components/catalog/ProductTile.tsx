@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
-import { useProductItem } from '../../hooks/useProductItem';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useProductItem } from '../../hooks/catalog/useProductItem';
 import { colors, radii, spacing } from '../../theme';
 import { CountBadge } from '../ui/CountBadge';
 import { InitialsTile } from '../ui/InitialsTile';

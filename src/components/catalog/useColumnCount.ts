@@ -1,5 +1,5 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { sizes } from '../../theme';
 
 const MIN_COLUMN_WIDTH = 180;

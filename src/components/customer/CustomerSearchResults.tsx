@@ -2,13 +2,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_CUSTOMER_QUERY_LENGTH } from '../../api/schemas/customers';
-import type { Customer } from '../../domain/customer';
-import { formatPhoneAndCard } from '../../domain/customerCard';
-import { formatCount } from '../../domain/formatCount';
-import { formatInteger } from '../../domain/money';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useCustomerSearch } from '../../hooks/useCustomerSearch';
-import { useLayout } from '../../hooks/useLayout';
+import type { Customer } from '../../domain/customer/customer';
+import { useCustomerSearch } from '../../hooks/customer/useCustomerSearch';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { formatCount, formatInteger } from '../../utils/formatCount';
 import { RequestErrorState } from '../status/RequestErrorState';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
@@ -18,6 +16,7 @@ import { ListRow } from '../ui/ListRow';
 import { SkeletonList } from '../ui/Skeleton';
 import { StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
+import { formatPhoneAndCard } from './formatPhoneAndCard';
 
 /** Bounds the render time of a keystroke, whatever the server returns. */
 const MAX_ROW_COUNT = 25;

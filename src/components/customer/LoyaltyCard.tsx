@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Customer } from '../../domain/customer';
-import { formatPhoneAndCard } from '../../domain/customerCard';
-import { formatCount } from '../../domain/formatCount';
-import { getRewardProgress } from '../../domain/loyalty';
-import { formatInteger } from '../../domain/money';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { AttachedCustomer } from '../../hooks/useAttachedCustomer';
+import type { Customer } from '../../domain/customer/customer';
+import { getRewardProgress } from '../../domain/customer/loyalty';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import type { AttachedCustomer } from '../../hooks/customer/useAttachedCustomer';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { selectLoyaltyRewards } from '../../store/slices/catalogSlice';
 import { colors, radii, spacing } from '../../theme';
+import { formatCount, formatInteger } from '../../utils/formatCount';
 import { BrandPattern } from '../ui/BrandPattern';
 import { Text } from '../ui/Text';
+import { formatPhoneAndCard } from './formatPhoneAndCard';
 
 function RewardProgressBar({ customer }: { customer: Customer }): ReactElement | null {
   const rewards = useAppSelector(selectLoyaltyRewards);

@@ -1,7 +1,7 @@
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
-import { formatCount } from '../../domain/formatCount';
-import { useAttachedCustomer } from '../../hooks/useAttachedCustomer';
+import { formatCount } from '../../utils/formatCount';
+import { useAttachedCustomer } from '../../hooks/customer/useAttachedCustomer';
 import { truncateText } from '../../utils/truncateText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';

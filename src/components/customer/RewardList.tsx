@@ -1,9 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useGetCustomerQuery } from '../../api/customersApi';
-import { sortRewards } from '../../domain/loyalty';
-import { useAppSelector } from '../../hooks/storeHooks';
-import type { AttachedCustomer } from '../../hooks/useAttachedCustomer';
+import { sortRewards } from '../../domain/customer/loyalty';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import type { AttachedCustomer } from '../../hooks/customer/useAttachedCustomer';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectLoyaltyRewards } from '../../store/slices/catalogSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';

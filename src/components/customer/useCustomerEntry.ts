@@ -1,10 +1,10 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
-import type { Customer } from '../../domain/customer';
-import { findTrailingNumber } from '../../domain/extractScan';
-import { useAppDispatch } from '../../hooks/storeHooks';
-import { useCardLookup } from '../../hooks/useCardLookup';
-import { useHardwareScan } from '../../hooks/useHardwareScan';
+import type { Customer } from '../../domain/customer/customer';
+import { findTrailingNumber } from '../../domain/scanning/extractScan';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useCardLookup } from '../../hooks/customer/useCardLookup';
+import { useHardwareScan } from '../../hooks/scanning/useHardwareScan';
 import { attachCustomer } from '../../store/thunks/loyaltyThunks';
 import { signalScan } from '../../store/thunks/scanThunks';
 import type { Result } from '../../utils/result';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useMoney } from '../../hooks/app/useMoney';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
 import { CartSummary } from '../cart/CartSummary';

@@ -1,12 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import type { PricingRule } from '../../domain/pricingRule';
-import { describeRule } from '../../domain/ruleDescription';
-import { getSignedAmount } from '../../domain/totals';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useMoney } from '../../hooks/useMoney';
+import type { PricingRule } from '../../domain/pricing/pricingRule';
+import { describeRule } from './describeRule';
+import { getSignedAmount } from '../../domain/pricing/totals';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAsyncAction } from '../../hooks/app/useAsyncAction';
+import { useMoney } from '../../hooks/app/useMoney';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
 import { selectIsManager } from '../../store/slices/authSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
@@ -57,7 +57,7 @@ export function RuleRow({ rule }: { rule: PricingRule }): ReactElement {
     } else if (needsApproval && !isManager) {
       setIsPinDialogOpen(true);
     } else {
-      application.run();
+      application.runAction();
     }
   }
 

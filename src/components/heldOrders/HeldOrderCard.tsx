@@ -5,18 +5,18 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { summarizeHeldCart } from '../../domain/heldCartSummary';
-import { formatInteger } from '../../domain/money';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useMoney } from '../../hooks/useMoney';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useMoney } from '../../hooks/app/useMoney';
 import type { HeldOrder } from '../../store/selectors/heldOrderSelectors';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { colors, sizes, spacing } from '../../theme';
+import { formatInteger } from '../../utils/formatCount';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { summarizeHeldCart } from './heldCartSummary';
 
 type Badge = ComponentProps<typeof StatusBadge>;
 

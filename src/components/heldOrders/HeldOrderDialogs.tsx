@@ -1,11 +1,11 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { countItems, type HeldCart } from '../../domain/cart';
-import { formatCount } from '../../domain/formatCount';
-import { quoteHeldCartTitle } from '../../domain/heldCartSummary';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useMoney } from '../../hooks/useMoney';
+import { countItems, type HeldCart } from '../../domain/cart/cart';
+import { formatCount } from '../../utils/formatCount';
+import { quoteHeldCartTitle } from './heldCartSummary';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useMoney } from '../../hooks/app/useMoney';
 import { selectItemCount } from '../../store/selectors/cartSelectors';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 

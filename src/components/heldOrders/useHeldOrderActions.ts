@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import type { HeldCart } from '../../domain/cart';
-import { quoteHeldCartTitle } from '../../domain/heldCartSummary';
-import { hasContent } from '../../domain/localCart';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { HeldCart } from '../../domain/cart/cart';
+import { quoteHeldCartTitle } from './heldCartSummary';
+import { hasContent } from '../../domain/cart/localCart';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import type { HeldOrder } from '../../store/selectors/heldOrderSelectors';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { deleteHeldOrder, recallHeldOrder } from '../../store/thunks/holdThunks';
@@ -38,7 +38,7 @@ export function useHeldOrderActions(): HeldOrderActions {
   const hasCurrentCart = useAppSelector(state => hasContent(selectCart(state)));
   const [request, setRequest] = useState<HeldOrderRequest | null>(null);
 
-  const { run, isBusy } = useAsyncAction(async ({ type, cart }: HeldOrderRequest) => {
+  const { runAction, isBusy } = useAsyncAction(async ({ type, cart }: HeldOrderRequest) => {
     const { createThunk, pastTense } = OPERATIONS[type];
     setRequest({ type, cart });
     const result = await dispatch(createThunk(cart));
@@ -56,9 +56,9 @@ export function useHeldOrderActions(): HeldOrderActions {
     requestRecall: ({ cart }) =>
       hasCurrentCart
         ? setRequest({ type: 'hold_and_recall', cart })
-        : run({ type: 'recall', cart }),
+        : runAction({ type: 'recall', cart }),
     requestDeletion: ({ cart }) => setRequest({ type: 'delete', cart }),
-    confirmRequest: () => request && run(request),
+    confirmRequest: () => request && runAction(request),
     cancelRequest: () => setRequest(null),
   };
 }

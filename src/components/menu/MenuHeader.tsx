@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectStoreName } from '../../store/selectors/storeSelectors';
 import { selectCashier } from '../../store/slices/authSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';

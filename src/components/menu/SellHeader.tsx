@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useLayout } from '../../hooks/useLayout';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { selectStoreName } from '../../store/selectors/storeSelectors';
 import { selectCashier } from '../../store/slices/authSlice';
 import { ConnectionBadge } from '../status/ConnectionBadge';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLayout } from '../../hooks/useLayout';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { selectCartMessages } from '../../store/slices/cartFeedbackSlice';
 import { sizes, spacing } from '../../theme';
 import { CartNotices } from '../cart/CartNotices';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { AddressFieldValues } from '../../domain/setupForms';
+import type { AddressFieldValues } from '../../hooks/setup/setupFormSchemas';
 import { spacing } from '../../theme';
 import { ErrorText } from '../ui/ErrorText';
 import { TextField } from '../ui/TextField';

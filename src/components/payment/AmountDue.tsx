@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
-import type { Payment } from '../../hooks/usePayment';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useMoney } from '../../hooks/app/useMoney';
+import type { Payment } from '../../hooks/payment/usePayment';
 import { spacing } from '../../theme';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
-import type { Payment } from '../../hooks/usePayment';
+import { useLayout } from '../../hooks/ui/useLayout';
+import type { Payment } from '../../hooks/payment/usePayment';
 import { spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { LinkButton } from '../ui/LinkButton';

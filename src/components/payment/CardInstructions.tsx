@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Cents } from '../../domain/money';
-import { useMoney } from '../../hooks/useMoney';
+import type { Cents } from '../../domain/money/money';
+import { useMoney } from '../../hooks/app/useMoney';
 import { EmptyState } from '../ui/EmptyState';
 import { TENDER_METHODS } from './tenderMethods';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findTrailingCode } from '../../domain/extractScan';
-import { MAX_REFERENCE_LENGTH } from '../../domain/tender';
-import { useAppDispatch } from '../../hooks/storeHooks';
-import { useInputFocus } from '../../hooks/useInputFocus';
-import type { Payment } from '../../hooks/usePayment';
+import { findTrailingCode } from '../../domain/scanning/extractScan';
+import { MAX_REFERENCE_LENGTH } from '../../domain/payment/tender';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useInputFocus } from '../../hooks/ui/useInputFocus';
+import type { Payment } from '../../hooks/payment/usePayment';
 import { findProductsByBarcode } from '../../store/thunks/catalogThunks';
 import { signalScan } from '../../store/thunks/scanThunks';
 import { colors, radii, sizes, spacing, typography } from '../../theme';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { colors, sizes } from '../../theme';
 import { Screen } from '../ui/Screen';
 

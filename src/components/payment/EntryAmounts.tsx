@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getEntryAmount, type TenderEntry } from '../../domain/tenderEntry';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
-import type { Payment } from '../../hooks/usePayment';
+import { getEntryAmount, type TenderEntry } from '../../domain/payment/tenderEntry';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useMoney } from '../../hooks/app/useMoney';
+import type { Payment } from '../../hooks/payment/usePayment';
 import { spacing, type ColorName } from '../../theme';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { Card } from '../ui/Card';

@@ -1,9 +1,9 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getLineTotal, type CartLine } from '../../domain/cart';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useMoney } from '../../hooks/useMoney';
+import { getLineTotal, type CartLine } from '../../domain/cart/cart';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useMoney } from '../../hooks/app/useMoney';
 import { selectCartLines, selectCartTotals } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
 import { CustomerStrip } from '../cart/CustomerStrip';

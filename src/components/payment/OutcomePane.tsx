@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useEdgeToEdgeStyle } from '../../hooks/useEdgeToEdgeStyle';
-import { useLayout } from '../../hooks/useLayout';
+import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing } from '../../theme';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Footer } from '../ui/Footer';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
-import type { Payment } from '../../hooks/usePayment';
-import { usePressGuard } from '../../hooks/usePressGuard';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useMoney } from '../../hooks/app/useMoney';
+import type { Payment } from '../../hooks/payment/usePayment';
+import { usePressGuard } from '../../hooks/ui/usePressGuard';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { Button } from '../ui/Button';
 import { showFailure } from '../ui/showFailure';

@@ -1,9 +1,9 @@
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
-import type { Payment } from '../../hooks/usePayment';
-import type { RewardOffer } from '../../hooks/useRewardOffer';
+import { useLayout } from '../../hooks/ui/useLayout';
+import type { Payment } from '../../hooks/payment/usePayment';
+import type { RewardOffer } from '../../hooks/customer/useRewardOffer';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { PaymentButton } from './PaymentButton';

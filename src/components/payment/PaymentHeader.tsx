@@ -1,10 +1,10 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLayout } from '../../hooks/useLayout';
-import type { Payment } from '../../hooks/usePayment';
-import type { RewardOffer } from '../../hooks/useRewardOffer';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useLayout } from '../../hooks/ui/useLayout';
+import type { Payment } from '../../hooks/payment/usePayment';
+import type { RewardOffer } from '../../hooks/customer/useRewardOffer';
 import { sizes } from '../../theme';
 import { StatusBadges } from '../status/StatusBadges';
 import { Header } from '../ui/Header';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { dismissRejection } from '../../store/thunks/tenderThunks';
 import { CartChangedNotice } from '../cart/CartChangedNotice';

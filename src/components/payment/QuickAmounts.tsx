@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { Cents } from '../../domain/money';
-import { getQuickCashAmounts } from '../../domain/quickCashAmounts';
-import { useMoney } from '../../hooks/useMoney';
-import type { Payment } from '../../hooks/usePayment';
+import type { Cents } from '../../domain/money/money';
+import { getQuickCashAmounts } from '../../domain/payment/quickCashAmounts';
+import { useMoney } from '../../hooks/app/useMoney';
+import type { Payment } from '../../hooks/payment/usePayment';
 import { ChoiceButtons } from '../ui/ChoiceButtons';
 
 export function QuickAmounts({ payment }: { payment: Payment }): ReactElement {

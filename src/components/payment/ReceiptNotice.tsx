@@ -8,11 +8,11 @@ import { Notice } from '../ui/Notice';
 interface ReceiptNoticeProps {
   status: ReceiptStatus;
   /** Whether the sale took cash and its drawer pulse never went out. */
-  isDrawerClosed: boolean;
+  isDrawerPulseUnsent: boolean;
 }
 
-export function ReceiptNotice({ status, isDrawerClosed }: ReceiptNoticeProps): ReactElement {
-  const drawerText = isDrawerClosed ? ' The cash drawer did not open.' : '';
+export function ReceiptNotice({ status, isDrawerPulseUnsent }: ReceiptNoticeProps): ReactElement {
+  const drawerText = isDrawerPulseUnsent ? ' The cash drawer did not open.' : '';
 
   switch (status) {
     case 'printing':
@@ -20,7 +20,7 @@ export function ReceiptNotice({ status, isDrawerClosed }: ReceiptNoticeProps): R
     case 'printed':
       return (
         <Notice
-          tone={isDrawerClosed ? 'warning' : 'success'}
+          tone={isDrawerPulseUnsent ? 'warning' : 'success'}
           icon={PrinterCheck}
           title="Receipt printed"
           message={drawerText.trim()}

@@ -1,7 +1,7 @@
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { RewardOffer } from '../../hooks/useRewardOffer';
+import type { RewardOffer } from '../../hooks/customer/useRewardOffer';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Sale } from '../../domain/sale';
-import { useSaleReceipt } from '../../hooks/useSaleReceipt';
+import type { Sale } from '../../domain/sale/sale';
+import { useSaleReceipt } from '../../hooks/sales/useSaleReceipt';
 import { colors } from '../../theme';
 import { ReceiptView } from '../receipt/ReceiptView';
 

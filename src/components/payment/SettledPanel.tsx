@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { sumReceived, type Settlement } from '../../domain/tender';
-import { useMoney } from '../../hooks/useMoney';
+import { sumReceived, type Settlement } from '../../domain/payment/tender';
+import { useMoney } from '../../hooks/app/useMoney';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 

@@ -1,6 +1,6 @@
 import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
-import type { Payment } from '../../hooks/usePayment';
+import type { Payment } from '../../hooks/payment/usePayment';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { CardChargePanel } from './CardChargePanel';
 import { CardReferenceField } from './CardReferenceField';

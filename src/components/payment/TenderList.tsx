@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { Fragment, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { getReceivedAmount, type Tender } from '../../domain/tender';
-import { useAppDispatch } from '../../hooks/storeHooks';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
-import type { Payment } from '../../hooks/usePayment';
+import { getReceivedAmount, type Tender } from '../../domain/payment/tender';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useMoney } from '../../hooks/app/useMoney';
+import type { Payment } from '../../hooks/payment/usePayment';
 import { removeTender } from '../../store/thunks/tenderThunks';
 import { sizes, spacing } from '../../theme';
 import { Card } from '../ui/Card';

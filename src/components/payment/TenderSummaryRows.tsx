@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { sumReceived, type Tender } from '../../domain/tender';
-import { useMoney } from '../../hooks/useMoney';
+import { sumReceived, type Tender } from '../../domain/payment/tender';
+import { useMoney } from '../../hooks/app/useMoney';
 import { SummaryRow } from '../ui/SummaryRow';
 
 /** One row for each card charge, and one for all the cash. */

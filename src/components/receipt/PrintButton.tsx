@@ -1,6 +1,6 @@
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import type { PrintOutcome } from '../../store/slices/printerSlice';
 import { createFailure, SUCCESS } from '../../utils/result';
 import { PRINT_FAILURE_TEXT } from '../status/printFailureText';
@@ -36,7 +36,7 @@ export function PrintButton({ label, subject, onPrint }: PrintButtonProps): Reac
           message={job.failure.message}
         />
       )}
-      <Button label={label} icon={Printer} busy={job.isBusy} onPress={job.run} />
+      <Button label={label} icon={Printer} busy={job.isBusy} onPress={job.runAction} />
     </>
   );
 }

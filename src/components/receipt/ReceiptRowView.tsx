@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import type { ReceiptRow } from '../../domain/receipt';
+import type { ReceiptRow } from '../../domain/receipt/receipt';
 import { colors, spacing } from '../../theme';
 import { Text } from '../ui/Text';
 import { ReceiptBarcode } from './ReceiptBarcode';

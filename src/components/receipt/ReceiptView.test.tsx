@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderComponent } from '../../../tests/support/renderComponent';
-import type { ReceiptRow } from '../../domain/receipt';
-import { buildValueRow } from '../../domain/receiptRows';
+import type { ReceiptRow } from '../../domain/receipt/receipt';
+import { buildValueRow } from '../../domain/receipt/receiptRows';
 import { ReceiptView } from './ReceiptView';
 
 jest.useFakeTimers();

@@ -1,7 +1,7 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Receipt, ReceiptRow } from '../../domain/receipt';
+import type { Receipt, ReceiptRow } from '../../domain/receipt/receipt';
 import { spacing } from '../../theme';
 import { VirtualList } from '../ui/VirtualList';
 import { ReceiptBottomEdge, ReceiptPaper, ReceiptTopEdge } from './ReceiptPaper';

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../hooks/storeHooks';
-import type { CashCountForm } from '../../hooks/useCashCountForm';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import type { CashCountForm } from '../../hooks/register/useCashCountForm';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useMoney } from '../../hooks/app/useMoney';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { spacing } from '../../theme';
 import { AmountDisplay } from '../ui/AmountDisplay';

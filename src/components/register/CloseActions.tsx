@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import type { Cents } from '../../domain/money';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useLayout } from '../../hooks/useLayout';
-import { usePressGuard } from '../../hooks/usePressGuard';
+import type { Cents } from '../../domain/money/money';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAsyncAction } from '../../hooks/app/useAsyncAction';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { usePressGuard } from '../../hooks/ui/usePressGuard';
 import { selectHasFeature } from '../../store/slices/catalogSlice';
 import { closingFinished } from '../../store/slices/closingSlice';
 import { printClosingReport } from '../../store/thunks/printThunks';
@@ -24,7 +24,7 @@ export function CloseActions({ countedCash, onCountAgain }: CloseActionsProps): 
   const hasShiftReport = useAppSelector(state => selectHasFeature(state, 'shift_report'));
   const closing = useAsyncAction(() => dispatch(closeRegister(countedCash)), handleClosed);
   // Close register appears where Continue was, so a double tap must not reach it.
-  const handleClosePress = usePressGuard(closing.run);
+  const handleClosePress = usePressGuard(closing.runAction);
 
   function handleClosed({ report }: ClosedRegister): void {
     dispatch(closingFinished(hasShiftReport && report === null ? 'report_missing' : 'closed'));

@@ -3,8 +3,8 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import type { CloseBlocker } from '../../store/selectors/registerSelectors';
 import { EmptyState } from '../ui/EmptyState';
 

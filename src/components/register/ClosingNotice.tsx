@@ -1,9 +1,9 @@
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ShiftReport } from '../../domain/shiftReport';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { ShiftReport } from '../../domain/register/shiftReport';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import {
   selectClosingResult,
   selectUnprintedReport,
@@ -62,7 +62,7 @@ export function ClosingNotice(): ReactElement | null {
           label={printing.isBusy ? 'Printing…' : 'Print again'}
           weight="semibold"
           disabled={printing.isBusy}
-          onPress={() => printing.run(unprinted.report)}
+          onPress={() => printing.runAction(unprinted.report)}
         />
       </View>
     </Notice>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatInteger } from '../../domain/money';
-import type { CashCountForm } from '../../hooks/useCashCountForm';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
+import { useMoney } from '../../hooks/app/useMoney';
+import type { CashCountForm } from '../../hooks/register/useCashCountForm';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { colors, radii, spacing } from '../../theme';
+import { formatInteger } from '../../utils/formatCount';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

@@ -1,7 +1,7 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
-import { formatCount } from '../../domain/formatCount';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { formatCount } from '../../utils/formatCount';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectItemCount } from '../../store/selectors/cartSelectors';
 import { holdCart } from '../../store/thunks/holdThunks';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGetSaleQuery } from '../../api/salesApi';
-import type { Sale } from '../../domain/sale';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
-import { useSaleReceipt } from '../../hooks/useSaleReceipt';
+import type { Sale } from '../../domain/sale/sale';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useMoney } from '../../hooks/app/useMoney';
+import { useSaleReceipt } from '../../hooks/sales/useSaleReceipt';
 import { selectIsSaleUnprinted } from '../../store/slices/cartsSlice';
 import { printSale } from '../../store/thunks/printThunks';
 import { colors, spacing } from '../../theme';

@@ -1,6 +1,6 @@
-import { useAppDispatch } from '../../hooks/storeHooks';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useHardwareScan } from '../../hooks/useHardwareScan';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useHardwareScan } from '../../hooks/scanning/useHardwareScan';
 import { findSaleByNumber, PARTIAL_NUMBER_CODE } from '../../store/thunks/saleLookupThunks';
 import { signalScan } from '../../store/thunks/scanThunks';
 import { showFailure } from '../ui/showFailure';

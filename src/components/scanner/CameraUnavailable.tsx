@@ -1,7 +1,7 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement } from 'react';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { CameraControls } from '../../hooks/useCamera';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import type { CameraControls } from '../../hooks/scanning/useCamera';
 import { CartNotices } from '../cart/CartNotices';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
@@ -38,7 +38,7 @@ export function CameraUnavailable({
   const actions = {
     denied: { label: 'Open settings', onPress: camera.openSettings },
     no_camera: { label: 'Search instead', onPress: onClose },
-    failed: { label: 'Try again', onPress: camera.start },
+    failed: { label: 'Try again', onPress: camera.startCamera },
   };
   return (
     <Screen layout="full" header={<Header title="Scan items" onBack={onClose} />}>

@@ -7,13 +7,13 @@ import {
   type ReactElement,
 } from 'react';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
-import { createScanBuffer } from '../../domain/scanBuffer';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
+import { createScanBuffer } from '../../domain/scanning/scanBuffer';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import {
   HardwareScannerContext,
   type HardwareScanner,
   type ScanHandler,
-} from '../../hooks/useHardwareScan';
+} from '../../hooks/scanning/useHardwareScan';
 import { selectIsForeground } from '../../store/slices/appSlice';
 import { signalScan } from '../../store/thunks/scanThunks';
 import { KEEP_FOCUS_ON_SUBMIT } from './keepFocusOnSubmit';

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useCartHeading } from '../../hooks/useCartHeading';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useCartHeading } from '../../hooks/cart/useCartHeading';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useMoney } from '../../hooks/app/useMoney';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
 import { colors, spacing } from '../../theme';
 import { LastChangedLine } from '../cart/LastChangedLine';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
-import { ToastClearance } from '../ui/ToastClearance';
+import { ToastAnchor } from '../ui/ToastAnchor';
 
 /** The last added line and Done. They share one row on a phone in landscape. */
 export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement {
@@ -22,7 +22,7 @@ export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement 
   const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
-    <ToastClearance style={[styles.footer, isPhoneLandscape && styles.row, sidePadding]}>
+    <ToastAnchor style={[styles.footer, isPhoneLandscape && styles.row, sidePadding]}>
       <View style={isPhoneLandscape && [styles.lineColumn, { paddingBottom: insets.bottom }]}>
         <LastChangedLine />
       </View>
@@ -33,7 +33,7 @@ export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement 
           onPress={onDone}
         />
       </Footer>
-    </ToastClearance>
+    </ToastAnchor>
   );
 }
 

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../adapters/AdaptersContext';
-import type { CameraControls } from '../../hooks/useCamera';
+import type { CameraControls } from '../../hooks/scanning/useCamera';
 import { colors, sizes, spacing } from '../../theme';
 import { CartNotices } from '../cart/CartNotices';
 import { IconButton } from '../ui/IconButton';

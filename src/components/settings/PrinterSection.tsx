@@ -2,10 +2,10 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import type { PrinterConfig } from '../../domain/printerConfig';
-import { useAppDispatch, useAppSelector } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import type { PrinterForm } from '../../hooks/usePrinterForm';
+import type { PrinterConfig } from '../../domain/setup/printerConfig';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAsyncAction } from '../../hooks/app/useAsyncAction';
+import type { PrinterForm } from '../../hooks/setup/usePrinterForm';
 import { selectPrinterState } from '../../store/selectors/printerSelectors';
 import { printTestPage } from '../../store/thunks/printThunks';
 import { spacing } from '../../theme';
@@ -95,7 +95,7 @@ export function PrinterSection({ form }: { form: PrinterForm }): ReactElement {
           icon={Printer}
           label="Test print"
           busy={testPrint.isBusy}
-          onPress={form.handleSubmit(printerConfig => testPrint.run(printerConfig))}
+          onPress={form.handleSubmit(printerConfig => testPrint.runAction(printerConfig))}
         />
       </Card>
     </>

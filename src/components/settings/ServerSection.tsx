@@ -1,8 +1,8 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount } from '../../domain/formatCount';
-import { useAppSelector } from '../../hooks/storeHooks';
+import { formatCount } from '../../utils/formatCount';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectStoreName } from '../../store/selectors/storeSelectors';
 import { selectCatalogSyncedAt } from '../../store/slices/catalogSlice';
 import {

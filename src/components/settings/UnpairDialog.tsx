@@ -1,9 +1,9 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
-import { useAppDispatch } from '../../hooks/storeHooks';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import { unpairDevice } from '../../store/thunks/pairingThunks';
-import { DataAtRiskList } from '../pairing/DataAtRiskList';
+import { UnsyncedDataList } from '../pairing/UnsyncedDataList';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { showFailure } from '../ui/showFailure';
 
@@ -24,10 +24,10 @@ export function UnpairDialog({ onCancel }: { onCancel: () => void }): ReactEleme
       message="Its catalog and printer settings are removed. Selling again takes a new pairing code."
       confirmLabel="Unpair"
       busy={unpairing.isBusy}
-      onConfirm={unpairing.run}
+      onConfirm={unpairing.runAction}
       onCancel={onCancel}
     >
-      <DataAtRiskList />
+      <UnsyncedDataList />
     </ConfirmDialog>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../domain/formatCount';
-import type { ShiftReport } from '../../domain/shiftReport';
-import { useMoney } from '../../hooks/useMoney';
+import { formatCount } from '../../utils/formatCount';
+import type { ShiftReport } from '../../domain/register/shiftReport';
+import { useMoney } from '../../hooks/app/useMoney';
 import { radii, spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { AmountDisplay } from '../ui/AmountDisplay';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatRate } from '../../domain/money';
-import type { ShiftReport } from '../../domain/shiftReport';
-import { getCashSales } from '../../domain/shiftReportReceipt';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useLayout } from '../../hooks/useLayout';
-import { useMoney } from '../../hooks/useMoney';
+import { formatRate } from '../../domain/money/money';
+import type { ShiftReport } from '../../domain/register/shiftReport';
+import { getCashSales } from '../../domain/receipt/shiftReportReceipt';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { useMoney } from '../../hooks/app/useMoney';
 import { selectHasFeature } from '../../store/slices/catalogSlice';
 import { radii } from '../../theme';
 import { MovementList } from '../cashDrawer/MovementList';

@@ -1,5 +1,5 @@
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { selectConnectionValue } from '../../store/slices/connectionSlice';
 import { CONNECTION_APPEARANCES } from './ConnectionBadge';
 

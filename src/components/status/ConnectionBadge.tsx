@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectConnectionValue, type ConnectionState } from '../../store/slices/connectionSlice';
 import type { Tone } from '../../theme';
 import { StatusBadge } from '../ui/StatusBadge';

@@ -1,7 +1,7 @@
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useLayout } from '../../hooks/useLayout';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { selectPrinterState, type PrinterState } from '../../store/selectors/printerSelectors';
 import type { Tone } from '../../theme';
 import { StatusBadge } from '../ui/StatusBadge';

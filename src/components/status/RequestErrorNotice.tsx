@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import { toApiError } from '../../api/apiError';
-import { useAppSelector } from '../../hooks/storeHooks';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { Notice } from '../ui/Notice';
 import type { RequestErrorState } from './RequestErrorState';

@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { toApiError, type ApiError } from '../../api/apiError';
-import { useAppSelector } from '../../hooks/storeHooks';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { EmptyState } from '../ui/EmptyState';
 

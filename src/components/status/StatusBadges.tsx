@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { ConnectionBadge } from './ConnectionBadge';
 import { PrinterBadge } from './PrinterBadge';
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { ButtonRow } from './ButtonRow';
 
 interface ActionPairProps {

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing, type Tone } from '../../theme';
 import { Button } from './Button';
 import { CenteredHeading } from './CenteredHeading';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { Text } from './Text';
 
 interface ErrorTextProps {

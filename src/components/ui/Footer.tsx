@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { useLayout } from '../../hooks/useLayout';
+import { useBottomInset } from '../../hooks/ui/useBottomInset';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { colors, sizes, spacing } from '../../theme';
-import { ToastClearance } from './ToastClearance';
+import { ToastAnchor } from './ToastAnchor';
 
 interface FooterProps {
   /** `bar` is white with a top border. `plain` shows the background behind it. */
@@ -23,9 +23,9 @@ export function Footer({
   const paddingBottom = useBottomInset();
   const paddingTop = useLayout().isPhoneLandscape ? spacing.sm : spacing.md;
   return (
-    <ToastClearance style={[variant === 'bar' && styles.bar, { paddingTop, paddingBottom }, style]}>
+    <ToastAnchor style={[variant === 'bar' && styles.bar, { paddingTop, paddingBottom }, style]}>
       <View style={[styles.content, !isFullWidth && styles.centered]}>{children}</View>
-    </ToastClearance>
+    </ToastAnchor>
   );
 }
 

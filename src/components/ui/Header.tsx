@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { colors, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

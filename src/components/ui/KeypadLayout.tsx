@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { KeypadKey } from '../../domain/amountEntry';
-import { useBottomInset } from '../../hooks/useBottomInset';
-import { useLayout } from '../../hooks/useLayout';
+import type { KeypadKey } from '../../domain/money/amountEntry';
+import { useBottomInset } from '../../hooks/ui/useBottomInset';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing } from '../../theme';
 import { Footer } from './Footer';
 import { Keypad } from './Keypad';

@@ -1,23 +1,23 @@
 import { useId, useLayoutEffect, type ReactElement } from 'react';
-import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
-import { useOverlayRegistry } from './overlayContexts';
+import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
+import { useOverlayHost } from './overlayContexts';
 
 /** Has OverlayProvider draw `children` over the app while mounted on the focused screen. */
 export function Overlay({ children }: { children: ReactElement }): null {
   const id = useId();
-  const { registerDialog } = useOverlayRegistry();
+  const { setDialog } = useOverlayHost();
   const isScreenFocused = useIsScreenFocused();
 
   // Updating an entry keeps its position among the open dialogs, so only closing removes it.
   useLayoutEffect(
-    () => (isScreenFocused ? registerDialog(id, null) : undefined),
-    [id, isScreenFocused, registerDialog],
+    () => (isScreenFocused ? setDialog(id, null) : undefined),
+    [id, isScreenFocused, setDialog],
   );
   useLayoutEffect(() => {
     if (isScreenFocused) {
-      registerDialog(id, children);
+      setDialog(id, children);
     }
-  }, [children, id, isScreenFocused, registerDialog]);
+  }, [children, id, isScreenFocused, setDialog]);
 
   return null;
 }

@@ -1,7 +1,7 @@
 import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRegistry } from '../../hooks/useRegistry';
-import { IsDialogOpenContext, OverlayRegistryContext } from './overlayContexts';
+import { useKeyedEntries } from '../../hooks/ui/useKeyedEntries';
+import { IsDialogOpenContext, OverlayHostContext } from './overlayContexts';
 import { ToastHost } from './ToastHost';
 
 /**
@@ -9,16 +9,13 @@ import { ToastHost } from './ToastHost';
  * separate window, which takes the scanner's focus and covers toasts.
  */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
-  const [dialogs, registerDialog] = useRegistry<ReactNode>();
-  const [footerHeights, registerFooterHeight] = useRegistry<number>();
-  const registry = useMemo(
-    () => ({ registerDialog, registerFooterHeight }),
-    [registerDialog, registerFooterHeight],
-  );
+  const [dialogs, setDialog] = useKeyedEntries<ReactNode>();
+  const [footerHeights, setFooterHeight] = useKeyedEntries<number>();
+  const overlayHost = useMemo(() => ({ setDialog, setFooterHeight }), [setDialog, setFooterHeight]);
   const isDialogOpen = dialogs.size > 0;
 
   return (
-    <OverlayRegistryContext value={registry}>
+    <OverlayHostContext value={overlayHost}>
       <IsDialogOpenContext value={isDialogOpen}>
         <View style={styles.fill}>
           <View collapsable={false} aria-hidden={isDialogOpen} style={styles.fill}>
@@ -37,7 +34,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
           <ToastHost footerHeight={Math.max(0, ...footerHeights.values())} />
         </View>
       </IsDialogOpenContext>
-    </OverlayRegistryContext>
+    </OverlayHostContext>
   );
 }
 

@@ -6,7 +6,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { formatCount } from '../../domain/formatCount';
+import { formatCount } from '../../utils/formatCount';
 import { colors, durationsMs, radii, spacing } from '../../theme';
 
 const MIN_DOT_COUNT = 4;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useLayout } from '../../hooks/useLayout';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { sizes, spacing } from '../../theme';
 
 /** Keeps a focused field clear of a footer that sits on the keyboard. */

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useInputFocus } from '../../hooks/useInputFocus';
+import { useInputFocus } from '../../hooks/ui/useInputFocus';
 import { colors, radii, sizes, spacing, typography } from '../../theme';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { Icon } from './Icon';

@@ -2,7 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useInputFocus } from '../../hooks/useInputFocus';
+import { useInputFocus } from '../../hooks/ui/useInputFocus';
 import { colors, radii, sizes, spacing, typography } from '../../theme';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { ErrorText } from './ErrorText';

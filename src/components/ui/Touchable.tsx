@@ -9,8 +9,8 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import { HardwareScannerContext } from '../../hooks/useHardwareScan';
-import { useStrayTapFilter } from '../../hooks/useStrayTapFilter';
+import { HardwareScannerContext } from '../../hooks/scanning/useHardwareScan';
+import { useDoubleTapFilter } from '../../hooks/ui/useDoubleTapFilter';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
@@ -36,12 +36,12 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const viewRef = useRef<View>(null);
   const scanner = useContext(HardwareScannerContext);
-  const isStrayTap = useStrayTapFilter();
+  const isSecondTap = useDoubleTapFilter();
 
   function handlePress(event?: GestureResponderEvent): void {
     viewRef.current?.blur();
     scanner?.restoreFocus();
-    if (!isStrayTap(event)) {
+    if (!isSecondTap(event)) {
       onPress();
     }
   }

@@ -10,7 +10,7 @@ import {
   type RefObject,
 } from 'react';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
-import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
+import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
 
 /** FlashList's default would keep a row that is inserted at the top out of view. */
 const SCROLL_ANCHORING = { disabled: true };

@@ -1,21 +1,21 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import type { Register } from '../../hooks/useRegistry';
+import type { SetEntry } from '../../hooks/ui/useKeyedEntries';
 
-interface OverlayRegistry {
-  registerDialog: Register<ReactNode>;
-  registerFooterHeight: Register<number>;
+interface OverlayHost {
+  setDialog: SetEntry<ReactNode>;
+  setFooterHeight: SetEntry<number>;
 }
 
-export const OverlayRegistryContext = createContext<OverlayRegistry | null>(null);
+export const OverlayHostContext = createContext<OverlayHost | null>(null);
 
 export const IsDialogOpenContext = createContext(false);
 
-export function useOverlayRegistry(): OverlayRegistry {
-  const registry = useContext(OverlayRegistryContext);
-  if (registry === null) {
-    throw new Error('useOverlayRegistry must be called inside an OverlayProvider');
+export function useOverlayHost(): OverlayHost {
+  const overlayHost = useContext(OverlayHostContext);
+  if (overlayHost === null) {
+    throw new Error('useOverlayHost must be called inside an OverlayProvider');
   }
-  return registry;
+  return overlayHost;
 }
 
 export function useIsDialogOpen(): boolean {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildProduct } from '../../../tests/support/builders';
-import type { Product } from '../product';
+import type { Product } from '../catalog/product';
 import { SearchIndex } from './SearchIndex';
 
 function buildIndex(products: Partial<Product>[]): SearchIndex {

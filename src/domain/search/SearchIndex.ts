@@ -1,4 +1,4 @@
-import type { Product } from '../product';
+import type { Product } from '../catalog/product';
 import { CodeIndex } from './CodeIndex';
 import { SortedList } from './SortedList';
 import { tokenize } from './tokenize';
@@ -125,7 +125,7 @@ export class SearchIndex {
     ];
     return terms.every(term => SHORT_LATIN_TERM.test(term))
       ? wordStartRanks
-      : [...wordStartRanks, visit => this.visitMatches(terms.map(toLoosestPattern), visit)];
+      : [...wordStartRanks, visit => this.visitMatches(terms.map(toSubstringPattern), visit)];
   }
 
   private visitExactCode(wholeCode: string, visit: EntryVisitor): void {
@@ -174,6 +174,6 @@ function toWordStartPattern(term: string): string {
   return ` ${term}`;
 }
 
-function toLoosestPattern(term: string): string {
+function toSubstringPattern(term: string): string {
   return SHORT_LATIN_TERM.test(term) ? toWordStartPattern(term) : term;
 }

@@ -1,4 +1,4 @@
-import type { PrinterConfig } from '../../domain/printerConfig';
+import type { PrinterConfig } from '../../domain/setup/printerConfig';
 import { selectPrinterConfig } from '../selectors/printerSelectors';
 import { selectAppStatus } from '../slices/appSlice';
 import { printerStatusChanged } from '../slices/printerSlice';

@@ -18,7 +18,7 @@ export function createGuardedStorage(
 ): KeyValueStorage {
   function assertRunning(key: string): void {
     if (stopSignal.aborted) {
-      throw new Error(`cannot write key "${key}" after the store has stopped`);
+      throw new Error(`cannot write key "${key}" after stopSignal has aborted`);
     }
   }
 

@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '../../adapters/types';
 /** Raise this with every change to a stored slice's schema, and migrate in `readStoredSlice`. */
 export const FORMAT_VERSION = 1;
 
-export type ReadFailureReason = 'unreadable' | 'damaged' | 'newer_version';
+export type ReadFailureReason = 'unreadable' | 'corrupt' | 'newer_version';
 
 type StoredSlice<State> = { state: State | null } | { failureReason: ReadFailureReason };
 
@@ -25,7 +25,7 @@ export async function readStoredSlice<State>(
   try {
     stored = await getStoredState({ key: sliceName, storage });
   } catch (error) {
-    return { failureReason: error instanceof SyntaxError ? 'damaged' : 'unreadable' };
+    return { failureReason: error instanceof SyntaxError ? 'corrupt' : 'unreadable' };
   }
   if (stored === undefined) {
     return { state: null };
@@ -35,7 +35,7 @@ export async function readStoredSlice<State>(
     return { failureReason: 'newer_version' };
   }
   const parsed = schema.safeParse(stored);
-  return parsed.success ? { state: parsed.data } : { failureReason: 'damaged' };
+  return parsed.success ? { state: parsed.data } : { failureReason: 'corrupt' };
 }
 
 /** Removes a slice that failed to load, keeping a copy under another key if it can be read. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ReceivedPage } from '../../api/catalogApi';
-import { MAX_PRODUCT_COUNT, productSchema, type Product } from '../../domain/product';
+import { MAX_PRODUCT_COUNT, productSchema, type Product } from '../../domain/catalog/product';
 import { forEachInBatches } from '../../utils/forEachInBatches';
 import { sleep } from '../../utils/sleep';
 import type { CatalogSession } from './productCache';

@@ -1,4 +1,4 @@
-import type { Product } from '../../domain/product';
+import type { Product } from '../../domain/catalog/product';
 
 /** Compares the fields that the barcode and search indexes read. */
 export function areIndexedFieldsEqual(a: Product, b: Product): boolean {

@@ -1,7 +1,7 @@
 import type { Middleware, MiddlewareAPI } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../../adapters/types';
 import type { AppConfig } from '../../config';
-import { BarcodeIndex } from '../../domain/barcodeIndex';
+import { BarcodeIndex } from '../../domain/scanning/barcodeIndex';
 import { createCoalescingQueue, type CoalescingQueue } from '../../utils/createCoalescingQueue';
 import { forEachInBatches } from '../../utils/forEachInBatches';
 import { sleep } from '../../utils/sleep';

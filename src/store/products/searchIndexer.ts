@@ -1,4 +1,4 @@
-import type { Product } from '../../domain/product';
+import type { Product } from '../../domain/catalog/product';
 import { SearchIndex, type SearchOptions } from '../../domain/search/SearchIndex';
 import { startBatch } from '../../utils/forEachInBatches';
 import { sleep } from '../../utils/sleep';

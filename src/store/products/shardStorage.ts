@@ -1,12 +1,12 @@
 import { createPersistoid, getStoredState, purgeStoredState } from 'redux-persist';
 import type { KeyValueStorage } from '../../adapters/types';
-import type { Product } from '../../domain/product';
+import type { Product } from '../../domain/catalog/product';
 import { didSucceed } from '../../utils/didSucceed';
 import type { Shard } from './shards';
 
 const SHARD_VERSION = 1;
 
-/** What a storage key is expected to hold. Any part of it may be damaged. */
+/** What a storage key is expected to hold. Any part of it may be corrupt. */
 interface StoredShard {
   _persist?: { version?: unknown };
   products?: unknown;
@@ -53,7 +53,7 @@ function isString(value: unknown): boolean {
   return typeof value === 'string';
 }
 
-/** Returns no products for a shard that is missing, unreadable, damaged or of another version. */
+/** Returns no products for a shard that is missing, unreadable, corrupt or of another version. */
 export async function readShard(storage: KeyValueStorage, shardIndex: number): Promise<Product[]> {
   const config = createPersistConfig(storage, shardIndex);
   const stored: StoredShard | undefined = await getStoredState(config).catch(() => undefined);

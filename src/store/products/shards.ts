@@ -1,4 +1,4 @@
-import type { Product } from '../../domain/product';
+import type { Product } from '../../domain/catalog/product';
 
 const SHARD_COUNT = 64;
 export const SHARD_INDEXES = Array.from({ length: SHARD_COUNT }, (_, index) => index);

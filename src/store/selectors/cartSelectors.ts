@@ -1,10 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { countItems, type Cart, type CartLine } from '../../domain/cart';
-import type { LoyaltyReward } from '../../domain/customer';
-import { calculateTotals, type CartTotals } from '../../domain/pricing';
-import type { PricingRule } from '../../domain/pricingRule';
-import type { Product } from '../../domain/product';
-import { settleTenders } from '../../domain/tender';
+import { countItems, type Cart, type CartLine } from '../../domain/cart/cart';
+import type { LoyaltyReward } from '../../domain/customer/customer';
+import { calculateTotals, type CartTotals } from '../../domain/pricing/pricing';
+import type { PricingRule } from '../../domain/pricing/pricingRule';
+import type { Product } from '../../domain/catalog/product';
+import { settleTenders } from '../../domain/payment/tender';
 import { selectLastChangedProductId } from '../slices/cartFeedbackSlice';
 import { selectCart } from '../slices/cartsSlice';
 import { selectLoyaltyRewards, selectPricingRules } from '../slices/catalogSlice';

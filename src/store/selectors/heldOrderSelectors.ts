@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { heldCartsApi } from '../../api/heldCartsApi';
-import type { HeldCart } from '../../domain/cart';
-import { hasPayment, toHeldCart, type LocalHold } from '../../domain/localCart';
+import type { HeldCart } from '../../domain/cart/cart';
+import { hasPayment, toHeldCart, type LocalHold } from '../../domain/cart/localCart';
 import { selectCart, selectLocalHolds, selectPendingDeletions } from '../slices/cartsSlice';
 import type { RootState } from '../types';
 

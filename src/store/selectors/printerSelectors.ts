@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { parseNetworkAddress } from '../../domain/networkAddress';
-import type { PrinterConfig } from '../../domain/printerConfig';
+import { parseNetworkAddress } from '../../domain/setup/networkAddress';
+import type { PrinterConfig } from '../../domain/setup/printerConfig';
 import { selectStoreProfile } from '../slices/catalogSlice';
 import { selectSavedPrinterConfig } from '../slices/printerSettingsSlice';
 import { selectLastPrinterStatus } from '../slices/printerSlice';

@@ -1,4 +1,4 @@
-import { hasPayment } from '../../domain/localCart';
+import { hasPayment } from '../../domain/cart/localCart';
 import type { Failure } from '../../utils/result';
 import { selectCart, selectLocalHolds } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';

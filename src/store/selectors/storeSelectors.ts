@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { StoreProfile } from '../../domain/storeProfile';
+import type { StoreProfile } from '../../domain/setup/storeProfile';
 import { selectStoreProfile } from '../slices/catalogSlice';
 import { selectServerPairing } from '../slices/pairingSlice';
 import type { RootState } from '../types';

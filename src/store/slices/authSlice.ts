@@ -1,7 +1,7 @@
 import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import type { SignInResponse } from '../../api/schemas/auth';
-import { cashierSchema } from '../../domain/cashier';
+import { cashierSchema } from '../../domain/auth/cashier';
 import { timestampSchema } from '../../domain/primitives';
 import { deviceRevoked, storeDataCleared } from '../actions';
 import { devicePaired } from './pairingSlice';

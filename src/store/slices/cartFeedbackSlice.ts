@@ -9,9 +9,9 @@ export interface ScanFailure extends Failure {
 }
 
 /** A receipt whose job failed after the next sale had started. */
-export interface MissedReceipt {
+export interface ReceiptFailure {
   saleNumber: string;
-  isDrawerClosed: boolean;
+  isDrawerPulseUnsent: boolean;
 }
 
 type CartDialog = { type: 'hold' } | { type: 'clear' } | { type: 'quantity'; productId: string };
@@ -24,7 +24,7 @@ interface CartFeedbackState {
   productChoices: string[][];
   /** Changes that the cashier did not make, such as a withdrawn discount. */
   messages: string[];
-  missedReceipt: MissedReceipt | null;
+  receiptFailure: ReceiptFailure | null;
   /** Kept here because rotating a tablet remounts the controls that open these dialogs. */
   dialog: CartDialog | null;
 }
@@ -34,7 +34,7 @@ const initialState: CartFeedbackState = {
   scanFailure: null,
   productChoices: [],
   messages: [],
-  missedReceipt: null,
+  receiptFailure: null,
   dialog: null,
 };
 
@@ -66,8 +66,8 @@ const cartFeedbackSlice = createSlice({
     cartMessagesDismissed(state) {
       state.messages = [];
     },
-    missedReceiptChanged(state, { payload }: PayloadAction<MissedReceipt | null>) {
-      state.missedReceipt = payload;
+    receiptFailureChanged(state, { payload }: PayloadAction<ReceiptFailure | null>) {
+      state.receiptFailure = payload;
     },
     cartDialogOpened(state, { payload }: PayloadAction<CartDialog>) {
       state.dialog = payload;
@@ -84,7 +84,7 @@ const cartFeedbackSlice = createSlice({
     selectScanFailure: state => state.scanFailure,
     selectProductChoice: state => state.productChoices[0] ?? null,
     selectCartMessages: state => state.messages,
-    selectMissedReceipt: state => state.missedReceipt,
+    selectReceiptFailure: state => state.receiptFailure,
     selectCartDialog: state => state.dialog,
   },
 });
@@ -98,7 +98,7 @@ export const {
   productChoiceClosed,
   cartMessageAdded,
   cartMessagesDismissed,
-  missedReceiptChanged,
+  receiptFailureChanged,
   cartDialogOpened,
   cartDialogClosed,
 } = cartFeedbackSlice.actions;
@@ -107,6 +107,6 @@ export const {
   selectScanFailure,
   selectProductChoice,
   selectCartMessages,
-  selectMissedReceipt,
+  selectReceiptFailure,
   selectCartDialog,
 } = cartFeedbackSlice.selectors;

@@ -8,7 +8,7 @@ import {
   type CartChanges,
   type LocalCart,
   type LocalHold,
-} from '../../domain/localCart';
+} from '../../domain/cart/localCart';
 import { idSchema, revisionSchema } from '../../domain/primitives';
 import { createId } from '../../utils/createId';
 import { storeDataCleared } from '../actions';
@@ -81,7 +81,7 @@ const cartsSlice = createSlice({
     holdRemoved(state, { payload }: PayloadAction<CartRevision>) {
       state.holds = state.holds.filter(hold => !isHoldAt(hold, payload));
     },
-    deletionSettled(state, { payload }: PayloadAction<CartRevision>) {
+    pendingDeletionCleared(state, { payload }: PayloadAction<CartRevision>) {
       state.pendingDeletions = state.pendingDeletions.filter(({ id }) => id !== payload.id);
     },
     drawerPulseChanged(state, { payload }: PayloadAction<{ saleId: string; isSent: boolean }>) {
@@ -113,7 +113,7 @@ export const {
   cartHeld,
   uploadStartedChanged,
   holdRemoved,
-  deletionSettled,
+  pendingDeletionCleared,
   drawerPulseChanged,
   receiptPrinted,
 } = cartsSlice.actions;

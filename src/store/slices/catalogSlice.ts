@@ -2,15 +2,15 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { z } from 'zod';
 import type { CatalogPage } from '../../api/schemas/catalog';
-import { loyaltyRewardSchema } from '../../domain/customer';
-import { pricingRuleSchema } from '../../domain/pricingRule';
+import { loyaltyRewardSchema } from '../../domain/customer/customer';
+import { pricingRuleSchema } from '../../domain/pricing/pricingRule';
 import { timestampSchema } from '../../domain/primitives';
 import {
   getCurrencySymbol,
   hasFeature,
   storeProfileSchema,
   type Feature,
-} from '../../domain/storeProfile';
+} from '../../domain/setup/storeProfile';
 import { storeDataCleared } from '../actions';
 
 /** Everything in the catalog but its products. */

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { formatInteger } from '../../domain/money';
-import { MAX_PRODUCT_COUNT } from '../../domain/product';
+import { MAX_PRODUCT_COUNT } from '../../domain/catalog/product';
+import { formatInteger } from '../../utils/formatCount';
 import { storeDataCleared } from '../actions';
 
 const PRODUCT_LIMIT_TEXT = formatInteger(MAX_PRODUCT_COUNT);

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ShiftReport } from '../../domain/shiftReport';
+import type { ShiftReport } from '../../domain/register/shiftReport';
 import { storeDataCleared } from '../actions';
 import { signedIn } from './authSlice';
 import type { PrintOutcome } from './printerSlice';

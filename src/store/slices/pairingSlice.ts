@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { formatBaseUrl } from '../../api/apiClient';
-import { serverAddressSchema } from '../../domain/networkAddress';
+import { serverAddressSchema } from '../../domain/setup/networkAddress';
 import { idSchema, timestampSchema } from '../../domain/primitives';
 import { createId } from '../../utils/createId';
 import { deviceRevoked, storeDataCleared } from '../actions';

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { printerConfigSchema, type PrinterConfig } from '../../domain/printerConfig';
+import { printerConfigSchema, type PrinterConfig } from '../../domain/setup/printerConfig';
 import { storeDataCleared } from '../actions';
 
 export const printerSettingsStateSchema = z.object({

@@ -1,6 +1,6 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { buildProduct } from '../../../tests/support/builders';
-import type { Product } from '../../domain/product';
+import type { Product } from '../../domain/catalog/product';
 import {
   productsChanged,
   productsReducer,

@@ -1,7 +1,7 @@
 import { createAction, createSelector, lruMemoize, type Reducer } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { StockChange } from '../../api/schemas/events';
-import type { Product } from '../../domain/product';
+import type { Product } from '../../domain/catalog/product';
 import { tokenize } from '../../domain/search/tokenize';
 import { compareStrings } from '../../utils/compareStrings';
 import { storeDataCleared } from '../actions';

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
-import { cashMovementRequestSchema } from '../../domain/cashMovement';
+import { cashMovementRequestSchema } from '../../domain/register/cashMovement';
 import { idSchema } from '../../domain/primitives';
-import { registerSessionSchema, type RegisterSession } from '../../domain/registerSession';
+import { registerSessionSchema, type RegisterSession } from '../../domain/register/registerSession';
 import { storeDataCleared } from '../actions';
 import { signedIn } from './authSlice';
 
@@ -51,7 +51,7 @@ const registerSlice = createSlice({
     movementSubmitted(state, { payload }: PayloadAction<PendingMovement>) {
       state.pendingMovement = payload;
     },
-    movementSettled(state) {
+    pendingMovementCleared(state) {
       state.pendingMovement = null;
     },
   },
@@ -76,7 +76,7 @@ export const {
   closingSessionChanged,
   registerClosed,
   movementSubmitted,
-  movementSettled,
+  pendingMovementCleared,
 } = registerSlice.actions;
 export const {
   selectRegisterSession,

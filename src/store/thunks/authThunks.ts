@@ -2,7 +2,7 @@ import { getResult, type ApiError } from '../../api/apiError';
 import { authApi } from '../../api/authApi';
 import { UNTRACKED } from '../../api/baseApi';
 import type { ApprovalRequest, ApprovalResponse, SignInRequest } from '../../api/schemas/auth';
-import { getLockoutRemainingMs, MAX_FAILED_ATTEMPTS } from '../../domain/lockout';
+import { getLockoutRemainingMs, MAX_FAILED_ATTEMPTS } from '../../domain/auth/lockout';
 import { createFailure, SUCCESS, type Result } from '../../utils/result';
 import { deviceRevoked } from '../actions';
 import {
@@ -50,7 +50,7 @@ function verifyCredentials<Value>(
 
 /** Signs in, or switches cashier. A current sign-in is replaced only on success. */
 export function signIn(credentials: SignInRequest): AppThunk<Promise<Result>> {
-  return async (dispatch, _getState, { tokenStore }) => {
+  return async (dispatch, _getState, { tokenStorage }) => {
     const result = await dispatch(
       verifyCredentials(() =>
         getResult(dispatch(authApi.endpoints.signIn.initiate(credentials, UNTRACKED))),
@@ -60,7 +60,7 @@ export function signIn(credentials: SignInRequest): AppThunk<Promise<Result>> {
       return result;
     }
     const { sessionToken, ...session } = result.value;
-    if (!(await tokenStore.update({ sessionToken, cashierId: session.cashier.id }))) {
+    if (!(await tokenStorage.update({ sessionToken, cashierId: session.cashier.id }))) {
       return STORAGE_FAILED;
     }
     dispatch(signedIn(session));
@@ -69,9 +69,9 @@ export function signIn(credentials: SignInRequest): AppThunk<Promise<Result>> {
 }
 
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokenStore }) => {
+  return async (dispatch, _getState, { tokenStorage }) => {
     dispatch(signedOut());
-    await tokenStore.update({ sessionToken: null, cashierId: null });
+    await tokenStorage.update({ sessionToken: null, cashierId: null });
   };
 }
 

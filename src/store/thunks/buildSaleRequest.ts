@@ -1,6 +1,6 @@
-import { MAX_AMOUNT, type Cents } from '../../domain/money';
-import { saleRequestSchema, type SaleRequest } from '../../domain/sale';
-import { settleTenders, type Tender } from '../../domain/tender';
+import { MAX_AMOUNT, type Cents } from '../../domain/money/money';
+import { saleRequestSchema, type SaleRequest } from '../../domain/sale/sale';
+import { settleTenders, type Tender } from '../../domain/payment/tender';
 import { createId } from '../../utils/createId';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
 import {

@@ -1,6 +1,7 @@
-import { MAX_LINE_COUNT, MAX_QTY, type CartLine } from '../../domain/cart';
-import type { CartChanges } from '../../domain/localCart';
-import { formatInteger, MAX_AMOUNT } from '../../domain/money';
+import { MAX_LINE_COUNT, MAX_QTY, type CartLine } from '../../domain/cart/cart';
+import type { CartChanges } from '../../domain/cart/localCart';
+import { MAX_AMOUNT } from '../../domain/money/money';
+import { formatInteger } from '../../utils/formatCount';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
 import {
   selectCartLine,

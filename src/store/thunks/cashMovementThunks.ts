@@ -6,14 +6,14 @@ import {
   requiresManager,
   type CashMovement,
   type CashMovementRequest,
-} from '../../domain/cashMovement';
+} from '../../domain/register/cashMovement';
 import { createId } from '../../utils/createId';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
 import { selectCashier } from '../slices/authSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import type { PrintOutcome } from '../slices/printerSlice';
 import {
-  movementSettled,
+  pendingMovementCleared,
   movementSubmitted,
   registerClosed,
   selectPendingMovement,
@@ -57,7 +57,7 @@ export function sendPendingMovement(): AppThunk<Promise<Result<RecordedMovement>
     if (selectPendingMovement(getState())?.id !== pending.id) {
       return NO_PENDING_MOVEMENT;
     }
-    dispatch(movementSettled());
+    dispatch(pendingMovementCleared());
     if (!result.ok) {
       if (result.error.code === 'register_closed') {
         dispatch(registerClosed({ registerSessionId: pending.request.registerSessionId }));
@@ -109,7 +109,7 @@ export function recordCashMovement(
     );
     // Stored before it is sent, so that a retry after a crash reuses the id.
     if (!(await persistence.save())) {
-      dispatch(movementSettled());
+      dispatch(pendingMovementCleared());
       // The failed write may be another slice's, in which case the movement is still in storage.
       await persistence.save();
       return STORAGE_FAILED;

@@ -1,7 +1,7 @@
 import { getResult } from '../../api/apiError';
 import { UNTRACKED } from '../../api/baseApi';
 import { catalogApi } from '../../api/catalogApi';
-import { MAX_PRODUCT_COUNT, type Product } from '../../domain/product';
+import { MAX_PRODUCT_COUNT, type Product } from '../../domain/catalog/product';
 import type { SearchOptions } from '../../domain/search/SearchIndex';
 import { createFailure, SUCCESS, type Result } from '../../utils/result';
 import { applyCatalogPage } from '../products/applyCatalogPage';

@@ -1,7 +1,7 @@
 import { buildHeaders, formatBaseUrl } from '../../api/apiClient';
 import { getBackoffDelayMs } from '../../api/baseApi';
 import { readEventStream } from '../../api/eventStream';
-import type { ServerAddress } from '../../domain/networkAddress';
+import type { ServerAddress } from '../../domain/setup/networkAddress';
 import { sleep } from '../../utils/sleep';
 import { selectPrinterState } from '../selectors/printerSelectors';
 import { selectSessionExpiresAt, sessionExpired } from '../slices/authSlice';
@@ -50,13 +50,13 @@ export function monitorHealth(server: ServerAddress, signal: AbortSignal): AppTh
 }
 
 export function followEvents(server: ServerAddress, signal: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { config, tokenStore }) => {
+  return async (dispatch, getState, { config, tokenStorage }) => {
     let attemptCount = 0;
     while (!signal.aborted && !selectIsRevoked(getState())) {
       const openedAtMs = Date.now();
       const status = await readEventStream({
         baseUrl: formatBaseUrl(server),
-        headers: buildHeaders({ deviceToken: tokenStore.getTokens().deviceToken }),
+        headers: buildHeaders({ deviceToken: tokenStorage.getTokens().deviceToken }),
         idleTimeoutMs: config.eventStreamIdleTimeoutMs,
         signal,
         // The stream has no replay.

@@ -3,7 +3,7 @@ import { baseApi, TAG_TYPES, UNTRACKED } from '../../api/baseApi';
 import { pairingApi } from '../../api/pairingApi';
 import type { ServerEvent } from '../../api/schemas/events';
 import type { HealthResponse } from '../../api/schemas/pairing';
-import type { ServerAddress } from '../../domain/networkAddress';
+import type { ServerAddress } from '../../domain/setup/networkAddress';
 import type { Result } from '../../utils/result';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectIsRevoked } from '../slices/pairingSlice';

@@ -1,4 +1,4 @@
-import { formatMoney, MAX_AMOUNT } from '../../domain/money';
+import { formatMoney, MAX_AMOUNT } from '../../domain/money/money';
 import { createFailure } from '../../utils/result';
 
 export const OFFLINE = createFailure(

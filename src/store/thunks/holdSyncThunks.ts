@@ -1,12 +1,12 @@
 import { getResult, isRejection, type ApiError } from '../../api/apiError';
 import { UNTRACKED } from '../../api/baseApi';
 import { heldCartsApi, type CartRevision } from '../../api/heldCartsApi';
-import type { HeldCart } from '../../domain/cart';
-import { hasPayment, toHeldCart } from '../../domain/localCart';
+import type { HeldCart } from '../../domain/cart/cart';
+import { hasPayment, toHeldCart } from '../../domain/cart/localCart';
 import { SUCCESS, type Failure, type Result } from '../../utils/result';
 import { selectCashier } from '../slices/authSlice';
 import {
-  deletionSettled,
+  pendingDeletionCleared,
   holdRemoved,
   selectLocalHold,
   selectLocalHolds,
@@ -94,7 +94,7 @@ function sendDeletion(cart: CartRevision): AppThunk<Promise<Result>> {
     if (!result.ok && result.error.outcome !== 'rejected') {
       return result;
     }
-    dispatch(deletionSettled(cart));
+    dispatch(pendingDeletionCleared(cart));
     return SUCCESS;
   };
 }

@@ -1,8 +1,13 @@
 import { getResult } from '../../api/apiError';
 import { UNTRACKED } from '../../api/baseApi';
 import { heldCartsApi, type CartRevision } from '../../api/heldCartsApi';
-import { createClaimedCart, hasContent, hasPayment, type LocalCart } from '../../domain/localCart';
-import { MAX_AMOUNT } from '../../domain/money';
+import {
+  createClaimedCart,
+  hasContent,
+  hasPayment,
+  type LocalCart,
+} from '../../domain/cart/localCart';
+import { MAX_AMOUNT } from '../../domain/money/money';
 import { formatTime } from '../../utils/formatTime';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
 import { selectCartTotals } from '../selectors/cartSelectors';

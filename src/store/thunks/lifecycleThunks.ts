@@ -2,7 +2,7 @@ import { didSucceed } from '../../utils/didSucceed';
 import { SUCCESS, type Result } from '../../utils/result';
 import { deviceRevoked } from '../actions';
 import type { LoadFailure } from '../persistence/persistence';
-import { NO_TOKENS } from '../persistence/tokenStore';
+import { NO_TOKENS } from '../persistence/tokenStorage';
 import { appStarted, foregroundChanged, loadFailed, selectLoadFailures } from '../slices/appSlice';
 import { selectCashier, signedOut } from '../slices/authSlice';
 import { selectServerPairing } from '../slices/pairingSlice';
@@ -12,12 +12,12 @@ import { STORAGE_FAILED } from './failures';
 
 /** Tokens and slices are written separately, so a crash or reinstall can leave them inconsistent. */
 function reconcileTokens(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { tokenStore }) => {
-    const { deviceToken, cashierId } = tokenStore.getTokens();
+  return async (dispatch, getState, { tokenStorage }) => {
+    const { deviceToken, cashierId } = tokenStorage.getTokens();
     if (selectServerPairing(getState()) === null) {
       // The iOS Keychain outlives the app.
       if (deviceToken !== null) {
-        await tokenStore.update(NO_TOKENS);
+        await tokenStorage.update(NO_TOKENS);
       }
     } else if (deviceToken === null) {
       dispatch(deviceRevoked());
@@ -28,9 +28,9 @@ function reconcileTokens(): AppThunk<Promise<void>> {
 }
 
 export function startApp(sliceFailures: LoadFailure[]): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokenStore }) => {
+  return async (dispatch, _getState, { tokenStorage }) => {
     const failures = [...sliceFailures];
-    if (!(await tokenStore.load())) {
+    if (!(await tokenStorage.load())) {
       failures.push({ name: 'tokens', reason: 'unreadable' });
     }
     if (failures.length > 0) {
@@ -43,12 +43,12 @@ export function startApp(sliceFailures: LoadFailure[]): AppThunk<Promise<void>> 
   };
 }
 
-/** Removes the data that failed to load, at the user's request. The caller then restarts the store. */
+/** Removes the data that failed to load, at the user's request. The caller then restarts the runtime. */
 export function discardUnreadableData(): AppThunk<Promise<Result>> {
-  return async (_dispatch, getState, { persistence, tokenStore }) => {
+  return async (_dispatch, getState, { persistence, tokenStorage }) => {
     for (const { name } of selectLoadFailures(getState())) {
       const isDiscarded = await (name === 'tokens'
-        ? tokenStore.update(NO_TOKENS)
+        ? tokenStorage.update(NO_TOKENS)
         : didSucceed(persistence.discardSlice(name)));
       if (!isDiscarded) {
         return STORAGE_FAILED;

@@ -1,5 +1,5 @@
 import { customersApi } from '../../api/customersApi';
-import { canAffordReward, type Customer, type LoyaltyReward } from '../../domain/customer';
+import { canAffordReward, type Customer, type LoyaltyReward } from '../../domain/customer/customer';
 import { createFailure, type Result } from '../../utils/result';
 import { selectRedeemedReward } from '../selectors/cartSelectors';
 import { cartMessageAdded } from '../slices/cartFeedbackSlice';

@@ -2,11 +2,11 @@ import { getResult } from '../../api/apiError';
 import { baseApi, UNTRACKED } from '../../api/baseApi';
 import { pairingApi } from '../../api/pairingApi';
 import type { HealthResponse } from '../../api/schemas/pairing';
-import type { ServerAddress } from '../../domain/networkAddress';
+import type { ServerAddress } from '../../domain/setup/networkAddress';
 import { createFailure, SUCCESS, type Result } from '../../utils/result';
 import { sleep } from '../../utils/sleep';
 import { storeDataCleared } from '../actions';
-import { NO_TOKENS } from '../persistence/tokenStore';
+import { NO_TOKENS } from '../persistence/tokenStorage';
 import { serverResponded } from '../slices/connectionSlice';
 import { devicePaired, selectDeviceId, selectServerPairing } from '../slices/pairingSlice';
 import type { AppThunk } from '../types';
@@ -58,7 +58,7 @@ function clearStoreData(): AppThunk {
  * with `server_not_found`, `not_on_wifi` and `different_server`.
  */
 export function pairDevice(input: PairingInput): AppThunk<Promise<Result>> {
-  return async (dispatch, getState, { adapters, persistence, tokenStore }) => {
+  return async (dispatch, getState, { adapters, persistence, tokenStorage }) => {
     const { address, pairingCode } = input;
     const health = await dispatch(findServer(address));
     if (!health.ok) {
@@ -83,7 +83,7 @@ export function pairDevice(input: PairingInput): AppThunk<Promise<Result>> {
       return paired;
     }
     const { deviceToken, serverId, storeName } = paired.value;
-    if (!(await tokenStore.update({ ...NO_TOKENS, deviceToken }))) {
+    if (!(await tokenStorage.update({ ...NO_TOKENS, deviceToken }))) {
       return STORAGE_FAILED;
     }
 
@@ -100,8 +100,8 @@ export function pairDevice(input: PairingInput): AppThunk<Promise<Result>> {
 
 /** Clears the tokens and all of the store's data. The caller has asked for confirmation. */
 export function unpairDevice(): AppThunk<Promise<Result>> {
-  return async (dispatch, _getState, { persistence, tokenStore }) => {
-    if (!(await tokenStore.update(NO_TOKENS))) {
+  return async (dispatch, _getState, { persistence, tokenStorage }) => {
+    if (!(await tokenStorage.update(NO_TOKENS))) {
       return STORAGE_FAILED;
     }
     dispatch(clearStoreData());

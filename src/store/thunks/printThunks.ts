@@ -1,17 +1,17 @@
-import type { CompletedCart } from '../../domain/localCart';
-import type { PrinterConfig } from '../../domain/printerConfig';
-import { buildReceipt, type Receipt } from '../../domain/receipt';
-import { buildTestReceipt } from '../../domain/receiptTestPage';
-import type { Sale } from '../../domain/sale';
-import type { ShiftReport } from '../../domain/shiftReport';
-import { buildShiftReportReceipt } from '../../domain/shiftReportReceipt';
-import type { StoreProfile } from '../../domain/storeProfile';
-import { sumReceived } from '../../domain/tender';
+import type { CompletedCart } from '../../domain/cart/localCart';
+import type { PrinterConfig } from '../../domain/setup/printerConfig';
+import { buildReceipt, type Receipt } from '../../domain/receipt/receipt';
+import { buildTestReceipt } from '../../domain/receipt/receiptTestPage';
+import type { Sale } from '../../domain/sale/sale';
+import type { ShiftReport } from '../../domain/register/shiftReport';
+import { buildShiftReportReceipt } from '../../domain/receipt/shiftReportReceipt';
+import type { StoreProfile } from '../../domain/setup/storeProfile';
+import { sumReceived } from '../../domain/payment/tender';
 import { sendPrintJob } from '../../printing/printJob';
 import { SUCCESS, type Result } from '../../utils/result';
 import { selectPrinterConfig } from '../selectors/printerSelectors';
 import { selectReceiptProfile } from '../selectors/storeSelectors';
-import { missedReceiptChanged } from '../slices/cartFeedbackSlice';
+import { receiptFailureChanged } from '../slices/cartFeedbackSlice';
 import {
   drawerPulseChanged,
   receiptPrinted,
@@ -108,14 +108,14 @@ export function printSaleReceipt(): AppThunk<Promise<void>> {
       ? await dispatch(printSale(cart.sale, shouldPulseDrawer))
       : { printerStatus: 'storage_failed', ...NOTHING_SENT };
 
-    const isDrawerClosed = shouldPulseDrawer && !outcome.isDrawerPulseSent;
-    if (isDrawerClosed) {
+    const isDrawerPulseUnsent = shouldPulseDrawer && !outcome.isDrawerPulseSent;
+    if (isDrawerPulseUnsent) {
       dispatch(drawerPulseChanged({ saleId, isSent: false }));
     }
     dispatch(receiptJobFinished({ saleId, outcome }));
     const hasLeftReceiptDone = selectCart(getState()).id !== cart.id;
     if (hasLeftReceiptDone && !outcome.isPrinted && outcome.printerStatus !== 'not_set_up') {
-      dispatch(missedReceiptChanged({ saleNumber: cart.sale.number, isDrawerClosed }));
+      dispatch(receiptFailureChanged({ saleNumber: cart.sale.number, isDrawerPulseUnsent }));
     }
   };
 }

@@ -1,10 +1,10 @@
 import { getResult, isRejection } from '../../api/apiError';
 import { UNCACHED, UNTRACKED } from '../../api/baseApi';
 import { registerSessionsApi } from '../../api/registerSessionsApi';
-import { hasContent } from '../../domain/localCart';
-import type { Cents } from '../../domain/money';
-import type { RegisterSession } from '../../domain/registerSession';
-import type { ShiftReport } from '../../domain/shiftReport';
+import { hasContent } from '../../domain/cart/localCart';
+import type { Cents } from '../../domain/money/money';
+import type { RegisterSession } from '../../domain/register/registerSession';
+import type { ShiftReport } from '../../domain/register/shiftReport';
 import { createId } from '../../utils/createId';
 import { createSuccess, type Result } from '../../utils/result';
 import { selectCloseBlocker } from '../selectors/registerSelectors';

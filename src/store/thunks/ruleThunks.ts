@@ -1,5 +1,5 @@
-import type { Cart } from '../../domain/cart';
-import type { PricingRule } from '../../domain/pricingRule';
+import type { Cart } from '../../domain/cart/cart';
+import type { PricingRule } from '../../domain/pricing/pricingRule';
 import { createFailure, type Result } from '../../utils/result';
 import { cartMessageAdded } from '../slices/cartFeedbackSlice';
 import { cartEdited, selectCart } from '../slices/cartsSlice';

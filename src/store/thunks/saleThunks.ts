@@ -1,10 +1,10 @@
 import { getResult, type ApiError } from '../../api/apiError';
 import { UNTRACKED } from '../../api/baseApi';
 import { salesApi } from '../../api/salesApi';
-import { getCartFields, type LocalCart, type SubmittingCart } from '../../domain/localCart';
-import type { Cents } from '../../domain/money';
-import type { Sale } from '../../domain/sale';
-import type { Tender } from '../../domain/tender';
+import { getCartFields, type LocalCart, type SubmittingCart } from '../../domain/cart/localCart';
+import type { Cents } from '../../domain/money/money';
+import type { Sale } from '../../domain/sale/sale';
+import type { Tender } from '../../domain/payment/tender';
 import { createSuccess, SUCCESS, type Failure, type Result } from '../../utils/result';
 import { cartReplaced, cartStatusChanged, createNewCart, selectCart } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
@@ -29,10 +29,10 @@ const NOT_STORED: Failure = {
 };
 
 /** Ends the submission of `cart`, unless Unpair has removed that cart in the meantime. */
-function settleSubmission(cart: SubmittingCart, settledCart: LocalCart): AppThunk {
+function endSubmission(cart: SubmittingCart, nextCart: LocalCart): AppThunk {
   return (dispatch, getState) => {
     if (selectCart(getState()).id === cart.id) {
-      dispatch(cartStatusChanged(settledCart));
+      dispatch(cartStatusChanged(nextCart));
     }
     dispatch(submissionChanged({ activity: 'idle', failure: null }));
   };
@@ -42,7 +42,7 @@ function completeSale(cart: SubmittingCart, sale: Sale): AppThunk<Result> {
   return dispatch => {
     const fields = getCartFields(cart);
     dispatch(
-      settleSubmission(cart, { ...fields, status: 'completed', sale, isDrawerPulseSent: false }),
+      endSubmission(cart, { ...fields, status: 'completed', sale, isDrawerPulseSent: false }),
     );
     // Not awaited: Receipt Done shows the change while the receipt prints.
     dispatch(printSaleReceipt());
@@ -53,7 +53,7 @@ function completeSale(cart: SubmittingCart, sale: Sale): AppThunk<Result> {
 function reopenCart(cart: SubmittingCart, { code, message }: Failure): AppThunk<Result> {
   return dispatch => {
     const rejection = { code, message };
-    dispatch(settleSubmission(cart, { ...getCartFields(cart), status: 'active', rejection }));
+    dispatch(endSubmission(cart, { ...getCartFields(cart), status: 'active', rejection }));
     if (code === 'register_closed') {
       dispatch(registerClosed({ registerSessionId: cart.request.registerSessionId }));
     }
@@ -68,9 +68,7 @@ function handleSaleError(cart: SubmittingCart, error: ApiError): AppThunk<Result
       dispatch(submissionChanged({ activity: 'idle', failure: error }));
     } else if (error.code === 'cart_already_sold') {
       const saleNumber = error.saleNumber ?? null;
-      dispatch(
-        settleSubmission(cart, { ...getCartFields(cart), status: 'already_sold', saleNumber }),
-      );
+      dispatch(endSubmission(cart, { ...getCartFields(cart), status: 'already_sold', saleNumber }));
     } else {
       dispatch(reopenCart(cart, error));
     }

@@ -1,4 +1,4 @@
-import { MAX_SCAN_LENGTH, normalizeScan } from '../../domain/barcode';
+import { MAX_SCAN_LENGTH, normalizeScan } from '../../domain/scanning/barcode';
 import { createFailure, SUCCESS, type Result } from '../../utils/result';
 import {
   cartDialogClosed,

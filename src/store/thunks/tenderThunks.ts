@@ -1,4 +1,4 @@
-import { getReceivedAmount, tenderSchema, type Tender } from '../../domain/tender';
+import { getReceivedAmount, tenderSchema, type Tender } from '../../domain/payment/tender';
 import { createFailure, type Result } from '../../utils/result';
 import { selectSettlement } from '../selectors/cartSelectors';
 import { selectCart } from '../slices/cartsSlice';

@@ -1,7 +1,7 @@
 import { isRejection } from '../../../src/api/apiError';
 import { UNCACHED } from '../../../src/api/baseApi';
 import { heldCartsApi, type CartRevision } from '../../../src/api/heldCartsApi';
-import { hasContent } from '../../../src/domain/localCart';
+import { hasContent } from '../../../src/domain/cart/localCart';
 import { selectHeldOrders } from '../../../src/store/selectors/heldOrderSelectors';
 import { selectCart, selectLocalHolds } from '../../../src/store/slices/cartsSlice';
 import { clearCart } from '../../../src/store/thunks/cartThunks';

@@ -2,7 +2,11 @@ import { MANAGER } from '../../../dev/fixtures';
 import { getResult } from '../../../src/api/apiError';
 import { UNCACHED } from '../../../src/api/baseApi';
 import { customersApi } from '../../../src/api/customersApi';
-import { createCardTender, createCashTender, type Tender } from '../../../src/domain/tender';
+import {
+  createCardTender,
+  createCashTender,
+  type Tender,
+} from '../../../src/domain/payment/tender';
 import {
   selectCartTotals,
   selectRedeemedReward,

@@ -1,0 +1,39 @@
+import { formatDayAndTime, formatTime } from '../../utils/formatTime';
+import { truncateText } from '../../utils/truncateText';
+import type { HeldCart } from '../../domain/cart/cart';
+import { getFirstName } from '../../utils/getFirstName';
+
+const NAMED_LINE_COUNT = 2;
+
+interface HeldCartSummary {
+  title: string;
+  /** "2 × Cold Brew Coffee, Sourdough Loaf" */
+  lineNames: string;
+  unnamedLineCount: number;
+  /** "2:38 PM · Sam · Maya Okafor" */
+  details: string;
+}
+
+function getHeldCartTitle(cart: HeldCart): string {
+  return cart.label || cart.customerName || formatTime(cart.updatedAt);
+}
+
+export function quoteHeldCartTitle(cart: HeldCart): string {
+  return `“${truncateText(getHeldCartTitle(cart))}”`;
+}
+
+export function summarizeHeldCart(cart: HeldCart): HeldCartSummary {
+  const namedLines = cart.lines.slice(0, NAMED_LINE_COUNT);
+  const title = getHeldCartTitle(cart);
+  const customerName = cart.customerName === title ? null : cart.customerName;
+  return {
+    title,
+    lineNames: namedLines
+      .map(({ qty, nameSnapshot }) => (qty > 1 ? `${qty} × ${nameSnapshot}` : nameSnapshot))
+      .join(', '),
+    unnamedLineCount: cart.lines.length - namedLines.length,
+    details: [formatDayAndTime(cart.updatedAt), getFirstName(cart.cashierName), customerName]
+      .filter(Boolean)
+      .join(' · '),
+  };
+}

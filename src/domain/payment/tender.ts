@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { amountSchema, sumAmounts, type Cents } from '../money/money';
+
+export const MAX_REFERENCE_LENGTH = 64;
+
+export const tenderSchema = z.object({
+  method: z.enum(['cash', 'card']),
+  amount: amountSchema.describe('What this tender pays.'),
+  tendered: amountSchema.nullish().describe('The cash handed over.'),
+  reference: z.string().max(MAX_REFERENCE_LENGTH).nullish(),
+});
+
+export type Tender = z.infer<typeof tenderSchema>;
+
+export interface Settlement {
+  /** The given tenders, with each cash `amount` set to what it pays. */
+  tenders: Tender[];
+  remaining: Cents;
+  changeDue: Cents;
+  /** How far the card tenders exceed the total. A sale requires 0. */
+  cardExcess: Cents;
+}
+
+export function createCashTender(tendered: Cents): Tender {
+  return { method: 'cash', amount: tendered, tendered };
+}
+
+export function createCardTender(amount: Cents, reference = ''): Tender {
+  return { method: 'card', amount, reference: reference.trim() || undefined };
+}
+
+/** Returns the amount received for `tender`, before any change. */
+export function getReceivedAmount(tender: Tender): Cents {
+  return tender.tendered ?? tender.amount;
+}
+
+export function sumReceived(tenders: readonly Tender[], method: Tender['method']): Cents {
+  return sumAmounts(tenders.filter(tender => tender.method === method).map(getReceivedAmount));
+}
+
+/**
+ * Applies `tenders` to `total`. Cards count first because a charge cannot be adjusted, so a
+ * total that changes after cash was recorded changes only the cash amounts and the change.
+ */
+export function settleTenders(total: Cents, tenders: readonly Tender[]): Settlement {
+  const cardTotal = sumReceived(tenders, 'card');
+  let remaining = Math.max(total - cardTotal, 0);
+  let changeDue = 0;
+  const settledTenders = tenders.map(tender => {
+    if (tender.method === 'card') {
+      return tender;
+    }
+    const tendered = getReceivedAmount(tender);
+    const amount = Math.min(tendered, remaining);
+    remaining -= amount;
+    changeDue += tendered - amount;
+    return { ...tender, amount, tendered };
+  });
+  return {
+    tenders: settledTenders,
+    remaining,
+    changeDue,
+    cardExcess: Math.max(cardTotal - total, 0),
+  };
+}

@@ -1,0 +1,132 @@
+import { formatCount, formatInteger } from '../../utils/formatCount';
+import { countItems, getLineTotal, type CartLine } from '../cart/cart';
+import { formatMoney } from '../money/money';
+import { getReceivedAmount, type Tender } from '../payment/tender';
+import { getSignedAmount } from '../pricing/totals';
+import type { Sale } from '../sale/sale';
+import { getCurrencySymbol, hasFeature, type StoreProfile } from '../setup/storeProfile';
+import {
+  buildDetailRow,
+  buildParagraphRows,
+  buildStoreHeaderRows,
+  buildTaxRows,
+  buildTextRow,
+  buildValueRow,
+  createAmountRowBuilder,
+  DIVIDER_ROW,
+  formatReceiptTime,
+  SPACER_ROW,
+  type AmountRowBuilder,
+  type ReceiptTextStyle,
+} from './receiptRows';
+
+export type ReceiptRow =
+  /** Centered text. */
+  | { kind: 'text'; text: string; style: ReceiptTextStyle }
+  /** A label on the left and a formatted value, usually an amount, on the right. */
+  | { kind: 'value'; label: string; value: string; style: ReceiptTextStyle }
+  /** Indented text that belongs to the preceding row. */
+  | { kind: 'detail'; text: string }
+  | { kind: 'divider' }
+  | { kind: 'spacer' }
+  /** A Code 128 barcode. */
+  | { kind: 'barcode'; value: string };
+
+/** A document for the printer or the screen. It is independent of the paper width. */
+export interface Receipt {
+  rows: ReceiptRow[];
+}
+
+interface ReceiptInput {
+  sale: Sale;
+  storeProfile: StoreProfile;
+  isCopy: boolean;
+}
+
+/** 14 characters fill 58 mm paper. "{" is excluded because it starts a barcode control code. */
+const BARCODE_VALUE_PATTERN = /^[\w#./-]{1,14}$/;
+
+function buildSaleDetailRows(sale: Sale): ReceiptRow[] {
+  return [
+    buildValueRow('Sale', `#${sale.number}`, 'bold'),
+    buildValueRow('Date', formatReceiptTime(sale.createdAt)),
+    buildValueRow('Cashier', sale.cashierName),
+    ...(sale.customerName ? [buildValueRow('Customer', sale.customerName)] : []),
+  ];
+}
+
+function buildLineRows(line: CartLine, currencySymbol: string): ReceiptRow[] {
+  const row = buildValueRow(line.nameSnapshot, formatMoney(getLineTotal(line), currencySymbol));
+  return line.qty === 1
+    ? [row]
+    : [row, buildDetailRow(`${line.qty} x ${formatMoney(line.unitPrice, currencySymbol)}`)];
+}
+
+function buildTotalRows(sale: Sale, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
+  const itemCountText = formatCount(countItems(sale.lines), 'item');
+  return [
+    buildAmountRow(`Subtotal (${itemCountText})`, sale.subtotal),
+    ...sale.adjustments.map(adjustment =>
+      buildAmountRow(
+        adjustment.kind === 'reward' ? `Reward: ${adjustment.name}` : adjustment.name,
+        getSignedAmount(adjustment),
+      ),
+    ),
+    ...buildTaxRows(sale.taxes, buildAmountRow),
+    buildAmountRow('TOTAL', sale.total, 'large'),
+  ];
+}
+
+function buildTenderRows(tender: Tender, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
+  const row = buildAmountRow(tender.method === 'cash' ? 'Cash' : 'Card', getReceivedAmount(tender));
+  return tender.reference ? [row, buildDetailRow(`Ref ${tender.reference}`)] : [row];
+}
+
+function buildPaymentRows(sale: Sale, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
+  const rows = sale.tenders.flatMap(tender => buildTenderRows(tender, buildAmountRow));
+  if (sale.tenders.some(tender => tender.method === 'cash')) {
+    rows.push(buildAmountRow('Change', sale.changeDue, 'bold'));
+  }
+  return rows;
+}
+
+function buildLoyaltyRows(sale: Sale, storeProfile: StoreProfile): ReceiptRow[] {
+  const rows: ReceiptRow[] = [];
+  if (sale.discountTotal > 0) {
+    const savings = formatMoney(sale.discountTotal, getCurrencySymbol(storeProfile));
+    rows.push(buildTextRow(`You saved ${savings}`, 'bold'));
+  }
+  if (sale.pointsEarned > 0) {
+    rows.push(buildTextRow(`Points earned: ${formatInteger(sale.pointsEarned)}`));
+  }
+  return rows;
+}
+
+function buildBarcodeRows(sale: Sale, storeProfile: StoreProfile): ReceiptRow[] {
+  return hasFeature(storeProfile, 'recent_sales') && BARCODE_VALUE_PATTERN.test(sale.number)
+    ? [{ kind: 'barcode', value: sale.number }]
+    : [];
+}
+
+export function buildReceipt({ sale, storeProfile, isCopy }: ReceiptInput): Receipt {
+  const currencySymbol = getCurrencySymbol(storeProfile);
+  const buildAmountRow = createAmountRowBuilder(storeProfile);
+  const closingSections = [
+    buildPaymentRows(sale, buildAmountRow),
+    buildLoyaltyRows(sale, storeProfile),
+    buildParagraphRows(storeProfile.receiptFooter),
+    buildBarcodeRows(sale, storeProfile),
+  ];
+  return {
+    rows: [
+      ...buildStoreHeaderRows(storeProfile),
+      ...(isCopy ? [buildTextRow('*** COPY ***', 'bold'), SPACER_ROW] : []),
+      ...buildSaleDetailRows(sale),
+      DIVIDER_ROW,
+      ...sale.lines.flatMap(line => buildLineRows(line, currencySymbol)),
+      DIVIDER_ROW,
+      ...buildTotalRows(sale, buildAmountRow),
+      ...closingSections.flatMap(rows => (rows.length > 0 ? [SPACER_ROW, ...rows] : [])),
+    ],
+  };
+}

@@ -1,0 +1,37 @@
+import type { Product } from '../../domain/catalog/product';
+import { getLowStockQty } from '../../domain/catalog/stock';
+import { selectCartLine } from '../../store/selectors/cartSelectors';
+import { selectCategories, selectProductById } from '../../store/slices/productsSlice';
+import { useAppSelector } from '../app/reduxHooks';
+import { useMoney } from '../app/useMoney';
+
+interface ProductItem {
+  product: Product;
+  /** The position of its category among the chips, if it has one. */
+  categoryIndex: number | undefined;
+  price: string;
+  cartQty: number;
+  lowStockQty: number | null;
+  accessibleName: string;
+}
+
+/** What a tile or a search row shows. Returns null once the product has left the catalog. */
+export function useProductItem(productId: string): ProductItem | null {
+  const money = useMoney();
+  const product = useAppSelector(state => selectProductById(state, productId));
+  const cartQty = useAppSelector(state => selectCartLine(state, productId)?.qty ?? 0);
+  const categories = useAppSelector(selectCategories);
+  if (!product) {
+    return null;
+  }
+  const categoryIndex = product.category ? categories.indexOf(product.category) : undefined;
+  const price = money.format(product.price);
+  const lowStockQty = getLowStockQty(product);
+  const accessibleName = [
+    product.name,
+    price,
+    ...(lowStockQty === null ? [] : [`${lowStockQty} left`]),
+    ...(cartQty === 0 ? [] : [`${cartQty} in cart`]),
+  ].join(', ');
+  return { product, categoryIndex, price, cartQty, lowStockQty, accessibleName };
+}

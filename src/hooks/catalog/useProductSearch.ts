@@ -1,0 +1,53 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { useCallback, useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { selectIsIndexing, selectSearchIndexVersion } from '../../store/slices/catalogSyncSlice';
+import { searchProducts } from '../../store/thunks/catalogThunks';
+import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
+
+const PAGE_SIZE = 60;
+
+interface ProductFilter {
+  query: string;
+  category?: string | null;
+}
+
+export interface ProductSearch {
+  productIds: string[];
+  hasMore: boolean;
+  /** True while the search index is being built, when `productIds` may be incomplete. */
+  isIndexing: boolean;
+  loadMore(): void;
+}
+
+/** Returns ids only, so a change of stock or price re-renders a tile and not its list. */
+export function useProductSearch({ query, category }: ProductFilter): ProductSearch {
+  const dispatch = useAppDispatch();
+  const [paging, setPaging] = useState({ query, category, limit: PAGE_SIZE });
+  const isSameFilter = paging.query === query && paging.category === category;
+  const limit = isSameFilter ? paging.limit : PAGE_SIZE;
+
+  const selectMatchIds = useMemo(
+    () =>
+      createSelector(
+        [selectSearchIndexVersion],
+        _version =>
+          // The extra match shows whether there is another page.
+          dispatch(searchProducts({ query, category, limit: limit + 1 })),
+        { memoize: lruMemoize },
+      ),
+    [dispatch, query, category, limit],
+  );
+  const matchIds = useAppSelector(selectMatchIds, shallowEqual);
+  const isIndexing = useAppSelector(selectIsIndexing);
+
+  const productIds = useMemo(() => matchIds.slice(0, limit), [matchIds, limit]);
+  const hasMore = matchIds.length > limit;
+  const loadMore = useCallback(() => {
+    if (hasMore) {
+      setPaging({ query, category, limit: limit + PAGE_SIZE });
+    }
+  }, [hasMore, query, category, limit]);
+
+  return { productIds, hasMore, isIndexing, loadMore };
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { getResult } from '../../api/apiError';
+import { UNCACHED } from '../../api/baseApi';
+import { registerSessionsApi } from '../../api/registerSessionsApi';
+import type { RegisterSummary } from '../../domain/register/registerSession';
+import { selectRegisterSession } from '../../store/slices/registerSlice';
+import { REGISTER_NOT_OPEN } from '../../store/thunks/failures';
+import type { Failure } from '../../utils/result';
+import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
+import { useAsyncAction } from '../app/useAsyncAction';
+import { useCashCountForm, type CashCountForm } from './useCashCountForm';
+
+const { getRegisterSummary } = registerSessionsApi.endpoints;
+
+interface ClosingCount {
+  form: CashCountForm;
+  /** Null until the count is submitted, so that the count is blind. */
+  summary: RegisterSummary | null;
+  isBusy: boolean;
+  failure: Failure | null;
+  countAgain(): void;
+}
+
+/** The count at Close register. Each submit fetches the server's figures, bypassing the cache. */
+export function useClosingCount(): ClosingCount {
+  const dispatch = useAppDispatch();
+  const registerSessionId = useAppSelector(state => selectRegisterSession(state)?.id);
+  const [summary, setSummary] = useState<RegisterSummary | null>(null);
+  const { runAction, isBusy, failure } = useAsyncAction<[], RegisterSummary>(
+    async () =>
+      registerSessionId === undefined
+        ? REGISTER_NOT_OPEN
+        : getResult(dispatch(getRegisterSummary.initiate(registerSessionId, UNCACHED))),
+    setSummary,
+  );
+  const form = useCashCountForm(() => runAction());
+
+  return { form, summary, isBusy, failure, countAgain: () => setSummary(null) };
+}

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { toApiError, type ApiError } from '../../api/apiError';
+import { useListSalesInfiniteQuery } from '../../api/salesApi';
+import type { SaleSummary } from '../../domain/sale/sale';
+import { normalizeSaleNumber } from '../../domain/sale/saleList';
+import { useConfig } from '../app/useConfig';
+import { useDebouncedValue } from '../app/useDebouncedValue';
+
+export interface SaleListState {
+  /** The normalized search text of the latest request. */
+  query: string;
+  /** Null until a first page has loaded. An earlier search stays until the next one arrives. */
+  sales: SaleSummary[] | null;
+  error: ApiError | null;
+  hasMore: boolean;
+  isFetching: boolean;
+  loadMore(): void;
+  /** Replaces every loaded page with a fresh first one. */
+  reload(): Promise<unknown>;
+}
+
+export function useSaleList(searchText: string): SaleListState {
+  const query = useDebouncedValue(normalizeSaleNumber(searchText), useConfig().searchDebounceMs);
+  const { data, currentData, error, hasNextPage, isFetching, fetchNextPage, refetch } =
+    useListSalesInfiniteQuery(query);
+  const pages = (error ? currentData : data)?.pages;
+  const sales = useMemo(() => pages?.flatMap(page => page.sales) ?? null, [pages]);
+
+  return {
+    query,
+    sales,
+    error: error ? toApiError(error) : null,
+    hasMore: hasNextPage,
+    isFetching,
+    loadMore() {
+      if (hasNextPage && !isFetching) {
+        fetchNextPage();
+      }
+    },
+    reload: () => refetch(),
+  };
+}

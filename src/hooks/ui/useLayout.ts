@@ -1,0 +1,35 @@
+import { useWindowDimensions } from 'react-native';
+import { useAdapters } from '../../adapters/AdaptersContext';
+
+const TWO_PANE_MIN_WIDTH = 840;
+const SHORT_MAX_HEIGHT = 700;
+const PHONE_LANDSCAPE_MAX_HEIGHT = 500;
+
+interface Layout {
+  width: number;
+  height: number;
+  isTablet: boolean;
+  isLandscape: boolean;
+  /** A tablet whose window is landscape and wide enough. Split view falls back to one pane. */
+  isTwoPane: boolean;
+  /** A landscape window too low to stack a keypad under its summary. */
+  isPhoneLandscape: boolean;
+  /** A small phone in portrait, or any phone in landscape. */
+  isShort: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  const isTablet = useAdapters().deviceInfo.isTablet();
+  const isLandscape = width > height;
+  const isTwoPane = isTablet && isLandscape && width >= TWO_PANE_MIN_WIDTH;
+  return {
+    width,
+    height,
+    isTablet,
+    isLandscape,
+    isTwoPane,
+    isPhoneLandscape: isLandscape && !isTwoPane && height < PHONE_LANDSCAPE_MAX_HEIGHT,
+    isShort: height < SHORT_MAX_HEIGHT,
+  };
+}

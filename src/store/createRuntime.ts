@@ -1,0 +1,85 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import type { DeviceAdapters } from '../adapters/types';
+import { createApiClient } from '../api/apiClient';
+import { baseApi } from '../api/baseApi';
+import type { AppConfig } from '../config';
+import { createSerialQueue } from '../utils/createSerialQueue';
+import { addCartListeners } from './middleware/cartListeners';
+import { addConnectionListeners } from './middleware/connectionListeners';
+import { addPrinterListeners } from './middleware/printerListeners';
+import { createGuardedStorage } from './persistence/guardedStorage';
+import { createPersistence } from './persistence/persistence';
+import { createTokenStorage } from './persistence/tokenStorage';
+import { createProductCache } from './products/productCache';
+import { createRootReducer } from './rootReducer';
+import { writeHealthChanged } from './slices/appSlice';
+import { selectBaseUrl } from './slices/pairingSlice';
+import { handleUnauthorized } from './thunks/authThunks';
+import { startApp } from './thunks/lifecycleThunks';
+import type { AppDispatch, ReduxStore, RootState, ThunkExtra } from './types';
+
+export interface Runtime {
+  store: ReduxStore;
+  /** Resolves when stored data is loaded, or has failed to load. */
+  started: Promise<void>;
+  /** Ends all background work. Nothing is sent or written afterwards. */
+  stopRuntime(): void;
+}
+
+/** Creates one register's Redux store and services, and starts them. */
+export function createRuntime(adapters: DeviceAdapters, config: AppConfig): Runtime {
+  const stopController = new AbortController();
+  const stopSignal = stopController.signal;
+  const storage = createGuardedStorage(adapters.storage, stopSignal);
+  const tokenStorage = createTokenStorage(createGuardedStorage(adapters.secureStorage, stopSignal));
+  const productCache = createProductCache({ storage, config });
+  const persistence = createPersistence(storage, isHealthy =>
+    store.dispatch(writeHealthChanged(isHealthy)),
+  );
+  const apiClient = createApiClient({
+    getBaseUrl: () => selectBaseUrl(store.getState()),
+    getTokens: tokenStorage.getTokens,
+    onUnauthorized: error => store.dispatch(handleUnauthorized(error)),
+    timeoutMs: config.requestTimeoutMs,
+    signal: stopSignal,
+  });
+  const extra: ThunkExtra = {
+    adapters,
+    config,
+    apiClient,
+    tokenStorage,
+    persistence,
+    productCache,
+    enqueuePrintJob: createSerialQueue(),
+    enqueueHoldSync: createSerialQueue(),
+    stopSignal,
+  };
+
+  const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra });
+  addCartListeners(listeners.startListening);
+  addConnectionListeners(listeners.startListening);
+  addPrinterListeners(listeners.startListening);
+
+  const store: ReduxStore = configureStore({
+    reducer: createRootReducer(persistence),
+    // Actions carry PINs and passwords.
+    devTools: false,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        // Each of these checks takes over a second per action at 50,000 products.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(listeners.middleware, baseApi.middleware, productCache.middleware),
+  });
+
+  function stopRuntime(): void {
+    stopController.abort();
+    listeners.clearListeners();
+    productCache.stop();
+    store.dispatch(baseApi.util.resetApiState());
+  }
+
+  const started = persistence.load(store).then(failures => store.dispatch(startApp(failures)));
+  return { store, started, stopRuntime };
+}

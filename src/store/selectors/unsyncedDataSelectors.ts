@@ -1,0 +1,24 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { formatCount } from '../../utils/formatCount';
+import { hasPayment } from '../../domain/cart/localCart';
+import { selectCart, selectLocalHolds } from '../slices/cartsSlice';
+import { selectPendingMovement, selectRegisterSession } from '../slices/registerSlice';
+import { selectItemCount } from './cartSelectors';
+
+/** Describes the unfinished work that clearing the store's data would remove from this device. */
+export const selectUnsyncedData = createSelector(
+  [selectCart, selectItemCount, selectLocalHolds, selectPendingMovement, selectRegisterSession],
+  (cart, itemCount, holds, pendingMovement, registerSession): string[] => {
+    const isCartUnsold = cart.status !== 'completed';
+    const setAsideCount = holds.filter(hold => hasPayment(hold.cart)).length;
+    const unsentCount = holds.length - setAsideCount;
+    const paymentCount = setAsideCount + (isCartUnsold && hasPayment(cart) ? 1 : 0);
+    return [
+      isCartUnsold && itemCount > 0 && `The cart, with ${formatCount(itemCount, 'item')}`,
+      unsentCount > 0 && `${formatCount(unsentCount, 'held order')} not yet sent`,
+      paymentCount > 0 && formatCount(paymentCount, 'unconfirmed payment'),
+      pendingMovement !== null && '1 unconfirmed cash movement',
+      registerSession !== null && 'The open register, not yet counted',
+    ].filter(description => description !== false);
+  },
+);

@@ -1,0 +1,10 @@
+import dayjs from 'dayjs';
+import { formatDayHeading } from './formatTime';
+
+test.each([
+  ['Today', dayjs().toISOString()],
+  ['Yesterday', dayjs().subtract(1, 'day').toISOString()],
+  ['Monday, Jan 6, 2020', '2020-01-06T12:00:00'],
+])('formats a day heading as %s', (expected, timestamp) => {
+  expect(formatDayHeading(timestamp)).toBe(expected);
+});
