@@ -23,6 +23,11 @@ const COMMON_PATTERNS = [
     message: 'Import lucide-react-native/icons/<name>; the root adds 1.9 MB to the bundle.',
   },
   {
+    regex: '/theme$',
+    importNames: ['palettes'],
+    message: 'Use useColors or createStyleHook, which follow the appearance.',
+  },
+  {
     regex: '^react$',
     importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
     message: 'FlashList throws when its data changes in a deferred render. See VirtualList.',
@@ -79,6 +84,10 @@ module.exports = [
     ...forbidLayers(['navigation', 'screens', 'store', 'api']),
     ...forbidPackages('redux'),
   ]),
+  {
+    files: ['src/hooks/ui/useTheme.ts'],
+    rules: { '@typescript-eslint/no-restricted-imports': 'off' },
+  },
   restrictImports('src/store/slices', forbidLayers([...getLayersAbove('store'), 'thunks'])),
   restrictImports('src/domain', [
     ...forbidLayers(getLayersAbove('domain')),

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { OverlayProvider } from './components/ui/OverlayProvider';
 import { DEFAULT_CONFIG, type AppConfig } from './config';
 import { ConfigContext } from './hooks/app/useConfig';
 import { useRuntime } from './hooks/app/useRuntime';
+import { AppearanceContext } from './hooks/ui/useTheme';
 import { AppContent } from './navigation/AppContent';
 import { LaunchScreen } from './screens/LaunchScreen';
 
@@ -21,6 +22,7 @@ interface AppProps {
 
 export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactElement {
   const { store, restartRuntime } = useRuntime(adapters, config);
+  const appearance = useColorScheme() === 'dark' ? 'dark' : 'light';
   if (store === null) {
     return <LaunchScreen />;
   }
@@ -31,11 +33,13 @@ export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactEleme
           <AdaptersContext value={adapters}>
             <ConfigContext value={config}>
               <Provider store={store}>
-                <HardwareScannerProvider>
-                  <OverlayProvider>
-                    <AppContent onRestart={restartRuntime} />
-                  </OverlayProvider>
-                </HardwareScannerProvider>
+                <AppearanceContext value={appearance}>
+                  <HardwareScannerProvider>
+                    <OverlayProvider>
+                      <AppContent onRestart={restartRuntime} />
+                    </OverlayProvider>
+                  </HardwareScannerProvider>
+                </AppearanceContext>
               </Provider>
             </ConfigContext>
           </AdaptersContext>

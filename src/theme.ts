@@ -1,51 +1,92 @@
-export const colors = {
-  primary: '#DB0032',
-  primaryDark: '#B6022B',
-  secondary: '#4E1485',
-  secondaryDark: '#2F0A55',
-  secondarySurface: '#F1EBF8',
-
-  text: '#191919',
-  textSecondary: '#5F6B7A',
-  textInverse: '#FFFFFF',
-  textInverseSecondary: '#E4DCED',
-
-  background: '#F7F7F7',
-  surface: '#FFFFFF',
-  surfaceInverse: '#191919',
-  neutralSurface: '#EFEFF2',
-  border: '#ECECEF',
-  inputBorder: '#D9D9DE',
-  disabledSurface: '#E4E4E9',
-  switchTrack: '#C9CBD2',
-  transparent: 'transparent',
-
-  success: '#1F7A34',
-  successSurface: '#E7F5E9',
-  warning: '#8A5A00',
-  warningSurface: '#FFF4D6',
-  error: '#A80020',
-  errorSurface: '#FDEBEE',
-
-  /** The cart line that changed last. */
-  highlight: '#FFF9E3',
+/** The roles that have the same color in both appearances. */
+const FIXED_COLORS = {
+  /** The main action's gradient. */
+  action: '#DB0032',
+  actionDark: '#B6022B',
+  /** The banner's gradient. */
+  brand: '#4E1485',
+  brandDark: '#2F0A55',
+  brandStripe: 'rgba(255, 255, 255, 0.07)',
+  errorFill: '#A80020',
+  /** Content on the main action, the banner, a toast, the camera or any fill. */
+  onFill: '#FFFFFF',
+  onFillSecondary: '#E4DCED',
   loyalty: '#F9CA03',
   loyaltyTrack: 'rgba(255, 255, 255, 0.2)',
-  brandStripe: 'rgba(255, 255, 255, 0.07)',
-  scrim: 'rgba(0, 0, 0, 0.53)',
-
+  transparent: 'transparent',
   cameraBackground: '#17161B',
   cameraScrim: 'rgba(0, 0, 0, 0.45)',
   cameraControl: 'rgba(255, 255, 255, 0.18)',
   cameraFrameFill: 'rgba(255, 255, 255, 0.06)',
   cameraScanLine: '#FF3B63',
+};
+
+/** The other roles, each with its light and its dark color. */
+const ADAPTIVE_COLORS = {
+  background: ['#F7F7F7', '#121116'],
+  surface: ['#FFFFFF', '#1D1B23'],
+  /** A control on a `surface`. */
+  controlSurface: ['#F7F7F7', '#2A2832'],
+  neutralSurface: ['#EFEFF2', '#2A2832'],
+  disabledSurface: ['#E4E4E9', '#34323E'],
+  /** The selected segment. */
+  raisedSurface: ['#FFFFFF', '#403D4D'],
+  toastSurface: ['#191919', '#403D4D'],
+  /** The selected chip. Its content has the `surface` color. */
+  inverseSurface: ['#191919', '#F4F2F7'],
+  border: ['#ECECEF', '#2E2C37'],
+  inputBorder: ['#D9D9DE', '#464353'],
+  switchTrack: ['#C9CBD2', '#5A5768'],
+  scrim: ['rgba(0, 0, 0, 0.53)', 'rgba(0, 0, 0, 0.7)'],
+
+  text: ['#191919', '#F4F2F7'],
+  textSecondary: ['#5F6B7A', '#A7A5B4'],
+  accentText: ['#4E1485', '#C9A8F5'],
+  accentFill: ['#4E1485', '#6B35AD'],
+  accentSurface: ['#F1EBF8', '#2E2145'],
+  stepperIcon: ['#DB0032', '#FF7A96'],
+  /** The cart line that changed last. */
+  highlight: ['#FFF9E3', '#332C17'],
+
+  success: ['#1F7A34', '#7FD494'],
+  successSurface: ['#E7F5E9', '#17301E'],
+  warning: ['#8A5A00', '#F2C261'],
+  warningSurface: ['#FFF4D6', '#382B0E'],
+  error: ['#A80020', '#FF93A6'],
+  errorSurface: ['#FDEBEE', '#3D1620'],
+
+  amberText: ['#8A5200', '#F2C98A'],
+  amberSurface: ['#FDEFD9', '#3A2C16'],
+  blueText: ['#1B559C', '#A3C8F7'],
+  blueSurface: ['#E2EEFC', '#1A2A40'],
+  tealText: ['#0B6660', '#86DDD3'],
+  tealSurface: ['#DDF3F1', '#14322F'],
+  greenText: ['#336B12', '#AADD8C'],
+  greenSurface: ['#E6F4DF', '#1F3218'],
+  pinkText: ['#A3164A', '#F7A8C3'],
+  pinkSurface: ['#FCE5EC', '#3C1C29'],
+  violetText: ['#4E1485', '#CDB6F7'],
+  violetSurface: ['#ECE6F9', '#2B2244'],
 } as const;
 
-export type ColorName = keyof typeof colors;
+export type ColorName = keyof typeof FIXED_COLORS | keyof typeof ADAPTIVE_COLORS;
+export type Colors = Record<ColorName, string>;
+export type Appearance = 'light' | 'dark';
+
+function createPalette(colorIndex: 0 | 1): Colors {
+  const entries = Object.entries(ADAPTIVE_COLORS).map(([name, pair]) => [name, pair[colorIndex]]);
+  return { ...FIXED_COLORS, ...Object.fromEntries(entries) };
+}
+
+/** Read through `useColors` or `createStyleHook`, which follow the appearance. */
+export const palettes: Record<Appearance, Colors> = {
+  light: createPalette(0),
+  dark: createPalette(1),
+};
 
 /** The foreground and background of badges, notices and icon tiles. */
 export const tones = {
-  info: { foreground: 'secondary', background: 'secondarySurface' },
+  info: { foreground: 'accentText', background: 'accentSurface' },
   neutral: { foreground: 'textSecondary', background: 'neutralSurface' },
   success: { foreground: 'success', background: 'successSurface' },
   warning: { foreground: 'warning', background: 'warningSurface' },
@@ -54,14 +95,14 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-/** The colors of product initials. */
-export const categoryColors = [
-  { background: '#FDEFD9', foreground: '#8A5200' },
-  { background: '#E2EEFC', foreground: '#1B559C' },
-  { background: '#DDF3F1', foreground: '#0B6660' },
-  { background: '#E6F4DF', foreground: '#336B12' },
-  { background: '#FCE5EC', foreground: '#A3164A' },
-  { background: '#ECE6F9', foreground: '#4E1485' },
+/** The tones of product categories, in order. */
+export const categoryTones = [
+  { foreground: 'amberText', background: 'amberSurface' },
+  { foreground: 'blueText', background: 'blueSurface' },
+  { foreground: 'tealText', background: 'tealSurface' },
+  { foreground: 'greenText', background: 'greenSurface' },
+  { foreground: 'pinkText', background: 'pinkSurface' },
+  { foreground: 'violetText', background: 'violetSurface' },
 ] as const;
 
 /** Android ignores `fontWeight` for bundled font files, so each weight is a family. */

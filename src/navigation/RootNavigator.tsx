@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { CartOverlays } from '../components/cart/CartOverlays';
 import { ConnectionAnnouncer } from '../components/status/ConnectionAnnouncer';
 import { useAppSelector } from '../hooks/app/reduxHooks';
+import { useColors } from '../hooks/ui/useTheme';
 import { CartScreen } from '../screens/CartScreen';
 import { CashDrawerScreen } from '../screens/CashDrawerScreen';
 import { CashMovementScreen } from '../screens/CashMovementScreen';
@@ -26,15 +27,9 @@ import { selectCart } from '../store/slices/cartsSlice';
 import { selectServerPairing } from '../store/slices/pairingSlice';
 import { selectRegisterSession } from '../store/slices/registerSlice';
 import type { RootState } from '../store/types';
-import { colors } from '../theme';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
-
-const NAVIGATION_THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, background: colors.background },
-};
 
 /** Checkout appears without a transition, and a swipe must not leave a payment in flight. */
 const CHECKOUT_OPTIONS = { animation: 'none', gestureEnabled: false } as const;
@@ -55,8 +50,11 @@ export function RootNavigator(): ReactElement {
   const cartId = useAppSelector(state => selectCart(state).id);
   const pairedAt = useAppSelector(state => selectServerPairing(state)?.pairedAt);
 
+  const { background } = useColors();
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
+
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       {stage !== 'unpaired' && <ConnectionAnnouncer />}
       {stage === 'open' && <CartOverlays />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>

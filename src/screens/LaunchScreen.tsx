@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { Logo } from '../components/ui/Logo';
-import { colors } from '../theme';
+import { createStyleHook } from '../hooks/ui/useTheme';
 
 /** Matches the native launch screens. */
 const LOGO_SIZE = 96;
 
 export function LaunchScreen(): ReactElement {
+  const styles = useStyles();
   return (
     <View role="progressbar" aria-label="Starting Tillway" style={styles.screen}>
       <StatusBar barStyle="light-content" />
@@ -15,11 +16,11 @@ export function LaunchScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   screen: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.secondary,
+    backgroundColor: colors.brand,
   },
-});
+}));

@@ -43,7 +43,7 @@ export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactEleme
               <SummaryRow
                 label={`${truncateText(sale.customerName, MAX_NAME_LENGTH)} earned`}
                 value={`+${formatCount(sale.pointsEarned, 'point')}`}
-                valueColor="secondary"
+                valueColor="accentText"
               />
             ) : null}
           </Card>

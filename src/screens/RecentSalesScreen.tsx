@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { MAX_SALE_QUERY_LENGTH } from '../api/schemas/sales';
 import { ReceiptSkeleton } from '../components/receipt/ReceiptSkeleton';
 import { SaleDetailPane } from '../components/sales/SaleDetailPane';
@@ -11,10 +11,11 @@ import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
 import { Text } from '../components/ui/Text';
-import { useLayout } from '../hooks/ui/useLayout';
 import { useSaleList } from '../hooks/sales/useSaleList';
+import { useLayout } from '../hooks/ui/useLayout';
+import { createStyleHook } from '../hooks/ui/useTheme';
 import type { ScreenProps } from '../navigation/types';
-import { colors, sizes, spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 
 interface ReceiptPreviewProps {
   saleId: string | null;
@@ -22,6 +23,7 @@ interface ReceiptPreviewProps {
 }
 
 function ReceiptPreview({ saleId, isLoading }: ReceiptPreviewProps): ReactElement {
+  const styles = useStyles();
   if (saleId !== null) {
     return <SaleDetailPane saleId={saleId} />;
   }
@@ -35,6 +37,7 @@ function ReceiptPreview({ saleId, isLoading }: ReceiptPreviewProps): ReactElemen
 }
 
 export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): ReactElement {
+  const styles = useStyles();
   const { isTwoPane } = useLayout();
   const [searchText, setSearchText] = useState('');
   const [selectedSaleId, setSelectedSaleId] = useState<string | null>(null);
@@ -96,10 +99,10 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   panes: { flexDirection: 'row', justifyContent: 'center' },
   listPane: { flex: 1, maxWidth: sizes.contentMaxWidth + 2 * spacing.lg },
   search: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
   receiptPane: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.inputBorder },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-});
+}));

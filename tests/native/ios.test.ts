@@ -72,8 +72,8 @@ describe('device capabilities', () => {
     });
   });
 
-  test('keeps the light appearance in dark mode', () => {
-    expect(infoPlist.UIUserInterfaceStyle).toBe('Light');
+  test('follows the system appearance', () => {
+    expect(infoPlist.UIUserInterfaceStyle).toBeUndefined();
   });
 
   test('plays scan sounds with the silent switch on, mixed with other audio', () => {

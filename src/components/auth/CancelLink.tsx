@@ -5,5 +5,5 @@ import { LinkButton } from '../ui/LinkButton';
 /** Leaves Switch cashier or Pair again, from the banner. */
 export function CancelLink(): ReactElement {
   const navigation = useAppNavigation();
-  return <LinkButton label="Cancel" color="textInverse" onPress={navigation.goBack} />;
+  return <LinkButton label="Cancel" color="onFill" onPress={navigation.goBack} />;
 }

@@ -4,15 +4,16 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { heldCartsApi } from '../../api/heldCartsApi';
 import { hasContent } from '../../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useOpenOrderScreen } from '../../hooks/cart/useOpenOrderScreen';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectHeldOrders } from '../../store/selectors/heldOrderSelectors';
 import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -36,7 +37,8 @@ function ActionButton({
   isInUse,
   disabled,
 }: ActionButtonProps): ReactElement {
-  const color = isInUse ? 'secondary' : 'text';
+  const styles = useStyles();
+  const color = isInUse ? 'accentText' : 'text';
   return (
     <Touchable
       aria-label={count > 0 ? `${label}, ${count}` : label}
@@ -54,6 +56,7 @@ function ActionButton({
 }
 
 export const CartActions = memo((): ReactElement => {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const openScreen = useOpenOrderScreen();
   const hasCustomer = useAppSelector(state => Boolean(selectCart(state).customerId));
@@ -92,7 +95,7 @@ export const CartActions = memo((): ReactElement => {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   row: { flexDirection: 'row', flexGrow: 1, gap: spacing.sm },
   button: {
     flexGrow: 1,
@@ -104,9 +107,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
-    backgroundColor: colors.background,
+    backgroundColor: colors.controlSurface,
   },
-  inUse: { backgroundColor: colors.secondarySurface },
+  inUse: { backgroundColor: colors.accentSurface },
   disabled: { opacity: 0.5 },
   count: { position: 'absolute', top: spacing.xs, left: '50%', marginLeft: 14 },
-});
+}));

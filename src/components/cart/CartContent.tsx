@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLayout } from '../../hooks/ui/useLayout';
 import { useOpenOrderScreen } from '../../hooks/cart/useOpenOrderScreen';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, sizes, spacing } from '../../theme';
 import { CatalogNote } from '../catalog/CatalogNote';
 import { Footer } from '../ui/Footer';
 import { CartActions } from './CartActions';
@@ -15,6 +16,7 @@ import { PayButton } from './PayButton';
 
 /** The cart under its title. On a phone in landscape, the totals move beside the lines. */
 export function CartContent(): ReactElement {
+  const styles = useStyles();
   const { isPhoneLandscape, isTablet, isTwoPane } = useLayout();
   const insets = useSafeAreaInsets();
   const openScreen = useOpenOrderScreen();
@@ -47,7 +49,7 @@ export function CartContent(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
   centered: {
@@ -69,4 +71,4 @@ const styles = StyleSheet.create({
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
   },
-});
+}));

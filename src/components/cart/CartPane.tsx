@@ -1,12 +1,14 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useCartHeading } from '../../hooks/cart/useCartHeading';
-import { colors, sizes, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { sizes, spacing } from '../../theme';
 import { Text } from '../ui/Text';
 import { CartContent } from './CartContent';
 import { ClearCartButton } from './ClearCartButton';
 
 function PaneHeader(): ReactElement {
+  const styles = useStyles();
   const { title, subtitle } = useCartHeading();
   return (
     <View style={styles.header}>
@@ -25,14 +27,17 @@ function PaneHeader(): ReactElement {
 }
 
 /** The right pane of a two-pane screen. */
-export const CartPane = memo((): ReactElement => (
-  <View style={styles.pane}>
-    <PaneHeader />
-    <CartContent />
-  </View>
-));
+export const CartPane = memo((): ReactElement => {
+  const styles = useStyles();
+  return (
+    <View style={styles.pane}>
+      <PaneHeader />
+      <CartContent />
+    </View>
+  );
+});
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   pane: {
     width: sizes.sidePaneWidth,
     borderLeftWidth: 1,
@@ -47,4 +52,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   title: { flex: 1 },
-});
+}));

@@ -1,12 +1,13 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../utils/formatCount';
+import { View } from 'react-native';
 import {
   useAttachedCustomer,
   type AttachedCustomer,
 } from '../../hooks/customer/useAttachedCustomer';
-import { colors, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -34,6 +35,7 @@ function describeLoyalty({
 
 /** The cart's customer with their points. Renders nothing without one. */
 export function CustomerStrip({ trailing, onPress }: CustomerStripProps): ReactElement | null {
+  const styles = useStyles();
   const attachedCustomer = useAttachedCustomer();
   if (attachedCustomer === null) {
     return null;
@@ -42,14 +44,14 @@ export function CustomerStrip({ trailing, onPress }: CustomerStripProps): ReactE
     <>
       <Avatar variant="solid" name={attachedCustomer.name} />
       <View style={styles.text}>
-        <Text weight="semibold" color="secondary" numberOfLines={1}>
+        <Text weight="semibold" color="accentText" numberOfLines={1}>
           {attachedCustomer.name}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1}>
+        <Text variant="caption" color="accentText" numberOfLines={1}>
           {describeLoyalty(attachedCustomer)}
         </Text>
       </View>
-      {trailing ?? (onPress && <Icon icon={ChevronRight} color="secondary" />)}
+      {trailing ?? (onPress && <Icon icon={ChevronRight} color="accentText" />)}
     </>
   );
   return onPress ? (
@@ -61,14 +63,14 @@ export function CustomerStrip({ trailing, onPress }: CustomerStripProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 60,
     paddingHorizontal: spacing.lg,
-    backgroundColor: colors.secondarySurface,
+    backgroundColor: colors.accentSurface,
   },
   text: { flex: 1 },
-});
+}));

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
 import { useLayout } from '../../hooks/ui/useLayout';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectLastChangedLine } from '../../store/selectors/cartSelectors';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { CartLineRow } from './CartLineRow';
 import { LineHighlight } from './LineHighlight';
 
@@ -14,6 +15,7 @@ export function LastChangedLine({
 }: {
   isHighlighted?: boolean;
 }): ReactElement | null {
+  const styles = useStyles();
   const { isPhoneLandscape } = useLayout();
   const edgeToEdgeStyle = useEdgeToEdgeStyle();
   const line = useAppSelector(selectLastChangedLine);
@@ -30,7 +32,7 @@ export function LastChangedLine({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   bar: {
     borderTopWidth: 1,
     borderTopColor: colors.border,
@@ -41,4 +43,4 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
   },
-});
+}));

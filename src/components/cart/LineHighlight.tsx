@@ -2,10 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { CartLine } from '../../domain/cart/cart';
-import { colors, durationsMs } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { durationsMs } from '../../theme';
 
 /** Tints its parent, and fades in again at each change of `line`, so that a repeated scan shows. */
 export function LineHighlight({ line }: { line: CartLine }): ReactElement {
+  const styles = useStyles();
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
 
@@ -17,10 +19,10 @@ export function LineHighlight({ line }: { line: CartLine }): ReactElement {
   return <Animated.View style={[styles.highlight, fadeStyle]} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   highlight: {
     ...StyleSheet.absoluteFill,
     backgroundColor: colors.highlight,
     pointerEvents: 'none',
   },
-});
+}));

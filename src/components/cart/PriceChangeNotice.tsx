@@ -32,13 +32,13 @@ export function PriceChangeNotice({ changes }: { changes: PriceChange[] }): Reac
       <View>
         {changes.slice(0, MAX_LISTED_COUNT).map(({ line, product }) => (
           <View accessible key={product.id} style={styles.change}>
-            <Text variant="caption" color="secondary" numberOfLines={1} style={styles.name}>
+            <Text variant="caption" color="accentText" numberOfLines={1} style={styles.name}>
               {line.nameSnapshot}
             </Text>
             <Text
               variant="caption"
               weight="semibold"
-              color="secondary"
+              color="accentText"
               align="right"
               style={styles.values}
             >
@@ -47,7 +47,7 @@ export function PriceChangeNotice({ changes }: { changes: PriceChange[] }): Reac
           </View>
         ))}
         {unlistedCount > 0 && (
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="accentText">
             and {formatCount(unlistedCount, 'more item')}
           </Text>
         )}

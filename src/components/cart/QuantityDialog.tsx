@@ -56,7 +56,7 @@ export function QuantityDialog({ line, onClose }: QuantityDialogProps): ReactEle
         </Text>
         <Text
           variant="display"
-          color={typedQty === null ? 'textSecondary' : 'secondary'}
+          color={typedQty === null ? 'textSecondary' : 'accentText'}
           align="center"
         >
           {qty}

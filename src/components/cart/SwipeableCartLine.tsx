@@ -1,12 +1,13 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectCartLine } from '../../store/selectors/cartSelectors';
 import { selectLastChangedProductId } from '../../store/slices/cartFeedbackSlice';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { CartLineRow } from './CartLineRow';
@@ -17,18 +18,24 @@ const ACTION_WIDTH = 92;
 /** A spring without the long tail of the default, which would delay the removal. */
 const ANIMATION_OPTIONS = { mass: 1, damping: 60, stiffness: 900, energyThreshold: 0.001 };
 
-function renderRemoveAction(): ReactElement {
+function RemoveAction(): ReactElement {
+  const styles = useStyles();
   return (
     <View aria-hidden style={styles.action}>
-      <Icon icon={Trash2} color="textInverse" />
-      <Text variant="caption" weight="medium" color="textInverse">
+      <Icon icon={Trash2} color="onFill" />
+      <Text variant="caption" weight="medium" color="onFill">
         Remove
       </Text>
     </View>
   );
 }
 
+function renderRemoveAction(): ReactElement {
+  return <RemoveAction />;
+}
+
 function LineContent({ productId }: { productId: string }): ReactElement | null {
+  const styles = useStyles();
   const line = useAppSelector(state => selectCartLine(state, productId), shallowEqual);
   const isHighlighted = useAppSelector(state => selectLastChangedProductId(state) === productId);
   if (!line) {
@@ -44,6 +51,7 @@ function LineContent({ productId }: { productId: string }): ReactElement | null 
 
 /** A cart line that a swipe to the left removes. A change to the line re-renders its content only. */
 export const SwipeableCartLine = memo(({ productId }: { productId: string }): ReactElement => {
+  const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const nameSnapshot = useAppSelector(
     state => selectCartLine(state, productId)?.nameSnapshot ?? '',
@@ -71,13 +79,13 @@ export const SwipeableCartLine = memo(({ productId }: { productId: string }): Re
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   container: { borderBottomWidth: 1, borderBottomColor: colors.border },
   content: { paddingVertical: spacing.xs, backgroundColor: colors.surface },
   action: {
     width: ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.error,
+    backgroundColor: colors.errorFill,
   },
-});
+}));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   CASH_MOVEMENT_LABELS,
   cashMovementSchema,
@@ -8,8 +8,9 @@ import {
 } from '../../domain/register/cashMovement';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLayout } from '../../hooks/ui/useLayout';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectIsManager } from '../../store/slices/authSlice';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -21,6 +22,7 @@ interface MovementActionsProps {
 }
 
 export function MovementActions({ disabled, onSelect }: MovementActionsProps): ReactElement {
+  const styles = useStyles();
   const isManager = useAppSelector(selectIsManager);
   const { isPhoneLandscape } = useLayout();
   const textAlign = isPhoneLandscape ? undefined : 'center';
@@ -55,7 +57,7 @@ export function MovementActions({ disabled, onSelect }: MovementActionsProps): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
     flex: 1,
@@ -69,4 +71,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   lowTile: { flexDirection: 'row', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-});
+}));

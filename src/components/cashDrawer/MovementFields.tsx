@@ -81,7 +81,7 @@ export function MovementFields({ type, control, disabled }: MovementFieldsProps)
             aria-label="Amount"
             amount={money.format(amount.field.value)}
             size={isTabletPortrait ? 'displayLarge' : 'display'}
-            color="secondary"
+            color="accentText"
           />
           <ErrorText message={amount.fieldState.error?.message} align="center" />
         </View>

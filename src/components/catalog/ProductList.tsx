@@ -1,11 +1,12 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { addProduct } from '../../store/thunks/cartThunks';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { showFailure } from '../ui/showFailure';
 import { VirtualList } from '../ui/VirtualList';
 import { ProductRow } from './ProductRow';
@@ -32,6 +33,7 @@ export function ProductList({
   header,
   onEndReached,
 }: ProductListProps): ReactElement {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const { haptics } = useAdapters();
   const columnCount = useColumnCount();
@@ -84,7 +86,7 @@ export function ProductList({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   header: { marginHorizontal: -GRID_PADDING },
   row: {
     marginHorizontal: TILE_MARGIN,
@@ -101,4 +103,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-});
+}));

@@ -32,7 +32,7 @@ export const ProductRow = memo(({ productId, onPress }: ProductRowProps): ReactE
       }
       trailing={
         <View style={styles.trailing}>
-          <Text variant="subheading" weight="semibold" color="secondary">
+          <Text variant="subheading" weight="semibold" color="accentText">
             {price}
           </Text>
           {lowStockQty !== null && <LowStockBadge qty={lowStockQty} />}

@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/ui/useLayout';
+import { View } from 'react-native';
 import { useProductItem } from '../../hooks/catalog/useProductItem';
-import { colors, radii, spacing } from '../../theme';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, spacing } from '../../theme';
 import { CountBadge } from '../ui/CountBadge';
 import { InitialsTile } from '../ui/InitialsTile';
 import { Text } from '../ui/Text';
@@ -18,6 +19,7 @@ interface ProductTileProps {
 }
 
 export const ProductTile = memo(({ productId, onPress }: ProductTileProps): ReactElement | null => {
+  const styles = useStyles();
   const { isPhoneLandscape } = useLayout();
   const item = useProductItem(productId);
   if (item === null) {
@@ -39,7 +41,7 @@ export const ProductTile = memo(({ productId, onPress }: ProductTileProps): Reac
         {product.name}
       </Text>
       <View style={styles.bottom}>
-        <Text variant="subheading" weight="semibold" color="secondary">
+        <Text variant="subheading" weight="semibold" color="accentText">
           {price}
         </Text>
         {lowStockQty !== null && <LowStockBadge qty={lowStockQty} />}
@@ -48,7 +50,7 @@ export const ProductTile = memo(({ productId, onPress }: ProductTileProps): Reac
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   tile: {
     flexGrow: 1,
     minHeight: TILE_HEIGHT,
@@ -61,8 +63,8 @@ const styles = StyleSheet.create({
   },
   // A whole row fits between the categories and the last changed line.
   compact: { minHeight: 0 },
-  inCart: { padding: spacing.md - 1, borderWidth: 2, borderColor: colors.secondary },
-  pressed: { backgroundColor: colors.secondarySurface },
+  inCart: { padding: spacing.md - 1, borderWidth: 2, borderColor: colors.accentText },
+  pressed: { backgroundColor: colors.accentSurface },
   top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
   name: { marginTop: 6 },
   bottom: {
@@ -72,4 +74,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: 'auto',
   },
-});
+}));

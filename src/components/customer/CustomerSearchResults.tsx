@@ -29,7 +29,7 @@ function PointsBalance({ points }: { points: number }): ReactElement {
     <StatusBadge tone="info" label={formatCount(points, 'point')} />
   ) : (
     <View>
-      <Text weight="semibold" color="secondary" align="right">
+      <Text weight="semibold" color="accentText" align="right">
         {formatInteger(points)}
       </Text>
       <Text variant="caption" color="textSecondary" align="right">

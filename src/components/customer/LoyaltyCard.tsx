@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Customer } from '../../domain/customer/customer';
 import { getRewardProgress } from '../../domain/customer/loyalty';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import type { AttachedCustomer } from '../../hooks/customer/useAttachedCustomer';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectLoyaltyRewards } from '../../store/slices/catalogSlice';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/formatCount';
 import { BrandPattern } from '../ui/BrandPattern';
 import { Text } from '../ui/Text';
 import { formatPhoneAndCard } from './formatPhoneAndCard';
 
 function RewardProgressBar({ customer }: { customer: Customer }): ReactElement | null {
+  const styles = useStyles();
   const rewards = useAppSelector(selectLoyaltyRewards);
   if (rewards.length === 0) {
     return null;
@@ -24,7 +26,7 @@ function RewardProgressBar({ customer }: { customer: Customer }): ReactElement |
       <View aria-hidden style={styles.track}>
         <View style={[styles.fill, fillWidth]} />
       </View>
-      <Text variant="caption" color="textInverse" numberOfLines={2}>
+      <Text variant="caption" color="onFill" numberOfLines={2}>
         {progress
           ? `${formatCount(progress.missingPoints, 'more point')} to ${progress.nextReward.name}`
           : 'Enough points for every reward'}
@@ -35,6 +37,7 @@ function RewardProgressBar({ customer }: { customer: Customer }): ReactElement |
 
 /** The attached customer. Only the name shows until the server has sent the record. */
 export function LoyaltyCard({ attached }: { attached: AttachedCustomer }): ReactElement {
+  const styles = useStyles();
   const { name, customer } = attached;
   useAnnouncement(`${name} is attached to this sale`);
 
@@ -43,19 +46,19 @@ export function LoyaltyCard({ attached }: { attached: AttachedCustomer }): React
       <BrandPattern />
       <View style={styles.summary}>
         <View style={styles.identity}>
-          <Text role="heading" variant="heading" color="textInverse" numberOfLines={2}>
+          <Text role="heading" variant="heading" color="onFill" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" color="textInverse" numberOfLines={2}>
+          <Text variant="caption" color="onFill" numberOfLines={2}>
             {(customer && formatPhoneAndCard(customer)) || 'Attached to this sale'}
           </Text>
         </View>
         {customer && (
           <View accessible role="group" aria-label={formatCount(customer.loyaltyPoints, 'point')}>
-            <Text variant="title" color="textInverse" align="right">
+            <Text variant="title" color="onFill" align="right">
               {formatInteger(customer.loyaltyPoints)}
             </Text>
-            <Text variant="caption" color="textInverse" align="right">
+            <Text variant="caption" color="onFill" align="right">
               {customer.loyaltyPoints === 1 ? 'point' : 'points'}
             </Text>
           </View>
@@ -66,12 +69,12 @@ export function LoyaltyCard({ attached }: { attached: AttachedCustomer }): React
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   card: {
     gap: spacing.lg,
     padding: 20,
     borderRadius: radii.card,
-    backgroundColor: colors.secondary,
+    backgroundColor: colors.brand,
     overflow: 'hidden',
   },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
@@ -79,4 +82,4 @@ const styles = StyleSheet.create({
   progress: { gap: spacing.sm },
   track: { height: 6, borderRadius: radii.pill, backgroundColor: colors.loyaltyTrack },
   fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.loyalty },
-});
+}));

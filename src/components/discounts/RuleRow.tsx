@@ -2,23 +2,23 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
-import { describeRule } from './describeRule';
 import { getSignedAmount } from '../../domain/pricing/totals';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import { useMoney } from '../../hooks/app/useMoney';
+import { useColors } from '../../hooks/ui/useTheme';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
 import { selectIsManager } from '../../store/slices/authSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { applyRule, removeRule } from '../../store/thunks/ruleThunks';
-import { colors } from '../../theme';
 import { truncateText } from '../../utils/truncateText';
 import { ManagerApprovalDialog } from '../auth/ManagerApprovalDialog';
 import { showFailure } from '../ui/showFailure';
 import { StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
 import { ToggleRow } from '../ui/ToggleRow';
+import { describeRule } from './describeRule';
 
 /** What the applied `rule` adds to or takes from the current cart. */
 function RuleAmount({ rule }: { rule: PricingRule }): ReactElement | null {
@@ -35,6 +35,7 @@ function RuleAmount({ rule }: { rule: PricingRule }): ReactElement | null {
 
 /** The switch of one rule, which asks for a manager's PIN when the rule needs one. */
 export function RuleRow({ rule }: { rule: PricingRule }): ReactElement {
+  const colors = useColors();
   const dispatch = useAppDispatch();
   const money = useMoney();
   const isManager = useAppSelector(selectIsManager);
@@ -72,7 +73,7 @@ export function RuleRow({ rule }: { rule: PricingRule }): ReactElement {
         trailing={
           <>
             {isApplied && <RuleAmount rule={rule} />}
-            {isApproving && <ActivityIndicator aria-label="Approving" color={colors.secondary} />}
+            {isApproving && <ActivityIndicator aria-label="Approving" color={colors.accentText} />}
             {needsApproval && !isApproving && <StatusBadge icon={Lock} label="Manager" />}
           </>
         }

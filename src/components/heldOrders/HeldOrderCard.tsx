@@ -4,12 +4,13 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
+import { createStyleHook, useColors } from '../../hooks/ui/useTheme';
 import type { HeldOrder } from '../../store/selectors/heldOrderSelectors';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
-import { colors, sizes, spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { formatInteger } from '../../utils/formatCount';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
@@ -45,6 +46,8 @@ export function HeldOrderCard({
   onRecall,
   onDelete,
 }: HeldOrderCardProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
   const total = useMoney().format(order.cart.total);
   const isUnavailable = useAppSelector(selectIsOffline) && order.needsServer;
   const { title, lineNames, unnamedLineCount, details } = summarizeHeldCart(order.cart);
@@ -71,7 +74,7 @@ export function HeldOrderCard({
           >
             {title}
           </Text>
-          <Text variant="subheading" color={isUnavailable ? 'textSecondary' : 'secondary'}>
+          <Text variant="subheading" color={isUnavailable ? 'textSecondary' : 'accentText'}>
             {total}
           </Text>
         </View>
@@ -97,7 +100,7 @@ export function HeldOrderCard({
       {isDeletable && (
         <View style={styles.action}>
           {isRecalling ? (
-            <ActivityIndicator aria-label={`Recalling ${title}`} color={colors.secondary} />
+            <ActivityIndicator aria-label={`Recalling ${title}`} color={colors.accentText} />
           ) : (
             <IconButton
               icon={Trash2}
@@ -114,11 +117,11 @@ export function HeldOrderCard({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   card: { padding: 0, gap: 0, marginBottom: spacing.md, overflow: 'hidden' },
   content: { gap: 6, padding: spacing.lg, paddingBottom: spacing.md },
   pressed: { backgroundColor: colors.neutralSurface },
-  recalling: { backgroundColor: colors.secondarySurface },
+  recalling: { backgroundColor: colors.accentSurface },
   heading: { flexDirection: 'row', gap: spacing.md },
   title: { flex: 1, minWidth: 0 },
   lines: { flexDirection: 'row' },
@@ -142,4 +145,4 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     justifyContent: 'center',
   },
-});
+}));

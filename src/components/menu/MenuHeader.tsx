@@ -31,10 +31,10 @@ export function MenuHeader({ trailing }: { trailing: ReactNode }): ReactElement 
           <BrandPattern />
           <Avatar name={cashier.name} />
           <View style={styles.text}>
-            <Text variant="subheading" weight="semibold" color="textInverse" numberOfLines={1}>
+            <Text variant="subheading" weight="semibold" color="onFill" numberOfLines={1}>
               {cashier.name}
             </Text>
-            <Text variant="caption" color="textInverseSecondary">
+            <Text variant="caption" color="onFillSecondary">
               {cashier.isManager ? 'Manager' : 'Cashier'} · Open since {formatDayAndTime(openedAt)}
             </Text>
           </View>

@@ -5,10 +5,11 @@ import { useEffect, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../../hooks/app/useHardwareBack';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
-import { useHardwareBack } from '../../hooks/app/useHardwareBack';
-import { colors, durationsMs, sizes, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { durationsMs, sizes, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -31,6 +32,7 @@ interface SideMenuProps {
 
 /** A panel that slides in from the left. Choosing an item closes it. */
 export function SideMenu({ sections, onClose }: SideMenuProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
   const offset = useSharedValue(-PANEL_WIDTH);
@@ -69,7 +71,7 @@ export function SideMenu({ sections, onClose }: SideMenuProps): ReactElement {
                   key={label}
                   aria-label={label}
                   title={label}
-                  leading={<Icon icon={icon} size={sizes.icon} color="secondary" />}
+                  leading={<Icon icon={icon} size={sizes.icon} color="accentText" />}
                   trailing={
                     needsManagerPin && <StatusBadge size="small" icon={Lock} label="Manager" />
                   }
@@ -88,10 +90,10 @@ export function SideMenu({ sections, onClose }: SideMenuProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   panel: { flex: 1, maxWidth: '88%', backgroundColor: colors.surface },
   section: { paddingVertical: spacing.sm },
   dividedSection: { borderTopWidth: 1, borderTopColor: colors.border },
   item: { gap: spacing.lg, minHeight: 52, paddingLeft: spacing.xl },
-});
+}));

@@ -1,15 +1,17 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectUnsyncedData } from '../../store/selectors/unsyncedDataSelectors';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 /** What clearing the store's data from this device would lose. */
 export function UnsyncedDataList(): ReactElement {
+  const styles = useStyles();
   const descriptions = useAppSelector(selectUnsyncedData);
   if (descriptions.length === 0) {
     return <Notice tone="success" title="No orders or payments will be lost" />;
@@ -31,7 +33,7 @@ export function UnsyncedDataList(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   list: {
     gap: spacing.xs,
     padding: spacing.md,
@@ -40,4 +42,4 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   description: { flex: 1 },
-});
+}));

@@ -21,7 +21,7 @@ export function AmountDue({ payment, variant }: AmountDueProps): ReactElement {
   const splitLabel = isTwoPane ? 'Remaining' : `Remaining of ${money.format(total)}`;
   const label = entry.isSplit ? splitLabel : 'Amount due';
   const amount = money.format(settlement.remaining);
-  const color = entry.isSplit ? 'secondary' : 'text';
+  const color = entry.isSplit ? 'accentText' : 'text';
   const displayProps = { label, amount, color } as const;
 
   switch (variant) {

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { findTrailingCode } from '../../domain/scanning/extractScan';
+import { View } from 'react-native';
 import { MAX_REFERENCE_LENGTH } from '../../domain/payment/tender';
+import { findTrailingCode } from '../../domain/scanning/extractScan';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import { useInputFocus } from '../../hooks/ui/useInputFocus';
 import type { Payment } from '../../hooks/payment/usePayment';
+import { useInputFocus } from '../../hooks/ui/useInputFocus';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { findProductsByBarcode } from '../../store/thunks/catalogThunks';
 import { signalScan } from '../../store/thunks/scanThunks';
-import { colors, radii, sizes, spacing, typography } from '../../theme';
+import { radii, sizes, spacing, typography } from '../../theme';
 import { BaseInput, type BaseInputProps } from '../ui/BaseInput';
 import { TextField } from '../ui/TextField';
 
@@ -15,6 +16,7 @@ const LABEL = 'Reference (optional)';
 
 /** One row high and white, to fit above the keypad on the grey background. */
 function InlineField(inputProps: BaseInputProps): ReactElement {
+  const styles = useStyles();
   const [isFocused, focusHandlers] = useInputFocus(inputProps);
   return (
     <View style={[styles.frame, isFocused && styles.focused]}>
@@ -66,7 +68,7 @@ export function CardReferenceField({ payment, isInline }: CardReferenceFieldProp
   return isInline ? <InlineField {...inputProps} /> : <TextField label={LABEL} {...inputProps} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   frame: {
     flexDirection: 'row',
     minHeight: sizes.control,
@@ -75,6 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.secondary },
+  focused: { borderColor: colors.accentText },
   input: { paddingHorizontal: spacing.lg, fontSize: typography.body.fontSize },
-});
+}));

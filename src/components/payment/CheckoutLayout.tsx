@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { colors, sizes } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { sizes } from '../../theme';
 import { Screen } from '../ui/Screen';
 
 interface CheckoutLayoutProps {
@@ -18,6 +19,7 @@ export function CheckoutLayout({
   children,
   ...screenProps
 }: CheckoutLayoutProps): ReactElement {
+  const styles = useStyles();
   const { isTwoPane } = useLayout();
   return (
     <Screen layout="full" contentStyle={styles.panes} {...screenProps}>
@@ -27,7 +29,7 @@ export function CheckoutLayout({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   panes: { flexDirection: 'row' },
   sidePane: {
     width: sizes.sidePaneWidth,
@@ -36,4 +38,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   mainPane: { flex: 1 },
-});
+}));

@@ -16,7 +16,7 @@ function SummaryLine({ line }: { line: CartLine }): ReactElement {
   const money = useMoney();
   return (
     <View accessible style={styles.line}>
-      <Text weight="semibold" color="secondary" style={styles.qty}>
+      <Text weight="semibold" color="accentText" style={styles.qty}>
         {line.qty}×
       </Text>
       <Text numberOfLines={2} style={styles.name}>
@@ -60,7 +60,7 @@ export const OrderSummaryPane = memo(function OrderSummaryPaneContent({
         onPress={rewardActionLabel ? onRewardPress : undefined}
         trailing={
           rewardActionLabel ? (
-            <Text weight="semibold" color="secondary">
+            <Text weight="semibold" color="accentText">
               {rewardActionLabel}
             </Text>
           ) : null

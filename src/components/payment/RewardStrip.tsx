@@ -1,8 +1,8 @@
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { RewardOffer } from '../../hooks/customer/useRewardOffer';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, sizes, spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -13,6 +13,7 @@ interface RewardStripProps {
 }
 
 export function RewardStrip({ offer, isDisabled }: RewardStripProps): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       aria-label={`${offer.actionLabel}, ${offer.summary}`}
@@ -20,18 +21,18 @@ export function RewardStrip({ offer, isDisabled }: RewardStripProps): ReactEleme
       onPress={offer.openDialog}
       style={styles.strip}
     >
-      <Icon icon={Gift} color="secondary" />
-      <Text weight="medium" color="secondary" numberOfLines={1} style={styles.summary}>
+      <Icon icon={Gift} color="accentText" />
+      <Text weight="medium" color="accentText" numberOfLines={1} style={styles.summary}>
         {offer.summary}
       </Text>
-      <Text weight="semibold" color={isDisabled ? 'textSecondary' : 'secondary'}>
+      <Text weight="semibold" color={isDisabled ? 'textSecondary' : 'accentText'}>
         {offer.actionLabel}
       </Text>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -39,7 +40,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: 14,
     borderRadius: radii.tile,
-    backgroundColor: colors.secondarySurface,
+    backgroundColor: colors.accentSurface,
   },
   summary: { flex: 1 },
-});
+}));

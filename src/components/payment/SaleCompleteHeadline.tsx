@@ -43,7 +43,7 @@ export function SaleCompleteHeadline({ sale }: { sale: Sale }): ReactElement {
         <IconTile icon={Check} tone="success" size={isShort ? 'medium' : 'large'} />
       </Animated.View>
       <CenteredHeading title={title} />
-      <AmountDisplay size="displayLarge" color="secondary" label="Change due" amount={changeDue} />
+      <AmountDisplay size="displayLarge" color="accentText" label="Change due" amount={changeDue} />
     </View>
   );
 }

@@ -37,7 +37,7 @@ function TenderRow({ tender, isDisabled, onRemove }: TenderRowProps): ReactEleme
         title={label}
         subtitle={tender.reference ? `Reference ${tender.reference}` : undefined}
         leading={
-          isPhoneLandscape ? <Icon icon={icon} color="secondary" /> : <IconTile icon={icon} />
+          isPhoneLandscape ? <Icon icon={icon} color="accentText" /> : <IconTile icon={icon} />
         }
         style={[styles.row, isPhoneLandscape && styles.compactRow]}
         trailing={

@@ -2,7 +2,8 @@ import JsBarcode from 'jsbarcode';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, spacing } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import { spacing } from '../../theme';
 import { Text } from '../ui/Text';
 
 const MODULE_WIDTH = 2;
@@ -17,6 +18,7 @@ function encodeCode128(value: string): string {
 
 /** The barcode that ends a printed receipt, above its number. */
 export function ReceiptBarcode({ value }: { value: string }): ReactElement {
+  const colors = useColors();
   const modules = encodeCode128(value);
   const barsPath = [...modules.matchAll(/1+/g)]
     .map(({ 0: bar, index }) => `M${index} 0h${bar.length}v1h${-bar.length}z`)

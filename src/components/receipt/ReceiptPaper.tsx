@@ -1,21 +1,26 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
-import { colors, radii, spacing } from '../../theme';
+import { createStyleHook, useColors } from '../../hooks/ui/useTheme';
+import { radii, spacing } from '../../theme';
 
 const PAPER_MAX_WIDTH = 400;
 const EDGE_HEIGHT = 8;
 
 /** A horizontal slice of the paper. A virtualized list has no container to draw the whole. */
 export function ReceiptPaper({ style, ...viewProps }: ViewProps): ReactElement {
+  const styles = useStyles();
   return <View style={[styles.column, styles.paper, style]} {...viewProps} />;
 }
 
 export function ReceiptTopEdge(): ReactElement {
+  const styles = useStyles();
   return <ReceiptPaper style={styles.topEdge} />;
 }
 
 export function ReceiptBottomEdge(): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
   const patternId = useId();
   return (
     <View style={styles.column}>
@@ -32,7 +37,7 @@ export function ReceiptBottomEdge(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   column: { alignSelf: 'center', width: '100%', maxWidth: PAPER_MAX_WIDTH },
   paper: {
     paddingHorizontal: 20,
@@ -48,4 +53,4 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.control,
   },
   bottomMargin: { height: spacing.xl },
-});
+}));

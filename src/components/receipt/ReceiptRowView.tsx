@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import type { ReceiptRow } from '../../domain/receipt/receipt';
-import { colors, spacing } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import { spacing } from '../../theme';
 import { Text } from '../ui/Text';
 import { ReceiptBarcode } from './ReceiptBarcode';
 
@@ -13,6 +14,7 @@ const TEXT_APPEARANCES = {
 } as const;
 
 export function ReceiptRowView({ row }: { row: ReceiptRow }): ReactElement {
+  const colors = useColors();
   switch (row.kind) {
     case 'text':
       return (

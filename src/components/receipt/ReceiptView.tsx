@@ -2,6 +2,7 @@ import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Receipt, ReceiptRow } from '../../domain/receipt/receipt';
+import { AppearanceContext } from '../../hooks/ui/useTheme';
 import { spacing } from '../../theme';
 import { VirtualList } from '../ui/VirtualList';
 import { ReceiptBottomEdge, ReceiptPaper, ReceiptTopEdge } from './ReceiptPaper';
@@ -23,14 +24,17 @@ function getRowKind(row: ReceiptRow): string {
 export function ReceiptView({ receipt }: { receipt: Receipt }): ReactElement {
   return (
     <View role="group" aria-label="Receipt" style={styles.container}>
-      <VirtualList
-        data={receipt.rows}
-        renderItem={renderRow}
-        getItemType={getRowKind}
-        ListHeaderComponent={ReceiptTopEdge}
-        ListFooterComponent={ReceiptBottomEdge}
-        contentContainerStyle={styles.content}
-      />
+      {/* Paper is white in both appearances. */}
+      <AppearanceContext value="light">
+        <VirtualList
+          data={receipt.rows}
+          renderItem={renderRow}
+          getItemType={getRowKind}
+          ListHeaderComponent={ReceiptTopEdge}
+          ListFooterComponent={ReceiptBottomEdge}
+          contentContainerStyle={styles.content}
+        />
+      </AppearanceContext>
     </View>
   );
 }

@@ -53,7 +53,7 @@ function TypedTotal(props: CashCountPaneProps): ReactElement {
           aria-label={amountLabel}
           amount={money.format(form.total)}
           size={isTabletPortrait ? 'displayLarge' : 'display'}
-          color="secondary"
+          color="accentText"
         />
         {firstDenomination !== undefined && (
           <LinkButton
@@ -77,7 +77,7 @@ function CountedTotal({ form, amountLabel }: CashCountPaneProps): ReactElement {
         amount={money.format(form.total)}
         size={isShort ? 'title' : 'display'}
         align={isShort ? 'left' : 'center'}
-        color="secondary"
+        color="accentText"
         style={isShort && styles.fill}
       />
       <LinkButton label="Type a total instead" onPress={() => form.selectDenomination(null)} />

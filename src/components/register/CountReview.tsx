@@ -70,7 +70,7 @@ export function CountReview({ summary, countedCash }: CountReviewProps): ReactEl
             variant="emphasized"
             label="Counted cash"
             value={format(countedCash)}
-            valueColor="secondary"
+            valueColor="accentText"
           />
         </Card>
       </View>

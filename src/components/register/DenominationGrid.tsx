@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { CashCountForm } from '../../hooks/register/useCashCountForm';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { colors, radii, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, spacing } from '../../theme';
 import { formatInteger } from '../../utils/formatCount';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 /** One tile per note or coin. The keypad edits the quantity of the selected tile. */
 export function DenominationGrid({ form }: { form: CashCountForm }): ReactElement {
+  const styles = useStyles();
   const money = useMoney();
   const { isShort } = useLayout();
 
@@ -19,7 +21,7 @@ export function DenominationGrid({ form }: { form: CashCountForm }): ReactElemen
         const quantity = form.count.quantities[denomination] ?? 0;
         const isSelected = denomination === form.count.selectedDenomination;
         const label = money.formatShort(denomination);
-        const quantityColor = quantity > 0 ? 'secondary' : 'textSecondary';
+        const quantityColor = quantity > 0 ? 'accentText' : 'textSecondary';
         return (
           <View key={denomination} style={styles.cell}>
             <Touchable
@@ -34,14 +36,10 @@ export function DenominationGrid({ form }: { form: CashCountForm }): ReactElemen
                 isSelected && styles.selectedTile,
               ]}
             >
-              <Text weight="semibold" color={isSelected ? 'textInverse' : 'text'} numberOfLines={1}>
+              <Text weight="semibold" color={isSelected ? 'onFill' : 'text'} numberOfLines={1}>
                 {label}
               </Text>
-              <Text
-                weight="medium"
-                color={isSelected ? 'textInverse' : quantityColor}
-                numberOfLines={1}
-              >
+              <Text weight="medium" color={isSelected ? 'onFill' : quantityColor} numberOfLines={1}>
                 × {formatInteger(quantity)}
               </Text>
             </Touchable>
@@ -52,7 +50,7 @@ export function DenominationGrid({ form }: { form: CashCountForm }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '25%', padding: spacing.xs },
   tile: {
@@ -64,6 +62,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   tallTile: { paddingVertical: spacing.sm },
-  countedTile: { borderColor: colors.secondarySurface, backgroundColor: colors.secondarySurface },
-  selectedTile: { borderColor: colors.secondary, backgroundColor: colors.secondary },
-});
+  countedTile: { borderColor: colors.accentSurface, backgroundColor: colors.accentSurface },
+  selectedTile: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
+}));

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useGetSaleQuery } from '../../api/salesApi';
 import type { Sale } from '../../domain/sale/sale';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
-import { useLayout } from '../../hooks/ui/useLayout';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useSaleReceipt } from '../../hooks/sales/useSaleReceipt';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectIsSaleUnprinted } from '../../store/slices/cartsSlice';
 import { printSale } from '../../store/thunks/printThunks';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { PrintButton } from '../receipt/PrintButton';
 import { ReceiptSkeleton } from '../receipt/ReceiptSkeleton';
 import { ReceiptView } from '../receipt/ReceiptView';
@@ -20,6 +21,7 @@ import { ScrollArea } from '../ui/ScrollArea';
 const SIDE_PANE_WIDTH = '42%';
 
 function PrintableReceipt({ sale }: { sale: Sale }): ReactElement {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const receipt = useSaleReceipt(sale);
   const isUnprinted = useAppSelector(state => selectIsSaleUnprinted(state, sale.id));
@@ -36,7 +38,7 @@ function PrintableReceipt({ sale }: { sale: Sale }): ReactElement {
           <AmountDisplay
             label="Total"
             amount={money.format(sale.total)}
-            color="secondary"
+            color="accentText"
             style={styles.total}
           />
         )}
@@ -54,6 +56,7 @@ function PrintableReceipt({ sale }: { sale: Sale }): ReactElement {
 
 /** Loads a sale and shows its receipt. It fills a column, and ends in its own Footer. */
 export function SaleDetailPane({ saleId }: { saleId: string }): ReactElement {
+  const styles = useStyles();
   const { currentData: sale, error, isFetching, refetch } = useGetSaleQuery(saleId);
   const { isPhoneLandscape } = useLayout();
   if (sale) {
@@ -75,7 +78,7 @@ export function SaleDetailPane({ saleId }: { saleId: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   sidePane: {
@@ -86,4 +89,4 @@ const styles = StyleSheet.create({
   },
   besideSidePane: { marginRight: SIDE_PANE_WIDTH },
   total: { flex: 1, justifyContent: 'center', marginHorizontal: spacing.lg },
-});
+}));

@@ -4,14 +4,15 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gift from 'lucide-react-native/icons/gift';
 import Split from 'lucide-react-native/icons/split';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { SaleSummary } from '../../domain/sale/sale';
 import { getPaymentKind, type PaymentKind } from '../../domain/sale/saleList';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectIsSaleUnprinted } from '../../store/slices/cartsSlice';
 import { selectDeviceId } from '../../store/slices/pairingSlice';
-import { colors, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { formatDayHeading, formatTime } from '../../utils/formatTime';
 import { IconTile } from '../ui/IconTile';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -36,6 +37,7 @@ interface SaleRowProps {
 }
 
 function DetailLine({ text, trailingText }: { text: string; trailingText?: string }): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.line}>
       <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
@@ -55,6 +57,7 @@ export const SaleRow = memo(function SaleRowView({
   isSelected,
   onOpen,
 }: SaleRowProps): ReactElement {
+  const styles = useStyles();
   const isUnprinted = useAppSelector(state => selectIsSaleUnprinted(state, sale.id));
   const isFromOtherDevice = useAppSelector(selectDeviceId) !== sale.deviceId;
   const total = useMoney().format(sale.total);
@@ -94,7 +97,7 @@ export const SaleRow = memo(function SaleRowView({
               #{sale.number}
             </Text>
             {isUnprinted && <StatusBadge label="Not printed" tone="warning" size="small" />}
-            <Text variant="subheading" weight="semibold" color="secondary" style={styles.total}>
+            <Text variant="subheading" weight="semibold" color="accentText" style={styles.total}>
               {total}
             </Text>
           </View>
@@ -106,7 +109,7 @@ export const SaleRow = memo(function SaleRowView({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   heading: { paddingBottom: spacing.xs },
   dayEnd: { paddingBottom: spacing.md },
   row: {
@@ -121,10 +124,10 @@ const styles = StyleSheet.create({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  selected: { backgroundColor: colors.secondarySurface },
+  selected: { backgroundColor: colors.accentSurface },
   pressed: { backgroundColor: colors.neutralSurface },
   fill: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   number: { flexShrink: 1 },
   total: { marginLeft: 'auto' },
-});
+}));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { View } from 'react-native';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, spacing } from '../../theme';
 import { Text } from '../ui/Text';
 
 const CORNER_SIZE = 34;
@@ -8,6 +9,7 @@ const CORNER_WIDTH = 4;
 
 /** The aiming guide over the camera image. It shrinks when notices need the room. */
 export function ScanFrame(): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.container}>
       <View style={styles.frame}>
@@ -17,14 +19,14 @@ export function ScanFrame(): ReactElement {
         <View style={[styles.corner, styles.bottomRight]} />
         <View style={styles.line} />
       </View>
-      <Text color="textInverse" align="center" style={styles.hint}>
+      <Text color="onFill" align="center" style={styles.hint}>
         Hold a barcode inside the frame
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   container: {
     flex: 1,
     alignItems: 'center',
@@ -47,7 +49,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: CORNER_SIZE,
     height: CORNER_SIZE,
-    borderColor: colors.textInverse,
+    borderColor: colors.onFill,
   },
   topLeft: {
     top: 0,
@@ -86,4 +88,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.cameraScrim,
     overflow: 'hidden',
   },
-});
+}));

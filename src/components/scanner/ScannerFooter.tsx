@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useMoney } from '../../hooks/app/useMoney';
 import { useCartHeading } from '../../hooks/cart/useCartHeading';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { useMoney } from '../../hooks/app/useMoney';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { LastChangedLine } from '../cart/LastChangedLine';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
@@ -14,6 +15,7 @@ import { ToastAnchor } from '../ui/ToastAnchor';
 
 /** The last added line and Done. They share one row on a phone in landscape. */
 export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement {
+  const styles = useStyles();
   const money = useMoney();
   const insets = useSafeAreaInsets();
   const { isPhoneLandscape } = useLayout();
@@ -37,9 +39,9 @@ export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   footer: { backgroundColor: colors.surface },
   row: { flexDirection: 'row' },
   lineColumn: { flex: 1, paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
   buttonColumn: { justifyContent: 'flex-end', width: '44%' },
-});
+}));

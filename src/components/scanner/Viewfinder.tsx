@@ -2,11 +2,12 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import type { CameraControls } from '../../hooks/scanning/useCamera';
-import { colors, sizes, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { sizes, spacing } from '../../theme';
 import { CartNotices } from '../cart/CartNotices';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -19,6 +20,7 @@ interface ViewfinderProps {
 
 /** The camera image with its controls, frame and notices. */
 export function Viewfinder({ camera, onClose }: ViewfinderProps): ReactElement {
+  const styles = useStyles();
   const { CameraView } = useAdapters().camera;
   const insets = useSafeAreaInsets();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -38,7 +40,7 @@ export function Viewfinder({ camera, onClose }: ViewfinderProps): ReactElement {
       <View style={[styles.scrim, sidePadding, { paddingTop: insets.top }]}>
         <View style={styles.bar}>
           <IconButton variant="camera" icon={X} label="Close scanner" onPress={onClose} />
-          <Text role="heading" variant="heading" color="textInverse">
+          <Text role="heading" variant="heading" color="onFill">
             Scan items
           </Text>
           <View style={styles.torch}>
@@ -46,7 +48,7 @@ export function Viewfinder({ camera, onClose }: ViewfinderProps): ReactElement {
               <IconButton
                 variant="camera"
                 icon={isTorchOn ? FlashlightOff : Flashlight}
-                color={isTorchOn ? 'loyalty' : 'textInverse'}
+                color={isTorchOn ? 'loyalty' : 'onFill'}
                 label={isTorchOn ? 'Turn light off' : 'Turn light on'}
                 onPress={() => setIsTorchOn(!isTorchOn)}
               />
@@ -62,7 +64,7 @@ export function Viewfinder({ camera, onClose }: ViewfinderProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   container: { flex: 1, backgroundColor: colors.cameraBackground },
   scrim: { backgroundColor: colors.cameraScrim },
   bar: {
@@ -74,4 +76,4 @@ const styles = StyleSheet.create({
   },
   torch: { width: sizes.control },
   content: { flex: 1, paddingBottom: spacing.sm },
-});
+}));

@@ -1,17 +1,20 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { ShiftReport } from '../../domain/register/shiftReport';
+import { View } from 'react-native';
 import { getCashSales } from '../../domain/receipt/shiftReportReceipt';
+import type { ShiftReport } from '../../domain/register/shiftReport';
 import { useMoney } from '../../hooks/app/useMoney';
-import { colors, radii, spacing } from '../../theme';
+import { createStyleHook, useColors } from '../../hooks/ui/useTheme';
+import { radii, spacing } from '../../theme';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { SummaryRow } from '../ui/SummaryRow';
 
 /** The cash and card totals, above a bar that shows their shares. */
 export function PaymentTotals({ report }: { report: ShiftReport }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
   const money = useMoney();
   const payments = [
     {
@@ -21,7 +24,7 @@ export function PaymentTotals({ report }: { report: ShiftReport }): ReactElement
       color: 'success',
       total: getCashSales(report),
     },
-    { label: 'Card', icon: CreditCard, tone: 'info', color: 'secondary', total: report.cardTotal },
+    { label: 'Card', icon: CreditCard, tone: 'info', color: 'accentText', total: report.cardTotal },
   ] as const;
 
   return (
@@ -43,7 +46,7 @@ export function PaymentTotals({ report }: { report: ShiftReport }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
@@ -54,4 +57,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.neutralSurface,
   },
-});
+}));

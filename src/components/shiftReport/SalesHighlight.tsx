@@ -15,14 +15,14 @@ export function SalesHighlight({ report }: { report: ShiftReport }): ReactElemen
     <View style={styles.card}>
       <BrandPattern />
       <View>
-        <Text color="textInverseSecondary">{formatCount(report.saleCount, 'sale')} this shift</Text>
+        <Text color="onFillSecondary">{formatCount(report.saleCount, 'sale')} this shift</Text>
         <AmountDisplay
           aria-label="Sales this shift"
           amount={money.format(report.total)}
-          color="textInverse"
+          color="onFill"
           align="left"
         />
-        <Text variant="caption" color="textInverseSecondary" numberOfLines={1}>
+        <Text variant="caption" color="onFillSecondary" numberOfLines={1}>
           Opened {formatDayAndTime(report.openedAt)} by {report.cashierName}
         </Text>
       </View>

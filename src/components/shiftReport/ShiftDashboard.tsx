@@ -95,7 +95,7 @@ export function ShiftDashboard({ report }: { report: ShiftReport }): ReactElemen
           variant="strong"
           label="Expected cash"
           value={format(report.expectedCash)}
-          valueColor="secondary"
+          valueColor="accentText"
         />
       </Card>
     </>

@@ -4,17 +4,18 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
-import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLayout } from '../../hooks/ui/useLayout';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectIsWriteHealthy } from '../../store/slices/appSlice';
 import { selectIsOffline, selectOfflineSince } from '../../store/slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../../store/slices/registerSlice';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { Icon } from '../ui/Icon';
 import { LinkButton } from '../ui/LinkButton';
@@ -28,6 +29,7 @@ interface BannerProps {
 }
 
 function Banner({ icon, title, message, children }: BannerProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isPhoneLandscape } = useLayout();
   const padding = {
@@ -36,12 +38,12 @@ function Banner({ icon, title, message, children }: BannerProps): ReactElement {
   };
   return (
     <View style={[styles.banner, padding]}>
-      <Icon icon={icon} color="textInverse" />
+      <Icon icon={icon} color="onFill" />
       <View accessible role="alert" style={[styles.text, isPhoneLandscape && styles.inlineText]}>
-        <Text weight="semibold" color="textInverse">
+        <Text weight="semibold" color="onFill">
           {title}
         </Text>
-        <Text variant="caption" color="textInverse" style={styles.message}>
+        <Text variant="caption" color="onFill" style={styles.message}>
           {message}
         </Text>
       </View>
@@ -63,7 +65,7 @@ function UnconfirmedCloseBanner(): ReactElement {
     <Banner icon={Lock} title="Closing is not confirmed" message="Finish it before taking payment.">
       <LinkButton
         label="Finish closing"
-        color="textInverse"
+        color="onFill"
         weight="semibold"
         onPress={() => navigation.navigate('CloseRegister')}
       />
@@ -98,7 +100,7 @@ export function StatusBanner({
     >
       <LinkButton
         label="Pair again"
-        color="textInverse"
+        color="onFill"
         weight="semibold"
         onPress={() => navigation.navigate('PairAgain')}
       />
@@ -106,14 +108,14 @@ export function StatusBanner({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    backgroundColor: colors.error,
+    backgroundColor: colors.errorFill,
   },
   text: { flex: 1, paddingVertical: spacing.sm },
   inlineText: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   message: { flexShrink: 1 },
-});
+}));

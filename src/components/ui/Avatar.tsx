@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../theme';
+import { View } from 'react-native';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii } from '../../theme';
 import { Text } from './Text';
 
 interface AvatarProps {
@@ -10,11 +11,12 @@ interface AvatarProps {
 
 /** A person's initials in a circle. */
 export function Avatar({ name, variant = 'tinted' }: AvatarProps): ReactElement {
+  const styles = useStyles();
   return (
     <View aria-hidden style={[styles.avatar, styles[variant]]}>
       <Text
         weight="semibold"
-        color={variant === 'solid' ? 'textInverse' : 'secondary'}
+        color={variant === 'solid' ? 'onFill' : 'accentText'}
         allowFontScaling={false}
       >
         {getInitials(name)}
@@ -31,7 +33,7 @@ function getInitials(name: string): string {
   return (first + (rest.pop() ?? '')).toUpperCase();
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   avatar: {
     width: 40,
     height: 40,
@@ -39,6 +41,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  tinted: { backgroundColor: colors.secondarySurface },
-  solid: { backgroundColor: colors.secondary },
-});
+  tinted: { backgroundColor: colors.accentSurface },
+  solid: { backgroundColor: colors.accentFill },
+}));

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { colors, radii, spacing } from '../../theme';
+import { createStyleHook, useColors } from '../../hooks/ui/useTheme';
+import { radii, spacing } from '../../theme';
 import { BrandPattern } from './BrandPattern';
 import { Footer } from './Footer';
 import { Logo } from './Logo';
@@ -36,6 +37,8 @@ export function BannerLayout({
   children,
   footer,
 }: BannerLayoutProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
   const { height, isLandscape, isPhoneLandscape, isShort, isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isSoftKeyboardOpen = useIsSoftKeyboardOpen();
@@ -50,7 +53,7 @@ export function BannerLayout({
   // In landscape a purple border keeps the light status bar legible above the white form.
   const formFrame = {
     borderTopWidth: isLandscape ? insets.top : 0,
-    borderTopColor: colors.secondary,
+    borderTopColor: colors.brand,
     paddingRight: insets.right,
   };
 
@@ -73,13 +76,13 @@ export function BannerLayout({
               <Text
                 role="heading"
                 variant={isCompact ? 'heading' : 'title'}
-                color="textInverse"
+                color="onFill"
                 numberOfLines={2}
               >
                 {title}
               </Text>
               {subtitle ? (
-                <Text color="textInverseSecondary" numberOfLines={2}>
+                <Text color="onFillSecondary" numberOfLines={2}>
                   {subtitle}
                 </Text>
               ) : null}
@@ -119,12 +122,12 @@ export function BannerLayout({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   fill: { flex: 1 },
   split: { flexDirection: 'row' },
   half: { width: '50%' },
-  banner: { justifyContent: 'flex-end', backgroundColor: colors.secondary },
+  banner: { justifyContent: 'flex-end', backgroundColor: colors.brand },
   brand: { gap: 14, padding: spacing.xl },
   compactBrand: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   landscapeBrand: { paddingHorizontal: 40, paddingBottom: 32 },
@@ -147,4 +150,4 @@ const styles = StyleSheet.create({
   shortForm: { paddingTop: spacing.lg },
   landscapeForm: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 0 },
   footer: { paddingHorizontal: spacing.sm },
-});
+}));

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, fonts, MAX_FONT_SCALE } from '../../theme';
+import { TextInput, type TextInputProps } from 'react-native';
+import { createStyleHook, useColors } from '../../hooks/ui/useTheme';
+import { fonts, MAX_FONT_SCALE } from '../../theme';
 
 export interface BaseInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -8,6 +9,8 @@ export interface BaseInputProps extends TextInputProps {
 
 /** An unframed input that fills a row. Its parent draws the border and the focus ring. */
 export function BaseInput({ style, ...inputProps }: BaseInputProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
   return (
     <TextInput
       autoCapitalize="none"
@@ -21,7 +24,7 @@ export function BaseInput({ style, ...inputProps }: BaseInputProps): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   input: {
     flex: 1,
     alignSelf: 'stretch',
@@ -33,4 +36,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-});
+}));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { colors } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
 import { GradientFill } from './GradientFill';
 
 /** The left edge at the top and the width of each stripe, in percent of the parent's width. */
@@ -23,8 +23,9 @@ const STRIPES_PATH = STRIPES.map(
 
 /** Fills its parent with the purple gradient and barcode stripes. */
 export function BrandPattern(): ReactElement {
+  const colors = useColors();
   return (
-    <GradientFill from="secondary" to="secondaryDark" isDiagonal>
+    <GradientFill from="brand" to="brandDark" isDiagonal>
       <Path d={STRIPES_PATH} fill={colors.brandStripe} />
     </GradientFill>
   );

@@ -1,33 +1,37 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, sizes, spacing, type ColorName } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import { radii, sizes, spacing, type ColorName } from '../../theme';
 import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Palette {
+interface ButtonColors {
   foreground: ColorName;
   background: ColorName;
   border?: ColorName;
 }
 
-const PALETTES = {
-  primary: { foreground: 'textInverse', background: 'primary' },
-  secondary: { foreground: 'textInverse', background: 'secondary' },
-  tinted: { foreground: 'secondary', background: 'secondarySurface' },
+const VARIANTS = {
+  primary: { foreground: 'onFill', background: 'action' },
+  secondary: { foreground: 'onFill', background: 'accentFill' },
+  tinted: { foreground: 'accentText', background: 'accentSurface' },
   outline: { foreground: 'text', background: 'surface', border: 'inputBorder' },
   destructive: { foreground: 'error', background: 'surface', border: 'inputBorder' },
   plain: { foreground: 'text', background: 'surface' },
-} satisfies Record<string, Palette>;
+} satisfies Record<string, ButtonColors>;
 
-const DISABLED_PALETTE: Palette = { foreground: 'textSecondary', background: 'disabledSurface' };
+const DISABLED_COLORS: ButtonColors = {
+  foreground: 'textSecondary',
+  background: 'disabledSurface',
+};
 
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof PALETTES;
+  variant?: keyof typeof VARIANTS;
   /** 56 high; 48 high; or 48 high with smaller text, for use inside a card or row. */
   size?: 'large' | 'medium' | 'small';
   icon?: LucideIcon;
@@ -52,10 +56,11 @@ export function Button({
   'aria-label': ariaLabel = amount ? `${label} ${amount}` : label,
   style,
 }: ButtonProps): ReactElement {
+  const colors = useColors();
   const isGreyedOut = disabled && !busy;
-  const { foreground, background, border }: Palette = isGreyedOut
-    ? DISABLED_PALETTE
-    : PALETTES[variant];
+  const { foreground, background, border }: ButtonColors = isGreyedOut
+    ? DISABLED_COLORS
+    : VARIANTS[variant];
   const appearance = {
     minHeight: size === 'large' ? sizes.button : sizes.control,
     paddingHorizontal: amount ? 20 : 14,
@@ -71,7 +76,7 @@ export function Button({
       onPress={onPress}
       style={[styles.button, appearance, style]}
     >
-      {variant === 'primary' && !isGreyedOut && <GradientFill from="primary" to="primaryDark" />}
+      {variant === 'primary' && !isGreyedOut && <GradientFill from="action" to="actionDark" />}
       {busy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !busy && <Icon icon={icon} color={foreground} />}
       <Text

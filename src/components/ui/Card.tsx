@@ -1,6 +1,7 @@
 import { Children, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { View, type ViewProps } from 'react-native';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, spacing } from '../../theme';
 import { Divider } from './Divider';
 
 interface CardProps extends ViewProps {
@@ -14,6 +15,7 @@ export function Card({
   children,
   ...viewProps
 }: CardProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={[styles.card, styles[variant], style]} {...viewProps}>
       {variant === 'padded'
@@ -28,7 +30,7 @@ export function Card({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   card: {
     borderWidth: 1,
     borderColor: colors.border,
@@ -37,4 +39,4 @@ const styles = StyleSheet.create({
   },
   padded: { padding: spacing.lg, gap: spacing.sm },
   list: { overflow: 'hidden' },
-});
+}));

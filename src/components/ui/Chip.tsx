@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, radii, sizes } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, sizes } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,6 +11,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable
       role="radio"
@@ -18,14 +19,14 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      <Text weight="medium" color={isSelected ? 'textInverse' : 'text'} numberOfLines={1}>
+      <Text weight="medium" color={isSelected ? 'surface' : 'text'} numberOfLines={1}>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   chip: {
     maxWidth: 240,
     minHeight: sizes.touchTarget,
@@ -36,5 +37,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.surfaceInverse, backgroundColor: colors.surfaceInverse },
-});
+  selected: { borderColor: colors.inverseSurface, backgroundColor: colors.inverseSurface },
+}));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { View } from 'react-native';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, sizes, spacing } from '../../theme';
 import type { ChoiceProps } from './choice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,6 +14,7 @@ export function ChoiceButtons<Value extends string | number>({
   onChange,
   disabled,
 }: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.row, disabled && styles.disabled]}>
       {options.map(option => {
@@ -28,7 +30,7 @@ export function ChoiceButtons<Value extends string | number>({
           >
             <Text
               weight="semibold"
-              color={isSelected ? 'textInverse' : 'secondary'}
+              color={isSelected ? 'onFill' : 'accentText'}
               numberOfLines={1}
               adjustsFontSizeToFit
             >
@@ -41,7 +43,7 @@ export function ChoiceButtons<Value extends string | number>({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   disabled: { opacity: 0.5 },
   button: {
@@ -50,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
-    backgroundColor: colors.secondarySurface,
+    backgroundColor: colors.accentSurface,
   },
-  selected: { backgroundColor: colors.secondary },
-});
+  selected: { backgroundColor: colors.accentFill },
+}));

@@ -1,12 +1,13 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { colors, durationsMs, radii, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { durationsMs, radii, spacing } from '../../theme';
 import { Text } from './Text';
 
 interface CountBadgeProps {
@@ -17,6 +18,7 @@ interface CountBadgeProps {
 
 /** A count that pulses when it changes. */
 export function CountBadge({ count, size = 'regular', style }: CountBadgeProps): ReactElement {
+  const styles = useStyles();
   const previousCount = useRef(count);
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
@@ -34,7 +36,7 @@ export function CountBadge({ count, size = 'regular', style }: CountBadgeProps):
       <Text
         variant={size === 'small' ? 'small' : 'caption'}
         weight="semibold"
-        color="textInverse"
+        color="onFill"
         align="center"
       >
         {count}
@@ -43,13 +45,13 @@ export function CountBadge({ count, size = 'regular', style }: CountBadgeProps):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   badge: {
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.secondary,
+    backgroundColor: colors.accentFill,
   },
   regular: { minWidth: 26, minHeight: 26 },
   small: { minWidth: 18, minHeight: 18 },
-});
+}));

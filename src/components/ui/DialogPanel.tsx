@@ -4,10 +4,11 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useHardwareBack } from '../../hooks/app/useHardwareBack';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { colors, durationsMs, radii, spacing, type Tone } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { durationsMs, radii, spacing, type Tone } from '../../theme';
 import { CenteredHeading } from './CenteredHeading';
 import { IconTile } from './IconTile';
 
@@ -38,6 +39,7 @@ export function DialogPanel({
   keypad,
   actions,
 }: DialogPanelProps): ReactElement {
+  const styles = useStyles();
   const { isPhoneLandscape, isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const opacity = useSharedValue(0.5);
@@ -108,7 +110,7 @@ export function DialogPanel({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   keyboardArea: { flex: 1 },
   safeArea: {
@@ -139,4 +141,4 @@ const styles = StyleSheet.create({
   icon: { alignItems: 'center', marginBottom: 6 },
   actions: { gap: spacing.sm },
   sideKeypad: { flex: 1, justifyContent: 'center' },
-});
+}));

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { colors, sizes, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { sizes, spacing } from '../../theme';
 import { ToastAnchor } from './ToastAnchor';
 
 interface FooterProps {
@@ -20,6 +21,7 @@ export function Footer({
   children,
   style,
 }: FooterProps): ReactElement {
+  const styles = useStyles();
   const paddingBottom = useBottomInset();
   const paddingTop = useLayout().isPhoneLandscape ? spacing.sm : spacing.md;
   return (
@@ -29,7 +31,7 @@ export function Footer({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   content: { gap: 10, paddingHorizontal: spacing.lg },
   centered: {
@@ -37,4 +39,4 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
   },
-});
+}));

@@ -1,7 +1,8 @@
 import { memo, useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { colors, type ColorName } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import type { ColorName } from '../../theme';
 
 interface GradientFillProps {
   from: ColorName;
@@ -14,6 +15,7 @@ interface GradientFillProps {
 /** Fills its parent. A stretched viewBox follows rotation, which percentage shapes do not. */
 export const GradientFill = memo(
   ({ from, to, isDiagonal = false, children }: GradientFillProps): ReactElement => {
+    const colors = useColors();
     const gradientId = useId();
     return (
       <View aria-hidden style={styles.fill}>

@@ -1,9 +1,10 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { colors, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -28,6 +29,7 @@ export function Header({
   trailing,
   children,
 }: HeaderProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isTablet } = useLayout();
   const safePadding = {
@@ -66,7 +68,7 @@ export function Header({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   header: {
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
@@ -84,4 +86,4 @@ const styles = StyleSheet.create({
   leading: { marginLeft: -10, marginRight: -spacing.xs },
   center: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   titles: { flexShrink: 1, paddingVertical: spacing.xs },
-});
+}));

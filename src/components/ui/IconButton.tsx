@@ -1,15 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, sizes, type ColorName } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import { radii, sizes, type ColorName } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
   plain: { foreground: 'text', background: 'transparent', size: sizes.touchTarget },
-  tinted: { foreground: 'secondary', background: 'secondarySurface', size: sizes.touchTarget },
-  solid: { foreground: 'textInverse', background: 'secondary', size: sizes.control },
-  camera: { foreground: 'textInverse', background: 'cameraControl', size: sizes.control },
+  tinted: { foreground: 'accentText', background: 'accentSurface', size: sizes.touchTarget },
+  solid: { foreground: 'onFill', background: 'accentFill', size: sizes.control },
+  camera: { foreground: 'onFill', background: 'cameraControl', size: sizes.control },
 } as const;
 
 interface IconButtonProps {
@@ -34,6 +35,7 @@ export function IconButton({
   disabled,
   style,
 }: IconButtonProps): ReactElement {
+  const colors = useColors();
   const { foreground, background, size } = VARIANTS[variant];
   const appearance = {
     width: size,

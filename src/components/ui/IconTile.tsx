@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, tones, type Tone } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import { radii, tones, type Tone } from '../../theme';
 import { Icon } from './Icon';
 
 const DIMENSIONS = {
@@ -19,6 +20,7 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, tone = 'info', size = 'row' }: IconTileProps): ReactElement {
+  const colors = useColors();
   const { side, iconSize, borderRadius } = DIMENSIONS[size];
   const { foreground, background } = tones[tone];
   const appearance = {

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { categoryColors, radii, sizes } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import { categoryTones, radii, sizes } from '../../theme';
 import { Text } from './Text';
 
 interface InitialsTileProps {
@@ -13,19 +14,20 @@ interface InitialsTileProps {
 /** The first two characters of a product's name, in place of an image. */
 export const InitialsTile = memo(
   ({ name, colorIndex = name.length, isCompact = false }: InitialsTileProps): ReactElement => {
+    const colors = useColors();
     const { background, foreground } =
-      categoryColors[colorIndex % categoryColors.length] ?? categoryColors[0];
+      categoryTones[colorIndex % categoryTones.length] ?? categoryTones[0];
     const [first = '', second = ''] = name.trim();
     return (
       <View
         aria-hidden
-        style={[styles.tile, isCompact && styles.compact, { backgroundColor: background }]}
+        style={[styles.tile, isCompact && styles.compact, { backgroundColor: colors[background] }]}
       >
         <Text
           variant={isCompact ? 'body' : 'subheading'}
           weight="semibold"
           allowFontScaling={false}
-          style={{ color: foreground }}
+          color={foreground}
         >
           {first.toUpperCase() + second.toLowerCase()}
         </Text>

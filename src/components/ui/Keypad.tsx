@@ -1,10 +1,11 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import type { KeypadKey } from '../../domain/money/amountEntry';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,6 +35,7 @@ interface KeypadProps {
 
 export const Keypad = memo(
   ({ variant, onKeyPress, sizing = 'flexible', disabled = false }: KeypadProps): ReactElement => {
+    const styles = useStyles();
     const { haptics } = useAdapters();
     const { isShort } = useLayout();
 
@@ -93,7 +95,7 @@ function getKeypadHeight(keyHeight: number): number {
   return 4 * keyHeight + 3 * spacing.sm;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   keypad: { gap: spacing.sm },
   // The large factor lets the keys reach their full height before a growing sibling takes space.
   flexible: { flexGrow: 100, maxHeight: getKeypadHeight(60) },
@@ -109,6 +111,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surface,
   },
-  pinKey: { backgroundColor: colors.background },
+  pinKey: { backgroundColor: colors.controlSurface },
   pressedKey: { backgroundColor: colors.disabledSurface },
-});
+}));

@@ -16,7 +16,7 @@ interface LinkButtonProps {
 
 export function LinkButton({
   label,
-  color = 'secondary',
+  color = 'accentText',
   weight = 'medium',
   style,
   ...touchableProps

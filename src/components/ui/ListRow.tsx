@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, spacing } from '../../theme';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { spacing } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,6 +27,7 @@ export function ListRow({
   'aria-label': ariaLabel,
   style,
 }: ListRowProps): ReactElement {
+  const styles = useStyles();
   const content = (
     <>
       {leading}
@@ -58,7 +60,7 @@ export function ListRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,4 +71,4 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   pressed: { backgroundColor: colors.neutralSurface },
-});
+}));

@@ -6,7 +6,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { colors, radii, spacing, tones, type Tone } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import { radii, spacing, tones, type Tone } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -42,6 +43,7 @@ export function Notice({
   children,
   style,
 }: NoticeProps): ReactElement {
+  const colors = useColors();
   const { foreground, background } = tones[tone];
   useAnnouncement(announcement ?? (message ? `${title}. ${message}` : title));
 

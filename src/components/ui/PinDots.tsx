@@ -1,13 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { durationsMs, radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
-import { colors, durationsMs, radii, spacing } from '../../theme';
 
 const MIN_DOT_COUNT = 4;
 const SHAKE_OFFSETS = [-10, 10, -6, 6, 0];
@@ -20,6 +21,7 @@ interface PinDotsProps {
 }
 
 export function PinDots({ length, rejectionCount = 0 }: PinDotsProps): ReactElement {
+  const styles = useStyles();
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
 
@@ -44,7 +46,7 @@ export function PinDots({ length, rejectionCount = 0 }: PinDotsProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.lg },
   dot: {
     width: 14,
@@ -53,5 +55,5 @@ const styles = StyleSheet.create({
     borderColor: colors.switchTrack,
     borderRadius: radii.pill,
   },
-  filled: { borderColor: colors.secondary, backgroundColor: colors.secondary },
-});
+  filled: { borderColor: colors.accentText, backgroundColor: colors.accentText },
+}));

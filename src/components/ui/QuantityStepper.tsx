@@ -1,8 +1,9 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes } from '../../theme';
+import { View } from 'react-native';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, sizes } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,7 +24,8 @@ export function QuantityStepper({
   onIncrement,
   onValuePress,
 }: QuantityStepperProps): ReactElement {
-  const stepProps = { color: 'primary', iconSize: sizes.iconSmall } as const;
+  const styles = useStyles();
+  const stepProps = { color: 'stepperIcon', iconSize: sizes.iconSmall } as const;
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -46,11 +48,11 @@ export function QuantityStepper({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   stepper: {
     flexDirection: 'row',
     borderRadius: radii.control,
-    backgroundColor: colors.background,
+    backgroundColor: colors.controlSurface,
   },
   value: { minWidth: sizes.touchTarget, justifyContent: 'center' },
-});
+}));

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../../theme';
+import { useAppearance, useColors } from '../../hooks/ui/useTheme';
+import { spacing } from '../../theme';
 import { Footer } from './Footer';
 import { ScrollArea } from './ScrollArea';
 
@@ -31,6 +32,8 @@ export function Screen({
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
+  const colors = useColors();
+  const isDark = useAppearance() === 'dark';
   const insets = useSafeAreaInsets();
   const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
   const verticalPadding = {
@@ -45,7 +48,7 @@ export function Screen({
       keyboardVerticalOffset={Math.min(0, spacing.md - insets.bottom)}
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
-      <StatusBar barStyle="dark-content" />
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {header}
       {banner}
       <View style={[styles.fill, sidePadding, verticalPadding]}>

@@ -1,9 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useInputFocus } from '../../hooks/ui/useInputFocus';
-import { colors, radii, sizes, spacing, typography } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, sizes, spacing, typography } from '../../theme';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -23,6 +24,7 @@ export function SearchField({
   containerStyle,
   ...inputProps
 }: SearchFieldProps): ReactElement {
+  const styles = useStyles();
   const [isFocused, focusHandlers] = useInputFocus(inputProps);
   return (
     <View style={[styles.frame, isFocused && styles.focused, containerStyle]}>
@@ -44,7 +46,7 @@ export function SearchField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -55,7 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  focused: { padding: 0, borderWidth: 2, borderColor: colors.secondary },
+  focused: { padding: 0, borderWidth: 2, borderColor: colors.accentText },
   // The icon overlays the input, so that a tap on it focuses the field.
   icon: {
     position: 'absolute',
@@ -66,4 +68,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   input: { paddingLeft: 45, paddingRight: spacing.xs, fontSize: typography.body.fontSize },
-});
+}));

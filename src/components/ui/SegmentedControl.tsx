@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import { View } from 'react-native';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, shadows, sizes, spacing } from '../../theme';
 import type { ChoiceProps } from './choice';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,11 +14,12 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   disabled,
 }: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(({ value: optionValue, label: optionLabel, icon }) => {
         const isSelected = optionValue === value;
-        const color = isSelected && !disabled ? 'secondary' : 'textSecondary';
+        const color = isSelected && !disabled ? 'accentText' : 'textSecondary';
         return (
           <Touchable
             key={optionValue}
@@ -40,7 +42,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const TRACK_PADDING = 3;
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   track: {
     flexDirection: 'row',
     padding: TRACK_PADDING,
@@ -56,5 +58,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     borderRadius: radii.control,
   },
-  raised: { backgroundColor: colors.surface, boxShadow: shadows.raised },
-});
+  raised: { backgroundColor: colors.raisedSurface, boxShadow: shadows.raised },
+}));

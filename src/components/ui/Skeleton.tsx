@@ -1,12 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type DimensionValue, type ViewProps } from 'react-native';
+import { View, type DimensionValue, type ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { colors, radii, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, spacing } from '../../theme';
 import { Card } from './Card';
 
 const PULSE_DURATION_MS = 700;
@@ -36,6 +37,7 @@ export function Skeleton({
   height,
   radius = radii.control,
 }: SkeletonProps): ReactElement {
+  const styles = useStyles();
   return <Pulse style={[styles.block, { width, height, borderRadius: radius }]} />;
 }
 
@@ -47,6 +49,7 @@ interface SkeletonListProps {
 
 /** A card of list rows that are loading. */
 export function SkeletonList({ label, rowCount = 3 }: SkeletonListProps): ReactElement {
+  const styles = useStyles();
   return (
     <Card variant="list" accessible role="progressbar" aria-label={label}>
       {Array.from({ length: rowCount }, (_, index) => (
@@ -62,7 +65,7 @@ export function SkeletonList({ label, rowCount = 3 }: SkeletonListProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   block: { borderRadius: radii.control, backgroundColor: colors.border },
   avatar: { width: 40, height: 40 },
   title: { width: '55%', height: 14 },
@@ -74,4 +77,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   lines: { flex: 1, justifyContent: 'center', gap: spacing.sm },
-});
+}));

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing, tones, type Tone } from '../../theme';
+import { useColors } from '../../hooks/ui/useTheme';
+import { radii, spacing, tones, type Tone } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -22,6 +23,7 @@ export function StatusBadge({
   size = 'regular',
   'aria-label': ariaLabel,
 }: StatusBadgeProps): ReactElement {
+  const colors = useColors();
   const { foreground, background } = tones[tone];
   return (
     <View

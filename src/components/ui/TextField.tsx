@@ -1,9 +1,10 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useInputFocus } from '../../hooks/ui/useInputFocus';
-import { colors, radii, sizes, spacing, typography } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { radii, sizes, spacing, typography } from '../../theme';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { ErrorText } from './ErrorText';
 import { IconButton } from './IconButton';
@@ -27,6 +28,7 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const styles = useStyles();
   const [isFocused, focusHandlers] = useInputFocus(inputProps);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -57,7 +59,11 @@ export function TextField({
         )}
       </View>
       <View aria-hidden style={styles.label}>
-        <Text variant="caption" color={isFocused ? 'secondary' : 'textSecondary'} numberOfLines={1}>
+        <Text
+          variant="caption"
+          color={isFocused ? 'accentText' : 'textSecondary'}
+          numberOfLines={1}
+        >
           {label}
         </Text>
       </View>
@@ -66,7 +72,7 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   container: { paddingTop: typography.caption.lineHeight / 2, gap: spacing.xs },
   frame: {
     flexDirection: 'row',
@@ -76,10 +82,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: radii.control,
-    backgroundColor: colors.background,
+    backgroundColor: colors.controlSurface,
   },
   // The padding gives way to the thicker border, so that the text does not move.
-  focused: { padding: 0, borderWidth: 2, borderColor: colors.secondary },
+  focused: { padding: 0, borderWidth: 2, borderColor: colors.accentText },
   invalid: { padding: 0, borderWidth: 2, borderColor: colors.error },
   input: { paddingHorizontal: 15, fontSize: typography.subheading.fontSize },
   label: {
@@ -92,4 +98,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-});
+}));

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,8 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { colors, durationsMs, radii, shadows, sizes, spacing } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { durationsMs, radii, shadows, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
 import { TONE_ICONS } from './Notice';
@@ -25,6 +26,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Shows toasts above the footer and the soft keyboard, or at the top while a dialog is open. */
 export const ToastHost = memo(({ footerHeight }: { footerHeight: number }): ReactElement => {
+  const styles = useStyles();
   const bottomInset = useBottomInset();
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const duration = useReducedMotion() ? 0 : durationsMs.short;
@@ -51,6 +53,7 @@ export const ToastHost = memo(({ footerHeight }: { footerHeight: number }): Reac
 });
 
 function ToastMessage({ message, tone = 'success', action }: ToastOptions): ReactElement {
+  const styles = useStyles();
   useAnnouncement(message);
 
   function handleActionPress() {
@@ -60,8 +63,8 @@ function ToastMessage({ message, tone = 'success', action }: ToastOptions): Reac
 
   return (
     <View style={styles.toast}>
-      <Icon icon={TONE_ICONS[tone]} color="textInverse" />
-      <Text role="alert" color="textInverse" numberOfLines={5} style={styles.message}>
+      <Icon icon={TONE_ICONS[tone]} color="onFill" />
+      <Text role="alert" color="onFill" numberOfLines={5} style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -76,7 +79,7 @@ function ToastMessage({ message, tone = 'success', action }: ToastOptions): Reac
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   host: {
     position: 'absolute',
     top: 0,
@@ -93,8 +96,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
-    backgroundColor: colors.surfaceInverse,
+    backgroundColor: colors.toastSurface,
     boxShadow: shadows.floating,
   },
   message: { flex: 1, marginVertical: spacing.md },
-});
+}));

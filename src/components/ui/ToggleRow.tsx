@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { colors, durationsMs, radii } from '../../theme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { durationsMs, radii } from '../../theme';
 import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';
 
@@ -19,6 +20,7 @@ export function ToggleRow({
   trailing,
   ...rowProps
 }: ToggleRowProps): ReactElement {
+  const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: durationsMs.short }) },
@@ -49,8 +51,8 @@ export function ToggleRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
   track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.switchTrack },
-  trackOn: { backgroundColor: colors.secondary },
-  thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.surface },
-});
+  trackOn: { backgroundColor: colors.accentFill },
+  thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.onFill },
+}));
