@@ -1,32 +1,29 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import type { FastifyContextConfig } from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { z } from 'zod';
-import { createApp, addRoutes } from '../dev/server/app';
-import { ERRORS, type ErrorCode } from '../dev/server/errors';
+import { addRoutes, createApp } from '../dev/server/app';
+import { ERRORS } from '../dev/server/errors';
 import { API_PREFIX } from '../dev/server/routes/routePlugin';
 import { createServerState } from '../dev/server/state/serverState';
+import { cashMovementSchema } from '../src/api/schemas/cashMovements';
+import { loyaltyRewardSchema, pricingRuleSchema, productSchema } from '../src/api/schemas/catalog';
+import { customerSchema } from '../src/api/schemas/customers';
 import { errorResponseSchema } from '../src/api/schemas/error';
 import { serverEventSchema } from '../src/api/schemas/events';
-import { cartLineSchema, heldCartSchema } from '../src/domain/cart/cart';
-import { cashMovementSchema } from '../src/domain/register/cashMovement';
-import { customerSchema, loyaltyRewardSchema } from '../src/domain/customer/customer';
-import { pricingRuleSchema } from '../src/domain/pricing/pricingRule';
-import { productSchema } from '../src/domain/catalog/product';
-import {
-  registerSessionSchema,
-  registerSummarySchema,
-} from '../src/domain/register/registerSession';
-import { saleSchema } from '../src/domain/sale/sale';
-import { storeProfileSchema } from '../src/domain/setup/storeProfile';
-import { tenderSchema } from '../src/domain/payment/tender';
+import { heldCartSchema } from '../src/api/schemas/heldCarts';
+import { lineSchema } from '../src/api/schemas/pricing';
+import { registerSessionSchema, registerSummarySchema } from '../src/api/schemas/registerSessions';
+import { saleSchema, tenderSchema } from '../src/api/schemas/sales';
+import { storeProfileSchema } from '../src/api/schemas/storeProfile';
+import type { ServerErrorCode } from '../src/utils/errorCodes';
 
 const OUTPUT_PATH = resolve(__dirname, '../docs/openapi.json');
 
 const NAMED_SCHEMAS = {
-  CartLine: cartLineSchema,
+  CartLine: lineSchema,
   CashMovement: cashMovementSchema,
   Customer: customerSchema,
   Error: errorResponseSchema,
@@ -52,8 +49,8 @@ const EVENT_STREAM_RESPONSE = {
   content: { 'text/event-stream': { schema: serverEventSchema } },
 };
 
-function listErrorCodes(config: FastifyContextConfig, hasInput: boolean): ErrorCode[] {
-  const impliedCodes: (ErrorCode | false)[] = [
+function listErrorCodes(config: FastifyContextConfig, hasInput: boolean): ServerErrorCode[] {
+  const impliedCodes: (ServerErrorCode | false)[] = [
     hasInput && 'invalid_request',
     config.access !== undefined && 'device_revoked',
     config.access === 'cashier' && 'session_expired',
@@ -62,7 +59,7 @@ function listErrorCodes(config: FastifyContextConfig, hasInput: boolean): ErrorC
   return [...impliedCodes.filter(code => code !== false), ...(config.errorCodes ?? [])];
 }
 
-function describeErrors(codes: readonly ErrorCode[]): Record<number, unknown> {
+function describeErrors(codes: readonly ServerErrorCode[]): Record<number, unknown> {
   const responses: Record<number, unknown> = {};
   for (const [status] of codes.map(code => ERRORS[code])) {
     responses[status] = {

@@ -11,6 +11,7 @@ import { OverlayProvider } from './components/ui/OverlayProvider';
 import { DEFAULT_CONFIG, type AppConfig } from './config';
 import { ConfigContext } from './hooks/app/useConfig';
 import { useRuntime } from './hooks/app/useRuntime';
+import { ProductCacheContext } from './hooks/catalog/useProductSearcher';
 import { AppearanceContext } from './hooks/ui/useTheme';
 import { AppContent } from './navigation/AppContent';
 import { LaunchScreen } from './screens/LaunchScreen';
@@ -21,9 +22,9 @@ interface AppProps {
 }
 
 export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactElement {
-  const { store, restartRuntime } = useRuntime(adapters, config);
+  const { runtime, restartRuntime } = useRuntime(adapters, config);
   const appearance = useColorScheme() === 'dark' ? 'dark' : 'light';
-  if (store === null) {
+  if (runtime === null) {
     return <LaunchScreen />;
   }
   return (
@@ -32,14 +33,16 @@ export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactEleme
         <KeyboardProvider>
           <AdaptersContext value={adapters}>
             <ConfigContext value={config}>
-              <Provider store={store}>
-                <AppearanceContext value={appearance}>
-                  <HardwareScannerProvider>
-                    <OverlayProvider>
-                      <AppContent onRestart={restartRuntime} />
-                    </OverlayProvider>
-                  </HardwareScannerProvider>
-                </AppearanceContext>
+              <Provider store={runtime.store}>
+                <ProductCacheContext value={runtime.productCache}>
+                  <AppearanceContext value={appearance}>
+                    <HardwareScannerProvider>
+                      <OverlayProvider>
+                        <AppContent onRestart={restartRuntime} />
+                      </OverlayProvider>
+                    </HardwareScannerProvider>
+                  </AppearanceContext>
+                </ProductCacheContext>
               </Provider>
             </ConfigContext>
           </AdaptersContext>

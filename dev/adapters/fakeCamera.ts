@@ -48,7 +48,7 @@ export function createFakeCamera(): FakeCamera {
     isActive: () => activeViewProps !== null,
     isTorchOn: () => activeViewProps?.isTorchOn ?? false,
     showCodes: codes => getActiveViewProps().onCodesDetected(codes),
-    emitError: () => getActiveViewProps().onError(),
+    emitError: () => getActiveViewProps().onError(new Error('Injected camera failure')),
   };
   return camera;
 }

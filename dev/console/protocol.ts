@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { productSchema, type Product } from '../../src/domain/catalog/product';
+import { productSchema } from '../../src/api/schemas/catalog';
+import type { Product } from '../../src/domain/catalog/product';
 import type { PrinterFault } from '../printer/fakePrinter';
 import type { PrintedReceipt } from '../printer/printedReceipt';
 

@@ -52,7 +52,7 @@ export function PreviewCameraView(props: CameraViewProps): ReactElement {
 
   useEffect(() => {
     if (deviceOptions.camera === 'error') {
-      reportError();
+      reportError(new Error('The camera option is "error"'));
     }
   }, []);
 

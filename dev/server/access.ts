@@ -1,7 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Cashier } from '../../src/domain/auth/cashier';
 import { hasFeature, type Feature } from '../../src/domain/setup/storeProfile';
-import { ApiError, requireRow, type ErrorCode } from './errors';
+import type { ServerErrorCode } from '../../src/utils/errorCodes';
+import { ApiError, requireRow } from './errors';
 import type { Device } from './state/records';
 import type { ServerState } from './state/serverState';
 
@@ -12,7 +13,7 @@ declare module 'fastify' {
     /** The route answers 404 unless the store profile lists this feature. */
     feature?: Feature;
     /** The route's own error codes, for the OpenAPI file. */
-    errorCodes?: ErrorCode[];
+    errorCodes?: ServerErrorCode[];
   }
 
   interface FastifyRequest {

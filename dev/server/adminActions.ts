@@ -1,10 +1,7 @@
-import {
-  customerSchema,
-  loyaltyRewardSchema,
-  type Customer,
-  type LoyaltyReward,
-} from '../../src/domain/customer/customer';
-import { pricingRuleSchema, type PricingRule } from '../../src/domain/pricing/pricingRule';
+import { loyaltyRewardSchema, pricingRuleSchema } from '../../src/api/schemas/catalog';
+import { customerSchema } from '../../src/api/schemas/customers';
+import type { Customer, LoyaltyReward } from '../../src/domain/customer/customer';
+import type { PricingRule } from '../../src/domain/pricing/pricingRule';
 import type { StoreProfile } from '../../src/domain/setup/storeProfile';
 import type { ProductFixture } from '../fixtures';
 import { releaseClaims } from './rules/heldCarts';

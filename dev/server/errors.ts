@@ -1,4 +1,5 @@
 import type { ErrorResponse } from '../../src/api/schemas/error';
+import type { ServerErrorCode } from '../../src/utils/errorCodes';
 
 /** The HTTP status and default message of each error code. */
 export const ERRORS = {
@@ -27,9 +28,7 @@ export const ERRORS = {
   too_many_attempts: [429, 'Too many tries. Wait a minute and try again.'],
   internal_error: [500, 'The store server had a problem. Try again.'],
   events_unavailable: [503, 'Live updates are not available.'],
-} as const;
-
-export type ErrorCode = keyof typeof ERRORS;
+} as const satisfies Record<ServerErrorCode, readonly [number, string]>;
 
 type ErrorDetails = Partial<Omit<ErrorResponse, 'code'>>;
 
@@ -47,14 +46,14 @@ export class HttpError extends Error {
 
 /** One of the contract's errors. */
 export class ApiError extends HttpError {
-  constructor(code: ErrorCode, details: ErrorDetails = {}) {
+  constructor(code: ServerErrorCode, details: ErrorDetails = {}) {
     const [statusCode, message] = ERRORS[code];
     super(statusCode, { code, message, ...details });
   }
 }
 
 /** Returns `row`, or throws the error `code` when it is undefined. */
-export function requireRow<Row>(row: Row | undefined, code: ErrorCode = 'not_found'): Row {
+export function requireRow<Row>(row: Row | undefined, code: ServerErrorCode = 'not_found'): Row {
   if (row === undefined) {
     throw new ApiError(code);
   }

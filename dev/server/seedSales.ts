@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { calculateTotals } from '../../src/domain/pricing/pricing';
-import type { SaleRequest } from '../../src/domain/sale/sale';
+import { toWireTotals } from '../../src/api/mappers';
+import type { SaleRequest } from '../../src/api/schemas/sales';
 import { createCardTender, createCashTender } from '../../src/domain/payment/tender';
-import { totalsSchema } from '../../src/domain/pricing/totals';
+import { calculateTotals } from '../../src/domain/pricing/pricing';
 import { CASHIER, PRODUCTS, SECOND_CASHIER } from '../fixtures';
 import { closeRegister, openRegister, requireRegister } from './rules/registers';
-import { validateSale } from './rules/saleValidation';
 import { saveSale } from './rules/sales';
+import { validateSale } from './rules/saleValidation';
 import type { ServerState } from './state/serverState';
 
 const DEVICE = { deviceId: 'seeded-device', deviceName: 'Front counter' };
@@ -21,7 +21,7 @@ function buildRequest(state: ServerState, registerSessionId: string, index: numb
     taxRate: product.taxRate,
     qty: 1 + ((index + offset) % 3),
   }));
-  const totals = totalsSchema.parse(calculateTotals({ lines, rules: [] }));
+  const totals = toWireTotals(calculateTotals({ lines, rules: [] }));
   const customers = state.customers.list();
   return {
     attemptId: randomUUID(),

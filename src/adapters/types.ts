@@ -32,7 +32,7 @@ export interface CameraViewProps {
   isTorchOn: boolean;
   /** Called for every analysed frame that contains at least one code. */
   onCodesDetected(codes: string[]): void;
-  onError(): void;
+  onError(error: unknown): void;
 }
 
 export interface CameraAdapter {

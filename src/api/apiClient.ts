@@ -1,8 +1,10 @@
 import axios, { type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
+import type { LogError } from '../domain/diagnostics/errorLog';
 import type { ServerAddress } from '../domain/setup/networkAddress';
+import { SERVER_ERROR_CODES } from '../utils/errorCodes';
 import { parseJson } from '../utils/parseJson';
-import type { Result } from '../utils/result';
+import { createSuccess, type Result } from '../utils/result';
 import { INVALID_RESPONSE_ERROR, NO_RESPONSE_ERROR, type ApiError } from './apiError';
 import { errorResponseSchema } from './schemas/error';
 
@@ -32,6 +34,7 @@ interface ApiClientOptions {
   getBaseUrl(): string | null;
   getTokens(): Tokens;
   onUnauthorized(error: ApiError): void;
+  logError: LogError;
   timeoutMs: number;
   /** Once aborted, no request is sent. */
   signal: AbortSignal;
@@ -61,20 +64,30 @@ function getOutcome(status: number): ApiError['outcome'] {
   return status >= 400 && status < 500 ? 'rejected' : 'unknown';
 }
 
+/** Returns "GET /customers/:id". An id can identify a customer, so the log omits it. */
+function formatRoute({ method = 'GET', url }: ApiRequest): string {
+  return `${method} ${url.replace(/^(\/[^/]+)\/[^/]+/, '$1/:id')}`;
+}
+
 function parseResponse(
   { status, data }: AxiosResponse<string>,
-  schema: ZodType,
+  request: ApiRequest,
+  logError: LogError,
 ): Result<unknown, ApiError> {
   const body = data.length <= MAX_RESPONSE_LENGTH ? parseJson(data) : undefined;
   if (status >= 200 && status < 300) {
-    const parsed = schema.safeParse(body);
-    return parsed.success
-      ? { ok: true, value: parsed.data }
-      : { ok: false, error: INVALID_RESPONSE_ERROR };
+    const parsed = request.responseSchema.safeParse(body);
+    if (parsed.success) {
+      return createSuccess(parsed.data);
+    }
+    logError(formatRoute(request), parsed.error);
+    return { ok: false, error: INVALID_RESPONSE_ERROR };
   }
-  const parsed = errorResponseSchema.safeParse(body);
-  const error = parsed.success
-    ? { ...parsed.data, outcome: getOutcome(status) }
+  const response = errorResponseSchema.safeParse(body).data;
+  const code = SERVER_ERROR_CODES.find(known => known === response?.code) ?? 'unrecognized';
+  logError(formatRoute(request), `HTTP ${status} ${code}`);
+  const error: ApiError = response
+    ? { ...response, code, outcome: getOutcome(status) }
     : INVALID_RESPONSE_ERROR;
   return { ok: false, error };
 }
@@ -95,7 +108,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const headers = { ...buildHeaders(tokens), ...request.headers };
     return http
       .request<string>({ baseURL, method, url, params, data, headers, signal: controller.signal })
-      .catch(() => null)
+      .catch(error => {
+        options.logError(formatRoute(request), error);
+        return null;
+      })
       .finally(() => clearTimeout(deadline));
   }
 
@@ -109,7 +125,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     if (response === null) {
       return { ok: false, error: NO_RESPONSE_ERROR };
     }
-    const result = parseResponse(response, request.responseSchema);
+    const result = parseResponse(response, request, options.logError);
     // A late 401 for tokens that have since been replaced must not end the new sign-in.
     if (!result.ok && response.status === 401 && tokens === options.getTokens()) {
       options.onUnauthorized(result.error);

@@ -1,11 +1,12 @@
-import {
-  cashMovementSchema,
-  type CashMovement,
-  type CashMovementRequest,
-} from '../domain/register/cashMovement';
+import type { CashMovement } from '../domain/register/cashMovement';
 import { baseApi } from './baseApi';
 import { getRegisterSessionUrl } from './registerSessionsApi';
-import { cashMovementListSchema, type CashMovementList } from './schemas/registerSessions';
+import {
+  cashMovementListSchema,
+  cashMovementSchema,
+  type CashMovementList,
+  type CashMovementRequest,
+} from './schemas/cashMovements';
 
 export const cashMovementsApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -23,7 +24,6 @@ export const cashMovementsApi = baseApi.injectEndpoints({
         data: request,
         responseSchema: cashMovementSchema,
       }),
-      extraOptions: { shouldRetry: true },
       invalidatesTags: ['RegisterSession'],
     }),
   }),

@@ -1,8 +1,11 @@
 import { z } from 'zod';
-import { loyaltyRewardSchema } from '../domain/customer/customer';
-import { pricingRuleSchema } from '../domain/pricing/pricingRule';
 import { baseApi } from './baseApi';
-import { CATALOG_PAGE_SIZE, catalogPageSchema } from './schemas/catalog';
+import {
+  CATALOG_PAGE_SIZE,
+  catalogPageSchema,
+  loyaltyRewardSchema,
+  pricingRuleSchema,
+} from './schemas/catalog';
 
 function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>) {
   return z.array(z.unknown()).transform(items =>

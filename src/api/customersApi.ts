@@ -1,6 +1,6 @@
-import { customerSchema, type Customer } from '../domain/customer/customer';
+import type { Customer } from '../domain/customer/customer';
 import { baseApi } from './baseApi';
-import { customerListSchema, type CustomerList } from './schemas/customers';
+import { customerListSchema, customerSchema, type CustomerList } from './schemas/customers';
 
 export const customersApi = baseApi.injectEndpoints({
   endpoints: build => ({

@@ -1,4 +1,5 @@
 import { createParser } from 'eventsource-parser';
+import type { LogError } from '../domain/diagnostics/errorLog';
 import { parseJson } from '../utils/parseJson';
 import { serverEventSchema, type ServerEvent } from './schemas/events';
 
@@ -10,6 +11,7 @@ interface EventStreamOptions {
   headers: Record<string, string>;
   idleTimeoutMs: number;
   signal: AbortSignal;
+  logError: LogError;
   onOpen(): void;
   onEvent(event: ServerEvent): void;
 }
@@ -26,6 +28,8 @@ export function readEventStream(options: EventStreamOptions): Promise<number> {
         const parsed = serverEventSchema.safeParse({ event, data: parseJson(data) });
         if (parsed.success) {
           options.onEvent(parsed.data);
+        } else {
+          options.logError('GET /events', parsed.error);
         }
       },
     });

@@ -1,13 +1,13 @@
-import { heldCartSchema, type HeldCart } from '../domain/cart/cart';
+import type { CartRevision, HeldCart } from '../domain/cart/cart';
 import { baseApi } from './baseApi';
+import { fromWireHeldCart, toWireHeldCart } from './mappers';
 import {
   heldCartAcknowledgementSchema,
   heldCartListSchema,
+  heldCartSchema,
   type HeldCartAcknowledgement,
   type HeldCartList,
 } from './schemas/heldCarts';
-
-export type CartRevision = Pick<HeldCart, 'id' | 'revision'>;
 
 function getCartUrl(id: string): string {
   return `/held-carts/${encodeURIComponent(id)}`;
@@ -15,15 +15,16 @@ function getCartUrl(id: string): string {
 
 export const heldCartsApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    listHeldCarts: build.query<HeldCartList, void>({
+    listHeldCarts: build.query<HeldCart[], void>({
       query: () => ({ url: '/held-carts', responseSchema: heldCartListSchema }),
+      transformResponse: ({ carts }: HeldCartList) => carts.map(fromWireHeldCart),
       providesTags: ['HeldCarts'],
     }),
     saveHeldCart: build.mutation<HeldCartAcknowledgement, HeldCart>({
       query: cart => ({
         method: 'PUT',
         url: getCartUrl(cart.id),
-        data: cart,
+        data: toWireHeldCart(cart),
         responseSchema: heldCartAcknowledgementSchema,
       }),
       invalidatesTags: ['HeldCarts'],
@@ -35,7 +36,7 @@ export const heldCartsApi = baseApi.injectEndpoints({
         data: { revision },
         responseSchema: heldCartSchema.refine(cart => cart.id === id),
       }),
-      extraOptions: { shouldRetry: true },
+      transformResponse: fromWireHeldCart,
       invalidatesTags: ['HeldCarts'],
     }),
     deleteHeldCart: build.mutation<HeldCartAcknowledgement, CartRevision>({
@@ -45,7 +46,6 @@ export const heldCartsApi = baseApi.injectEndpoints({
         params: { revision },
         responseSchema: heldCartAcknowledgementSchema,
       }),
-      extraOptions: { shouldRetry: true },
       invalidatesTags: ['HeldCarts'],
     }),
   }),

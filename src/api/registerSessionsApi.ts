@@ -1,12 +1,12 @@
 import type { Cents } from '../domain/money/money';
+import type { RegisterSession, RegisterSummary } from '../domain/register/registerSession';
+import type { ShiftReport } from '../domain/register/shiftReport';
+import { baseApi } from './baseApi';
 import {
   registerSessionSchema,
   registerSummarySchema,
-  type RegisterSession,
-  type RegisterSummary,
-} from '../domain/register/registerSession';
-import { shiftReportSchema, type ShiftReport } from '../domain/register/shiftReport';
-import { baseApi } from './baseApi';
+  shiftReportSchema,
+} from './schemas/registerSessions';
 
 export function getRegisterSessionUrl(id: string): string {
   return `/register-sessions/${encodeURIComponent(id)}`;
@@ -21,7 +21,6 @@ export const registerSessionsApi = baseApi.injectEndpoints({
         data: { openingFloat },
         responseSchema: registerSessionSchema,
       }),
-      extraOptions: { shouldRetry: true },
     }),
     closeRegisterSession: build.mutation<RegisterSession, { id: string; countedCash: Cents }>({
       query: ({ id, countedCash }) => ({
@@ -30,7 +29,6 @@ export const registerSessionsApi = baseApi.injectEndpoints({
         data: { countedCash },
         responseSchema: registerSessionSchema,
       }),
-      extraOptions: { shouldRetry: true },
     }),
     getRegisterSummary: build.query<RegisterSummary, string>({
       query: id => ({ url: getRegisterSessionUrl(id), responseSchema: registerSummarySchema }),

@@ -1,10 +1,12 @@
-import { saleSchema, type Sale, type SaleRequest } from '../domain/sale/sale';
+import type { Sale } from '../domain/sale/sale';
 import { baseApi, TAG_TYPES } from './baseApi';
 import {
   cancelAttemptResponseSchema,
   salePageSchema,
+  saleSchema,
   type CancelAttemptResponse,
   type SalePage,
+  type SaleRequest,
 } from './schemas/sales';
 
 export const salesApi = baseApi.injectEndpoints({
@@ -17,7 +19,6 @@ export const salesApi = baseApi.injectEndpoints({
         data: request,
         responseSchema: saleSchema.refine(sale => sale.attemptId === request.attemptId),
       }),
-      extraOptions: { shouldRetry: true },
       invalidatesTags: TAG_TYPES,
     }),
     cancelSaleAttempt: build.mutation<CancelAttemptResponse, string>({
@@ -29,7 +30,6 @@ export const salesApi = baseApi.injectEndpoints({
           response => response.attemptId === attemptId,
         ),
       }),
-      extraOptions: { shouldRetry: true },
       invalidatesTags: TAG_TYPES,
     }),
     /** The argument is the search text, and the page parameter is the cursor. */

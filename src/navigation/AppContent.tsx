@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../hooks/app/reduxHooks';
+import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useForegroundTracking } from '../hooks/app/useForegroundTracking';
 import { LaunchScreen } from '../screens/LaunchScreen';
 import { StorageErrorScreen } from '../screens/StorageErrorScreen';
 import { selectAppStatus } from '../store/slices/appSlice';
+import { errorLogged } from '../store/slices/errorLogSlice';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
 
 /** Shows the navigator once stored data has loaded. */
 export function AppContent({ onRestart }: { onRestart: () => void }): ReactElement {
+  const dispatch = useAppDispatch();
   const status = useAppSelector(selectAppStatus);
   useForegroundTracking();
 
@@ -19,7 +21,7 @@ export function AppContent({ onRestart }: { onRestart: () => void }): ReactEleme
       return <StorageErrorScreen onRestart={onRestart} />;
     case 'ready':
       return (
-        <ErrorBoundary>
+        <ErrorBoundary onError={error => dispatch(errorLogged('Render', error))}>
           <RootNavigator />
         </ErrorBoundary>
       );

@@ -6,11 +6,18 @@ interface ErrorBoundaryState {
 }
 
 /** Sits below the Redux provider, so that a render error loses no cart and interrupts no request. */
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<
+  PropsWithChildren<{ onError(error: unknown): void }>,
+  ErrorBoundaryState
+> {
   state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.onError(error);
   }
 
   render(): ReactNode {

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ManagerApprovalDialog } from '../components/auth/ManagerApprovalDialog';
 import { CartOverlays } from '../components/cart/CartOverlays';
 import { ConnectionAnnouncer } from '../components/status/ConnectionAnnouncer';
 import { useAppSelector } from '../hooks/app/reduxHooks';
@@ -11,6 +12,7 @@ import { CashMovementScreen } from '../screens/CashMovementScreen';
 import { CheckoutScreen } from '../screens/CheckoutScreen';
 import { CloseRegisterScreen } from '../screens/CloseRegisterScreen';
 import { CustomerScreen } from '../screens/CustomerScreen';
+import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { DiscountsScreen } from '../screens/DiscountsScreen';
 import { HeldOrdersScreen } from '../screens/HeldOrdersScreen';
 import { PairingScreen } from '../screens/PairingScreen';
@@ -22,6 +24,7 @@ import { SellScreen } from '../screens/SellScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShiftReportScreen } from '../screens/ShiftReportScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { selectApprovalSubject } from '../store/slices/approvalSlice';
 import { selectCashier } from '../store/slices/authSlice';
 import { selectCart } from '../store/slices/cartsSlice';
 import { selectServerPairing } from '../store/slices/pairingSlice';
@@ -48,6 +51,7 @@ function selectStage(state: RootState): 'unpaired' | 'signed_out' | 'closed' | '
 export function RootNavigator(): ReactElement {
   const stage = useAppSelector(selectStage);
   const cartId = useAppSelector(state => selectCart(state).id);
+  const approvalSubject = useAppSelector(selectApprovalSubject);
   const pairedAt = useAppSelector(state => selectServerPairing(state)?.pairedAt);
 
   const { background } = useColors();
@@ -57,6 +61,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       {stage !== 'unpaired' && <ConnectionAnnouncer />}
       {stage === 'open' && <CartOverlays />}
+      {approvalSubject && <ManagerApprovalDialog subject={approvalSubject} />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stage === 'unpaired' && <Stack.Screen name="Pairing" component={PairingScreen} />}
         {stage === 'signed_out' && <Stack.Screen name="SignIn" component={SignInScreen} />}
@@ -84,7 +89,10 @@ export function RootNavigator(): ReactElement {
         <Stack.Group navigationKey={`${stage} ${pairedAt}`}>
           {stage !== 'unpaired' && <Stack.Screen name="PairAgain" component={PairingScreen} />}
           {(stage === 'closed' || stage === 'open') && (
-            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <>
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+            </>
           )}
         </Stack.Group>
       </Stack.Navigator>

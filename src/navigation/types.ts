@@ -11,6 +11,7 @@ export type RootStackParamList = {
   SwitchCashier: undefined;
   RegisterOpen: undefined;
   Settings: undefined;
+  Diagnostics: undefined;
   /** `searchText` fills the search field. */
   Sell: { searchText?: string } | undefined;
   Cart: undefined;

@@ -1,7 +1,8 @@
 import type { TcpAdapter } from '../adapters/types';
 import type { AppConfig } from '../config';
-import type { PrinterConfig } from '../domain/setup/printerConfig';
+import type { LogError } from '../domain/diagnostics/errorLog';
 import type { Receipt } from '../domain/receipt/receipt';
+import type { PrinterConfig } from '../domain/setup/printerConfig';
 import { sleep } from '../utils/sleep';
 import { encodeDrawerPulse, encodeReceipt } from './encodeReceipt';
 import { PrinterConnection } from './printerConnection';
@@ -13,6 +14,7 @@ export interface PrintJob {
   config: AppConfig;
   receipt?: Receipt;
   shouldPulseDrawer: boolean;
+  logError?: LogError;
 }
 
 export interface PrintJobResult {
@@ -79,7 +81,7 @@ async function deliverCommands(
 
 /**
  * Prints `receipt` and pulses the drawer over one short connection; with neither, it only reads
- * the status. It never rejects and never resends. Callers serialize jobs.
+ * the status. It rejects only if encoding throws, and never resends. Callers serialize jobs.
  */
 export async function sendPrintJob(job: PrintJob): Promise<PrintJobResult> {
   const { printerConfig, config, receipt, shouldPulseDrawer } = job;
@@ -88,10 +90,10 @@ export async function sendPrintJob(job: PrintJob): Promise<PrintJobResult> {
     isPrinted: false,
     isDrawerPulseSent: false,
   };
+  // Encoding comes first so that it does not occupy a printer that other registers share.
+  const receiptBytes = receipt ? encodeReceipt(receipt, printerConfig.paperWidthMm) : [];
+  const pulseBytes = shouldPulseDrawer ? encodeDrawerPulse() : [];
   try {
-    // Encoding comes first so that it does not occupy a printer that other registers share.
-    const receiptBytes = receipt ? encodeReceipt(receipt, printerConfig.paperWidthMm) : [];
-    const pulseBytes = shouldPulseDrawer ? encodeDrawerPulse() : [];
     const connection = await connectToPrinter(job);
     if (!connection) {
       return result;
@@ -107,8 +109,9 @@ export async function sendPrintJob(job: PrintJob): Promise<PrintJobResult> {
     result.isPrinted = receipt !== undefined && result.printerStatus === 'ready';
     connection.close();
     return result;
-  } catch {
+  } catch (error) {
     // The adapter throws synchronously for an address or a socket that the platform rejects.
+    job.logError?.('Printer connection', error);
     return result;
   }
 }

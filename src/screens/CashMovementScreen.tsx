@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { ManagerApprovalDialog } from '../components/auth/ManagerApprovalDialog';
 import { MOVEMENT_APPEARANCES } from '../components/cashDrawer/movementAppearances';
 import { MovementFields } from '../components/cashDrawer/MovementFields';
 import { reportRecordedMovement } from '../components/cashDrawer/reportRecordedMovement';
@@ -61,7 +60,7 @@ export function CashMovementScreen({
       >
         <MovementFields type={type} control={form.control} disabled={form.isBusy} />
       </KeypadLayout>
-      {form.approval && <ManagerApprovalDialog subject={title} {...form.approval} />}
+
       <DiscardChangesGuard
         hasChanges={form.isDirty && !form.isFinished}
         isSaving={form.isBusy}

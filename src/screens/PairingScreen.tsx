@@ -4,8 +4,8 @@ import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { CancelLink } from '../components/auth/CancelLink';
 import { AddressFields } from '../components/pairing/AddressFields';
-import { UnsyncedDataList } from '../components/pairing/UnsyncedDataList';
 import { PairingFailureNotice } from '../components/pairing/PairingFailureNotice';
+import { UnsyncedDataList } from '../components/pairing/UnsyncedDataList';
 import { BannerLayout } from '../components/ui/BannerLayout';
 import { Button } from '../components/ui/Button';
 import { ConfirmDialog } from '../components/ui/ConfirmDialog';
@@ -13,8 +13,9 @@ import { ControlledTextField } from '../components/ui/ControlledTextField';
 import { Text } from '../components/ui/Text';
 import { usePairingForm } from '../hooks/setup/usePairingForm';
 import type { ScreenProps } from '../navigation/types';
+import type { ErrorCode } from '../utils/errorCodes';
 
-const CODE_FAILURES = ['invalid_pairing_code', 'pairing_code_expired'];
+const CODE_FAILURES: ErrorCode[] = ['invalid_pairing_code', 'pairing_code_expired'];
 
 export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): ReactElement {
   const { form, submit, submitAndClearData, isBusy, failure, clearFailure } = usePairingForm();

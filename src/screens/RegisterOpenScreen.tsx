@@ -1,7 +1,6 @@
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
-import { useSettingsAccess } from '../components/auth/useSettingsAccess';
 import { CashCountPane } from '../components/register/CashCountPane';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Button } from '../components/ui/Button';
@@ -12,17 +11,18 @@ import { LinkButton } from '../components/ui/LinkButton';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
 import { showToast } from '../components/ui/showToast';
-import { getFirstName } from '../utils/getFirstName';
 import type { Cents } from '../domain/money/money';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useAsyncAction } from '../hooks/app/useAsyncAction';
-import { useCashCountForm } from '../hooks/register/useCashCountForm';
 import { useMoney } from '../hooks/app/useMoney';
+import { useOpenSettings } from '../hooks/auth/useOpenSettings';
+import { useCashCountForm } from '../hooks/register/useCashCountForm';
 import { selectWasClosedDuringSale } from '../store/selectors/registerSelectors';
 import { selectCashier } from '../store/slices/authSlice';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { signOut } from '../store/thunks/authThunks';
 import { openRegister } from '../store/thunks/registerThunks';
+import { getFirstName } from '../utils/getFirstName';
 
 const QUICK_FLOATS: Cents[] = [0, 10_000, 15_000, 20_000];
 
@@ -32,7 +32,7 @@ export function RegisterOpenScreen(): ReactElement {
   const cashierName = useAppSelector(state => selectCashier(state)?.name ?? '');
   const isOffline = useAppSelector(selectIsOffline);
   const wasClosedDuringSale = useAppSelector(selectWasClosedDuringSale);
-  const { openSettings, approvalDialog } = useSettingsAccess();
+  const openSettings = useOpenSettings();
   const opening = useAsyncAction(async (openingFloat: Cents) => {
     const result = await dispatch(openRegister(openingFloat));
     if (result.ok && result.value.openingFloat !== openingFloat) {
@@ -106,7 +106,6 @@ export function RegisterOpenScreen(): ReactElement {
           />
         }
       />
-      {approvalDialog}
     </Screen>
   );
 }

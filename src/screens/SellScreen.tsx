@@ -7,19 +7,17 @@ import { ProductSearchBar } from '../components/catalog/ProductSearchBar';
 import { SellHeader } from '../components/menu/SellHeader';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Screen } from '../components/ui/Screen';
-import { useCheckoutRedirect } from '../hooks/payment/useCheckoutRedirect';
-import { useDebouncedValue } from '../hooks/app/useDebouncedValue';
-import { useLayout } from '../hooks/ui/useLayout';
-import { useScanToCart } from '../hooks/scanning/useScanToCart';
 import { useSearchQuery } from '../hooks/catalog/useSearchQuery';
+import { useCheckoutRedirect } from '../hooks/payment/useCheckoutRedirect';
+import { useScanToCart } from '../hooks/scanning/useScanToCart';
+import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 
 export function SellScreen({ route }: ScreenProps<'Sell'>): ReactElement {
   const { isTwoPane, isPhoneLandscape } = useLayout();
   const { query, setQuery, fieldKey, clearQuery } = useSearchQuery(route.params?.searchText);
-  // Keystrokes that are already queued, as a scanner's are, share one render of the results.
-  const resultQuery = useDebouncedValue(query, 0);
+
   useScanToCart();
   useCheckoutRedirect();
 
@@ -41,7 +39,7 @@ export function SellScreen({ route }: ScreenProps<'Sell'>): ReactElement {
     >
       <View style={styles.catalog}>
         {!isPhoneLandscape && searchBar}
-        <Catalog query={resultQuery} onClearQuery={clearQuery} />
+        <Catalog query={query} onClearQuery={clearQuery} />
       </View>
       {isTwoPane ? <CartPane /> : <SellFooter />}
     </Screen>

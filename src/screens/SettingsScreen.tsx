@@ -1,3 +1,5 @@
+import Activity from 'lucide-react-native/icons/activity';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
@@ -6,16 +8,20 @@ import { PrinterSection } from '../components/settings/PrinterSection';
 import { ServerSection } from '../components/settings/ServerSection';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Button } from '../components/ui/Button';
+import { Card } from '../components/ui/Card';
 import { ErrorText } from '../components/ui/ErrorText';
 import { Header } from '../components/ui/Header';
+import { Icon } from '../components/ui/Icon';
+import { IconTile } from '../components/ui/IconTile';
+import { ListRow } from '../components/ui/ListRow';
 import { Screen } from '../components/ui/Screen';
 import { showToast } from '../components/ui/showToast';
 import type { PrinterConfig } from '../domain/setup/printerConfig';
-import { getPrinterFormValues } from '../hooks/setup/setupFormSchemas';
 import { useAppDispatch } from '../hooks/app/reduxHooks';
 import { useAsyncAction } from '../hooks/app/useAsyncAction';
-import { useLayout } from '../hooks/ui/useLayout';
+import { getPrinterFormValues } from '../hooks/setup/setupFormSchemas';
 import { usePrinterForm } from '../hooks/setup/usePrinterForm';
+import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
 import { savePrinterSettings } from '../store/thunks/printThunks';
 
@@ -52,7 +58,21 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <Columns
         isSideBySide={isLandscape}
         first={<PrinterSection form={form} />}
-        second={<ServerSection />}
+        second={
+          <>
+            <ServerSection />
+            <Card variant="list">
+              <ListRow
+                aria-label="Diagnostics"
+                title="Diagnostics"
+                subtitle="Recent errors on this device"
+                leading={<IconTile icon={Activity} />}
+                trailing={<Icon icon={ChevronRight} color="textSecondary" />}
+                onPress={() => navigation.navigate('Diagnostics')}
+              />
+            </Card>
+          </>
+        }
       />
       <DiscardChangesGuard
         hasChanges={form.formState.isDirty}

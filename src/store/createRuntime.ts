@@ -3,16 +3,20 @@ import type { DeviceAdapters } from '../adapters/types';
 import { createApiClient } from '../api/apiClient';
 import { baseApi } from '../api/baseApi';
 import type { AppConfig } from '../config';
+import type { LogError } from '../domain/diagnostics/errorLog';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { addCartListeners } from './middleware/cartListeners';
 import { addConnectionListeners } from './middleware/connectionListeners';
+import { addErrorLogListeners } from './middleware/errorLogListeners';
 import { addPrinterListeners } from './middleware/printerListeners';
 import { createGuardedStorage } from './persistence/guardedStorage';
 import { createPersistence } from './persistence/persistence';
 import { createTokenStorage } from './persistence/tokenStorage';
-import { createProductCache } from './products/productCache';
+import { createProductCache, type ProductCache } from './products/productCache';
 import { createRootReducer } from './rootReducer';
+import { approvalEnded } from './slices/approvalSlice';
 import { writeHealthChanged } from './slices/appSlice';
+import { errorLogged } from './slices/errorLogSlice';
 import { selectBaseUrl } from './slices/pairingSlice';
 import { handleUnauthorized } from './thunks/authThunks';
 import { startApp } from './thunks/lifecycleThunks';
@@ -20,6 +24,7 @@ import type { AppDispatch, ReduxStore, RootState, ThunkExtra } from './types';
 
 export interface Runtime {
   store: ReduxStore;
+  productCache: ProductCache;
   /** Resolves when stored data is loaded, or has failed to load. */
   started: Promise<void>;
   /** Ends all background work. Nothing is sent or written afterwards. */
@@ -30,16 +35,19 @@ export interface Runtime {
 export function createRuntime(adapters: DeviceAdapters, config: AppConfig): Runtime {
   const stopController = new AbortController();
   const stopSignal = stopController.signal;
-  const storage = createGuardedStorage(adapters.storage, stopSignal);
-  const tokenStorage = createTokenStorage(createGuardedStorage(adapters.secureStorage, stopSignal));
-  const productCache = createProductCache({ storage, config });
-  const persistence = createPersistence(storage, isHealthy =>
+  const logError: LogError = (source, error) => store.dispatch(errorLogged(source, error));
+  const storage = createGuardedStorage(adapters.storage, stopSignal, logError);
+  const secureStorage = createGuardedStorage(adapters.secureStorage, stopSignal, logError);
+  const tokenStorage = createTokenStorage(secureStorage, logError);
+  const productCache = createProductCache({ storage, config, logError });
+  const persistence = createPersistence(storage, logError, isHealthy =>
     store.dispatch(writeHealthChanged(isHealthy)),
   );
   const apiClient = createApiClient({
     getBaseUrl: () => selectBaseUrl(store.getState()),
     getTokens: tokenStorage.getTokens,
     onUnauthorized: error => store.dispatch(handleUnauthorized(error)),
+    logError,
     timeoutMs: config.requestTimeoutMs,
     signal: stopSignal,
   });
@@ -50,6 +58,7 @@ export function createRuntime(adapters: DeviceAdapters, config: AppConfig): Runt
     tokenStorage,
     persistence,
     productCache,
+    logError,
     enqueuePrintJob: createSerialQueue(),
     enqueueHoldSync: createSerialQueue(),
     stopSignal,
@@ -58,6 +67,7 @@ export function createRuntime(adapters: DeviceAdapters, config: AppConfig): Runt
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra });
   addCartListeners(listeners.startListening);
   addConnectionListeners(listeners.startListening);
+  addErrorLogListeners(listeners.startListening);
   addPrinterListeners(listeners.startListening);
 
   const store: ReduxStore = configureStore({
@@ -75,11 +85,12 @@ export function createRuntime(adapters: DeviceAdapters, config: AppConfig): Runt
 
   function stopRuntime(): void {
     stopController.abort();
+    store.dispatch(approvalEnded(null));
     listeners.clearListeners();
     productCache.stop();
     store.dispatch(baseApi.util.resetApiState());
   }
 
   const started = persistence.load(store).then(failures => store.dispatch(startApp(failures)));
-  return { store, started, stopRuntime };
+  return { store, productCache, started, stopRuntime };
 }

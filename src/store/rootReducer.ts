@@ -1,28 +1,40 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import type { Persistence } from './persistence/persistence';
+import {
+  storedAuthSchema,
+  storedCartsSchema,
+  storedCatalogSchema,
+  storedPairingSchema,
+  storedPrinterSettingsSchema,
+  storedRegisterSchema,
+} from './persistence/storedSchemas';
+import { approvalReducer } from './slices/approvalSlice';
 import { appReducer } from './slices/appSlice';
-import { authReducer, authStateSchema } from './slices/authSlice';
+import { authReducer } from './slices/authSlice';
 import { cartFeedbackReducer } from './slices/cartFeedbackSlice';
-import { cartsReducer, cartsStateSchema } from './slices/cartsSlice';
-import { catalogReducer, catalogStateSchema } from './slices/catalogSlice';
+import { cartsReducer } from './slices/cartsSlice';
+import { catalogReducer } from './slices/catalogSlice';
 import { catalogSyncReducer } from './slices/catalogSyncSlice';
 import { closingReducer } from './slices/closingSlice';
 import { connectionReducer } from './slices/connectionSlice';
-import { pairingReducer, pairingStateSchema } from './slices/pairingSlice';
-import { printerSettingsReducer, printerSettingsStateSchema } from './slices/printerSettingsSlice';
+import { errorLogReducer } from './slices/errorLogSlice';
+import { pairingReducer } from './slices/pairingSlice';
+import { printerSettingsReducer } from './slices/printerSettingsSlice';
 import { printerReducer } from './slices/printerSlice';
 import { productsReducer } from './slices/productsSlice';
-import { registerReducer, registerStateSchema } from './slices/registerSlice';
+import { registerReducer } from './slices/registerSlice';
 import { submissionReducer } from './slices/submissionSlice';
 
 const PLAIN_REDUCERS = {
   api: baseApi.reducer,
   app: appReducer,
+  approval: approvalReducer,
   cartFeedback: cartFeedbackReducer,
   catalogSync: catalogSyncReducer,
   closing: closingReducer,
   connection: connectionReducer,
+  errorLog: errorLogReducer,
   printer: printerReducer,
   submission: submissionReducer,
   // The product cache stores this slice, in shards.
@@ -47,11 +59,11 @@ export function createRootReducer({ persistSlice }: Persistence): Reducer<State>
   const { auth, carts, catalog, pairing, printerSettings, register } = STORED_REDUCERS;
   return combineReducers({
     ...PLAIN_REDUCERS,
-    auth: persistSlice('auth', auth, authStateSchema),
-    carts: persistSlice('carts', carts, cartsStateSchema),
-    catalog: persistSlice('catalog', catalog, catalogStateSchema),
-    pairing: persistSlice('pairing', pairing, pairingStateSchema),
-    printerSettings: persistSlice('printerSettings', printerSettings, printerSettingsStateSchema),
-    register: persistSlice('register', register, registerStateSchema),
+    auth: persistSlice('auth', auth, storedAuthSchema),
+    carts: persistSlice('carts', carts, storedCartsSchema),
+    catalog: persistSlice('catalog', catalog, storedCatalogSchema),
+    pairing: persistSlice('pairing', pairing, storedPairingSchema),
+    printerSettings: persistSlice('printerSettings', printerSettings, storedPrinterSettingsSchema),
+    register: persistSlice('register', register, storedRegisterSchema),
   });
 }

@@ -8,6 +8,7 @@ import type {
 import type { DeviceAdapters } from '../adapters/types';
 import type { ApiClient } from '../api/apiClient';
 import type { AppConfig } from '../config';
+import type { LogError } from '../domain/diagnostics/errorLog';
 import type { SerialQueue } from '../utils/createSerialQueue';
 import type { Persistence } from './persistence/persistence';
 import type { TokenStorage } from './persistence/tokenStorage';
@@ -22,6 +23,7 @@ export interface ThunkExtra {
   tokenStorage: TokenStorage;
   persistence: Persistence;
   productCache: ProductCache;
+  logError: LogError;
   enqueuePrintJob: SerialQueue;
   enqueueHoldSync: SerialQueue;
   /** Aborts when the runtime is stopped. */

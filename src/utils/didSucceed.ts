@@ -1,7 +1,13 @@
 /** Resolves with whether `operation` fulfilled. It never rejects. */
-export function didSucceed(operation: Promise<unknown>): Promise<boolean> {
-  return operation.then(
-    () => true,
-    () => false,
-  );
+export async function didSucceed(
+  operation: Promise<unknown>,
+  onError?: (error: unknown) => void,
+): Promise<boolean> {
+  try {
+    await operation;
+    return true;
+  } catch (error) {
+    onError?.(error);
+    return false;
+  }
 }

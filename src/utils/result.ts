@@ -1,6 +1,8 @@
+import type { ErrorCode } from './errorCodes';
+
 /** An expected failure. `code` is for the program and `message` for the cashier. */
 export interface Failure {
-  code: string;
+  code: ErrorCode;
   message: string;
 }
 
@@ -13,6 +15,6 @@ export function createSuccess<Value>(value: Value): Result<Value, never> {
   return { ok: true, value };
 }
 
-export function createFailure(code: string, message: string): Result<never> {
+export function createFailure(code: ErrorCode, message: string): Result<never> {
   return { ok: false, error: { code, message } };
 }

@@ -1,5 +1,5 @@
 import { CASHIER } from '../../dev/fixtures';
-import { saleSchema } from '../../src/domain/sale/sale';
+import { saleSchema } from '../../src/api/schemas/sales';
 import { selectFailedAttemptCount } from '../../src/store/slices/authSlice';
 import { selectCart } from '../../src/store/slices/cartsSlice';
 import { selectSubmission } from '../../src/store/slices/submissionSlice';

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEN_DOLLAR_PRODUCT, TEN_PERCENT_RULE } from '../../dev/fixtures';
 import { createCardTender } from '../../src/domain/payment/tender';
-import { editCart, removeLine, setLineQty } from '../../src/store/thunks/cartThunks';
+import { changeCartLineQty, editCart, removeCartLine } from '../../src/store/thunks/cartThunks';
 import { applyRule } from '../../src/store/thunks/ruleThunks';
 import { addTender } from '../../src/store/thunks/tenderThunks';
 import { buildCartLine, buildProduct } from '../support/builders';
+import { getFirstLineId } from '../support/registerActions';
 import { renderSell } from '../support/sellSteps';
 import { pressControl, pressDigits, typeText } from '../support/userActions';
 
@@ -85,7 +86,7 @@ describe('a line', () => {
 describe('limits', () => {
   test('the stepper stops at 999', async () => {
     await renderTwoPanes({
-      arrange: register => register.dispatch(setLineQty(TEN_DOLLAR_PRODUCT.id, 999)),
+      arrange: register => register.dispatch(changeCartLineQty(getFirstLineId(register), 999)),
     });
 
     await pressControl(`Increase ${TOTE}`);
@@ -215,7 +216,7 @@ describe('a cart with a recorded payment', () => {
       cart: [TOTE],
       arrange(register) {
         addCardTender(register);
-        register.dispatch(removeLine(TEN_DOLLAR_PRODUCT.id));
+        register.dispatch(removeCartLine(getFirstLineId(register)));
       },
     });
 

@@ -3,29 +3,30 @@ import type { PropsWithChildren } from 'react';
 import { Provider } from 'react-redux';
 import { createFakeAdapters } from '../../dev/adapters/fakeAdapters';
 import { useProductSearch } from '../../src/hooks/catalog/useProductSearch';
+import { ProductCacheContext } from '../../src/hooks/catalog/useProductSearcher';
 import { createRuntime } from '../../src/store/createRuntime';
-import {
-  selectSearchIndexVersion,
-  selectIsIndexing,
-} from '../../src/store/slices/catalogSyncSlice';
 import { productsChanged, stockChanged } from '../../src/store/slices/productsSlice';
 import { scanBarcode } from '../../src/store/thunks/scanThunks';
 import { generateProducts } from '../support/catalogSteps';
 import { addCleanup, TEST_CONFIG } from '../support/testStore';
-import { waitUntil } from '../support/waitUntil';
 
 async function renderSearch(productCount: number) {
-  const { store, started, stop } = createRuntime(createFakeAdapters(), TEST_CONFIG);
-  addCleanup(stop);
+  const { store, productCache, started, stopRuntime } = createRuntime(
+    createFakeAdapters(),
+    TEST_CONFIG,
+  );
+  addCleanup(stopRuntime);
   await started;
   store.dispatch(productsChanged({ products: generateProducts(productCount), removedIds: [] }));
-  await waitUntil(
-    () => selectSearchIndexVersion(store.getState()) > 0 && !selectIsIndexing(store.getState()),
-  );
+  await productCache.getSession().searchIndexer.waitUntilIdle();
   const onRender = jest.fn(useProductSearch);
   const hook = renderHook(onRender, {
     initialProps: { query: '' },
-    wrapper: ({ children }: PropsWithChildren) => <Provider store={store}>{children}</Provider>,
+    wrapper: ({ children }: PropsWithChildren) => (
+      <Provider store={store}>
+        <ProductCacheContext value={productCache}>{children}</ProductCacheContext>
+      </Provider>
+    ),
   });
   return { ...hook, store, onRender };
 }

@@ -1,10 +1,10 @@
-import { CASHIER, MANAGER, MANAGER_ONLY_RULE, PAIRING_CODE } from '../../dev/fixtures';
 import { createFakeAdapters } from '../../dev/adapters/fakeAdapters';
+import { CASHIER, MANAGER, MANAGER_ONLY_RULE, PAIRING_CODE } from '../../dev/fixtures';
 import { signIn } from '../../src/store/thunks/authThunks';
 import { pairDevice, unpairDevice } from '../../src/store/thunks/pairingThunks';
 import { applyRule } from '../../src/store/thunks/ruleThunks';
 import { launchRegister, setUpRegister, unwrapResult } from '../support/headlessRegister';
-import { addTenDollarProduct, payExactCash } from '../support/registerActions';
+import { addTenDollarProduct, approveAsManager, payExactCash } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
 
 function readTokens(adapters) {
@@ -21,7 +21,7 @@ async function runShiftWithSecrets(adapters) {
   await register.dispatch(signIn({ username, password }));
   unwrapResult(await register.dispatch(signIn({ username, password })));
   addTenDollarProduct(register);
-  unwrapResult(await register.dispatch(applyRule(MANAGER_ONLY_RULE, MANAGER.pin)));
+  unwrapResult(await register.dispatch(approveAsManager(applyRule(MANAGER_ONLY_RULE))));
   unwrapResult(await payExactCash(register));
   const state = register.getState();
   await register.quit();

@@ -1,11 +1,21 @@
+import { toWireLine } from '../../src/api/mappers';
 import type { CartLine } from '../../src/domain/cart/cart';
+import type { Product } from '../../src/domain/catalog/product';
 import type { LoyaltyReward } from '../../src/domain/customer/customer';
 import type { PricingRule } from '../../src/domain/pricing/pricingRule';
-import type { Product } from '../../src/domain/catalog/product';
 import type { Sale } from '../../src/domain/sale/sale';
 
 export function buildCartLine(overrides: Partial<CartLine> = {}): CartLine {
-  return { productId: 'a', nameSnapshot: 'Tea', unitPrice: 1000, qty: 1, taxRate: 0, ...overrides };
+  const { productId = 'a' } = overrides;
+  return {
+    id: `line-of-${productId}`,
+    productId,
+    nameSnapshot: 'Tea',
+    unitPrice: 1000,
+    qty: 1,
+    taxRate: 0,
+    ...overrides,
+  };
 }
 
 export function buildPricingRule(overrides: Partial<PricingRule> = {}): PricingRule {
@@ -51,7 +61,7 @@ export function buildSale(overrides: Partial<Sale> = {}): Sale {
     cartId: 'cart',
     registerSessionId: 'register-session',
     cashierName: 'Sam Rivera',
-    lines: [buildCartLine()],
+    lines: [toWireLine(buildCartLine())],
     adjustments: [],
     taxes: [],
     subtotal: 1000,

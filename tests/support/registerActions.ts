@@ -1,12 +1,20 @@
-import { getProductByName, TEN_DOLLAR_PRODUCT, TEN_PERCENT_RULE } from '../../dev/fixtures';
+import {
+  getProductByName,
+  MANAGER,
+  TEN_DOLLAR_PRODUCT,
+  TEN_PERCENT_RULE,
+} from '../../dev/fixtures';
 import { createCashTender } from '../../src/domain/payment/tender';
 import { selectCartTotals } from '../../src/store/selectors/cartSelectors';
+import { approvalEnded, selectApprovalSubject } from '../../src/store/slices/approvalSlice';
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
 import { selectReceiptJob } from '../../src/store/slices/printerSlice';
+import { submitApprovalPin } from '../../src/store/thunks/approvalThunks';
 import { addProduct } from '../../src/store/thunks/cartThunks';
 import { holdCart } from '../../src/store/thunks/holdThunks';
 import { applyRule } from '../../src/store/thunks/ruleThunks';
 import { startNewSale, submitSale } from '../../src/store/thunks/saleThunks';
+import type { AppThunk } from '../../src/store/types';
 import type { Result } from '../../src/utils/result';
 import { unwrapResult, type HeadlessRegister } from './headlessRegister';
 import { waitUntil } from './waitUntil';
@@ -58,4 +66,20 @@ export function addProductsByName(register: HeadlessRegister, names: string[]): 
 export async function holdOnServer(register: HeadlessRegister, label: string): Promise<void> {
   unwrapResult(await register.dispatch(holdCart(label)));
   await waitUntil(() => selectLocalHolds(register.getState()).length === 0);
+}
+
+export function getFirstLineId(register: HeadlessRegister): string {
+  return selectCart(register.getState()).lines[0].id;
+}
+
+/** Runs `thunk`, and answers its approval dialog with the manager's PIN, or cancels after a failure. */
+export function approveAsManager<Value>(thunk: AppThunk<Promise<Value>>): AppThunk<Promise<Value>> {
+  return async (dispatch, getState) => {
+    const result = dispatch(thunk);
+    const subject = selectApprovalSubject(getState());
+    if (subject && !(await dispatch(submitApprovalPin(subject, MANAGER.pin))).ok) {
+      dispatch(approvalEnded(null));
+    }
+    return result;
+  };
 }

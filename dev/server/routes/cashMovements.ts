@@ -1,11 +1,13 @@
-import { cashMovementListSchema } from '../../../src/api/schemas/registerSessions';
 import {
-  CASH_MOVEMENT_LABELS,
+  cashMovementListSchema,
   cashMovementRequestSchema,
   cashMovementSchema,
+  type CashMovementRequest,
+} from '../../../src/api/schemas/cashMovements';
+import {
+  CASH_MOVEMENT_LABELS,
   requiresManager,
   type CashMovement,
-  type CashMovementRequest,
 } from '../../../src/domain/register/cashMovement';
 import { ApiError, requireRow } from '../errors';
 import { requireApproval } from '../rules/approvals';

@@ -1,5 +1,8 @@
-import { customerListSchema, customerQuerySchema } from '../../../src/api/schemas/customers';
-import { customerSchema } from '../../../src/domain/customer/customer';
+import {
+  customerListSchema,
+  customerQuerySchema,
+  customerSchema,
+} from '../../../src/api/schemas/customers';
 import { requireRow } from '../errors';
 import { searchCustomers } from '../rules/customerSearch';
 import { idParamsSchema, type RoutePlugin } from './routePlugin';

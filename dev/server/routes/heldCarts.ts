@@ -3,8 +3,8 @@ import {
   deleteHeldCartQuerySchema,
   heldCartAcknowledgementSchema,
   heldCartListSchema,
+  heldCartSchema,
 } from '../../../src/api/schemas/heldCarts';
-import { heldCartSchema } from '../../../src/domain/cart/cart';
 import { ApiError } from '../errors';
 import { claimCart, deleteCart, holdCart, isAvailableTo } from '../rules/heldCarts';
 import { idParamsSchema, type RoutePlugin } from './routePlugin';

@@ -1,13 +1,11 @@
 import {
   closeRegisterRequestSchema,
   openRegisterRequestSchema,
-  shiftReportQuerySchema,
-} from '../../../src/api/schemas/registerSessions';
-import {
   registerSessionSchema,
   registerSummarySchema,
-} from '../../../src/domain/register/registerSession';
-import { shiftReportSchema } from '../../../src/domain/register/shiftReport';
+  shiftReportQuerySchema,
+  shiftReportSchema,
+} from '../../../src/api/schemas/registerSessions';
 import { requireApproval } from '../rules/approvals';
 import { closeRegister, listMovements, openRegister, requireRegister } from '../rules/registers';
 import { idParamsSchema, type RoutePlugin } from './routePlugin';

@@ -1,6 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { idSchema } from '../../../src/domain/primitives';
+import { idSchema } from '../../../src/api/schemas/primitives';
 import type { ServerState } from '../state/serverState';
 
 export const API_PREFIX = '/api/v1';

@@ -1,14 +1,15 @@
 import { z } from 'zod';
+import { idSchema } from '../../../src/api/schemas/primitives';
 import {
   cancelAttemptResponseSchema,
   saleListQuerySchema,
   salePageSchema,
+  saleRequestSchema,
+  saleSchema,
 } from '../../../src/api/schemas/sales';
-import { idSchema } from '../../../src/domain/primitives';
-import { saleRequestSchema, saleSchema } from '../../../src/domain/sale/sale';
 import { requireRow } from '../errors';
-import { searchSales } from '../rules/saleSearch';
 import { cancelAttempt, submitSale } from '../rules/sales';
+import { searchSales } from '../rules/saleSearch';
 import { idParamsSchema, type RoutePlugin } from './routePlugin';
 
 export const saleRoutes: RoutePlugin = async (app, { state }) => {

@@ -1,4 +1,4 @@
-import type { HeldCart } from '../../../src/domain/cart/cart';
+import type { WireHeldCart } from '../../../src/api/schemas/heldCarts';
 import { ApiError, requireRow } from '../errors';
 import type { HeldCartRecord } from '../state/records';
 import type { ServerState } from '../state/serverState';
@@ -27,7 +27,7 @@ export function requireUnsoldCart(state: ServerState, cartId: string): void {
   }
 }
 
-export function holdCart(state: ServerState, deviceId: string, cart: HeldCart): void {
+export function holdCart(state: ServerState, deviceId: string, cart: WireHeldCart): void {
   if (state.saleNumbersByCart.get(cart.id) || state.deletedCartIds.get(cart.id)) {
     return;
   }
@@ -48,7 +48,7 @@ export function claimCart(
   deviceId: string,
   cartId: string,
   revision: number,
-): HeldCart {
+): WireHeldCart {
   requireUnsoldCart(state, cartId);
   const record = requireRow(state.heldCarts.get(cartId), 'revision_conflict');
   const isRepeatedClaim = record.claimedBy === deviceId && record.cart.revision === revision + 1;

@@ -1,20 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { totalsSchema } from '../../../src/api/schemas/pricing';
+import type { SaleRequest } from '../../../src/api/schemas/sales';
 import {
   canAffordReward,
   type Customer,
   type LoyaltyReward,
 } from '../../../src/domain/customer/customer';
 import type { Cents } from '../../../src/domain/money/money';
-import { calculateTotals } from '../../../src/domain/pricing/pricing';
-import type { PricingRule } from '../../../src/domain/pricing/pricingRule';
-import type { Sale, SaleRequest } from '../../../src/domain/sale/sale';
 import {
   getReceivedAmount,
   settleTenders,
   type Settlement,
   type Tender,
 } from '../../../src/domain/payment/tender';
-import { totalsSchema } from '../../../src/domain/pricing/totals';
+import { calculateTotals } from '../../../src/domain/pricing/pricing';
+import type { PricingRule } from '../../../src/domain/pricing/pricingRule';
+import type { Sale } from '../../../src/domain/sale/sale';
 import { ApiError, requireRow } from '../errors';
 import type { ServerState } from '../state/serverState';
 import { requireApproval } from './approvals';

@@ -1,6 +1,7 @@
-import type { Customer } from '../../../src/domain/customer/customer';
+import type { SaleRequest } from '../../../src/api/schemas/sales';
 import type { Product } from '../../../src/domain/catalog/product';
-import type { Sale, SaleRequest } from '../../../src/domain/sale/sale';
+import type { Customer } from '../../../src/domain/customer/customer';
+import type { Sale } from '../../../src/domain/sale/sale';
 import { ApiError, HttpError, requireRow } from '../errors';
 import type { AttemptOutcome, Device, SaleRecord } from '../state/records';
 import type { ServerState } from '../state/serverState';

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { CATALOG_PAGE_SIZE, type CatalogPage } from '../../../src/api/schemas/catalog';
-import { productSchema, type Product } from '../../../src/domain/catalog/product';
+import {
+  CATALOG_PAGE_SIZE,
+  productSchema,
+  type CatalogPage,
+} from '../../../src/api/schemas/catalog';
+import type { Product } from '../../../src/domain/catalog/product';
 import type { ProductFixture } from '../../fixtures';
 import { ApiError } from '../errors';
 import type { Journal } from './journal';

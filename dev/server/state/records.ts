@@ -1,8 +1,9 @@
 import type { ErrorResponse } from '../../../src/api/schemas/error';
-import type { HeldCart } from '../../../src/domain/cart/cart';
-import type { RegisterSummary } from '../../../src/domain/register/registerSession';
-import type { Sale, SaleRequest } from '../../../src/domain/sale/sale';
+import type { WireHeldCart } from '../../../src/api/schemas/heldCarts';
+import type { SaleRequest } from '../../../src/api/schemas/sales';
 import type { TaxByRate, Totals } from '../../../src/domain/pricing/totals';
+import type { RegisterSummary } from '../../../src/domain/register/registerSession';
+import type { Sale } from '../../../src/domain/sale/sale';
 
 export interface Device {
   id: string;
@@ -24,7 +25,7 @@ export interface Approval {
 }
 
 export interface HeldCartRecord {
-  cart: HeldCart;
+  cart: WireHeldCart;
   /** The id of the device that recalled the cart. */
   claimedBy: string | null;
 }

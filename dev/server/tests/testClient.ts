@@ -1,8 +1,8 @@
-import type { HeldCart } from '../../../src/domain/cart/cart';
-import { calculateTotals } from '../../../src/domain/pricing/pricing';
-import type { SaleRequest } from '../../../src/domain/sale/sale';
+import { toWireTotals } from '../../../src/api/mappers';
+import type { WireHeldCart } from '../../../src/api/schemas/heldCarts';
+import type { SaleRequest } from '../../../src/api/schemas/sales';
 import { createCashTender } from '../../../src/domain/payment/tender';
-import { totalsSchema } from '../../../src/domain/pricing/totals';
+import { calculateTotals } from '../../../src/domain/pricing/pricing';
 import { CASHIER, PAIRING_CODE, TEN_DOLLAR_PRODUCT, type Login } from '../../fixtures';
 import type { FakeServer } from '../fakeServer';
 import { API_PREFIX } from '../routes/routePlugin';
@@ -10,7 +10,7 @@ import { API_PREFIX } from '../routes/routePlugin';
 const { id: productId, name: nameSnapshot, price: unitPrice, taxRate } = TEN_DOLLAR_PRODUCT;
 const LINES = [{ productId, nameSnapshot, unitPrice, taxRate, qty: 2 }];
 
-function buildHeldCart(overrides: Partial<HeldCart> = {}): HeldCart {
+function buildHeldCart(overrides: Partial<WireHeldCart> = {}): WireHeldCart {
   return {
     id: 'cart',
     status: 'held',
@@ -29,7 +29,7 @@ function buildHeldCart(overrides: Partial<HeldCart> = {}): HeldCart {
 /** Defaults to 2 × 10.00 at 10% tax, paid in exact cash. */
 function buildSaleRequest(registerSessionId: string, overrides: Partial<SaleRequest>): SaleRequest {
   const { lines = LINES, rules = [], reward } = overrides;
-  const totals = totalsSchema.parse(calculateTotals({ lines, rules, reward }));
+  const totals = toWireTotals(calculateTotals({ lines, rules, reward }));
   const tenders = [createCashTender(totals.total)];
   const ids = { attemptId: 'attempt', cashierId: CASHIER.id, registerSessionId };
   return { ...ids, lines, rules, approvals: [], totals, tenders, ...overrides };
@@ -76,7 +76,7 @@ export async function connectClient(server: FakeServer, deviceId = 'a', login: L
       sendRequest('POST', '/sales', buildSaleRequest(registerId, overrides), {
         'idempotency-key': cartId,
       }),
-    holdCart: (overrides: Partial<HeldCart> = {}) =>
+    holdCart: (overrides: Partial<WireHeldCart> = {}) =>
       sendRequest('PUT', '/held-carts/cart', buildHeldCart(overrides)),
     claimCart: (revision: number) => sendRequest('POST', '/held-carts/cart/claim', { revision }),
   };

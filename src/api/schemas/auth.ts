@@ -1,8 +1,21 @@
 import { z } from 'zod';
-import { cashierSchema, MAX_CREDENTIAL_LENGTH, pinSchema } from '../../domain/auth/cashier';
-import { idSchema, timestampSchema } from '../../domain/primitives';
-import { registerSessionSchema } from '../../domain/register/registerSession';
+import {
+  MAX_CREDENTIAL_LENGTH,
+  MAX_PIN_LENGTH,
+  MIN_PIN_LENGTH,
+  type Cashier,
+} from '../../domain/auth/cashier';
 import { tokenSchema } from './pairing';
+import { idSchema, timestampSchema } from './primitives';
+import { registerSessionSchema } from './registerSessions';
+
+export const pinSchema = z.string().regex(/^\d+$/).min(MIN_PIN_LENGTH).max(MAX_PIN_LENGTH);
+
+export const cashierSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  isManager: z.boolean(),
+}) satisfies z.ZodType<Cashier>;
 
 export const signInRequestSchema = z.union([
   z.object({ pin: pinSchema }),

@@ -1,11 +1,56 @@
 import { z } from 'zod';
-import { loyaltyRewardSchema } from '../../domain/customer/customer';
-import { pricingRuleSchema } from '../../domain/pricing/pricingRule';
-import { idSchema } from '../../domain/primitives';
-import { productSchema } from '../../domain/catalog/product';
-import { storeProfileSchema } from '../../domain/setup/storeProfile';
+import type { Product } from '../../domain/catalog/product';
+import type { LoyaltyReward } from '../../domain/customer/customer';
+import { MAX_AMOUNT } from '../../domain/money/money';
+import type { PricingRule } from '../../domain/pricing/pricingRule';
+import {
+  amountSchema,
+  idSchema,
+  revisionSchema,
+  taxRateSchema,
+  timestampSchema,
+} from './primitives';
+import { storeProfileSchema } from './storeProfile';
 
 export const CATALOG_PAGE_SIZE = 1_000;
+
+export const productSchema = z.object({
+  id: idSchema,
+  sku: z.string().max(200),
+  barcode: z.array(z.string().max(512)).max(100),
+  name: z.string().min(1).max(1_000),
+  price: amountSchema,
+  taxRate: taxRateSchema,
+  stockQty: z.int(),
+  trackStock: z.boolean(),
+  active: z.boolean(),
+  updatedAt: timestampSchema,
+  category: z.string().max(200).nullish(),
+  revision: revisionSchema.describe("The server's change counter at this product's last change."),
+}) satisfies z.ZodType<Product>;
+
+export const pricingRuleSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    kind: z.enum(['discount', 'delivery_fee', 'service_fee']),
+    mode: z.enum(['percent', 'fixed']),
+    value: z.number().min(0).max(MAX_AMOUNT).describe('Percent (10 is 10%), or integer cents.'),
+    scope: z.enum(['order', 'line']),
+    managerOnly: z.boolean(),
+    active: z.boolean(),
+    taxRate: taxRateSchema.nullish().describe('Makes a fee taxable.'),
+  })
+  .refine(rule => rule.mode === 'percent' || Number.isInteger(rule.value), {
+    error: 'value must be integer cents when mode is "fixed"',
+  }) satisfies z.ZodType<PricingRule>;
+
+export const loyaltyRewardSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  pointsCost: z.int().min(0),
+  value: amountSchema,
+}) satisfies z.ZodType<LoyaltyReward>;
 
 export const catalogQuerySchema = z.object({
   cursor: z.string().optional().describe('From the previous page. Omitted to start a full sync.'),

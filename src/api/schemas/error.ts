@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../../domain/primitives';
+import { idSchema } from './primitives';
 
 export const errorResponseSchema = z.object({
   code: z.string(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { customerSchema } from '../../domain/customer/customer';
-import { idSchema, revisionSchema } from '../../domain/primitives';
+import { customerSchema } from './customers';
+import { idSchema, revisionSchema } from './primitives';
 
 const stockChangeSchema = z.object({
   productId: idSchema,

@@ -1,6 +1,25 @@
 import { z } from 'zod';
-import { heldCartSchema } from '../../domain/cart/cart';
-import { idSchema, revisionSchema } from '../../domain/primitives';
+import { MAX_LINE_COUNT } from '../../domain/cart/cart';
+import { lineSchema, ruleApprovalSchema } from './pricing';
+import { amountSchema, idSchema, revisionSchema, timestampSchema } from './primitives';
+
+export const heldCartSchema = z.object({
+  id: idSchema,
+  lines: z.array(lineSchema).max(MAX_LINE_COUNT),
+  customerId: idSchema.nullish(),
+  customerName: z.string().nullish(),
+  appliedRuleIds: z.array(idSchema),
+  approvals: z.array(ruleApprovalSchema),
+  redeemedRewardId: idSchema.nullish(),
+  label: z.string().nullish(),
+  revision: revisionSchema.describe('Incremented by each hold and each claim.'),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  status: z.literal('held'),
+  cashierName: z.string(),
+  total: amountSchema,
+});
+export type WireHeldCart = z.infer<typeof heldCartSchema>;
 
 export const heldCartListSchema = z.object({ carts: z.array(heldCartSchema) });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../../domain/primitives';
+import { idSchema, timestampSchema } from './primitives';
 
 export const MAX_PAIRING_CODE_LENGTH = 64;
 

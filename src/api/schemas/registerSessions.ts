@@ -1,7 +1,47 @@
 import { z } from 'zod';
-import { cashMovementSchema } from '../../domain/register/cashMovement';
-import { amountSchema } from '../../domain/money/money';
-import { idSchema } from '../../domain/primitives';
+import type { RegisterSession, RegisterSummary } from '../../domain/register/registerSession';
+import type { ShiftReport } from '../../domain/register/shiftReport';
+import { cashMovementSchema } from './cashMovements';
+import { taxByRateSchema } from './pricing';
+import { amountSchema, centsSchema, idSchema, timestampSchema } from './primitives';
+
+export const registerSessionSchema = z.object({
+  id: idSchema,
+  cashierId: idSchema,
+  cashierName: z.string(),
+  deviceId: idSchema,
+  openedAt: timestampSchema,
+  openingFloat: amountSchema,
+  status: z.enum(['open', 'closed']),
+  closedAt: timestampSchema.nullish(),
+  countedCash: amountSchema.nullish(),
+  expectedCash: z.int().nullish(),
+}) satisfies z.ZodType<RegisterSession>;
+
+export const registerSummarySchema = registerSessionSchema.extend({
+  saleCount: z.int().min(0),
+  cashReceived: centsSchema.describe('The cash handed over, before change.'),
+  changeGiven: centsSchema,
+  cardTotal: centsSchema,
+  cashInTotal: centsSchema.nullish().describe('Sent with the cash_movements feature.'),
+  cashOutTotal: centsSchema.nullish().describe('Sent with the cash_movements feature.'),
+  expectedCash: z
+    .int()
+    .describe('openingFloat + cashReceived - changeGiven + cashInTotal - cashOutTotal'),
+}) satisfies z.ZodType<RegisterSummary>;
+
+/** The sums over one register session's sales, and its cash movements, oldest first. */
+export const shiftReportSchema = registerSummarySchema.extend({
+  deviceName: z.string(),
+  generatedAt: timestampSchema,
+  subtotal: centsSchema,
+  discountTotal: centsSchema,
+  feeTotal: centsSchema,
+  taxTotal: centsSchema,
+  total: centsSchema,
+  taxes: z.array(taxByRateSchema),
+  movements: z.array(cashMovementSchema),
+}) satisfies z.ZodType<ShiftReport>;
 
 export const openRegisterRequestSchema = z.object({ openingFloat: amountSchema });
 
@@ -12,8 +52,3 @@ export const shiftReportQuerySchema = z.object({
     .optional()
     .describe('Required while the register session is open, unless a manager is signed in.'),
 });
-
-/** Newest first. */
-export const cashMovementListSchema = z.object({ movements: z.array(cashMovementSchema) });
-
-export type CashMovementList = z.infer<typeof cashMovementListSchema>;

@@ -1,8 +1,71 @@
 import { z } from 'zod';
-import { idSchema } from '../../domain/primitives';
-import { saleSchema, saleSummarySchema } from '../../domain/sale/sale';
+import { MAX_LINE_COUNT } from '../../domain/cart/cart';
+import { MAX_REFERENCE_LENGTH, type Tender } from '../../domain/payment/tender';
+import type { Sale, SaleSummary } from '../../domain/sale/sale';
+import { loyaltyRewardSchema, pricingRuleSchema } from './catalog';
+import {
+  adjustmentSchema,
+  lineSchema,
+  ruleApprovalSchema,
+  taxByRateSchema,
+  totalsSchema,
+} from './pricing';
+import { amountSchema, centsSchema, idSchema, timestampSchema } from './primitives';
 
 export const MAX_SALE_QUERY_LENGTH = 64;
+
+export const tenderSchema = z.object({
+  method: z.enum(['cash', 'card']),
+  amount: amountSchema.describe('What this tender pays.'),
+  tendered: amountSchema.nullish().describe('The cash handed over.'),
+  reference: z.string().max(MAX_REFERENCE_LENGTH).nullish(),
+}) satisfies z.ZodType<Tender>;
+
+/** What the cashier confirmed. It is stored before it is sent, and every retry sends it unchanged. */
+export const saleRequestSchema = z.object({
+  attemptId: idSchema,
+  cashierId: idSchema.describe('Who confirmed the payment. Another cashier may resend it.'),
+  registerSessionId: idSchema,
+  lines: z.array(lineSchema).min(1).max(MAX_LINE_COUNT),
+  rules: z.array(pricingRuleSchema),
+  approvals: z.array(ruleApprovalSchema),
+  reward: loyaltyRewardSchema.nullish(),
+  customerId: idSchema.nullish(),
+  totals: totalsSchema,
+  tenders: z.array(tenderSchema),
+});
+export type SaleRequest = z.infer<typeof saleRequestSchema>;
+
+/** A recorded sale, with everything that its receipt shows. */
+export const saleSchema = totalsSchema.extend({
+  id: idSchema,
+  number: z.string().min(1),
+  attemptId: idSchema,
+  cartId: idSchema,
+  registerSessionId: idSchema,
+  cashierName: z.string(),
+  customerName: z.string().nullish(),
+  lines: z.array(lineSchema),
+  adjustments: z.array(adjustmentSchema),
+  taxes: z.array(taxByRateSchema),
+  tenders: z.array(tenderSchema),
+  changeDue: centsSchema,
+  pointsEarned: z.int().min(0),
+  createdAt: timestampSchema,
+}) satisfies z.ZodType<Sale>;
+
+/** A row of Recent sales. */
+export const saleSummarySchema = z.object({
+  id: idSchema,
+  number: z.string().min(1),
+  deviceId: idSchema,
+  deviceName: z.string(),
+  cashierName: z.string(),
+  customerName: z.string().nullish(),
+  tenderMethods: z.array(tenderSchema.shape.method).describe('Each method used, once.'),
+  total: amountSchema,
+  createdAt: timestampSchema,
+}) satisfies z.ZodType<SaleSummary>;
 
 export const cancelAttemptResponseSchema = z.object({
   attemptId: idSchema,

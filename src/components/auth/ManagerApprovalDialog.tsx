@@ -1,9 +1,14 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ApprovalSubject } from '../../domain/auth/approvalSubject';
+import { CASH_MOVEMENT_LABELS } from '../../domain/register/cashMovement';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { usePinEntry } from '../../hooks/auth/usePinEntry';
+import { approvalEnded } from '../../store/slices/approvalSlice';
+import { submitApprovalPin } from '../../store/thunks/approvalThunks';
 import { spacing } from '../../theme';
-import type { Result } from '../../utils/result';
+import { truncateText } from '../../utils/truncateText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Dialog } from '../ui/Dialog';
@@ -12,24 +17,29 @@ import { Keypad } from '../ui/Keypad';
 import { PinDots } from '../ui/PinDots';
 import { LockoutNotice } from './LockoutNotice';
 
-interface ManagerApprovalDialogProps<Value> {
-  /** Completes "Enter a manager PIN for …". */
-  subject: string;
-  wrongPinMessage?: string;
-  /** Sends the request that needs the approval. A failure is shown in the dialog. */
-  onSubmit: (pin: string) => Promise<Result<Value>>;
-  onApproved: (value: Value) => void;
-  onCancel: () => void;
+/** Completes "Enter a manager PIN for …". */
+function describeSubject(subject: ApprovalSubject): string {
+  switch (subject.type) {
+    case 'settings':
+      return 'Settings';
+    case 'shift_report':
+      return 'the shift report';
+    case 'rule':
+      return truncateText(subject.rule.name);
+    case 'cash_movement':
+      return CASH_MOVEMENT_LABELS[subject.movement.type];
+  }
 }
 
-export function ManagerApprovalDialog<Value>({
-  subject,
-  wrongPinMessage = 'Wrong PIN. Try again.',
-  onSubmit,
-  onApproved,
-  onCancel,
-}: ManagerApprovalDialogProps<Value>): ReactElement {
-  const entry = usePinEntry(onSubmit, onApproved);
+/** The dialog behind `requestApproval`. */
+export function ManagerApprovalDialog({ subject }: { subject: ApprovalSubject }): ReactElement {
+  const dispatch = useAppDispatch();
+  const entry = usePinEntry(pin => dispatch(submitApprovalPin(subject, pin)));
+  const cancelApproval = () => dispatch(approvalEnded(null));
+  const wrongPinMessage =
+    subject.type === 'rule'
+      ? `Wrong PIN. The ${subject.rule.kind === 'discount' ? 'discount' : 'fee'} is still off.`
+      : 'Wrong PIN. Try again.';
   const isLockedOut = entry.lockoutSeconds > 0;
   const failureMessage =
     entry.failure?.code === 'invalid_credentials' ? wrongPinMessage : entry.failure?.message;
@@ -38,8 +48,8 @@ export function ManagerApprovalDialog<Value>({
     <Dialog
       icon={ShieldCheck}
       title="Manager approval"
-      message={`Enter a manager PIN for ${subject}.`}
-      onDismiss={() => !entry.isBusy && onCancel()}
+      message={`Enter a manager PIN for ${describeSubject(subject)}.`}
+      onDismiss={() => !entry.isBusy && cancelApproval()}
       keypad={
         <Keypad
           variant="pin"
@@ -50,7 +60,12 @@ export function ManagerApprovalDialog<Value>({
       }
       actions={
         <ButtonRow>
-          <Button variant="outline" label="Cancel" disabled={entry.isBusy} onPress={onCancel} />
+          <Button
+            variant="outline"
+            label="Cancel"
+            disabled={entry.isBusy}
+            onPress={cancelApproval}
+          />
           <Button
             label="Approve"
             disabled={!entry.canSubmit}

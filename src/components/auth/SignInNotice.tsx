@@ -6,13 +6,14 @@ import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { selectItemCount } from '../../store/selectors/cartSelectors';
 import { selectHasSessionExpired } from '../../store/slices/authSlice';
+import type { ErrorCode } from '../../utils/errorCodes';
 import type { Failure } from '../../utils/result';
 import { ClosingNotice } from '../register/ClosingNotice';
 import { Notice } from '../ui/Notice';
 import { LockoutNotice } from './LockoutNotice';
 
 /** The forms show rejected credentials, and the countdown shows the lockout. */
-const CODES_SHOWN_ELSEWHERE = ['invalid_credentials', 'too_many_attempts'];
+const CODES_SHOWN_ELSEWHERE: ErrorCode[] = ['invalid_credentials', 'too_many_attempts'];
 
 interface SignInNoticeProps {
   failure: Failure | null;

@@ -4,7 +4,6 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
-import { useDebouncedValue } from '../../hooks/app/useDebouncedValue';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
 import { selectCartLines, selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import { EmptyState } from '../ui/EmptyState';
@@ -12,31 +11,28 @@ import { ScrollArea } from '../ui/ScrollArea';
 import { VirtualList } from '../ui/VirtualList';
 import { SwipeableCartLine } from './SwipeableCartLine';
 
-const selectProductIds = createSelector([selectCartLines], lines =>
-  lines.map(line => line.productId),
-);
+const selectLineIds = createSelector([selectCartLines], lines => lines.map(line => line.id));
 
 function renderLine({ item }: ListRenderItemInfo<string>): ReactElement {
-  return <SwipeableCartLine productId={item} />;
+  return <SwipeableCartLine lineId={item} />;
 }
 
-function getLineKey(productId: string): string {
-  return productId;
+function getLineKey(lineId: string): string {
+  return lineId;
 }
 
 /** The lines of the cart. The one that changed last is highlighted and scrolled into view. */
 export function CartLineList(): ReactElement {
-  const productIds = useAppSelector(selectProductIds, shallowEqual);
+  const lineIds = useAppSelector(selectLineIds, shallowEqual);
   const lastChangedLine = useAppSelector(selectLastChangedLine, shallowEqual);
-  // The list has all of its rows again just after its screen regains the focus.
-  const isScreenFocused = useDebouncedValue(useIsScreenFocused(), 0);
+  const isScreenFocused = useIsScreenFocused();
   const listRef = useRef<FlashListRef<string>>(null);
   const [loadCount, setLoadCount] = useState(0);
   const countLoad = useCallback(() => setLoadCount(count => count + 1), []);
 
-  const scrollIntoView = useEffectEvent((productId: string) => {
+  const scrollIntoView = useEffectEvent((lineId: string) => {
     const list = listRef.current;
-    const index = productIds.indexOf(productId);
+    const index = lineIds.indexOf(lineId);
     const { startIndex = 0, endIndex = 0 } = list?.computeVisibleIndices() ?? {};
     // The rows at both ends of the range may be partly hidden.
     if (index <= startIndex || index >= endIndex) {
@@ -46,11 +42,11 @@ export function CartLineList(): ReactElement {
 
   useEffect(() => {
     if (lastChangedLine && loadCount > 0 && isScreenFocused) {
-      scrollIntoView(lastChangedLine.productId);
+      scrollIntoView(lastChangedLine.id);
     }
   }, [isScreenFocused, lastChangedLine, loadCount]);
 
-  if (productIds.length === 0) {
+  if (lineIds.length === 0) {
     return (
       <ScrollArea>
         <EmptyState
@@ -64,7 +60,7 @@ export function CartLineList(): ReactElement {
   return (
     <VirtualList
       ref={listRef}
-      data={productIds}
+      data={lineIds}
       keyExtractor={getLineKey}
       renderItem={renderLine}
       onLoad={countLoad}

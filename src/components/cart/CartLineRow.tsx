@@ -21,7 +21,7 @@ export function CartLineRow({ line }: { line: CartLine }): ReactElement {
   const { productId, nameSnapshot, qty } = line;
   const dispatch = useAppDispatch();
   const money = useMoney();
-  const { removeWithUndo, setQty } = useLineActions(line);
+  const { removeWithUndo, setQty } = useLineActions(line.id);
   const warning = useAppSelector(state =>
     getLineWarning(line, selectProductById(state, productId)),
   );
@@ -49,7 +49,7 @@ export function CartLineRow({ line }: { line: CartLine }): ReactElement {
           value={qty}
           onDecrement={() => setQty(qty - 1)}
           onIncrement={() => setQty(qty + 1)}
-          onValuePress={() => dispatch(cartDialogOpened({ type: 'quantity', productId }))}
+          onValuePress={() => dispatch(cartDialogOpened({ type: 'quantity', lineId: line.id }))}
         />
         <Text weight="semibold" align="right" style={styles.total}>
           {total}

@@ -36,7 +36,7 @@ export function CartOverlays(): ReactElement {
   const dialog = useAppSelector(selectCartDialog);
   const productChoice = useAppSelector(selectProductChoice);
   const editedLine = useAppSelector(state =>
-    dialog?.type === 'quantity' ? selectCartLine(state, dialog.productId) : undefined,
+    dialog?.type === 'quantity' ? selectCartLine(state, dialog.lineId) : undefined,
   );
 
   function closeDialog(): void {

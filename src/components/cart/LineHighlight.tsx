@@ -14,7 +14,7 @@ export function LineHighlight({ line }: { line: CartLine }): ReactElement {
   useEffect(() => {
     opacity.set(0);
     opacity.set(withTiming(1, { duration: durationsMs.long }));
-  }, [line.productId, line.qty, opacity]);
+  }, [line.id, line.qty, opacity]);
 
   return <Animated.View style={[styles.highlight, fadeStyle]} />;
 }

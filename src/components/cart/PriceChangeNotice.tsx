@@ -1,18 +1,19 @@
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describePriceChange } from './describePriceChange';
-import { formatCount } from '../../utils/formatCount';
+import { acceptPrice, declinePrice } from '../../domain/cart/cartLines';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { PriceChange } from '../../store/selectors/cartSelectors';
-import { acceptPriceChanges, declinePriceChanges } from '../../store/thunks/cartThunks';
+import { answerPriceChanges } from '../../store/thunks/cartThunks';
 import { spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Notice } from '../ui/Notice';
 import { showFailure } from '../ui/showFailure';
 import { Text } from '../ui/Text';
+import { describePriceChange } from './describePriceChange';
 
 const MAX_LISTED_COUNT = 3;
 
@@ -31,7 +32,7 @@ export function PriceChangeNotice({ changes }: { changes: PriceChange[] }): Reac
     >
       <View>
         {changes.slice(0, MAX_LISTED_COUNT).map(({ line, product }) => (
-          <View accessible key={product.id} style={styles.change}>
+          <View accessible key={line.id} style={styles.change}>
             <Text variant="caption" color="accentText" numberOfLines={1} style={styles.name}>
               {line.nameSnapshot}
             </Text>
@@ -57,13 +58,13 @@ export function PriceChangeNotice({ changes }: { changes: PriceChange[] }): Reac
           variant="plain"
           size="small"
           label="Keep"
-          onPress={() => showFailure(dispatch(declinePriceChanges()))}
+          onPress={() => showFailure(dispatch(answerPriceChanges(declinePrice)))}
         />
         <Button
           variant="secondary"
           size="small"
           label="Update"
-          onPress={() => showFailure(dispatch(acceptPriceChanges()))}
+          onPress={() => showFailure(dispatch(answerPriceChanges(acceptPrice)))}
         />
       </ButtonRow>
     </Notice>

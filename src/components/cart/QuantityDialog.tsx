@@ -18,7 +18,7 @@ interface QuantityDialogProps {
 }
 
 export function QuantityDialog({ line, onClose }: QuantityDialogProps): ReactElement {
-  const { setQty } = useLineActions(line);
+  const { setQty } = useLineActions(line.id);
   // Null until the first key, so that the first digit replaces the old quantity.
   const [typedQty, setTypedQty] = useState<number | null>(null);
   const [isOverLimit, setIsOverLimit] = useState(false);

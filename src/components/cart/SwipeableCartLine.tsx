@@ -6,7 +6,7 @@ import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectCartLine } from '../../store/selectors/cartSelectors';
-import { selectLastChangedProductId } from '../../store/slices/cartFeedbackSlice';
+import { selectLastChangedLineId } from '../../store/slices/cartFeedbackSlice';
 import { spacing } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -34,10 +34,10 @@ function renderRemoveAction(): ReactElement {
   return <RemoveAction />;
 }
 
-function LineContent({ productId }: { productId: string }): ReactElement | null {
+function LineContent({ lineId }: { lineId: string }): ReactElement | null {
   const styles = useStyles();
-  const line = useAppSelector(state => selectCartLine(state, productId), shallowEqual);
-  const isHighlighted = useAppSelector(state => selectLastChangedProductId(state) === productId);
+  const line = useAppSelector(state => selectCartLine(state, lineId), shallowEqual);
+  const isHighlighted = useAppSelector(state => selectLastChangedLineId(state) === lineId);
   if (!line) {
     return null;
   }
@@ -50,13 +50,10 @@ function LineContent({ productId }: { productId: string }): ReactElement | null 
 }
 
 /** A cart line that a swipe to the left removes. A change to the line re-renders its content only. */
-export const SwipeableCartLine = memo(({ productId }: { productId: string }): ReactElement => {
+export const SwipeableCartLine = memo(({ lineId }: { lineId: string }): ReactElement => {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const nameSnapshot = useAppSelector(
-    state => selectCartLine(state, productId)?.nameSnapshot ?? '',
-  );
-  const { removeWithUndo } = useLineActions({ productId, nameSnapshot });
+  const { removeWithUndo } = useLineActions(lineId);
 
   function handleOpen(): void {
     // The list reuses this component for another line.
@@ -74,7 +71,7 @@ export const SwipeableCartLine = memo(({ productId }: { productId: string }): Re
       onSwipeableOpen={handleOpen}
       containerStyle={styles.container}
     >
-      <LineContent productId={productId} />
+      <LineContent lineId={lineId} />
     </Swipeable>
   );
 });

@@ -1,6 +1,5 @@
-import type { CartLine } from '../../domain/cart/cart';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import { removeLine, restoreLine, setLineQty } from '../../store/thunks/cartThunks';
+import { changeCartLineQty, removeCartLine, restoreCartLine } from '../../store/thunks/cartThunks';
 import { showFailure } from '../ui/showFailure';
 import { showToast } from '../ui/showToast';
 
@@ -13,27 +12,28 @@ interface LineActions {
   setQty(qty: number): void;
 }
 
-export function useLineActions({
-  productId,
-  nameSnapshot,
-}: Pick<CartLine, 'productId' | 'nameSnapshot'>): LineActions {
+export function useLineActions(lineId: string): LineActions {
   const dispatch = useAppDispatch();
 
   function removeWithUndo(): void {
-    const result = dispatch(removeLine(productId));
+    const result = dispatch(removeCartLine(lineId));
     if (!result.ok) {
       showFailure(result);
       return;
     }
+    const { nameSnapshot } = result.value.line;
     showToast({
       message: `Removed ${nameSnapshot.length > MAX_TOAST_NAME_LENGTH ? 'the item' : nameSnapshot}`,
-      action: { label: 'Undo', onPress: () => showFailure(dispatch(restoreLine(result.value))) },
+      action: {
+        label: 'Undo',
+        onPress: () => showFailure(dispatch(restoreCartLine(result.value))),
+      },
     });
   }
 
   return {
     removeWithUndo,
     setQty: qty =>
-      qty === 0 ? removeWithUndo() : showFailure(dispatch(setLineQty(productId, qty))),
+      qty === 0 ? removeWithUndo() : showFailure(dispatch(changeCartLineQty(lineId, qty))),
   };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   CASH_MOVEMENT_LABELS,
-  cashMovementSchema,
+  CASH_MOVEMENT_TYPES,
   requiresManager,
   type CashMovementType,
 } from '../../domain/register/cashMovement';
@@ -28,7 +28,7 @@ export function MovementActions({ disabled, onSelect }: MovementActionsProps): R
   const textAlign = isPhoneLandscape ? undefined : 'center';
   return (
     <View style={styles.row}>
-      {cashMovementSchema.shape.type.options.map(type => (
+      {CASH_MOVEMENT_TYPES.map(type => (
         <Touchable
           key={type}
           aria-label={CASH_MOVEMENT_LABELS[type]}

@@ -1,11 +1,8 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  CASH_MOVEMENT_LABELS,
-  hasAmount,
-  type CashMovementRequest,
-} from '../../domain/register/cashMovement';
+import type { CashMovementRequest } from '../../api/schemas/cashMovements';
+import { CASH_MOVEMENT_LABELS, hasAmount } from '../../domain/register/cashMovement';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import { useMoney } from '../../hooks/app/useMoney';

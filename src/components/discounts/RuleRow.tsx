@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
 import { getSignedAmount } from '../../domain/pricing/totals';
@@ -12,8 +12,6 @@ import { selectIsManager } from '../../store/slices/authSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { applyRule, removeRule } from '../../store/thunks/ruleThunks';
-import { truncateText } from '../../utils/truncateText';
-import { ManagerApprovalDialog } from '../auth/ManagerApprovalDialog';
 import { showFailure } from '../ui/showFailure';
 import { StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
@@ -41,7 +39,7 @@ export function RuleRow({ rule }: { rule: PricingRule }): ReactElement {
   const isManager = useAppSelector(selectIsManager);
   const isOffline = useAppSelector(selectIsOffline);
   const isApplied = useAppSelector(state => selectCart(state).appliedRuleIds.includes(rule.id));
-  const [isPinDialogOpen, setIsPinDialogOpen] = useState(false);
+
   const application = useAsyncAction(async () => {
     const result = await dispatch(applyRule(rule));
     showFailure(result);
@@ -49,44 +47,31 @@ export function RuleRow({ rule }: { rule: PricingRule }): ReactElement {
   });
 
   const needsApproval = rule.managerOnly && !isApplied;
-  const isApproving = needsApproval && application.isBusy;
+  const isApproving = needsApproval && isManager && application.isBusy;
   const isUnavailable = needsApproval && isOffline;
 
   function handleValueChange(isOn: boolean): void {
     if (!isOn) {
       showFailure(dispatch(removeRule(rule.id)));
-    } else if (needsApproval && !isManager) {
-      setIsPinDialogOpen(true);
     } else {
       application.runAction();
     }
   }
 
   return (
-    <>
-      <ToggleRow
-        title={rule.name}
-        subtitle={isUnavailable ? 'Needs the store server' : describeRule(rule, money.format)}
-        value={isApplied}
-        disabled={isUnavailable || isApproving}
-        onValueChange={handleValueChange}
-        trailing={
-          <>
-            {isApplied && <RuleAmount rule={rule} />}
-            {isApproving && <ActivityIndicator aria-label="Approving" color={colors.accentText} />}
-            {needsApproval && !isApproving && <StatusBadge icon={Lock} label="Manager" />}
-          </>
-        }
-      />
-      {isPinDialogOpen && (
-        <ManagerApprovalDialog
-          subject={truncateText(rule.name)}
-          wrongPinMessage={`Wrong PIN. The ${rule.kind === 'discount' ? 'discount' : 'fee'} is still off.`}
-          onSubmit={pin => dispatch(applyRule(rule, pin))}
-          onApproved={() => setIsPinDialogOpen(false)}
-          onCancel={() => setIsPinDialogOpen(false)}
-        />
-      )}
-    </>
+    <ToggleRow
+      title={rule.name}
+      subtitle={isUnavailable ? 'Needs the store server' : describeRule(rule, money.format)}
+      value={isApplied}
+      disabled={isUnavailable || isApproving}
+      onValueChange={handleValueChange}
+      trailing={
+        <>
+          {isApplied && <RuleAmount rule={rule} />}
+          {isApproving && <ActivityIndicator aria-label="Approving" color={colors.accentText} />}
+          {needsApproval && !isApproving && <StatusBadge icon={Lock} label="Manager" />}
+        </>
+      }
+    />
   );
 }

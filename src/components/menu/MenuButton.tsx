@@ -8,27 +8,27 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { hasFeature, type Feature } from '../../domain/setup/storeProfile';
-import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useOpenSettings } from '../../hooks/auth/useOpenSettings';
 import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { selectIsManager } from '../../store/slices/authSlice';
 import { selectStoreProfile } from '../../store/slices/catalogSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
-import { useManagerGate } from '../auth/useManagerGate';
-import { useSettingsAccess } from '../auth/useSettingsAccess';
+import { requestScreenAccess } from '../../store/thunks/approvalThunks';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
 import { SideMenu, type MenuItem } from './SideMenu';
 
 export function MenuButton(): ReactElement {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const isKeyboardOpen = useIsSoftKeyboardOpen();
   const storeProfile = useAppSelector(selectStoreProfile);
   const needsManagerPin = !useAppSelector(selectIsManager);
   const registerSessionId = useAppSelector(state => selectRegisterSession(state)?.id ?? '');
-  const settingsAccess = useSettingsAccess();
-  const reportGate = useManagerGate();
+  const openSettings = useOpenSettings();
 
   function openMenu(): void {
     if (isKeyboardOpen) {
@@ -37,12 +37,11 @@ export function MenuButton(): ReactElement {
     setIsOpen(true);
   }
 
-  function openShiftReport(): void {
-    reportGate.requireManager({
-      subject: 'the shift report',
-      request: { approvalType: 'shift_report', registerSessionId },
-      onGranted: approvalId => navigation.navigate('ShiftReport', { approvalId }),
-    });
+  async function openShiftReport(): Promise<void> {
+    const access = await dispatch(requestScreenAccess({ type: 'shift_report', registerSessionId }));
+    if (access.ok) {
+      navigation.navigate('ShiftReport', { approvalId: access.value });
+    }
   }
 
   const featureItems: (MenuItem & { feature: Feature })[] = [
@@ -76,7 +75,7 @@ export function MenuButton(): ReactElement {
     ],
     featureItems.filter(({ feature }) => hasFeature(storeProfile, feature)),
     [
-      { label: 'Settings', icon: Settings, needsManagerPin, onPress: settingsAccess.openSettings },
+      { label: 'Settings', icon: Settings, needsManagerPin, onPress: openSettings },
       {
         label: 'Close register',
         icon: LogOut,
@@ -96,8 +95,6 @@ export function MenuButton(): ReactElement {
           />
         </Overlay>
       )}
-      {settingsAccess.approvalDialog}
-      {reportGate.approvalDialog}
     </>
   );
 }

@@ -1,11 +1,12 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
+import type { ErrorCode } from '../../utils/errorCodes';
 import type { Failure } from '../../utils/result';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
-const FAILURE_TEXT: Record<string, { title: string; message?: string }> = {
+const FAILURE_TEXT: Partial<Record<ErrorCode, { title: string; message?: string }>> = {
   server_not_found: { title: 'Server not found' },
   not_on_wifi: { title: 'Not on store Wi-Fi' },
   invalid_pairing_code: { title: 'Wrong code' },

@@ -32,7 +32,7 @@ function renderLine({ item }: ListRenderItemInfo<CartLine>): ReactElement {
 }
 
 function getLineKey(line: CartLine): string {
-  return line.productId;
+  return line.id;
 }
 
 interface OrderSummaryPaneProps {

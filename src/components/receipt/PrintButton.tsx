@@ -21,7 +21,7 @@ export function PrintButton({ label, subject, onPrint }: PrintButtonProps): Reac
     async () => {
       hideToast();
       const { isPrinted, printerStatus } = await onPrint();
-      return isPrinted ? SUCCESS : createFailure(printerStatus, PRINT_FAILURE_TEXT[printerStatus]);
+      return isPrinted ? SUCCESS : createFailure('not_printed', PRINT_FAILURE_TEXT[printerStatus]);
     },
     () => showToast({ message: `${subject} printed` }),
   );

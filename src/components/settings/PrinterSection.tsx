@@ -41,7 +41,7 @@ export function PrinterSection({ form }: { form: PrinterForm }): ReactElement {
       const { isPrinted, printerStatus } = await dispatch(printTestPage(printerConfig));
       const message =
         printerStatus === 'unreachable' ? UNREACHABLE_MESSAGE : PRINT_FAILURE_TEXT[printerStatus];
-      return isPrinted ? SUCCESS : createFailure(printerStatus, message);
+      return isPrinted ? SUCCESS : createFailure('not_printed', message);
     },
     () => showToast({ message: 'Test page printed' }),
   );

@@ -1,53 +1,54 @@
-import { z } from 'zod';
-import { amountSchema, sumAmounts, taxRateSchema } from '../money/money';
-import { idSchema, revisionSchema, timestampSchema } from '../primitives';
+import { sumAmounts, type Cents } from '../money/money';
 
 export const MAX_QTY = 999;
 export const MAX_LINE_COUNT = 2_000;
 export const MAX_LABEL_LENGTH = 60;
 
-export const cartLineSchema = z.object({
-  productId: idSchema,
-  nameSnapshot: z.string(),
-  unitPrice: amountSchema,
-  qty: z.int().min(1).max(MAX_QTY),
-  taxRate: taxRateSchema,
-});
+/** A line as it is priced, sent and printed. Its amount is `unitPrice` × `qty`. */
+export interface Line {
+  productId: string;
+  nameSnapshot: string;
+  unitPrice: Cents;
+  qty: number;
+  taxRate: number;
+}
 
-export type CartLine = z.infer<typeof cartLineSchema>;
+export type Price = Pick<Line, 'unitPrice' | 'taxRate'>;
 
-/** A manager's approval of one manager-only rule on one cart. */
-export const ruleApprovalSchema = z.object({ ruleId: idSchema, approvalId: idSchema });
+export interface CartLine extends Line {
+  /** Unique within its cart. */
+  id: string;
+  /** The catalog price that the cashier declined with Keep. */
+  declinedPrice?: Price;
+}
 
 /** The fields that a cart has in every status. */
-export const cartSchema = z.object({
-  id: idSchema,
-  lines: z.array(cartLineSchema).max(MAX_LINE_COUNT),
-  customerId: idSchema.nullish(),
-  customerName: z.string().nullish(),
-  appliedRuleIds: z.array(idSchema),
-  approvals: z.array(ruleApprovalSchema),
-  redeemedRewardId: idSchema.nullish(),
-  label: z.string().nullish(),
-  revision: revisionSchema.describe('Incremented by each hold and each claim.'),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+export interface Cart {
+  id: string;
+  lines: CartLine[];
+  customerId?: string | null;
+  customerName?: string | null;
+  appliedRuleIds: string[];
+  approvals: { ruleId: string; approvalId: string }[];
+  redeemedRewardId?: string | null;
+  label?: string | null;
+  /** Incremented by each hold and each claim. */
+  revision: number;
+  createdAt: string;
+  updatedAt: string;
+}
 
-export type Cart = z.infer<typeof cartSchema>;
+export type CartRevision = Pick<Cart, 'id' | 'revision'>;
 
-export const heldCartSchema = cartSchema.extend({
-  status: z.literal('held'),
-  cashierName: z.string(),
-  total: amountSchema,
-});
+export interface HeldCart extends Cart {
+  cashierName: string;
+  total: Cents;
+}
 
-export type HeldCart = z.infer<typeof heldCartSchema>;
-
-export function countItems(lines: readonly CartLine[]): number {
+export function countItems(lines: readonly Line[]): number {
   return sumAmounts(lines.map(line => line.qty));
 }
 
-export function getLineTotal(line: CartLine): number {
+export function getLineTotal(line: Line): number {
   return line.unitPrice * line.qty;
 }

@@ -1,87 +1,60 @@
-import { z } from 'zod';
-import { cartSchema, type Cart, type HeldCart } from './cart';
-import { amountSchema, taxRateSchema } from '../money/money';
-import { idSchema, revisionSchema } from '../primitives';
-import { saleRequestSchema, saleSchema } from '../sale/sale';
-import { tenderSchema } from '../payment/tender';
+import type { SaleRequest } from '../../api/schemas/sales';
+import type { Failure } from '../../utils/result';
+import type { Cents } from '../money/money';
+import type { Tender } from '../payment/tender';
+import type { Sale } from '../sale/sale';
+import type { Cart, HeldCart } from './cart';
 
 /** A cart on this device, with the fields that are never uploaded. */
-const localCartFieldsSchema = cartSchema.extend({
-  tenders: z.array(tenderSchema),
+interface LocalCartFields extends Cart {
+  tenders: Tender[];
   /** The server's revision of this cart, if it was recalled from the server. */
-  claimedRevision: revisionSchema.nullable(),
-  /** The catalog prices that the cashier declined with Keep. */
-  declinedPrices: z.array(
-    z.object({ productId: idSchema, price: amountSchema, taxRate: taxRateSchema }),
-  ),
-});
+  claimedRevision: number | null;
+}
 
 /** Editable. `rejection` is why its last sale attempt was not recorded. */
-const activeCartSchema = localCartFieldsSchema.extend({
-  status: z.literal('active'),
-  rejection: z.object({ code: z.string(), message: z.string() }).nullable(),
-});
+export interface ActiveCart extends LocalCartFields {
+  status: 'active';
+  rejection: Failure | null;
+}
 
 /** Read-only until the server states the outcome of `request.attemptId`. */
-const submittingCartSchema = localCartFieldsSchema.extend({
-  status: z.literal('submitting'),
-  request: saleRequestSchema,
-});
+export interface SubmittingCart extends LocalCartFields {
+  status: 'submitting';
+  request: SaleRequest;
+}
 
-const completedCartSchema = localCartFieldsSchema.extend({
-  status: z.literal('completed'),
-  sale: saleSchema,
+export interface CompletedCart extends LocalCartFields {
+  status: 'completed';
+  sale: Sale;
   /** Stored as true before the pulse is sent, so that no restart can repeat it. */
-  isDrawerPulseSent: z.boolean(),
-});
+  isDrawerPulseSent: boolean;
+}
 
 /** Paid on another register. Its `tenders` are the money to return. */
-const alreadySoldCartSchema = localCartFieldsSchema.extend({
-  status: z.literal('already_sold'),
-  saleNumber: z.string().nullable(),
-});
+interface AlreadySoldCart extends LocalCartFields {
+  status: 'already_sold';
+  saleNumber: string | null;
+}
 
-export const localCartSchema = z.discriminatedUnion('status', [
-  activeCartSchema,
-  submittingCartSchema,
-  completedCartSchema,
-  alreadySoldCartSchema,
-]);
+export type LocalCart = ActiveCart | SubmittingCart | CompletedCart | AlreadySoldCart;
 
 /** A cart in this device's Held Orders: waiting for upload, or set aside. */
-export const localHoldSchema = z.object({
-  cart: z.discriminatedUnion('status', [activeCartSchema, submittingCartSchema]),
-  cashierName: z.string(),
-  total: amountSchema,
+export interface LocalHold {
+  cart: ActiveCart | SubmittingCart;
+  cashierName: string;
+  total: Cents;
   /** Once true, the server may have the cart, so only a claim can recall it. */
-  uploadStarted: z.boolean(),
-});
-
-export type LocalCart = z.infer<typeof localCartSchema>;
-export type ActiveCart = z.infer<typeof activeCartSchema>;
-export type SubmittingCart = z.infer<typeof submittingCartSchema>;
-export type CompletedCart = z.infer<typeof completedCartSchema>;
-export type LocalHold = z.infer<typeof localHoldSchema>;
+  uploadStarted: boolean;
+}
 
 /** The fields of an active cart that the cashier can change. */
 export type CartChanges = Partial<
   Omit<ActiveCart, 'id' | 'status' | 'revision' | 'claimedRevision' | 'createdAt' | 'updatedAt'>
 >;
 
-/** Returns the fields of `cart` that every status shares. */
-export function getCartFields(cart: LocalCart): z.infer<typeof localCartFieldsSchema> {
-  return localCartFieldsSchema.parse(cart);
-}
-
 function createActiveCart(cart: Cart, claimedRevision: number | null): ActiveCart {
-  return {
-    ...cart,
-    status: 'active',
-    tenders: [],
-    claimedRevision,
-    declinedPrices: [],
-    rejection: null,
-  };
+  return { ...cart, status: 'active', tenders: [], claimedRevision, rejection: null };
 }
 
 export function createEmptyCart(id: string, createdAt: string): ActiveCart {
@@ -89,12 +62,12 @@ export function createEmptyCart(id: string, createdAt: string): ActiveCart {
   return createActiveCart({ id, ...content, revision: 0, createdAt, updatedAt: createdAt }, null);
 }
 
-export function createClaimedCart(heldCart: HeldCart): ActiveCart {
-  return createActiveCart(cartSchema.parse(heldCart), heldCart.revision);
+export function createClaimedCart({ cashierName, total, ...cart }: HeldCart): ActiveCart {
+  return createActiveCart(cart, cart.revision);
 }
 
 export function toHeldCart({ cart, cashierName, total }: LocalHold): HeldCart {
-  return { ...cartSchema.parse(cart), status: 'held', cashierName, total };
+  return { ...cart, cashierName, total };
 }
 
 /** Whether `cart` has a tender or a sale attempt. Such a cart is set aside instead of uploaded. */

@@ -1,22 +1,22 @@
-import { z } from 'zod';
-import { amountSchema, taxRateSchema } from '../money/money';
-import { idSchema, revisionSchema, timestampSchema } from '../primitives';
+import type { Cents } from '../money/money';
 
 export const MAX_PRODUCT_COUNT = 200_000;
 
-export const productSchema = z.object({
-  id: idSchema,
-  sku: z.string().max(200),
-  barcode: z.array(z.string().max(512)).max(100),
-  name: z.string().min(1).max(1_000),
-  price: amountSchema,
-  taxRate: taxRateSchema,
-  stockQty: z.int(),
-  trackStock: z.boolean(),
-  active: z.boolean(),
-  updatedAt: timestampSchema,
-  category: z.string().max(200).nullish(),
-  revision: revisionSchema.describe("The server's change counter at this product's last change."),
-});
+export interface Product {
+  id: string;
+  sku: string;
+  barcode: string[];
+  name: string;
+  price: Cents;
+  taxRate: number;
+  stockQty: number;
+  trackStock: boolean;
+  active: boolean;
+  updatedAt: string;
+  category?: string | null;
+  revision: number;
+}
 
-export type Product = z.infer<typeof productSchema>;
+/** What the barcode and search indexes can read, so that a change to any of it updates them. */
+export const INDEXED_FIELDS = ['id', 'name', 'sku', 'barcode', 'category', 'active'] as const;
+export type IndexedProduct = Pick<Product, (typeof INDEXED_FIELDS)[number]>;

@@ -1,25 +1,19 @@
-import { z } from 'zod';
-import { amountSchema } from '../money/money';
-import { idSchema } from '../primitives';
+import type { Cents } from '../money/money';
 
-export const customerSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  phone: z.string().nullish(),
-  cardNumber: z.string().nullish(),
-  loyaltyPoints: z.int(),
-});
+export interface Customer {
+  id: string;
+  name: string;
+  phone?: string | null;
+  cardNumber?: string | null;
+  loyaltyPoints: number;
+}
 
-export type Customer = z.infer<typeof customerSchema>;
-
-export const loyaltyRewardSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  pointsCost: z.int().min(0),
-  value: amountSchema,
-});
-
-export type LoyaltyReward = z.infer<typeof loyaltyRewardSchema>;
+export interface LoyaltyReward {
+  id: string;
+  name: string;
+  pointsCost: number;
+  value: Cents;
+}
 
 export function canAffordReward(customer: Customer, reward: LoyaltyReward): boolean {
   return customer.loyaltyPoints >= reward.pointsCost;

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { formatInteger } from '../../utils/formatCount';
 
 /** An integer number of cents. */
@@ -6,14 +5,6 @@ export type Cents = number;
 
 /** The largest total, price or tender: 999,999.99. */
 export const MAX_AMOUNT: Cents = 99_999_999;
-
-/** A single price, tender or total. */
-export const amountSchema = z.int().min(0).max(MAX_AMOUNT);
-
-/** A sum of amounts, which can exceed `MAX_AMOUNT`. */
-export const centsSchema = z.int().min(0);
-
-export const taxRateSchema = z.number().min(0).max(1);
 
 /** Rates become integers at this scale, which makes their first 12 decimals exact. */
 const RATE_SCALE = 1_000_000_000_000n;

@@ -1,16 +1,15 @@
-import { z } from 'zod';
-import { amountSchema, sumAmounts, type Cents } from '../money/money';
+import { MAX_AMOUNT, sumAmounts, type Cents } from '../money/money';
 
 export const MAX_REFERENCE_LENGTH = 64;
 
-export const tenderSchema = z.object({
-  method: z.enum(['cash', 'card']),
-  amount: amountSchema.describe('What this tender pays.'),
-  tendered: amountSchema.nullish().describe('The cash handed over.'),
-  reference: z.string().max(MAX_REFERENCE_LENGTH).nullish(),
-});
-
-export type Tender = z.infer<typeof tenderSchema>;
+export interface Tender {
+  method: 'cash' | 'card';
+  /** What this tender pays. */
+  amount: Cents;
+  /** The cash received, before change. */
+  tendered?: Cents | null;
+  reference?: string | null;
+}
 
 export interface Settlement {
   /** The given tenders, with each cash `amount` set to what it pays. */
@@ -62,4 +61,10 @@ export function settleTenders(total: Cents, tenders: readonly Tender[]): Settlem
     changeDue,
     cardExcess: Math.max(cardTotal - total, 0),
   };
+}
+
+export function isValidTender(tender: Tender): boolean {
+  const amount = getReceivedAmount(tender);
+  const isAmountValid = Number.isInteger(amount) && amount >= 0 && amount <= MAX_AMOUNT;
+  return isAmountValid && (tender.reference ?? '').length <= MAX_REFERENCE_LENGTH;
 }

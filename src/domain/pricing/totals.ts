@@ -1,30 +1,25 @@
-import { z } from 'zod';
-import { amountSchema, centsSchema, taxRateSchema } from '../money/money';
-import { idSchema } from '../primitives';
+import type { Cents } from '../money/money';
 
-export const totalsSchema = z.object({
-  subtotal: centsSchema,
-  discountTotal: centsSchema,
-  feeTotal: centsSchema,
-  taxTotal: centsSchema,
-  total: amountSchema,
-});
+export interface Totals {
+  subtotal: Cents;
+  discountTotal: Cents;
+  feeTotal: Cents;
+  taxTotal: Cents;
+  total: Cents;
+}
 
-export type Totals = z.infer<typeof totalsSchema>;
+/** An applied rule or reward, by its id. Discounts and rewards subtract; fees add. */
+export interface Adjustment {
+  id: string;
+  kind: 'discount' | 'reward' | 'fee';
+  name: string;
+  amount: Cents;
+}
 
-/** The amount of one applied rule or reward. Discounts and rewards subtract; fees add. */
-export const adjustmentSchema = z.object({
-  id: idSchema.describe('The id of the rule or reward.'),
-  kind: z.enum(['discount', 'reward', 'fee']),
-  name: z.string(),
-  amount: centsSchema,
-});
-
-export type Adjustment = z.infer<typeof adjustmentSchema>;
-
-export const taxByRateSchema = z.object({ rate: taxRateSchema, amount: centsSchema });
-
-export type TaxByRate = z.infer<typeof taxByRateSchema>;
+export interface TaxByRate {
+  rate: number;
+  amount: Cents;
+}
 
 export function getSignedAmount(adjustment: Adjustment): number {
   return adjustment.kind === 'fee' ? adjustment.amount : -adjustment.amount;

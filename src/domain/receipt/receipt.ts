@@ -1,5 +1,5 @@
 import { formatCount, formatInteger } from '../../utils/formatCount';
-import { countItems, getLineTotal, type CartLine } from '../cart/cart';
+import { countItems, getLineTotal, type Line } from '../cart/cart';
 import { formatMoney } from '../money/money';
 import { getReceivedAmount, type Tender } from '../payment/tender';
 import { getSignedAmount } from '../pricing/totals';
@@ -55,7 +55,7 @@ function buildSaleDetailRows(sale: Sale): ReceiptRow[] {
   ];
 }
 
-function buildLineRows(line: CartLine, currencySymbol: string): ReceiptRow[] {
+function buildLineRows(line: Line, currencySymbol: string): ReceiptRow[] {
   const row = buildValueRow(line.nameSnapshot, formatMoney(getLineTotal(line), currencySymbol));
   return line.qty === 1
     ? [row]

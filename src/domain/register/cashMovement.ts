@@ -1,32 +1,25 @@
-import { z } from 'zod';
-import { amountSchema } from '../money/money';
-import { idSchema, timestampSchema } from '../primitives';
+import type { Cents } from '../money/money';
 
 export const MAX_REASON_LENGTH = 120;
 
-const cashMovementFieldsSchema = z.object({
-  registerSessionId: idSchema,
-  type: z.enum(['cash_in', 'cash_out', 'drawer_open']),
-  amount: amountSchema.describe('0 for drawer_open, otherwise above 0.'),
-  reason: z.string().min(1).max(MAX_REASON_LENGTH),
-  cashierId: idSchema.describe('Who made the movement. Another cashier may resend it.'),
-});
+export const CASH_MOVEMENT_TYPES = ['cash_in', 'cash_out', 'drawer_open'] as const;
+export type CashMovementType = (typeof CASH_MOVEMENT_TYPES)[number];
 
-export const cashMovementRequestSchema = cashMovementFieldsSchema.extend({
-  approvalId: idSchema.nullish().describe('Required for cash_out and drawer_open.'),
-});
+/** What the cashier enters. */
+export interface CashMovementInput {
+  type: CashMovementType;
+  amount: Cents;
+  reason: string;
+}
 
-export type CashMovementRequest = z.infer<typeof cashMovementRequestSchema>;
-
-export const cashMovementSchema = cashMovementFieldsSchema.extend({
-  id: idSchema,
-  cashierName: z.string(),
-  managerName: z.string().nullish(),
-  createdAt: timestampSchema,
-});
-
-export type CashMovement = z.infer<typeof cashMovementSchema>;
-export type CashMovementType = CashMovement['type'];
+export interface CashMovement extends CashMovementInput {
+  id: string;
+  registerSessionId: string;
+  cashierId: string;
+  cashierName: string;
+  managerName?: string | null;
+  createdAt: string;
+}
 
 export const CASH_MOVEMENT_LABELS: Record<CashMovementType, string> = {
   cash_in: 'Cash in',

@@ -1,32 +1,24 @@
-import { z } from 'zod';
-import { amountSchema, centsSchema } from '../money/money';
-import { idSchema, timestampSchema } from '../primitives';
+import type { Cents } from '../money/money';
 
-export const registerSessionSchema = z.object({
-  id: idSchema,
-  cashierId: idSchema,
-  cashierName: z.string(),
-  deviceId: idSchema,
-  openedAt: timestampSchema,
-  openingFloat: amountSchema,
-  status: z.enum(['open', 'closed']),
-  closedAt: timestampSchema.nullish(),
-  countedCash: amountSchema.nullish(),
-  expectedCash: z.int().nullish(),
-});
+export interface RegisterSession {
+  id: string;
+  cashierId: string;
+  cashierName: string;
+  deviceId: string;
+  openedAt: string;
+  openingFloat: Cents;
+  status: 'open' | 'closed';
+  closedAt?: string | null;
+  countedCash?: Cents | null;
+  expectedCash?: Cents | null;
+}
 
-export type RegisterSession = z.infer<typeof registerSessionSchema>;
-
-export const registerSummarySchema = registerSessionSchema.extend({
-  saleCount: z.int().min(0),
-  cashReceived: centsSchema.describe('The cash handed over, before change.'),
-  changeGiven: centsSchema,
-  cardTotal: centsSchema,
-  cashInTotal: centsSchema.nullish().describe('Sent with the cash_movements feature.'),
-  cashOutTotal: centsSchema.nullish().describe('Sent with the cash_movements feature.'),
-  expectedCash: z
-    .int()
-    .describe('openingFloat + cashReceived - changeGiven + cashInTotal - cashOutTotal'),
-});
-
-export type RegisterSummary = z.infer<typeof registerSummarySchema>;
+export interface RegisterSummary extends RegisterSession {
+  saleCount: number;
+  cashReceived: Cents;
+  changeGiven: Cents;
+  cardTotal: Cents;
+  cashInTotal?: Cents | null;
+  cashOutTotal?: Cents | null;
+  expectedCash: Cents;
+}

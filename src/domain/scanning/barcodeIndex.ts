@@ -1,6 +1,6 @@
 import { MultiMap } from '../../utils/MultiMap';
+import type { IndexedProduct } from '../catalog/product';
 import { extractGtins, getGtinForms, MAX_SCAN_LENGTH, normalizeScan } from './barcode';
-import type { Product } from '../catalog/product';
 
 /**
  * Finds products, active or not, by a scanned code. Codes are indexed as the catalog lists them
@@ -10,15 +10,15 @@ export class BarcodeIndex {
   private readonly idsByBarcode = new MultiMap();
   private readonly idsBySku = new MultiMap();
   /** Lists of products whose SKUs are not in `idsBySku` yet. */
-  private readonly deferredLists: (readonly Product[])[] = [];
+  private readonly deferredLists: (readonly IndexedProduct[])[] = [];
 
-  add(product: Product): void {
+  add(product: IndexedProduct): void {
     this.addBarcodes(product);
     this.idsBySku.add(product.sku, product.id);
   }
 
   /** Shortens a launch: the SKUs wait for `indexDeferredList`, or for the first call that needs them. */
-  addWithDeferredSkus(products: readonly Product[]): void {
+  addWithDeferredSkus(products: readonly IndexedProduct[]): void {
     products.forEach(product => this.addBarcodes(product));
     this.deferredLists.push(products);
   }
@@ -29,7 +29,7 @@ export class BarcodeIndex {
   }
 
   /** The product must have the codes with which it was added. */
-  remove({ id, sku, barcode }: Product): void {
+  remove({ id, sku, barcode }: IndexedProduct): void {
     barcode.forEach(code => this.idsByBarcode.delete(code, id));
     this.getCompleteSkuMap().delete(sku, id);
   }
@@ -48,7 +48,7 @@ export class BarcodeIndex {
     return [...new Set(ids)].sort();
   }
 
-  private addBarcodes({ id, barcode }: Product): void {
+  private addBarcodes({ id, barcode }: IndexedProduct): void {
     barcode.forEach(code => this.idsByBarcode.add(code, id));
   }
 

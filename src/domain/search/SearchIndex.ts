@@ -1,4 +1,4 @@
-import type { Product } from '../catalog/product';
+import type { IndexedProduct } from '../catalog/product';
 import { CodeIndex } from './CodeIndex';
 import { SortedList } from './SortedList';
 import { tokenize } from './tokenize';
@@ -16,7 +16,7 @@ export interface SearchOptions {
   limit: number;
 }
 
-interface Entry extends Pick<Product, 'id' | 'name' | 'category' | 'sku' | 'barcode'> {
+interface Entry extends Pick<IndexedProduct, 'id' | 'name' | 'category' | 'sku' | 'barcode'> {
   /** The words of the name, each after a space, then the id. */
   sortKey: string;
   /** The words of the name and the codes, each after a space, so that it includes its patterns. */
@@ -30,7 +30,7 @@ type EntryVisitor = (entry: Entry) => boolean;
 const CODE_END = ';';
 
 /** Returns the words of the codes, each after a space. "AB-12" is found as "ab12" and "12". */
-function getCodeWords({ sku, barcode }: Pick<Product, 'sku' | 'barcode'>): string[] {
+function getCodeWords({ sku, barcode }: Pick<IndexedProduct, 'sku' | 'barcode'>): string[] {
   const words: string[] = [];
   const addCode = (code: string) => {
     const parts = tokenize(code);
@@ -52,7 +52,7 @@ export class SearchIndex {
   private readonly entriesByCode = new CodeIndex<Entry>();
 
   /** Adds `product` or replaces its previous version. An inactive product is removed. */
-  set(product: Product): void {
+  set(product: IndexedProduct): void {
     const { id, name, category, sku, barcode, active } = product;
     this.delete(id);
     if (!active) {

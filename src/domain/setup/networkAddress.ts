@@ -1,17 +1,14 @@
-import { z } from 'zod';
 import { normalizeTypedCode } from '../../utils/normalizeTypedCode';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
-import { portSchema } from '../primitives';
 
 export const DEFAULT_SERVER_PORT = 8080;
+export const MAX_PORT = 65_535;
 
-export const serverAddressSchema = z.object({
-  protocol: z.enum(['http', 'https']),
-  host: z.string(),
-  port: portSchema,
-});
-
-export type ServerAddress = z.infer<typeof serverAddressSchema>;
+export interface ServerAddress {
+  protocol: 'http' | 'https';
+  host: string;
+  port: number;
+}
 
 const ADDRESS_PATTERN = /^(?:(https?):\/\/)?([a-z0-9.-]{1,253})(?::(\d+))?\/*$/;
 const IPV4_PATTERN = /^\d{1,3}(\.\d{1,3}){3}$/;
@@ -71,7 +68,7 @@ export function parseNetworkAddress(addressText: string, portText: string): Resu
   }
   const portDigits = embeddedPort ?? normalizeInput(portText);
   const port = Number(portDigits);
-  if (!/^\d+$/.test(portDigits) || !portSchema.safeParse(port).success) {
+  if (!/^\d+$/.test(portDigits) || port < 1 || port > MAX_PORT) {
     return INVALID_PORT;
   }
   return createSuccess({ protocol: scheme === 'https' ? 'https' : 'http', host: host.value, port });

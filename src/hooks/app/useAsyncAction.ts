@@ -32,7 +32,7 @@ export function useAsyncAction<Args extends unknown[], Value>(
     });
     if (result.ok) {
       onSuccess?.(result.value);
-    } else {
+    } else if (result.error.code !== 'cancelled') {
       setFailure(result.error);
     }
   }

@@ -1,6 +1,6 @@
 import type { Product } from '../../domain/catalog/product';
 import { getLowStockQty } from '../../domain/catalog/stock';
-import { selectCartLine } from '../../store/selectors/cartSelectors';
+import { selectQtyByProductId } from '../../store/selectors/cartSelectors';
 import { selectCategories, selectProductById } from '../../store/slices/productsSlice';
 import { useAppSelector } from '../app/reduxHooks';
 import { useMoney } from '../app/useMoney';
@@ -19,7 +19,7 @@ interface ProductItem {
 export function useProductItem(productId: string): ProductItem | null {
   const money = useMoney();
   const product = useAppSelector(state => selectProductById(state, productId));
-  const cartQty = useAppSelector(state => selectCartLine(state, productId)?.qty ?? 0);
+  const cartQty = useAppSelector(state => selectQtyByProductId(state).get(productId) ?? 0);
   const categories = useAppSelector(selectCategories);
   if (!product) {
     return null;

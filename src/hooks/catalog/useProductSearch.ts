@@ -1,9 +1,7 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { useCallback, useMemo, useState } from 'react';
-import { shallowEqual } from 'react-redux';
-import { selectIsIndexing, selectSearchIndexVersion } from '../../store/slices/catalogSyncSlice';
-import { searchProducts } from '../../store/thunks/catalogThunks';
-import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
+import { selectIsIndexing } from '../../store/slices/catalogSyncSlice';
+import { useAppSelector } from '../app/reduxHooks';
+import { useProductSearcher } from './useProductSearcher';
 
 const PAGE_SIZE = 60;
 
@@ -22,23 +20,16 @@ export interface ProductSearch {
 
 /** Returns ids only, so a change of stock or price re-renders a tile and not its list. */
 export function useProductSearch({ query, category }: ProductFilter): ProductSearch {
-  const dispatch = useAppDispatch();
+  const searcher = useProductSearcher();
   const [paging, setPaging] = useState({ query, category, limit: PAGE_SIZE });
   const isSameFilter = paging.query === query && paging.category === category;
   const limit = isSameFilter ? paging.limit : PAGE_SIZE;
 
-  const selectMatchIds = useMemo(
-    () =>
-      createSelector(
-        [selectSearchIndexVersion],
-        _version =>
-          // The extra match shows whether there is another page.
-          dispatch(searchProducts({ query, category, limit: limit + 1 })),
-        { memoize: lruMemoize },
-      ),
-    [dispatch, query, category, limit],
+  // The extra match shows whether there is another page.
+  const matchIds = useMemo(
+    () => searcher.search({ query, category, limit: limit + 1 }),
+    [searcher, query, category, limit],
   );
-  const matchIds = useAppSelector(selectMatchIds, shallowEqual);
   const isIndexing = useAppSelector(selectIsIndexing);
 
   const productIds = useMemo(() => matchIds.slice(0, limit), [matchIds, limit]);

@@ -1,4 +1,4 @@
-import { useReducer, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Cents } from '../../domain/money/money';
 import { settleTenders, type Settlement, type Tender } from '../../domain/payment/tender';
 import {
@@ -13,7 +13,6 @@ import { selectCartTotals } from '../../store/selectors/cartSelectors';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { submitSale } from '../../store/thunks/saleThunks';
 import { addTender } from '../../store/thunks/tenderThunks';
-import type { AppThunk } from '../../store/types';
 import { SUCCESS, type Result } from '../../utils/result';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 
@@ -29,12 +28,12 @@ export interface Payment {
   isSending: boolean;
 }
 
-/** Resolves as soon as the cart is submitting, so that only a failure before that is returned. */
-function confirmPayment(total: Cents, finalTender: Tender | null): AppThunk<Promise<Result>> {
-  return async (dispatch, getState) => {
-    const submission = dispatch(submitSale(total, finalTender));
-    return selectCart(getState()).status === 'active' ? submission : SUCCESS;
-  };
+/** An entry belongs to the recorded `tenders` that it follows, so other tenders reset it. */
+function getDraftEntry(
+  draft: { tenders: Tender[]; entry: TenderEntry },
+  tenders: Tender[],
+): TenderEntry {
+  return draft.tenders === tenders ? draft.entry : INITIAL_TENDER_ENTRY;
 }
 
 /** The state of the Payment form. */
@@ -43,23 +42,30 @@ export function usePayment(): Payment {
   const total = useAppSelector(state => selectCartTotals(state).total);
   const cartTenders = useAppSelector(state => selectCart(state).tenders);
   const isSending = useAppSelector(state => selectCart(state).status === 'submitting');
-  const [draft, updateEntry] = useReducer(reduceTenderEntry, INITIAL_TENDER_ENTRY);
-
+  const [draft, setDraft] = useState({ tenders: cartTenders, entry: INITIAL_TENDER_ENTRY });
   // A submitting cart includes the final tender, which the form keeps showing as its entry.
-  const [tenders, setTenders] = useState(cartTenders);
-  if (!isSending && tenders !== cartTenders) {
-    setTenders(cartTenders);
-    updateEntry({ type: 'reset' });
-  }
+  const tenders = isSending ? draft.tenders : cartTenders;
+  const draftEntry = getDraftEntry(draft, tenders);
+  const updateEntry = useCallback(
+    (action: TenderEntryAction) =>
+      setDraft(current => ({
+        tenders,
+        entry: reduceTenderEntry(getDraftEntry(current, tenders), action),
+      })),
+    [tenders],
+  );
 
   const settlement = settleTenders(total, tenders);
-  const entry = { ...draft, isSplit: draft.isSplit || tenders.length > 0 };
+  const entry = { ...draftEntry, isSplit: draftEntry.isSplit || tenders.length > 0 };
   const step = getPaymentStep(entry, settlement);
 
   async function performStep(): Promise<Result> {
     switch (step.type) {
-      case 'confirm':
-        return dispatch(confirmPayment(total, step.tender));
+      case 'confirm': {
+        setDraft({ tenders, entry: draftEntry });
+        const result = await dispatch(submitSale(total, step.tender));
+        return 'status' in result ? SUCCESS : result;
+      }
       case 'add':
         return dispatch(addTender(step.tender));
       case 'blocked':

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amountSchema } from '../../domain/money/money';
+import { MAX_AMOUNT } from '../../domain/money/money';
 import {
   hasAmount,
   MAX_REASON_LENGTH,
@@ -16,7 +16,10 @@ export function createCashMovementFormSchema(
   type: CashMovementType,
 ): z.ZodType<CashMovementFields, CashMovementFields> {
   return z.object({
-    amount: hasAmount(type) ? amountSchema.min(1, 'Enter an amount.') : amountSchema,
+    amount: z
+      .int()
+      .min(hasAmount(type) ? 1 : 0, 'Enter an amount.')
+      .max(MAX_AMOUNT),
     reason: z
       .string()
       .overwrite(removeInvisibleCharacters)

@@ -1,17 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { useStore } from 'react-redux';
 import { applyAmountKey, type KeypadKey } from '../../domain/money/amountEntry';
-import { requiresManager, type CashMovementType } from '../../domain/register/cashMovement';
-import { createCashMovementFormSchema, type CashMovementFields } from './cashMovementFormSchema';
-import { selectIsManager } from '../../store/slices/authSlice';
-import { selectPendingMovement } from '../../store/slices/registerSlice';
+import type { CashMovementType } from '../../domain/register/cashMovement';
 import { recordCashMovement, type RecordedMovement } from '../../store/thunks/cashMovementThunks';
-import type { RootState } from '../../store/types';
 import { createSuccess, type Failure, type Result } from '../../utils/result';
-import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
+import { useAppDispatch } from '../app/reduxHooks';
 import { useAsyncAction } from '../app/useAsyncAction';
+import { createCashMovementFormSchema, type CashMovementFields } from './cashMovementFormSchema';
 
 /** Null when the outcome is unknown. The stored movement then takes over from the form. */
 type Submission = RecordedMovement | null;
@@ -24,12 +20,6 @@ interface CashMovementForm {
   failure: Failure | null;
   pressAmountKey(key: KeypadKey): void;
   submit(): void;
-  /** Set while a manager's PIN is awaited. */
-  approval: {
-    onSubmit(pin: string): Promise<Result<Submission>>;
-    onApproved(submission: Submission): void;
-    onCancel(): void;
-  } | null;
 }
 
 interface CashMovementHandlers {
@@ -43,9 +33,7 @@ export function useCashMovementForm(
   { onRecorded, onRegisterClosed }: CashMovementHandlers,
 ): CashMovementForm {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
-  const isManager = useAppSelector(selectIsManager);
-  const [fieldsToApprove, setFieldsToApprove] = useState<CashMovementFields | null>(null);
+
   const [isFinished, setIsFinished] = useState(false);
   const { control, formState, getValues, setValue, handleSubmit } = useForm({
     resolver: zodResolver(createCashMovementFormSchema(type)),
@@ -54,19 +42,15 @@ export function useCashMovementForm(
   });
   const { isDirty, isSubmitted } = formState;
 
-  async function sendMovement(
-    fields: CashMovementFields,
-    pin?: string,
-  ): Promise<Result<Submission>> {
-    const result = await dispatch(recordCashMovement({ type, ...fields }, pin));
+  async function sendMovement(fields: CashMovementFields): Promise<Result<Submission>> {
+    const result = await dispatch(recordCashMovement({ type, ...fields }));
     if (!result.ok && result.error.code === 'register_closed') {
       onRegisterClosed(result);
     }
-    return !result.ok && selectPendingMovement(store.getState()) ? createSuccess(null) : result;
+    return 'status' in result && result.status === 'unknown' ? createSuccess(null) : result;
   }
 
   function finishForm(submission: Submission): void {
-    setFieldsToApprove(null);
     setIsFinished(true);
     if (submission) {
       onRecorded(submission);
@@ -85,13 +69,6 @@ export function useCashMovementForm(
       const amount = applyAmountKey(getValues('amount'), key);
       setValue('amount', amount, { shouldDirty: true, shouldValidate: isSubmitted });
     },
-    submit: handleSubmit(fields =>
-      requiresManager(type) && !isManager ? setFieldsToApprove(fields) : sending.runAction(fields),
-    ),
-    approval: fieldsToApprove && {
-      onSubmit: pin => sendMovement(fieldsToApprove, pin),
-      onApproved: finishForm,
-      onCancel: () => setFieldsToApprove(null),
-    },
+    submit: handleSubmit(fields => sending.runAction(fields)),
   };
 }

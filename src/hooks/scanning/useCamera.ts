@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { createRepeatFilter } from '../../domain/scanning/repeatFilter';
 import { selectIsForeground } from '../../store/slices/appSlice';
+import { errorLogged } from '../../store/slices/errorLogSlice';
 import { scanBarcode } from '../../store/thunks/scanThunks';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 import { useConfig } from '../app/useConfig';
@@ -17,7 +18,7 @@ export interface CameraControls {
   startCamera(): void;
   openSettings(): void;
   handleCodes(codes: string[]): void;
-  handleError(): void;
+  handleError(error: unknown): void;
 }
 
 /** Asks for the camera, and adds the codes that it detects to the cart. */
@@ -32,6 +33,14 @@ export function useCamera(): CameraControls {
   // Android's permission prompt also backgrounds the app, so asking on every return would loop.
   const shouldRequestRef = useRef(true);
 
+  const handleError = useCallback(
+    (error: unknown) => {
+      dispatch(errorLogged('Camera', error));
+      setStatus('failed');
+    },
+    [dispatch],
+  );
+
   const startCamera = useCallback(async () => {
     setStatus('starting');
     try {
@@ -41,10 +50,10 @@ export function useCamera(): CameraControls {
       } else {
         setStatus(permission === 'granted' ? 'ready' : 'denied');
       }
-    } catch {
-      setStatus('failed');
+    } catch (error) {
+      handleError(error);
     }
-  }, [camera]);
+  }, [camera, handleError]);
 
   useEffect(() => {
     if (isForeground && shouldRequestRef.current) {
@@ -65,6 +74,6 @@ export function useCamera(): CameraControls {
     handleCodes(codes) {
       filterRepeats(codes, Date.now()).forEach(code => dispatch(scanBarcode(code)));
     },
-    handleError: () => setStatus('failed'),
+    handleError,
   };
 }

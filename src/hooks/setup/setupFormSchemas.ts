@@ -5,11 +5,7 @@ import {
   parseNetworkAddress,
   type ServerAddress,
 } from '../../domain/setup/networkAddress';
-import {
-  DEFAULT_PRINTER_PORT,
-  printerConfigSchema,
-  type PrinterConfig,
-} from '../../domain/setup/printerConfig';
+import { DEFAULT_PRINTER_PORT, type PrinterConfig } from '../../domain/setup/printerConfig';
 import { normalizeTypedCode } from '../../utils/normalizeTypedCode';
 
 /** The hyphens and dashes that keyboards type or substitute. */
@@ -56,9 +52,12 @@ export function getPairingFormValues(address: ServerAddress | null): PairingForm
   };
 }
 
-export const printerFormSchema = printerConfigSchema
-  .pick({ paperWidthMm: true, autoOpenDrawer: true })
-  .extend({ address: addressFieldsSchema })
+export const printerFormSchema = z
+  .object({
+    address: addressFieldsSchema,
+    paperWidthMm: z.literal([58, 80]),
+    autoOpenDrawer: z.boolean(),
+  })
   .transform(({ address, ...options }): PrinterConfig => ({
     ip: address.host,
     port: address.port,

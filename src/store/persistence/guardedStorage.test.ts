@@ -19,11 +19,11 @@ test('rejects a value above 1.9 MB, measured in UTF-8 bytes', async () => {
   );
 });
 
-test('rejects a write after the store has stopped', async () => {
+test('rejects a write after stopSignal has aborted', async () => {
   const controller = new AbortController();
   const storage = createStorage(controller);
 
   controller.abort();
 
-  await expect(storage.setItem('key', 'value')).rejects.toThrow('after the store has stopped');
+  await expect(storage.setItem('key', 'value')).rejects.toThrow('after stopSignal has aborted');
 });

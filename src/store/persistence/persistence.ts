@@ -2,13 +2,10 @@ import type { Reducer, Store } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type Persistor, type Storage } from 'redux-persist';
 import type { ZodType } from 'zod';
 import type { KeyValueStorage } from '../../adapters/types';
+import type { LogError } from '../../domain/diagnostics/errorLog';
 import type { StoredSliceName } from '../rootReducer';
-import {
-  discardStoredSlice,
-  FORMAT_VERSION,
-  readStoredSlice,
-  type ReadFailureReason,
-} from './storedSlice';
+import { FORMAT_VERSION } from './migrations';
+import { discardStoredSlice, readStoredSlice, type ReadFailureReason } from './storedSlice';
 import { createWriteBuffer } from './writeBuffer';
 
 export interface LoadFailure {
@@ -32,6 +29,7 @@ export interface Persistence {
 
 export function createPersistence(
   storage: KeyValueStorage,
+  logError: LogError,
   onWriteHealthChange: (isHealthy: boolean) => void,
 ): Persistence {
   const writeBuffer = createWriteBuffer(storage, onWriteHealthChange);
@@ -59,7 +57,7 @@ export function createPersistence(
           // The default treats a read slower than 5 s as an empty one.
           timeout: 0,
           async getStoredState() {
-            const stored = await readStoredSlice(storage, name, schema);
+            const stored = await readStoredSlice(storage, name, schema, logError);
             if ('failureReason' in stored) {
               loadFailures.push({ name, reason: stored.failureReason });
               return undefined;

@@ -1,41 +1,42 @@
 import { getStoredState } from 'redux-persist';
 import { z, type ZodType } from 'zod';
 import type { KeyValueStorage } from '../../adapters/types';
-
-/** Raise this with every change to a stored slice's schema, and migrate in `readStoredSlice`. */
-export const FORMAT_VERSION = 1;
+import type { LogError } from '../../domain/diagnostics/errorLog';
+import type { StoredSliceName } from '../rootReducer';
+import { FORMAT_VERSION, migrateSlice } from './migrations';
 
 export type ReadFailureReason = 'unreadable' | 'corrupt' | 'newer_version';
 
 type StoredSlice<State> = { state: State | null } | { failureReason: ReadFailureReason };
 
-const envelopeSchema = z.object({ _persist: z.object({ version: z.int() }) });
+const envelopeSchema = z.object({ _persist: z.object({ version: z.int().min(1) }) });
 
 function getStorageKey(sliceName: string): string {
   return `persist:${sliceName}`;
 }
 
-/** Reads and validates one slice. `state` is null only when the key is confirmed absent. */
+/** Reads, migrates and validates one slice. `state` is null only when the key is confirmed absent. */
 export async function readStoredSlice<State>(
   storage: KeyValueStorage,
-  sliceName: string,
+  sliceName: StoredSliceName,
   schema: ZodType<State>,
+  logError: LogError,
 ): Promise<StoredSlice<State>> {
   let stored: unknown;
   try {
     stored = await getStoredState({ key: sliceName, storage });
+    if (stored === undefined) {
+      return { state: null };
+    }
+    const { version } = envelopeSchema.parse(stored)._persist;
+    return version > FORMAT_VERSION
+      ? { failureReason: 'newer_version' }
+      : { state: schema.parse(migrateSlice(sliceName, stored, version)) };
   } catch (error) {
-    return { failureReason: error instanceof SyntaxError ? 'corrupt' : 'unreadable' };
+    logError(`Load ${sliceName}`, error);
+    const wasRead = stored !== undefined || error instanceof SyntaxError;
+    return { failureReason: wasRead ? 'corrupt' : 'unreadable' };
   }
-  if (stored === undefined) {
-    return { state: null };
-  }
-  const version = envelopeSchema.safeParse(stored).data?._persist.version;
-  if (version !== undefined && version > FORMAT_VERSION) {
-    return { failureReason: 'newer_version' };
-  }
-  const parsed = schema.safeParse(stored);
-  return parsed.success ? { state: parsed.data } : { failureReason: 'corrupt' };
 }
 
 /** Removes a slice that failed to load, keeping a copy under another key if it can be read. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../../adapters/types';
+import type { LogError } from '../../domain/diagnostics/errorLog';
 import { createSerialQueue } from '../../utils/createSerialQueue';
 import { didSucceed } from '../../utils/didSucceed';
 
@@ -26,7 +27,10 @@ export interface TokenStorage {
   update(changes: Partial<StoredTokens>): Promise<boolean>;
 }
 
-export function createTokenStorage(secureStorage: KeyValueStorage): TokenStorage {
+export function createTokenStorage(
+  secureStorage: KeyValueStorage,
+  logError: LogError,
+): TokenStorage {
   const enqueue = createSerialQueue();
   let tokens = NO_TOKENS;
 
@@ -43,7 +47,7 @@ export function createTokenStorage(secureStorage: KeyValueStorage): TokenStorage
 
   return {
     getTokens: () => tokens,
-    load: () => didSucceed(readTokens()),
+    load: () => didSucceed(readTokens(), error => logError('Load tokens', error)),
     update: changes => didSucceed(enqueue(() => writeTokens(changes))),
   };
 }

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import type { ReceivedPage } from '../../api/catalogApi';
-import { MAX_PRODUCT_COUNT, productSchema, type Product } from '../../domain/catalog/product';
+import { productSchema } from '../../api/schemas/catalog';
+import { MAX_PRODUCT_COUNT, type Product } from '../../domain/catalog/product';
 import { forEachInBatches } from '../../utils/forEachInBatches';
 import { sleep } from '../../utils/sleep';
-import type { CatalogSession } from './productCache';
-import { getShardIndex, SHARD_INDEXES } from './shards';
-import type { FullSync, SyncState } from './syncState';
 import { catalogMetadataReceived } from '../slices/catalogSlice';
 import { catalogSyncProgressed } from '../slices/catalogSyncSlice';
 import {
@@ -16,6 +14,9 @@ import {
   type ProductChanges,
 } from '../slices/productsSlice';
 import type { AppThunk, RootState } from '../types';
+import type { CatalogSession } from './productCache';
+import { getShardIndex, SHARD_INDEXES } from './shards';
+import type { FullSync, SyncState } from './syncState';
 
 /** Keeps one action short, even in the largest catalog. */
 const MAX_CHANGES_PER_ACTION = 250;

@@ -1,25 +1,16 @@
-import type { Product } from '../../domain/catalog/product';
+import { shallowEqual } from 'react-redux';
+import { INDEXED_FIELDS, type Product } from '../../domain/catalog/product';
 
-/** Compares the fields that the barcode and search indexes read. */
-export function areIndexedFieldsEqual(a: Product, b: Product): boolean {
-  return (
-    a.name === b.name &&
-    a.sku === b.sku &&
-    a.category === b.category &&
-    a.active === b.active &&
-    a.barcode.length === b.barcode.length &&
-    a.barcode.every((barcode, index) => barcode === b.barcode[index])
-  );
+function isValueEqual(a: unknown, b: unknown): boolean {
+  return a === b || (Array.isArray(a) && shallowEqual(a, b));
 }
 
+export function areIndexedFieldsEqual(a: Product, b: Product): boolean {
+  return INDEXED_FIELDS.every(field => isValueEqual(a[field], b[field]));
+}
+
+/** Compares every field that either product has, so that a new field needs no change here. */
 export function areProductsEqual(a: Product, b: Product): boolean {
-  return (
-    a.revision === b.revision &&
-    a.price === b.price &&
-    a.taxRate === b.taxRate &&
-    a.stockQty === b.stockQty &&
-    a.trackStock === b.trackStock &&
-    a.updatedAt === b.updatedAt &&
-    areIndexedFieldsEqual(a, b)
-  );
+  const fields = Object.keys({ ...a, ...b }) as (keyof Product)[];
+  return fields.every(field => isValueEqual(a[field], b[field]));
 }

@@ -1,6 +1,7 @@
 import type { Middleware, MiddlewareAPI } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../../adapters/types';
 import type { AppConfig } from '../../config';
+import type { LogError } from '../../domain/diagnostics/errorLog';
 import { BarcodeIndex } from '../../domain/scanning/barcodeIndex';
 import { createCoalescingQueue, type CoalescingQueue } from '../../utils/createCoalescingQueue';
 import { forEachInBatches } from '../../utils/forEachInBatches';
@@ -16,7 +17,7 @@ import {
   type StateWithProducts,
 } from '../slices/productsSlice';
 import { areIndexedFieldsEqual } from './compareProducts';
-import { createSearchIndexer, type SearchIndexer } from './searchIndexer';
+import { createSearchIndexer, type ProductSearcher, type SearchIndexer } from './searchIndexer';
 import { SHARD_INDEXES } from './shards';
 import { readShard } from './shardStorage';
 import { createShardWriter } from './shardWriter';
@@ -36,6 +37,7 @@ export interface ProductCache {
   /** Keeps the indexes and the stored shards in step with the `products` state. */
   middleware: Middleware;
   getSession(): CatalogSession;
+  getSearcher(): ProductSearcher;
   /** Reads the stored shards, once. Resolves when scanning works; search indexing follows. */
   load(): Promise<void>;
   pauseWrites(): void;
@@ -48,6 +50,7 @@ export interface ProductCache {
 interface ProductCacheOptions {
   storage: KeyValueStorage;
   config: AppConfig;
+  logError: LogError;
 }
 
 function updateIndexes(
@@ -74,7 +77,11 @@ function updateIndexes(
   searchIndexer.enqueue(changedIds);
 }
 
-export function createProductCache({ storage, config }: ProductCacheOptions): ProductCache {
+export function createProductCache({
+  storage,
+  config,
+  logError,
+}: ProductCacheOptions): ProductCache {
   /** Assigned when the store applies `middleware`, before any other member is used. */
   let store: MiddlewareAPI;
   let sessionController = new AbortController();
@@ -109,7 +116,7 @@ export function createProductCache({ storage, config }: ProductCacheOptions): Pr
     const loadedIds: string[] = [];
     // Each read yields to the event loop, so one shard is one task.
     for (const shardIndex of SHARD_INDEXES) {
-      const products = await readShard(storage, shardIndex);
+      const products = await readShard(storage, shardIndex, logError);
       if (products.length > 0 && !signal.aborted) {
         store.dispatch(shardLoaded({ shardIndex, products }));
         barcodeIndex.addWithDeferredSkus(products);
@@ -160,6 +167,7 @@ export function createProductCache({ storage, config }: ProductCacheOptions): Pr
   return {
     middleware,
     getSession: () => session,
+    getSearcher: () => session.searchIndexer.getSearcher(),
     load: () => (loading ??= loadShards(session)),
     pauseWrites: shardWriter.pause,
     resumeWrites: shardWriter.resume,

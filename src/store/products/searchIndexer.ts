@@ -12,11 +12,16 @@ interface SearchIndexerOptions {
   signal: AbortSignal;
 }
 
+export interface ProductSearcher {
+  search(options: SearchOptions): string[];
+}
+
 export interface SearchIndexer {
   /** Queues products that were added, changed or removed, and starts indexing them in batches. */
   enqueue(productIds: string[]): void;
   waitUntilIdle(): Promise<void>;
-  search(options: SearchOptions): string[];
+  /** Returns the same object until the next `onUpdated`. */
+  getSearcher(): ProductSearcher;
 }
 
 export function createSearchIndexer(options: SearchIndexerOptions): SearchIndexer {
@@ -24,6 +29,13 @@ export function createSearchIndexer(options: SearchIndexerOptions): SearchIndexe
   const searchIndex = new SearchIndex();
   let pendingIds: string[] = [];
   let indexing: Promise<void> | null = null;
+
+  let searcher: ProductSearcher = { search: searchOptions => searchIndex.search(searchOptions) };
+
+  function publishUpdate(isComplete: boolean): void {
+    searcher = { ...searcher };
+    onUpdated(isComplete);
+  }
 
   function indexBatch(): void {
     const isBatchOver = startBatch();
@@ -48,11 +60,11 @@ export function createSearchIndexer(options: SearchIndexerOptions): SearchIndexe
       indexBatch();
       if (pendingIds.length > 0 && Date.now() >= nextRefreshTime) {
         nextRefreshTime = Date.now() + REFRESH_INTERVAL_MS;
-        onUpdated(false);
+        publishUpdate(false);
       }
     } while (pendingIds.length > 0);
     indexing = null;
-    onUpdated(true);
+    publishUpdate(true);
   }
 
   return {
@@ -63,6 +75,6 @@ export function createSearchIndexer(options: SearchIndexerOptions): SearchIndexe
       }
     },
     waitUntilIdle: () => indexing ?? Promise.resolve(),
-    search: searchOptions => searchIndex.search(searchOptions),
+    getSearcher: () => searcher,
   };
 }

@@ -1,6 +1,7 @@
 import { createPersistoid, getStoredState, purgeStoredState } from 'redux-persist';
 import type { KeyValueStorage } from '../../adapters/types';
 import type { Product } from '../../domain/catalog/product';
+import type { LogError } from '../../domain/diagnostics/errorLog';
 import { didSucceed } from '../../utils/didSucceed';
 import type { Shard } from './shards';
 
@@ -54,9 +55,16 @@ function isString(value: unknown): boolean {
 }
 
 /** Returns no products for a shard that is missing, unreadable, corrupt or of another version. */
-export async function readShard(storage: KeyValueStorage, shardIndex: number): Promise<Product[]> {
+export async function readShard(
+  storage: KeyValueStorage,
+  shardIndex: number,
+  logError: LogError,
+): Promise<Product[]> {
   const config = createPersistConfig(storage, shardIndex);
-  const stored: StoredShard | undefined = await getStoredState(config).catch(() => undefined);
+  const stored: StoredShard | undefined = await getStoredState(config).catch(error => {
+    logError('Load products', error);
+    return undefined;
+  });
   const products = stored?._persist?.version === SHARD_VERSION ? stored.products : null;
   return Array.isArray(products) && products.every(isUsableProduct) ? products : [];
 }

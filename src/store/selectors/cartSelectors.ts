@@ -1,11 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { countItems, type Cart, type CartLine } from '../../domain/cart/cart';
+import { hasPriceChange } from '../../domain/cart/cartLines';
+import type { Product } from '../../domain/catalog/product';
 import type { LoyaltyReward } from '../../domain/customer/customer';
+import { settleTenders } from '../../domain/payment/tender';
 import { calculateTotals, type CartTotals } from '../../domain/pricing/pricing';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
-import type { Product } from '../../domain/catalog/product';
-import { settleTenders } from '../../domain/payment/tender';
-import { selectLastChangedProductId } from '../slices/cartFeedbackSlice';
+import { selectLastChangedLineId } from '../slices/cartFeedbackSlice';
 import { selectCart } from '../slices/cartsSlice';
 import { selectLoyaltyRewards, selectPricingRules } from '../slices/catalogSlice';
 import { selectProductById } from '../slices/productsSlice';
@@ -53,7 +54,7 @@ export function selectTotalsOfCart(state: RootState, cart: Cart): CartTotals {
 export function selectCartTotals(state: RootState): CartTotals {
   const cart = selectCart(state);
   return cart.status === 'submitting'
-    ? calculateMemoizedTotals(cart.request.lines, cart.request.rules, cart.request.reward ?? null)
+    ? calculateMemoizedTotals(cart.lines, cart.request.rules, cart.request.reward ?? null)
     : selectTotalsOfCart(state, cart);
 }
 
@@ -63,18 +64,27 @@ export function selectCartLines(state: RootState): CartLine[] {
 
 export const selectItemCount = createSelector([selectCartLines], countItems);
 
-const selectLinesByProductId = createSelector(
+const selectLinesById = createSelector(
   [selectCartLines],
-  lines => new Map(lines.map(line => [line.productId, line])),
+  lines => new Map(lines.map(line => [line.id, line])),
 );
 
-export function selectCartLine(state: RootState, productId: string): CartLine | undefined {
-  return selectLinesByProductId(state).get(productId);
+export function selectCartLine(state: RootState, lineId: string): CartLine | undefined {
+  return selectLinesById(state).get(lineId);
 }
 
+/** The units of each product in the cart, over all of its lines. */
+export const selectQtyByProductId = createSelector([selectCartLines], lines => {
+  const quantities = new Map<string, number>();
+  for (const { productId, qty } of lines) {
+    quantities.set(productId, (quantities.get(productId) ?? 0) + qty);
+  }
+  return quantities;
+});
+
 export function selectLastChangedLine(state: RootState): CartLine | undefined {
-  const productId = selectLastChangedProductId(state);
-  return productId === null ? undefined : selectCartLine(state, productId);
+  const lineId = selectLastChangedLineId(state);
+  return lineId === null ? undefined : selectCartLine(state, lineId);
 }
 
 /** The recorded tenders, applied to the current total. */
@@ -84,17 +94,9 @@ export const selectSettlement = createSelector(
 );
 
 function findPriceChanges(state: RootState): PriceChange[] {
-  const { lines, declinedPrices } = selectCart(state);
-  const changes = lines.flatMap(line => {
+  const changes = selectCartLines(state).flatMap(line => {
     const product = selectProductById(state, line.productId);
-    if (!product || (product.price === line.unitPrice && product.taxRate === line.taxRate)) {
-      return [];
-    }
-    const isDeclined = declinedPrices.some(
-      ({ productId, price, taxRate }) =>
-        productId === product.id && price === product.price && taxRate === product.taxRate,
-    );
-    return isDeclined ? [] : [{ line, product }];
+    return product && hasPriceChange(line, product) ? [{ line, product }] : [];
   });
   return changes.length > 0 ? changes : NO_PRICE_CHANGES;
 }

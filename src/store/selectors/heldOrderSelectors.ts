@@ -42,7 +42,7 @@ export const selectHeldOrders = createSelector(
       state: getHoldState(hold),
       needsServer: hold.uploadStarted,
     }));
-    const serverOrders = (serverList?.carts ?? [])
+    const serverOrders = (serverList ?? [])
       .filter(cart => !localIds.has(cart.id))
       .map((cart): HeldOrder => ({ cart, state: 'on_server', needsServer: true }));
     return [...localOrders, ...serverOrders].sort(

@@ -1,21 +1,19 @@
 import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
 import type { SignInResponse } from '../../api/schemas/auth';
-import { cashierSchema } from '../../domain/auth/cashier';
-import { timestampSchema } from '../../domain/primitives';
+import type { Cashier } from '../../domain/auth/cashier';
 import { deviceRevoked, storeDataCleared } from '../actions';
 import { devicePaired } from './pairingSlice';
 
-export const authStateSchema = z.object({
-  session: z.object({ cashier: cashierSchema, expiresAt: timestampSchema }).nullable(),
+interface AuthState {
+  session: { cashier: Cashier; expiresAt: string } | null;
   /** Whether the last sign-in ended by expiring, which Sign-in explains. */
-  hasExpired: z.boolean(),
-  failedAttemptCount: z.int(),
+  hasExpired: boolean;
+  failedAttemptCount: number;
   /** The end of the last lockout, in epoch milliseconds. */
-  lockedUntilMs: z.number(),
-});
+  lockedUntilMs: number;
+}
 
-const initialState: z.infer<typeof authStateSchema> = {
+const initialState: AuthState = {
   session: null,
   hasExpired: false,
   failedAttemptCount: 0,

@@ -14,10 +14,10 @@ export interface ReceiptFailure {
   isDrawerPulseUnsent: boolean;
 }
 
-type CartDialog = { type: 'hold' } | { type: 'clear' } | { type: 'quantity'; productId: string };
+type CartDialog = { type: 'hold' } | { type: 'clear' } | { type: 'quantity'; lineId: string };
 
 interface CartFeedbackState {
-  lastChangedProductId: string | null;
+  lastChangedLineId: string | null;
   /** The last scan, if it added nothing. */
   scanFailure: ScanFailure | null;
   /** For each scan that matched several products, their ids. The first is shown. */
@@ -30,7 +30,7 @@ interface CartFeedbackState {
 }
 
 const initialState: CartFeedbackState = {
-  lastChangedProductId: null,
+  lastChangedLineId: null,
   scanFailure: null,
   productChoices: [],
   messages: [],
@@ -42,8 +42,8 @@ const cartFeedbackSlice = createSlice({
   name: 'cartFeedback',
   initialState,
   reducers: {
-    lineChanged(state, { payload }: PayloadAction<{ productId: string }>) {
-      state.lastChangedProductId = payload.productId;
+    lineChanged(state, { payload }: PayloadAction<{ lineId: string }>) {
+      state.lastChangedLineId = payload.lineId;
       state.scanFailure = null;
     },
     scanFailed(state, { payload }: PayloadAction<ScanFailure>) {
@@ -80,7 +80,7 @@ const cartFeedbackSlice = createSlice({
     builder.addMatcher(isAnyOf(cartHeld, cartReplaced, storeDataCleared), () => initialState);
   },
   selectors: {
-    selectLastChangedProductId: state => state.lastChangedProductId,
+    selectLastChangedLineId: state => state.lastChangedLineId,
     selectScanFailure: state => state.scanFailure,
     selectProductChoice: state => state.productChoices[0] ?? null,
     selectCartMessages: state => state.messages,
@@ -103,7 +103,7 @@ export const {
   cartDialogClosed,
 } = cartFeedbackSlice.actions;
 export const {
-  selectLastChangedProductId,
+  selectLastChangedLineId,
   selectScanFailure,
   selectProductChoice,
   selectCartMessages,

@@ -1,35 +1,27 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import type { CartRevision } from '../../domain/cart/cart';
 import {
   createEmptyCart,
-  localCartSchema,
-  localHoldSchema,
   type ActiveCart,
   type CartChanges,
   type LocalCart,
   type LocalHold,
 } from '../../domain/cart/localCart';
-import { idSchema, revisionSchema } from '../../domain/primitives';
 import { createId } from '../../utils/createId';
 import { storeDataCleared } from '../actions';
 
 /** Bounds the stored size on a register that has no printer. */
 const MAX_UNPRINTED_SALE_COUNT = 200;
 
-const cartRevisionSchema = z.object({ id: idSchema, revision: revisionSchema });
-
 /** One storage key, so that a hold, a recall or a completed sale is one write. */
-export const cartsStateSchema = z.object({
-  current: localCartSchema,
-  holds: z.array(localHoldSchema),
+interface CartsState {
+  current: LocalCart;
+  holds: LocalHold[];
   /** Recalled orders that were cleared here and are still to be deleted on the server. */
-  pendingDeletions: z.array(cartRevisionSchema),
+  pendingDeletions: CartRevision[];
   /** This device's most recent sales whose receipt has never printed. */
-  unprintedSaleIds: z.array(idSchema),
-});
-
-type CartsState = z.infer<typeof cartsStateSchema>;
-type CartRevision = z.infer<typeof cartRevisionSchema>;
+  unprintedSaleIds: string[];
+}
 
 export function createNewCart(): ActiveCart {
   return createEmptyCart(createId(), new Date().toISOString());

@@ -1,29 +1,26 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import { z } from 'zod';
 import type { CatalogPage } from '../../api/schemas/catalog';
-import { loyaltyRewardSchema } from '../../domain/customer/customer';
-import { pricingRuleSchema } from '../../domain/pricing/pricingRule';
-import { timestampSchema } from '../../domain/primitives';
+import type { LoyaltyReward } from '../../domain/customer/customer';
+import type { PricingRule } from '../../domain/pricing/pricingRule';
 import {
   getCurrencySymbol,
   hasFeature,
-  storeProfileSchema,
   type Feature,
+  type StoreProfile,
 } from '../../domain/setup/storeProfile';
 import { storeDataCleared } from '../actions';
 
 /** Everything in the catalog but its products. */
-export const catalogStateSchema = z.object({
-  pricingRules: z.array(pricingRuleSchema),
-  loyaltyRewards: z.array(loyaltyRewardSchema),
+interface CatalogState {
+  pricingRules: PricingRule[];
+  loyaltyRewards: LoyaltyReward[];
   /** Null until the first catalog page arrives. */
-  storeProfile: storeProfileSchema.nullable(),
+  storeProfile: StoreProfile | null;
   /** When a sync last completed, by the device clock. */
-  syncedAt: timestampSchema.nullable(),
-});
+  syncedAt: string | null;
+}
 
-type CatalogState = z.infer<typeof catalogStateSchema>;
 type CatalogMetadata = Pick<CatalogPage, 'pricingRules' | 'loyaltyRewards' | 'storeProfile'>;
 
 const initialState: CatalogState = {

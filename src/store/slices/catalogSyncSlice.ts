@@ -23,8 +23,7 @@ interface CatalogSyncState extends SyncProgress {
   /** Why the last sync failed. Kept during the next one, so that a message does not flicker. */
   syncFailureMessage: string | null;
   hasWriteFailed: boolean;
-  /** Increases when search results may have changed. */
-  searchIndexVersion: number;
+
   /** True while search results may be incomplete. */
   isIndexing: boolean;
 }
@@ -36,7 +35,7 @@ const initialState: CatalogSyncState = {
   isOverLimit: false,
   syncFailureMessage: null,
   hasWriteFailed: false,
-  searchIndexVersion: 0,
+
   isIndexing: false,
 };
 
@@ -62,15 +61,11 @@ const catalogSyncSlice = createSlice({
       state.hasWriteFailed = !isHealthy;
     },
     searchIndexUpdated(state, { payload }: PayloadAction<{ isComplete: boolean }>) {
-      state.searchIndexVersion += 1;
       state.isIndexing = !payload.isComplete;
     },
   },
   extraReducers: builder => {
-    builder.addCase(storeDataCleared, state => ({
-      ...initialState,
-      searchIndexVersion: state.searchIndexVersion + 1,
-    }));
+    builder.addCase(storeDataCleared, () => initialState);
   },
   selectors: {
     selectCatalogSyncStatus: state => state.status,
@@ -80,7 +75,7 @@ const catalogSyncSlice = createSlice({
       state.syncFailureMessage ??
       (state.isOverLimit ? PRODUCT_LIMIT_MESSAGE : null) ??
       (state.hasWriteFailed ? WRITE_FAILURE_MESSAGE : null),
-    selectSearchIndexVersion: state => state.searchIndexVersion,
+
     selectIsIndexing: state => state.isIndexing,
   },
 });
@@ -99,6 +94,6 @@ export const {
   selectReceivedProductCount,
   selectSkippedProductCount,
   selectCatalogFailureMessage,
-  selectSearchIndexVersion,
+
   selectIsIndexing,
 } = catalogSyncSlice.selectors;

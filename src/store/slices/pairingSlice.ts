@@ -1,27 +1,22 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
 import { formatBaseUrl } from '../../api/apiClient';
-import { serverAddressSchema } from '../../domain/setup/networkAddress';
-import { idSchema, timestampSchema } from '../../domain/primitives';
+import type { ServerAddress } from '../../domain/setup/networkAddress';
 import { createId } from '../../utils/createId';
 import { deviceRevoked, storeDataCleared } from '../actions';
 
-const serverPairingSchema = serverAddressSchema.extend({
-  serverId: idSchema,
-  storeName: z.string(),
-  deviceName: z.string(),
-  pairedAt: timestampSchema,
-});
+export interface ServerPairing extends ServerAddress {
+  serverId: string;
+  storeName: string;
+  deviceName: string;
+  pairedAt: string;
+}
 
-export const pairingStateSchema = z.object({
+interface PairingState {
   /** Created at first launch. It never changes, not even on Unpair. */
-  deviceId: idSchema,
-  server: serverPairingSchema.nullable(),
-  isRevoked: z.boolean(),
-});
-
-export type ServerPairing = z.infer<typeof serverPairingSchema>;
-type PairingState = z.infer<typeof pairingStateSchema>;
+  deviceId: string;
+  server: ServerPairing | null;
+  isRevoked: boolean;
+}
 
 const pairingSlice = createSlice({
   name: 'pairing',

@@ -1,14 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
-import { printerConfigSchema, type PrinterConfig } from '../../domain/setup/printerConfig';
+import type { PrinterConfig } from '../../domain/setup/printerConfig';
 import { storeDataCleared } from '../actions';
 
-export const printerSettingsStateSchema = z.object({
-  /** Null until a manager saves settings. */
-  config: printerConfigSchema.nullable(),
-});
-
-const initialState: z.infer<typeof printerSettingsStateSchema> = { config: null };
+/** `config` is null until a manager saves settings. */
+const initialState: { config: PrinterConfig | null } = { config: null };
 
 const printerSettingsSlice = createSlice({
   name: 'printerSettings',

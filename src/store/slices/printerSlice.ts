@@ -4,7 +4,8 @@ import { storeDataCleared } from '../actions';
 
 /** The result of a job, or why it was never sent. */
 export interface PrintOutcome extends Omit<PrintJobResult, 'printerStatus'> {
-  printerStatus: PrintJobResult['printerStatus'] | 'not_set_up' | 'storage_failed';
+  printerStatus:
+    PrintJobResult['printerStatus'] | 'not_set_up' | 'storage_failed' | 'encoding_failed';
 }
 
 /** The last job for the receipt of the completed cart. `outcome` is null while it runs. */

@@ -1,27 +1,26 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
-import { cashMovementRequestSchema } from '../../domain/register/cashMovement';
-import { idSchema } from '../../domain/primitives';
-import { registerSessionSchema, type RegisterSession } from '../../domain/register/registerSession';
+import type { CashMovementRequest } from '../../api/schemas/cashMovements';
+import type { RegisterSession } from '../../domain/register/registerSession';
 import { storeDataCleared } from '../actions';
 import { signedIn } from './authSlice';
 
-const pendingMovementSchema = z.object({ id: idSchema, request: cashMovementRequestSchema });
+export interface PendingMovement {
+  id: string;
+  request: CashMovementRequest;
+}
 
-export const registerStateSchema = z.object({
+interface RegisterState {
   /** This device's open register session. */
-  session: registerSessionSchema.nullable(),
+  session: RegisterSession | null;
   /** The id of an open request without a known outcome. Retries reuse it. */
-  pendingSessionId: idSchema.nullable(),
+  pendingSessionId: string | null;
   /** The register session whose close request may have reached the server, or may still. */
-  closingSessionId: idSchema.nullable(),
-  /** A cash movement without a known outcome. It is stored before it is sent. */
-  pendingMovement: pendingMovementSchema.nullable(),
-});
+  closingSessionId: string | null;
+  /** A cash movement without a known outcome. */
+  pendingMovement: PendingMovement | null;
+}
 
-type PendingMovement = z.infer<typeof pendingMovementSchema>;
-
-const initialState: z.infer<typeof registerStateSchema> = {
+const initialState: RegisterState = {
   session: null,
   pendingSessionId: null,
   closingSessionId: null,
@@ -32,7 +31,7 @@ const registerSlice = createSlice({
   name: 'register',
   initialState,
   reducers: {
-    registerOpenStarted(state, { payload }: PayloadAction<string>) {
+    pendingSessionChanged(state, { payload }: PayloadAction<string | null>) {
       state.pendingSessionId = payload;
     },
     registerSessionReceived(state, { payload }: PayloadAction<RegisterSession>) {
@@ -51,8 +50,10 @@ const registerSlice = createSlice({
     movementSubmitted(state, { payload }: PayloadAction<PendingMovement>) {
       state.pendingMovement = payload;
     },
-    pendingMovementCleared(state) {
-      state.pendingMovement = null;
+    pendingMovementCleared(state, { payload }: PayloadAction<PendingMovement>) {
+      if (state.pendingMovement?.id === payload.id) {
+        state.pendingMovement = null;
+      }
     },
   },
   extraReducers: builder => {
@@ -71,7 +72,7 @@ const registerSlice = createSlice({
 
 export const registerReducer = registerSlice.reducer;
 export const {
-  registerOpenStarted,
+  pendingSessionChanged,
   registerSessionReceived,
   closingSessionChanged,
   registerClosed,

@@ -1,7 +1,7 @@
 import { getResult, type ApiError } from '../../api/apiError';
 import { authApi } from '../../api/authApi';
 import { UNTRACKED } from '../../api/baseApi';
-import type { ApprovalRequest, ApprovalResponse, SignInRequest } from '../../api/schemas/auth';
+import type { SignInRequest } from '../../api/schemas/auth';
 import { getLockoutRemainingMs, MAX_FAILED_ATTEMPTS } from '../../domain/auth/lockout';
 import { createFailure, SUCCESS, type Result } from '../../utils/result';
 import { deviceRevoked } from '../actions';
@@ -21,7 +21,7 @@ import { STORAGE_FAILED } from './failures';
 const LOCKED_OUT = createFailure('too_many_attempts', 'Too many tries. Wait, then try again.');
 
 /** Runs `sendCredentials` unless locked out, and counts rejected credentials toward the lockout. */
-function verifyCredentials<Value>(
+export function verifyCredentials<Value>(
   sendCredentials: () => Promise<Result<Value>>,
 ): AppThunk<Promise<Result<Value>>> {
   return async (dispatch, getState, { config, persistence }) => {
@@ -72,17 +72,6 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { tokenStorage }) => {
     dispatch(signedOut());
     await tokenStorage.update({ sessionToken: null, cashierId: null });
-  };
-}
-
-/** Has the server verify a manager: by `request.pin`, or without it the signed-in cashier. */
-export function requestApproval(
-  request: ApprovalRequest,
-): AppThunk<Promise<Result<ApprovalResponse>>> {
-  return dispatch => {
-    const sendRequest = (): Promise<Result<ApprovalResponse>> =>
-      getResult(dispatch(authApi.endpoints.createApproval.initiate(request, UNTRACKED)));
-    return request.pin === undefined ? sendRequest() : dispatch(verifyCredentials(sendRequest));
   };
 }
 

@@ -1,6 +1,7 @@
+import { toWireLine, toWireTotals } from '../../api/mappers';
+import type { SaleRequest } from '../../api/schemas/sales';
 import { MAX_AMOUNT, type Cents } from '../../domain/money/money';
-import { saleRequestSchema, type SaleRequest } from '../../domain/sale/sale';
-import { settleTenders, type Tender } from '../../domain/payment/tender';
+import { isValidTender, settleTenders, type Tender } from '../../domain/payment/tender';
 import { createId } from '../../utils/createId';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
 import {
@@ -51,20 +52,19 @@ export function buildSaleRequest(
     return createFailure('amount_remaining', 'The payments do not cover the total yet.');
   }
 
-  // Parsing drops the per-line totals, and rejects what storage could not read back.
-  const request = saleRequestSchema.safeParse({
+  const request: SaleRequest = {
     attemptId: createId(),
     cashierId: cashier.id,
     registerSessionId: registerSession.id,
-    lines: cart.lines,
+    lines: cart.lines.map(toWireLine),
     rules: selectAppliedRules(state),
     approvals: cart.approvals,
     reward: selectRedeemedReward(state),
     customerId: cart.customerId,
-    totals,
+    totals: toWireTotals(totals),
     tenders: settlement.tenders,
-  } satisfies SaleRequest);
-  return request.success
-    ? createSuccess(request.data)
+  };
+  return request.tenders.every(isValidTender)
+    ? createSuccess(request)
     : createFailure('invalid_tender', 'Check the amount and the card reference.');
 }

@@ -1,6 +1,14 @@
 import { MAX_LINE_COUNT, MAX_QTY, type CartLine } from '../../domain/cart/cart';
+import {
+  addLine,
+  createLine,
+  removeLine,
+  setLineQty,
+  type acceptPrice,
+} from '../../domain/cart/cartLines';
 import type { CartChanges } from '../../domain/cart/localCart';
 import { MAX_AMOUNT } from '../../domain/money/money';
+import { createId } from '../../utils/createId';
 import { formatInteger } from '../../utils/formatCount';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
 import {
@@ -31,7 +39,7 @@ export interface RemovedLine {
   index: number;
 }
 
-/** The one way to change the current cart. It enforces the status and the limits. */
+/** Applies a cashier's change to the current cart. It enforces the status and the limits. */
 export function editCart(changes: CartChanges): AppThunk<Result> {
   return (dispatch, getState) => {
     const state = getState();
@@ -43,6 +51,9 @@ export function editCart(changes: CartChanges): AppThunk<Result> {
     if (editedCart.lines.length > MAX_LINE_COUNT) {
       return TOO_MANY_LINES;
     }
+    if (editedCart.lines.some(({ qty }) => !Number.isInteger(qty) || qty < 1 || qty > MAX_QTY)) {
+      return INVALID_QTY;
+    }
     const previousTotal = selectCartTotals(state).total;
     if (selectTotalsOfCart(state, editedCart).total > Math.max(MAX_AMOUNT, previousTotal)) {
       return TOTAL_TOO_LARGE;
@@ -52,22 +63,14 @@ export function editCart(changes: CartChanges): AppThunk<Result> {
   };
 }
 
-/** Replaces the line of the same product with `line`, or else inserts it at `index`. */
-function saveLine(line: CartLine, index = Infinity): AppThunk<Result> {
+/** Replaces the lines, and highlights the one that differs. */
+function saveLines(lines: CartLine[]): AppThunk<Result> {
   return (dispatch, getState) => {
-    if (!Number.isInteger(line.qty) || line.qty < 1 || line.qty > MAX_QTY) {
-      return INVALID_QTY;
-    }
-    const lines = [...selectCartLines(getState())];
-    const existingIndex = lines.findIndex(({ productId }) => productId === line.productId);
-    if (existingIndex === -1) {
-      lines.splice(index, 0, line);
-    } else {
-      lines[existingIndex] = line;
-    }
+    const previousLines = selectCartLines(getState());
+    const changedLine = lines.find((line, index) => line !== previousLines[index]);
     const result = dispatch(editCart({ lines }));
-    if (result.ok) {
-      dispatch(lineChanged({ productId: line.productId }));
+    if (result.ok && changedLine) {
+      dispatch(lineChanged({ lineId: changedLine.id }));
     }
     return result;
   };
@@ -80,50 +83,43 @@ export function addProduct(productId: string): AppThunk<Result> {
     if (!product?.active) {
       return createFailure('not_for_sale', `${product?.name ?? 'That product'} is not for sale.`);
     }
-    const line = selectCartLine(getState(), productId) ?? {
-      productId,
-      nameSnapshot: product.name,
-      unitPrice: product.price,
-      taxRate: product.taxRate,
-      qty: 0,
-    };
-    return dispatch(saveLine({ ...line, qty: line.qty + 1 }));
+    const line = createLine(createId(), product);
+    return dispatch(saveLines(addLine(selectCartLines(getState()), line)));
   };
 }
 
-export function setLineQty(productId: string, qty: number): AppThunk<Result> {
+export function changeCartLineQty(lineId: string, qty: number): AppThunk<Result> {
   return (dispatch, getState) => {
-    const line = selectCartLine(getState(), productId);
+    const line = selectCartLine(getState(), lineId);
     if (!line) {
       return LINE_NOT_FOUND;
     }
-    if (qty > line.qty && selectProductById(getState(), productId)?.active === false) {
+    if (qty > line.qty && selectProductById(getState(), line.productId)?.active === false) {
       return createFailure('not_for_sale', `${line.nameSnapshot} is not for sale.`);
     }
-    return dispatch(saveLine({ ...line, qty }));
+    return dispatch(saveLines(setLineQty(selectCartLines(getState()), lineId, qty)));
   };
 }
 
-export function removeLine(productId: string): AppThunk<Result<RemovedLine>> {
+export function removeCartLine(lineId: string): AppThunk<Result<RemovedLine>> {
   return (dispatch, getState) => {
     const { id, lines } = selectCart(getState());
-    const line = selectCartLine(getState(), productId);
+    const line = selectCartLine(getState(), lineId);
     if (!line) {
       return LINE_NOT_FOUND;
     }
-    const result = dispatch(editCart({ lines: lines.filter(other => other !== line) }));
+    const result = dispatch(editCart({ lines: removeLine(lines, lineId) }));
     return result.ok ? createSuccess({ cartId: id, line, index: lines.indexOf(line) }) : result;
   };
 }
 
-/** Undoes `removeLine`. Units of the same product that were added since are kept. */
-export function restoreLine({ cartId, line, index }: RemovedLine): AppThunk<Result> {
+/** Undoes `removeCartLine`. Units of the same product that were added since are kept. */
+export function restoreCartLine({ cartId, line, index }: RemovedLine): AppThunk<Result> {
   return (dispatch, getState) => {
     if (selectCart(getState()).id !== cartId) {
       return createFailure('cart_changed', 'That item was removed from another cart.');
     }
-    const addedQty = selectCartLine(getState(), line.productId)?.qty ?? 0;
-    return dispatch(saveLine({ ...line, qty: line.qty + addedQty }, index));
+    return dispatch(saveLines(addLine(selectCartLines(getState()), line, index)));
   };
 }
 
@@ -145,29 +141,16 @@ export function clearCart(): AppThunk<Result> {
   };
 }
 
-/** Update: moves every line with a price change to the catalog's price and tax rate. */
-export function acceptPriceChanges(): AppThunk<Result> {
+/** Applies `answer`, which is `acceptPrice` or `declinePrice`, to each line with a price change. */
+export function answerPriceChanges(answer: typeof acceptPrice): AppThunk<Result> {
   return (dispatch, getState) => {
     const productByLine = new Map(
       selectPriceChanges(getState()).map(({ line, product }) => [line, product]),
     );
     const lines = selectCartLines(getState()).map(line => {
       const product = productByLine.get(line);
-      return product ? { ...line, unitPrice: product.price, taxRate: product.taxRate } : line;
+      return product ? answer(line, product) : line;
     });
     return dispatch(editCart({ lines }));
-  };
-}
-
-/** Keep: leaves the lines as they are until their products change again. */
-export function declinePriceChanges(): AppThunk<Result> {
-  return (dispatch, getState) => {
-    const newlyDeclined = selectPriceChanges(getState()).map(({ product }) => ({
-      productId: product.id,
-      price: product.price,
-      taxRate: product.taxRate,
-    }));
-    const declinedPrices = [...selectCart(getState()).declinedPrices, ...newlyDeclined];
-    return dispatch(editCart({ declinedPrices }));
   };
 }

@@ -1,11 +1,9 @@
-import { getResult } from '../../api/apiError';
 import { UNTRACKED } from '../../api/baseApi';
 import { cashMovementsApi } from '../../api/cashMovementsApi';
 import {
-  cashMovementRequestSchema,
   requiresManager,
   type CashMovement,
-  type CashMovementRequest,
+  type CashMovementInput,
 } from '../../domain/register/cashMovement';
 import { createId } from '../../utils/createId';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
@@ -13,16 +11,18 @@ import { selectCashier } from '../slices/authSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import type { PrintOutcome } from '../slices/printerSlice';
 import {
-  pendingMovementCleared,
   movementSubmitted,
+  pendingMovementCleared,
   registerClosed,
   selectPendingMovement,
   selectRegisterSession,
+  type PendingMovement,
 } from '../slices/registerSlice';
 import type { AppThunk } from '../types';
-import { requestApproval } from './authThunks';
-import { OFFLINE, REGISTER_NOT_OPEN, STORAGE_FAILED } from './failures';
+import { requestApproval } from './approvalThunks';
+import { OFFLINE, REGISTER_NOT_OPEN } from './failures';
 import { pulseDrawer } from './printThunks';
+import { sendWrite, storeThenSend, type Write, type WriteResult } from './storeThenSend';
 
 const MOVEMENT_PENDING = createFailure(
   'unconfirmed_movement',
@@ -33,51 +33,57 @@ const NO_PENDING_MOVEMENT = createFailure(
   'That movement is already recorded.',
 );
 
-export type CashMovementInput = Pick<CashMovementRequest, 'type' | 'amount' | 'reason'>;
-
 export interface RecordedMovement {
   movement: CashMovement;
   /** Resolves when the drawer pulse has been sent, or has failed. */
   drawerOutcome: Promise<Pick<PrintOutcome, 'isDrawerPulseSent'>>;
 }
 
-/** Sends the pending movement under its stored id. It stays pending while its outcome is unknown. */
-export function sendPendingMovement(): AppThunk<Promise<Result<RecordedMovement>>> {
+function sendMovement(
+  pending: PendingMovement,
+  isResend: boolean,
+): AppThunk<Promise<Result<never> | WriteResult<RecordedMovement>>> {
   return async (dispatch, getState, { persistence }) => {
-    const pending = selectPendingMovement(getState());
-    if (pending === null) {
-      return NO_PENDING_MOVEMENT;
-    }
-    const result = await getResult(
-      dispatch(cashMovementsApi.endpoints.saveCashMovement.initiate(pending, UNTRACKED)),
+    const write: Write<CashMovement> = {
+      request: cashMovementsApi.endpoints.saveCashMovement.initiate(pending, UNTRACKED),
+      isResend,
+      rejectionCodes: ['approval_required', 'register_closed', 'unknown_cashier', 'invalid_amount'],
+      rollBack: () => dispatch(pendingMovementCleared(pending)),
+    };
+    const result = await dispatch(
+      isResend
+        ? sendWrite(write)
+        : storeThenSend({ ...write, pendingAction: movementSubmitted(pending) }),
     );
-    if (!result.ok && result.error.outcome !== 'rejected') {
-      return result;
-    }
-    if (selectPendingMovement(getState())?.id !== pending.id) {
-      return NO_PENDING_MOVEMENT;
-    }
-    dispatch(pendingMovementCleared());
     if (!result.ok) {
       if (result.error.code === 'register_closed') {
         dispatch(registerClosed({ registerSessionId: pending.request.registerSessionId }));
       }
       return result;
     }
-    // Stored as settled first, so that a crash cannot open the drawer twice.
+    if (selectPendingMovement(getState())?.id !== pending.id) {
+      return NO_PENDING_MOVEMENT;
+    }
+    dispatch(pendingMovementCleared(pending));
+    // Stored first, so that a crash cannot open the drawer twice.
     const drawerOutcome = (await persistence.save())
       ? dispatch(pulseDrawer())
       : Promise.resolve({ isDrawerPulseSent: false });
-    return createSuccess({ movement: result.value, drawerOutcome });
+    return { ...result, value: { movement: result.value, drawerOutcome } };
   };
 }
 
-/** Records a movement and opens the drawer. `pin` is a manager's, unless one is signed in. */
-export function recordCashMovement(
-  input: CashMovementInput,
-  pin?: string,
-): AppThunk<Promise<Result<RecordedMovement>>> {
-  return async (dispatch, getState, { persistence }) => {
+/** Resends the pending movement under its stored id. It stays pending while its outcome is unknown. */
+export function sendPendingMovement(): AppThunk<Promise<Result<RecordedMovement>>> {
+  return async (dispatch, getState) => {
+    const pending = selectPendingMovement(getState());
+    return pending === null ? NO_PENDING_MOVEMENT : dispatch(sendMovement(pending, true));
+  };
+}
+
+/** Records a movement and opens the drawer, after a manager's approval if its type needs one. */
+export function recordCashMovement(input: CashMovementInput): ReturnType<typeof sendMovement> {
+  return async (dispatch, getState) => {
     const cashierId = selectCashier(getState())?.id;
     const registerSessionId = selectRegisterSession(getState())?.id;
     if (cashierId === undefined || registerSessionId === undefined) {
@@ -86,34 +92,16 @@ export function recordCashMovement(
     if (selectIsOffline(getState())) {
       return OFFLINE;
     }
-    const request = cashMovementRequestSchema.safeParse({ ...input, cashierId, registerSessionId });
-    if (!request.success) {
-      return createFailure('invalid_movement', 'Enter an amount and a short reason.');
-    }
-
     const id = createId();
     const approval = requiresManager(input.type)
-      ? await dispatch(requestApproval({ approvalType: 'cash_movement', movementId: id, pin }))
-      : createSuccess(null);
+      ? await dispatch(requestApproval({ type: 'cash_movement', movementId: id, movement: input }))
+      : createSuccess(undefined);
     if (!approval.ok) {
       return approval;
     }
-    if (selectPendingMovement(getState()) !== null) {
-      return MOVEMENT_PENDING;
-    }
-    dispatch(
-      movementSubmitted({
-        id,
-        request: { ...request.data, approvalId: approval.value?.approvalId },
-      }),
-    );
-    // Stored before it is sent, so that a retry after a crash reuses the id.
-    if (!(await persistence.save())) {
-      dispatch(pendingMovementCleared());
-      // The failed write may be another slice's, in which case the movement is still in storage.
-      await persistence.save();
-      return STORAGE_FAILED;
-    }
-    return dispatch(sendPendingMovement());
+    const request = { ...input, cashierId, registerSessionId, approvalId: approval.value };
+    return selectPendingMovement(getState()) === null
+      ? dispatch(sendMovement({ id, request }, false))
+      : MOVEMENT_PENDING;
   };
 }

@@ -97,8 +97,7 @@ export function findProductsByBarcode(code: string): AppThunk<Product[]> {
       .flatMap(id => selectProductById(getState(), id) ?? []);
 }
 
-/** Returns ranked product ids. It dispatches nothing, so it is safe to call while rendering. */
+/** Returns ranked product ids.  */
 export function searchProducts(options: SearchOptions): AppThunk<string[]> {
-  return (_dispatch, _getState, { productCache }) =>
-    productCache.getSession().searchIndexer.search(options);
+  return (_dispatch, _getState, { productCache }) => productCache.getSearcher().search(options);
 }

@@ -50,7 +50,7 @@ export function monitorHealth(server: ServerAddress, signal: AbortSignal): AppTh
 }
 
 export function followEvents(server: ServerAddress, signal: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { config, tokenStorage }) => {
+  return async (dispatch, getState, { config, logError, tokenStorage }) => {
     let attemptCount = 0;
     while (!signal.aborted && !selectIsRevoked(getState())) {
       const openedAtMs = Date.now();
@@ -59,6 +59,7 @@ export function followEvents(server: ServerAddress, signal: AbortSignal): AppThu
         headers: buildHeaders({ deviceToken: tokenStorage.getTokens().deviceToken }),
         idleTimeoutMs: config.eventStreamIdleTimeoutMs,
         signal,
+        logError,
         // The stream has no replay.
         onOpen: () => dispatch(refreshStoreData()),
         onEvent: event => dispatch(applyServerEvent(event)),

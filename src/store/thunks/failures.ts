@@ -1,15 +1,17 @@
 import { formatMoney, MAX_AMOUNT } from '../../domain/money/money';
-import { createFailure } from '../../utils/result';
+import { createFailure, type Failure, type Result } from '../../utils/result';
 
 export const OFFLINE = createFailure(
   'offline',
   'This needs the store server. Try again once the register is online.',
 );
 
-export const STORAGE_FAILED = createFailure(
-  'storage_failed',
-  'This device could not save. Free up some storage space, then try again.',
-);
+export const NOT_STORED: Failure = {
+  code: 'storage_failed',
+  message: 'This device could not save. Free up some storage space, then try again.',
+};
+
+export const STORAGE_FAILED: Result<never> = { ok: false, error: NOT_STORED };
 
 export const CART_LOCKED = createFailure('cart_locked', 'Finish the current payment first.');
 

@@ -1,13 +1,13 @@
-import { getResult, isRejection, type ApiError } from '../../api/apiError';
+import { isRejection } from '../../api/apiError';
 import { UNTRACKED } from '../../api/baseApi';
-import { heldCartsApi, type CartRevision } from '../../api/heldCartsApi';
-import type { HeldCart } from '../../domain/cart/cart';
+import { heldCartsApi } from '../../api/heldCartsApi';
+import type { CartRevision, HeldCart } from '../../domain/cart/cart';
 import { hasPayment, toHeldCart } from '../../domain/cart/localCart';
 import { SUCCESS, type Failure, type Result } from '../../utils/result';
 import { selectCashier } from '../slices/authSlice';
 import {
-  pendingDeletionCleared,
   holdRemoved,
+  pendingDeletionCleared,
   selectLocalHold,
   selectLocalHolds,
   selectPendingDeletions,
@@ -15,7 +15,8 @@ import {
 } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import type { AppThunk } from '../types';
-import { OFFLINE, STORAGE_FAILED } from './failures';
+import { OFFLINE } from './failures';
+import { storeThenSend, type WriteResult } from './storeThenSend';
 
 /**
  * Replaces the row of `cartId` in the cached server list, or with null removes it. Otherwise Held
@@ -24,15 +25,15 @@ import { OFFLINE, STORAGE_FAILED } from './failures';
 function updateCachedRow(cartId: string, heldCart: HeldCart | null): AppThunk {
   return dispatch => {
     dispatch(
-      heldCartsApi.util.updateQueryData('listHeldCarts', undefined, list => {
-        list.carts = list.carts.filter(({ id }) => id !== cartId).concat(heldCart ?? []);
-      }),
+      heldCartsApi.util.updateQueryData('listHeldCarts', undefined, carts =>
+        carts.filter(({ id }) => id !== cartId).concat(heldCart ?? []),
+      ),
     );
   };
 }
 
 function uploadHold(cartId: string): AppThunk<Promise<Result>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState) => {
     const hold = selectLocalHold(getState(), cartId);
     if (!hold || hasPayment(hold.cart)) {
       return SUCCESS;
@@ -41,39 +42,35 @@ function uploadHold(cartId: string): AppThunk<Promise<Result>> {
       return OFFLINE;
     }
     const cartRevision = { id: cartId, revision: hold.cart.revision };
-    const restoreUploadStarted = uploadStartedChanged({
-      ...cartRevision,
-      isStarted: hold.uploadStarted,
-    });
-
-    // Stored first: after a crash, the hold must not be recalled locally while the server has it.
-    dispatch(uploadStartedChanged({ ...cartRevision, isStarted: true }));
-    if (!(await persistence.save())) {
-      dispatch(restoreUploadStarted);
-      return STORAGE_FAILED;
-    }
     const heldCart = toHeldCart(hold);
-    const result = await getResult(
-      dispatch(heldCartsApi.endpoints.saveHeldCart.initiate(heldCart, UNTRACKED)),
+    const result = await dispatch(
+      storeThenSend({
+        // After a crash, the hold must not be recalled locally while the server has it.
+        pendingAction: uploadStartedChanged({ ...cartRevision, isStarted: true }),
+        request: heldCartsApi.endpoints.saveHeldCart.initiate(heldCart, UNTRACKED),
+        isResend: hold.uploadStarted,
+        shouldRetry: false,
+        rollBack: () =>
+          dispatch(uploadStartedChanged({ ...cartRevision, isStarted: hold.uploadStarted })),
+      }),
     );
-    if (result.ok) {
-      dispatch(updateCachedRow(cartId, heldCart));
-      dispatch(holdRemoved(cartRevision));
-      return SUCCESS;
+    if (!result.ok) {
+      return result;
     }
-    if (result.error.outcome !== 'unknown') {
-      // This request stored nothing, so a first upload leaves the hold recallable here.
-      dispatch(restoreUploadStarted);
-    }
-    return result;
+    dispatch(updateCachedRow(cartId, heldCart));
+    dispatch(holdRemoved(cartRevision));
+    return SUCCESS;
   };
 }
 
-export function deleteServerCart(cart: CartRevision): AppThunk<Promise<Result<unknown, ApiError>>> {
+export function deleteServerCart(
+  cart: CartRevision,
+  isResend = false,
+): AppThunk<Promise<WriteResult<unknown>>> {
   return async dispatch => {
-    const result = await getResult(
-      dispatch(heldCartsApi.endpoints.deleteHeldCart.initiate(cart, UNTRACKED)),
-    );
+    const request = heldCartsApi.endpoints.deleteHeldCart.initiate(cart, UNTRACKED);
+    const rejectionCodes = ['revision_conflict', 'cart_already_sold'] as const;
+    const result = await dispatch(storeThenSend({ request, isResend, rejectionCodes }));
     if (result.ok) {
       dispatch(updateCachedRow(cart.id, null));
     }
@@ -82,16 +79,12 @@ export function deleteServerCart(cart: CartRevision): AppThunk<Promise<Result<un
 }
 
 function sendDeletion(cart: CartRevision): AppThunk<Promise<Result>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState) => {
     if (selectIsOffline(getState()) || selectCashier(getState()) === null) {
       return OFFLINE;
     }
-    // Stored first: after a crash, the cart must not return while the server has deleted it.
-    if (!(await persistence.save())) {
-      return STORAGE_FAILED;
-    }
-    const result = await dispatch(deleteServerCart(cart));
-    if (!result.ok && result.error.outcome !== 'rejected') {
+    const result = await dispatch(deleteServerCart(cart, true));
+    if (result.status === 'not_stored' || result.status === 'unknown') {
       return result;
     }
     dispatch(pendingDeletionCleared(cart));

@@ -1,6 +1,6 @@
-import { getResult } from '../../api/apiError';
 import { UNTRACKED } from '../../api/baseApi';
-import { heldCartsApi, type CartRevision } from '../../api/heldCartsApi';
+import { heldCartsApi } from '../../api/heldCartsApi';
+import type { CartRevision } from '../../domain/cart/cart';
 import {
   createClaimedCart,
   hasContent,
@@ -24,8 +24,9 @@ import { selectIsOffline } from '../slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../slices/registerSlice';
 import { selectSubmission } from '../slices/submissionSlice';
 import type { AppThunk } from '../types';
-import { CART_LOCKED, OFFLINE, STORAGE_FAILED, TOTAL_TOO_LARGE } from './failures';
+import { CART_LOCKED, OFFLINE, TOTAL_TOO_LARGE } from './failures';
 import { deleteServerCart, syncHold } from './holdSyncThunks';
+import { storeThenSend } from './storeThenSend';
 
 const HOLD_NOT_STORED = createFailure(
   'storage_failed',
@@ -100,13 +101,11 @@ function switchToCart(cart: LocalCart): AppThunk<Result> {
 
 /** Ensures that the server has `cartId`, by uploading it if it is still a local hold. */
 function requireServerCopy(cartId: string): AppThunk<Promise<Result>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState) => {
     if (selectIsOffline(getState())) {
       return OFFLINE;
     }
-    const upload = selectLocalHold(getState(), cartId) ? await dispatch(syncHold(cartId)) : SUCCESS;
-    // The local copy must be gone from storage too, or a crash would list its old revision again.
-    return !upload.ok || (await persistence.save()) ? upload : STORAGE_FAILED;
+    return selectLocalHold(getState(), cartId) ? dispatch(syncHold(cartId)) : SUCCESS;
   };
 }
 
@@ -125,9 +124,9 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
     if (!serverCopy.ok) {
       return serverCopy;
     }
-    const claim = await getResult(
-      dispatch(heldCartsApi.endpoints.claimHeldCart.initiate({ id, revision }, UNTRACKED)),
-    );
+    const request = heldCartsApi.endpoints.claimHeldCart.initiate({ id, revision }, UNTRACKED);
+    // The local copy must be gone from storage, or a crash would list its old revision again.
+    const claim = await dispatch(storeThenSend({ request }));
     if (!claim.ok) {
       return claim;
     }

@@ -1,12 +1,13 @@
 import type { CompletedCart } from '../../domain/cart/localCart';
-import type { PrinterConfig } from '../../domain/setup/printerConfig';
+import { sumReceived } from '../../domain/payment/tender';
+import { buildErrorLogReceipt } from '../../domain/receipt/errorLogReceipt';
 import { buildReceipt, type Receipt } from '../../domain/receipt/receipt';
 import { buildTestReceipt } from '../../domain/receipt/receiptTestPage';
-import type { Sale } from '../../domain/sale/sale';
-import type { ShiftReport } from '../../domain/register/shiftReport';
 import { buildShiftReportReceipt } from '../../domain/receipt/shiftReportReceipt';
+import type { ShiftReport } from '../../domain/register/shiftReport';
+import type { Sale } from '../../domain/sale/sale';
+import type { PrinterConfig } from '../../domain/setup/printerConfig';
 import type { StoreProfile } from '../../domain/setup/storeProfile';
-import { sumReceived } from '../../domain/payment/tender';
 import { sendPrintJob } from '../../printing/printJob';
 import { SUCCESS, type Result } from '../../utils/result';
 import { selectPrinterConfig } from '../selectors/printerSelectors';
@@ -19,11 +20,13 @@ import {
   selectIsSaleUnprinted,
 } from '../slices/cartsSlice';
 import { unprintedReportChanged } from '../slices/closingSlice';
+import { selectErrorLog } from '../slices/errorLogSlice';
 import { printerSettingsSaved } from '../slices/printerSettingsSlice';
 import {
   printerStatusChanged,
   receiptJobFinished,
   receiptJobStarted,
+  selectLastPrinterStatus,
   selectReceiptJob,
   type PrintOutcome,
 } from '../slices/printerSlice';
@@ -36,34 +39,49 @@ interface PrintJobOptions {
   /** Called when the job is dequeued, so that it reads the results of earlier jobs. */
   getReceipt?(storeProfile: StoreProfile): Receipt;
   shouldPulseDrawer?: boolean;
+  /** Replaces the configured printer. */
+  printerConfig?: PrinterConfig;
   onPrinted?(): void;
 }
 
-/** Runs `job` on the configured printer, after every earlier job, and tracks the printer's state. */
+/** Runs `job` after every earlier job, and tracks the state of the configured printer. */
 function runPrintJob(job: PrintJobOptions): AppThunk<Promise<PrintOutcome>> {
-  return (dispatch, getState, { adapters, config, enqueuePrintJob, stopSignal }) =>
+  return (dispatch, getState, { adapters, config, enqueuePrintJob, logError, stopSignal }) =>
     enqueuePrintJob(async () => {
-      const printerConfig = selectPrinterConfig(getState());
+      const configured = selectPrinterConfig(getState());
+      const { printerConfig = configured, shouldPulseDrawer = false } = job;
       if (printerConfig === null || stopSignal.aborted) {
         return { printerStatus: 'not_set_up', ...NOTHING_SENT };
       }
-      const receipt = job.getReceipt?.(selectReceiptProfile(getState()));
-      if (receipt) {
-        dispatch(printerStatusChanged('printing'));
+      const isConfigured =
+        configured?.ip === printerConfig.ip && configured.port === printerConfig.port;
+      const previousStatus = selectLastPrinterStatus(getState());
+      try {
+        const receipt = job.getReceipt?.(selectReceiptProfile(getState()));
+        if (receipt && isConfigured) {
+          dispatch(printerStatusChanged('printing'));
+        }
+        const { tcp } = adapters;
+        const result = await sendPrintJob({
+          tcp,
+          printerConfig,
+          config,
+          receipt,
+          shouldPulseDrawer,
+          logError,
+        });
+        if (result.isPrinted) {
+          job.onPrinted?.();
+        }
+        if (isConfigured) {
+          dispatch(printerStatusChanged(result.printerStatus));
+        }
+        return result;
+      } catch (error) {
+        logError('Receipt encoding', error);
+        dispatch(printerStatusChanged(previousStatus));
+        return { printerStatus: 'encoding_failed', ...NOTHING_SENT };
       }
-      const shouldPulseDrawer = job.shouldPulseDrawer ?? false;
-      const result = await sendPrintJob({
-        tcp: adapters.tcp,
-        printerConfig,
-        config,
-        receipt,
-        shouldPulseDrawer,
-      });
-      if (result.isPrinted) {
-        job.onPrinted?.();
-      }
-      dispatch(printerStatusChanged(result.printerStatus));
-      return result;
     });
 }
 
@@ -145,20 +163,15 @@ export function probePrinter(): AppThunk<Promise<PrintOutcome>> {
 
 /** Prints a test page with `printerConfig`, which need not be saved. Its address is validated. */
 export function printTestPage(printerConfig: PrinterConfig): AppThunk<Promise<PrintOutcome>> {
-  return async (dispatch, getState, { adapters, config, enqueuePrintJob }) => {
-    const receipt = buildTestReceipt({
-      storeProfile: selectReceiptProfile(getState()),
-      printerConfig,
-    });
-    const result = await enqueuePrintJob(() =>
-      sendPrintJob({ tcp: adapters.tcp, printerConfig, config, receipt, shouldPulseDrawer: false }),
-    );
-    const current = selectPrinterConfig(getState());
-    if (current?.ip === printerConfig.ip && current.port === printerConfig.port) {
-      dispatch(printerStatusChanged(result.printerStatus));
-    }
-    return result;
-  };
+  return runPrintJob({
+    printerConfig,
+    getReceipt: storeProfile => buildTestReceipt({ storeProfile, printerConfig }),
+  });
+}
+
+export function printErrorLog(): AppThunk<Promise<PrintOutcome>> {
+  return (dispatch, getState) =>
+    dispatch(runPrintJob({ getReceipt: () => buildErrorLogReceipt(selectErrorLog(getState())) }));
 }
 
 export function savePrinterSettings(printerConfig: PrinterConfig): AppThunk<Promise<Result>> {

@@ -13,8 +13,8 @@ import { selectHasFeature } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import {
   closingSessionChanged,
+  pendingSessionChanged,
   registerClosed,
-  registerOpenStarted,
   registerSessionReceived,
   selectIsCloseUnconfirmed,
   selectPendingSessionId,
@@ -23,9 +23,10 @@ import {
 import type { AppThunk } from '../types';
 import { signOut } from './authThunks';
 import { clearCart } from './cartThunks';
-import { OFFLINE, REGISTER_NOT_OPEN, STORAGE_FAILED } from './failures';
+import { OFFLINE, REGISTER_NOT_OPEN } from './failures';
 import { syncHolds } from './holdSyncThunks';
 import { holdCart } from './holdThunks';
+import { storeThenSend } from './storeThenSend';
 
 const { openRegisterSession, closeRegisterSession, getShiftReport } = registerSessionsApi.endpoints;
 
@@ -37,18 +38,19 @@ export interface ClosedRegister {
 
 /** Opens the register. If an earlier request had opened it, the result has that request's float. */
 export function openRegister(openingFloat: Cents): AppThunk<Promise<Result<RegisterSession>>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState) => {
     if (selectIsOffline(getState())) {
       return OFFLINE;
     }
     const pendingId = selectPendingSessionId(getState());
     const id = pendingId ?? createId();
-    dispatch(registerOpenStarted(id));
-    if (!(await persistence.save())) {
-      return STORAGE_FAILED;
-    }
-    const result = await getResult(
-      dispatch(openRegisterSession.initiate({ id, openingFloat }, UNTRACKED)),
+    const result = await dispatch(
+      storeThenSend({
+        pendingAction: pendingSessionChanged(id),
+        request: openRegisterSession.initiate({ id, openingFloat }, UNTRACKED),
+        isResend: pendingId !== null,
+        rollBack: () => dispatch(pendingSessionChanged(pendingId)),
+      }),
     );
     if (!result.ok) {
       return result;
@@ -70,18 +72,18 @@ function uploadAllCarts(): AppThunk<Promise<Result<unknown>>> {
   };
 }
 
+/** A close that arrives late releases claims, so it stays pending until its outcome is known. */
 function sendClose(id: string, countedCash: Cents): AppThunk<Promise<Result<RegisterSession>>> {
-  return async (dispatch, getState, { persistence }) => {
-    const previousId = selectIsCloseUnconfirmed(getState()) ? id : null;
-    // Stored first: a close that arrives late releases claims, so none may be made until it is known.
-    dispatch(closingSessionChanged(id));
-    const result = (await persistence.save())
-      ? await getResult(dispatch(closeRegisterSession.initiate({ id, countedCash }, UNTRACKED)))
-      : STORAGE_FAILED;
-    if (!result.ok && (result === STORAGE_FAILED || isRejection(result.error))) {
-      dispatch(closingSessionChanged(previousId));
-    }
-    return result;
+  return (dispatch, getState) => {
+    const isResend = selectIsCloseUnconfirmed(getState());
+    return dispatch(
+      storeThenSend({
+        pendingAction: closingSessionChanged(id),
+        request: closeRegisterSession.initiate({ id, countedCash }, UNTRACKED),
+        isResend,
+        rollBack: () => dispatch(closingSessionChanged(isResend ? id : null)),
+      }),
+    );
   };
 }
 

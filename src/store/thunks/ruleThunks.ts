@@ -6,7 +6,7 @@ import { cartEdited, selectCart } from '../slices/cartsSlice';
 import { selectPricingRules } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import type { AppThunk } from '../types';
-import { requestApproval } from './authThunks';
+import { requestApproval } from './approvalThunks';
 import { editCart } from './cartThunks';
 import { OFFLINE } from './failures';
 
@@ -17,8 +17,8 @@ function omitRule(cart: Cart, ruleId: string): Pick<Cart, 'appliedRuleIds' | 'ap
   };
 }
 
-/** Turns `rule` on. A manager-only rule needs `pin`, unless a manager is signed in. */
-export function applyRule(rule: PricingRule, pin?: string): AppThunk<Promise<Result>> {
+/** Turns `rule` on. A manager-only rule waits for a manager's approval. */
+export function applyRule(rule: PricingRule): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
     const cartId = selectCart(getState()).id;
     const newApprovals: Cart['approvals'] = [];
@@ -26,13 +26,11 @@ export function applyRule(rule: PricingRule, pin?: string): AppThunk<Promise<Res
       if (selectIsOffline(getState())) {
         return OFFLINE;
       }
-      const approval = await dispatch(
-        requestApproval({ approvalType: 'rule', ruleId: rule.id, cartId, pin }),
-      );
+      const approval = await dispatch(requestApproval({ type: 'rule', rule, cartId }));
       if (!approval.ok) {
         return approval;
       }
-      newApprovals.push({ ruleId: rule.id, approvalId: approval.value.approvalId });
+      newApprovals.push({ ruleId: rule.id, approvalId: approval.value });
     }
 
     const cart = selectCart(getState());

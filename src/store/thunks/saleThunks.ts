@@ -1,10 +1,10 @@
-import { getResult, type ApiError } from '../../api/apiError';
+import type { ApiError } from '../../api/apiError';
 import { UNTRACKED } from '../../api/baseApi';
 import { salesApi } from '../../api/salesApi';
-import { getCartFields, type LocalCart, type SubmittingCart } from '../../domain/cart/localCart';
+import type { LocalCart, SubmittingCart } from '../../domain/cart/localCart';
 import type { Cents } from '../../domain/money/money';
-import type { Sale } from '../../domain/sale/sale';
 import type { Tender } from '../../domain/payment/tender';
+import type { Sale } from '../../domain/sale/sale';
 import { createSuccess, SUCCESS, type Failure, type Result } from '../../utils/result';
 import { cartReplaced, cartStatusChanged, createNewCart, selectCart } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
@@ -14,6 +14,7 @@ import type { AppThunk } from '../types';
 import { buildSaleRequest } from './buildSaleRequest';
 import { CART_LOCKED, OFFLINE } from './failures';
 import { printSaleReceipt } from './printThunks';
+import { sendWrite, storeThenSend, type Write, type WriteResult } from './storeThenSend';
 
 /*
  * active ──submitSale──▶ submitting ──sale──────────────▶ completed ─────▶ new cart
@@ -22,81 +23,78 @@ import { printSaleReceipt } from './printThunks';
  */
 
 const CANCELLED: Failure = { code: 'attempt_cancelled', message: 'The sale was cancelled.' };
-const NOT_STORED: Failure = {
-  code: 'storage_failed',
-  message:
-    'This device could not save the payment, so it was not sent. Free up some storage space.',
-};
+const NOT_STORED_MESSAGE =
+  'This device could not save the payment, so it was not sent. Free up some storage space.';
 
-/** Ends the submission of `cart`, unless Unpair has removed that cart in the meantime. */
-function endSubmission(cart: SubmittingCart, nextCart: LocalCart): AppThunk {
+/** Gives the submitting cart the status of `cart`, unless Unpair has removed that cart in the meantime. */
+function endSubmission(cart: LocalCart): AppThunk {
   return (dispatch, getState) => {
     if (selectCart(getState()).id === cart.id) {
-      dispatch(cartStatusChanged(nextCart));
+      dispatch(cartStatusChanged(cart));
     }
     dispatch(submissionChanged({ activity: 'idle', failure: null }));
   };
 }
 
-function completeSale(cart: SubmittingCart, sale: Sale): AppThunk<Result> {
+function completeSale({ request, ...cart }: SubmittingCart, sale: Sale): AppThunk {
   return dispatch => {
-    const fields = getCartFields(cart);
-    dispatch(
-      endSubmission(cart, { ...fields, status: 'completed', sale, isDrawerPulseSent: false }),
-    );
+    dispatch(endSubmission({ ...cart, status: 'completed', sale, isDrawerPulseSent: false }));
     // Not awaited: Receipt Done shows the change while the receipt prints.
     dispatch(printSaleReceipt());
-    return SUCCESS;
   };
 }
 
-function reopenCart(cart: SubmittingCart, { code, message }: Failure): AppThunk<Result> {
+function rejectSale(
+  { request, ...cart }: SubmittingCart,
+  error: Failure & Partial<ApiError>,
+): AppThunk {
   return dispatch => {
-    const rejection = { code, message };
-    dispatch(endSubmission(cart, { ...getCartFields(cart), status: 'active', rejection }));
+    const { code, saleNumber = null } = error;
+    const message = code === 'storage_failed' ? NOT_STORED_MESSAGE : error.message;
+    dispatch(
+      endSubmission(
+        code === 'cart_already_sold'
+          ? { ...cart, status: 'already_sold', saleNumber }
+          : { ...cart, status: 'active', rejection: { code, message } },
+      ),
+    );
     if (code === 'register_closed') {
-      dispatch(registerClosed({ registerSessionId: cart.request.registerSessionId }));
+      dispatch(registerClosed({ registerSessionId: request.registerSessionId }));
     }
-    return { ok: false, error: rejection };
   };
 }
 
-/** Only a rejection that echoes the attemptId is an outcome. Anything else leaves it unknown. */
-function handleSaleError(cart: SubmittingCart, error: ApiError): AppThunk<Result> {
-  return dispatch => {
-    if (error.outcome !== 'rejected' || error.attemptId !== cart.request.attemptId) {
-      dispatch(submissionChanged({ activity: 'idle', failure: error }));
-    } else if (error.code === 'cart_already_sold') {
-      const saleNumber = error.saleNumber ?? null;
-      dispatch(endSubmission(cart, { ...getCartFields(cart), status: 'already_sold', saleNumber }));
-    } else {
-      dispatch(reopenCart(cart, error));
-    }
-    return { ok: false, error };
-  };
-}
-
-function sendSale(cart: SubmittingCart): AppThunk<Promise<Result>> {
+function sendSale(cart: SubmittingCart, isResend: boolean): AppThunk<Promise<WriteResult<Sale>>> {
   return async dispatch => {
-    const sale = { cartId: cart.id, request: cart.request };
-    const result = await getResult(
-      dispatch(salesApi.endpoints.createSale.initiate(sale, UNTRACKED)),
+    const { id: cartId, request } = cart;
+    const write: Write<Sale> = {
+      request: salesApi.endpoints.createSale.initiate({ cartId, request }, UNTRACKED),
+      attemptId: request.attemptId,
+      rollBack: error => dispatch(rejectSale(cart, error)),
+    };
+    const result = await dispatch(
+      isResend
+        ? sendWrite(write)
+        : storeThenSend({ ...write, pendingAction: cartStatusChanged(cart) }),
     );
-    return dispatch(
-      result.ok ? completeSale(cart, result.value) : handleSaleError(cart, result.error),
-    );
+    if (result.status === 'accepted') {
+      dispatch(completeSale(cart, result.value));
+    } else if (result.status === 'unknown') {
+      dispatch(submissionChanged({ activity: 'idle', failure: result.error }));
+    }
+    return result;
   };
 }
 
 /**
  * Confirm payment. `confirmedTotal` is the total on screen, and `finalTender` pays what the
- * recorded tenders leave. Once the cart is `submitting`, its status holds the outcome.
+ * recorded tenders leave. A `WriteResult` is also shown by the cart's status.
  */
 export function submitSale(
   confirmedTotal: Cents,
   finalTender: Tender | null,
-): AppThunk<Promise<Result>> {
-  return async (dispatch, getState, { persistence }) => {
+): AppThunk<Promise<Result<never> | WriteResult<Sale>>> {
+  return async (dispatch, getState) => {
     const activeCart = selectCart(getState());
     if (activeCart.status !== 'active') {
       return CART_LOCKED;
@@ -108,20 +106,15 @@ export function submitSale(
     if (!request.ok) {
       return request;
     }
+    const { rejection, ...fields } = activeCart;
     const cart: SubmittingCart = {
-      ...getCartFields(activeCart),
+      ...fields,
       status: 'submitting',
       tenders: request.value.tenders,
       request: request.value,
     };
     dispatch(submissionChanged({ activity: 'sending' }));
-    dispatch(cartStatusChanged(cart));
-
-    // Stored before it is sent: after a crash, the device must know that this attempt exists.
-    if (!(await persistence.save())) {
-      return dispatch(reopenCart(cart, NOT_STORED));
-    }
-    return dispatch(sendSale(cart));
+    return dispatch(sendSale(cart, false));
   };
 }
 
@@ -141,10 +134,10 @@ function beginResolution(activity: 'resending' | 'cancelling'): AppThunk<Result<
 }
 
 /** Try again: sends the stored request with the same key and attemptId. */
-export function resendSale(): AppThunk<Promise<Result>> {
+export function resendSale(): AppThunk<Promise<Result<Sale>>> {
   return async dispatch => {
     const cart = dispatch(beginResolution('resending'));
-    return cart.ok ? dispatch(sendSale(cart.value)) : cart;
+    return cart.ok ? dispatch(sendSale(cart.value, true)) : cart;
   };
 }
 
@@ -156,15 +149,14 @@ export function cancelSale(): AppThunk<Promise<Result>> {
       return cart;
     }
     const { attemptId } = cart.value.request;
-    const result = await getResult(
-      dispatch(salesApi.endpoints.cancelSaleAttempt.initiate(attemptId, UNTRACKED)),
-    );
+    const request = salesApi.endpoints.cancelSaleAttempt.initiate(attemptId, UNTRACKED);
+    const result = await dispatch(sendWrite({ request }));
     if (!result.ok) {
       dispatch(submissionChanged({ activity: 'idle', failure: result.error }));
       return result;
     }
     const { sale } = result.value;
-    dispatch(sale ? completeSale(cart.value, sale) : reopenCart(cart.value, CANCELLED));
+    dispatch(sale ? completeSale(cart.value, sale) : rejectSale(cart.value, CANCELLED));
     return SUCCESS;
   };
 }

@@ -1,4 +1,4 @@
-import { getReceivedAmount, tenderSchema, type Tender } from '../../domain/payment/tender';
+import { getReceivedAmount, isValidTender, type Tender } from '../../domain/payment/tender';
 import { createFailure, type Result } from '../../utils/result';
 import { selectSettlement } from '../selectors/cartSelectors';
 import { selectCart } from '../slices/cartsSlice';
@@ -9,7 +9,7 @@ import { CARD_EXCEEDS_REMAINING } from './failures';
 /** Records one part of a split payment. It stays with the cart until it is removed. */
 export function addTender(tender: Tender): AppThunk<Result> {
   return (dispatch, getState) => {
-    if (!tenderSchema.safeParse(tender).success || getReceivedAmount(tender) === 0) {
+    if (!isValidTender(tender) || getReceivedAmount(tender) === 0) {
       return createFailure('invalid_tender', 'Enter an amount above zero.');
     }
     if (tender.method === 'card' && tender.amount > selectSettlement(getState()).remaining) {

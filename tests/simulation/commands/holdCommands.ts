@@ -1,6 +1,7 @@
 import { isRejection } from '../../../src/api/apiError';
 import { UNCACHED } from '../../../src/api/baseApi';
-import { heldCartsApi, type CartRevision } from '../../../src/api/heldCartsApi';
+import { heldCartsApi } from '../../../src/api/heldCartsApi';
+import type { CartRevision } from '../../../src/domain/cart/cart';
 import { hasContent } from '../../../src/domain/cart/localCart';
 import { selectHeldOrders } from '../../../src/store/selectors/heldOrderSelectors';
 import { selectCart, selectLocalHolds } from '../../../src/store/slices/cartsSlice';

@@ -1,4 +1,3 @@
-import { MANAGER } from '../../../dev/fixtures';
 import { getResult, isRejection } from '../../../src/api/apiError';
 import { UNCACHED } from '../../../src/api/baseApi';
 import { cashMovementsApi } from '../../../src/api/cashMovementsApi';
@@ -11,6 +10,7 @@ import {
   sendPendingMovement,
 } from '../../../src/store/thunks/cashMovementThunks';
 import type { Result } from '../../../src/utils/result';
+import { approveAsManager } from '../../support/registerActions';
 import type { Movement } from '../ledger';
 import type { Command } from '../scenario';
 import type { Context } from './context';
@@ -36,7 +36,7 @@ export async function moveCash(
   register.ledger.movements.push(movement);
   register.lastMovement = movement;
   const input = { type: direction, amount, reason: movement.reason };
-  recordOutcome(movement, await app.dispatchAsync(recordCashMovement(input, MANAGER.pin)));
+  recordOutcome(movement, await app.dispatchAsync(approveAsManager(recordCashMovement(input))));
 }
 
 /** Looks for `movement` in Cash drawer, as a cashier does who saw no result and no Try again. */

@@ -1,4 +1,3 @@
-import { MANAGER } from '../../../dev/fixtures';
 import { getResult } from '../../../src/api/apiError';
 import { UNCACHED } from '../../../src/api/baseApi';
 import { customersApi } from '../../../src/api/customersApi';
@@ -24,6 +23,7 @@ import { applyRule } from '../../../src/store/thunks/ruleThunks';
 import { cancelSale, resendSale, submitSale } from '../../../src/store/thunks/saleThunks';
 import { addTender, removeTender } from '../../../src/store/thunks/tenderThunks';
 import type { RootState } from '../../../src/store/types';
+import { approveAsManager } from '../../support/registerActions';
 import { waitUntil } from '../../support/waitUntil';
 import { listReceivedAmounts, type Payment } from '../ledger';
 import type { Command, Order } from '../scenario';
@@ -34,7 +34,7 @@ export async function enterOrder({ app }: Context, order: Order): Promise<void> 
   const { products, rule, customer, reward } = order;
   products.forEach(product => app.dispatch(addProduct(product.id)));
   if (rule) {
-    await app.dispatchAsync(applyRule(rule, MANAGER.pin));
+    await app.dispatchAsync(approveAsManager(applyRule(rule)));
   }
   if (customer) {
     const query = customersApi.endpoints.getCustomer.initiate(customer.id, UNCACHED);

@@ -1,0 +1,42 @@
+import type { ApprovalSubject } from '../domain/auth/approvalSubject';
+import type { CartLine, HeldCart, Line } from '../domain/cart/cart';
+import type { CartTotals } from '../domain/pricing/pricing';
+import type { Totals } from '../domain/pricing/totals';
+import type { ApprovalRequest } from './schemas/auth';
+import type { WireHeldCart } from './schemas/heldCarts';
+
+/* A mapper to the wire lists its fields, so that a new local field is never sent by accident. */
+
+export function toWireLine({ productId, nameSnapshot, unitPrice, qty, taxRate }: CartLine): Line {
+  return { productId, nameSnapshot, unitPrice, qty, taxRate };
+}
+
+export function toWireTotals(totals: CartTotals): Totals {
+  const { subtotal, discountTotal, feeTotal, taxTotal, total } = totals;
+  return { subtotal, discountTotal, feeTotal, taxTotal, total };
+}
+
+export function toWireHeldCart(cart: HeldCart): WireHeldCart {
+  const { id, revision, label, total, cashierName, createdAt, updatedAt } = cart;
+  const { customerId, customerName, appliedRuleIds, approvals, redeemedRewardId } = cart;
+  const header = { id, revision, label, total, cashierName, createdAt, updatedAt };
+  const pricing = { customerId, customerName, appliedRuleIds, approvals, redeemedRewardId };
+  return { ...header, ...pricing, status: 'held', lines: cart.lines.map(toWireLine) };
+}
+
+export function fromWireHeldCart({ status, lines, ...cart }: WireHeldCart): HeldCart {
+  return { ...cart, lines: lines.map((line, index) => ({ ...line, id: `line-${index + 1}` })) };
+}
+
+export function toApprovalRequest(subject: ApprovalSubject): ApprovalRequest {
+  switch (subject.type) {
+    case 'settings':
+      return { approvalType: subject.type };
+    case 'shift_report':
+      return { approvalType: subject.type, registerSessionId: subject.registerSessionId };
+    case 'rule':
+      return { approvalType: subject.type, ruleId: subject.rule.id, cartId: subject.cartId };
+    case 'cash_movement':
+      return { approvalType: subject.type, movementId: subject.movementId };
+  }
+}

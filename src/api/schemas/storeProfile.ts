@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import type { PrinterConfig } from '../../domain/setup/printerConfig';
+import { FEATURES, type StoreProfile } from '../../domain/setup/storeProfile';
+import { amountSchema, portSchema } from './primitives';
+
+export const printerConfigSchema = z.object({
+  ip: z.string(),
+  port: portSchema,
+  paperWidthMm: z.literal([58, 80]),
+  autoOpenDrawer: z.boolean(),
+}) satisfies z.ZodType<PrinterConfig>;
+
+export const storeProfileSchema = z.object({
+  name: z.string(),
+  currencySymbol: z.string().max(8).nullish().describe('Defaults to "$".'),
+  receiptHeader: z.string().nullish(),
+  receiptFooter: z.string().nullish(),
+  defaultPrinter: printerConfigSchema
+    .nullish()
+    .describe('Used until a manager saves printer settings on the device.'),
+  features: z
+    .array(z.string())
+    .nullish()
+    .describe(`Any of ${FEATURES.join(', ')}. Unknown names are ignored.`),
+  denominations: z
+    .array(amountSchema.min(1))
+    .nullish()
+    .describe('The notes and coins for cash_count, in cents. Defaults to those of the US.'),
+}) satisfies z.ZodType<StoreProfile>;

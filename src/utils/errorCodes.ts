@@ -1,0 +1,83 @@
+/** The codes of the admin API. A server may send others, which the app reads as `unrecognized`. */
+export const SERVER_ERROR_CODES = [
+  'invalid_request',
+  'device_revoked',
+  'session_expired',
+  'invalid_credentials',
+  'invalid_pairing_code',
+  'pairing_code_expired',
+  'approval_required',
+  'not_found',
+  'revision_conflict',
+  'cart_already_sold',
+  'register_closed',
+  'attempt_cancelled',
+  'insufficient_points',
+  'rule_unavailable',
+  'reward_unavailable',
+  'cursor_expired',
+  'totals_mismatch',
+  'invalid_tenders',
+  'invalid_amount',
+  'unknown_cashier',
+  'unknown_customer',
+  'attempt_reused',
+  'too_many_attempts',
+  'internal_error',
+  'events_unavailable',
+] as const;
+
+export type ServerErrorCode = (typeof SERVER_ERROR_CODES)[number];
+
+type RequestErrorCode =
+  'unrecognized' | 'no_response' | 'invalid_response' | 'offline' | 'sync_stalled';
+
+type DeviceErrorCode = 'storage_failed' | 'not_printed' | 'cancelled';
+
+type PairingErrorCode =
+  'invalid_address' | 'invalid_port' | 'not_on_wifi' | 'server_not_found' | 'different_server';
+
+type LookupErrorCode =
+  | 'scan_too_long'
+  | 'catalog_loading'
+  | 'unknown_barcode'
+  | 'ambiguous_card'
+  | 'unknown_card'
+  | 'invalid_sale_number'
+  | 'partial_sale_number'
+  | 'unknown_sale_number';
+
+type CartErrorCode =
+  | 'empty_cart'
+  | 'cart_changed'
+  | 'cart_locked'
+  | 'line_not_found'
+  | 'not_for_sale'
+  | 'invalid_qty'
+  | 'too_many_lines'
+  | 'total_too_large';
+
+type PaymentErrorCode =
+  | 'total_changed'
+  | 'amount_remaining'
+  | 'invalid_tender'
+  | 'card_exceeds_remaining'
+  | 'has_tenders'
+  | 'has_payment';
+
+type RegisterErrorCode =
+  | 'unfinished_payment'
+  | 'set_aside_payment'
+  | 'unconfirmed_movement'
+  | 'no_pending_movement'
+  | 'unconfirmed_close';
+
+export type ErrorCode =
+  | ServerErrorCode
+  | RequestErrorCode
+  | DeviceErrorCode
+  | PairingErrorCode
+  | LookupErrorCode
+  | CartErrorCode
+  | PaymentErrorCode
+  | RegisterErrorCode;
