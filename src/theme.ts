@@ -148,3 +148,10 @@ export const shadows = {
 } as const;
 
 export const durationsMs = { short: 150, long: 250 } as const;
+
+/** The style of a pane's content, which stays readable on a wide window. */
+export const centeredColumn = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
+} as const;

@@ -42,3 +42,10 @@ export async function getResult<Value>(request: {
     (error: ApiError | SerializedError) => ({ ok: false, error: toApiError(error) }),
   );
 }
+
+/** The part of an RTK Query result that describes a failure and retries it. */
+export interface QueryStatus {
+  error?: ApiError | SerializedError;
+  isFetching: boolean;
+  refetch(): unknown;
+}

@@ -2,10 +2,7 @@ import type { ReactElement } from 'react';
 import { MovementActions } from '../components/cashDrawer/MovementActions';
 import { PendingMovementCard } from '../components/cashDrawer/PendingMovementCard';
 import { SessionMovements } from '../components/cashDrawer/SessionMovements';
-import { StatusBadges } from '../components/status/StatusBadges';
-import { StatusBanner } from '../components/status/StatusBanner';
-import { Header } from '../components/ui/Header';
-import { Screen } from '../components/ui/Screen';
+import { StatusScreen } from '../components/status/StatusScreen';
 import { hideToast } from '../components/ui/showToast';
 import type { CashMovementType } from '../domain/register/cashMovement';
 import { useAppSelector } from '../hooks/app/reduxHooks';
@@ -27,16 +24,13 @@ export function CashDrawerScreen({ navigation }: ScreenProps<'CashDrawer'>): Rea
   }
 
   return (
-    <Screen
-      header={<Header title="Cash drawer" onBack={navigation.goBack} trailing={<StatusBadges />} />}
-      banner={<StatusBanner offlineMessage="Recording needs the store server." />}
-    >
+    <StatusScreen title="Cash drawer" offlineMessage="Recording needs the store server.">
       {pendingMovement && isFocused ? (
         <PendingMovementCard request={pendingMovement.request} isOffline={isOffline} />
       ) : (
         <MovementActions disabled={isOffline} onSelect={openForm} />
       )}
       <SessionMovements />
-    </Screen>
+    </StatusScreen>
   );
 }

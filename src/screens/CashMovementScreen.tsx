@@ -3,13 +3,10 @@ import { MOVEMENT_APPEARANCES } from '../components/cashDrawer/movementAppearanc
 import { MovementFields } from '../components/cashDrawer/MovementFields';
 import { reportRecordedMovement } from '../components/cashDrawer/reportRecordedMovement';
 import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
-import { StatusBadges } from '../components/status/StatusBadges';
-import { StatusBanner } from '../components/status/StatusBanner';
+import { StatusScreen } from '../components/status/StatusScreen';
 import { Button } from '../components/ui/Button';
 import { ErrorText } from '../components/ui/ErrorText';
-import { Header } from '../components/ui/Header';
 import { KeypadLayout } from '../components/ui/KeypadLayout';
-import { Screen } from '../components/ui/Screen';
 import { showFailure } from '../components/ui/showFailure';
 import { CASH_MOVEMENT_LABELS, hasAmount } from '../domain/register/cashMovement';
 import { useAppSelector } from '../hooks/app/reduxHooks';
@@ -38,11 +35,7 @@ export function CashMovementScreen({
   }, [form.isFinished, isFocused, navigation]);
 
   return (
-    <Screen
-      layout="full"
-      header={<Header title={title} onBack={navigation.goBack} trailing={<StatusBadges />} />}
-      banner={<StatusBanner offlineMessage="Recording needs the store server." />}
-    >
+    <StatusScreen layout="full" title={title} offlineMessage="Recording needs the store server.">
       <KeypadLayout
         onKeyPress={hasAmount(type) ? form.pressAmountKey : undefined}
         isKeypadDisabled={form.isBusy}
@@ -67,6 +60,6 @@ export function CashMovementScreen({
         title="Discard this entry?"
         message="It has not been recorded."
       />
-    </Screen>
+    </StatusScreen>
   );
 }

@@ -5,11 +5,8 @@ import { CloseActions } from '../components/register/CloseActions';
 import { CloseBlockerState } from '../components/register/CloseBlockerState';
 import { CountReview } from '../components/register/CountReview';
 import { HoldBeforeClosingDialog } from '../components/register/HoldBeforeClosingDialog';
-import { StatusBadges } from '../components/status/StatusBadges';
-import { StatusBanner } from '../components/status/StatusBanner';
+import { StatusScreen } from '../components/status/StatusScreen';
 import { Button } from '../components/ui/Button';
-import { Header } from '../components/ui/Header';
-import { Screen } from '../components/ui/Screen';
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import { useClosingCount } from '../hooks/register/useClosingCount';
 import type { ScreenProps } from '../navigation/types';
@@ -18,32 +15,26 @@ import { selectCloseBlocker } from '../store/selectors/registerSelectors';
 export function CloseRegisterScreen({ navigation }: ScreenProps<'CloseRegister'>): ReactElement {
   const blocker = useAppSelector(selectCloseBlocker);
   const { form, summary, isBusy, failure, countAgain } = useClosingCount();
-  const frame = {
-    header: (
-      <Header title="Close register" onBack={navigation.goBack} trailing={<StatusBadges />} />
-    ),
-    banner: <StatusBanner />,
-  };
 
   if (blocker !== null) {
     return (
-      <Screen {...frame}>
+      <StatusScreen title="Close register">
         <CloseBlockerState blocker={blocker} />
-      </Screen>
+      </StatusScreen>
     );
   }
   if (summary !== null) {
     return (
-      <Screen
-        {...frame}
+      <StatusScreen
+        title="Close register"
         footer={<CloseActions countedCash={form.total} onCountAgain={countAgain} />}
       >
         <CountReview summary={summary} countedCash={form.total} />
-      </Screen>
+      </StatusScreen>
     );
   }
   return (
-    <Screen {...frame} layout="full">
+    <StatusScreen title="Close register" layout="full">
       <CashCountPane
         form={form}
         icon={Calculator}
@@ -55,6 +46,6 @@ export function CloseRegisterScreen({ navigation }: ScreenProps<'CloseRegister'>
         submitButton={<Button label="Continue" busy={isBusy} onPress={form.submit} />}
       />
       <HoldBeforeClosingDialog onCancel={navigation.goBack} />
-    </Screen>
+    </StatusScreen>
   );
 }

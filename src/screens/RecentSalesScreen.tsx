@@ -5,10 +5,7 @@ import { ReceiptSkeleton } from '../components/receipt/ReceiptSkeleton';
 import { SaleDetailPane } from '../components/sales/SaleDetailPane';
 import { SaleList } from '../components/sales/SaleList';
 import { useReceiptLookup } from '../components/sales/useReceiptLookup';
-import { StatusBadges } from '../components/status/StatusBadges';
-import { StatusBanner } from '../components/status/StatusBanner';
-import { Header } from '../components/ui/Header';
-import { Screen } from '../components/ui/Screen';
+import { StatusScreen } from '../components/status/StatusScreen';
 import { SearchField } from '../components/ui/SearchField';
 import { Text } from '../components/ui/Text';
 import { useSaleList } from '../hooks/sales/useSaleList';
@@ -65,14 +62,7 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
   });
 
   return (
-    <Screen
-      layout="full"
-      header={
-        <Header title="Recent sales" onBack={navigation.goBack} trailing={<StatusBadges />} />
-      }
-      banner={<StatusBanner />}
-      contentStyle={styles.panes}
-    >
+    <StatusScreen layout="full" title="Recent sales" contentStyle={styles.panes}>
       <View style={styles.listPane}>
         <SearchField
           placeholder="Search or scan a receipt number"
@@ -95,7 +85,7 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
           <ReceiptPreview saleId={shownSaleId} isLoading={list.sales === null && !list.error} />
         </View>
       )}
-    </Screen>
+    </StatusScreen>
   );
 }
 

@@ -4,11 +4,8 @@ import { useGetShiftReportQuery } from '../api/registerSessionsApi';
 import { PrintButton } from '../components/receipt/PrintButton';
 import { ShiftDashboard, ShiftDashboardSkeleton } from '../components/shiftReport/ShiftDashboard';
 import { RequestErrorState } from '../components/status/RequestErrorState';
-import { StatusBadges } from '../components/status/StatusBadges';
-import { StatusBanner } from '../components/status/StatusBanner';
+import { StatusScreen } from '../components/status/StatusScreen';
 import { Footer } from '../components/ui/Footer';
-import { Header } from '../components/ui/Header';
-import { Screen } from '../components/ui/Screen';
 import { ScrollArea } from '../components/ui/ScrollArea';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import type { ScreenProps } from '../navigation/types';
@@ -16,37 +13,26 @@ import { selectRegisterSession } from '../store/slices/registerSlice';
 import { printShiftReport } from '../store/thunks/printThunks';
 import { formatDayAndTime } from '../utils/formatTime';
 
-export function ShiftReportScreen({ navigation, route }: ScreenProps<'ShiftReport'>): ReactElement {
+export function ShiftReportScreen({ route }: ScreenProps<'ShiftReport'>): ReactElement {
   const dispatch = useAppDispatch();
   const id = useAppSelector(state => selectRegisterSession(state)?.id);
-  const { data, error, isFetching, refetch } = useGetShiftReportQuery(
+  const query = useGetShiftReportQuery(
     id ? { id, approvalId: route.params.approvalId } : skipToken,
     { refetchOnMountOrArgChange: true },
   );
+  const { data, error } = query;
   // Figures that could not be refreshed are hidden, so that stale ones are never printed.
   const report = error ? undefined : data;
 
   return (
-    <Screen
+    <StatusScreen
       layout="full"
-      header={
-        <Header
-          title="Shift report"
-          subtitle={report && `As of ${formatDayAndTime(report.generatedAt)}`}
-          onBack={navigation.goBack}
-          trailing={<StatusBadges />}
-        />
-      }
-      banner={<StatusBanner />}
+      title="Shift report"
+      subtitle={report && `As of ${formatDayAndTime(report.generatedAt)}`}
     >
       {error && (
         <ScrollArea>
-          <RequestErrorState
-            subject="The report"
-            error={error}
-            isRetrying={isFetching}
-            onRetry={refetch}
-          />
+          <RequestErrorState subject="The report" query={query} />
         </ScrollArea>
       )}
       {!error && !report && <ShiftDashboardSkeleton />}
@@ -62,6 +48,6 @@ export function ShiftReportScreen({ navigation, route }: ScreenProps<'ShiftRepor
           </Footer>
         </>
       )}
-    </Screen>
+    </StatusScreen>
   );
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenOrderScreen } from '../../hooks/cart/useOpenOrderScreen';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
-import { radii, sizes, spacing } from '../../theme';
+import { centeredColumn, radii, spacing } from '../../theme';
 import { CatalogNote } from '../catalog/CatalogNote';
 import { Footer } from '../ui/Footer';
 import { CartActions } from './CartActions';
@@ -26,7 +26,7 @@ export function CartContent(): ReactElement {
       <View
         style={[
           styles.fill,
-          isPhoneLandscape ? { paddingBottom: insets.bottom } : styles.centered,
+          isPhoneLandscape ? { paddingBottom: insets.bottom } : centeredColumn,
           isTablet && !isTwoPane && styles.card,
         ]}
       >
@@ -52,11 +52,6 @@ export function CartContent(): ReactElement {
 const useStyles = createStyleHook(colors => ({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
-  centered: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
-  },
   card: {
     marginVertical: spacing.lg,
     borderWidth: 1,

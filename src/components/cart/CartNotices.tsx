@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -9,10 +9,11 @@ import {
   selectReceiptFailure,
   selectScanFailure,
 } from '../../store/slices/cartFeedbackSlice';
-import { sizes, spacing } from '../../theme';
+import { centeredColumn, spacing } from '../../theme';
+import { Scroller } from '../ui/Scroller';
 import { CartChangedNotice } from './CartChangedNotice';
-import { ReceiptFailureNotice } from './ReceiptFailureNotice';
 import { PriceChangeNotice } from './PriceChangeNotice';
+import { ReceiptFailureNotice } from './ReceiptFailureNotice';
 import { ScanFailureNotice } from './ScanFailureNotice';
 
 /** The share of the window that the notices may take before they scroll. */
@@ -37,9 +38,7 @@ export function CartNotices(): ReactElement | null {
     return null;
   }
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="always"
-      alwaysBounceVertical={false}
+    <Scroller
       style={[styles.scroll, { maxHeight: height * MAX_HEIGHT_RATIO }]}
       contentContainerStyle={styles.content}
     >
@@ -47,16 +46,11 @@ export function CartNotices(): ReactElement | null {
       {receiptFailure && <ReceiptFailureNotice receipt={receiptFailure} />}
       <CartChangedNotice />
       {priceChanges && priceChanges.length > 0 && <PriceChangeNotice changes={priceChanges} />}
-    </ScrollView>
+    </Scroller>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: {
-    flexGrow: 0,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
-  },
+  scroll: { ...centeredColumn, flexGrow: 0 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

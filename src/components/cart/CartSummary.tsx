@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { sumAmounts } from '../../domain/money/money';
 import { getReceivedAmount } from '../../domain/payment/tender';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
-import { useLayout } from '../../hooks/ui/useLayout';
 import { useMoney } from '../../hooks/app/useMoney';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { selectCartLines, selectSettlement } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
+import { Scroller } from '../ui/Scroller';
 import { SummaryRow } from '../ui/SummaryRow';
 import { TotalsSummary } from './TotalsSummary';
 
@@ -23,12 +24,7 @@ export function CartSummary(): ReactElement | null {
     return null;
   }
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="always"
-      alwaysBounceVertical={false}
-      style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
-      contentContainerStyle={styles.rows}
-    >
+    <Scroller style={{ maxHeight: height * MAX_HEIGHT_RATIO }} contentContainerStyle={styles.rows}>
       <TotalsSummary />
       {tenders.length > 0 && (
         <>
@@ -40,7 +36,7 @@ export function CartSummary(): ReactElement | null {
           <SummaryRow label="Left to pay" value={money.format(remaining)} />
         </>
       )}
-    </ScrollView>
+    </Scroller>
   );
 }
 

@@ -5,7 +5,7 @@ import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectLastChangedLine } from '../../store/selectors/cartSelectors';
-import { sizes, spacing } from '../../theme';
+import { centeredColumn } from '../../theme';
 import { CartLineRow } from './CartLineRow';
 import { LineHighlight } from './LineHighlight';
 
@@ -25,7 +25,7 @@ export function LastChangedLine({
   return (
     <View style={isHighlighted && [styles.bar, edgeToEdgeStyle]}>
       {isHighlighted && <LineHighlight line={line} />}
-      <View style={!isPhoneLandscape && styles.centered}>
+      <View style={!isPhoneLandscape && centeredColumn}>
         <CartLineRow line={line} />
       </View>
     </View>
@@ -37,10 +37,5 @@ const useStyles = createStyleHook(colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
-  },
-  centered: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
   },
 }));

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { CashMovementRequest } from '../../api/schemas/cashMovements';
 import { CASH_MOVEMENT_LABELS, hasAmount } from '../../domain/register/cashMovement';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { sendPendingMovement } from '../../store/thunks/cashMovementThunks';
@@ -13,8 +12,8 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
-import { showFailure } from '../ui/showFailure';
 import { SummaryRow } from '../ui/SummaryRow';
+import { useToastAction } from '../ui/useToastAction';
 import { reportRecordedMovement } from './reportRecordedMovement';
 
 interface PendingMovementCardProps {
@@ -31,12 +30,7 @@ export function PendingMovementCard({
   const money = useMoney();
   const title = `${CASH_MOVEMENT_LABELS[request.type]} not confirmed`;
   useAnnouncement(title);
-  const resend = useAsyncAction(async () => {
-    const result = await dispatch(sendPendingMovement());
-    // A rejection clears the movement and removes this card, so its message goes in a toast.
-    showFailure(result);
-    return result;
-  }, reportRecordedMovement);
+  const resend = useToastAction(() => dispatch(sendPendingMovement()), reportRecordedMovement);
 
   return (
     <Card style={styles.card}>

@@ -15,17 +15,11 @@ import { MovementList } from './MovementList';
 /** The cash movements of the open register session, newest first. */
 export function SessionMovements(): ReactElement {
   const sessionId = useAppSelector(state => selectRegisterSession(state)?.id);
-  const { data, error, isFetching, refetch } = useListCashMovementsQuery(sessionId ?? skipToken);
+  const query = useListCashMovementsQuery(sessionId ?? skipToken);
+  const { data, error } = query;
 
   if (error) {
-    return (
-      <RequestErrorState
-        subject="Cash movements"
-        error={error}
-        isRetrying={isFetching}
-        onRetry={refetch}
-      />
-    );
+    return <RequestErrorState subject="Cash movements" query={query} />;
   }
   if (!data) {
     return <SkeletonList label="Loading cash movements" />;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Chip } from '../ui/Chip';
+import { Scroller } from '../ui/Scroller';
 
 interface CategoryChipsProps {
   categories: string[];
@@ -12,11 +13,10 @@ interface CategoryChipsProps {
 
 export function CategoryChips({ categories, value, onChange }: CategoryChipsProps): ReactElement {
   return (
-    <ScrollView
+    <Scroller
       horizontal
       role="radiogroup"
       aria-label="Category"
-      keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
       style={styles.scroll}
       contentContainerStyle={styles.content}
@@ -30,7 +30,7 @@ export function CategoryChips({ categories, value, onChange }: CategoryChipsProp
           onPress={() => onChange(category)}
         />
       ))}
-    </ScrollView>
+    </Scroller>
   );
 }
 

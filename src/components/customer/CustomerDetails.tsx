@@ -1,5 +1,4 @@
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
@@ -8,6 +7,7 @@ import { useLayout } from '../../hooks/ui/useLayout';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { spacing } from '../../theme';
 import { Columns } from '../layout/Columns';
+import { OfflineState } from '../status/OfflineState';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeading } from '../ui/SectionHeading';
 import { LoyaltyCard } from './LoyaltyCard';
@@ -34,12 +34,7 @@ export function CustomerDetails(): ReactElement {
     );
   }
   return isOffline ? (
-    <EmptyState
-      icon={WifiOff}
-      tone="error"
-      title="The register is offline"
-      message="You can add a customer when the store server is back."
-    />
+    <OfflineState message="You can add a customer when the store server is back." />
   ) : (
     <EmptyState
       icon={UserRoundSearch}

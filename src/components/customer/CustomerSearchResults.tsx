@@ -94,14 +94,7 @@ export function CustomerSearchResults({
     case 'loading':
       return <SkeletonList label="Loading customers" />;
     case 'failed':
-      return (
-        <RequestErrorState
-          subject="Customers"
-          error={search.error}
-          isRetrying={search.isRetrying}
-          onRetry={search.retry}
-        />
-      );
+      return <RequestErrorState subject="Customers" query={search.query} />;
     case 'no_results':
       return (
         <EmptyState

@@ -17,9 +17,9 @@ import { RedeemedRewardRow, RewardRow } from './RewardRow';
 function PointsRequestStatus(): ReactElement {
   const customerId = useAppSelector(state => selectCart(state).customerId);
   const isOffline = useAppSelector(selectIsOffline);
-  const { error, isFetching, refetch } = useGetCustomerQuery(customerId ?? skipToken);
-  return error || isOffline ? (
-    <RequestErrorNotice subject="Points" error={error} isRetrying={isFetching} onRetry={refetch} />
+  const query = useGetCustomerQuery(customerId ?? skipToken);
+  return query.error || isOffline ? (
+    <RequestErrorNotice subject="Points" query={query} />
   ) : (
     <SkeletonList label="Loading rewards" />
   );

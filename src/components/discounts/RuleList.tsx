@@ -1,5 +1,4 @@
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
@@ -8,6 +7,7 @@ import { useLayout } from '../../hooks/ui/useLayout';
 import { selectPricingRules, selectStoreProfile } from '../../store/slices/catalogSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { spacing } from '../../theme';
+import { OfflineState } from '../status/OfflineState';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -37,12 +37,7 @@ export function RuleList(): ReactElement {
 
   if (!hasCatalog) {
     return isOffline ? (
-      <EmptyState
-        icon={WifiOff}
-        tone="error"
-        title="The register is offline"
-        message="Discounts and fees will load when the store server is back."
-      />
+      <OfflineState message="Discounts and fees will load when the store server is back." />
     ) : (
       <SkeletonList label="Loading discounts and fees" />
     );

@@ -4,7 +4,6 @@ import { ActivityIndicator } from 'react-native';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
 import { getSignedAmount } from '../../domain/pricing/totals';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
-import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useColors } from '../../hooks/ui/useTheme';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
@@ -16,6 +15,7 @@ import { showFailure } from '../ui/showFailure';
 import { StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
 import { ToggleRow } from '../ui/ToggleRow';
+import { useToastAction } from '../ui/useToastAction';
 import { describeRule } from './describeRule';
 
 /** What the applied `rule` adds to or takes from the current cart. */
@@ -40,11 +40,7 @@ export function RuleRow({ rule }: { rule: PricingRule }): ReactElement {
   const isOffline = useAppSelector(selectIsOffline);
   const isApplied = useAppSelector(state => selectCart(state).appliedRuleIds.includes(rule.id));
 
-  const application = useAsyncAction(async () => {
-    const result = await dispatch(applyRule(rule));
-    showFailure(result);
-    return result;
-  });
+  const application = useToastAction(() => dispatch(applyRule(rule)));
 
   const needsApproval = rule.managerOnly && !isApplied;
   const isApproving = needsApproval && isManager && application.isBusy;

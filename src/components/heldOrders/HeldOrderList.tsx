@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { selectHeldOrders, type HeldOrder } from '../../store/selectors/heldOrderSelectors';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
-import { sizes, spacing } from '../../theme';
+import { centeredColumn, spacing } from '../../theme';
 import { RequestErrorNotice } from '../status/RequestErrorNotice';
 import { RequestErrorState } from '../status/RequestErrorState';
 import { EmptyState } from '../ui/EmptyState';
@@ -28,17 +28,16 @@ export function HeldOrderList({ recallingCartId, ...handlers }: HeldOrderListPro
   const bottomPadding = { paddingBottom: useBottomInset() };
   const orders = useAppSelector(selectHeldOrders);
   const isOffline = useAppSelector(selectIsOffline);
-  const { data, error, isFetching, refetch } = useListHeldCartsQuery(undefined, {
+  const query = useListHeldCartsQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
-  const hasFailed = isOffline || error !== undefined;
-  const isLoading = !hasFailed && data === undefined;
-  const failure = { error, isRetrying: isFetching, onRetry: refetch };
+  const hasFailed = isOffline || query.error !== undefined;
+  const isLoading = !hasFailed && query.data === undefined;
 
   if (orders.length === 0) {
     return (
       <ScrollArea>
-        {hasFailed && <RequestErrorState subject="Held orders" {...failure} />}
+        {hasFailed && <RequestErrorState subject="Held orders" query={query} />}
         {isLoading && <HeldOrdersSkeleton />}
         {!hasFailed && !isLoading && (
           <EmptyState
@@ -68,7 +67,7 @@ export function HeldOrderList({ recallingCartId, ...handlers }: HeldOrderListPro
         ListHeaderComponent={
           hasFailed ? (
             <View style={styles.notice}>
-              <RequestErrorNotice subject="Other held orders" {...failure} />
+              <RequestErrorNotice subject="Other held orders" query={query} />
             </View>
           ) : null
         }
@@ -80,12 +79,7 @@ export function HeldOrderList({ recallingCartId, ...handlers }: HeldOrderListPro
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
-  },
+  column: { ...centeredColumn, flex: 1 },
   content: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
   notice: { marginBottom: spacing.md },
 });

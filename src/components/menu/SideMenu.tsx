@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../../hooks/app/useHardwareBack';
@@ -10,9 +10,11 @@ import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { durationsMs, sizes, spacing } from '../../theme';
+import { Backdrop } from '../ui/Backdrop';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
+import { Scroller } from '../ui/Scroller';
 import { StatusBadge } from '../ui/StatusBadge';
 import { MenuHeader } from './MenuHeader';
 
@@ -43,13 +45,7 @@ export function SideMenu({ sections, onClose }: SideMenuProps): ReactElement {
 
   return (
     <View style={styles.scrim}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        focusable={false}
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
+      <Backdrop onPress={onClose} />
       <Animated.View
         role="dialog"
         aria-modal
@@ -62,7 +58,7 @@ export function SideMenu({ sections, onClose }: SideMenuProps): ReactElement {
           slideStyle,
         ]}
       >
-        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={{ paddingBottom }}>
+        <Scroller contentContainerStyle={{ paddingBottom }}>
           <MenuHeader trailing={<IconButton icon={X} label="Close menu" onPress={onClose} />} />
           {sections.map((items, index) => (
             <View key={index} style={[styles.section, index > 0 && styles.dividedSection]}>
@@ -84,7 +80,7 @@ export function SideMenu({ sections, onClose }: SideMenuProps): ReactElement {
               ))}
             </View>
           ))}
-        </ScrollView>
+        </Scroller>
       </Animated.View>
     </View>
   );

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { Fragment, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { getReceivedAmount, type Tender } from '../../domain/payment/tender';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import { useLayout } from '../../hooks/ui/useLayout';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { Payment } from '../../hooks/payment/usePayment';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { removeTender } from '../../store/thunks/tenderThunks';
 import { sizes, spacing } from '../../theme';
 import { Card } from '../ui/Card';
@@ -15,6 +15,7 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
+import { Scroller } from '../ui/Scroller';
 import { showFailure } from '../ui/showFailure';
 import { Text } from '../ui/Text';
 import { TENDER_METHODS } from './tenderMethods';
@@ -92,11 +93,9 @@ export function TenderList({ payment }: { payment: Payment }): ReactElement | nu
   }
   return (
     <Card variant="list">
-      <ScrollView
+      <Scroller
         ref={scrollRef}
         nestedScrollEnabled
-        keyboardShouldPersistTaps="always"
-        alwaysBounceVertical={false}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
         style={isAboveKeypad && (isShort ? styles.shortList : listStyle)}
       >
@@ -110,7 +109,7 @@ export function TenderList({ payment }: { payment: Payment }): ReactElement | nu
             />
           </Fragment>
         ))}
-      </ScrollView>
+      </Scroller>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import type { Cents } from '../../domain/money/money';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAsyncAction } from '../../hooks/app/useAsyncAction';
@@ -33,32 +33,20 @@ export function CloseActions({ countedCash, onCountAgain }: CloseActionsProps): 
     }
   }
 
-  const countAgainButton = (
-    <Button
-      variant="outline"
-      label="Count again"
-      disabled={closing.isBusy}
-      onPress={onCountAgain}
-    />
-  );
-  const closeButton = (
-    <Button label="Close register" busy={closing.isBusy} onPress={handleClosePress} />
-  );
+  const Buttons = isShort ? ButtonRow : Fragment;
 
   return (
     <>
       <ErrorText message={closing.failure?.message} align="center" />
-      {isShort ? (
-        <ButtonRow>
-          {countAgainButton}
-          {closeButton}
-        </ButtonRow>
-      ) : (
-        <>
-          {countAgainButton}
-          {closeButton}
-        </>
-      )}
+      <Buttons>
+        <Button
+          variant="outline"
+          label="Count again"
+          disabled={closing.isBusy}
+          onPress={onCountAgain}
+        />
+        <Button label="Close register" busy={closing.isBusy} onPress={handleClosePress} />
+      </Buttons>
     </>
   );
 }

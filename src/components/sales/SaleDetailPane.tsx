@@ -57,19 +57,15 @@ function PrintableReceipt({ sale }: { sale: Sale }): ReactElement {
 /** Loads a sale and shows its receipt. It fills a column, and ends in its own Footer. */
 export function SaleDetailPane({ saleId }: { saleId: string }): ReactElement {
   const styles = useStyles();
-  const { currentData: sale, error, isFetching, refetch } = useGetSaleQuery(saleId);
+  const query = useGetSaleQuery(saleId);
+  const { currentData: sale, error } = query;
   const { isPhoneLandscape } = useLayout();
   if (sale) {
     return <PrintableReceipt key={sale.id} sale={sale} />;
   }
   return error ? (
     <ScrollArea>
-      <RequestErrorState
-        subject="The receipt"
-        error={error}
-        isRetrying={isFetching}
-        onRetry={refetch}
-      />
+      <RequestErrorState subject="The receipt" query={query} />
     </ScrollArea>
   ) : (
     <View style={[styles.fill, isPhoneLandscape && styles.besideSidePane]}>

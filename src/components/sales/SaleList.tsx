@@ -29,14 +29,7 @@ function SaleListPlaceholder({
 }: Pick<SaleListProps, 'list' | 'onClearSearch'>): ReactElement {
   const navigation = useAppNavigation();
   if (list.error) {
-    return (
-      <RequestErrorState
-        subject="Recent sales"
-        error={list.error}
-        isRetrying={list.isFetching}
-        onRetry={list.reload}
-      />
-    );
+    return <RequestErrorState subject="Recent sales" query={list} />;
   }
   if (list.sales === null) {
     return <SkeletonList label="Loading sales" rowCount={6} />;
@@ -87,7 +80,7 @@ export function SaleList({
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
-    await list.reload();
+    await list.refetch();
     setIsRefreshing(false);
   }
 

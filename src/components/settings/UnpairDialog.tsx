@@ -1,20 +1,14 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import { unpairDevice } from '../../store/thunks/pairingThunks';
 import { UnsyncedDataList } from '../pairing/UnsyncedDataList';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { showFailure } from '../ui/showFailure';
+import { useToastAction } from '../ui/useToastAction';
 
 export function UnpairDialog({ onCancel }: { onCancel: () => void }): ReactElement {
   const dispatch = useAppDispatch();
-  const unpairing = useAsyncAction(async () => {
-    const result = await dispatch(unpairDevice());
-    // A toast, because Settings has already closed when the last write fails.
-    showFailure(result);
-    return result;
-  });
+  const unpairing = useToastAction(() => dispatch(unpairDevice()));
 
   return (
     <ConfirmDialog

@@ -9,9 +9,7 @@ import type { RequestErrorState } from './RequestErrorState';
 /** The compact form of RequestErrorState, shown above the content that this device still has. */
 export function RequestErrorNotice({
   subject,
-  error,
-  isRetrying,
-  onRetry,
+  query,
 }: ComponentProps<typeof RequestErrorState>): ReactElement {
   return useAppSelector(selectIsOffline) ? (
     <Notice
@@ -24,8 +22,8 @@ export function RequestErrorNotice({
     <Notice
       tone="error"
       title={`${subject} did not load`}
-      message={toApiError(error).message}
-      action={{ label: 'Try again', onPress: onRetry, busy: isRetrying }}
+      message={toApiError(query.error).message}
+      action={{ label: 'Try again', onPress: query.refetch, busy: query.isFetching }}
     />
   );
 }

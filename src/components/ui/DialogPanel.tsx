@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,8 +9,10 @@ import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { durationsMs, radii, spacing, type Tone } from '../../theme';
+import { Backdrop } from './Backdrop';
 import { CenteredHeading } from './CenteredHeading';
 import { IconTile } from './IconTile';
+import { Scroller } from './Scroller';
 
 export interface DialogPanelProps {
   title: string;
@@ -59,15 +61,7 @@ export function DialogPanel({
   return (
     <Animated.View style={[styles.scrim, fadeStyle]}>
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        {dismissOnBackdropPress && (
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            focusable={false}
-            onPress={onDismiss}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
+        {dismissOnBackdropPress && <Backdrop onPress={onDismiss} />}
         <View style={[styles.safeArea, safeMargins]}>
           <View
             role="dialog"
@@ -83,8 +77,7 @@ export function DialogPanel({
             ]}
           >
             <View style={styles.main}>
-              <ScrollView
-                keyboardShouldPersistTaps="always"
+              <Scroller
                 bounces={false}
                 style={styles.scroll}
                 contentContainerStyle={styles.content}
@@ -99,7 +92,7 @@ export function DialogPanel({
                 </View>
                 {children}
                 {!hasSideKeypad && keypad}
-              </ScrollView>
+              </Scroller>
               {actions ? <View style={styles.actions}>{actions}</View> : null}
             </View>
             {hasSideKeypad && <View style={styles.sideKeypad}>{keypad}</View>}

@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
-import { sizes, spacing } from '../../theme';
+import { centeredColumn, spacing } from '../../theme';
 import { ToastAnchor } from './ToastAnchor';
 
 interface FooterProps {
@@ -26,7 +26,7 @@ export function Footer({
   const paddingTop = useLayout().isPhoneLandscape ? spacing.sm : spacing.md;
   return (
     <ToastAnchor style={[variant === 'bar' && styles.bar, { paddingTop, paddingBottom }, style]}>
-      <View style={[styles.content, !isFullWidth && styles.centered]}>{children}</View>
+      <View style={[styles.content, !isFullWidth && centeredColumn]}>{children}</View>
     </ToastAnchor>
   );
 }
@@ -34,9 +34,4 @@ export function Footer({
 const useStyles = createStyleHook(colors => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   content: { gap: 10, paddingHorizontal: spacing.lg },
-  centered: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth + 2 * spacing.lg,
-  },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { KeypadKey } from '../../domain/money/amountEntry';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -7,6 +7,7 @@ import { spacing } from '../../theme';
 import { Footer } from './Footer';
 import { Keypad } from './Keypad';
 import { ScrollArea } from './ScrollArea';
+import { Scroller } from './Scroller';
 
 interface KeypadLayoutProps {
   /** The summary and any controls. A child with `flexGrow: 1` takes the free height. */
@@ -50,14 +51,10 @@ export function KeypadLayout({
       </View>
       {isPhoneLandscape && (keypad || sideContent) ? (
         <View style={styles.side}>
-          <ScrollView
-            keyboardShouldPersistTaps="always"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.sideContent, { paddingBottom }]}
-          >
+          <Scroller contentContainerStyle={[styles.sideContent, { paddingBottom }]}>
             {sideContent}
             {keypad}
-          </ScrollView>
+          </Scroller>
         </View>
       ) : null}
     </View>

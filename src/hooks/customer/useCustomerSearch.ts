@@ -1,6 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { SerializedError } from '@reduxjs/toolkit';
-import type { ApiError } from '../../api/apiError';
+import type { QueryStatus } from '../../api/apiError';
 import { useSearchCustomersQuery } from '../../api/customersApi';
 import { MAX_CUSTOMER_QUERY_LENGTH } from '../../api/schemas/customers';
 import type { Customer } from '../../domain/customer/customer';
@@ -11,12 +10,7 @@ import { useDebouncedValue } from '../app/useDebouncedValue';
 
 type CustomerSearch =
   | { status: 'too_long' | 'loading' | 'no_results' }
-  | {
-      status: 'failed';
-      error: ApiError | SerializedError | undefined;
-      isRetrying: boolean;
-      retry(): void;
-    }
+  | { status: 'failed'; query: QueryStatus }
   /** `stale` has the results of an earlier query. */
   | { status: 'found' | 'stale'; customers: Customer[] };
 
@@ -35,7 +29,7 @@ export function useCustomerSearch(query: string): CustomerSearch {
     return { status: 'too_long' };
   }
   if (isOffline || (isCurrent && error && !currentData)) {
-    return { status: 'failed', error, isRetrying: isFetching, retry: refetch };
+    return { status: 'failed', query: { error, isFetching, refetch } };
   }
   if (isCurrent && currentData) {
     const { customers } = currentData;

@@ -11,12 +11,12 @@ export interface SaleListState {
   query: string;
   /** Null until a first page has loaded. An earlier search stays until the next one arrives. */
   sales: SaleSummary[] | null;
-  error: ApiError | null;
+  error?: ApiError;
   hasMore: boolean;
   isFetching: boolean;
   loadMore(): void;
   /** Replaces every loaded page with a fresh first one. */
-  reload(): Promise<unknown>;
+  refetch(): Promise<unknown>;
 }
 
 export function useSaleList(searchText: string): SaleListState {
@@ -29,7 +29,7 @@ export function useSaleList(searchText: string): SaleListState {
   return {
     query,
     sales,
-    error: error ? toApiError(error) : null,
+    error: error && toApiError(error),
     hasMore: hasNextPage,
     isFetching,
     loadMore() {
@@ -37,6 +37,6 @@ export function useSaleList(searchText: string): SaleListState {
         fetchNextPage();
       }
     },
-    reload: () => refetch(),
+    refetch,
   };
 }
