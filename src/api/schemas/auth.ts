@@ -9,9 +9,9 @@ import { tokenSchema } from './pairing';
 import { idSchema, timestampSchema } from './primitives';
 import { registerSessionSchema } from './registerSessions';
 
-export const pinSchema = z.string().regex(/^\d+$/).min(MIN_PIN_LENGTH).max(MAX_PIN_LENGTH);
+const pinSchema = z.string().regex(/^\d+$/).min(MIN_PIN_LENGTH).max(MAX_PIN_LENGTH);
 
-export const cashierSchema = z.object({
+const cashierSchema = z.object({
   id: idSchema,
   name: z.string(),
   isManager: z.boolean(),

@@ -55,7 +55,7 @@ export const saleSchema = totalsSchema.extend({
 }) satisfies z.ZodType<Sale>;
 
 /** A row of Recent sales. */
-export const saleSummarySchema = z.object({
+const saleSummarySchema = z.object({
   id: idSchema,
   number: z.string().min(1),
   deviceId: idSchema,

@@ -3,7 +3,7 @@ import type { PrinterConfig } from '../../domain/setup/printerConfig';
 import { FEATURES, type StoreProfile } from '../../domain/setup/storeProfile';
 import { amountSchema, portSchema } from './primitives';
 
-export const printerConfigSchema = z.object({
+const printerConfigSchema = z.object({
   ip: z.string(),
   port: portSchema,
   paperWidthMm: z.literal([58, 80]),

@@ -65,7 +65,7 @@ export function ProductList({
         </View>
       );
     },
-    [addToCart, lastRowId, variant],
+    [addToCart, lastRowId, styles, variant],
   );
 
   return (
