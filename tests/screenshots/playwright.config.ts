@@ -9,12 +9,14 @@ const VIEWPORTS_BY_LAYOUT = {
   'tablet-landscape': { width: 1180, height: 820 },
 };
 
+const colorScheme = process.env.APPEARANCE === 'dark' ? 'dark' : 'light';
+
 export default defineConfig(baseConfig, {
   testDir: __dirname,
   // One test captures and audits many states.
   timeout: 180_000,
   projects: Object.entries(VIEWPORTS_BY_LAYOUT).map(([name, viewport]) => ({
     name,
-    use: { viewport },
+    use: { viewport, colorScheme },
   })),
 });

@@ -31,15 +31,19 @@ function waitForIdleDom(page: Page): Promise<void> {
 }
 
 export const test = baseTest.extend<{
-  /** Writes the page to build/screenshots/<layout>/<name>.png, and audits its accessibility. */
+  /** Writes the page to build/screenshots/<layout>/<name>[-dark].png, and audits its accessibility. */
   capture: (name: string) => Promise<void>;
 }>({
-  capture: async ({ page }, provide, { project }) => {
+  capture: async ({ page, colorScheme }, provide, { project }) => {
     await provide(async name => {
       await page.evaluate(() => document.fonts.ready);
       await waitForIdleDom(page);
       await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`),
+        path: path.join(
+          OUTPUT_DIRECTORY,
+          project.name,
+          `${name}${colorScheme === 'dark' ? '-dark' : ''}.png`,
+        ),
         animations: 'disabled',
       });
       await auditAccessibility(page, name);
