@@ -16,6 +16,7 @@ import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { DiscountsScreen } from '../screens/DiscountsScreen';
 import { HeldOrdersScreen } from '../screens/HeldOrdersScreen';
 import { PairingScreen } from '../screens/PairingScreen';
+import { PriceChangesScreen } from '../screens/PriceChangesScreen';
 import { RecentSalesScreen } from '../screens/RecentSalesScreen';
 import { RegisterOpenScreen } from '../screens/RegisterOpenScreen';
 import { SaleDetailScreen } from '../screens/SaleDetailScreen';
@@ -75,6 +76,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Customer" component={CustomerScreen} />
               <Stack.Screen name="Discounts" component={DiscountsScreen} />
               <Stack.Screen name="HeldOrders" component={HeldOrdersScreen} />
+              <Stack.Screen name="PriceChanges" component={PriceChangesScreen} />
               <Stack.Screen name="Checkout" component={CheckoutScreen} options={CHECKOUT_OPTIONS} />
             </Stack.Group>
             <Stack.Screen name="SwitchCashier" component={SignInScreen} />

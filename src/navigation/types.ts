@@ -4,6 +4,9 @@ import type {
 } from '@react-navigation/native-stack';
 import type { CashMovementType } from '../domain/register/cashMovement';
 
+/** `isPaying` is set when Pay opened the screen, which then continues towards Payment. */
+export type PayStepParams = { isPaying: boolean } | undefined;
+
 export type RootStackParamList = {
   Pairing: undefined;
   PairAgain: undefined;
@@ -19,6 +22,7 @@ export type RootStackParamList = {
   Customer: undefined;
   Discounts: undefined;
   HeldOrders: undefined;
+  PriceChanges: PayStepParams;
   /** Payment, then Receipt Done. */
   Checkout: undefined;
   RecentSales: undefined;

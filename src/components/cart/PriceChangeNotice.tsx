@@ -58,13 +58,13 @@ export function PriceChangeNotice({ changes }: { changes: PriceChange[] }): Reac
           variant="plain"
           size="small"
           label="Keep"
-          onPress={() => showFailure(dispatch(answerPriceChanges(declinePrice)))}
+          onPress={() => showFailure(dispatch(answerPriceChanges(changes, declinePrice)))}
         />
         <Button
           variant="secondary"
           size="small"
           label="Update"
-          onPress={() => showFailure(dispatch(answerPriceChanges(acceptPrice)))}
+          onPress={() => showFailure(dispatch(answerPriceChanges(changes, acceptPrice)))}
         />
       </ButtonRow>
     </Notice>

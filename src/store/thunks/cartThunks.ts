@@ -15,8 +15,8 @@ import {
   selectCartLine,
   selectCartLines,
   selectCartTotals,
-  selectPriceChanges,
   selectTotalsOfCart,
+  type PriceChange,
 } from '../selectors/cartSelectors';
 import { lineChanged } from '../slices/cartFeedbackSlice';
 import { cartEdited, cartReplaced, createNewCart, selectCart } from '../slices/cartsSlice';
@@ -141,14 +141,15 @@ export function clearCart(): AppThunk<Result> {
   };
 }
 
-/** Applies `answer`, which is `acceptPrice` or `declinePrice`, to each line with a price change. */
-export function answerPriceChanges(answer: typeof acceptPrice): AppThunk<Result> {
+/** Applies `answer`, which is `acceptPrice` or `declinePrice`, to the `changes` that the cashier saw. */
+export function answerPriceChanges(
+  changes: readonly PriceChange[],
+  answer: typeof acceptPrice,
+): AppThunk<Result> {
   return (dispatch, getState) => {
-    const productByLine = new Map(
-      selectPriceChanges(getState()).map(({ line, product }) => [line, product]),
-    );
+    const productByLineId = new Map(changes.map(({ line, product }) => [line.id, product]));
     const lines = selectCartLines(getState()).map(line => {
-      const product = productByLine.get(line);
+      const product = productByLineId.get(line.id);
       return product ? answer(line, product) : line;
     });
     return dispatch(editCart({ lines }));

@@ -1,0 +1,40 @@
+import Tag from 'lucide-react-native/icons/tag';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMoney } from '../../hooks/app/useMoney';
+import type { PriceChange } from '../../store/selectors/cartSelectors';
+import { spacing } from '../../theme';
+import { describePriceChange } from '../cart/describePriceChange';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+import { PriceAnswerButtons } from './PriceAnswerButtons';
+
+export function PriceChangeCard({ change }: { change: PriceChange }): ReactElement {
+  const money = useMoney();
+  const { line, product } = change;
+
+  return (
+    <Card style={styles.card}>
+      <View accessible style={styles.heading}>
+        <IconTile icon={Tag} />
+        <View style={styles.text}>
+          <Text weight="medium">
+            {line.qty > 1 && `${line.qty} × `}
+            {line.nameSnapshot}
+          </Text>
+          <Text weight="semibold" color="accentText">
+            {describePriceChange(line, product, money.format)}
+          </Text>
+        </View>
+      </View>
+      <PriceAnswerButtons changes={[change]} lineName={line.nameSnapshot} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, marginTop: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { selectCart } from '../slices/cartsSlice';
+import { selectIsOffline } from '../slices/connectionSlice';
+import { selectIsCloseUnconfirmed } from '../slices/registerSlice';
+import type { RootState } from '../types';
+import { selectPriceChanges } from './cartSelectors';
+
+/** What Pay asks before it opens Payment, in order. Each step is a screen that calls `usePayStep`. */
+const PAY_STEPS = [
+  { screen: 'PriceChanges', isPending: (state: RootState) => selectPriceChanges(state).length > 0 },
+] as const;
+
+export type PayStepScreen = (typeof PAY_STEPS)[number]['screen'];
+
+/** The screen of the first step that waits for the cashier, or null if Payment can open. */
+export function selectNextPayStep(state: RootState): PayStepScreen | null {
+  return PAY_STEPS.find(step => step.isPending(state))?.screen ?? null;
+}
+
+export function selectIsPayStepPending(state: RootState, screen: PayStepScreen): boolean {
+  return PAY_STEPS.some(step => step.screen === screen && step.isPending(state));
+}
+
+/** Recorded tenders are removed on Payment, so it stays reachable while the cart has any. */
+export function selectCanOpenPayment(state: RootState): boolean {
+  const { lines, tenders } = selectCart(state);
+  const canSell = !selectIsOffline(state) && !selectIsCloseUnconfirmed(state);
+  return tenders.length > 0 || (lines.length > 0 && canSell);
+}
