@@ -1,0 +1,72 @@
+import { ChevronRight, type LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useColors } from '../../hooks/ui/useTheme';
+import { sizes, spacing, tones, type Tone } from '../../theme';
+import { Icon } from './Icon';
+import { TONE_ICONS } from './Notice';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeStripProps {
+  tone: Tone;
+  title: string;
+  icon?: LucideIcon;
+  /** How many entries `onPress` lists. */
+  count?: number;
+  /** Opens the details. It must change nothing, since a strip can appear under a finger. */
+  onPress: () => void;
+}
+
+/** A notice of one line, for the screens on which the cashier is tapping products. */
+export function NoticeStrip({
+  tone,
+  title,
+  icon = TONE_ICONS[tone],
+  count = 1,
+  onPress,
+}: NoticeStripProps): ReactElement {
+  const colors = useColors();
+  const { foreground, background } = tones[tone];
+  useAnnouncement(title);
+
+  return (
+    <Touchable
+      aria-label={count > 1 ? `${title}, ${count}` : title}
+      onPress={onPress}
+      style={[styles.strip, { backgroundColor: colors[background] }]}
+    >
+      <Icon icon={icon} color={foreground} />
+      <Text
+        variant="caption"
+        weight="medium"
+        color={foreground}
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {count > 1 && (
+        <Text weight="semibold" color={foreground}>
+          {count}
+        </Text>
+      )}
+      <Icon icon={ChevronRight} size={sizes.iconSmall} color={foreground} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+});
