@@ -11,13 +11,20 @@ function findShiftReport(printer) {
 }
 
 describe('the count', () => {
-  test('closes the session with no difference when the count matches float plus cash sales', async () => {
+  test('shows no difference when the count matches float plus cash sales', async () => {
+    await renderCloseRegister({ arrange: register => sellDiscountedOrder(register) });
+
+    await submitCount('11980');
+
+    expect(screen.getByLabelText('Difference $0.00')).toBeOnTheScreen();
+  });
+
+  test('closes the session with a matching count', async () => {
     const { server } = await renderCloseRegister({
       arrange: register => sellDiscountedOrder(register),
     });
-
     await submitCount('11980');
-    expect(screen.getByLabelText('Difference $0.00')).toBeOnTheScreen();
+
     await confirmClose();
 
     expect(server.listRegisterSessions()).toMatchObject([
@@ -33,8 +40,8 @@ describe('the count', () => {
     expect(screen.getByLabelText('Expected cash $119.80')).toBeOnTheScreen();
   });
 
-  test('includes cash in and out in the expected cash on screen, server and report', async () => {
-    const { server, printer } = await renderCloseRegister({
+  function renderWithMovements() {
+    return renderCloseRegister({
       login: MANAGER,
       async arrange(register) {
         const { dispatch } = register;
@@ -43,11 +50,22 @@ describe('the count', () => {
         await dispatch(recordCashMovement({ type: 'cash_out', amount: 5_000, reason: 'Safe' }));
       },
     });
+  }
+
+  test('includes cash in and out in the expected cash on screen', async () => {
+    await renderWithMovements();
 
     await submitCount('8980');
+
     expect(screen.getByLabelText('Cash in $20.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Cash out -$50.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Expected cash $89.80')).toBeOnTheScreen();
+  });
+
+  test('includes cash in and out in the expected cash of the closed session', async () => {
+    const { server, printer } = await renderWithMovements();
+    await submitCount('8980');
+
     await confirmClose();
 
     await waitUntil(() => findShiftReport(printer));
@@ -116,15 +134,25 @@ describe('closing', () => {
     expect(await screen.findByText('Count the drawer')).toBeOnTheScreen();
   });
 
-  test('closes despite a printer fault, and prints the report on request', async () => {
+  test('closes despite a printer fault', async () => {
     const { server, printer } = await renderCloseRegister();
     printer.setFault('paper_out', true);
     await submitCount('0');
 
     await confirmClose();
-    await screen.findByText(/^Shift report not printed/);
+
+    expect(await screen.findByText(/^Shift report not printed/)).toBeOnTheScreen();
     expect(server.listRegisterSessions()).toMatchObject([{ status: 'closed' }]);
+  });
+
+  test('prints an unprinted report on request', async () => {
+    const { printer } = await renderCloseRegister();
+    printer.setFault('paper_out', true);
+    await submitCount('0');
+    await confirmClose();
+    await screen.findByText(/^Shift report not printed/);
     printer.setFault('paper_out', false);
+
     await pressControl('Print again');
 
     await waitUntil(() => findShiftReport(printer));

@@ -9,14 +9,17 @@ import {
 import { goOffline } from '../support/goOffline';
 import { STALL_FAULT } from '../support/serverFaults';
 import { pressControl, scanBarcode } from '../support/userActions';
+import { waitForHealthChecks } from '../support/waitForHealthChecks';
 
 test('a double tap on Pay opens Payment and sells nothing', async () => {
-  await renderWithOrder({ config: { pressGuardMs: 60_000 } });
+  const { server } = await renderWithOrder({ config: { pressGuardMs: 60_000 } });
 
   await pressControl('Pay $19.80');
   await pressControl('Confirm payment');
 
+  await waitForHealthChecks(server, 2);
   expect(getConfirmButton()).toBeEnabled();
+  expect(server.listRequests().filter(({ path }) => path === '/sales')).toEqual([]);
 });
 
 test('confirming twice against a slow server makes one sale, receipt and pulse', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderSell, TOTE_BARCODE } from '../support/sellSteps';
 import { scanBarcode } from '../support/userActions';
-import { waitUntil } from '../support/waitUntil';
+import { waitForHealthChecks } from '../support/waitForHealthChecks';
 
 function listHostElements() {
   return screen.UNSAFE_root.findAll(element => typeof element.type === 'string');
@@ -11,15 +11,6 @@ function listHostElements() {
 function observeRenders() {
   const previousProps = new Set(listHostElements().map(element => element.props));
   return () => listHostElements().filter(element => !previousProps.has(element.props));
-}
-
-function countHealthChecks(server): number {
-  return server.listRequests().filter(({ path }) => path === '/health').length;
-}
-
-async function waitForHealthChecks(server, checkCount: number): Promise<void> {
-  const expectedCount = countHealthChecks(server) + checkCount;
-  await waitUntil(() => countHealthChecks(server) >= expectedCount);
 }
 
 /** Resolves once launch has finished, so that the test's action is the only cause of renders. */

@@ -1,15 +1,24 @@
 import { createFakeAdapters } from '../../dev/adapters/fakeAdapters';
 import { createMemoryStorage } from '../../dev/adapters/memoryStorage';
+import { selectSettlement } from '../../src/store/selectors/cartSelectors';
 import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
 import { selectPrinterConfig } from '../../src/store/selectors/printerSelectors';
 import { selectCashier } from '../../src/store/slices/authSlice';
-import { selectCart } from '../../src/store/slices/cartsSlice';
+import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
 import { selectPricingRules } from '../../src/store/slices/catalogSlice';
 import { selectServerPairing } from '../../src/store/slices/pairingSlice';
-import { selectPendingMovement, selectRegisterSession } from '../../src/store/slices/registerSlice';
+import {
+  selectIsCloseUnconfirmed,
+  selectPendingMovement,
+  selectRegisterSession,
+} from '../../src/store/slices/registerSlice';
+import { sendPendingMovement } from '../../src/store/thunks/cashMovementThunks';
 import { findProductsByBarcode } from '../../src/store/thunks/catalogThunks';
+import { resendSale } from '../../src/store/thunks/saleThunks';
 import storageFormat1 from '../fixtures/storageFormat1.json';
-import { launchRegister } from '../support/headlessRegister';
+import storageFormat1Closing from '../fixtures/storageFormat1Closing.json';
+import storageFormat1Pending from '../fixtures/storageFormat1Pending.json';
+import { launchRegister, relaunchRegister } from '../support/headlessRegister';
 import { startTestStore } from '../support/testStore';
 
 /** Launches on `fixture`, with its ports replaced by those of a server that never answers. */
@@ -22,7 +31,8 @@ async function launchOnFixture(fixture) {
   ]);
   const storage = createMemoryStorage(entries);
   const secureStorage = createMemoryStorage(Object.entries(fixture.secureStorage));
-  return launchRegister({ adapters: createFakeAdapters({ storage, secureStorage }) });
+  const adapters = createFakeAdapters({ storage, secureStorage });
+  return { ...(await launchRegister({ adapters })), server };
 }
 
 describe.each([[1, storageFormat1]])('stored format %d', (_version, fixture) => {
@@ -72,5 +82,72 @@ describe.each([[1, storageFormat1]])('stored format %d', (_version, fixture) => 
 
     expect(dispatch(findProductsByBarcode('412700113001'))[0].name).toBe('Crème Brûlée');
     expect(selectPricingRules(getState())[0].name).toBe('Member 10%');
+  });
+});
+
+describe('unfinished work in stored format 1', () => {
+  function readStoredField(sliceName, field) {
+    return JSON.parse(JSON.parse(storageFormat1Pending.storage[`persist:${sliceName}`])[field]);
+  }
+
+  function findRequestBody(server, route) {
+    return server.listRequests().find(request => request.route === route)?.body;
+  }
+
+  test('opens an unconfirmed split payment with its tenders', async () => {
+    const state = (await launchOnFixture(storageFormat1Pending)).getState();
+
+    expect(selectCart(state).status).toBe('submitting');
+    expect(selectSettlement(state)).toMatchObject({
+      changeDue: 1020,
+      tenders: [
+        { method: 'card', amount: 1000, reference: '004417' },
+        { method: 'cash', amount: 980 },
+      ],
+    });
+  });
+
+  test('resends the stored sale request unchanged', async () => {
+    const { dispatch, server } = await launchOnFixture(storageFormat1Pending);
+
+    await dispatch(resendSale());
+
+    expect(JSON.stringify(findRequestBody(server, '/sales'))).toBe(
+      JSON.stringify(readStoredField('carts', 'current').request),
+    );
+  });
+
+  test('resends the stored cash movement unchanged', async () => {
+    const { dispatch, server } = await launchOnFixture(storageFormat1Pending);
+
+    await dispatch(sendPendingMovement());
+
+    expect(JSON.stringify(findRequestBody(server, '/cash-movements/:id'))).toBe(
+      JSON.stringify(readStoredField('register', 'pendingMovement').request),
+    );
+  });
+
+  test('gives the lines of an unsent hold ids, and keeps a declined price on its line', async () => {
+    const state = (await launchOnFixture(storageFormat1Pending)).getState();
+
+    expect(selectLocalHolds(state)[0].cart.lines).toMatchObject([
+      { id: 'line-1', nameSnapshot: 'Sourdough Loaf', unitPrice: 650 },
+      { id: 'line-2', unitPrice: 1000, declinedPrice: { unitPrice: 1200, taxRate: 0.1 } },
+    ]);
+  });
+
+  test('opens again after it was migrated and written', async () => {
+    const register = await launchOnFixture(storageFormat1Pending);
+    const expectedCart = selectCart(register.getState());
+
+    const { getState } = await relaunchRegister(register, {});
+
+    expect(selectCart(getState())).toEqual(expectedCart);
+  });
+
+  test('opens an unconfirmed close', async () => {
+    const state = (await launchOnFixture(storageFormat1Closing)).getState();
+
+    expect(selectIsCloseUnconfirmed(state)).toBe(true);
   });
 });
