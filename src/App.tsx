@@ -8,6 +8,7 @@ import { AdaptersContext } from './adapters/AdaptersContext';
 import type { DeviceAdapters } from './adapters/types';
 import { HardwareScannerProvider } from './components/scanner/HardwareScannerProvider';
 import { OverlayProvider } from './components/ui/OverlayProvider';
+import { TapFilterProvider } from './components/ui/TapFilterProvider';
 import { DEFAULT_CONFIG, type AppConfig } from './config';
 import { ConfigContext } from './hooks/app/useConfig';
 import { useRuntime } from './hooks/app/useRuntime';
@@ -37,9 +38,11 @@ export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactEleme
                 <ProductCacheContext value={runtime.productCache}>
                   <AppearanceContext value={appearance}>
                     <HardwareScannerProvider>
-                      <OverlayProvider>
-                        <AppContent onRestart={restartRuntime} />
-                      </OverlayProvider>
+                      <TapFilterProvider>
+                        <OverlayProvider>
+                          <AppContent onRestart={restartRuntime} />
+                        </OverlayProvider>
+                      </TapFilterProvider>
                     </HardwareScannerProvider>
                   </AppearanceContext>
                 </ProductCacheContext>

@@ -24,8 +24,6 @@ export const DEFAULT_CONFIG = {
 
   /** How long a code must be out of the camera's view before it counts again. */
   cameraRepeatIntervalMs: 1_000,
-  /** How long Confirm payment and New sale ignore presses after they appear. */
-  pressGuardMs: 400,
   searchDebounceMs: 200,
 };
 

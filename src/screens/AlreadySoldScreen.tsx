@@ -14,7 +14,6 @@ import { sumReceived, type Tender } from '../domain/payment/tender';
 import { useAppDispatch } from '../hooks/app/reduxHooks';
 import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { useMoney } from '../hooks/app/useMoney';
-import { usePressGuard } from '../hooks/ui/usePressGuard';
 import { startNewSale } from '../store/thunks/saleThunks';
 
 const TITLE = 'Already paid on another register';
@@ -28,7 +27,6 @@ interface AlreadySoldScreenProps {
 export function AlreadySoldScreen({ saleNumber, tenders }: AlreadySoldScreenProps): ReactElement {
   const dispatch = useAppDispatch();
   const money = useMoney();
-  const handleNewSale = usePressGuard(() => dispatch(startNewSale()));
   useAnnouncement(TITLE);
 
   const cash = sumReceived(tenders, 'cash');
@@ -70,7 +68,7 @@ export function AlreadySoldScreen({ saleNumber, tenders }: AlreadySoldScreenProp
             />
           )
         }
-        mainAction={<Button label="New sale" onPress={handleNewSale} />}
+        mainAction={<Button label="New sale" onPress={() => dispatch(startNewSale())} />}
       />
     </CheckoutLayout>
   );

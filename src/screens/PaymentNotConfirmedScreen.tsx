@@ -23,7 +23,6 @@ import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { useLayout } from '../hooks/ui/useLayout';
 import { useMoney } from '../hooks/app/useMoney';
-import { usePressGuard } from '../hooks/ui/usePressGuard';
 import {
   selectCartTotals,
   selectItemCount,
@@ -57,7 +56,6 @@ export function PaymentNotConfirmedScreen(): ReactElement {
   const isOffline = useAppSelector(selectIsOffline);
   const submission = useAppSelector(selectSubmission);
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const handleTryAgain = usePressGuard(() => dispatch(resendSale()));
   useAnnouncement(TITLE);
 
   const isBusy = submission.activity !== 'idle';
@@ -132,7 +130,7 @@ export function PaymentNotConfirmedScreen(): ReactElement {
             label="Try again"
             busy={submission.activity === 'resending'}
             disabled={isBusy || isOffline}
-            onPress={handleTryAgain}
+            onPress={() => dispatch(resendSale())}
           />
         }
       />

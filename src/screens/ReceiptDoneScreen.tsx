@@ -13,7 +13,6 @@ import { formatCount } from '../utils/formatCount';
 import type { CompletedCart } from '../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useMoney } from '../hooks/app/useMoney';
-import { usePressGuard } from '../hooks/ui/usePressGuard';
 import { selectReceiptStatus } from '../store/selectors/receiptSelectors';
 import { isDrawerPulseDue, printSaleReceipt } from '../store/thunks/printThunks';
 import { startNewSale } from '../store/thunks/saleThunks';
@@ -28,8 +27,6 @@ export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactEleme
   const money = useMoney();
   const receiptStatus = useAppSelector(state => selectReceiptStatus(state, sale.id));
   const isDrawerPulseUnsent = useAppSelector(state => isDrawerPulseDue(state, cart));
-  const handleNewSale = usePressGuard(() => dispatch(startNewSale()));
-  const handleReprint = usePressGuard(() => dispatch(printSaleReceipt()));
 
   return (
     <CheckoutLayout sidePane={<SaleReceiptPane sale={sale} />}>
@@ -56,11 +53,11 @@ export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactEleme
               icon={Printer}
               label="Reprint"
               busy={receiptStatus === 'printing'}
-              onPress={handleReprint}
+              onPress={() => dispatch(printSaleReceipt())}
             />
           )
         }
-        mainAction={<Button label="New sale" onPress={handleNewSale} />}
+        mainAction={<Button label="New sale" onPress={() => dispatch(startNewSale())} />}
       />
     </CheckoutLayout>
   );

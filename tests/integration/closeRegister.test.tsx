@@ -3,7 +3,7 @@ import { MANAGER } from '../../dev/fixtures';
 import { recordCashMovement } from '../../src/store/thunks/cashMovementThunks';
 import { confirmClose, renderCloseRegister, submitCount } from '../support/closingSteps';
 import { sellDiscountedOrder } from '../support/registerActions';
-import { pressControl, pressDigits } from '../support/userActions';
+import { pressControl, pressDigits, tapControl } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 function findShiftReport(printer) {
@@ -125,10 +125,11 @@ describe('closing', () => {
   });
 
   test('ignores a press on Close register right after Continue', async () => {
-    await renderCloseRegister({ config: { pressGuardMs: 60_000 } });
-    await submitCount('0');
+    await renderCloseRegister();
+    await pressDigits('0');
 
-    await pressControl('Close register');
+    await tapControl('Continue', 0);
+    await tapControl('Close register', 550);
     await pressControl('Count again');
 
     expect(await screen.findByText('Count the drawer')).toBeOnTheScreen();

@@ -8,14 +8,14 @@ import {
 } from '../support/checkoutSteps';
 import { goOffline } from '../support/goOffline';
 import { STALL_FAULT } from '../support/serverFaults';
-import { pressControl, scanBarcode } from '../support/userActions';
+import { pressControl, scanBarcode, tapControl } from '../support/userActions';
 import { waitForHealthChecks } from '../support/waitForHealthChecks';
 
 test('a double tap on Pay opens Payment and sells nothing', async () => {
-  const { server } = await renderWithOrder({ config: { pressGuardMs: 60_000 } });
+  const { server } = await renderWithOrder();
 
-  await pressControl('Pay $19.80');
-  await pressControl('Confirm payment');
+  await tapControl('Pay $19.80', 0);
+  await tapControl('Confirm payment', 480);
 
   await waitForHealthChecks(server, 2);
   expect(getConfirmButton()).toBeEnabled();

@@ -5,7 +5,7 @@ import { attachCustomer } from '../../src/store/thunks/loyaltyThunks';
 import { renderPayment, renderWithOrder } from '../support/checkoutSteps';
 import { disableTcp, unwrapResult } from '../support/headlessRegister';
 import { payExactCash, waitForReceiptJob } from '../support/registerActions';
-import { pressControl, scanBarcode } from '../support/userActions';
+import { pressControl, scanBarcode, tapControl } from '../support/userActions';
 
 /** Launches the app on a cash sale whose print job ended before the launch. */
 async function renderCompletedSale({ arrange, ...options } = {}) {
@@ -107,9 +107,10 @@ test('New sale returns to an empty Sell screen', async () => {
 });
 
 test('the second tap of a double tap on Confirm leaves the change on screen', async () => {
-  await renderCompletedSale({ config: { pressGuardMs: 60_000 } });
+  await renderPayment();
 
-  await pressControl('New sale');
+  await tapControl('Confirm payment', 0);
+  await tapControl('New sale', 550);
 
   expect(screen.getByLabelText('Change due $0.00')).toBeOnTheScreen();
 });

@@ -3,11 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
 import { AdaptersContext } from '../../src/adapters/AdaptersContext';
 import { OverlayProvider } from '../../src/components/ui/OverlayProvider';
-import { DEFAULT_CONFIG } from '../../src/config';
-import { ConfigContext } from '../../src/hooks/app/useConfig';
-
-/** Consecutive tests press the same position faster than a double tap. */
-const CONFIG = { ...DEFAULT_CONFIG, pressGuardMs: 0 };
+import { TapFilterProvider } from '../../src/components/ui/TapFilterProvider';
 
 /** Renders a component that needs no store. */
 export function renderComponent(element: ReactElement): { adapters: FakeAdapters } {
@@ -16,9 +12,9 @@ export function renderComponent(element: ReactElement): { adapters: FakeAdapters
   function Providers({ children }: PropsWithChildren) {
     return (
       <AdaptersContext value={adapters}>
-        <ConfigContext value={CONFIG}>
+        <TapFilterProvider>
           <OverlayProvider>{children}</OverlayProvider>
-        </ConfigContext>
+        </TapFilterProvider>
       </AdaptersContext>
     );
   }

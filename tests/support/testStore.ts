@@ -20,7 +20,6 @@ export const TEST_CONFIG: AppConfig = {
   printerConnectTimeoutMs: 10_000,
   printerRetryDelayMs: 20,
   printerStatusTimeoutMs: 10_000,
-  pressGuardMs: 0,
   searchDebounceMs: 0,
 };
 

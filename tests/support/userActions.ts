@@ -2,11 +2,21 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /**
  * Presses the control once it exists and is enabled. The query and the press share one task,
- * because a render between them could unmount the control and lose the press.
+ * because a render between them could unmount the control and lose the press. Like a screen
+ * reader's, the press has no position, so it is never part of a double tap.
  */
 export function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   return waitFor(() => {
     fireEvent.press(screen.getByRole(role, { name, disabled: false }));
+  });
+}
+
+/** Like `pressControl`, with a touch at a fixed point and at `timestampMs` on the device's clock. */
+export function tapControl(name: string | RegExp, timestampMs: number): Promise<void> {
+  return waitFor(() => {
+    fireEvent.press(screen.getByRole('button', { name, disabled: false }), {
+      nativeEvent: { pageX: 200, pageY: 400, timestamp: timestampMs },
+    });
   });
 }
 

@@ -45,6 +45,7 @@ export function CartLineRow({ line }: { line: CartLine }): ReactElement {
       </View>
       <View style={total.length > MAX_INLINE_TOTAL_LENGTH ? styles.stacked : styles.inline}>
         <QuantityStepper
+          itemId={line.id}
           itemName={nameSnapshot}
           value={qty}
           onDecrement={() => setQty(qty - 1)}

@@ -39,6 +39,7 @@ export const ProductRow = memo(({ productId, onPress }: ProductRowProps): ReactE
         </View>
       }
       onPress={() => onPress(productId)}
+      repeatKey={`add ${productId}`}
       style={styles.row}
     />
   );

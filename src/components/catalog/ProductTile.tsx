@@ -30,6 +30,7 @@ export const ProductTile = memo(({ productId, onPress }: ProductTileProps): Reac
     <Touchable
       aria-label={accessibleName}
       onPress={() => onPress(productId)}
+      repeatKey={`add ${productId}`}
       pressedStyle={styles.pressed}
       style={[styles.tile, isPhoneLandscape && styles.compact, cartQty > 0 && styles.inCart]}
     >

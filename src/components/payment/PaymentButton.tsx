@@ -3,7 +3,6 @@ import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { Payment } from '../../hooks/payment/usePayment';
-import { usePressGuard } from '../../hooks/ui/usePressGuard';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { Button } from '../ui/Button';
 import { showFailure } from '../ui/showFailure';
@@ -13,12 +12,11 @@ export function PaymentButton({ payment }: { payment: Payment }): ReactElement {
   const money = useMoney();
   const size = useLayout().isPhoneLandscape ? 'medium' : 'large';
   const isOffline = useAppSelector(selectIsOffline);
-  const { total, settlement, step, performStep, isSending } = payment;
-  // A tap that was meant for the previous total or tender must not confirm this one.
-  const handlePress = usePressGuard(
-    () => performStep().then(showFailure),
-    `${total} ${settlement.tenders.length}`,
-  );
+  const { step, performStep, isSending } = payment;
+
+  function handlePress(): void {
+    performStep().then(showFailure);
+  }
 
   if (step.type === 'add') {
     const label = `Add ${money.format(step.tender.amount)} ${step.tender.method} payment`;

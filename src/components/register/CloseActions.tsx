@@ -3,7 +3,6 @@ import type { Cents } from '../../domain/money/money';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { usePressGuard } from '../../hooks/ui/usePressGuard';
 import { selectHasFeature } from '../../store/slices/catalogSlice';
 import { closingFinished } from '../../store/slices/closingSlice';
 import { printClosingReport } from '../../store/thunks/printThunks';
@@ -23,8 +22,6 @@ export function CloseActions({ countedCash, onCountAgain }: CloseActionsProps): 
   const { isShort } = useLayout();
   const hasShiftReport = useAppSelector(state => selectHasFeature(state, 'shift_report'));
   const closing = useAsyncAction(() => dispatch(closeRegister(countedCash)), handleClosed);
-  // Close register appears where Continue was, so a double tap must not reach it.
-  const handleClosePress = usePressGuard(closing.runAction);
 
   function handleClosed({ report }: ClosedRegister): void {
     dispatch(closingFinished(hasShiftReport && report === null ? 'report_missing' : 'closed'));
@@ -45,7 +42,7 @@ export function CloseActions({ countedCash, onCountAgain }: CloseActionsProps): 
           disabled={closing.isBusy}
           onPress={onCountAgain}
         />
-        <Button label="Close register" busy={closing.isBusy} onPress={handleClosePress} />
+        <Button label="Close register" busy={closing.isBusy} onPress={closing.runAction} />
       </Buttons>
     </>
   );

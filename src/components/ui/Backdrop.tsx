@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Touchable } from './Touchable';
 
 /** The area around a panel, where a tap closes it. Screen readers use the escape gesture. */
 export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
-  const inert = { accessible: false, focusable: false, tabIndex: -1 } as const;
-  return <Pressable {...inert} onPress={onPress} style={StyleSheet.absoluteFill} />;
+  const inert = { role: 'none', accessible: false, tabIndex: -1 } as const;
+  return <Touchable {...inert} onPress={onPress} style={StyleSheet.absoluteFill} />;
 }

@@ -18,6 +18,7 @@ interface IconButtonProps {
   /** The accessible name. */
   label: string;
   onPress: () => void;
+  repeatKey?: string;
   variant?: keyof typeof VARIANTS;
   color?: ColorName;
   iconSize?: number;
@@ -29,6 +30,7 @@ export function IconButton({
   icon,
   label,
   onPress,
+  repeatKey,
   variant = 'plain',
   color,
   iconSize = sizes.icon,
@@ -48,6 +50,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
+      repeatKey={repeatKey}
       pressedStyle={styles.dimmed}
       style={[styles.button, appearance, disabled && styles.dimmed, style]}
     >

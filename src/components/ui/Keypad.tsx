@@ -1,5 +1,5 @@
 import Delete from 'lucide-react-native/icons/delete';
-import { memo, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import type { KeypadKey } from '../../domain/money/amountEntry';
@@ -36,6 +36,8 @@ interface KeypadProps {
 export const Keypad = memo(
   ({ variant, onKeyPress, sizing = 'flexible', disabled = false }: KeypadProps): ReactElement => {
     const styles = useStyles();
+    // The keys share one, so that quick taps on both sides of the gap between two keys count.
+    const repeatKey = useId();
     const { haptics } = useAdapters();
     const { isShort } = useLayout();
 
@@ -60,6 +62,7 @@ export const Keypad = memo(
                 aria-label={key === 'backspace' ? 'Backspace' : undefined}
                 disabled={disabled}
                 onPress={() => handleKeyPress(key)}
+                repeatKey={repeatKey}
                 pressedStyle={styles.pressedKey}
                 style={[styles.key, variant === 'pin' && styles.pinKey]}
               >

@@ -12,6 +12,7 @@ export interface ListRowProps {
   trailing?: ReactNode;
   /** Makes the whole row a button, in which case `trailing` must not contain another. */
   onPress?: () => void;
+  repeatKey?: string;
   disabled?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -23,6 +24,7 @@ export function ListRow({
   leading,
   trailing,
   onPress,
+  repeatKey,
   disabled,
   'aria-label': ariaLabel,
   style,
@@ -52,6 +54,7 @@ export function ListRow({
       aria-label={ariaLabel}
       disabled={disabled}
       onPress={onPress}
+      repeatKey={repeatKey}
       pressedStyle={styles.pressed}
       style={[styles.row, style]}
     >

@@ -10,7 +10,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { HardwareScannerContext } from '../../hooks/scanning/useHardwareScan';
-import { useDoubleTapFilter } from '../../hooks/ui/useDoubleTapFilter';
+import { getTap } from './doubleTap';
+import { useTapFilter } from './TapFilterProvider';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
@@ -19,29 +20,36 @@ interface TouchableProps extends Omit<
   'style' | 'onPress' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   onPress: () => void;
+  /**
+   * Identifies an action that quick taps may repeat, including its subject: `add ${productId}`.
+   * The second tap of a double tap counts only if both taps have the same `repeatKey`.
+   */
+  repeatKey?: string;
   style?: StyleProp<ViewStyle>;
   /** Replaces the default dimming while pressed. */
   pressedStyle?: StyleProp<ViewStyle>;
 }
 
 /**
- * The base of every control. It never keeps keyboard focus, because the Enter that ends a
- * hardware scan would press it.
+ * The base of every control. It drops the second tap of a double tap, whichever control took the
+ * first. It never keeps keyboard focus, because the Enter that ends a hardware scan would press it.
  */
 export function Touchable({
   onPress,
+  repeatKey,
   style,
   pressedStyle = styles.pressed,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const viewRef = useRef<View>(null);
   const scanner = useContext(HardwareScannerContext);
-  const isSecondTap = useDoubleTapFilter();
+  const acceptTap = useTapFilter();
 
   function handlePress(event?: GestureResponderEvent): void {
     viewRef.current?.blur();
     scanner?.restoreFocus();
-    if (!isSecondTap(event)) {
+    const tap = getTap(event, repeatKey);
+    if (tap === null || acceptTap(tap)) {
       onPress();
     }
   }

@@ -1,14 +1,11 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { CASHIER, PAIRING_CODE, type Login } from '../../../dev/fixtures';
 import type { FakeServer } from '../../../dev/server/fakeServer';
+import { tapLocator } from './taps';
 
-/**
- * Opens the app with the preview options in `query`: "?camera=denied". Unless `query` sets
- * `pressGuardMs`, the double-tap guards are off, because a script taps faster than any cashier.
- */
+/** Opens the app with the preview options in `query`: "?camera=denied". */
 export async function launchApp(page: Page, query = ''): Promise<void> {
-  const options = { pressGuardMs: '0', ...Object.fromEntries(new URLSearchParams(query)) };
-  await page.goto(`/?${new URLSearchParams(options)}`);
+  await page.goto(`/${query}`);
 }
 
 export function getButton(page: Page, name: string | RegExp): Locator {
@@ -20,11 +17,11 @@ export function getSearchField(page: Page): Locator {
 }
 
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await getButton(page, name).click();
+  await tapLocator(getButton(page, name));
 }
 
 export async function selectRadio(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
+  await tapLocator(page.getByRole('radio', { name, exact: true }));
 }
 
 export async function pressDigits(page: Page, digits: string): Promise<void> {
