@@ -21,11 +21,22 @@ export function toWireHeldCart(cart: HeldCart): WireHeldCart {
   const { customerId, customerName, appliedRuleIds, approvals, redeemedRewardId } = cart;
   const header = { id, revision, label, total, cashierName, createdAt, updatedAt };
   const pricing = { customerId, customerName, appliedRuleIds, approvals, redeemedRewardId };
-  return { ...header, ...pricing, status: 'held', lines: cart.lines.map(toWireLine) };
+  const lines = cart.lines.map(line => ({
+    ...toWireLine(line),
+    declinedPrice: line.declinedPrice,
+  }));
+  return { ...header, ...pricing, status: 'held', lines };
 }
 
 export function fromWireHeldCart({ status, lines, ...cart }: WireHeldCart): HeldCart {
-  return { ...cart, lines: lines.map((line, index) => ({ ...line, id: `line-${index + 1}` })) };
+  return {
+    ...cart,
+    lines: lines.map((line, index) => ({
+      ...line,
+      id: `line-${index + 1}`,
+      declinedPrice: line.declinedPrice ?? undefined,
+    })),
+  };
 }
 
 export function toApprovalRequest(subject: ApprovalSubject): ApprovalRequest {

@@ -39,7 +39,12 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
   const [searchText, setSearchText] = useState('');
   const [selectedSaleId, setSelectedSaleId] = useState<string | null>(null);
   const list = useSaleList(searchText);
-  const shownSaleId = selectedSaleId ?? list.sales?.[0]?.id ?? null;
+
+  // Selected once for each search, so that neither a new sale nor an earlier result takes its place.
+  const firstSaleId = list.isStale ? undefined : list.sales?.[0]?.id;
+  if (selectedSaleId === null && firstSaleId !== undefined) {
+    setSelectedSaleId(firstSaleId);
+  }
 
   function changeSearchText(text: string): void {
     setSearchText(text);
@@ -75,14 +80,14 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
         />
         <SaleList
           list={list}
-          selectedSaleId={isTwoPane ? shownSaleId : null}
+          selectedSaleId={isTwoPane ? selectedSaleId : null}
           onOpen={openSale}
           onClearSearch={() => setSearchText('')}
         />
       </View>
       {isTwoPane && (
         <View style={styles.receiptPane}>
-          <ReceiptPreview saleId={shownSaleId} isLoading={list.sales === null && !list.error} />
+          <ReceiptPreview saleId={selectedSaleId} isLoading={list.isStale} />
         </View>
       )}
     </StatusScreen>

@@ -17,7 +17,7 @@ export function renderWithOrder({ arrange, ...options }: AppOptions = {}): Promi
 }
 
 export async function openPayment(): Promise<void> {
-  await pressControl(/^Pay \$/);
+  await pressControl(/^(Pay \$|Finish sale)/);
   await screen.findByLabelText('Confirm payment');
 }
 

@@ -101,6 +101,11 @@ export function validateSale(
   const { tenders, changeDue } = requireSettlement(totals.total, request.tenders);
   const discountedSubtotal = totals.subtotal - totals.discountTotal;
   const pointsEarned = customer ? Math.floor(discountedSubtotal / CENTS_PER_POINT) : 0;
+  const pointsSpent = reward?.pointsCost;
+  const updatedCustomer = customer && {
+    ...customer,
+    loyaltyPoints: customer.loyaltyPoints - (pointsSpent ?? 0) + pointsEarned,
+  };
 
   return {
     sale: {
@@ -116,11 +121,10 @@ export function validateSale(
       tenders,
       changeDue,
       pointsEarned,
+      pointsSpent,
+      pointsBalance: updatedCustomer?.loyaltyPoints,
       createdAt: new Date().toISOString(),
     },
-    customer: customer && {
-      ...customer,
-      loyaltyPoints: customer.loyaltyPoints - (reward?.pointsCost ?? 0) + pointsEarned,
-    },
+    customer: updatedCustomer,
   };
 }

@@ -3,9 +3,18 @@ import { MAX_LINE_COUNT } from '../../domain/cart/cart';
 import { lineSchema, ruleApprovalSchema } from './pricing';
 import { amountSchema, idSchema, revisionSchema, timestampSchema } from './primitives';
 
+const heldLineSchema = lineSchema.extend({
+  declinedPrice: lineSchema
+    .pick({ unitPrice: true, taxRate: true })
+    .nullish()
+    .describe(
+      'A catalog price that the cashier declined. Without it, another register asks again.',
+    ),
+});
+
 export const heldCartSchema = z.object({
   id: idSchema,
-  lines: z.array(lineSchema).max(MAX_LINE_COUNT),
+  lines: z.array(heldLineSchema).max(MAX_LINE_COUNT),
   customerId: idSchema.nullish(),
   customerName: z.string().nullish(),
   appliedRuleIds: z.array(idSchema),

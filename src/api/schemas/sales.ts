@@ -51,6 +51,8 @@ export const saleSchema = totalsSchema.extend({
   tenders: z.array(tenderSchema),
   changeDue: centsSchema,
   pointsEarned: z.int().min(0),
+  pointsSpent: z.int().min(0).nullish().describe('The cost of the redeemed reward.'),
+  pointsBalance: z.int().nullish().describe("The customer's points after this sale."),
   createdAt: timestampSchema,
 }) satisfies z.ZodType<Sale>;
 

@@ -1,21 +1,28 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { sumAmounts } from '../../domain/money/money';
+import { getReceivedAmount } from '../../domain/payment/tender';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useStartPayment } from '../../hooks/payment/useStartPayment';
-import { selectCartTotals } from '../../store/selectors/cartSelectors';
+import { selectSettlement } from '../../store/selectors/cartSelectors';
 import { selectCanOpenPayment } from '../../store/selectors/payStepSelectors';
 import { Button } from '../ui/Button';
 
 export function PayButton({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const money = useMoney();
   const startPayment = useStartPayment();
-  const total = useAppSelector(state => selectCartTotals(state).total);
+  const { tenders, remaining } = useAppSelector(selectSettlement);
   const canOpenPayment = useAppSelector(selectCanOpenPayment);
+  const hasTenders = tenders.length > 0;
+  const isPaid = hasTenders && remaining === 0;
   return (
     <Button
-      label="Pay"
-      amount={money.format(total)}
+      label={isPaid ? 'Finish sale' : 'Pay'}
+      amount={isPaid ? undefined : money.format(remaining)}
+      caption={
+        hasTenders ? `${money.format(sumAmounts(tenders.map(getReceivedAmount)))} paid` : undefined
+      }
       disabled={!canOpenPayment}
       onPress={startPayment}
       style={style}

@@ -4,10 +4,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Customer, LoyaltyReward } from '../../domain/customer/customer';
-import { getMissingPoints, getUnusedRewardAmount } from '../../domain/customer/loyalty';
+import { getMissingPoints } from '../../domain/customer/loyalty';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
-import { selectCartTotals } from '../../store/selectors/cartSelectors';
+import { selectUnusedRewardAmount } from '../../store/selectors/cartSelectors';
 import { redeemReward, removeReward } from '../../store/thunks/loyaltyThunks';
 import { spacing } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/formatCount';
@@ -24,10 +24,7 @@ interface SelectableRewardProps extends Pick<ListRowProps, 'title' | 'leading' |
 /** A row with the cost of `reward`, and the part of its value that the order is too small for. */
 function SelectableReward({ reward, ...rowProps }: SelectableRewardProps): ReactElement {
   const money = useMoney();
-  const unusedAmount = useAppSelector(state => {
-    const totals = selectCartTotals(state);
-    return totals.lines.length > 0 ? getUnusedRewardAmount(reward, totals) : 0;
-  });
+  const unusedAmount = useAppSelector(state => selectUnusedRewardAmount(state, reward));
   return (
     <View>
       <ListRow subtitle={formatCount(reward.pointsCost, 'point')} {...rowProps} />

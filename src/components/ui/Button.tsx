@@ -37,6 +37,8 @@ interface ButtonProps {
   icon?: LucideIcon;
   /** A formatted amount at the trailing edge. */
   amount?: string;
+  /** A second, smaller line under the label. */
+  caption?: string;
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -51,9 +53,12 @@ export function Button({
   size = 'large',
   icon,
   amount,
+  caption,
   disabled = false,
   busy = false,
-  'aria-label': ariaLabel = amount ? `${label} ${amount}` : label,
+  'aria-label': ariaLabel = [amount ? `${label} ${amount}` : label, caption]
+    .filter(Boolean)
+    .join(', '),
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
@@ -86,6 +91,9 @@ export function Button({
         style={amount ? styles.leadingLabel : styles.centeredLabel}
       >
         {label}
+        {caption !== undefined && (
+          <Text variant="caption" weight="medium" color={foreground}>{`\n${caption}`}</Text>
+        )}
       </Text>
       {amount !== undefined && (
         <Text variant="amount" color={foreground}>

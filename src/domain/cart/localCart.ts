@@ -10,6 +10,8 @@ interface LocalCartFields extends Cart {
   tenders: Tender[];
   /** The server's revision of this cart, if it was recalled from the server. */
   claimedRevision: number | null;
+  /** The total that the cashier last produced or acknowledged. Absent until the first edit. */
+  acknowledgedTotal?: Cents;
 }
 
 /** Editable. `rejection` is why its last sale attempt was not recorded. */
@@ -63,7 +65,7 @@ export function createEmptyCart(id: string, createdAt: string): ActiveCart {
 }
 
 export function createClaimedCart({ cashierName, total, ...cart }: HeldCart): ActiveCart {
-  return createActiveCart(cart, cart.revision);
+  return { ...createActiveCart(cart, cart.revision), acknowledgedTotal: total };
 }
 
 export function toHeldCart({ cart, cashierName, total }: LocalHold): HeldCart {

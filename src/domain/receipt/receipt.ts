@@ -96,8 +96,14 @@ function buildLoyaltyRows(sale: Sale, storeProfile: StoreProfile): ReceiptRow[] 
     const savings = formatMoney(sale.discountTotal, getCurrencySymbol(storeProfile));
     rows.push(buildTextRow(`You saved ${savings}`, 'bold'));
   }
+  if (sale.pointsSpent) {
+    rows.push(buildTextRow(`Points spent: ${formatInteger(sale.pointsSpent)}`));
+  }
   if (sale.pointsEarned > 0) {
     rows.push(buildTextRow(`Points earned: ${formatInteger(sale.pointsEarned)}`));
+  }
+  if (typeof sale.pointsBalance === 'number') {
+    rows.push(buildTextRow(`Points balance: ${formatInteger(sale.pointsBalance)}`));
   }
   return rows;
 }

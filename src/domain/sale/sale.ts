@@ -17,6 +17,9 @@ export interface Sale extends Totals {
   tenders: Tender[];
   changeDue: Cents;
   pointsEarned: number;
+  pointsSpent?: number | null;
+  /** The customer's points after this sale, if the server states them. */
+  pointsBalance?: number | null;
   createdAt: string;
 }
 

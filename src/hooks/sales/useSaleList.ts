@@ -11,6 +11,8 @@ export interface SaleListState {
   query: string;
   /** Null until a first page has loaded. An earlier search stays until the next one arrives. */
   sales: SaleSummary[] | null;
+  /** Whether `sales` belongs to an earlier search text. */
+  isStale: boolean;
   error?: ApiError;
   hasMore: boolean;
   isFetching: boolean;
@@ -20,7 +22,8 @@ export interface SaleListState {
 }
 
 export function useSaleList(searchText: string): SaleListState {
-  const query = useDebouncedValue(normalizeSaleNumber(searchText), useConfig().searchDebounceMs);
+  const typedQuery = normalizeSaleNumber(searchText);
+  const query = useDebouncedValue(typedQuery, useConfig().searchDebounceMs);
   const { data, currentData, error, hasNextPage, isFetching, fetchNextPage, refetch } =
     useListSalesInfiniteQuery(query);
   const pages = (error ? currentData : data)?.pages;
@@ -29,6 +32,7 @@ export function useSaleList(searchText: string): SaleListState {
   return {
     query,
     sales,
+    isStale: query !== typedQuery || (currentData === undefined && !error),
     error: error && toApiError(error),
     hasMore: hasNextPage,
     isFetching,

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { UNCACHED } from '../../api/baseApi';
 import { customersApi } from '../../api/customersApi';
+import { selectRedeemedReward } from '../selectors/cartSelectors';
 import {
   cartHeld,
   cartReplaced,
@@ -32,9 +33,13 @@ export function addCartListeners(startListening: StartAppListening): void {
     },
   });
 
-  // The points may have changed while the cart was held or submitting.
+  // The points may have changed while the cart was held or submitting, and so may the reward's cost.
   startListening({
-    matcher: isAnyOf(cartReplaced, cartStatusChanged),
+    predicate: (action, state, previousState) =>
+      isAnyOf(cartReplaced, cartStatusChanged)(action) ||
+      (catalogMetadataReceived.match(action) &&
+        selectRedeemedReward(state)?.pointsCost !==
+          selectRedeemedReward(previousState)?.pointsCost),
     effect: (_action, { dispatch, getState }) => {
       const { status, customerId } = selectCart(getState());
       if (status === 'active' && customerId) {

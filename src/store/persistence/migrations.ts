@@ -32,6 +32,7 @@ const MIGRATIONS: Partial<Record<StoredSliceName, Record<number, Migration>>> = 
   carts: {
     2: (state: { current: CartFormat1; holds: { cart: CartFormat1 }[] }) => ({
       ...state,
+      keptPrices: [],
       current: migrateCartToFormat2(state.current),
       holds: state.holds.map(hold => ({ ...hold, cart: migrateCartToFormat2(hold.cart) })),
     }),

@@ -47,6 +47,7 @@ const cartFieldsSchema = z.object({
   updatedAt: z.string(),
   tenders: z.array(createOpaqueSchema<Tender>('method')),
   claimedRevision: z.int().nullable(),
+  acknowledgedTotal: z.int().optional(),
 });
 
 const rejectionCodeSchema = z.enum([...SERVER_ERROR_CODES, 'storage_failed', 'unrecognized']);
@@ -87,6 +88,14 @@ export const storedCartsSchema = z.object({
   ),
   pendingDeletions: z.array(z.object({ id: z.string(), revision: z.int() })),
   unprintedSaleIds: z.array(z.string()),
+  keptPrices: z.array(
+    z.object({
+      cartId: z.string(),
+      productId: z.string(),
+      unitPrice: z.int(),
+      declinedPrice: priceSchema,
+    }),
+  ),
 });
 
 export const storedAuthSchema = z.object({

@@ -3,6 +3,8 @@ import { countItems, type Cart, type CartLine } from '../../domain/cart/cart';
 import { hasPriceChange } from '../../domain/cart/cartLines';
 import type { Product } from '../../domain/catalog/product';
 import type { LoyaltyReward } from '../../domain/customer/customer';
+import { getUnusedRewardAmount } from '../../domain/customer/loyalty';
+import type { Cents } from '../../domain/money/money';
 import { settleTenders } from '../../domain/payment/tender';
 import { calculateTotals, type CartTotals } from '../../domain/pricing/pricing';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
@@ -56,6 +58,17 @@ export function selectCartTotals(state: RootState): CartTotals {
   return cart.status === 'submitting'
     ? calculateMemoizedTotals(cart.lines, cart.request.rules, cart.request.reward ?? null)
     : selectTotalsOfCart(state, cart);
+}
+
+/** It differs from the current total after a change that the cashier neither made nor acknowledged. */
+export function selectAcknowledgedTotal(state: RootState): Cents {
+  return selectCart(state).acknowledgedTotal ?? selectCartTotals(state).total;
+}
+
+/** The part of `reward` that the cart is too small for. An empty cart gives 0. */
+export function selectUnusedRewardAmount(state: RootState, reward: LoyaltyReward): Cents {
+  const totals = selectCartTotals(state);
+  return totals.lines.length > 0 ? getUnusedRewardAmount(reward, totals) : 0;
 }
 
 export function selectCartLines(state: RootState): CartLine[] {

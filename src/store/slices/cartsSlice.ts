@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CartRevision } from '../../domain/cart/cart';
+import { listKeptPrices, restoreKeptPrices, type KeptPrice } from '../../domain/cart/keptPrices';
 import {
   createEmptyCart,
   type ActiveCart,
@@ -12,6 +13,8 @@ import { storeDataCleared } from '../actions';
 
 /** Bounds the stored size on a register that has no printer. */
 const MAX_UNPRINTED_SALE_COUNT = 200;
+/** Bounds the entries of orders that were recalled or deleted on another register. */
+const MAX_KEPT_PRICE_COUNT = 500;
 
 /** One storage key, so that a hold, a recall or a completed sale is one write. */
 interface CartsState {
@@ -21,6 +24,8 @@ interface CartsState {
   pendingDeletions: CartRevision[];
   /** This device's most recent sales whose receipt has never printed. */
   unprintedSaleIds: string[];
+  /** The Keep answers of the orders that were held here. */
+  keptPrices: KeptPrice[];
 }
 
 export function createNewCart(): ActiveCart {
@@ -28,7 +33,13 @@ export function createNewCart(): ActiveCart {
 }
 
 function createInitialState(): CartsState {
-  return { current: createNewCart(), holds: [], pendingDeletions: [], unprintedSaleIds: [] };
+  return {
+    current: createNewCart(),
+    holds: [],
+    pendingDeletions: [],
+    unprintedSaleIds: [],
+    keptPrices: [],
+  };
 }
 
 function isHoldAt(hold: LocalHold, { id, revision }: CartRevision): boolean {
@@ -58,10 +69,14 @@ const cartsSlice = createSlice({
         state.pendingDeletions.push({ id, revision: claimedRevision });
       }
       state.holds = state.holds.filter(hold => hold.cart.id !== payload.id);
-      state.current = payload;
+      state.current = { ...payload, lines: restoreKeptPrices(payload, state.keptPrices) };
+      state.keptPrices = state.keptPrices.filter(({ cartId }) => cartId !== payload.id);
     },
     cartHeld(state, { payload }: PayloadAction<{ hold: LocalHold; nextCart: ActiveCart }>) {
       state.holds.push(payload.hold);
+      state.keptPrices = [...state.keptPrices, ...listKeptPrices(payload.hold.cart)].slice(
+        -MAX_KEPT_PRICE_COUNT,
+      );
       state.current = payload.nextCart;
     },
     uploadStartedChanged(state, { payload }: PayloadAction<CartRevision & { isStarted: boolean }>) {

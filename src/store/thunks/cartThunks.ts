@@ -7,18 +7,19 @@ import {
   type acceptPrice,
 } from '../../domain/cart/cartLines';
 import type { CartChanges } from '../../domain/cart/localCart';
-import { MAX_AMOUNT } from '../../domain/money/money';
+import { MAX_AMOUNT, type Cents } from '../../domain/money/money';
 import { createId } from '../../utils/createId';
 import { formatInteger } from '../../utils/formatCount';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
 import {
+  selectAcknowledgedTotal,
   selectCartLine,
   selectCartLines,
   selectCartTotals,
   selectTotalsOfCart,
   type PriceChange,
 } from '../selectors/cartSelectors';
-import { lineChanged } from '../slices/cartFeedbackSlice';
+import { cartMessagesDismissed, lineChanged } from '../slices/cartFeedbackSlice';
 import { cartEdited, cartReplaced, createNewCart, selectCart } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectProductById } from '../slices/productsSlice';
@@ -55,11 +56,22 @@ export function editCart(changes: CartChanges): AppThunk<Result> {
       return INVALID_QTY;
     }
     const previousTotal = selectCartTotals(state).total;
-    if (selectTotalsOfCart(state, editedCart).total > Math.max(MAX_AMOUNT, previousTotal)) {
+    const { total } = selectTotalsOfCart(state, editedCart);
+    if (total > Math.max(MAX_AMOUNT, previousTotal)) {
       return TOTAL_TOO_LARGE;
     }
-    dispatch(cartEdited({ ...changes, updatedAt: new Date().toISOString() }));
+    // An edit that leaves the total alone, such as a tender, acknowledges nothing.
+    const acknowledgedTotal = total === previousTotal ? selectAcknowledgedTotal(state) : total;
+    dispatch(cartEdited({ acknowledgedTotal, ...changes, updatedAt: new Date().toISOString() }));
     return SUCCESS;
+  };
+}
+
+/** The cashier has seen `total`, and the messages about what the store changed in the cart. */
+export function acknowledgeCartChanges(total: Cents): AppThunk {
+  return dispatch => {
+    dispatch(editCart({ acknowledgedTotal: total }));
+    dispatch(cartMessagesDismissed());
   };
 }
 

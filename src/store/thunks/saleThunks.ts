@@ -36,8 +36,13 @@ function endSubmission(cart: LocalCart): AppThunk {
   };
 }
 
-function completeSale({ request, ...cart }: SubmittingCart, sale: Sale): AppThunk {
+function completeSale({ request, ...cart }: SubmittingCart, recordedSale: Sale): AppThunk {
   return dispatch => {
+    // A server need not state the points spent. The balance is not derived: only the server knows it.
+    const sale = {
+      ...recordedSale,
+      pointsSpent: recordedSale.pointsSpent ?? request.reward?.pointsCost,
+    };
     dispatch(endSubmission({ ...cart, status: 'completed', sale, isDrawerPulseSent: false }));
     // Not awaited: Receipt Done shows the change while the receipt prints.
     dispatch(printSaleReceipt());
