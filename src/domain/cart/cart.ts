@@ -11,6 +11,8 @@ export interface Line {
   unitPrice: Cents;
   qty: number;
   taxRate: number;
+  /** No discount, reward or fee is computed on the line. */
+  isExemptFromRules?: boolean | null;
 }
 
 export type Price = Pick<Line, 'unitPrice' | 'taxRate'>;

@@ -9,10 +9,29 @@ export const MAX_AMOUNT: Cents = 99_999_999;
 /** Rates become integers at this scale, which makes their first 12 decimals exact. */
 const RATE_SCALE = 1_000_000_000_000n;
 
+function scaleRate(rate: number): bigint {
+  return BigInt(Math.round(rate * Number(RATE_SCALE)));
+}
+
+/** Returns `amount` × `numerator` / `denominator` of values that are not negative, rounded half-up. */
+function scaleAmount(
+  amount: Cents,
+  numerator: number | bigint,
+  denominator: number | bigint,
+): Cents {
+  const divisor = BigInt(denominator);
+  return Number((2n * BigInt(amount) * BigInt(numerator) + divisor) / (2n * divisor));
+}
+
 /** Returns `amount` × `rate`, rounded half-up. Floating point would round 200 × 0.0725 to 14. */
 export function applyRate(amount: Cents, rate: number): Cents {
-  const scaledRate = BigInt(Math.round(rate * Number(RATE_SCALE)));
-  return Number((BigInt(amount) * scaledRate + RATE_SCALE / 2n) / RATE_SCALE);
+  return scaleAmount(amount, scaleRate(rate), RATE_SCALE);
+}
+
+/** Returns the tax that `amount` contains at `rate`, rounded half-up. */
+export function extractTax(amount: Cents, rate: number): Cents {
+  const scaledRate = scaleRate(rate);
+  return scaleAmount(amount, scaledRate, RATE_SCALE + scaledRate);
 }
 
 export function sumAmounts(amounts: readonly Cents[]): Cents {

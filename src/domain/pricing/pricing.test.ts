@@ -185,3 +185,43 @@ describe('properties', () => {
     );
   });
 });
+
+test('computes no discount on an exempt line', () => {
+  const lines = [
+    buildCartLine({ productId: 'water', unitPrice: 189, qty: 2, taxRate: 0.0825 }),
+    buildCartLine({ productId: 'deposit', unitPrice: 10, qty: 2, isExemptFromRules: true }),
+  ];
+
+  const totals = calculateTotals({ lines, rules: [buildPricingRule({ value: 10 })] });
+
+  expect(totals).toMatchObject({ discountTotal: 38, taxTotal: 28, total: 388 });
+});
+
+test('returns the tax of each fee', () => {
+  const fee = buildPricingRule({ kind: 'service_fee', mode: 'fixed', value: 500, taxRate: 0.055 });
+
+  const totals = calculateTotals({ lines: [buildCartLine()], rules: [fee] });
+
+  expect(totals.fees).toEqual([{ id: 'rule', amount: 500, tax: 28 }]);
+});
+
+describe('prices that include tax', () => {
+  test('139.95 at 19% contains 22.34', () => {
+    const lines = [buildCartLine({ unitPrice: 13_995, taxRate: 0.19 })];
+
+    const totals = calculateTotals({ lines, rules: [], pricesIncludeTax: true });
+
+    expect(totals.lines).toEqual([{ net: 13_995, tax: 2234 }]);
+  });
+
+  test('28.90 at 22% with 1.25 at 10% totals 30.15', () => {
+    const lines = [
+      buildCartLine({ productId: 'a', unitPrice: 2890, taxRate: 0.22 }),
+      buildCartLine({ productId: 'b', unitPrice: 125, taxRate: 0.1 }),
+    ];
+
+    const totals = calculateTotals({ lines, rules: [], pricesIncludeTax: true });
+
+    expect(totals.total).toBe(3015);
+  });
+});

@@ -1,7 +1,7 @@
 import { compareStrings } from '../../utils/compareStrings';
 import { getLineTotal, type Line } from '../cart/cart';
 import type { LoyaltyReward } from '../customer/customer';
-import { allocateAmount, applyRate, sumAmounts, type Cents } from '../money/money';
+import { allocateAmount, applyRate, extractTax, sumAmounts, type Cents } from '../money/money';
 import type { PricingRule } from './pricingRule';
 import { groupTaxesByRate, type Adjustment, type TaxByRate, type Totals } from './totals';
 
@@ -9,6 +9,8 @@ export interface PricingInput {
   lines: readonly Line[];
   rules: readonly PricingRule[];
   reward?: LoyaltyReward | null;
+  /** Whether prices, fixed discounts and fees contain their tax. */
+  pricesIncludeTax?: boolean | null;
 }
 
 export interface CartTotals extends Totals {
@@ -56,7 +58,7 @@ function applyLineDiscount(netLines: readonly NetLine[], rule: PricingRule): Cen
 /** Spreads `amount` over the nets, capped at their sum, and returns the amount applied. */
 function applyOrderDiscount(netLines: readonly NetLine[], amount: Cents): Cents {
   const discount = Math.min(amount, sumNets(netLines));
-  // Ties go to the lower productId, so the result does not depend on scan order.
+  // Ties go to the lower productId, so scan order matters only among the lines of one product.
   const sortedLines = [...netLines].sort((a, b) =>
     compareStrings(a.line.productId, b.line.productId),
   );
@@ -86,34 +88,37 @@ function calculateFee(netLines: readonly NetLine[], rule: PricingRule): Cents {
 }
 
 /** The one place where totals are computed, for every screen, the receipt and the server. */
-export function calculateTotals({ lines, rules, reward }: PricingInput): CartTotals {
+export function calculateTotals(input: PricingInput): CartTotals {
+  const { lines, rules, reward, pricesIncludeTax } = input;
+  const calculateTax = pricesIncludeTax ? extractTax : applyRate;
   const netLines = lines.map(line => ({ line, net: getLineTotal(line) }));
+  const ruleLines = netLines.filter(({ line }) => !line.isExemptFromRules);
   const subtotal = sumNets(netLines);
   const sortedRules = [...rules].sort(compareRules);
   const adjustments: Adjustment[] = [];
 
   for (const rule of sortedRules.filter(({ kind }) => kind === 'discount')) {
-    const amount = applyDiscount(netLines, rule);
+    const amount = applyDiscount(ruleLines, rule);
     adjustments.push({ id: rule.id, kind: 'discount', name: rule.name, amount });
   }
   if (reward) {
-    const amount = applyOrderDiscount(netLines, reward.value);
+    const amount = applyOrderDiscount(ruleLines, reward.value);
     adjustments.push({ id: reward.id, kind: 'reward', name: reward.name, amount });
   }
 
   const taxes: TaxByRate[] = [];
   const lineTotals = netLines.map(({ line, net }) => {
-    const tax = applyRate(net, line.taxRate);
+    const tax = calculateTax(net, line.taxRate);
     taxes.push({ rate: line.taxRate, amount: tax });
     return { net, tax };
   });
 
   const fees: CartTotals['fees'] = [];
   for (const rule of sortedRules.filter(({ kind }) => kind !== 'discount')) {
-    const amount = calculateFee(netLines, rule);
+    const amount = calculateFee(ruleLines, rule);
     const rate = rule.taxRate ?? 0;
     adjustments.push({ id: rule.id, kind: 'fee', name: rule.name, amount });
-    const tax = applyRate(amount, rate);
+    const tax = calculateTax(amount, rate);
     taxes.push({ rate, amount: tax });
     fees.push({ id: rule.id, amount, tax });
   }
@@ -126,7 +131,7 @@ export function calculateTotals({ lines, rules, reward }: PricingInput): CartTot
     discountTotal: subtotal - netTotal,
     feeTotal,
     taxTotal,
-    total: netTotal + feeTotal + taxTotal,
+    total: netTotal + feeTotal + (pricesIncludeTax ? 0 : taxTotal),
     adjustments,
     lines: lineTotals,
     fees,
