@@ -24,6 +24,8 @@ export const DEFAULT_CONFIG = {
 
   /** How long a code must be out of the camera's view before it counts again. */
   cameraRepeatIntervalMs: 1_000,
+  /** How long the Scanner waits for the camera to stop before it closes. */
+  cameraStopTimeoutMs: 300,
   searchDebounceMs: 200,
 };
 

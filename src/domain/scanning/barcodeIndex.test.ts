@@ -66,6 +66,82 @@ test('forgets a removed product', () => {
   expect(index.findProductIds('77')).toEqual([]);
 });
 
+describe('a code that a scanner or a catalog altered', () => {
+  test.each([
+    ['a 5-digit add-on', '9781873671009', '978187367100954499'],
+    ['a 2-digit add-on', '761941349190', '76194134919003'],
+    ['a 2-digit add-on on an EAN-13', '9771234567003', '977123456700305'],
+    ['a 5-digit add-on on a UPC-A', '0761941349190', '76194134919000311'],
+    ['Caps Lock', 'HA112', 'ha112'],
+    ['Caps Lock in mixed case', 'Ha112', 'HA112'],
+    ['hyphens in the catalog', '978-0-306-40615-7', '9780306406157'],
+    ['hyphens in the catalog and an add-on', '978-0-306-40615-7', '978030640615754499'],
+    ['spaces around the catalog code', ' 4006381333931 ', '4006381333931'],
+    ['spaces inside the catalog code', '0 36000 29145 2', '0036000291452'],
+    ['a dropped leading zero', '36000291452', '036000291452'],
+    ['two dropped leading zeros', '1234567895', '001234567895'],
+    ['a French PC layout', '5449000138514', `(''çààà&"_(&'`],
+    ['a French Apple layout', '5449000138514', `(''çààà&"!(&'`],
+  ])('is found despite %s', (_description, barcode, scan) => {
+    expect(buildIndex({ barcode: [barcode] }).findProductIds(scan)).toEqual(['a']);
+  });
+
+  test('is found as a SKU despite Caps Lock', () => {
+    expect(buildIndex({ sku: 'AA-100MM' }).findProductIds('aa-100mm')).toEqual(['a']);
+  });
+
+  test.each([
+    ['761941349190', '76194134919003'],
+    ['HA112', 'ha112'],
+    ['978-0-306-40615-7', '9780306406157'],
+    ['36000291452', '036000291452'],
+    ['5449000138514', `(''çààà&"_(&'`],
+  ])('%s loses to the exact barcode or SKU %s', (barcode, scan) => {
+    const altered = { id: 'altered', barcode: [barcode] };
+
+    const byBarcode = buildIndex(altered, { id: 'exact', barcode: [scan] }).findProductIds(scan);
+    const bySku = buildIndex(altered, { id: 'exact', sku: scan }).findProductIds(scan);
+
+    expect([byBarcode, bySku]).toEqual([['exact'], ['exact']]);
+  });
+
+  test.each([
+    ['a valid GTIN-14 as a code with an add-on', '761941349190', '76194134919000'],
+    ['an invalid code with an add-on', '761941349191', '76194134919104'],
+    ['three extra digits as an add-on', '9781873671009', '9781873671009123'],
+    ['an extra leading digit', '412700112097', '9412700112097'],
+    ['hyphens in a code that is no GTIN', '12-34', '1234'],
+    ['hyphens in a code with letters', 'AA-100', 'AA100'],
+    ['a short code as a GTIN without its zeros', '123457', '00123457'],
+    ['a leading zero on an invalid code', '36000291453', '036000291453'],
+    ['French keys that spell no GTIN', '1234', `&é"'`],
+  ])('does not accept %s', (_description, barcode, scan) => {
+    expect(buildIndex({ barcode: [barcode] }).findProductIds(scan)).toEqual([]);
+  });
+
+  test('returns both products whose codes differ only in case', () => {
+    const index = buildIndex({ id: 'a', barcode: ['HA112'] }, { id: 'b', barcode: ['Ha112'] });
+
+    expect(index.findProductIds('ha112')).toEqual(['a', 'b']);
+  });
+
+  test('is not found after its product is removed', () => {
+    const index = buildIndex({ barcode: ['978-0-306-40615-7'] });
+
+    index.remove(buildProduct({ barcode: ['978-0-306-40615-7'] }));
+
+    expect(index.findProductIds('9780306406157')).toEqual([]);
+  });
+
+  test('is found before its deferred list is indexed', () => {
+    const index = new BarcodeIndex();
+
+    index.addWithDeferredSkus([buildProduct({ barcode: ['978-0-306-40615-7'] })]);
+
+    expect(index.findProductIds('9780306406157')).toEqual(['a']);
+  });
+});
+
 describe('a deferred SKU', () => {
   const product = buildProduct({ id: 'tea', sku: 'TEA-1' });
 

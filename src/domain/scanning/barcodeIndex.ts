@@ -1,6 +1,12 @@
 import { MultiMap } from '../../utils/MultiMap';
 import type { IndexedProduct } from '../catalog/product';
 import { extractGtins, getGtinForms, MAX_SCAN_LENGTH, normalizeScan } from './barcode';
+import {
+  canonicalizeCode,
+  decodeAzertyDigits,
+  removeAddOn,
+  removeLeadingZeros,
+} from './codeVariants';
 
 /**
  * Finds products, active or not, by a scanned code. Codes are indexed as the catalog lists them
@@ -9,12 +15,15 @@ import { extractGtins, getGtinForms, MAX_SCAN_LENGTH, normalizeScan } from './ba
 export class BarcodeIndex {
   private readonly idsByBarcode = new MultiMap();
   private readonly idsBySku = new MultiMap();
-  /** Lists of products whose SKUs are not in `idsBySku` yet. */
+  /** Only the codes that differ from their canonical form, which are few in most catalogs. */
+  private readonly idsByCanonicalBarcode = new MultiMap();
+  private readonly idsByCanonicalSku = new MultiMap();
+  /** Lists of products that are only in `idsByBarcode` so far. */
   private readonly deferredLists: (readonly IndexedProduct[])[] = [];
 
   add(product: IndexedProduct): void {
     this.addBarcodes(product);
-    this.idsBySku.add(product.sku, product.id);
+    this.addSecondaryKeys(product);
   }
 
   /** Shortens a launch: the SKUs wait for `indexDeferredList`, or for the first call that needs them. */
@@ -23,45 +32,91 @@ export class BarcodeIndex {
     this.deferredLists.push(products);
   }
 
-  /** Indexes the SKUs of one call to `addWithDeferredSkus`, if any is left. */
+  /** Indexes the secondary keys of one call to `addWithDeferredSkus`, if any is left. */
   indexDeferredList(): void {
-    this.deferredLists.pop()?.forEach(({ id, sku }) => this.idsBySku.add(sku, id));
+    this.deferredLists.pop()?.forEach(product => this.addSecondaryKeys(product));
   }
 
   /** The product must have the codes with which it was added. */
-  remove({ id, sku, barcode }: IndexedProduct): void {
-    barcode.forEach(code => this.idsByBarcode.delete(code, id));
-    this.getCompleteSkuMap().delete(sku, id);
+  remove(product: IndexedProduct): void {
+    this.indexAllDeferredLists();
+    product.barcode.forEach(code => this.idsByBarcode.delete(code, product.id));
+    this.forEachSecondaryKey(product, (map, key) => map.delete(key, product.id));
   }
 
-  /** Tries the exact barcode, then the same GTIN in another form, then the exact SKU. */
+  /** Tries the exact barcode, the same GTIN in another form, the exact SKU, then altered codes. */
   findProductIds(scan: string): string[] {
     const code = scan.length > MAX_SCAN_LENGTH ? '' : normalizeScan(scan);
     if (code === '') {
       return [];
     }
-    const exactIds = this.idsByBarcode.get(code);
+    const findBarcode = (form: string) => this.idsByBarcode.get(form);
     const ids =
-      exactIds.length > 0
-        ? exactIds
-        : (this.findByGtin(code) ?? this.getCompleteSkuMap().get(code));
+      findFirstMatch([[code]], findBarcode) ??
+      findFirstMatch(extractGtins(code).map(getGtinForms), findBarcode) ??
+      this.findBySecondaryKey(code);
     return [...new Set(ids)].sort();
+  }
+
+  private findBySecondaryKey(code: string): string[] | undefined {
+    this.indexAllDeferredLists();
+    const canonicalCode = canonicalizeCode(decodeAzertyDigits(code) ?? code);
+    return (
+      findFirstMatch([[code]], sku => this.idsBySku.get(sku)) ??
+      this.findByCanonicalCode(canonicalCode) ??
+      this.findByCanonicalCode(removeAddOn(canonicalCode))
+    );
+  }
+
+  private findByCanonicalCode(code: string | null): string[] | undefined {
+    if (code === null) {
+      return undefined;
+    }
+    const gtins = extractGtins(code);
+    const findBarcode = (form: string) =>
+      this.idsByBarcode.get(form).concat(this.idsByCanonicalBarcode.get(form));
+    const findSku = (sku: string) => this.idsBySku.get(sku).concat(this.idsByCanonicalSku.get(sku));
+    return (
+      findFirstMatch([[code], ...gtins.map(getGtinForms)], findBarcode) ??
+      findFirstMatch([[code]], findSku) ??
+      findFirstMatch([gtins.flatMap(gtin => removeLeadingZeros(gtin) ?? [])], findBarcode)
+    );
   }
 
   private addBarcodes({ id, barcode }: IndexedProduct): void {
     barcode.forEach(code => this.idsByBarcode.add(code, id));
   }
 
-  private getCompleteSkuMap(): MultiMap {
+  private addSecondaryKeys(product: IndexedProduct): void {
+    this.forEachSecondaryKey(product, (map, key) => map.add(key, product.id));
+  }
+
+  private forEachSecondaryKey(
+    { sku, barcode }: IndexedProduct,
+    visit: (map: MultiMap, key: string) => void,
+  ): void {
+    const visitCanonicalForm = (map: MultiMap, code: string) => {
+      const canonicalCode = canonicalizeCode(code);
+      if (canonicalCode !== code) {
+        visit(map, canonicalCode);
+      }
+    };
+    visit(this.idsBySku, sku);
+    visitCanonicalForm(this.idsByCanonicalSku, sku);
+    barcode.forEach(code => visitCanonicalForm(this.idsByCanonicalBarcode, code));
+  }
+
+  private indexAllDeferredLists(): void {
     while (this.deferredLists.length > 0) {
       this.indexDeferredList();
     }
-    return this.idsBySku;
   }
+}
 
-  private findByGtin(code: string): string[] | undefined {
-    return extractGtins(code)
-      .map(gtin => getGtinForms(gtin).flatMap(form => this.idsByBarcode.get(form)))
-      .find(ids => ids.length > 0);
-  }
+/** Returns the ids of the first group of equivalent keys that has any. */
+function findFirstMatch(
+  keyGroups: string[][],
+  findIds: (key: string) => string[],
+): string[] | undefined {
+  return keyGroups.map(keys => keys.flatMap(findIds)).find(ids => ids.length > 0);
 }
