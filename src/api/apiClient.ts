@@ -61,7 +61,8 @@ function getOutcome(status: number): ApiError['outcome'] {
   if (status === 401 || status === 429) {
     return 'deferred';
   }
-  return status >= 400 && status < 500 ? 'rejected' : 'unknown';
+  // A proxy's 408 can follow a request that the server still handles.
+  return status >= 400 && status < 500 && status !== 408 ? 'rejected' : 'unknown';
 }
 
 /** Returns "GET /customers/:id". An id can identify a customer, so the log omits it. */

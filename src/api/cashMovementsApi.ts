@@ -22,7 +22,7 @@ export const cashMovementsApi = baseApi.injectEndpoints({
         method: 'PUT',
         url: `/cash-movements/${encodeURIComponent(id)}`,
         data: request,
-        responseSchema: cashMovementSchema,
+        responseSchema: cashMovementSchema.refine(movement => movement.id === id),
       }),
       invalidatesTags: ['RegisterSession'],
     }),

@@ -20,6 +20,11 @@ export const heldCartsApi = baseApi.injectEndpoints({
       transformResponse: ({ carts }: HeldCartList) => carts.map(fromWireHeldCart),
       providesTags: ['HeldCarts'],
     }),
+    // A mutation, because it must not share the response of a query that is already in flight.
+    listHeldRevisions: build.mutation<CartRevision[], void>({
+      query: () => ({ url: '/held-carts', responseSchema: heldCartListSchema }),
+      transformResponse: ({ carts }: HeldCartList) => carts,
+    }),
     saveHeldCart: build.mutation<HeldCartAcknowledgement, HeldCart>({
       query: cart => ({
         method: 'PUT',

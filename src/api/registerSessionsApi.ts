@@ -27,7 +27,7 @@ export const registerSessionsApi = baseApi.injectEndpoints({
         method: 'POST',
         url: `${getRegisterSessionUrl(id)}/close`,
         data: { countedCash },
-        responseSchema: registerSessionSchema,
+        responseSchema: registerSessionSchema.refine(session => session.status === 'closed'),
       }),
     }),
     getRegisterSummary: build.query<RegisterSummary, string>({

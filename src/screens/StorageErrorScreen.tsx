@@ -43,6 +43,22 @@ const UNREADABLE_TEXT = {
     'Nothing was changed. Try again, or restart this device. Finished sales are safe on the store server.',
 };
 
+/** Without the register session, nothing on the device has the deviceId of a lost pairing. */
+function describeDiscard(failures: readonly LoadFailure[]): string {
+  const names = failures.map(({ name }) => name);
+  const isPairingLost = names.includes('pairing');
+  return [
+    'The register starts without the data listed.',
+    (isPairingLost || names.includes('tokens')) && 'You will need a new pairing code.',
+    isPairingLost &&
+      names.includes('register') &&
+      'If the register is open, a manager must close it on the admin server.',
+    'If a payment was in progress, check the admin server before taking it again.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 export function StorageErrorScreen({ onRestart }: { onRestart: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const failures = useAppSelector(selectLoadFailures);
@@ -89,7 +105,7 @@ export function StorageErrorScreen({ onRestart }: { onRestart: () => void }): Re
           icon={Trash2}
           tone="error"
           title="Continue without this data?"
-          message="The register starts without the data listed. If a payment was in progress, check the admin server before taking it again."
+          message={describeDiscard(failures)}
           confirmLabel="Remove and continue"
           busy={discard.isBusy}
           onConfirm={discard.runAction}

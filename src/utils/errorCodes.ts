@@ -55,6 +55,7 @@ type CartErrorCode =
   | 'not_for_sale'
   | 'invalid_qty'
   | 'too_many_lines'
+  | 'too_many_holds'
   | 'total_too_large';
 
 type PaymentErrorCode =

@@ -46,3 +46,14 @@ test('asks for an update when the data has a newer format', async () => {
 
   expect(await screen.findByText('Update Tillway')).toBeOnTheScreen();
 });
+
+test('warns that an open register is orphaned when it is discarded with the pairing', async () => {
+  await renderWithStoredCart(({ entries }) => {
+    entries.set('persist:pairing', '{');
+    entries.set('persist:register', '{');
+  });
+
+  await pressControl('Continue without it');
+
+  expect(await screen.findByText(/a manager must close it on the admin server/)).toBeOnTheScreen();
+});

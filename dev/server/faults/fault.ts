@@ -9,6 +9,8 @@ export type Fault =
   | { type: 'error_after_commit' }
   /** Answers without handling the request. A sale's rejection is stored as its outcome. */
   | { type: 'reject'; status: number; code: string; message: string }
+  /** Answers with a proxy's JSON error, which is no outcome. It may have forwarded the request. */
+  | { type: 'proxy_error'; status: number; isForwarded?: boolean }
   /** Closes the connection, and handles the request after `delayMs` or on `deliverLateRequests`. */
   | { type: 'deliver_late'; delayMs?: number }
   /** Handles the request twice, and sends the second response. */

@@ -124,6 +124,11 @@ export function addFaultHooks(app: FastifyInstance, context: FaultContext): void
         throw new ApiError('internal_error');
       case 'reject':
         throw rejectRequest(state, request, fault);
+      case 'proxy_error':
+        if (fault.isForwarded) {
+          await redeliver(app, request);
+        }
+        throw new HttpError(fault.status, { code: 'proxy_error', message: 'Upstream error.' });
       case 'deliver_late':
         lateRequests.add(() => redeliver(app, request), fault.delayMs);
         return dropConnection(reply);

@@ -1,17 +1,19 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { isRejection } from '../../api/apiError';
 import type { CashMovementRequest } from '../../api/schemas/cashMovements';
 import { CASH_MOVEMENT_LABELS, hasAmount } from '../../domain/register/cashMovement';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { sendPendingMovement } from '../../store/thunks/cashMovementThunks';
+import { discardPendingMovement, sendPendingMovement } from '../../store/thunks/cashMovementThunks';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { EmptyState } from '../ui/EmptyState';
+import { showToast } from '../ui/showToast';
 import { SummaryRow } from '../ui/SummaryRow';
 import { useToastAction } from '../ui/useToastAction';
 import { reportRecordedMovement } from './reportRecordedMovement';
@@ -30,7 +32,18 @@ export function PendingMovementCard({
   const money = useMoney();
   const title = `${CASH_MOVEMENT_LABELS[request.type]} not confirmed`;
   useAnnouncement(title);
-  const resend = useToastAction(() => dispatch(sendPendingMovement()), reportRecordedMovement);
+  const [wasRefused, setWasRefused] = useState(false);
+  const resend = useToastAction(async () => {
+    const result = await dispatch(sendPendingMovement());
+    if (!result.ok && isRejection(result.error)) {
+      setWasRefused(true);
+    }
+    return result;
+  }, reportRecordedMovement);
+  const discard = useToastAction(
+    () => dispatch(discardPendingMovement()),
+    () => showToast({ tone: 'info', message: 'Entry removed. It was not recorded.' }),
+  );
 
   return (
     <Card style={styles.card}>
@@ -48,10 +61,19 @@ export function PendingMovementCard({
       <SummaryRow label="Reason" value={request.reason} />
       <Button
         label="Try again"
-        disabled={isOffline}
+        disabled={isOffline || discard.isBusy}
         busy={resend.isBusy}
         onPress={resend.runAction}
       />
+      {wasRefused && (
+        <Button
+          variant="outline"
+          label="Remove if not recorded"
+          disabled={isOffline || resend.isBusy}
+          busy={discard.isBusy}
+          onPress={discard.runAction}
+        />
+      )}
     </Card>
   );
 }

@@ -2,8 +2,15 @@ import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { dismissRejection } from '../../store/thunks/tenderThunks';
+import type { ErrorCode } from '../../utils/errorCodes';
 import { CartChangedNotice } from '../cart/CartChangedNotice';
 import { Notice } from '../ui/Notice';
+
+/** Replaces a message that is untrue by now: Payment exists only while the register is open. */
+const REJECTION_MESSAGES: Partial<Record<ErrorCode, string>> = {
+  attempt_cancelled: 'The store server did not record it.',
+  register_closed: 'The register had been closed. It is open again, so confirm the payment.',
+};
 
 /** Why the last attempt was not recorded, and what changed in the order. */
 export function PaymentNotices(): ReactElement {
@@ -20,7 +27,7 @@ export function PaymentNotices(): ReactElement {
         <Notice
           tone={isCancelled ? 'info' : 'error'}
           title={isCancelled ? 'Sale cancelled' : 'Sale not recorded'}
-          message={isCancelled ? 'The store server did not record it.' : rejection.message}
+          message={REJECTION_MESSAGES[rejection.code] ?? rejection.message}
           action={{ label: 'Dismiss', onPress: () => dispatch(dismissRejection()) }}
         />
       )}

@@ -20,6 +20,7 @@ import { formatDayAndTime } from '../../utils/formatTime';
 import { Icon } from '../ui/Icon';
 import { LinkButton } from '../ui/LinkButton';
 import { Text } from '../ui/Text';
+import { UnconfirmedMovementStrip } from './UnconfirmedMovementStrip';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -80,7 +81,7 @@ export function StatusBanner({
   offlineMessage?: string;
 }): ReactElement | null {
   const navigation = useAppNavigation();
-  const isClosing = useRoute().name === 'CloseRegister';
+  const routeName = useRoute().name;
   const isCloseUnconfirmed = useAppSelector(selectIsCloseUnconfirmed);
   const isOffline = useAppSelector(selectIsOffline);
   const offlineSince = useAppSelector(selectOfflineSince);
@@ -89,8 +90,11 @@ export function StatusBanner({
   if (!isWriteHealthy) {
     return <WriteFailureBanner />;
   }
+  if (!isOffline && isCloseUnconfirmed && routeName !== 'CloseRegister') {
+    return <UnconfirmedCloseBanner />;
+  }
   if (!isOffline) {
-    return isCloseUnconfirmed && !isClosing ? <UnconfirmedCloseBanner /> : null;
+    return routeName === 'Sell' ? <UnconfirmedMovementStrip /> : null;
   }
   return (
     <Banner

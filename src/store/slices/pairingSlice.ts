@@ -26,6 +26,9 @@ const pairingSlice = createSlice({
       state.server = payload;
       state.isRevoked = false;
     },
+    deviceIdRestored(state, { payload }: PayloadAction<string>) {
+      state.deviceId = payload;
+    },
   },
   extraReducers: builder => {
     builder.addCase(deviceRevoked, state => {
@@ -45,6 +48,6 @@ const pairingSlice = createSlice({
 });
 
 export const pairingReducer = pairingSlice.reducer;
-export const { devicePaired } = pairingSlice.actions;
+export const { devicePaired, deviceIdRestored } = pairingSlice.actions;
 export const { selectDeviceId, selectServerPairing, selectBaseUrl, selectIsRevoked } =
   pairingSlice.selectors;

@@ -9,7 +9,7 @@ const printerSettingsSlice = createSlice({
   name: 'printerSettings',
   initialState,
   reducers: {
-    printerSettingsSaved(state, { payload }: PayloadAction<PrinterConfig>) {
+    printerSettingsSaved(state, { payload }: PayloadAction<PrinterConfig | null>) {
       state.config = payload;
     },
   },

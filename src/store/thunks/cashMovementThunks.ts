@@ -1,4 +1,5 @@
-import { UNTRACKED } from '../../api/baseApi';
+import { getResult } from '../../api/apiError';
+import { UNCACHED, UNTRACKED } from '../../api/baseApi';
 import { cashMovementsApi } from '../../api/cashMovementsApi';
 import {
   requiresManager,
@@ -6,7 +7,7 @@ import {
   type CashMovementInput,
 } from '../../domain/register/cashMovement';
 import { createId } from '../../utils/createId';
-import { createFailure, createSuccess, type Result } from '../../utils/result';
+import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
 import { selectCashier } from '../slices/authSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import type { PrintOutcome } from '../slices/printerSlice';
@@ -39,6 +40,21 @@ export interface RecordedMovement {
   drawerOutcome: Promise<Pick<PrintOutcome, 'isDrawerPulseSent'>>;
 }
 
+function findMovement({
+  id,
+  request,
+}: PendingMovement): AppThunk<Promise<Result<CashMovement | undefined>>> {
+  return async dispatch => {
+    const { listCashMovements } = cashMovementsApi.endpoints;
+    const list = await getResult(
+      dispatch(listCashMovements.initiate(request.registerSessionId, UNCACHED)),
+    );
+    return list.ok
+      ? createSuccess(list.value.movements.find(movement => movement.id === id))
+      : list;
+  };
+}
+
 function sendMovement(
   pending: PendingMovement,
   isResend: boolean,
@@ -48,6 +64,7 @@ function sendMovement(
       request: cashMovementsApi.endpoints.saveCashMovement.initiate(pending, UNTRACKED),
       isResend,
       rejectionCodes: ['approval_required', 'register_closed', 'unknown_cashier', 'invalid_amount'],
+      findRecord: findMovement(pending),
       rollBack: () => dispatch(pendingMovementCleared(pending)),
     };
     const result = await dispatch(
@@ -78,6 +95,26 @@ export function sendPendingMovement(): AppThunk<Promise<Result<RecordedMovement>
   return async (dispatch, getState) => {
     const pending = selectPendingMovement(getState());
     return pending === null ? NO_PENDING_MOVEMENT : dispatch(sendMovement(pending, true));
+  };
+}
+
+/**
+ * Drops a pending movement that the server keeps refusing, unless the server lists it. Only the
+ * cashier decides this, because a delayed request could still record it.
+ */
+export function discardPendingMovement(): AppThunk<Promise<Result>> {
+  return async (dispatch, getState, { persistence }) => {
+    const pending = selectPendingMovement(getState());
+    if (pending === null) {
+      return NO_PENDING_MOVEMENT;
+    }
+    const record = await dispatch(findMovement(pending));
+    if (!record.ok) {
+      return record;
+    }
+    dispatch(pendingMovementCleared(pending));
+    await persistence.save();
+    return record.value === undefined ? SUCCESS : NO_PENDING_MOVEMENT;
   };
 }
 

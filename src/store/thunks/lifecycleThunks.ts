@@ -5,7 +5,8 @@ import type { LoadFailure } from '../persistence/persistence';
 import { NO_TOKENS } from '../persistence/tokenStorage';
 import { appStarted, foregroundChanged, loadFailed, selectLoadFailures } from '../slices/appSlice';
 import { selectCashier, signedOut } from '../slices/authSlice';
-import { selectServerPairing } from '../slices/pairingSlice';
+import { deviceIdRestored, selectServerPairing } from '../slices/pairingSlice';
+import { selectRegisterSession } from '../slices/registerSlice';
 import type { AppThunk } from '../types';
 import { loadProducts } from './catalogThunks';
 import { STORAGE_FAILED } from './failures';
@@ -27,6 +28,16 @@ function reconcileTokens(): AppThunk<Promise<void>> {
   };
 }
 
+/** Discarding the pairing loses the deviceId, to which the open register session belongs. */
+function restoreDeviceId(): AppThunk {
+  return (dispatch, getState) => {
+    const session = selectRegisterSession(getState());
+    if (session !== null && selectServerPairing(getState()) === null) {
+      dispatch(deviceIdRestored(session.deviceId));
+    }
+  };
+}
+
 export function startApp(sliceFailures: LoadFailure[]): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { tokenStorage }) => {
     const failures = [...sliceFailures];
@@ -37,6 +48,7 @@ export function startApp(sliceFailures: LoadFailure[]): AppThunk<Promise<void>> 
       dispatch(loadFailed(failures));
       return;
     }
+    dispatch(restoreDeviceId());
     await dispatch(reconcileTokens());
     await dispatch(loadProducts());
     dispatch(appStarted());

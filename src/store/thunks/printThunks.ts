@@ -21,7 +21,7 @@ import {
 } from '../slices/cartsSlice';
 import { unprintedReportChanged } from '../slices/closingSlice';
 import { selectErrorLog } from '../slices/errorLogSlice';
-import { printerSettingsSaved } from '../slices/printerSettingsSlice';
+import { printerSettingsSaved, selectSavedPrinterConfig } from '../slices/printerSettingsSlice';
 import {
   printerStatusChanged,
   receiptJobFinished,
@@ -174,9 +174,17 @@ export function printErrorLog(): AppThunk<Promise<PrintOutcome>> {
     dispatch(runPrintJob({ getReceipt: () => buildErrorLogReceipt(selectErrorLog(getState())) }));
 }
 
+/** The settings take effect only if they are stored. */
 export function savePrinterSettings(printerConfig: PrinterConfig): AppThunk<Promise<Result>> {
-  return async (dispatch, _getState, { persistence }) => {
+  return async (dispatch, getState, { persistence }) => {
+    const previousConfig = selectSavedPrinterConfig(getState());
     dispatch(printerSettingsSaved(printerConfig));
-    return (await persistence.save()) ? SUCCESS : STORAGE_FAILED;
+    if (await persistence.save()) {
+      return SUCCESS;
+    }
+    dispatch(printerSettingsSaved(previousConfig));
+    // The failed write may be another slice's, in which case storage has the new settings.
+    await persistence.save();
+    return STORAGE_FAILED;
   };
 }

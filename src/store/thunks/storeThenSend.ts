@@ -2,7 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { getResult, type ApiError } from '../../api/apiError';
 import { getBackoffDelayMs } from '../../api/baseApi';
 import type { ServerErrorCode } from '../../utils/errorCodes';
-import type { Failure } from '../../utils/result';
+import type { Failure, Result } from '../../utils/result';
 import { sleep } from '../../utils/sleep';
 import type { AppThunk } from '../types';
 import { NOT_STORED } from './failures';
@@ -22,6 +22,8 @@ export interface Write<Value> {
   rejectionCodes?: readonly ServerErrorCode[];
   /** When set, only an error that echoes it is a rejection. */
   attemptId?: string;
+  /** Reads the write's record from the server, when a repeated try gets any other 4xx. */
+  findRecord?: AppThunk<Promise<Result<Value | undefined>>>;
   /** Defaults to true. */
   shouldRetry?: boolean;
   /** Undoes the pending state, after `not_stored` or `rejected`. */
@@ -36,6 +38,24 @@ function isWriteRejected(write: Write<unknown>, error: ApiError, isFirstTry: boo
   return error.outcome !== 'unknown' && (isFirstTry || isStated);
 }
 
+/**
+ * Ends a write whose last try got a 4xx that says nothing about the earlier tries: a proxy may have
+ * sent it. `error.outcome` still describes that last try.
+ */
+function resolveRefusedWrite<Value>(
+  { findRecord }: Write<Value>,
+  error: ApiError,
+): AppThunk<Promise<WriteResult<Value>>> {
+  return async dispatch => {
+    const record = findRecord && (await dispatch(findRecord));
+    if (record?.ok && record.value !== undefined) {
+      return { ok: true, status: 'accepted', value: record.value };
+    }
+    const message = `This is not confirmed. The last try was answered: ${error.message}`;
+    return { ok: false, status: 'unknown', error: { ...error, message } };
+  };
+}
+
 /** Sends a write whose pending state is already stored, retrying for `retryWindowMs`. */
 export function sendWrite<Value>(write: Write<Value>): AppThunk<Promise<WriteResult<Value>>> {
   return async (dispatch, _getState, { config, stopSignal }) => {
@@ -48,6 +68,9 @@ export function sendWrite<Value>(write: Write<Value>): AppThunk<Promise<WriteRes
       if (isWriteRejected(write, result.error, tryCount === 1 && !write.isResend)) {
         write.rollBack?.(result.error);
         return { ...result, status: 'rejected' };
+      }
+      if (result.error.outcome === 'rejected') {
+        return dispatch(resolveRefusedWrite(write, result.error));
       }
       if (
         result.error.outcome !== 'unknown' ||
