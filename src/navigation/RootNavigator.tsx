@@ -32,6 +32,7 @@ import { selectServerPairing } from '../store/slices/pairingSlice';
 import { selectRegisterSession } from '../store/slices/registerSlice';
 import type { RootState } from '../store/types';
 import type { RootStackParamList } from './types';
+import { useHideToastOnPush } from './useHideToastOnPush';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -55,11 +56,17 @@ export function RootNavigator(): ReactElement {
   const approvalSubject = useAppSelector(selectApprovalSubject);
   const pairedAt = useAppSelector(state => selectServerPairing(state)?.pairedAt);
 
+  const hideToastOnPush = useHideToastOnPush();
+
   const { background } = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onStateChange={hideToastOnPush}
+    >
       {stage !== 'unpaired' && <ConnectionAnnouncer />}
       {stage === 'open' && <CartOverlays />}
       {approvalSubject && <ManagerApprovalDialog subject={approvalSubject} />}

@@ -1,21 +1,31 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { cartMessagesDismissed, selectCartMessages } from '../../store/slices/cartFeedbackSlice';
+import { DismissibleStrip } from '../ui/DismissibleStrip';
 import { Notice } from '../ui/Notice';
 
 /** Lists the changes that the cashier did not make, such as a withdrawn discount. */
-export function CartChangedNotice(): ReactElement | null {
+export function CartChangedNotice({ isStrip = false }: { isStrip?: boolean }): ReactElement | null {
   const dispatch = useAppDispatch();
   const messages = useAppSelector(selectCartMessages);
   if (messages.length === 0) {
     return null;
   }
-  return (
-    <Notice
-      tone="warning"
-      title="The cart changed"
-      message={messages.join('\n')}
-      action={{ label: 'OK', onPress: () => dispatch(cartMessagesDismissed()) }}
-    />
+  const content = {
+    tone: 'warning',
+    icon: TriangleAlert,
+    title: 'The cart changed',
+    message: messages.join('\n'),
+  } as const;
+
+  function dismissMessages(): void {
+    dispatch(cartMessagesDismissed());
+  }
+
+  return isStrip ? (
+    <DismissibleStrip {...content} onDismiss={dismissMessages} />
+  ) : (
+    <Notice {...content} action={{ label: 'OK', onPress: dismissMessages }} />
   );
 }

@@ -7,12 +7,18 @@ import { createStyleHook } from '../../hooks/ui/useTheme';
 import { centeredColumn, radii, spacing } from '../../theme';
 import { CatalogNote } from '../catalog/CatalogNote';
 import { Footer } from '../ui/Footer';
+import { ToastAnchor } from '../ui/ToastAnchor';
 import { CartActions } from './CartActions';
 import { CartLineList } from './CartLineList';
 import { CartNotices } from './CartNotices';
 import { CartSummary } from './CartSummary';
 import { CustomerStrip } from './CustomerStrip';
 import { PayButton } from './PayButton';
+
+const SIDE_COLUMN_WIDTH = 352;
+/** The two rows of the summary above the total. */
+const TOAST_SLOT = { height: 62 };
+const SIDE_TOAST_SLOT = { ...TOAST_SLOT, width: SIDE_COLUMN_WIDTH };
 
 /** The cart under its title. On a phone in landscape, the totals move beside the lines. */
 export function CartContent(): ReactElement {
@@ -39,11 +45,13 @@ export function CartContent(): ReactElement {
         <CartNotices />
       </View>
       <View style={isPhoneLandscape && styles.sideColumn}>
-        <Footer variant={isPhoneLandscape ? 'plain' : 'bar'}>
-          <CartSummary />
-          <CartActions />
-          <PayButton />
-        </Footer>
+        <ToastAnchor toastSlot={isPhoneLandscape ? SIDE_TOAST_SLOT : TOAST_SLOT}>
+          <Footer variant={isPhoneLandscape ? 'plain' : 'bar'}>
+            <CartSummary />
+            <CartActions />
+            <PayButton />
+          </Footer>
+        </ToastAnchor>
       </View>
     </View>
   );
@@ -62,7 +70,7 @@ const useStyles = createStyleHook(colors => ({
   },
   sideColumn: {
     justifyContent: 'flex-end',
-    width: 352,
+    width: SIDE_COLUMN_WIDTH,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
   },

@@ -17,7 +17,13 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove' }];
 /** A longer total, from "$1,000.00", moves above the stepper and leaves its width to the name. */
 const MAX_INLINE_TOTAL_LENGTH = 8;
 
-export function CartLineRow({ line }: { line: CartLine }): ReactElement {
+interface CartLineRowProps {
+  line: CartLine;
+  /** Keeps every line at the same height, with a warning in place of the unit price. */
+  isCompact?: boolean;
+}
+
+export function CartLineRow({ line, isCompact = false }: CartLineRowProps): ReactElement {
   const { productId, nameSnapshot, qty } = line;
   const dispatch = useAppDispatch();
   const money = useMoney();
@@ -26,6 +32,7 @@ export function CartLineRow({ line }: { line: CartLine }): ReactElement {
     getLineWarning(line, selectProductById(state, productId)),
   );
   const total = money.format(getLineTotal(line));
+  const isStacked = !isCompact && total.length > MAX_INLINE_TOTAL_LENGTH;
 
   return (
     <View style={styles.row}>
@@ -35,15 +42,17 @@ export function CartLineRow({ line }: { line: CartLine }): ReactElement {
         onAccessibilityAction={removeWithUndo}
         style={styles.text}
       >
-        <Text weight="medium" numberOfLines={2}>
+        <Text weight="medium" numberOfLines={isCompact ? 1 : 2}>
           {nameSnapshot}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {money.format(line.unitPrice)} each
-        </Text>
+        {(!isCompact || warning === null) && (
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {money.format(line.unitPrice)} each
+          </Text>
+        )}
         {warning !== null && <WarningText icon={TriangleAlert} message={warning} />}
       </View>
-      <View style={total.length > MAX_INLINE_TOTAL_LENGTH ? styles.stacked : styles.inline}>
+      <View style={isStacked ? styles.stacked : styles.inline}>
         <QuantityStepper
           itemId={line.id}
           itemName={nameSnapshot}

@@ -1,27 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
-import { useLayout } from '../../hooks/ui/useLayout';
 import { selectPriceChanges } from '../../store/selectors/cartSelectors';
 import {
   selectCartMessages,
   selectReceiptFailure,
   selectScanFailure,
 } from '../../store/slices/cartFeedbackSlice';
-import { centeredColumn, spacing } from '../../theme';
-import { Scroller } from '../ui/Scroller';
 import { CartChangedNotice } from './CartChangedNotice';
 import { PriceChangeNotice } from './PriceChangeNotice';
 import { ReceiptFailureNotice } from './ReceiptFailureNotice';
 import { ScanFailureNotice } from './ScanFailureNotice';
 
-/** The share of the window that the notices may take before they scroll. */
-const MAX_HEIGHT_RATIO = 0.4;
-
-/** What the cashier has to see about the cart: a failed scan, removed rules and changed prices. */
+/** What the cashier has to see about the cart, as strips that share one row. */
 export function CartNotices(): ReactElement | null {
-  const { height } = useLayout();
   const isScreenFocused = useIsScreenFocused();
   const scanFailure = useAppSelector(selectScanFailure);
   const messages = useAppSelector(selectCartMessages);
@@ -38,19 +31,13 @@ export function CartNotices(): ReactElement | null {
     return null;
   }
   return (
-    <Scroller
-      style={[styles.scroll, { maxHeight: height * MAX_HEIGHT_RATIO }]}
-      contentContainerStyle={styles.content}
-    >
+    <View style={styles.row}>
       {scanFailure && <ScanFailureNotice failure={scanFailure} />}
       {receiptFailure && <ReceiptFailureNotice receipt={receiptFailure} />}
-      <CartChangedNotice />
+      <CartChangedNotice isStrip />
       {priceChanges && priceChanges.length > 0 && <PriceChangeNotice changes={priceChanges} />}
-    </Scroller>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  scroll: { ...centeredColumn, flexGrow: 0 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

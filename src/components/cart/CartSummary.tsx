@@ -5,7 +5,7 @@ import { getReceivedAmount } from '../../domain/payment/tender';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { selectCartLines, selectSettlement } from '../../store/selectors/cartSelectors';
+import { selectSettlement } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
 import { Scroller } from '../ui/Scroller';
 import { SummaryRow } from '../ui/SummaryRow';
@@ -14,15 +14,12 @@ import { TotalsSummary } from './TotalsSummary';
 /** The share of the window that the rows may take before they scroll. */
 const MAX_HEIGHT_RATIO = 0.34;
 
-/** The totals, and what recorded payments leave to pay. Renders nothing for an empty cart. */
-export function CartSummary(): ReactElement | null {
+/** The totals, even of an empty cart, and what recorded payments leave to pay. */
+export function CartSummary(): ReactElement {
   const money = useMoney();
   const { height } = useLayout();
-  const hasLines = useAppSelector(state => selectCartLines(state).length > 0);
   const { tenders, remaining } = useAppSelector(selectSettlement);
-  if (!hasLines && tenders.length === 0) {
-    return null;
-  }
+
   return (
     <Scroller style={{ maxHeight: height * MAX_HEIGHT_RATIO }} contentContainerStyle={styles.rows}>
       <TotalsSummary />

@@ -1,41 +1,59 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
-import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { createStyleHook } from '../../hooks/ui/useTheme';
-import { selectLastChangedLine } from '../../store/selectors/cartSelectors';
-import { centeredColumn } from '../../theme';
+import { selectItemCount, selectLastChangedLine } from '../../store/selectors/cartSelectors';
+import { centeredColumn, spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
+import { hideToast } from '../ui/showToast';
+import { Text } from '../ui/Text';
 import { CartLineRow } from './CartLineRow';
 import { LineHighlight } from './LineHighlight';
 
-/** The line that changed last, for the screens that do not show the cart. */
-export function LastChangedLine({
-  isHighlighted = false,
-}: {
-  isHighlighted?: boolean;
-}): ReactElement | null {
-  const styles = useStyles();
-  const { isPhoneLandscape } = useLayout();
-  const edgeToEdgeStyle = useEdgeToEdgeStyle();
-  const line = useAppSelector(selectLastChangedLine);
-  if (!line) {
-    return null;
-  }
+/** A stepper with the row's padding. */
+export const LAST_CHANGED_LINE_HEIGHT = 56;
+
+function Placeholder(): ReactElement {
+  const itemCount = useAppSelector(selectItemCount);
   return (
-    <View style={isHighlighted && [styles.bar, edgeToEdgeStyle]}>
-      {isHighlighted && <LineHighlight line={line} />}
+    <View style={styles.placeholder}>
+      <Text weight="medium" color="textSecondary" numberOfLines={1}>
+        {itemCount > 0 ? `${formatCount(itemCount, 'item')} in the cart` : 'No items yet'}
+      </Text>
+      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        Each item you add shows here
+      </Text>
+    </View>
+  );
+}
+
+/**
+ * The line that changed last, for the screens that do not show the cart. It keeps its height
+ * without a line, so that the first item does not put a stepper under the finger.
+ */
+export function LastChangedLine(): ReactElement {
+  const { isPhoneLandscape } = useLayout();
+  const line = useAppSelector(selectLastChangedLine);
+  const hasLine = Boolean(line);
+
+  // A toast may be drawn over the placeholder, and would now cover the stepper.
+  useEffect(() => {
+    if (hasLine) {
+      hideToast();
+    }
+  }, [hasLine]);
+
+  return (
+    <View style={styles.bar}>
+      {line && <LineHighlight line={line} />}
       <View style={!isPhoneLandscape && centeredColumn}>
-        <CartLineRow line={line} />
+        {line ? <CartLineRow line={line} isCompact /> : <Placeholder />}
       </View>
     </View>
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  bar: {
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({
+  bar: { minHeight: LAST_CHANGED_LINE_HEIGHT, justifyContent: 'center' },
+  placeholder: { paddingHorizontal: spacing.lg, paddingVertical: 6 },
+});

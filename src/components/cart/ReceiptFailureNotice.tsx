@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { receiptFailureChanged, type ReceiptFailure } from '../../store/slices/cartFeedbackSlice';
 import { selectHasFeature } from '../../store/slices/catalogSlice';
-import { Notice } from '../ui/Notice';
+import { DismissibleStrip } from '../ui/DismissibleStrip';
 
 /** Reports a print job that failed after the cashier had left Receipt Done. */
 export function ReceiptFailureNotice({ receipt }: { receipt: ReceiptFailure }): ReactElement {
@@ -15,12 +15,12 @@ export function ReceiptFailureNotice({ receipt }: { receipt: ReceiptFailure }): 
     hasRecentSales ? 'Check the printer, then print it from Recent sales.' : 'Check the printer.',
   ];
   return (
-    <Notice
+    <DismissibleStrip
       tone="warning"
       icon={Printer}
       title="Receipt not printed"
       message={sentences.filter(Boolean).join(' ')}
-      action={{ label: 'OK', onPress: () => dispatch(receiptFailureChanged(null)) }}
+      onDismiss={() => dispatch(receiptFailureChanged(null))}
     />
   );
 }

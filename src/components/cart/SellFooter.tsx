@@ -1,45 +1,75 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
 import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { useLayout } from '../../hooks/ui/useLayout';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
 import { Footer } from '../ui/Footer';
 import { ToastAnchor } from '../ui/ToastAnchor';
 import { CartActions } from './CartActions';
 import { CartButton } from './CartButton';
 import { CartNotices } from './CartNotices';
-import { LastChangedLine } from './LastChangedLine';
+import { LAST_CHANGED_LINE_HEIGHT, LastChangedLine } from './LastChangedLine';
 import { PayButton } from './PayButton';
+
+/** The width of the last changed line when the notices are beside it. */
+const INLINE_LINE_WIDTH = 400;
+const TOAST_SLOT = { height: LAST_CHANGED_LINE_HEIGHT };
+const INLINE_TOAST_SLOT = { ...TOAST_SLOT, width: INLINE_LINE_WIDTH };
 
 /** The cart as one-pane Sell shows it. Over a phone's soft keyboard it leaves room for results. */
 export const SellFooter = memo((): ReactElement | null => {
+  const styles = useStyles();
   const { isPhoneLandscape, isTablet } = useLayout();
+  const hasLine = useAppSelector(state => Boolean(selectLastChangedLine(state)));
   const edgeToEdgeStyle = useEdgeToEdgeStyle();
   const isCompact = useIsSoftKeyboardOpen() && !isTablet;
   if (isCompact && isPhoneLandscape) {
     return null;
   }
+  const toastSlot = isPhoneLandscape ? INLINE_TOAST_SLOT : TOAST_SLOT;
   return (
-    <ToastAnchor style={styles.container}>
-      <CartNotices />
-      {!isCompact && <LastChangedLine isHighlighted />}
-      <Footer isFullWidth={isPhoneLandscape} style={edgeToEdgeStyle}>
-        {!isPhoneLandscape && !isCompact && <CartActions />}
-        <View style={styles.row}>
-          {isPhoneLandscape && <CartActions />}
-          <CartButton />
-          <PayButton style={isPhoneLandscape ? styles.inlinePay : styles.pay} />
-        </View>
-      </Footer>
+    <ToastAnchor>
+      {!isPhoneLandscape && <CartNotices />}
+      <ToastAnchor toastSlot={hasLine || isCompact ? undefined : toastSlot}>
+        {!isCompact && (
+          <View style={[styles.bar, edgeToEdgeStyle]}>
+            {isPhoneLandscape && (
+              <View style={styles.fill}>
+                <CartNotices />
+              </View>
+            )}
+            <View style={isPhoneLandscape ? styles.inlineLine : styles.fill}>
+              <LastChangedLine />
+            </View>
+          </View>
+        )}
+        <Footer isFullWidth={isPhoneLandscape} style={edgeToEdgeStyle}>
+          {!isPhoneLandscape && !isCompact && <CartActions />}
+          <View style={styles.row}>
+            {isPhoneLandscape && <CartActions />}
+            <CartButton />
+            <PayButton style={isPhoneLandscape ? styles.inlinePay : styles.fill} />
+          </View>
+        </Footer>
+      </ToastAnchor>
     </ToastAnchor>
   );
 });
 
-const styles = StyleSheet.create({
-  // On a low window the notices scroll, so that Pay stays on screen.
-  container: { flexShrink: 1 },
+const useStyles = createStyleHook(colors => ({
+  fill: { flex: 1 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  inlineLine: { width: INLINE_LINE_WIDTH },
   row: { flexDirection: 'row', gap: spacing.sm },
-  pay: { flex: 1 },
   inlinePay: { minWidth: '35%' },
-});
+}));

@@ -6,12 +6,14 @@ import { useMoney } from '../../hooks/app/useMoney';
 import { useCartHeading } from '../../hooks/cart/useCartHeading';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
-import { selectCartTotals } from '../../store/selectors/cartSelectors';
+import { selectCartTotals, selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
-import { LastChangedLine } from '../cart/LastChangedLine';
+import { LAST_CHANGED_LINE_HEIGHT, LastChangedLine } from '../cart/LastChangedLine';
 import { Button } from '../ui/Button';
 import { Footer } from '../ui/Footer';
 import { ToastAnchor } from '../ui/ToastAnchor';
+
+const TOAST_SLOT = { height: LAST_CHANGED_LINE_HEIGHT };
 
 /** The last added line and Done. They share one row on a phone in landscape. */
 export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement {
@@ -21,10 +23,14 @@ export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement 
   const { isPhoneLandscape } = useLayout();
   const { subtitle: itemCountText } = useCartHeading();
   const total = useAppSelector(state => selectCartTotals(state).total);
+  const hasLine = useAppSelector(state => Boolean(selectLastChangedLine(state)));
   const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
-    <ToastAnchor style={[styles.footer, isPhoneLandscape && styles.row, sidePadding]}>
+    <ToastAnchor
+      toastSlot={hasLine || isPhoneLandscape ? undefined : TOAST_SLOT}
+      style={[styles.footer, isPhoneLandscape && styles.row, sidePadding]}
+    >
       <View style={isPhoneLandscape && [styles.lineColumn, { paddingBottom: insets.bottom }]}>
         <LastChangedLine />
       </View>

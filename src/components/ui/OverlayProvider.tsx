@@ -1,7 +1,7 @@
 import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyedEntries } from '../../hooks/ui/useKeyedEntries';
-import { IsDialogOpenContext, OverlayHostContext } from './overlayContexts';
+import { IsDialogOpenContext, OverlayHostContext, type FooterArea } from './overlayContexts';
 import { ToastHost } from './ToastHost';
 
 /**
@@ -10,8 +10,8 @@ import { ToastHost } from './ToastHost';
  */
 export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   const [dialogs, setDialog] = useKeyedEntries<ReactNode>();
-  const [footerHeights, setFooterHeight] = useKeyedEntries<number>();
-  const overlayHost = useMemo(() => ({ setDialog, setFooterHeight }), [setDialog, setFooterHeight]);
+  const [footerAreas, setFooterArea] = useKeyedEntries<FooterArea>();
+  const overlayHost = useMemo(() => ({ setDialog, setFooterArea }), [setDialog, setFooterArea]);
   const isDialogOpen = dialogs.size > 0;
 
   return (
@@ -31,7 +31,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
               {dialog}
             </View>
           ))}
-          <ToastHost footerHeight={Math.max(0, ...footerHeights.values())} />
+          <ToastHost footerAreas={footerAreas} />
         </View>
       </IsDialogOpenContext>
     </OverlayHostContext>

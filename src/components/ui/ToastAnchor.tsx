@@ -1,18 +1,26 @@
 import { useEffect, useId, useState, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
-import { useOverlayHost } from './overlayContexts';
+import { useOverlayHost, type ToastSlot } from './overlayContexts';
 
-/** A view at the bottom edge of a screen. Toasts appear above it while its screen is focused. */
-export function ToastAnchor(viewProps: Omit<ViewProps, 'onLayout'>): ReactElement {
+interface ToastAnchorProps extends Omit<ViewProps, 'onLayout'> {
+  /** Must keep its identity between renders. */
+  toastSlot?: ToastSlot;
+}
+
+/**
+ * A view at the bottom edge of a screen. While its screen is focused, toasts appear in its
+ * `toastSlot`, or else above it.
+ */
+export function ToastAnchor({ toastSlot, ...viewProps }: ToastAnchorProps): ReactElement {
   const id = useId();
   const [height, setHeight] = useState(0);
-  const { setFooterHeight } = useOverlayHost();
+  const { setFooterArea } = useOverlayHost();
   const isScreenFocused = useIsScreenFocused();
 
   useEffect(
-    () => (isScreenFocused && height > 0 ? setFooterHeight(id, height) : undefined),
-    [height, id, isScreenFocused, setFooterHeight],
+    () => (isScreenFocused && height > 0 ? setFooterArea(id, { height, toastSlot }) : undefined),
+    [height, id, isScreenFocused, setFooterArea, toastSlot],
   );
 
   return <View {...viewProps} onLayout={event => setHeight(event.nativeEvent.layout.height)} />;

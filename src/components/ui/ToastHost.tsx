@@ -12,7 +12,7 @@ import { durationsMs, radii, shadows, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
 import { TONE_ICONS } from './Notice';
-import { useIsDialogOpen } from './overlayContexts';
+import { useIsDialogOpen, type FooterArea } from './overlayContexts';
 import { hideToast, TOAST_TYPE, type ToastOptions } from './showToast';
 import { Text } from './Text';
 
@@ -24,19 +24,36 @@ const TOAST_CONFIG: ToastConfig = {
   [TOAST_TYPE]: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
 };
 
-/** Shows toasts above the footer and the soft keyboard, or at the top while a dialog is open. */
-export const ToastHost = memo(({ footerHeight }: { footerHeight: number }): ReactElement => {
+/** Returns how high above the window's edge toasts start, and the width of their slot, if any. */
+function getToastPosition(areas: FooterArea[]): { bottom: number; slotWidth?: number } {
+  const area = areas.find(({ toastSlot }) => toastSlot);
+  return area?.toastSlot
+    ? { bottom: area.height - area.toastSlot.height, slotWidth: area.toastSlot.width }
+    : { bottom: Math.max(0, ...areas.map(({ height }) => height)) };
+}
+
+interface ToastHostProps {
+  footerAreas: ReadonlyMap<string, FooterArea>;
+}
+
+/** Shows toasts at the footer and above the soft keyboard, or at the top while a dialog is open. */
+export const ToastHost = memo(({ footerAreas }: ToastHostProps): ReactElement => {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const duration = useReducedMotion() ? 0 : durationsMs.short;
-  const topInset = useSafeAreaInsets().top;
+  const insets = useSafeAreaInsets();
   const { width, isTwoPane } = useLayout();
+  const { bottom, slotWidth } = getToastPosition([...footerAreas.values()]);
   // With two panes a toast stays over the right one, where the cart and the main action are.
-  const left = spacing.lg + (isTwoPane ? width - sizes.sidePaneWidth : 0);
+  const paneWidth = isTwoPane ? sizes.sidePaneWidth : slotWidth;
+  const paneEdges = paneWidth !== undefined && {
+    left: width - insets.right - paneWidth + spacing.lg,
+    right: insets.right + spacing.lg,
+  };
   const area = useIsDialogOpen()
-    ? { height: topInset + TOP_AREA_HEIGHT }
-    : { left, bottom: Math.max(footerHeight, bottomInset) + keyboardHeight };
+    ? { height: insets.top + TOP_AREA_HEIGHT }
+    : { ...paneEdges, bottom: Math.max(bottom, bottomInset) + keyboardHeight };
 
   return (
     <View style={[styles.host, area]}>
@@ -52,8 +69,9 @@ export const ToastHost = memo(({ footerHeight }: { footerHeight: number }): Reac
   );
 });
 
-function ToastMessage({ message, tone = 'success', action }: ToastOptions): ReactElement {
+function ToastMessage({ message, tone = 'success', action }: ToastOptions): ReactElement | null {
   const styles = useStyles();
+  const isDialogOpen = useIsDialogOpen();
   useAnnouncement(message);
 
   function handleActionPress() {
@@ -61,10 +79,13 @@ function ToastMessage({ message, tone = 'success', action }: ToastOptions): Reac
     action?.onPress();
   }
 
+  if (action && isDialogOpen) {
+    return null;
+  }
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, !action && styles.passive]}>
       <Icon icon={TONE_ICONS[tone]} color="onFill" />
-      <Text role="alert" color="onFill" numberOfLines={5} style={styles.message}>
+      <Text role="alert" color="onFill" numberOfLines={action ? 1 : 5} style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -99,5 +120,7 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.toastSurface,
     boxShadow: shadows.floating,
   },
+  // A tap goes through to the control that the cashier was aiming at.
+  passive: { pointerEvents: 'none' },
   message: { flex: 1, marginVertical: spacing.md },
 }));

@@ -1,9 +1,21 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import type { SetEntry } from '../../hooks/ui/useKeyedEntries';
 
+/** An area without controls, at the top of a footer. */
+export interface ToastSlot {
+  height: number;
+  /** Measured from the trailing edge. Defaults to the whole width. */
+  width?: number;
+}
+
+export interface FooterArea {
+  height: number;
+  toastSlot?: ToastSlot;
+}
+
 interface OverlayHost {
   setDialog: SetEntry<ReactNode>;
-  setFooterHeight: SetEntry<number>;
+  setFooterArea: SetEntry<FooterArea>;
 }
 
 export const OverlayHostContext = createContext<OverlayHost | null>(null);

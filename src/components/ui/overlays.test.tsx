@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import { renderComponent } from '../../../tests/support/renderComponent';
+import { pressControl } from '../../../tests/support/userActions';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Screen } from './Screen';
@@ -34,9 +35,9 @@ describe('Dialog', () => {
 
   test('returns to the screen when it is cancelled', async () => {
     renderComponent(<ClearCartScreen />);
-    await userEvent.press(screen.getByRole('button', { name: 'Clear' }));
+    await pressControl('Clear');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await pressControl('Cancel');
 
     expect(screen.queryByText('Clear the cart?')).toBeNull();
     expect(screen.getByRole('button', { name: 'Clear' })).toBeOnTheScreen();
@@ -62,4 +63,13 @@ describe('showToast', () => {
     expect(onPress).toHaveBeenCalledTimes(1);
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
+});
+
+test('a toast offers no action over a dialog', async () => {
+  renderComponent(<ClearCartScreen />);
+  act(() => showToast({ message: 'Removed Milk', action: { label: 'Undo', onPress: jest.fn() } }));
+
+  await pressControl('Clear');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

@@ -1,0 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactElement } from 'react';
+import type { Tone } from '../../theme';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { NoticeStrip } from './NoticeStrip';
+
+interface DismissibleStripProps {
+  tone: Tone;
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  onDismiss: () => void;
+}
+
+/** A strip that shows `message` in a dialog, where the cashier dismisses it. */
+export function DismissibleStrip({
+  message,
+  onDismiss,
+  ...heading
+}: DismissibleStripProps): ReactElement {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      <NoticeStrip {...heading} onPress={() => setIsDialogOpen(true)} />
+      {isDialogOpen && (
+        <Dialog
+          {...heading}
+          message={message}
+          onDismiss={() => setIsDialogOpen(false)}
+          actions={<Button label="OK" onPress={onDismiss} />}
+        />
+      )}
+    </>
+  );
+}
