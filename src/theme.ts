@@ -25,6 +25,7 @@ const FIXED_COLORS = {
 const ADAPTIVE_COLORS = {
   background: ['#F7F7F7', '#121116'],
   surface: ['#FFFFFF', '#1D1B23'],
+  launchBackground: ['#4E1485', '#2F0A55'],
   /** A control on a `surface`. */
   controlSurface: ['#F7F7F7', '#2A2832'],
   neutralSurface: ['#EFEFF2', '#2A2832'],

@@ -21,6 +21,6 @@ const useStyles = createStyleHook(colors => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.brand,
+    backgroundColor: colors.launchBackground,
   },
 }));

@@ -1,5 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 import { version } from '../../package.json';
+import { palettes } from '../../src/theme';
 import { listFileNames, readProjectBytes, readProjectLines, readProjectText } from './projectFiles';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
@@ -12,6 +13,9 @@ function parseXmlFile(filePath: string) {
 
 const { manifest } = parseXmlFile('AndroidManifest.xml');
 const { application } = manifest;
+const networkConfig = parseXmlFile('res/xml/network_security_config.xml')[
+  'network-security-config'
+];
 const buildScript = readProjectLines('android/app/build.gradle');
 const gradleProperties = readProjectLines('android/gradle.properties');
 
@@ -58,8 +62,19 @@ describe('data stays in the store', () => {
 });
 
 describe('device capabilities', () => {
+  test('applies the network security config', () => {
+    expect(application['android:networkSecurityConfig']).toBe('@xml/network_security_config');
+  });
+
   test('allows HTTP in release builds', () => {
-    expect(application['android:usesCleartextTraffic']).toBe('true');
+    expect(networkConfig['base-config'].cleartextTrafficPermitted).toBe('true');
+  });
+
+  test('trusts a CA that the store installed, for HTTPS', () => {
+    expect(networkConfig['base-config']['trust-anchors'].certificates).toMatchObject([
+      { src: 'system' },
+      { src: 'user' },
+    ]);
   });
 
   test('raises the storage limit for large catalogs', () => {
@@ -101,6 +116,38 @@ describe('device capabilities', () => {
   test('installs the fragment factory of react-native-screens', () => {
     expect(readProjectLines(`${MAIN_DIRECTORY}/java/com/tillway/MainActivity.kt`)).toContain(
       'supportFragmentManager.fragmentFactory = RNScreensFragmentFactory()',
+    );
+  });
+});
+
+describe('appearance', () => {
+  test('uses a theme that follows night mode', () => {
+    const { style } = parseXmlFile('res/values/styles.xml').resources;
+
+    expect(style.parent).toBe('Theme.AppCompat.DayNight.NoActionBar');
+  });
+
+  test('leaves night mode to the system and to Settings', () => {
+    expect(readProjectText(`${MAIN_DIRECTORY}/java/com/tillway/MainApplication.kt`)).not.toContain(
+      'setDefaultNightMode',
+    );
+  });
+
+  test('restyles the navigation bar when night mode changes', () => {
+    expect(readProjectLines(`${MAIN_DIRECTORY}/java/com/tillway/MainActivity.kt`)).toContain(
+      'systemBars.isAppearanceLightNavigationBars = nightMode != Configuration.UI_MODE_NIGHT_YES',
+    );
+  });
+
+  test.each([
+    ['values', palettes.light],
+    ['values-night', palettes.dark],
+  ])('has the cursor and launch colors of the theme in %s', (directory, colors) => {
+    expect(parseXmlFile(`res/${directory}/colors.xml`).resources.color).toEqual(
+      expect.arrayContaining([
+        { name: 'accent', '#text': colors.accentText },
+        { name: 'launch_background', '#text': colors.launchBackground },
+      ]),
     );
   });
 });

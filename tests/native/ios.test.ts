@@ -1,5 +1,6 @@
 import { parse } from 'plist';
-import { version } from '../../package.json';
+import { codegenConfig, version } from '../../package.json';
+import { palettes } from '../../src/theme';
 import { listFileNames, readProjectLines, readProjectText } from './projectFiles';
 
 const infoPlist = parse(readProjectText('ios/Tillway/Info.plist'));
@@ -34,6 +35,36 @@ describe('data stays in the store', () => {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [],
     });
+  });
+});
+
+describe('redirects', () => {
+  const handlerSource = readProjectText('ios/Tillway/NoRedirectRequestHandler.m');
+
+  test('refuses each redirect in the request handler', () => {
+    expect(handlerSource).toMatch(/willPerformHTTPRedirection:[^}]*completionHandler\(nil\);/);
+  });
+
+  test('gives the handler priority over the built-in one', () => {
+    expect(handlerSource).toMatch(/handlerPriority\s*{\s*return 1;/);
+  });
+
+  test('compiles the handler', () => {
+    expect(xcodeProject).toContainEqual(
+      expect.stringContaining('NoRedirectRequestHandler.m in Sources */,'),
+    );
+  });
+
+  test('registers the handler with React Native', () => {
+    expect(codegenConfig.ios.modulesConformingToProtocol).toEqual({
+      RCTURLRequestHandler: ['NoRedirectRequestHandler'],
+    });
+  });
+
+  test('overrides a method that the installed React Native implements', () => {
+    expect(
+      readProjectLines('node_modules/react-native/Libraries/Network/RCTHTTPRequestHandler.mm'),
+    ).toContain('willPerformHTTPRedirection:(NSHTTPURLResponse *)response');
   });
 });
 
@@ -74,6 +105,22 @@ describe('device capabilities', () => {
 
   test('follows the system appearance', () => {
     expect(infoPlist.UIUserInterfaceStyle).toBeUndefined();
+  });
+
+  test('has the launch color of the theme in each appearance', () => {
+    const { colors } = JSON.parse(
+      readProjectText('ios/Tillway/Images.xcassets/LaunchBackground.colorset/Contents.json'),
+    );
+
+    const launchColors = colors.map(({ appearances, color: { components } }) => [
+      appearances?.[0].value ?? 'light',
+      `#${components.red}${components.green}${components.blue}`.replaceAll('0x', ''),
+    ]);
+
+    expect(launchColors).toEqual([
+      ['light', palettes.light.launchBackground],
+      ['dark', palettes.dark.launchBackground],
+    ]);
   });
 
   test('plays scan sounds with the silent switch on, mixed with other audio', () => {

@@ -9,8 +9,6 @@
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
     <uses-feature android:name="android.hardware.wifi" android:required="false" />
 
-    <!-- usesCleartextTraffic is a literal because the React Native Gradle Plugin sets the
-         template's placeholder to false in release builds, which blocks HTTP on the LAN. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -20,7 +18,7 @@
       android:fullBackupContent="false"
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
-      android:usesCleartextTraffic="true"
+      android:networkSecurityConfig="@xml/network_security_config"
       android:supportsRtl="false"
       tools:replace="android:supportsRtl">
       <!-- Connecting a handheld scanner changes the keyboard and navigation configuration. -->
