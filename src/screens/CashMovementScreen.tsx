@@ -39,6 +39,7 @@ export function CashMovementScreen({
       <KeypadLayout
         onKeyPress={hasAmount(type) ? form.pressAmountKey : undefined}
         isKeypadDisabled={form.isBusy}
+        hasTextField
         footer={
           <>
             <ErrorText message={form.failure?.message} align="center" />

@@ -37,8 +37,8 @@ export function PaymentScreen(): ReactElement {
   // Where height is scarce, the amount and the reward move to the header.
   const isAmountInHeader = isShort || (!isTablet && !isSettled && settlement.tenders.length > 1);
   const isRewardInHeader = isShort || (!isTablet && entry.isSplit);
-  // In landscape the notices go to the second column, so that the entered amount stays in view.
-  const hasSideColumn = isPhoneLandscape && !isSettled;
+  // In landscape the card instructions take the keypad's column, and the notices join them.
+  const hasSideColumn = isPhoneLandscape && !isSettled && !hasKeypad;
 
   return (
     <CheckoutLayout
@@ -62,11 +62,13 @@ export function PaymentScreen(): ReactElement {
         key={settlement.tenders.length}
         onKeyPress={hasKeypad ? pressKey : undefined}
         isKeypadDisabled={isSending}
+        isEntryLast
+        hasTextField
         sideContent={
           hasSideColumn && (
             <>
               <PaymentNotices />
-              {!hasKeypad && <CardInstructions amount={settlement.remaining} />}
+              <CardInstructions amount={settlement.remaining} />
             </>
           )
         }
@@ -78,9 +80,8 @@ export function PaymentScreen(): ReactElement {
         {rewardOffer && !isRewardInHeader && !isTwoPane && (
           <RewardStrip offer={rewardOffer} isDisabled={isSending} />
         )}
-        {!isPhoneLandscape && <TenderList payment={payment} />}
+        <TenderList payment={payment} />
         {!isSettled && <TenderForm payment={payment} />}
-        {isPhoneLandscape && <TenderList payment={payment} />}
       </KeypadLayout>
       {isRedeeming && <RedeemDialog onClose={() => setIsRedeeming(false)} />}
     </CheckoutLayout>

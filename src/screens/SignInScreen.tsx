@@ -8,7 +8,6 @@ import { BannerLayout } from '../components/ui/BannerLayout';
 import { Button } from '../components/ui/Button';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
-import { useLayout } from '../hooks/ui/useLayout';
 import { usePasswordEntry } from '../hooks/auth/usePasswordEntry';
 import { usePinEntry } from '../hooks/auth/usePinEntry';
 import type { ScreenProps } from '../navigation/types';
@@ -27,7 +26,7 @@ export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn' | 'SwitchCashier'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { isPhoneLandscape } = useLayout();
+
   const storeName = useAppSelector(selectStoreName);
   const deviceName = useAppSelector(state => selectServerPairing(state)?.deviceName);
   const isRevoked = useAppSelector(selectIsRevoked);
@@ -59,7 +58,8 @@ export function SignInScreen({
   return (
     <BannerLayout
       {...banner}
-      bannerContent={isPhoneLandscape && notice}
+      onKeyPress={method === 'pin' ? pinEntry.pressKey : undefined}
+      isKeypadDisabled={lockoutSeconds > 0 || isBusy}
       footer={<Button label="Sign in" disabled={!canSubmit} busy={isBusy} onPress={submit} />}
     >
       <SegmentedControl
@@ -70,9 +70,9 @@ export function SignInScreen({
         onChange={setMethod}
       />
       {method === 'pin' ? (
-        <PinForm entry={pinEntry} notice={!isPhoneLandscape && notice} />
+        <PinForm entry={pinEntry} notice={notice} />
       ) : (
-        <PasswordForm entry={passwordEntry} notice={!isPhoneLandscape && notice} />
+        <PasswordForm entry={passwordEntry} notice={notice} />
       )}
     </BannerLayout>
   );

@@ -54,6 +54,10 @@ test('payment and receipt', async ({ page, server, printer, capture, allowNetwor
   await pressDigits(page, '100');
   await pressButton(page, 'Add $1.00 cash payment');
   await capture('payment-split-list');
+  if (test.info().project.name !== 'tablet-portrait') {
+    await pressButton(page, /^Show \d/);
+    await capture('payment-split-list-expanded');
+  }
   await pressButton(page, 'Remove $2.00 card payment');
   await capture('payment-remove-card');
   await pressButton(page, 'Remove payment');

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getProductByName, TEN_DOLLAR_PRODUCT, UNKNOWN_BARCODE } from '../../dev/fixtures';
+import { hasCartPane } from '../e2e/support/devices';
 import {
   getSearchField,
   launchApp,
@@ -22,7 +23,7 @@ const LONG_NAME_PRODUCT = {
 };
 
 async function showCart(page: Page): Promise<void> {
-  if (test.info().project.name !== 'tablet-landscape') {
+  if (!hasCartPane(page)) {
     await pressButton(page, /^Cart, /);
   }
 }

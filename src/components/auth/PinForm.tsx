@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/ui/useLayout';
 import type { usePinEntry } from '../../hooks/auth/usePinEntry';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing, typography } from '../../theme';
 import { ErrorText } from '../ui/ErrorText';
-import { Keypad } from '../ui/Keypad';
 import { PinDots } from '../ui/PinDots';
 import { Text } from '../ui/Text';
 
@@ -13,43 +12,40 @@ interface PinFormProps {
   notice: ReactNode;
 }
 
+/** The prompt and the typed digits. The layout around it shows the keypad. */
 export function PinForm({ entry, notice }: PinFormProps): ReactElement {
-  const { isPhoneLandscape } = useLayout();
+  const { isShort } = useLayout();
   const isLockedOut = entry.lockoutSeconds > 0;
   const rejection = entry.failure?.code === 'invalid_credentials' ? entry.failure : null;
-  const errorText = <ErrorText message={rejection?.message} align="center" />;
 
   return (
-    <>
-      <View style={styles.status}>
-        {notice}
-        {!isLockedOut && (
-          <View style={isPhoneLandscape ? styles.promptRow : styles.prompt}>
-            {!isPhoneLandscape && (
-              <Text variant="subheading" weight="regular" align="center" style={styles.title}>
-                Enter your PIN
-              </Text>
-            )}
-            <PinDots length={entry.digitCount} rejectionCount={entry.rejectionCount} />
-            {isPhoneLandscape ? errorText : <View style={styles.message}>{errorText}</View>}
+    <View style={styles.status}>
+      {notice}
+      {!isLockedOut && (
+        <View style={styles.prompt}>
+          <Text
+            variant="subheading"
+            weight="regular"
+            align="center"
+            style={!isShort && styles.title}
+          >
+            Enter your PIN
+          </Text>
+          <PinDots length={entry.digitCount} rejectionCount={entry.rejectionCount} />
+          <View style={styles.message}>
+            <ErrorText message={rejection?.message} align="center" />
           </View>
-        )}
-      </View>
-      <Keypad variant="pin" disabled={isLockedOut || entry.isBusy} onKeyPress={entry.pressKey} />
-    </>
+        </View>
+      )}
+    </View>
   );
 }
 
-// The minimum heights keep the keys in place when a message appears.
+// The minimum height keeps the keys in place when a message appears.
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.md, minHeight: 32 },
+  status: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.sm },
   prompt: { gap: spacing.sm },
-  promptRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-  },
+
   title: { marginBottom: spacing.sm },
   message: { minHeight: typography.caption.lineHeight },
 });

@@ -9,6 +9,7 @@ import { heldCartsApi } from '../../api/heldCartsApi';
 import { hasContent } from '../../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useOpenOrderScreen } from '../../hooks/cart/useOpenOrderScreen';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectHeldOrders } from '../../store/selectors/heldOrderSelectors';
 import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
@@ -19,8 +20,13 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** In a narrower window, "Discount/Fees" is wider than a quarter of the row. */
+const FULL_LABEL_MIN_WIDTH = 390;
+
 interface ActionButtonProps {
   label: string;
+  /** Shown in place of `label`, which stays the accessible name. */
+  shortLabel?: string;
   icon: LucideIcon;
   onPress: () => void;
   count?: number;
@@ -31,6 +37,7 @@ interface ActionButtonProps {
 
 function ActionButton({
   label,
+  shortLabel,
   icon,
   onPress,
   count = 0,
@@ -47,8 +54,14 @@ function ActionButton({
       style={[styles.button, isInUse && styles.inUse, disabled && styles.disabled]}
     >
       <Icon icon={icon} color={color} />
-      <Text variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
-        {label}
+      <Text
+        variant="small"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.15}
+      >
+        {shortLabel ?? label}
       </Text>
       {count > 0 && <CountBadge size="small" count={count} style={styles.count} />}
     </Touchable>
@@ -58,6 +71,7 @@ function ActionButton({
 export const CartActions = memo((): ReactElement => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const { width } = useLayout();
   const openScreen = useOpenOrderScreen();
   const hasCustomer = useAppSelector(state => Boolean(selectCart(state).customerId));
   const hasRules = useAppSelector(state => selectCart(state).appliedRuleIds.length > 0);
@@ -75,6 +89,7 @@ export const CartActions = memo((): ReactElement => {
       />
       <ActionButton
         label="Discount/Fees"
+        shortLabel={width < FULL_LABEL_MIN_WIDTH ? 'Discount' : undefined}
         icon={BadgePercent}
         isInUse={hasRules}
         onPress={() => openScreen('Discounts')}
@@ -96,16 +111,15 @@ export const CartActions = memo((): ReactElement => {
 });
 
 const useStyles = createStyleHook(colors => ({
-  row: { flexDirection: 'row', flexGrow: 1, gap: spacing.sm },
+  row: { flexDirection: 'row', flexGrow: 1, gap: 6 },
   button: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     minWidth: sizes.touchTarget,
     minHeight: sizes.button,
-    paddingHorizontal: spacing.xs,
+
     borderRadius: radii.control,
     backgroundColor: colors.controlSurface,
   },

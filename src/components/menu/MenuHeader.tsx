@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { selectStoreName } from '../../store/selectors/storeSelectors';
 import { selectCashier } from '../../store/slices/authSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
@@ -13,13 +14,14 @@ import { Text } from '../ui/Text';
 
 /** The store, and a card with the signed-in cashier. */
 export function MenuHeader({ trailing }: { trailing: ReactNode }): ReactElement {
+  const { isPhoneLandscape } = useLayout();
   const storeName = useAppSelector(selectStoreName);
   const cashier = useAppSelector(selectCashier);
   const openedAt = useAppSelector(state => selectRegisterSession(state)?.openedAt);
 
   return (
-    <View>
-      <View style={[styles.row, styles.store]}>
+    <View style={isPhoneLandscape && styles.inline}>
+      <View style={[styles.row, styles.store, isPhoneLandscape && styles.text]}>
         <Logo size={32} />
         <Text variant="subheading" weight="semibold" numberOfLines={1} style={styles.text}>
           {storeName}
@@ -27,7 +29,7 @@ export function MenuHeader({ trailing }: { trailing: ReactNode }): ReactElement 
         {trailing}
       </View>
       {cashier && openedAt && (
-        <View accessible style={[styles.row, styles.card]}>
+        <View accessible style={[styles.row, styles.card, isPhoneLandscape && styles.inlineCard]}>
           <BrandPattern />
           <Avatar name={cashier.name} />
           <View style={styles.text}>
@@ -53,5 +55,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
+  inline: { flexDirection: 'row-reverse', paddingTop: spacing.md },
+  inlineCard: { width: '50%', marginRight: 0, paddingVertical: spacing.sm },
   text: { flex: 1 },
 });

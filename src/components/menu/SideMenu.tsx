@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../../hooks/app/useHardwareBack';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { durationsMs, sizes, spacing } from '../../theme';
 import { Backdrop } from '../ui/Backdrop';
@@ -18,7 +19,7 @@ import { Scroller } from '../ui/Scroller';
 import { StatusBadge } from '../ui/StatusBadge';
 import { MenuHeader } from './MenuHeader';
 
-const PANEL_WIDTH = 312;
+const COLUMN_WIDTH = 312;
 
 export interface MenuItem {
   label: string;
@@ -32,12 +33,14 @@ interface SideMenuProps {
   onClose: () => void;
 }
 
-/** A panel that slides in from the left. Choosing an item closes it. */
+/** A panel that slides in from the left, in two columns on a phone in landscape. */
 export function SideMenu({ sections, onClose }: SideMenuProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomInset();
-  const offset = useSharedValue(-PANEL_WIDTH);
+  const { isPhoneLandscape, isShort } = useLayout();
+  const width = (isPhoneLandscape ? 2 : 1) * COLUMN_WIDTH + insets.left;
+  const offset = useSharedValue(-width);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value }] }));
   useEffect(() => offset.set(withTiming(0, { duration: durationsMs.short })), [offset]);
   useHardwareBack(onClose);
@@ -54,14 +57,21 @@ export function SideMenu({ sections, onClose }: SideMenuProps): ReactElement {
         onAccessibilityEscape={onClose}
         style={[
           styles.panel,
-          { width: PANEL_WIDTH + insets.left, paddingTop: insets.top, paddingLeft: insets.left },
+          { width, paddingTop: insets.top, paddingLeft: insets.left },
           slideStyle,
         ]}
       >
-        <Scroller contentContainerStyle={{ paddingBottom }}>
+        <Scroller persistentScrollbar contentContainerStyle={{ paddingBottom }}>
           <MenuHeader trailing={<IconButton icon={X} label="Close menu" onPress={onClose} />} />
-          {sections.map((items, index) => (
-            <View key={index} style={[styles.section, index > 0 && styles.dividedSection]}>
+          {(isPhoneLandscape ? [sections.flat()] : sections).map((items, index) => (
+            <View
+              key={index}
+              style={[
+                isShort ? styles.shortSection : styles.section,
+                index > 0 && styles.dividedSection,
+                isPhoneLandscape && styles.grid,
+              ]}
+            >
               {items.map(({ label, icon, needsManagerPin, onPress }) => (
                 <ListRow
                   key={label}
@@ -75,7 +85,11 @@ export function SideMenu({ sections, onClose }: SideMenuProps): ReactElement {
                     onClose();
                     onPress();
                   }}
-                  style={styles.item}
+                  style={[
+                    styles.item,
+                    isShort && styles.shortItem,
+                    isPhoneLandscape && styles.gridItem,
+                  ]}
                 />
               ))}
             </View>
@@ -90,6 +104,10 @@ const useStyles = createStyleHook(colors => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   panel: { flex: 1, maxWidth: '88%', backgroundColor: colors.surface },
   section: { paddingVertical: spacing.sm },
+  shortSection: { paddingVertical: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
   dividedSection: { borderTopWidth: 1, borderTopColor: colors.border },
   item: { gap: spacing.lg, minHeight: 52, paddingLeft: spacing.xl },
+  shortItem: { minHeight: sizes.touchTarget },
+  gridItem: { width: '50%' },
 }));

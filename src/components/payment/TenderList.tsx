@@ -1,6 +1,9 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Layers from 'lucide-react-native/icons/layers';
 import X from 'lucide-react-native/icons/x';
-import { Fragment, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { Fragment, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { sumAmounts } from '../../domain/money/money';
 import { getReceivedAmount, type Tender } from '../../domain/payment/tender';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
@@ -8,6 +11,7 @@ import type { Payment } from '../../hooks/payment/usePayment';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { removeTender } from '../../store/thunks/tenderThunks';
 import { sizes, spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
 import { Card } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Divider } from '../ui/Divider';
@@ -15,7 +19,6 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { Scroller } from '../ui/Scroller';
 import { showFailure } from '../ui/showFailure';
 import { Text } from '../ui/Text';
 import { TENDER_METHODS } from './tenderMethods';
@@ -28,7 +31,7 @@ interface TenderRowProps {
 
 function TenderRow({ tender, isDisabled, onRemove }: TenderRowProps): ReactElement {
   const amount = useMoney().format(getReceivedAmount(tender));
-  const { isPhoneLandscape } = useLayout();
+  const { isShort } = useLayout();
   const [isConfirming, setIsConfirming] = useState(false);
   const { label, icon } = TENDER_METHODS[tender.method];
 
@@ -37,10 +40,8 @@ function TenderRow({ tender, isDisabled, onRemove }: TenderRowProps): ReactEleme
       <ListRow
         title={label}
         subtitle={tender.reference ? `Reference ${tender.reference}` : undefined}
-        leading={
-          isPhoneLandscape ? <Icon icon={icon} color="accentText" /> : <IconTile icon={icon} />
-        }
-        style={[styles.row, isPhoneLandscape && styles.compactRow]}
+        leading={isShort ? <Icon icon={icon} color="accentText" /> : <IconTile icon={icon} />}
+        style={[styles.row, isShort && styles.compactRow]}
         trailing={
           <>
             <Text variant="subheading">{amount}</Text>
@@ -79,49 +80,71 @@ function TenderRow({ tender, isDisabled, onRemove }: TenderRowProps): ReactEleme
   );
 }
 
-/** The recorded tenders. Above a keypad the list scrolls, and follows the newest tender. */
+/** The rows that fit above the tender form. */
+function useMaxRowCount(): number {
+  const { isShort, isTablet, isTwoPane } = useLayout();
+  if (isShort) {
+    return 1;
+  }
+  return isTablet && !isTwoPane ? 5 : 2;
+}
+
+/** The recorded tenders. While more is due, those that do not fit share one row, which expands. */
 export function TenderList({ payment }: { payment: Payment }): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { isPhoneLandscape, isShort, isTablet, isTwoPane } = useLayout();
-  const scrollRef = useRef<ScrollView>(null);
+  const money = useMoney();
+  const { isShort } = useLayout();
+  const maxRowCount = useMaxRowCount();
+  const [isExpanded, setIsExpanded] = useState(false);
   const { tenders, remaining } = payment.settlement;
-  const isAboveKeypad = remaining > 0 && !isPhoneLandscape;
-  const listStyle = isTablet && !isTwoPane ? styles.tallList : styles.list;
+  const isCollapsed = remaining > 0 && tenders.length > maxRowCount && !isExpanded;
+  const collapsedTenders = isCollapsed ? tenders.slice(0, tenders.length - maxRowCount + 1) : [];
+  const collapsedLabel = formatCount(
+    collapsedTenders.length,
+    maxRowCount > 1 ? 'earlier payment' : 'payment',
+  );
+  const collapsedAmount = money.format(sumAmounts(collapsedTenders.map(getReceivedAmount)));
 
   if (tenders.length === 0) {
     return null;
   }
   return (
     <Card variant="list">
-      <Scroller
-        ref={scrollRef}
-        nestedScrollEnabled
-        onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
-        style={isAboveKeypad && (isShort ? styles.shortList : listStyle)}
-      >
-        {tenders.map((tender, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            <TenderRow
-              tender={tender}
-              isDisabled={payment.isSending}
-              onRemove={() => showFailure(dispatch(removeTender(index)))}
-            />
-          </Fragment>
-        ))}
-      </Scroller>
+      {isCollapsed && (
+        <ListRow
+          aria-label={`Show ${collapsedLabel}, ${collapsedAmount}`}
+          title={collapsedLabel}
+          leading={isShort ? <Icon icon={Layers} color="accentText" /> : <IconTile icon={Layers} />}
+          trailing={
+            <>
+              <Text variant="subheading">{collapsedAmount}</Text>
+              <Icon icon={ChevronDown} color="textSecondary" />
+            </>
+          }
+          onPress={() => setIsExpanded(true)}
+          style={[styles.row, styles.collapsedRow, isShort && styles.compactRow]}
+        />
+      )}
+      {tenders.map(
+        (tender, index) =>
+          index >= collapsedTenders.length && (
+            <Fragment key={index}>
+              {index > 0 && <Divider />}
+              <TenderRow
+                tender={tender}
+                isDisabled={payment.isSending}
+                onRemove={() => showFailure(dispatch(removeTender(index)))}
+              />
+            </Fragment>
+          ),
+      )}
     </Card>
   );
 }
 
-const ROW_HEIGHT = 58;
-
 const styles = StyleSheet.create({
-  // Half a row shows that the list scrolls.
-  list: { maxHeight: 2.5 * ROW_HEIGHT },
-  tallList: { maxHeight: 5.5 * ROW_HEIGHT },
-  shortList: { maxHeight: 1.5 * ROW_HEIGHT },
-  row: { minHeight: ROW_HEIGHT, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  collapsedRow: { paddingRight: spacing.lg },
+  row: { minHeight: 58, paddingRight: spacing.xs, paddingVertical: spacing.xs },
   compactRow: { minHeight: sizes.touchTarget, paddingVertical: 0 },
   removeButton: { marginLeft: -spacing.md },
 });

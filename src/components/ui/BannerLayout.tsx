@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { KeypadKey } from '../../domain/money/amountEntry';
 import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook, useColors } from '../../hooks/ui/useTheme';
 import { radii, spacing } from '../../theme';
 import { BrandPattern } from './BrandPattern';
-import { Footer } from './Footer';
+import { KeypadLayout } from './KeypadLayout';
 import { Logo } from './Logo';
-import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 /** The share of a portrait window's height that the banner takes. */
@@ -21,8 +21,9 @@ interface BannerLayoutProps {
   bannerSize?: keyof typeof BANNER_HEIGHT_RATIOS;
   /** A control in the banner's top corner, such as Cancel. */
   bannerAction?: ReactNode;
-  /** Shown above the logo. In landscape the banner has room that the form lacks. */
-  bannerContent?: ReactNode;
+  /** Shows a PIN keypad. */
+  onKeyPress?: (key: KeypadKey) => void;
+  isKeypadDisabled?: boolean;
   children: ReactNode;
   footer: ReactNode;
 }
@@ -33,16 +34,19 @@ export function BannerLayout({
   subtitle,
   bannerSize = 'regular',
   bannerAction,
-  bannerContent,
+  onKeyPress,
+  isKeypadDisabled,
   children,
   footer,
 }: BannerLayoutProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { height, isLandscape, isPhoneLandscape, isShort, isTablet } = useLayout();
+  const { height, isLandscape, isShort, isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isSoftKeyboardOpen = useIsSoftKeyboardOpen();
   const isCompact = !isLandscape && (isShort || isSoftKeyboardOpen);
+  // A low window needs the width for a keypad beside the form.
+  const isNarrow = isLandscape && isShort;
   const bannerFrame = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -61,28 +65,33 @@ export function BannerLayout({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <StatusBar barStyle="light-content" />
       <View style={[styles.fill, isLandscape && styles.split]}>
-        <View style={[styles.banner, isLandscape && styles.half, bannerFrame]}>
+        <View
+          style={[
+            styles.banner,
+            isLandscape && (isNarrow ? styles.narrow : styles.half),
+            bannerFrame,
+          ]}
+        >
           <BrandPattern />
           <View
             style={[
               styles.brand,
               isCompact && styles.compactBrand,
-              isLandscape && styles.landscapeBrand,
+              isLandscape && !isNarrow && styles.landscapeBrand,
             ]}
           >
-            {bannerContent}
             <Logo size={isCompact ? 40 : 48} />
             <View style={isCompact && styles.fill}>
               <Text
                 role="heading"
-                variant={isCompact ? 'heading' : 'title'}
+                variant={isCompact || isNarrow ? 'heading' : 'title'}
                 color="onFill"
                 numberOfLines={2}
               >
                 {title}
               </Text>
               {subtitle ? (
-                <Text color="onFillSecondary" numberOfLines={2}>
+                <Text color="onFillSecondary" numberOfLines={isNarrow ? 3 : 2}>
                   {subtitle}
                 </Text>
               ) : null}
@@ -95,26 +104,23 @@ export function BannerLayout({
             </View>
           )}
         </View>
-        <View
-          style={[
-            styles.formPane,
-            isLandscape ? [styles.half, styles.centered] : styles.sheet,
-            formFrame,
-          ]}
-        >
-          <View style={[styles.fill, isTablet && styles.tabletColumn]}>
-            <ScrollArea
-              contentStyle={[
-                styles.form,
-                isShort && styles.shortForm,
-                isPhoneLandscape && styles.landscapeForm,
-              ]}
+        <View style={[styles.fill, isLandscape ? styles.centered : styles.sheet, formFrame]}>
+          <View
+            style={[
+              styles.form,
+              isTablet && (isNarrow ? styles.lowTabletColumn : styles.tabletColumn),
+            ]}
+          >
+            <KeypadLayout
+              variant="pin"
+              hasTextField
+              onKeyPress={onKeyPress}
+              isKeypadDisabled={isKeypadDisabled}
+              footer={footer}
+              contentStyle={!isLandscape && (isShort ? styles.shortContent : styles.content)}
             >
               {children}
-            </ScrollArea>
-            <Footer variant="plain" style={styles.footer}>
-              {footer}
-            </Footer>
+            </KeypadLayout>
           </View>
         </View>
       </View>
@@ -127,27 +133,24 @@ const useStyles = createStyleHook(colors => ({
   fill: { flex: 1 },
   split: { flexDirection: 'row' },
   half: { width: '50%' },
+  narrow: { width: '30%' },
   banner: { justifyContent: 'flex-end', backgroundColor: colors.brand },
   brand: { gap: 14, padding: spacing.xl },
   compactBrand: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
   landscapeBrand: { paddingHorizontal: 40, paddingBottom: 32 },
   bannerAction: { position: 'absolute', right: spacing.xl },
   sheet: {
-    flex: 1,
+    justifyContent: 'flex-end',
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  formPane: { justifyContent: 'flex-end' },
+
   centered: { justifyContent: 'center' },
   tabletColumn: { alignSelf: 'center', width: '100%', maxWidth: 480, maxHeight: 760 },
-  form: {
-    paddingHorizontal: spacing.xl,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.xs,
-  },
-  shortForm: { paddingTop: spacing.lg },
-  landscapeForm: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 0 },
-  footer: { paddingHorizontal: spacing.sm },
+  lowTabletColumn: { maxHeight: 400 },
+  form: { flex: 1, paddingHorizontal: spacing.sm },
+  content: { paddingTop: spacing.xl },
+  shortContent: { paddingTop: spacing.lg },
 }));

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '../../hooks/app/useHardwareBack';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { durationsMs, radii, spacing, type Tone } from '../../theme';
@@ -24,7 +25,7 @@ export interface DialogPanelProps {
   /** Lets a tap outside call `onDismiss`. Suits menus, where no input can be lost. */
   dismissOnBackdropPress?: boolean;
   children?: ReactNode;
-  /** Shown under `children`, or beside them on a phone in landscape. */
+  /** Stays in view under `children`, or beside them in a low landscape window. */
   keypad?: ReactNode;
   /** Buttons, which stay visible while the rest scrolls. */
   actions?: ReactNode;
@@ -42,7 +43,8 @@ export function DialogPanel({
   actions,
 }: DialogPanelProps): ReactElement {
   const styles = useStyles();
-  const { isPhoneLandscape, isShort } = useLayout();
+  const { isLandscape, isPhoneLandscape, isShort } = useLayout();
+  const isSoftKeyboardOpen = useIsSoftKeyboardOpen();
   const insets = useSafeAreaInsets();
   const opacity = useSharedValue(0.5);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
@@ -50,7 +52,8 @@ export function DialogPanel({
   useHardwareBack(onDismiss);
   useAnnouncement(title);
 
-  const hasSideKeypad = isPhoneLandscape && Boolean(keypad);
+  const hasSideKeypad = isLandscape && isShort && Boolean(keypad);
+  const hasRoomForIcon = !isPhoneLandscape && !(isShort && keypad);
   const safeMargins = {
     marginTop: insets.top,
     marginBottom: insets.bottom,
@@ -83,7 +86,7 @@ export function DialogPanel({
                 contentContainerStyle={styles.content}
               >
                 <View style={styles.heading}>
-                  {icon && !isPhoneLandscape && (
+                  {icon && hasRoomForIcon && (
                     <View style={styles.icon}>
                       <IconTile icon={icon} tone={tone} size="small" />
                     </View>
@@ -91,8 +94,8 @@ export function DialogPanel({
                   <CenteredHeading title={title} message={message} />
                 </View>
                 {children}
-                {!hasSideKeypad && keypad}
               </Scroller>
+              {!hasSideKeypad && !isSoftKeyboardOpen && keypad}
               {actions ? <View style={styles.actions}>{actions}</View> : null}
             </View>
             {hasSideKeypad && <View style={styles.sideKeypad}>{keypad}</View>}

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 import type { KeypadKey } from '../../domain/money/amountEntry';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
+import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { spacing } from '../../theme';
+import { centeredColumn, spacing } from '../../theme';
 import { Footer } from './Footer';
 import { Keypad } from './Keypad';
 import { ScrollArea } from './ScrollArea';
@@ -12,49 +13,85 @@ import { Scroller } from './Scroller';
 interface KeypadLayoutProps {
   /** The summary and any controls. A child with `flexGrow: 1` takes the free height. */
   children: ReactNode;
-  /** Shows a money keypad. */
+  /** Shows a keypad. */
   onKeyPress?: (key: KeypadKey) => void;
+  /** `pin` suits a white surface, and `money` the grey one. */
+  variant?: 'pin' | 'money';
   isKeypadDisabled?: boolean;
-  /** On a phone in landscape, shown in the keypad's column, above the keypad if there is one. */
+  /** Whether `children` end in the typed value, which each key press then scrolls into view. */
+  isEntryLast?: boolean;
+  hasTextField?: boolean;
+  /** Shown in the keypad's column of a low landscape window, when there is no keypad. */
   sideContent?: ReactNode;
-  /** The main action, which is always visible. */
+  /** The main action. */
   footer: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
 }
 
-/** The content of a `full` Screen: a summary above a keypad, or beside it on a phone in landscape. */
+/**
+ * A summary above a keypad, or beside it in a low landscape window. Only the summary scrolls, so
+ * every key stays in view. The soft keyboard replaces the keypad.
+ */
 export function KeypadLayout({
   children,
   onKeyPress,
+  variant = 'money',
   isKeypadDisabled,
+  isEntryLast = false,
+  hasTextField,
   sideContent,
   footer,
+  contentStyle,
 }: KeypadLayoutProps): ReactElement {
-  const { isPhoneLandscape, isTwoPane } = useLayout();
+  const { isLandscape, isPhoneLandscape, isShort, isTwoPane } = useLayout();
+  const isSoftKeyboardOpen = useIsSoftKeyboardOpen();
   const paddingBottom = useBottomInset();
-  const keypad = onKeyPress && (
+  const scrollRef = useRef<ScrollView>(null);
+  const handleKeyPress = useCallback(
+    (key: KeypadKey) => {
+      onKeyPress?.(key);
+      if (isEntryLast) {
+        scrollRef.current?.scrollToEnd();
+      }
+    },
+    [isEntryLast, onKeyPress],
+  );
+
+  const keypad = onKeyPress && !isSoftKeyboardOpen && (
     <Keypad
-      variant="money"
+      variant={variant}
       sizing={isPhoneLandscape ? 'fill' : 'flexible'}
       disabled={isKeypadDisabled}
-      onKeyPress={onKeyPress}
+      onKeyPress={handleKeyPress}
     />
   );
+  const isSideBySide = isLandscape && isShort;
+  const hasKeypadBelow = Boolean(keypad) && !isSideBySide;
+  const hasFooterBar = variant === 'money' && !isSideBySide && !isTwoPane && !(isShort && keypad);
 
   return (
     <View style={styles.row}>
       <View style={styles.main}>
-        <ScrollArea contentStyle={isPhoneLandscape && styles.landscapeContent}>
-          {children}
-          {!isPhoneLandscape && keypad}
-        </ScrollArea>
-        <Footer variant={isPhoneLandscape || isTwoPane ? 'plain' : 'bar'}>{footer}</Footer>
+        <View style={[styles.column, hasKeypadBelow && hasFooterBar && styles.columnAboveBar]}>
+          <ScrollArea
+            scrollRef={scrollRef}
+            hasTextField={hasTextField}
+            style={styles.summary}
+            contentStyle={[
+              hasKeypadBelow && (isShort ? styles.shortContent : styles.content),
+              isSideBySide && styles.landscapeContent,
+              contentStyle,
+            ]}
+          >
+            {children}
+          </ScrollArea>
+          {hasKeypadBelow && keypad}
+        </View>
+        <Footer variant={hasFooterBar ? 'bar' : 'plain'}>{footer}</Footer>
       </View>
-      {isPhoneLandscape && (keypad || sideContent) ? (
-        <View style={styles.side}>
-          <Scroller contentContainerStyle={[styles.sideContent, { paddingBottom }]}>
-            {sideContent}
-            {keypad}
-          </Scroller>
+      {isSideBySide && (keypad || sideContent) ? (
+        <View style={[styles.side, { paddingBottom }]}>
+          {keypad || <Scroller contentContainerStyle={styles.sideContent}>{sideContent}</Scroller>}
         </View>
       ) : null}
     </View>
@@ -64,7 +101,18 @@ export function KeypadLayout({
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
-  landscapeContent: { paddingBottom: spacing.xs },
-  side: { width: '42%' },
-  sideContent: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.md, paddingRight: spacing.lg },
+  column: { ...centeredColumn, flex: 1, paddingHorizontal: spacing.lg },
+  columnAboveBar: { paddingBottom: spacing.lg },
+  // Sized by its content, so that the keys shrink to their minimum before the summary scrolls.
+  summary: { flexGrow: 1, flexShrink: 1, marginHorizontal: -spacing.lg },
+  content: { paddingBottom: spacing.md },
+  shortContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  landscapeContent: { gap: spacing.sm, paddingBottom: 0 },
+  side: {
+    width: '42%',
+    justifyContent: 'flex-end',
+    paddingTop: spacing.md,
+    paddingRight: spacing.lg,
+  },
+  sideContent: { flexGrow: 1, gap: spacing.sm },
 });

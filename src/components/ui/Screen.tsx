@@ -16,6 +16,8 @@ interface ScreenProps {
    * for panes that end in their own Footer.
    */
   layout?: 'scroll' | 'full';
+  /** Whether the `scroll` layout keeps a focused field clear of the soft keyboard. */
+  hasTextField?: boolean;
   /** Pinned above the home bar and the soft keyboard. */
   footer?: ReactNode;
   background?: 'background' | 'surface';
@@ -27,6 +29,7 @@ export function Screen({
   header,
   banner,
   layout = 'scroll',
+  hasTextField,
   footer,
   background = 'background',
   contentStyle,
@@ -53,7 +56,9 @@ export function Screen({
       {banner}
       <View style={[styles.fill, sidePadding, verticalPadding]}>
         {layout === 'scroll' ? (
-          <ScrollArea contentStyle={contentStyle}>{children}</ScrollArea>
+          <ScrollArea hasTextField={hasTextField} contentStyle={contentStyle}>
+            {children}
+          </ScrollArea>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}

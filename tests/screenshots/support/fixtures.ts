@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
-import { auditAccessibility } from '../../e2e/support/auditAccessibility';
-import { test as baseTest } from '../../e2e/support/fixtures';
 import path from 'node:path';
+import { auditAccessibility } from '../../e2e/support/auditAccessibility';
+import { DEVICES, emulateSafeArea } from '../../e2e/support/devices';
+import { test as baseTest } from '../../e2e/support/fixtures';
 
 export { expect } from '@playwright/test';
 
@@ -35,6 +36,7 @@ export const test = baseTest.extend<{
   capture: (name: string) => Promise<void>;
 }>({
   capture: async ({ page, colorScheme }, provide, { project }) => {
+    await emulateSafeArea(page, DEVICES[project.name]!);
     await provide(async name => {
       await page.evaluate(() => document.fonts.ready);
       await waitForIdleDom(page);

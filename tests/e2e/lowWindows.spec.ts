@@ -1,0 +1,156 @@
+import type { Locator, Page } from '@playwright/test';
+import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { emulateSafeArea, LOW_DEVICES, type Device } from './support/devices';
+import { expect, test } from './support/fixtures';
+import {
+  getButton,
+  launchApp,
+  openMenuItem,
+  pairDevice,
+  pressButton,
+  pressDigits,
+  selectRadio,
+  signIn,
+  startShift,
+  waitForText,
+} from './support/flows';
+import { scanBarcode } from './support/scanBarcode';
+
+const KEY_NAME = /^(\d|00|Clear|Backspace)$/;
+
+/** Counts the buttons that are unclipped, at least 44 high and clear of the system bars. */
+async function countButtonsInView(buttons: Locator, { viewport, insets }: Device): Promise<number> {
+  const { top = 0, bottom = 0, left = 0, right = 0 } = insets;
+  const bounds = await buttons.evaluateAll(
+    elements =>
+      new Promise<DOMRect[]>(resolve => {
+        const observer = new IntersectionObserver(entries => {
+          observer.disconnect();
+          resolve(
+            entries
+              .filter(entry => entry.intersectionRatio > 0.99)
+              .map(entry => entry.boundingClientRect.toJSON()),
+          );
+        });
+        elements.forEach(element => observer.observe(element));
+      }),
+  );
+  return bounds.filter(
+    box =>
+      box.height >= 44 &&
+      box.top >= top &&
+      box.left >= left &&
+      box.bottom <= viewport.height - bottom &&
+      box.right <= viewport.width - right,
+  ).length;
+}
+
+async function expectAllKeysInView(page: Page, device: Device): Promise<void> {
+  await expect(getButton(page, 'Backspace')).toBeVisible();
+  await expect.poll(() => countButtonsInView(getButton(page, KEY_NAME), device)).toBe(12);
+}
+
+async function scanProduct(page: Page): Promise<void> {
+  await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0]!);
+}
+
+for (const [name, device] of Object.entries(LOW_DEVICES)) {
+  test.describe(name, () => {
+    test.use({ viewport: device.viewport });
+    test.beforeEach(({ page }) => emulateSafeArea(page, device));
+
+    test('shows every key on the way to an open register', async ({
+      page,
+      server,
+      allowNetworkFailures,
+    }) => {
+      allowNetworkFailures();
+      await launchApp(page);
+      await pairDevice(page, server);
+      await expectAllKeysInView(page, device);
+
+      server.addFault({
+        method: 'POST',
+        path: '/sign-in',
+        fault: {
+          type: 'reject',
+          status: 403,
+          code: 'forbidden',
+          message: 'This cashier may not sign in on this register.',
+        },
+      });
+      await signIn(page);
+      await waitForText(page, 'Could not sign in');
+      await expectAllKeysInView(page, device);
+
+      await signIn(page);
+      await waitForText(page, 'Count notes and coins');
+      await expectAllKeysInView(page, device);
+
+      await pressButton(page, 'Count notes and coins');
+      await expectAllKeysInView(page, device);
+    });
+
+    test('shows every key during a split payment', async ({ page, server }) => {
+      await startShift(page, server);
+      await scanProduct(page);
+      await pressButton(page, /^Pay /);
+      await expectAllKeysInView(page, device);
+
+      await selectRadio(page, 'Split');
+      for (const digit of '1234') {
+        await selectRadio(page, 'Cash');
+        await pressDigits(page, `${digit}0`);
+        await pressButton(page, `Add $0.${digit}0 cash payment`);
+        await expectAllKeysInView(page, device);
+      }
+    });
+
+    test('shows every key beside a payment notice', async ({
+      page,
+      server,
+      allowNetworkFailures,
+    }) => {
+      allowNetworkFailures();
+      await startShift(page, server);
+      await scanProduct(page);
+      await pressButton(page, /^Pay /);
+      server.addFault({
+        method: 'POST',
+        path: '/sales',
+        fault: {
+          type: 'reject',
+          status: 409,
+          code: 'out_of_stock',
+          message: 'The tote is out of stock.',
+        },
+      });
+
+      await selectRadio(page, 'Exact');
+      await pressButton(page, 'Confirm payment');
+      await waitForText(page, 'Sale not recorded');
+      await expectAllKeysInView(page, device);
+    });
+
+    test('shows every key of a dialog and of a cash movement', async ({ page, server }) => {
+      await startShift(page, server);
+      await openMenuItem(page, 'Settings');
+      await expectAllKeysInView(page, device);
+
+      await pressButton(page, 'Cancel');
+      await openMenuItem(page, 'Cash drawer');
+      await pressButton(page, 'Cash in');
+      await expectAllKeysInView(page, device);
+    });
+
+    test('shows every menu item', async ({ page, server }) => {
+      await startShift(page, server);
+
+      await pressButton(page, 'Menu');
+
+      await expect(getButton(page, 'Close register')).toBeVisible();
+      const items = page.getByRole('dialog', { name: 'Register menu' }).getByRole('button');
+      await expect.poll(() => countButtonsInView(items, device)).toBe(await items.count());
+    });
+  });
+}
