@@ -51,7 +51,7 @@ async function expectAllKeysInView(page: Page, device: Device): Promise<void> {
 }
 
 async function scanProduct(page: Page): Promise<void> {
-  await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0]!);
+  await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0]);
 }
 
 for (const [name, device] of Object.entries(LOW_DEVICES)) {

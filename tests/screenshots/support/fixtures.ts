@@ -36,7 +36,7 @@ export const test = baseTest.extend<{
   capture: (name: string) => Promise<void>;
 }>({
   capture: async ({ page, colorScheme }, provide, { project }) => {
-    await emulateSafeArea(page, DEVICES[project.name]!);
+    await emulateSafeArea(page, DEVICES[project.name]);
     await provide(async name => {
       await page.evaluate(() => document.fonts.ready);
       await waitForIdleDom(page);
