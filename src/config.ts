@@ -5,6 +5,8 @@ export const DEFAULT_CONFIG = {
   retryWindowMs: 15_000,
   retryInitialDelayMs: 250,
   retryMaxDelayMs: 2_000,
+  /** How long Confirm payment waits before it says what it is waiting for. */
+  slowSaleAfterMs: 1_500,
 
   healthIntervalMs: 5_000,
   healthTimeoutMs: 2_500,

@@ -35,6 +35,15 @@ import { cancelSale, resendSale } from '../store/thunks/saleThunks';
 
 const TITLE = 'Payment not confirmed';
 
+function getAdvice(isBusy: boolean, isOffline: boolean): string {
+  if (isBusy) {
+    return 'Waiting for the store server to answer.';
+  }
+  return isOffline
+    ? 'Try again once the register is online, or set this sale aside.'
+    : 'Trying again cannot record it twice.';
+}
+
 function PaymentFigures(): ReactElement {
   const money = useMoney();
   const itemCount = useAppSelector(selectItemCount);
@@ -60,7 +69,8 @@ export function PaymentNotConfirmedScreen(): ReactElement {
 
   const isBusy = submission.activity !== 'idle';
   const failure = submission.activity === 'idle' ? submission.failure : null;
-  const serverMessage = failure?.code === NO_RESPONSE_ERROR.code ? null : failure?.message;
+  const isUnanswered = failure?.code === NO_RESPONSE_ERROR.code;
+  const serverMessage = isUnanswered ? null : failure?.message;
 
   async function setAside(): Promise<void> {
     const result = await dispatch(holdCart());
@@ -88,7 +98,7 @@ export function PaymentNotConfirmedScreen(): ReactElement {
             tone="warning"
             titleVariant="title"
             title={TITLE}
-            message={`The store server did not ${serverMessage ? 'confirm it' : 'answer'}, so this sale may or may not be saved.`}
+            message={`The store server ${isUnanswered ? 'did not answer' : 'has not confirmed it'}, so this sale may or may not be saved.`}
           >
             <ErrorText message={serverMessage} align="center" />
           </EmptyState>
@@ -98,11 +108,7 @@ export function PaymentNotConfirmedScreen(): ReactElement {
           <Notice
             tone="warning"
             title="Do not charge the customer again"
-            message={
-              isOffline
-                ? 'Try again once the register is online, or set this sale aside.'
-                : 'Trying again cannot record it twice.'
-            }
+            message={getAdvice(isBusy, isOffline)}
           />
         }
         secondaryAction={

@@ -3,6 +3,7 @@ import { RedeemDialog } from '../components/customer/RedeemDialog';
 import { AmountDue } from '../components/payment/AmountDue';
 import { CardInstructions } from '../components/payment/CardInstructions';
 import { CheckoutLayout } from '../components/payment/CheckoutLayout';
+import { KeepPaymentDialog } from '../components/payment/KeepPaymentDialog';
 import { OrderSummaryPane } from '../components/payment/OrderSummaryPane';
 import { PaymentFooter } from '../components/payment/PaymentFooter';
 import { PaymentHeader } from '../components/payment/PaymentHeader';
@@ -11,18 +12,19 @@ import { RewardStrip } from '../components/payment/RewardStrip';
 import { SettledPanel } from '../components/payment/SettledPanel';
 import { TenderForm } from '../components/payment/TenderForm';
 import { TenderList } from '../components/payment/TenderList';
+import { TotalChangeDialog } from '../components/payment/TotalChangeDialog';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { KeypadLayout } from '../components/ui/KeypadLayout';
 import type { KeypadKey } from '../domain/money/amountEntry';
-import { useLayout } from '../hooks/ui/useLayout';
-import { usePayment } from '../hooks/payment/usePayment';
-import { usePaymentBack } from '../hooks/payment/usePaymentBack';
 import { useRewardOffer } from '../hooks/customer/useRewardOffer';
+import { usePayment } from '../hooks/payment/usePayment';
+import { usePaymentExit } from '../hooks/payment/usePaymentExit';
+import { useLayout } from '../hooks/ui/useLayout';
 
 export function PaymentScreen(): ReactElement {
   const { isPhoneLandscape, isShort, isTablet, isTwoPane } = useLayout();
   const payment = usePayment();
-  usePaymentBack(payment);
+  const { pendingExit, clearPendingExit, setOrderAside } = usePaymentExit(payment);
   const [isRedeeming, setIsRedeeming] = useState(false);
   const openRedeemDialog = useCallback(() => setIsRedeeming(true), []);
   const rewardOffer = useRewardOffer(openRedeemDialog);
@@ -36,7 +38,7 @@ export function PaymentScreen(): ReactElement {
   const hasKeypad = !isSettled && (entry.method === 'cash' || entry.isSplit);
   // Where height is scarce, the amount and the reward move to the header.
   const isAmountInHeader = isShort || (!isTablet && !isSettled && settlement.tenders.length > 1);
-  const isRewardInHeader = isShort || (!isTablet && entry.isSplit);
+  const isRewardInHeader = isShort || (!isTablet && settlement.tenders.length > 0);
   // In landscape the card instructions take the keypad's column, and the notices join them.
   const hasSideColumn = isPhoneLandscape && !isSettled && !hasKeypad;
 
@@ -68,15 +70,17 @@ export function PaymentScreen(): ReactElement {
           hasSideColumn && (
             <>
               <PaymentNotices />
-              <CardInstructions amount={settlement.remaining} />
+              <CardInstructions payment={payment} />
             </>
           )
         }
-        footer={<PaymentFooter payment={payment} rewardOffer={rewardOffer} />}
+        footer={
+          <PaymentFooter onSetAside={setOrderAside} payment={payment} rewardOffer={rewardOffer} />
+        }
       >
         {!isAmountInHeader && <AmountDue payment={payment} variant="display" />}
         {!hasSideColumn && <PaymentNotices />}
-        {isSettled && <SettledPanel settlement={settlement} />}
+        {isSettled && <SettledPanel payment={payment} />}
         {rewardOffer && !isRewardInHeader && !isTwoPane && (
           <RewardStrip offer={rewardOffer} isDisabled={isSending} />
         )}
@@ -84,6 +88,8 @@ export function PaymentScreen(): ReactElement {
         {!isSettled && <TenderForm payment={payment} />}
       </KeypadLayout>
       {isRedeeming && <RedeemDialog onClose={() => setIsRedeeming(false)} />}
+      {pendingExit && <KeepPaymentDialog pendingExit={pendingExit} onClose={clearPendingExit} />}
+      <TotalChangeDialog payment={payment} />
     </CheckoutLayout>
   );
 }

@@ -2,6 +2,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 import { CheckoutLayout } from '../components/payment/CheckoutLayout';
 import { OutcomePane } from '../components/payment/OutcomePane';
+import { PointsRows } from '../components/payment/PointsRows';
 import { ReceiptNotice } from '../components/payment/ReceiptNotice';
 import { SaleCompleteHeadline } from '../components/payment/SaleCompleteHeadline';
 import { SaleReceiptPane } from '../components/payment/SaleReceiptPane';
@@ -9,17 +10,12 @@ import { TenderSummaryRows } from '../components/payment/TenderSummaryRows';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { SummaryRow } from '../components/ui/SummaryRow';
-import { formatCount } from '../utils/formatCount';
 import type { CompletedCart } from '../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useMoney } from '../hooks/app/useMoney';
 import { selectReceiptStatus } from '../store/selectors/receiptSelectors';
 import { isDrawerPulseDue, printSaleReceipt } from '../store/thunks/printThunks';
 import { startNewSale } from '../store/thunks/saleThunks';
-import { truncateText } from '../utils/truncateText';
-
-/** Leaves room for the word that follows the customer's name. */
-const MAX_NAME_LENGTH = 24;
 
 export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactElement {
   const { sale } = cart;
@@ -36,13 +32,7 @@ export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactEleme
           <Card>
             <SummaryRow label="Total" value={money.format(sale.total)} />
             <TenderSummaryRows tenders={sale.tenders} />
-            {sale.customerName ? (
-              <SummaryRow
-                label={`${truncateText(sale.customerName, MAX_NAME_LENGTH)} earned`}
-                value={`+${formatCount(sale.pointsEarned, 'point')}`}
-                valueColor="accentText"
-              />
-            ) : null}
+            <PointsRows sale={sale} />
           </Card>
         }
         notice={<ReceiptNotice status={receiptStatus} isDrawerPulseUnsent={isDrawerPulseUnsent} />}

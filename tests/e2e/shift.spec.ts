@@ -15,6 +15,7 @@ import {
   waitForText,
 } from './support/flows';
 import { scanBarcode } from './support/scanBarcode';
+import { tapLocator } from './support/taps';
 
 const TOTE_BARCODE = TEN_DOLLAR_PRODUCT.barcode[0];
 const VIEWPORTS = {
@@ -130,7 +131,7 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
         await scanBarcode(page, TOTE_BARCODE);
         await scanBarcode(page, TOTE_BARCODE);
         await pressButton(page, 'Pay $22.00');
-        await selectRadio(page, 'Split');
+        await tapLocator(page.getByRole('checkbox', { name: 'Split' }));
         await selectRadio(page, 'Card');
         await pressDigits(page, '1000');
         await pressButton(page, 'Add $10.00 card payment');

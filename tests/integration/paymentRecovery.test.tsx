@@ -85,6 +85,7 @@ describe('a rejection', () => {
 
     await pressControl('Confirm payment');
 
+    await pressControl('Use new total');
     await screen.findByText('Luis Ferreira has 15 points, and $5 off needs 50.');
     expect(await screen.findByLabelText('Remaining of $19.80 $5.50')).toBeOnTheScreen();
     expect(server.listSales()).toHaveLength(1);

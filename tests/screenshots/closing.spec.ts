@@ -10,6 +10,7 @@ import {
   waitForText,
 } from '../e2e/support/flows';
 import { scanBarcode } from '../e2e/support/scanBarcode';
+import { tapLocator } from '../e2e/support/taps';
 import { expect, test } from './support/fixtures';
 import { lengthenStaffNames, LONG_NAME, rewriteResponses } from './support/serverResponses';
 
@@ -113,7 +114,7 @@ test('closing blockers', async ({ page, server, capture, allowNetworkFailures })
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Pay $11.00');
-  await selectRadio(page, 'Split');
+  await tapLocator(page.getByRole('checkbox', { name: 'Split' }));
   await pressDigits(page, '500');
   await pressButton(page, /^Add \$5\.00/);
   await pressButton(page, 'Back');

@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
-import { CUSTOMER_WITH_140_POINTS, PRODUCTS, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import {
+  CUSTOMER_WITH_140_POINTS,
+  getProductByName,
+  PRODUCTS,
+  TEN_DOLLAR_PRODUCT,
+} from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import {
   pressButton,
@@ -47,6 +52,9 @@ test('payment and receipt', async ({ page, server, printer, capture, allowNetwor
   await pressDigits(page, '1000');
   await pressButton(page, 'Add $10.00 card payment');
   await capture('payment-split-cash');
+  await pressButton(page, 'Back');
+  await capture('sell-part-paid');
+  await pressButton(page, /^Pay /);
   await selectRadio(page, 'Card');
   await pressDigits(page, '200');
   await capture('payment-split-card');
@@ -132,6 +140,44 @@ test('payment with a changing total', async ({ page, server, capture }) => {
   await capture('payment-zero-total');
 
   server.deleteReward('reward-10');
-  await waitForText(page, 'The cart changed');
-  await capture('payment-cart-changed');
+  await waitForText(page, 'The total changed');
+  await capture('payment-total-changed');
+});
+
+test('payment with money at risk', async ({ page, server, capture, allowNetworkFailures }) => {
+  allowNetworkFailures();
+  await startShift(page, server, { query: '?healthIntervalMs=300&offlineAfterMs=4000' });
+  await openPayment(page, TEN_DOLLAR_PRODUCT.barcode.slice(0, 1));
+  await pressDigits(page, '50000');
+  await pressButton(page, 'Confirm payment');
+  await capture('payment-large-change');
+  await pressButton(page, 'Fix amount');
+
+  await selectRadio(page, 'Card');
+  await server.stop();
+  await waitForText(page, 'Do not charge the card now');
+  await capture('payment-card-offline');
+  await pressButton(page, 'Back');
+  await capture('payment-keep-charge');
+  await pressButton(page, 'Keep payment');
+  await capture('sell-paid');
+
+  await server.start();
+  server.addFault({ ...SALES_ROUTE, fault: { type: 'delay', delayMs: 4_500 } });
+  await pressButton(page, /^Finish sale/);
+  await pressButton(page, 'Confirm payment');
+  await waitForText(page, 'Waiting for the store server');
+  await capture('payment-slow');
+});
+
+test('payment with a reward', async ({ page, server, capture }) => {
+  await startShift(page, server, { query: QUERY });
+  await openPayment(page, getProductByName('Hass Avocado').barcode.slice(0, 1));
+  await pressButton(page, /Redeem/);
+  await pressButton(page, 'Redeem $10 off');
+  await pressButton(page, 'Done');
+  await capture('payment-unused-reward');
+  await pressButton(page, 'Confirm payment');
+  await waitForText(page, 'Receipt printed');
+  await capture('receipt-done-reward');
 });

@@ -90,9 +90,11 @@ test.describe(() => {
     await scanProducts(page, ['Whole Milk 1 gal']);
     server.updateProduct(getProductByName('Whole Milk 1 gal').id, { price: 449 });
     server.updateProduct(LONG_NAME_PRODUCT.id, { taxRate: 0.05, active: false });
-    await expect(page.getByText('2 prices changed')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Prices changed, 2' })).toBeVisible();
     await capture('sell-price-change');
-    await pressButton(page, 'Keep');
+    await pressButton(page, 'Prices changed, 2');
+    await capture('price-changes');
+    await pressButton(page, 'Keep all');
     allowNetworkFailures();
     await server.stop();
     await expect(page.getByText(/^Offline since/)).toBeVisible();

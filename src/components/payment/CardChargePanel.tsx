@@ -11,12 +11,12 @@ import { CardReferenceField } from './CardReferenceField';
 /** A card payment of the whole amount. A phone in landscape shows the instructions beside it. */
 export function CardChargePanel({ payment }: { payment: Payment }): ReactElement {
   const { isPhoneLandscape } = useLayout();
-  const { settlement, updateEntry, isSending } = payment;
+  const { updateEntry, isSending } = payment;
 
   return (
     <View style={styles.keypadSpace}>
       <Card style={[styles.card, isPhoneLandscape && styles.growing]}>
-        {!isPhoneLandscape && <CardInstructions amount={settlement.remaining} />}
+        {!isPhoneLandscape && <CardInstructions payment={payment} />}
         <View>
           <CardReferenceField payment={payment} />
           <LinkButton

@@ -1,34 +1,59 @@
-import type { ReactElement } from 'react';
-import { useAppSelector } from '../../hooks/app/reduxHooks';
-import { useLayout } from '../../hooks/ui/useLayout';
+import { useState, type ReactElement } from 'react';
+import { MAX_USUAL_CHANGE } from '../../domain/payment/tenderEntry';
+import { useConfig } from '../../hooks/app/useConfig';
+import { useDebouncedValue } from '../../hooks/app/useDebouncedValue';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { Payment } from '../../hooks/payment/usePayment';
-import { selectIsOffline } from '../../store/slices/connectionSlice';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { showFailure } from '../ui/showFailure';
+import { TENDER_METHODS } from './tenderMethods';
+
+const CONFIRM_LABEL = 'Confirm payment';
+const SLOW_TEXT = { label: 'Waiting for the store server', caption: 'Do not take payment again' };
 
 /** Adds a partial tender, or confirms the sale. */
 export function PaymentButton({ payment }: { payment: Payment }): ReactElement {
   const money = useMoney();
   const size = useLayout().isPhoneLandscape ? 'medium' : 'large';
-  const isOffline = useAppSelector(selectIsOffline);
-  const { step, performStep, isSending } = payment;
+  const { total, step, changeDue, performStep, isSending, isOffline } = payment;
+  const [isCheckingChange, setIsCheckingChange] = useState(false);
+  const isSlow = useDebouncedValue(isSending, useConfig().slowSaleAfterMs) && isSending;
+  useAnnouncement(isSlow ? `${SLOW_TEXT.label}. ${SLOW_TEXT.caption}` : null);
 
-  function handlePress(): void {
+  function submitStep(): void {
+    setIsCheckingChange(false);
     performStep().then(showFailure);
   }
 
   if (step.type === 'add') {
     const label = `Add ${money.format(step.tender.amount)} ${step.tender.method} payment`;
-    return <Button variant="secondary" size={size} label={label} onPress={handlePress} />;
+    return <Button variant="secondary" size={size} label={label} onPress={submitStep} />;
   }
   return (
-    <Button
-      size={size}
-      label="Confirm payment"
-      busy={isSending}
-      disabled={step.type === 'blocked' || isOffline}
-      onPress={handlePress}
-    />
+    <>
+      <Button
+        size={size}
+        {...(isSlow ? SLOW_TEXT : { label: CONFIRM_LABEL })}
+        aria-label={CONFIRM_LABEL}
+        busy={isSending}
+        disabled={step.type === 'blocked' || isOffline}
+        onPress={changeDue > MAX_USUAL_CHANGE ? () => setIsCheckingChange(true) : submitStep}
+      />
+      {isCheckingChange && (
+        <ConfirmDialog
+          icon={TENDER_METHODS.cash.icon}
+          tone="warning"
+          title={`Give ${money.format(changeDue)} in change?`}
+          message={`That is a lot for a ${money.format(total)} sale. Check the cash received.`}
+          confirmLabel="Give change"
+          cancelLabel="Fix amount"
+          onConfirm={submitStep}
+          onCancel={() => setIsCheckingChange(false)}
+        />
+      )}
+    </>
   );
 }

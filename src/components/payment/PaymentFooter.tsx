@@ -11,14 +11,28 @@ import { PaymentButton } from './PaymentButton';
 interface PaymentFooterProps {
   payment: Payment;
   rewardOffer: RewardOffer | null;
+  onSetAside: () => void;
 }
 
-export function PaymentFooter({ payment, rewardOffer }: PaymentFooterProps): ReactElement {
+export function PaymentFooter({
+  payment,
+  rewardOffer,
+  onSetAside,
+}: PaymentFooterProps): ReactElement {
   const { isPhoneLandscape } = useLayout();
+  const canSetAside = payment.isOffline && !payment.isSending;
 
   return (
     <View style={styles.row}>
-      {isPhoneLandscape && rewardOffer && (
+      {canSetAside && (
+        <Button
+          variant="secondary"
+          size={isPhoneLandscape ? 'medium' : 'large'}
+          label="Set aside"
+          onPress={onSetAside}
+        />
+      )}
+      {isPhoneLandscape && rewardOffer && !canSetAside && (
         <Button
           variant="tinted"
           size="medium"

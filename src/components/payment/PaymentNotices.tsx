@@ -5,6 +5,7 @@ import { dismissRejection } from '../../store/thunks/tenderThunks';
 import type { ErrorCode } from '../../utils/errorCodes';
 import { CartChangedNotice } from '../cart/CartChangedNotice';
 import { Notice } from '../ui/Notice';
+import { UnusedRewardNotice } from './UnusedRewardNotice';
 
 /** Replaces a message that is untrue by now: Payment exists only while the register is open. */
 const REJECTION_MESSAGES: Partial<Record<ErrorCode, string>> = {
@@ -32,6 +33,7 @@ export function PaymentNotices(): ReactElement {
         />
       )}
       <CartChangedNotice />
+      <UnusedRewardNotice />
     </>
   );
 }

@@ -1,15 +1,32 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { sumReceived, type Settlement } from '../../domain/payment/tender';
+import { sumReceived } from '../../domain/payment/tender';
 import { useMoney } from '../../hooks/app/useMoney';
+import type { Payment } from '../../hooks/payment/usePayment';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 
 /** Replaces the tender form when nothing remains to pay. */
-export function SettledPanel({ settlement }: { settlement: Settlement }): ReactElement {
+export function SettledPanel({ payment }: { payment: Payment }): ReactElement {
   const money = useMoney();
-  const { tenders, changeDue, cardExcess } = settlement;
+  const { tenders, changeDue, cardExcess } = payment.settlement;
+  const confirmText = payment.isOffline
+    ? 'Confirm once the register is online'
+    : 'Confirm to finish';
 
+  if (!payment.hasLines) {
+    return (
+      <Notice
+        tone="warning"
+        title="This order has no items"
+        message={
+          tenders.length > 0
+            ? 'Go back and add items, or remove the payments and return the money.'
+            : 'Go back and add items.'
+        }
+      />
+    );
+  }
   if (cardExcess > 0) {
     return (
       <Notice
@@ -25,7 +42,7 @@ export function SettledPanel({ settlement }: { settlement: Settlement }): ReactE
         icon={Check}
         tone="success"
         title="Nothing to pay"
-        message="Confirm to finish this sale."
+        message={payment.isOffline ? `${confirmText}.` : `${confirmText} this sale.`}
       />
     );
   }
@@ -38,7 +55,7 @@ export function SettledPanel({ settlement }: { settlement: Settlement }): ReactE
           ? 'Do not charge the card again'
           : 'Do not take the cash again'
       }
-      message={`Paid in full${changeText}. Confirm to finish, go back to change the order, or remove the payments and return the money.`}
+      message={`Paid in full${changeText}. ${confirmText}, go back to change the order, or remove the payments and return the money.`}
     />
   );
 }

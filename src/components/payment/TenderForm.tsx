@@ -1,15 +1,16 @@
-import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Payment } from '../../hooks/payment/usePayment';
+import { spacing } from '../../theme';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { CardChargePanel } from './CardChargePanel';
 import { CardReferenceField } from './CardReferenceField';
 import { EntryAmounts } from './EntryAmounts';
 import { QuickAmounts } from './QuickAmounts';
+import { SplitToggle } from './SplitToggle';
 import { TENDER_METHODS } from './tenderMethods';
 
-const SPLIT_OPTIONS = [TENDER_METHODS.cash, TENDER_METHODS.card];
-const ALL_OPTIONS = [...SPLIT_OPTIONS, { value: 'split', label: 'Split', icon: Split } as const];
+const METHOD_OPTIONS = [TENDER_METHODS.cash, TENDER_METHODS.card];
 
 function MethodFields({ payment }: { payment: Payment }): ReactElement {
   const { method, isSplit } = payment.entry;
@@ -37,18 +38,24 @@ export function TenderForm({ payment }: { payment: Payment }): ReactElement {
   const { entry, updateEntry, isSending } = payment;
   return (
     <>
-      <SegmentedControl
-        label="Payment method"
-        options={entry.isSplit ? SPLIT_OPTIONS : ALL_OPTIONS}
-        value={entry.method}
-        disabled={isSending}
-        onChange={method =>
-          updateEntry(
-            method === 'split' ? { type: 'splitStarted' } : { type: 'methodSelected', method },
-          )
-        }
-      />
+      <View style={styles.methodRow}>
+        <View style={styles.methods}>
+          <SegmentedControl
+            label="Payment method"
+            options={METHOD_OPTIONS}
+            value={entry.method}
+            disabled={isSending}
+            onChange={method => updateEntry({ type: 'methodSelected', method })}
+          />
+        </View>
+        <SplitToggle payment={payment} />
+      </View>
       <MethodFields payment={payment} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  methodRow: { flexDirection: 'row', gap: spacing.sm },
+  methods: { flex: 2 },
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { PriceChange } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
-import { describePriceChange } from '../cart/describePriceChange';
+import { describePriceChange } from './describePriceChange';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';

@@ -15,6 +15,7 @@ export interface TenderEntry {
 export type TenderEntryAction =
   | { type: 'methodSelected'; method: Tender['method'] }
   | { type: 'splitStarted' }
+  | { type: 'splitEnded' }
   | { type: 'quickAmountSelected'; amount: Cents | 'exact' }
   | { type: 'keyPressed'; key: KeypadKey }
   | { type: 'referenceChanged'; reference: string }
@@ -25,6 +26,9 @@ export type PaymentStep =
   | { type: 'confirm'; tender: Tender | null }
   | { type: 'add'; tender: Tender }
   | { type: 'blocked' };
+
+/** More change than this is probably a typing error, so Payment asks first. */
+export const MAX_USUAL_CHANGE: Cents = 20_000;
 
 export const INITIAL_TENDER_ENTRY: TenderEntry = {
   method: 'cash',
@@ -41,6 +45,8 @@ export function reduceTenderEntry(entry: TenderEntry, action: TenderEntryAction)
         : { ...entry, method: action.method, amount: { source: 'exact' } };
     case 'splitStarted':
       return { ...entry, isSplit: true };
+    case 'splitEnded':
+      return { ...entry, isSplit: false, amount: { source: 'exact' } };
     case 'quickAmountSelected':
       return action.amount === 'exact'
         ? { ...entry, amount: { source: 'exact' } }

@@ -9,8 +9,13 @@ import {
   type TenderEntry,
   type TenderEntryAction,
 } from '../../domain/payment/tenderEntry';
-import { selectCartTotals } from '../../store/selectors/cartSelectors';
+import {
+  selectAcknowledgedTotal,
+  selectCartLines,
+  selectCartTotals,
+} from '../../store/selectors/cartSelectors';
 import { selectCart } from '../../store/slices/cartsSlice';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { submitSale } from '../../store/thunks/saleThunks';
 import { addTender } from '../../store/thunks/tenderThunks';
 import { SUCCESS, type Result } from '../../utils/result';
@@ -23,9 +28,15 @@ export interface Payment {
   entry: TenderEntry;
   updateEntry(action: TenderEntryAction): void;
   step: PaymentStep;
+  /** The entry as a tender, or null if it is not a valid one or nothing remains. */
+  entryTender: Tender | null;
+  /** The change after `entryTender`. */
+  changeDue: Cents;
   /** Fails only if nothing was submitted. After that, the cart holds the outcome. */
   performStep(): Promise<Result>;
   isSending: boolean;
+  isOffline: boolean;
+  hasLines: boolean;
 }
 
 /** An entry belongs to the recorded `tenders` that it follows, so other tenders reset it. */
@@ -40,6 +51,9 @@ function getDraftEntry(
 export function usePayment(): Payment {
   const dispatch = useAppDispatch();
   const total = useAppSelector(state => selectCartTotals(state).total);
+  const acknowledgedTotal = useAppSelector(selectAcknowledgedTotal);
+  const hasLines = useAppSelector(state => selectCartLines(state).length > 0);
+  const isOffline = useAppSelector(selectIsOffline);
   const cartTenders = useAppSelector(state => selectCart(state).tenders);
   const isSending = useAppSelector(state => selectCart(state).status === 'submitting');
   const [draft, setDraft] = useState({ tenders: cartTenders, entry: INITIAL_TENDER_ENTRY });
@@ -57,13 +71,15 @@ export function usePayment(): Payment {
 
   const settlement = settleTenders(total, tenders);
   const entry = { ...draftEntry, isSplit: draftEntry.isSplit || tenders.length > 0 };
-  const step = getPaymentStep(entry, settlement);
+  const step: PaymentStep = hasLines ? getPaymentStep(entry, settlement) : { type: 'blocked' };
+  const entryTender = step.type === 'blocked' ? null : step.tender;
+  const { changeDue } = settleTenders(total, tenders.concat(entryTender ?? []));
 
   async function performStep(): Promise<Result> {
     switch (step.type) {
       case 'confirm': {
         setDraft({ tenders, entry: draftEntry });
-        const result = await dispatch(submitSale(total, step.tender));
+        const result = await dispatch(submitSale(acknowledgedTotal, step.tender));
         return 'status' in result ? SUCCESS : result;
       }
       case 'add':
@@ -73,5 +89,17 @@ export function usePayment(): Payment {
     }
   }
 
-  return { total, settlement, entry, updateEntry, step, performStep, isSending };
+  return {
+    total,
+    settlement,
+    entry,
+    updateEntry,
+    step,
+    entryTender,
+    changeDue,
+    performStep,
+    isSending,
+    isOffline,
+    hasLines,
+  };
 }

@@ -16,7 +16,7 @@ import {
 } from '../slices/catalogSlice';
 import { syncHolds } from '../thunks/holdSyncThunks';
 import { removeUnaffordableReward, removeWithdrawnReward } from '../thunks/loyaltyThunks';
-import { removeWithdrawnRules } from '../thunks/ruleThunks';
+import { removeWithdrawnRules, reportPricingChanges } from '../thunks/ruleThunks';
 import type { StartAppListening } from '../types';
 
 const { getCustomer } = customersApi.endpoints;
@@ -25,10 +25,13 @@ const { getCustomer } = customersApi.endpoints;
 export function addCartListeners(startListening: StartAppListening): void {
   startListening({
     matcher: isAnyOf(catalogMetadataReceived, cartReplaced, cartStatusChanged),
-    effect: (_action, { dispatch, getState, getOriginalState }) => {
+    effect: (action, { dispatch, getState, getOriginalState }) => {
       if (selectCart(getState()).status === 'active' && selectStoreProfile(getState()) !== null) {
         dispatch(removeWithdrawnRules(selectPricingRules(getOriginalState())));
         dispatch(removeWithdrawnReward());
+        if (catalogMetadataReceived.match(action)) {
+          dispatch(reportPricingChanges(getOriginalState()));
+        }
       }
     },
   });

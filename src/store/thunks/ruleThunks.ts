@@ -1,11 +1,18 @@
+import { shallowEqual } from 'react-redux';
 import type { Cart } from '../../domain/cart/cart';
+import type { LoyaltyReward } from '../../domain/customer/customer';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
 import { createFailure, type Result } from '../../utils/result';
+import {
+  selectAppliedRules,
+  selectCartTotals,
+  selectRedeemedReward,
+} from '../selectors/cartSelectors';
 import { cartMessageAdded } from '../slices/cartFeedbackSlice';
 import { cartEdited, selectCart } from '../slices/cartsSlice';
 import { selectPricingRules } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { requestApproval } from './approvalThunks';
 import { editCart } from './cartThunks';
 import { OFFLINE } from './failures';
@@ -66,6 +73,23 @@ export function removeWithdrawnRules(previousRules: readonly PricingRule[]): App
       // Not editCart: the limit on the total must not keep a withdrawn discount.
       dispatch(cartEdited({ ...omitRule(cart, ruleId), updatedAt: cart.updatedAt }));
       dispatch(cartMessageAdded(`${name ?? 'A discount or fee'} ${reason} and was removed.`));
+    }
+  };
+}
+
+/** Names each applied rule, and the reward, that the store has edited since `previousState`. */
+export function reportPricingChanges(previousState: RootState): AppThunk {
+  return (dispatch, getState) => {
+    const listPricing = (state: RootState): (PricingRule | LoyaltyReward)[] =>
+      [...selectAppliedRules(state), selectRedeemedReward(state) ?? []].flat();
+    const previousEntries = listPricing(previousState);
+    if (selectCartTotals(getState()).total === selectCartTotals(previousState).total) {
+      return;
+    }
+    for (const entry of listPricing(getState())) {
+      if (!previousEntries.some(previousEntry => shallowEqual(previousEntry, entry))) {
+        dispatch(cartMessageAdded(`The store changed ${entry.name}.`));
+      }
     }
   };
 }

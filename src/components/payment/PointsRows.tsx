@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import type { Sale } from '../../domain/sale/sale';
+import { formatCount } from '../../utils/formatCount';
+import { truncateText } from '../../utils/truncateText';
+import { SummaryRow } from '../ui/SummaryRow';
+
+/** Leaves room for the word that follows the customer's name. */
+const MAX_NAME_LENGTH = 24;
+
+/** What `sale` did to its customer's points. Renders nothing without a customer. */
+export function PointsRows({ sale }: { sale: Sale }): ReactElement | null {
+  const { customerName, pointsEarned, pointsSpent, pointsBalance } = sale;
+  if (!customerName) {
+    return null;
+  }
+  return (
+    <>
+      <SummaryRow
+        label={`${truncateText(customerName, MAX_NAME_LENGTH)} earned`}
+        value={`+${formatCount(pointsEarned, 'point')}`}
+        valueColor="accentText"
+      />
+      {pointsSpent ? (
+        <SummaryRow label="Spent on the reward" value={formatCount(pointsSpent, 'point')} />
+      ) : null}
+      {typeof pointsBalance === 'number' && (
+        <SummaryRow label="Balance" value={formatCount(pointsBalance, 'point')} />
+      )}
+    </>
+  );
+}
