@@ -4,30 +4,37 @@ import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
 import { Columns, TWO_COLUMN_MAX_WIDTH } from '../components/layout/Columns';
+import { Panes } from '../components/layout/Panes';
 import { PrinterSection } from '../components/settings/PrinterSection';
 import { ServerSection } from '../components/settings/ServerSection';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { ErrorText } from '../components/ui/ErrorText';
+import { Footer } from '../components/ui/Footer';
 import { Header } from '../components/ui/Header';
 import { Icon } from '../components/ui/Icon';
 import { IconTile } from '../components/ui/IconTile';
 import { ListRow } from '../components/ui/ListRow';
 import { Screen } from '../components/ui/Screen';
+import { ScrollArea } from '../components/ui/ScrollArea';
 import { showToast } from '../components/ui/showToast';
 import type { PrinterConfig } from '../domain/setup/printerConfig';
 import { useAppDispatch } from '../hooks/app/reduxHooks';
 import { useAsyncAction } from '../hooks/app/useAsyncAction';
 import { getPrinterFormValues } from '../hooks/setup/setupFormSchemas';
 import { usePrinterForm } from '../hooks/setup/usePrinterForm';
+import { useBottomInset } from '../hooks/ui/useBottomInset';
+import { useEdgeToEdgeStyle } from '../hooks/ui/useEdgeToEdgeStyle';
 import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
 import { savePrinterSettings } from '../store/thunks/printThunks';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isTablet, isTwoPane } = useLayout();
+  const paddingBottom = useBottomInset();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   const form = usePrinterForm();
   const saving = useAsyncAction(async (printerConfig: PrinterConfig) => {
     Keyboard.dismiss();
@@ -39,41 +46,45 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     return result;
   });
 
+  const deviceSections = (
+    <>
+      <ServerSection />
+      <Card variant="list">
+        <ListRow
+          aria-label="Diagnostics"
+          title="Diagnostics"
+          subtitle="Recent errors on this device"
+          leading={<IconTile icon={Activity} />}
+          trailing={<Icon icon={ChevronRight} color="textSecondary" />}
+          onPress={() => navigation.navigate('Diagnostics')}
+        />
+      </Card>
+    </>
+  );
+
   return (
     <Screen
       header={<Header title="Settings" onBack={navigation.goBack} />}
       banner={<StatusBanner offlineMessage="You can still change the printer settings." />}
-      contentStyle={isLandscape && styles.wide}
-      footer={
-        <>
+      layout="full"
+    >
+      <Panes sidePane={<ScrollArea contentStyle={{ paddingBottom }}>{deviceSections}</ScrollArea>}>
+        <ScrollArea hasTextField contentStyle={(isLandscape || isTablet) && styles.wide}>
+          <Columns
+            isSideBySide={isLandscape && !isTwoPane}
+            first={<PrinterSection form={form} />}
+            second={!isTwoPane && deviceSections}
+          />
+        </ScrollArea>
+        <Footer style={!isTwoPane && edgeToEdgeStyle}>
           <ErrorText message={saving.failure?.message} align="center" />
           <Button
             label="Save"
             busy={saving.isBusy}
             onPress={form.handleSubmit(printerConfig => saving.runAction(printerConfig))}
           />
-        </>
-      }
-    >
-      <Columns
-        isSideBySide={isLandscape}
-        first={<PrinterSection form={form} />}
-        second={
-          <>
-            <ServerSection />
-            <Card variant="list">
-              <ListRow
-                aria-label="Diagnostics"
-                title="Diagnostics"
-                subtitle="Recent errors on this device"
-                leading={<IconTile icon={Activity} />}
-                trailing={<Icon icon={ChevronRight} color="textSecondary" />}
-                onPress={() => navigation.navigate('Diagnostics')}
-              />
-            </Card>
-          </>
-        }
-      />
+        </Footer>
+      </Panes>
       <DiscardChangesGuard
         hasChanges={form.formState.isDirty}
         isSaving={saving.isBusy}

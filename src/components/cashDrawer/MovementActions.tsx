@@ -24,25 +24,30 @@ interface MovementActionsProps {
 export function MovementActions({ disabled, onSelect }: MovementActionsProps): ReactElement {
   const styles = useStyles();
   const isManager = useAppSelector(selectIsManager);
-  const { isPhoneLandscape } = useLayout();
+  const { isPhoneLandscape, isTablet, isTwoPane } = useLayout();
   const textAlign = isPhoneLandscape ? undefined : 'center';
   return (
-    <View style={styles.row}>
+    <View style={isTwoPane ? styles.column : styles.row}>
       {CASH_MOVEMENT_TYPES.map(type => (
         <Touchable
           key={type}
           aria-label={CASH_MOVEMENT_LABELS[type]}
           disabled={disabled}
           onPress={() => onSelect(type)}
-          style={[styles.tile, isPhoneLandscape && styles.lowTile]}
+          style={[styles.tile, isPhoneLandscape && styles.lowTile, isTablet && styles.tabletTile]}
         >
           <IconTile
             icon={MOVEMENT_APPEARANCES[type].icon}
             tone={disabled ? 'neutral' : MOVEMENT_APPEARANCES[type].tone}
-            size="small"
+            size={isTablet ? 'medium' : 'small'}
           />
           <View>
-            <Text weight="medium" color={disabled ? 'textSecondary' : 'text'} align={textAlign}>
+            <Text
+              variant={isTablet ? 'subheading' : 'body'}
+              weight="medium"
+              color={disabled ? 'textSecondary' : 'text'}
+              align={textAlign}
+            >
               {CASH_MOVEMENT_LABELS[type]}
             </Text>
             {!isManager && (
@@ -59,6 +64,7 @@ export function MovementActions({ disabled, onSelect }: MovementActionsProps): R
 
 const useStyles = createStyleHook(colors => ({
   row: { flexDirection: 'row', gap: spacing.sm },
+  column: { flexGrow: 1, gap: spacing.md },
   tile: {
     flex: 1,
     alignItems: 'center',
@@ -70,5 +76,6 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  tabletTile: { justifyContent: 'center', minHeight: 136 },
   lowTile: { flexDirection: 'row', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 }));

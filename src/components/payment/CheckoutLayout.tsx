@@ -1,8 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { useLayout } from '../../hooks/ui/useLayout';
-import { createStyleHook } from '../../hooks/ui/useTheme';
-import { sizes } from '../../theme';
+import { Panes } from '../layout/Panes';
 import { Screen } from '../ui/Screen';
 
 interface CheckoutLayoutProps {
@@ -19,23 +16,9 @@ export function CheckoutLayout({
   children,
   ...screenProps
 }: CheckoutLayoutProps): ReactElement {
-  const styles = useStyles();
-  const { isTwoPane } = useLayout();
   return (
-    <Screen layout="full" contentStyle={styles.panes} {...screenProps}>
-      {isTwoPane && <View style={styles.sidePane}>{sidePane}</View>}
-      <View style={styles.mainPane}>{children}</View>
+    <Screen layout="full" {...screenProps}>
+      <Panes sidePane={sidePane}>{children}</Panes>
     </Screen>
   );
 }
-
-const useStyles = createStyleHook(colors => ({
-  panes: { flexDirection: 'row' },
-  sidePane: {
-    width: sizes.sidePaneWidth,
-    borderRightWidth: 1,
-    borderRightColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  mainPane: { flex: 1 },
-}));

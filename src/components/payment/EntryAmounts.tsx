@@ -28,7 +28,8 @@ function describeDifference(
 /** The entered amount, beside the change or shortfall that it leaves. */
 export function EntryAmounts({ payment }: { payment: Payment }): ReactElement {
   const money = useMoney();
-  const { isPhoneLandscape } = useLayout();
+  const { isPhoneLandscape, isShort } = useLayout();
+  const cellStyle = [styles.cell, isShort && styles.shortCell];
   const { entry, settlement } = payment;
   const amount = getEntryAmount(entry, settlement.remaining);
   const difference = amount - settlement.remaining;
@@ -40,14 +41,14 @@ export function EntryAmounts({ payment }: { payment: Payment }): ReactElement {
         align="left"
         label={entry.method === 'cash' ? 'Cash received' : 'Card amount'}
         amount={money.format(amount)}
-        style={styles.cell}
+        style={cellStyle}
       />
       <Divider isVertical />
       <AmountDisplay
         size="title"
         align="left"
         amount={money.format(Math.abs(difference))}
-        style={styles.cell}
+        style={cellStyle}
         {...describeDifference(entry, difference)}
       />
     </Card>
@@ -58,4 +59,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 0 },
   growing: { flexGrow: 1 },
   cell: { flex: 1, paddingVertical: 10 },
+  shortCell: { paddingVertical: spacing.xs },
 });

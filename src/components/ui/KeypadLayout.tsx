@@ -43,7 +43,7 @@ export function KeypadLayout({
   footer,
   contentStyle,
 }: KeypadLayoutProps): ReactElement {
-  const { isLandscape, isPhoneLandscape, isShort, isTwoPane } = useLayout();
+  const { isLandscape, isShort, isTwoPane } = useLayout();
   const isSoftKeyboardOpen = useIsSoftKeyboardOpen();
   const paddingBottom = useBottomInset();
   const scrollRef = useRef<ScrollView>(null);
@@ -57,15 +57,16 @@ export function KeypadLayout({
     [isEntryLast, onKeyPress],
   );
 
+  const isSideBySide = isLandscape && isShort;
   const keypad = onKeyPress && !isSoftKeyboardOpen && (
     <Keypad
       variant={variant}
-      sizing={isPhoneLandscape ? 'fill' : 'flexible'}
+      sizing={isSideBySide ? 'fill' : 'flexible'}
       disabled={isKeypadDisabled}
       onKeyPress={handleKeyPress}
     />
   );
-  const isSideBySide = isLandscape && isShort;
+
   const hasKeypadBelow = Boolean(keypad) && !isSideBySide;
   const hasFooterBar = variant === 'money' && !isSideBySide && !isTwoPane && !(isShort && keypad);
 
@@ -76,7 +77,7 @@ export function KeypadLayout({
           <ScrollArea
             scrollRef={scrollRef}
             hasTextField={hasTextField}
-            style={styles.summary}
+            style={[styles.summary, hasKeypadBelow && styles.summaryAboveKeypad]}
             contentStyle={[
               hasKeypadBelow && (isShort ? styles.shortContent : styles.content),
               isSideBySide && styles.landscapeContent,
@@ -105,12 +106,13 @@ const styles = StyleSheet.create({
   columnAboveBar: { paddingBottom: spacing.lg },
   // Sized by its content, so that the keys shrink to their minimum before the summary scrolls.
   summary: { flexGrow: 1, flexShrink: 1, marginHorizontal: -spacing.lg },
-  content: { paddingBottom: spacing.md },
-  shortContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  summaryAboveKeypad: { marginBottom: spacing.sm },
+  content: { paddingBottom: spacing.xs },
+  shortContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: 0 },
   landscapeContent: { gap: spacing.sm, paddingBottom: 0 },
   side: {
     width: '42%',
-    justifyContent: 'flex-end',
+
     paddingTop: spacing.md,
     paddingRight: spacing.lg,
   },
