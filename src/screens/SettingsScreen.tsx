@@ -76,7 +76,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             second={!isTwoPane && deviceSections}
           />
         </ScrollArea>
-        <Footer style={!isTwoPane && edgeToEdgeStyle}>
+        <Footer isFullWidth={isTablet} style={!isTwoPane && edgeToEdgeStyle}>
           <ErrorText message={saving.failure?.message} align="center" />
           <Button
             label="Save"
