@@ -9,6 +9,7 @@ import {
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { pressButton, pressDigits, startShift, waitForText } from '../e2e/support/flows';
 import { scanProducts } from '../e2e/support/scanBarcode';
+import { tapLocator } from '../e2e/support/taps';
 import { expect, test } from './support/fixtures';
 
 const QUERY = '?offlineAfterMs=3000&healthIntervalMs=300';
@@ -63,9 +64,9 @@ test('customer and discounts', async ({ page, server, allowNetworkFailures, capt
   await pressButton(page, 'Back');
 
   await pressButton(page, /^Discount\/Fees/);
-  await page.getByRole('switch', { name: 'Member 10%' }).click();
+  await tapLocator(page.getByRole('switch', { name: 'Member 10%' }));
   await capture('discounts');
-  await page.getByRole('switch', { name: 'Staff 25%' }).click();
+  await tapLocator(page.getByRole('switch', { name: 'Staff 25%' }));
   await pressDigits(page, '0000');
   await pressButton(page, 'Approve');
   await waitForText(page, /^Wrong PIN/);
@@ -172,7 +173,7 @@ test.describe('long names and large amounts', () => {
     await capture('customer-attached-long');
     await pressButton(page, 'Back');
     await pressButton(page, /^Discount\/Fees/);
-    await page.getByRole('switch').click();
+    await tapLocator(page.getByRole('switch'));
     await capture('discounts-long');
     await pressButton(page, 'Back');
     await holdOrder(page, '', []);

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -37,7 +37,7 @@ export function LastChangedLine(): ReactElement {
   const hasLine = Boolean(line);
 
   // A toast may be drawn over the placeholder, and would now cover the stepper.
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (hasLine) {
       hideToast();
     }

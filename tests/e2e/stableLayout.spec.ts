@@ -1,0 +1,115 @@
+import type { Page } from '@playwright/test';
+import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { expect, test } from './support/fixtures';
+import { getButton, pressButton, startShift } from './support/flows';
+import { scanProducts } from './support/scanBarcode';
+
+const TOTE = TEN_DOLLAR_PRODUCT.name;
+const FIRST_TILE = /^Aged Cheddar 8 oz, \$/;
+const VIEWPORTS = {
+  'a phone': { width: 390, height: 844 },
+  'a small phone': { width: 360, height: 640 },
+  'a phone in landscape': { width: 844, height: 390 },
+  'a tablet in portrait': { width: 820, height: 1180 },
+  'a tablet in landscape': { width: 1180, height: 820 },
+};
+
+/** Returns the name of the topmost button at each point of a grid over the window. */
+function getButtonsByPoint(page: Page): Promise<Record<string, string>> {
+  return page.evaluate(() => {
+    const names: Record<string, string> = {};
+    for (let x = 4; x < window.innerWidth; x += 16) {
+      for (let y = 4; y < window.innerHeight; y += 8) {
+        const button = document.elementFromPoint(x, y)?.closest('[role=button]');
+        if (button) {
+          // Without amounts and counts, which change with the cart.
+          names[`${x},${y}`] = (button.ariaLabel ?? button.textContent).split(/[,$]/)[0];
+        }
+      }
+    }
+    return names;
+  });
+}
+
+/** Returns the name of each other button that is under the toast's action. */
+function getButtonsUnderUndo(page: Page): Promise<string[]> {
+  return getButton(page, 'Undo').evaluate(undo => {
+    const { left, right, top, bottom } = (undo.parentElement ?? undo).getBoundingClientRect();
+    const names = new Set<string>();
+    for (let x = left + 1; x < right; x += 8) {
+      for (const y of [top + 1, bottom - 1]) {
+        document
+          .elementsFromPoint(x, y)
+          .filter(element => element !== undo && element.matches('[role=button]'))
+          .forEach(button => names.add(button.ariaLabel ?? button.textContent));
+      }
+    }
+    return [...names];
+  });
+}
+
+async function expectUndoToCoverNoButton(page: Page): Promise<void> {
+  // Waits for the toast's animation.
+  await getButton(page, 'Undo').click({ trial: true });
+  expect(await getButtonsUnderUndo(page)).toEqual([]);
+}
+
+test.beforeEach(async ({ page, server }) => {
+  await startShift(page, server);
+  await expect(getButton(page, FIRST_TILE)).toBeVisible();
+});
+
+for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
+  test.describe(`on ${deviceName}`, () => {
+    test.use({ viewport });
+
+    test('the first item moves and covers no button', async ({ page }) => {
+      const buttonsBefore = await getButtonsByPoint(page);
+
+      await scanProducts(page, [TOTE]);
+
+      await expect(getButton(page, `Decrease ${TOTE}`)).toBeVisible();
+      expect(await getButtonsByPoint(page)).toMatchObject(buttonsBefore);
+    });
+
+    test('Undo covers no button on Sell', async ({ page }) => {
+      await scanProducts(page, [TOTE]);
+
+      await pressButton(page, `Decrease ${TOTE}`);
+
+      await expectUndoToCoverNoButton(page);
+    });
+  });
+}
+
+for (const deviceName of ['a small phone', 'a phone in landscape'] as const) {
+  test.describe(`on ${deviceName}`, () => {
+    test.use({ viewport: VIEWPORTS[deviceName] });
+
+    test('Undo covers no button on Cart', async ({ page }) => {
+      await scanProducts(page, [
+        'Sourdough Loaf',
+        'Aged Cheddar 8 oz',
+        'Whole Milk 1 gal',
+        'Baby Spinach 5 oz',
+        'Lemon Dish Soap',
+        'Hass Avocado',
+        TOTE,
+      ]);
+      await pressButton(page, 'Cart, 7 items');
+
+      await pressButton(page, `Decrease ${TOTE}`);
+
+      await expectUndoToCoverNoButton(page);
+    });
+
+    test('Undo covers no button on Scanner', async ({ page }) => {
+      await scanProducts(page, [TOTE]);
+      await pressButton(page, 'Scan with camera');
+
+      await pressButton(page, `Decrease ${TOTE}`);
+
+      await expectUndoToCoverNoButton(page);
+    });
+  });
+}
