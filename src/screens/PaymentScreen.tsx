@@ -37,8 +37,10 @@ export function PaymentScreen(): ReactElement {
   const isSettled = settlement.remaining === 0;
   const hasKeypad = !isSettled && (entry.method === 'cash' || entry.isSplit);
   // Where height is scarce, the amount and the reward move to the header.
-  const isAmountInHeader = isShort || (!isTablet && !isSettled && settlement.tenders.length > 1);
-  const isRewardInHeader = isShort || (!isTablet && settlement.tenders.length > 0);
+  const isShortPhone = isShort && !isTwoPane;
+  const isAmountInHeader =
+    isShortPhone || (!isTablet && !isSettled && settlement.tenders.length > 1);
+  const isRewardInHeader = isShortPhone || (!isTablet && settlement.tenders.length > 0);
   // In landscape the card instructions take the keypad's column, and the notices join them.
   const hasSideColumn = isPhoneLandscape && !isSettled && !hasKeypad;
 
@@ -64,7 +66,7 @@ export function PaymentScreen(): ReactElement {
         key={settlement.tenders.length}
         onKeyPress={hasKeypad ? pressKey : undefined}
         isKeypadDisabled={isSending}
-        isEntryLast
+        isEntryLast={!isPhoneLandscape || settlement.tenders.length === 0}
         hasTextField
         sideContent={
           hasSideColumn && (
@@ -84,8 +86,9 @@ export function PaymentScreen(): ReactElement {
         {rewardOffer && !isRewardInHeader && !isTwoPane && (
           <RewardStrip offer={rewardOffer} isDisabled={isSending} />
         )}
-        <TenderList payment={payment} />
+        {!isPhoneLandscape && <TenderList payment={payment} />}
         {!isSettled && <TenderForm payment={payment} />}
+        {isPhoneLandscape && <TenderList payment={payment} />}
       </KeypadLayout>
       {isRedeeming && <RedeemDialog onClose={() => setIsRedeeming(false)} />}
       {pendingExit && <KeepPaymentDialog pendingExit={pendingExit} onClose={clearPendingExit} />}

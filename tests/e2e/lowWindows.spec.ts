@@ -50,6 +50,12 @@ async function expectAllKeysInView(page: Page, device: Device): Promise<void> {
   await expect.poll(() => countButtonsInView(getButton(page, KEY_NAME), device)).toBe(12);
 }
 
+function countTruncatedTexts(texts: Locator): Promise<number> {
+  return texts.evaluateAll(
+    elements => elements.filter(element => element.scrollWidth > element.clientWidth).length,
+  );
+}
+
 async function scanProduct(page: Page): Promise<void> {
   await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0]);
 }
@@ -141,6 +147,30 @@ for (const [name, device] of Object.entries(LOW_DEVICES)) {
       await openMenuItem(page, 'Cash drawer');
       await pressButton(page, 'Cash in');
       await expectAllKeysInView(page, device);
+    });
+
+    test('shows six-figure quick amounts whole', async ({ page, server }) => {
+      server.updateProduct(TEN_DOLLAR_PRODUCT.id, { price: 22_412_345, taxRate: 0 });
+      await startShift(page, server);
+      await scanProduct(page);
+
+      await pressButton(page, /^Pay /);
+
+      const labels = page.getByRole('radiogroup', { name: 'Quick amounts' }).getByText(/./);
+      await expect(labels).toHaveText(['Exact', '$224,125', '$224,130']);
+      expect(await countTruncatedTexts(labels)).toBe(0);
+    });
+
+    test('shows four cart actions of equal width, with whole labels', async ({ page, server }) => {
+      await startShift(page, server);
+
+      const actions = getButton(page, /^(Customer|Discount\/Fees|Hold|Held Orders)$/);
+
+      const widths = await actions.evaluateAll(elements =>
+        elements.map(element => Math.round(element.getBoundingClientRect().width)),
+      );
+      expect(widths).toEqual(Array(4).fill(widths[0]));
+      expect(await countTruncatedTexts(actions.getByText(/./))).toBe(0);
     });
 
     test('shows every menu item', async ({ page, server }) => {

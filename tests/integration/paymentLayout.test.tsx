@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+import { createCardTender } from '../../src/domain/payment/tender';
+import { addTender } from '../../src/store/thunks/tenderThunks';
+import { renderPayment } from '../support/checkoutSteps';
+import { pressControl } from '../support/userActions';
+
+function renderSplitOfThree() {
+  return renderPayment({
+    async arrange(register) {
+      for (const amount of [100, 200, 400]) {
+        await register.dispatch(addTender(createCardTender(amount, '')));
+      }
+    },
+  });
+}
+
+describe('more tenders than fit above the keypad', () => {
+  test('shows the newest, and the sum of the others', async () => {
+    await renderSplitOfThree();
+
+    expect(screen.getByLabelText('Show 2 earlier payments, $3.00')).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/^Remove /)).toEqual([
+      screen.getByLabelText('Remove $4.00 card payment'),
+    ]);
+  });
+
+  test('lists each one on request', async () => {
+    await renderSplitOfThree();
+
+    await pressControl('Show 2 earlier payments, $3.00');
+
+    expect(screen.getAllByLabelText(/^Remove /)).toHaveLength(3);
+  });
+});
