@@ -33,6 +33,7 @@ const MIGRATIONS: Partial<Record<StoredSliceName, Record<number, Migration>>> = 
     2: (state: { current: CartFormat1; holds: { cart: CartFormat1 }[] }) => ({
       ...state,
       keptPrices: [],
+      failedScans: [],
       current: migrateCartToFormat2(state.current),
       holds: state.holds.map(hold => ({ ...hold, cart: migrateCartToFormat2(hold.cart) })),
     }),

@@ -88,6 +88,17 @@ export const storedCartsSchema = z.object({
   ),
   pendingDeletions: z.array(z.object({ id: z.string(), revision: z.int() })),
   unprintedSaleIds: z.array(z.string()),
+  failedScans: z.array(
+    z.object({
+      id: z.string(),
+      cartId: z.string(),
+      barcode: z.string(),
+      kind: z.enum(['unknown', 'refused', 'deferred']),
+      message: z.string(),
+      previousItemName: z.string().nullable(),
+      scanCount: z.int(),
+    }),
+  ),
   keptPrices: z.array(
     z.object({
       cartId: z.string(),

@@ -8,6 +8,11 @@ import {
   type LocalCart,
   type LocalHold,
 } from '../../domain/cart/localCart';
+import {
+  addFailedScan,
+  transferFailedScans,
+  type FailedScan,
+} from '../../domain/scanning/failedScan';
 import { createId } from '../../utils/createId';
 import { storeDataCleared } from '../actions';
 
@@ -26,6 +31,8 @@ interface CartsState {
   unprintedSaleIds: string[];
   /** The Keep answers of the orders that were held here. */
   keptPrices: KeptPrice[];
+  /** Not added, of the current cart and of the orders that were held here. */
+  failedScans: FailedScan[];
 }
 
 export function createNewCart(): ActiveCart {
@@ -39,6 +46,7 @@ function createInitialState(): CartsState {
     pendingDeletions: [],
     unprintedSaleIds: [],
     keptPrices: [],
+    failedScans: [],
   };
 }
 
@@ -69,6 +77,7 @@ const cartsSlice = createSlice({
         state.pendingDeletions.push({ id, revision: claimedRevision });
       }
       state.holds = state.holds.filter(hold => hold.cart.id !== payload.id);
+      state.failedScans = transferFailedScans(state.failedScans, state.current, payload.id);
       state.current = { ...payload, lines: restoreKeptPrices(payload, state.keptPrices) };
       state.keptPrices = state.keptPrices.filter(({ cartId }) => cartId !== payload.id);
     },
@@ -78,6 +87,12 @@ const cartsSlice = createSlice({
         -MAX_KEPT_PRICE_COUNT,
       );
       state.current = payload.nextCart;
+    },
+    scanFailed(state, { payload }: PayloadAction<FailedScan>) {
+      state.failedScans = addFailedScan(state.failedScans, payload);
+    },
+    failedScansRemoved(state, { payload: ids }: PayloadAction<string[]>) {
+      state.failedScans = state.failedScans.filter(({ id }) => !ids.includes(id));
     },
     uploadStartedChanged(state, { payload }: PayloadAction<CartRevision & { isStarted: boolean }>) {
       const hold = state.holds.find(candidate => isHoldAt(candidate, payload));
@@ -105,6 +120,7 @@ const cartsSlice = createSlice({
   },
   selectors: {
     selectCart: state => state.current,
+    selectAllFailedScans: state => state.failedScans,
     selectLocalHolds: state => state.holds,
     selectLocalHold: (state, cartId: string) => state.holds.find(hold => hold.cart.id === cartId),
     selectPendingDeletions: state => state.pendingDeletions,
@@ -118,6 +134,8 @@ export const {
   cartStatusChanged,
   cartReplaced,
   cartHeld,
+  scanFailed,
+  failedScansRemoved,
   uploadStartedChanged,
   holdRemoved,
   pendingDeletionCleared,
@@ -126,6 +144,7 @@ export const {
 } = cartsSlice.actions;
 export const {
   selectCart,
+  selectAllFailedScans,
   selectLocalHolds,
   selectLocalHold,
   selectPendingDeletions,
