@@ -27,7 +27,7 @@ async function approveAsManager(page: Page): Promise<void> {
   await expect(getButton(page, 'Approve')).toBeVisible();
   const dialog = page.getByRole('dialog');
   for (const digit of MANAGER.pin) {
-    await dialog.getByRole('button', { name: digit, exact: true }).click();
+    await tapLocator(dialog.getByRole('button', { name: digit, exact: true }));
   }
   await pressButton(page, 'Approve');
 }
@@ -79,7 +79,7 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
 
       await test.step('apply a discount with a manager PIN', async () => {
         await pressButton(page, 'Discount/Fees');
-        await page.getByRole('switch', { name: 'Staff 25%' }).click();
+        await tapLocator(page.getByRole('switch', { name: 'Staff 25%' }));
         await approveAsManager(page);
         await expect(page.getByRole('switch', { name: 'Staff 25%' })).toBeChecked();
         await pressButton(page, 'Back');

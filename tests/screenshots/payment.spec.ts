@@ -14,6 +14,7 @@ import {
   waitForText,
 } from '../e2e/support/flows';
 import { scanBarcode } from '../e2e/support/scanBarcode';
+import { tapLocator } from '../e2e/support/taps';
 import { expect, test } from './support/fixtures';
 
 const QUERY = '?retryWindowMs=300&printerConnectTimeoutMs=800&healthIntervalMs=300';
@@ -25,7 +26,7 @@ async function openPayment(page: Page, barcodes: string[]): Promise<void> {
   }
   await pressButton(page, 'Customer');
   await page.getByRole('searchbox', { name: /phone/i }).fill('Maya');
-  await page.getByRole('button', { name: /Maya/ }).first().click();
+  await tapLocator(page.getByRole('button', { name: /Maya/ }).first());
   await pressButton(page, 'Back');
   await pressButton(page, /^Pay /);
 }
@@ -41,7 +42,7 @@ test('payment and receipt', async ({ page, server, printer, capture, allowNetwor
     page,
     PRODUCTS.slice(0, 6).flatMap(product => product.barcode.slice(0, 1)),
   );
-  await page.getByRole('radio', { name: /^\$/ }).nth(1).click();
+  await tapLocator(page.getByRole('radio', { name: /^\$/ }).nth(1));
   await capture('payment-cash');
 
   await selectRadio(page, 'Card');
@@ -71,7 +72,7 @@ test('payment and receipt', async ({ page, server, printer, capture, allowNetwor
   await pressButton(page, 'Remove payment');
 
   rejectNextSale(server, 'out_of_stock', 'Sourdough Loaf is out of stock.');
-  await page.getByRole('radio', { name: /^\$/ }).first().click();
+  await tapLocator(page.getByRole('radio', { name: /^\$/ }).first());
   await pressButton(page, 'Confirm payment');
   await waitForText(page, 'Sale not recorded');
   await capture('payment-rejected');

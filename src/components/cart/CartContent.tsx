@@ -18,7 +18,10 @@ import { PayButton } from './PayButton';
 const SIDE_COLUMN_WIDTH = 352;
 /** The two rows of the summary above the total. */
 const TOAST_SLOT = { height: 62 };
-const SIDE_TOAST_SLOT = { ...TOAST_SLOT, width: SIDE_COLUMN_WIDTH };
+const SIDE_TOAST_SLOT = {
+  ...TOAST_SLOT,
+  pane: { side: 'right', width: SIDE_COLUMN_WIDTH },
+} as const;
 
 /** The cart under its title. On a phone in landscape, the totals move beside the lines. */
 export function CartContent(): ReactElement {

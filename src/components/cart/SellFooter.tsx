@@ -18,7 +18,10 @@ import { PayButton } from './PayButton';
 /** The width of the last changed line when the notices are beside it. */
 const INLINE_LINE_WIDTH = 400;
 const TOAST_SLOT = { height: LAST_CHANGED_LINE_HEIGHT };
-const INLINE_TOAST_SLOT = { ...TOAST_SLOT, width: INLINE_LINE_WIDTH };
+const INLINE_TOAST_SLOT = {
+  ...TOAST_SLOT,
+  pane: { side: 'right', width: INLINE_LINE_WIDTH },
+} as const;
 
 /** The cart as one-pane Sell shows it. Over a phone's soft keyboard it leaves room for results. */
 export const SellFooter = memo((): ReactElement | null => {

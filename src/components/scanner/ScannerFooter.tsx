@@ -14,6 +14,10 @@ import { Footer } from '../ui/Footer';
 import { ToastAnchor } from '../ui/ToastAnchor';
 
 const TOAST_SLOT = { height: LAST_CHANGED_LINE_HEIGHT };
+const INLINE_TOAST_SLOT = {
+  height: LAST_CHANGED_LINE_HEIGHT + spacing.sm,
+  pane: { side: 'left', width: 352 },
+} as const;
 
 /** The last added line and Done. They share one row on a phone in landscape. */
 export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement {
@@ -24,11 +28,12 @@ export function ScannerFooter({ onDone }: { onDone: () => void }): ReactElement 
   const { subtitle: itemCountText } = useCartHeading();
   const total = useAppSelector(state => selectCartTotals(state).total);
   const hasLine = useAppSelector(state => Boolean(selectLastChangedLine(state)));
+  const toastSlot = isPhoneLandscape ? INLINE_TOAST_SLOT : TOAST_SLOT;
   const sidePadding = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
     <ToastAnchor
-      toastSlot={hasLine || isPhoneLandscape ? undefined : TOAST_SLOT}
+      toastSlot={hasLine ? undefined : toastSlot}
       style={[styles.footer, isPhoneLandscape && styles.row, sidePadding]}
     >
       <View style={isPhoneLandscape && [styles.lineColumn, { paddingBottom: insets.bottom }]}>

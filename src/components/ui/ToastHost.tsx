@@ -12,7 +12,7 @@ import { durationsMs, radii, shadows, sizes, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { LinkButton } from './LinkButton';
 import { TONE_ICONS } from './Notice';
-import { useIsDialogOpen, type FooterArea } from './overlayContexts';
+import { useIsDialogOpen, type FooterArea, type ToastSlot } from './overlayContexts';
 import { hideToast, TOAST_TYPE, type ToastOptions } from './showToast';
 import { Text } from './Text';
 
@@ -24,11 +24,14 @@ const TOAST_CONFIG: ToastConfig = {
   [TOAST_TYPE]: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
 };
 
-/** Returns how high above the window's edge toasts start, and the width of their slot, if any. */
-function getToastPosition(areas: FooterArea[]): { bottom: number; slotWidth?: number } {
+const FULL_WIDTH = { left: 0, right: 0 };
+const RIGHT_PANE = { side: 'right', width: sizes.sidePaneWidth } as const;
+
+/** Returns how high above the window's edge toasts start, and the pane of their slot, if any. */
+function getToastPosition(areas: FooterArea[]): { bottom: number; pane?: ToastSlot['pane'] } {
   const area = areas.find(({ toastSlot }) => toastSlot);
   return area?.toastSlot
-    ? { bottom: area.height - area.toastSlot.height, slotWidth: area.toastSlot.width }
+    ? { bottom: area.height - area.toastSlot.height, pane: area.toastSlot.pane }
     : { bottom: Math.max(0, ...areas.map(({ height }) => height)) };
 }
 
@@ -43,17 +46,16 @@ export const ToastHost = memo(({ footerAreas }: ToastHostProps): ReactElement =>
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
   const duration = useReducedMotion() ? 0 : durationsMs.short;
   const insets = useSafeAreaInsets();
-  const { width, isTwoPane } = useLayout();
-  const { bottom, slotWidth } = getToastPosition([...footerAreas.values()]);
+  const { isTwoPane } = useLayout();
+  const { bottom, pane: slotPane } = getToastPosition([...footerAreas.values()]);
   // With two panes a toast stays over the right one, where the cart and the main action are.
-  const paneWidth = isTwoPane ? sizes.sidePaneWidth : slotWidth;
-  const paneEdges = paneWidth !== undefined && {
-    left: width - insets.right - paneWidth + spacing.lg,
-    right: insets.right + spacing.lg,
-  };
+  const pane = isTwoPane ? RIGHT_PANE : slotPane;
+  const horizontalArea = pane
+    ? { [pane.side]: insets[pane.side], width: pane.width - 2 * spacing.lg }
+    : FULL_WIDTH;
   const area = useIsDialogOpen()
-    ? { height: insets.top + TOP_AREA_HEIGHT }
-    : { ...paneEdges, bottom: Math.max(bottom, bottomInset) + keyboardHeight };
+    ? { ...FULL_WIDTH, height: insets.top + TOP_AREA_HEIGHT }
+    : { ...horizontalArea, bottom: Math.max(bottom, bottomInset) + keyboardHeight };
 
   return (
     <View style={[styles.host, area]}>
@@ -104,8 +106,7 @@ const useStyles = createStyleHook(colors => ({
   host: {
     position: 'absolute',
     top: 0,
-    left: spacing.lg,
-    right: spacing.lg,
+    marginHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },
   toast: {

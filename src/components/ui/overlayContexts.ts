@@ -4,8 +4,8 @@ import type { SetEntry } from '../../hooks/ui/useKeyedEntries';
 /** An area without controls, at the top of a footer. */
 export interface ToastSlot {
   height: number;
-  /** Measured from the trailing edge. Defaults to the whole width. */
-  width?: number;
+  /** The part of the window's width that it takes. Defaults to all of it. */
+  pane?: { side: 'left' | 'right'; width: number };
 }
 
 export interface FooterArea {
