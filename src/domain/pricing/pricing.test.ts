@@ -197,6 +197,17 @@ test('computes no discount on an exempt line', () => {
   expect(totals).toMatchObject({ discountTotal: 38, taxTotal: 28, total: 388 });
 });
 
+test('charges a fixed order fee when every line is exempt', () => {
+  const fee = buildPricingRule({ kind: 'delivery_fee', mode: 'fixed', value: 450 });
+
+  const totals = calculateTotals({
+    lines: [buildCartLine({ isExemptFromRules: true })],
+    rules: [fee],
+  });
+
+  expect(totals.feeTotal).toBe(450);
+});
+
 test('returns the tax of each fee', () => {
   const fee = buildPricingRule({ kind: 'service_fee', mode: 'fixed', value: 500, taxRate: 0.055 });
 

@@ -18,7 +18,7 @@ export interface CartTotals extends Totals {
   adjustments: Adjustment[];
   /** In the order of the input lines. */
   lines: { net: Cents; tax: Cents }[];
-  /** Each fee rule, in the order applied. */
+  /** Each fee rule, by ascending id. */
   fees: { id: string; amount: Cents; tax: Cents }[];
   taxes: TaxByRate[];
 }
@@ -79,9 +79,6 @@ function applyDiscount(netLines: readonly NetLine[], rule: PricingRule): Cents {
 }
 
 function calculateFee(netLines: readonly NetLine[], rule: PricingRule): Cents {
-  if (netLines.length === 0) {
-    return 0;
-  }
   return rule.scope === 'line'
     ? sumAmounts(netLines.map(({ line, net }) => getRuleAmount(rule, net, line.qty)))
     : getRuleAmount(rule, sumNets(netLines), 1);
@@ -115,7 +112,7 @@ export function calculateTotals(input: PricingInput): CartTotals {
 
   const fees: CartTotals['fees'] = [];
   for (const rule of sortedRules.filter(({ kind }) => kind !== 'discount')) {
-    const amount = calculateFee(ruleLines, rule);
+    const amount = lines.length > 0 ? calculateFee(ruleLines, rule) : 0;
     const rate = rule.taxRate ?? 0;
     adjustments.push({ id: rule.id, kind: 'fee', name: rule.name, amount });
     const tax = calculateTax(amount, rate);
@@ -134,7 +131,7 @@ export function calculateTotals(input: PricingInput): CartTotals {
     total: netTotal + feeTotal + (pricesIncludeTax ? 0 : taxTotal),
     adjustments,
     lines: lineTotals,
-    fees,
+    fees: fees.sort((a, b) => compareStrings(a.id, b.id)),
     taxes: groupTaxesByRate(taxes),
   };
 }
