@@ -1,26 +1,17 @@
 import { z } from 'zod';
 import { baseApi } from './baseApi';
-import {
-  CATALOG_PAGE_SIZE,
-  catalogPageSchema,
-  loyaltyRewardSchema,
-  pricingRuleSchema,
-} from './schemas/catalog';
+import { CATALOG_PAGE_SIZE, catalogPageSchema, productSchema } from './schemas/catalog';
+import { withReadingRule } from './schemas/readingRules';
 
-function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>) {
-  return z.array(z.unknown()).transform(items =>
-    items.flatMap(item => {
-      const parsed = itemSchema.safeParse(item);
-      return parsed.success ? [parsed.data] : [];
-    }),
-  );
-}
+/** A product whose stock is not tracked needs no `stockQty`. */
+export const receivedProductSchema = withReadingRule(productSchema, {
+  getFallbacks: ({ trackStock }) => (trackStock === false ? { stockQty: 0 } : {}),
+});
 
-/** One malformed item must not reject its page. The caller parses `products`, in batches. */
+/** The caller reads `products`, in batches. Without a readable profile, the last one stays. */
 const receivedPageSchema = catalogPageSchema.extend({
   products: z.array(z.unknown()).max(CATALOG_PAGE_SIZE),
-  pricingRules: createLenientArraySchema(pricingRuleSchema),
-  loyaltyRewards: createLenientArraySchema(loyaltyRewardSchema),
+  storeProfile: catalogPageSchema.shape.storeProfile.optional(),
 });
 
 export type ReceivedPage = z.infer<typeof receivedPageSchema>;

@@ -1,6 +1,8 @@
 import { createParser } from 'eventsource-parser';
 import type { LogError } from '../domain/diagnostics/errorLog';
 import { parseJson } from '../utils/parseJson';
+import { logProblems, readResponse } from './readResponse';
+import { readRetryAfterMs } from './retryAfter';
 import { serverEventSchema, type ServerEvent } from './schemas/events';
 
 /** XMLHttpRequest keeps the whole response in memory, so the stream ends at this length. */
@@ -16,20 +18,25 @@ interface EventStreamOptions {
   onEvent(event: ServerEvent): void;
 }
 
+interface StreamEnd {
+  /** 0 without a response. */
+  status: number;
+  retryAfterMs: number | undefined;
+}
+
 /**
- * Reads server-sent events until the stream ends, fails, idles or `signal` aborts, and resolves
- * with the HTTP status (0 without a response). Unknown and malformed events are skipped.
+ * Reads server-sent events until the stream ends, fails, idles or `signal` aborts. Unknown and
+ * unreadable events are skipped.
  */
-export function readEventStream(options: EventStreamOptions): Promise<number> {
+export function readEventStream(options: EventStreamOptions): Promise<StreamEnd> {
   return new Promise(resolve => {
     const request = new XMLHttpRequest();
     const parser = createParser({
       onEvent: ({ event, data }) => {
-        const parsed = serverEventSchema.safeParse({ event, data: parseJson(data) });
-        if (parsed.success) {
-          options.onEvent(parsed.data);
-        } else {
-          options.logError('GET /events', parsed.error);
+        const reading = readResponse(serverEventSchema, { event, data: parseJson(data) });
+        logProblems(options.logError, 'GET /events', reading.problems);
+        if (reading.ok) {
+          options.onEvent(reading.value);
         }
       },
     });
@@ -37,7 +44,11 @@ export function readEventStream(options: EventStreamOptions): Promise<number> {
     let idleTimer = setTimeout(closeStream, options.idleTimeoutMs);
 
     function closeStream(): void {
-      resolve(request.status);
+      const { status } = request;
+      resolve({
+        status,
+        retryAfterMs: readRetryAfterMs(status, name => request.getResponseHeader(name)),
+      });
       clearTimeout(idleTimer);
       options.signal.removeEventListener('abort', closeStream);
       request.onprogress = null;

@@ -129,12 +129,15 @@ describe('with rewritten pages', () => {
   test.each([
     ['price', { price: 'free' }],
     ['id', { id: null }],
-  ])('counts a product with a malformed %s and keeps its cached version', async (_, changes) => {
-    const register = await syncRewrittenPages(changeProduct('p2', changes));
+  ])(
+    'counts a product with a malformed %s and stops selling its cached version',
+    async (_, changes) => {
+      const register = await syncRewrittenPages(changeProduct('p2', changes));
 
-    expect(selectSkippedProductCount(register.getState())).toBe(1);
-    expect(selectProductById(register.getState(), 'p2')?.price).toBe(1000);
-  });
+      expect(selectSkippedProductCount(register.getState())).toBe(1);
+      expect(selectProductById(register.getState(), 'p2')?.active).toBe(false);
+    },
+  );
 
   test('keeps the catalog when every product is malformed', async () => {
     const register = await syncRewrittenPages(page => ({

@@ -10,6 +10,7 @@ import {
   taxRateSchema,
   timestampSchema,
 } from './primitives';
+import { withFallback, withReadingRule } from './readingRules';
 import { storeProfileSchema } from './storeProfile';
 
 export const CATALOG_PAGE_SIZE = 1_000;
@@ -17,14 +18,14 @@ export const CATALOG_PAGE_SIZE = 1_000;
 export const productSchema = z.object({
   id: idSchema,
   sku: z.string().max(200),
-  barcode: z.array(z.string().max(512)).max(100),
+  barcode: withReadingRule(z.array(z.string().max(512)).max(100), { canSkipItems: true }),
   name: z.string().min(1).max(1_000),
   price: amountSchema,
   taxRate: taxRateSchema,
   stockQty: z.int(),
   trackStock: z.boolean(),
   active: z.boolean(),
-  updatedAt: timestampSchema,
+  updatedAt: withFallback(timestampSchema, '1970-01-01T00:00:00Z'),
   category: z.string().max(200).nullish(),
   revision: revisionSchema.describe("The server's change counter at this product's last change."),
 }) satisfies z.ZodType<Product>;

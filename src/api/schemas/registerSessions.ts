@@ -4,6 +4,7 @@ import type { ShiftReport } from '../../domain/register/shiftReport';
 import { cashMovementSchema } from './cashMovements';
 import { taxByRateSchema } from './pricing';
 import { amountSchema, centsSchema, idSchema, timestampSchema } from './primitives';
+import { withFallback } from './readingRules';
 
 export const registerSessionSchema = z.object({
   id: idSchema,
@@ -14,7 +15,7 @@ export const registerSessionSchema = z.object({
   openingFloat: amountSchema,
   status: z.enum(['open', 'closed']),
   closedAt: timestampSchema.nullish(),
-  countedCash: amountSchema.nullish(),
+  countedCash: withFallback(amountSchema.nullish(), null),
   expectedCash: z.int().nullish(),
 }) satisfies z.ZodType<RegisterSession>;
 

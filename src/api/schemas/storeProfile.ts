@@ -2,11 +2,13 @@ import { z } from 'zod';
 import type { PrinterConfig } from '../../domain/setup/printerConfig';
 import { FEATURES, type StoreProfile } from '../../domain/setup/storeProfile';
 import { amountSchema, portSchema } from './primitives';
+import { withFallback } from './readingRules';
 
 const printerConfigSchema = z.object({
-  ip: z.string(),
+  ip: z.string().min(1),
   port: portSchema,
-  paperWidthMm: z.literal([58, 80]),
+  // The narrow layout fits any paper.
+  paperWidthMm: withFallback(z.literal([58, 80]), 58),
   autoOpenDrawer: z.boolean(),
 }) satisfies z.ZodType<PrinterConfig>;
 

@@ -15,6 +15,8 @@ export interface Product {
   updatedAt: string;
   category?: string | null;
   revision: number;
+  /** Set, with `active: false`, on the last readable version of a product whose update is unreadable. */
+  isUnreadable?: boolean;
 }
 
 /** What the barcode and search indexes can read, so that a change to any of it updates them. */

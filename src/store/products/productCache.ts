@@ -1,5 +1,6 @@
 import type { Middleware, MiddlewareAPI } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../../adapters/types';
+import type { StockChange } from '../../api/schemas/events';
 import type { AppConfig } from '../../config';
 import type { LogError } from '../../domain/diagnostics/errorLog';
 import { BarcodeIndex } from '../../domain/scanning/barcodeIndex';
@@ -13,6 +14,7 @@ import {
   selectProductById,
   selectShards,
   shardLoaded,
+  stockChanged,
   type ProductChanges,
   type StateWithProducts,
 } from '../slices/productsSlice';
@@ -30,6 +32,8 @@ export interface CatalogSession {
   readonly barcodeIndex: BarcodeIndex;
   readonly searchIndexer: SearchIndexer;
   readonly enqueueSync: CoalescingQueue;
+  /** The stock events since the last page was requested, by product id. That page may be older. */
+  readonly recentStockChanges: Map<string, StockChange>;
   syncState: SyncState;
 }
 
@@ -104,6 +108,7 @@ export function createProductCache({
         signal,
       }),
       enqueueSync: createCoalescingQueue(),
+      recentStockChanges: new Map(),
       syncState: createSyncState(),
     };
   }
@@ -147,6 +152,9 @@ export function createProductCache({
         // Before the reducers, so that no subscriber searches the old indexes.
         resetCache();
         return next(action);
+      }
+      if (stockChanged.match(action)) {
+        session.recentStockChanges.set(action.payload.productId, action.payload);
       }
       const previousState = store.getState();
       const result = next(action);

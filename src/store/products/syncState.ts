@@ -1,8 +1,6 @@
 /** What a full sync has returned so far. An interrupted one resumes from its cursor. */
 export interface FullSync {
   receivedIds: Set<string>;
-  /** The SKUs of malformed products, which identify those whose id is unreadable. */
-  skippedSkus: Set<string>;
 }
 
 /** The position of the catalog sync. It is not stored: each launch starts a full sync. */
@@ -21,7 +19,7 @@ export interface SyncState {
 export function createSyncState(): SyncState {
   return {
     cursor: undefined,
-    fullSync: { receivedIds: new Set(), skippedSkus: new Set() },
+    fullSync: { receivedIds: new Set() },
     skippedIds: new Set(),
     skippedWithoutIdCount: 0,
     receivedCount: 0,

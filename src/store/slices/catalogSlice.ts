@@ -1,6 +1,5 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import type { CatalogPage } from '../../api/schemas/catalog';
 import type { LoyaltyReward } from '../../domain/customer/customer';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
 import {
@@ -21,7 +20,7 @@ interface CatalogState {
   syncedAt: string | null;
 }
 
-type CatalogMetadata = Pick<CatalogPage, 'pricingRules' | 'loyaltyRewards' | 'storeProfile'>;
+type CatalogMetadata = Omit<CatalogState, 'syncedAt'>;
 
 const initialState: CatalogState = {
   pricingRules: [],

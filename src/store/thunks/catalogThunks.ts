@@ -34,6 +34,7 @@ function syncPages(session: CatalogSession): AppThunk<Promise<Result>> {
         return SYNC_STALLED;
       }
       requestedCursors.add(cursor);
+      session.recentStockChanges.clear();
       const request = catalogApi.endpoints.fetchCatalogPage.initiate({ cursor }, UNTRACKED);
       const result = await getResult(dispatch(request));
       if (result.ok) {

@@ -54,7 +54,7 @@ export function followEvents(server: ServerAddress, signal: AbortSignal): AppThu
     let attemptCount = 0;
     while (!signal.aborted && !selectIsRevoked(getState())) {
       const openedAtMs = Date.now();
-      const status = await readEventStream({
+      const { status, retryAfterMs = 0 } = await readEventStream({
         baseUrl: formatBaseUrl(server),
         headers: buildHeaders({ deviceToken: tokenStorage.getTokens().deviceToken }),
         idleTimeoutMs: config.eventStreamIdleTimeoutMs,
@@ -70,7 +70,7 @@ export function followEvents(server: ServerAddress, signal: AbortSignal): AppThu
       }
       const wasStable = Date.now() - openedAtMs > config.retryMaxDelayMs;
       attemptCount = wasStable ? 1 : attemptCount + 1;
-      await sleep(getBackoffDelayMs(attemptCount, config), signal);
+      await sleep(Math.max(getBackoffDelayMs(attemptCount, config), retryAfterMs), signal);
     }
   };
 }
