@@ -50,11 +50,6 @@ function readOptional(schema: z.ZodOptional, value: unknown, context: Context): 
   return result === UNREADABLE && !isMoney(schema) ? undefined : result;
 }
 
-function readText(schema: Schema, value: unknown, context: Context): unknown {
-  // JSON.parse has already rounded a larger number, which would name another id.
-  const text = readStrictly(schema, Number.isSafeInteger(value) ? String(value) : value, context);
-  return text === UNREADABLE && z.safeParse(schema, '').success ? '' : text;
-}
 
 function readList(schema: z.ZodArray, value: unknown, context: Context): unknown {
   const list = value ?? [];
@@ -77,6 +72,12 @@ function isOtherObject(shape: z.ZodRawShape, value: object): boolean {
   return keys.length > 0 && !keys.some(key => key in shape);
 }
 
+/** Required text that the contract allows to be empty, such as a name, is empty when unreadable. */
+function readField(schema: Schema, value: unknown, context: Context): unknown {
+  const field = readValue(schema, value, context);
+  return field === UNREADABLE && z.safeParse(schema, '').success ? '' : field;
+}
+
 function readObject(schema: z.ZodObject, value: unknown, context: Context): unknown {
   if (!isRecord(value) || isOtherObject(schema.shape, value)) {
     return reportProblem(context);
@@ -90,7 +91,7 @@ function readObject(schema: z.ZodObject, value: unknown, context: Context): unkn
   for (const [key, fieldSchema] of Object.entries<Schema>(schema.shape)) {
     const path = context.path ? `${context.path}.${key}` : key;
     const problemCount = problems.length;
-    const field = readValue(fieldSchema, value[key], { path, problems, canSkipItems });
+    const field = readField(fieldSchema, value[key], { path, problems, canSkipItems });
     const isMissing = problems.length > problemCount || isAbsent(value[key]);
     fields[key] = isMissing && key in fallbacks ? fallbacks[key] : field;
   }
@@ -130,9 +131,9 @@ function readRejectedValue(schema: Schema, value: unknown, context: Context): un
   if (schema instanceof z.ZodUnion) {
     return readUnion(schema, value, context);
   }
-  return schema instanceof z.ZodString
-    ? readText(schema, value, context)
-    : readStrictly(schema, value, context);
+  // JSON.parse has already rounded a larger number, which would name another id.
+const isNumericText = schema instanceof z.ZodString && Number.isSafeInteger(value);
+return readStrictly(schema, isNumericText ? String(value) : value, context);
 }
 
 function readValue(schema: Schema, value: unknown, context: Context): unknown {

@@ -1,34 +1,34 @@
 import type { Sale } from '../domain/sale/sale';
 import { baseApi, TAG_TYPES } from './baseApi';
+import { createReceivedSaleSchema, type SaleAttempt } from './receivedSale';
 import {
   cancelAttemptResponseSchema,
   salePageSchema,
   saleSchema,
   type CancelAttemptResponse,
   type SalePage,
-  type SaleRequest,
 } from './schemas/sales';
 
 export const salesApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    createSale: build.mutation<Sale, { cartId: string; request: SaleRequest }>({
+    createSale: build.mutation<Sale, SaleAttempt>({
       query: ({ cartId, request }) => ({
         method: 'POST',
         url: '/sales',
         headers: { 'Idempotency-Key': cartId },
         data: request,
-        responseSchema: saleSchema.refine(sale => sale.attemptId === request.attemptId),
+        responseSchema: createReceivedSaleSchema({ cartId, request }),
       }),
       invalidatesTags: TAG_TYPES,
     }),
-    cancelSaleAttempt: build.mutation<CancelAttemptResponse, string>({
-      query: attemptId => ({
+    cancelSaleAttempt: build.mutation<CancelAttemptResponse, SaleAttempt>({
+      query: ({ cartId, request }) => ({
         method: 'POST',
-        url: `/sale-attempts/${encodeURIComponent(attemptId)}/cancel`,
+        url: `/sale-attempts/${encodeURIComponent(request.attemptId)}/cancel`,
         data: {},
-        responseSchema: cancelAttemptResponseSchema.refine(
-          response => response.attemptId === attemptId,
-        ),
+        responseSchema: cancelAttemptResponseSchema
+          .extend({ sale: createReceivedSaleSchema({ cartId, request }).nullable() })
+          .refine(response => response.attemptId === request.attemptId),
       }),
       invalidatesTags: TAG_TYPES,
     }),

@@ -10,7 +10,7 @@ import { searchProducts, syncCatalog } from '../../src/store/thunks/catalogThunk
 import { pairDevice } from '../../src/store/thunks/pairingThunks';
 import { scanBarcode } from '../../src/store/thunks/scanThunks';
 import { buildPricingRule } from '../support/builders';
-import { startCatalogProxy } from '../support/catalogProxy';
+import { startServerProxy } from '../support/serverProxy';
 import {
   findProductIds,
   pairRegister,
@@ -34,13 +34,13 @@ test('completes a sync of an empty catalog', async () => {
 });
 
 test('transfers no products in a poll with nothing new', async () => {
-  const proxy = await startCatalogProxy(await startCatalogServer(3));
+  const proxy = await startServerProxy(await startCatalogServer(3));
   const register = await pairRegister(proxy.server);
   const productCounts = new Set<number>();
-  proxy.rewritePage = page => {
+  proxy.rewriteBody('GET /catalog', (page: CatalogPage) => {
     productCounts.add(page.products.length);
     return page;
-  };
+  });
 
   await register.dispatch(syncCatalog());
 
@@ -102,10 +102,10 @@ test('starts a full sync when the cursor has expired', async () => {
 describe('with rewritten pages', () => {
   /** Caches three products, then restarts into a full sync whose pages are rewritten. */
   async function syncRewrittenPages(rewritePage: (page: CatalogPage) => unknown) {
-    const proxy = await startCatalogProxy(await startCatalogServer(3));
+    const proxy = await startServerProxy(await startCatalogServer(3));
     const register = await pairRegister(proxy.server);
     await register.quit();
-    proxy.rewritePage = rewritePage;
+    proxy.rewriteBody('GET /catalog', rewritePage);
     return relaunchAndSync(register);
   }
 

@@ -4,7 +4,7 @@ import {
   MAX_REASON_LENGTH,
   type CashMovement,
 } from '../../domain/register/cashMovement';
-import { amountSchema, idSchema, timestampSchema } from './primitives';
+import { amountSchema, createOpenEnumSchema, idSchema, timestampSchema } from './primitives';
 
 const cashMovementFieldsSchema = z.object({
   registerSessionId: idSchema,
@@ -22,6 +22,8 @@ export type CashMovementRequest = z.infer<typeof cashMovementRequestSchema>;
 
 export const cashMovementSchema = cashMovementFieldsSchema.extend({
   id: idSchema,
+  type: createOpenEnumSchema(CASH_MOVEMENT_TYPES),
+  reason: z.string(),
   cashierName: z.string(),
   managerName: z.string().nullish(),
   createdAt: timestampSchema,

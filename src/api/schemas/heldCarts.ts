@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_LINE_COUNT } from '../../domain/cart/cart';
 import { lineSchema, ruleApprovalSchema } from './pricing';
 import { amountSchema, idSchema, revisionSchema, timestampSchema } from './primitives';
+import { withFallback } from './readingRules';
 
 const heldLineSchema = lineSchema.extend({
   declinedPrice: lineSchema
@@ -24,7 +25,7 @@ export const heldCartSchema = z.object({
   revision: revisionSchema.describe('Incremented by each hold and each claim.'),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  status: z.literal('held'),
+  status: withFallback(z.literal('held'), 'held'),
   cashierName: z.string(),
   total: amountSchema,
 });

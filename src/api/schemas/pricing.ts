@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { MAX_QTY, type Line } from '../../domain/cart/cart';
 import type { Adjustment, TaxByRate, Totals } from '../../domain/pricing/totals';
-import { amountSchema, centsSchema, idSchema, taxRateSchema } from './primitives';
+import {
+  amountSchema,
+  centsSchema,
+  createOpenEnumSchema,
+  idSchema,
+  taxRateSchema,
+} from './primitives';
 
 export const lineSchema = z.object({
   productId: idSchema,
@@ -25,7 +31,7 @@ export const totalsSchema = z.object({
 /** The amount of one applied rule or reward. Discounts and rewards subtract; fees add. */
 export const adjustmentSchema = z.object({
   id: idSchema.describe('The id of the rule or reward.'),
-  kind: z.enum(['discount', 'reward', 'fee']),
+  kind: createOpenEnumSchema(['discount', 'reward', 'fee']),
   name: z.string(),
   amount: centsSchema,
 }) satisfies z.ZodType<Adjustment>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_AMOUNT } from '../../domain/money/money';
 import { MAX_PORT } from '../../domain/setup/networkAddress';
-import { withReadingRule } from './readingRules';
+import { withFallback, withReadingRule } from './readingRules';
 
 export const idSchema = z.string().min(1).max(200);
 
@@ -31,3 +31,8 @@ export const amountSchema = withReadingRule(z.int().min(0).max(MAX_AMOUNT), { is
 export const centsSchema = z.int().min(0);
 
 export const taxRateSchema = withReadingRule(z.number().min(0).max(1), { isMoney: true });
+
+/** The kinds of something that is only displayed. A kind that the app does not know reads as `other`. */
+export function createOpenEnumSchema<const Kind extends string>(kinds: readonly Kind[]) {
+  return withFallback(z.enum([...kinds, 'other']), 'other');
+}

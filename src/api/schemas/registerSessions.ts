@@ -4,7 +4,7 @@ import type { ShiftReport } from '../../domain/register/shiftReport';
 import { cashMovementSchema } from './cashMovements';
 import { taxByRateSchema } from './pricing';
 import { amountSchema, centsSchema, idSchema, timestampSchema } from './primitives';
-import { withFallback } from './readingRules';
+import { withFallback, withReadingRule } from './readingRules';
 
 export const registerSessionSchema = z.object({
   id: idSchema,
@@ -32,17 +32,20 @@ export const registerSummarySchema = registerSessionSchema.extend({
 }) satisfies z.ZodType<RegisterSummary>;
 
 /** The sums over one register session's sales, and its cash movements, oldest first. */
-export const shiftReportSchema = registerSummarySchema.extend({
-  deviceName: z.string(),
-  generatedAt: timestampSchema,
-  subtotal: centsSchema,
-  discountTotal: centsSchema,
-  feeTotal: centsSchema,
-  taxTotal: centsSchema,
-  total: centsSchema,
-  taxes: z.array(taxByRateSchema),
-  movements: z.array(cashMovementSchema),
-}) satisfies z.ZodType<ShiftReport>;
+export const shiftReportSchema = withReadingRule(
+  registerSummarySchema.extend({
+    deviceName: z.string(),
+    generatedAt: timestampSchema,
+    subtotal: centsSchema,
+    discountTotal: centsSchema,
+    feeTotal: centsSchema,
+    taxTotal: centsSchema,
+    total: centsSchema,
+    taxes: z.array(taxByRateSchema),
+    movements: z.array(cashMovementSchema),
+  }),
+  { canSkipItems: true },
+) satisfies z.ZodType<ShiftReport>;
 
 export const openRegisterRequestSchema = z.object({ openingFloat: amountSchema });
 

@@ -10,7 +10,14 @@ import {
   taxByRateSchema,
   totalsSchema,
 } from './pricing';
-import { amountSchema, centsSchema, idSchema, timestampSchema } from './primitives';
+import {
+  amountSchema,
+  centsSchema,
+  createOpenEnumSchema,
+  idSchema,
+  timestampSchema,
+} from './primitives';
+import { withFallback } from './readingRules';
 
 export const MAX_SALE_QUERY_LENGTH = 64;
 
@@ -20,6 +27,8 @@ export const tenderSchema = z.object({
   tendered: amountSchema.nullish().describe('The cash handed over.'),
   reference: z.string().max(MAX_REFERENCE_LENGTH).nullish(),
 }) satisfies z.ZodType<Tender>;
+
+const recordedMethodSchema = createOpenEnumSchema(tenderSchema.shape.method.options);
 
 /** What the cashier confirmed. It is stored before it is sent, and every retry sends it unchanged. */
 export const saleRequestSchema = z.object({
@@ -48,9 +57,9 @@ export const saleSchema = totalsSchema.extend({
   lines: z.array(lineSchema),
   adjustments: z.array(adjustmentSchema),
   taxes: z.array(taxByRateSchema),
-  tenders: z.array(tenderSchema),
+  tenders: z.array(tenderSchema.extend({ method: recordedMethodSchema })),
   changeDue: centsSchema,
-  pointsEarned: z.int().min(0),
+  pointsEarned: withFallback(z.int().min(0), 0),
   pointsSpent: z.int().min(0).nullish().describe('The cost of the redeemed reward.'),
   pointsBalance: z.int().nullish().describe("The customer's points after this sale."),
   createdAt: timestampSchema,
@@ -64,7 +73,7 @@ const saleSummarySchema = z.object({
   deviceName: z.string(),
   cashierName: z.string(),
   customerName: z.string().nullish(),
-  tenderMethods: z.array(tenderSchema.shape.method).describe('Each method used, once.'),
+  tenderMethods: z.array(recordedMethodSchema).describe('Each method used, once.'),
   total: amountSchema,
   createdAt: timestampSchema,
 }) satisfies z.ZodType<SaleSummary>;

@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import type { CashMovementType } from '../../domain/register/cashMovement';
+import type { CashMovement } from '../../domain/register/cashMovement';
 import type { Tone } from '../../theme';
 
 export const MOVEMENT_APPEARANCES: Record<
-  CashMovementType,
+  CashMovement['type'],
   { icon: LucideIcon; tone: Tone; submitLabel: string; recordedMessage: string }
 > = {
   cash_in: {
@@ -26,5 +27,11 @@ export const MOVEMENT_APPEARANCES: Record<
     tone: 'info',
     submitLabel: 'Open the drawer',
     recordedMessage: 'Drawer opening recorded',
+  },
+  other: {
+    icon: ArrowUpDown,
+    tone: 'neutral',
+    submitLabel: 'Record movement',
+    recordedMessage: 'Movement recorded',
   },
 };

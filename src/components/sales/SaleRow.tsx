@@ -3,6 +3,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gift from 'lucide-react-native/icons/gift';
 import Split from 'lucide-react-native/icons/split';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SaleSummary } from '../../domain/sale/sale';
@@ -23,6 +24,7 @@ import { Touchable } from '../ui/Touchable';
 const PAYMENT_APPEARANCES: Record<PaymentKind, { label: string; icon: LucideIcon }> = {
   cash: { label: 'Cash', icon: Banknote },
   card: { label: 'Card', icon: CreditCard },
+  other: { label: 'Other', icon: Wallet },
   split: { label: 'Split', icon: Split },
   none: { label: 'No charge', icon: Gift },
 };

@@ -11,6 +11,17 @@ export interface Tender {
   reference?: string | null;
 }
 
+/** A tender of a recorded sale, which another system may have taken by a method of its own. */
+export interface RecordedTender extends Omit<Tender, 'method'> {
+  method: Tender['method'] | 'other';
+}
+
+export const TENDER_LABELS: Record<RecordedTender['method'], string> = {
+  cash: 'Cash',
+  card: 'Card',
+  other: 'Other',
+};
+
 export interface Settlement {
   /** The given tenders, with each cash `amount` set to what it pays. */
   tenders: Tender[];
@@ -29,11 +40,11 @@ export function createCardTender(amount: Cents, reference = ''): Tender {
 }
 
 /** Returns the amount received for `tender`, before any change. */
-export function getReceivedAmount(tender: Tender): Cents {
+export function getReceivedAmount(tender: RecordedTender): Cents {
   return tender.tendered ?? tender.amount;
 }
 
-export function sumReceived(tenders: readonly Tender[], method: Tender['method']): Cents {
+export function sumReceived(tenders: readonly RecordedTender[], method: Tender['method']): Cents {
   return sumAmounts(tenders.filter(tender => tender.method === method).map(getReceivedAmount));
 }
 

@@ -11,7 +11,7 @@ export interface Totals {
 /** An applied rule or reward, by its id. Discounts and rewards subtract; fees add. */
 export interface Adjustment {
   id: string;
-  kind: 'discount' | 'reward' | 'fee';
+  kind: 'discount' | 'reward' | 'fee' | 'other';
   name: string;
   amount: Cents;
 }
@@ -22,7 +22,8 @@ export interface TaxByRate {
 }
 
 export function getSignedAmount(adjustment: Adjustment): number {
-  return adjustment.kind === 'fee' ? adjustment.amount : -adjustment.amount;
+  const isReduction = adjustment.kind === 'discount' || adjustment.kind === 'reward';
+  return isReduction ? -adjustment.amount : adjustment.amount;
 }
 
 /** Sums `taxes` per rate, in ascending order of rate. The zero rate is left out. */

@@ -1,7 +1,7 @@
 import { formatCount, formatInteger } from '../../utils/formatCount';
 import { countItems, getLineTotal, type Line } from '../cart/cart';
 import { formatMoney } from '../money/money';
-import { getReceivedAmount, type Tender } from '../payment/tender';
+import { getReceivedAmount, TENDER_LABELS, type RecordedTender } from '../payment/tender';
 import { getSignedAmount } from '../pricing/totals';
 import type { Sale } from '../sale/sale';
 import { getCurrencySymbol, hasFeature, type StoreProfile } from '../setup/storeProfile';
@@ -77,8 +77,8 @@ function buildTotalRows(sale: Sale, buildAmountRow: AmountRowBuilder): ReceiptRo
   ];
 }
 
-function buildTenderRows(tender: Tender, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
-  const row = buildAmountRow(tender.method === 'cash' ? 'Cash' : 'Card', getReceivedAmount(tender));
+function buildTenderRows(tender: RecordedTender, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
+  const row = buildAmountRow(TENDER_LABELS[tender.method], getReceivedAmount(tender));
   return tender.reference ? [row, buildDetailRow(`Ref ${tender.reference}`)] : [row];
 }
 

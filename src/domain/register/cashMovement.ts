@@ -12,7 +12,9 @@ export interface CashMovementInput {
   reason: string;
 }
 
-export interface CashMovement extends CashMovementInput {
+export interface CashMovement extends Omit<CashMovementInput, 'type'> {
+  /** `other` is a type that only the server knows. Its direction is unknown. */
+  type: CashMovementType | 'other';
   id: string;
   registerSessionId: string;
   cashierId: string;
@@ -21,10 +23,11 @@ export interface CashMovement extends CashMovementInput {
   createdAt: string;
 }
 
-export const CASH_MOVEMENT_LABELS: Record<CashMovementType, string> = {
+export const CASH_MOVEMENT_LABELS: Record<CashMovement['type'], string> = {
   cash_in: 'Cash in',
   cash_out: 'Cash out',
   drawer_open: 'Open drawer',
+  other: 'Other',
 };
 
 export function requiresManager(type: CashMovementType): boolean {
@@ -36,6 +39,6 @@ export function getCashDelta(movement: Pick<CashMovement, 'type' | 'amount'>): n
   return movement.type === 'cash_out' ? -movement.amount : movement.amount;
 }
 
-export function hasAmount(type: CashMovementType): boolean {
+export function hasAmount(type: CashMovement['type']): boolean {
   return type !== 'drawer_open';
 }

@@ -1,6 +1,6 @@
 import type { Line } from '../cart/cart';
 import type { Cents } from '../money/money';
-import type { Tender } from '../payment/tender';
+import type { RecordedTender } from '../payment/tender';
 import type { Adjustment, TaxByRate, Totals } from '../pricing/totals';
 
 export interface Sale extends Totals {
@@ -14,7 +14,7 @@ export interface Sale extends Totals {
   lines: Line[];
   adjustments: Adjustment[];
   taxes: TaxByRate[];
-  tenders: Tender[];
+  tenders: RecordedTender[];
   changeDue: Cents;
   pointsEarned: number;
   pointsSpent?: number | null;
@@ -30,5 +30,5 @@ export interface SaleSummary extends Pick<
 > {
   deviceId: string;
   deviceName: string;
-  tenderMethods: Tender['method'][];
+  tenderMethods: RecordedTender['method'][];
 }

@@ -3,7 +3,7 @@ import { normalizeTypedCode } from '../../utils/normalizeTypedCode';
 import { normalizeScan } from '../scanning/barcode';
 import type { SaleSummary } from './sale';
 
-export type PaymentKind = 'cash' | 'card' | 'split' | 'none';
+export type PaymentKind = 'cash' | 'card' | 'other' | 'split' | 'none';
 
 /** Reduces typed or scanned text to the characters of a sale number: " # 10 42" becomes "1042". */
 export function normalizeSaleNumber(text: string): string {

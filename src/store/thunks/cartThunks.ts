@@ -7,6 +7,7 @@ import {
   type acceptPrice,
 } from '../../domain/cart/cartLines';
 import type { CartChanges } from '../../domain/cart/localCart';
+import { describeUnavailability } from '../../domain/catalog/describeUnavailability';
 import { MAX_AMOUNT, type Cents } from '../../domain/money/money';
 import { createId } from '../../utils/createId';
 import { formatInteger } from '../../utils/formatCount';
@@ -21,6 +22,7 @@ import {
 } from '../selectors/cartSelectors';
 import { cartMessagesDismissed, lineChanged } from '../slices/cartFeedbackSlice';
 import { cartEdited, cartReplaced, createNewCart, selectCart } from '../slices/cartsSlice';
+import { selectCatalogSyncedAt } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectProductById } from '../slices/productsSlice';
 import type { AppThunk } from '../types';
@@ -93,7 +95,10 @@ export function addProduct(productId: string): AppThunk<Result> {
   return (dispatch, getState) => {
     const product = selectProductById(getState(), productId);
     if (!product?.active) {
-      return createFailure('not_for_sale', `${product?.name ?? 'That product'} is not for sale.`);
+      return createFailure(
+        'not_for_sale',
+        describeUnavailability(product?.name ?? 'That product', product),
+      );
     }
     const line = createLine(createId(), product);
     return dispatch(saveLines(addLine(selectCartLines(getState()), line)));
@@ -106,8 +111,11 @@ export function changeCartLineQty(lineId: string, qty: number): AppThunk<Result>
     if (!line) {
       return LINE_NOT_FOUND;
     }
-    if (qty > line.qty && selectProductById(getState(), line.productId)?.active === false) {
-      return createFailure('not_for_sale', `${line.nameSnapshot} is not for sale.`);
+    const product = selectProductById(getState(), line.productId);
+    // Before the first sync ends, a missing product may still arrive.
+    const isForSale = product?.active ?? selectCatalogSyncedAt(getState()) === null;
+    if (qty > line.qty && !isForSale) {
+      return createFailure('not_for_sale', describeUnavailability(line.nameSnapshot, product));
     }
     return dispatch(saveLines(setLineQty(selectCartLines(getState()), lineId, qty)));
   };

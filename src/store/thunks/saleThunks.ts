@@ -153,8 +153,8 @@ export function cancelSale(): AppThunk<Promise<Result>> {
     if (!cart.ok) {
       return cart;
     }
-    const { attemptId } = cart.value.request;
-    const request = salesApi.endpoints.cancelSaleAttempt.initiate(attemptId, UNTRACKED);
+    const attempt = { cartId: cart.value.id, request: cart.value.request };
+    const request = salesApi.endpoints.cancelSaleAttempt.initiate(attempt, UNTRACKED);
     const result = await dispatch(sendWrite({ request }));
     if (!result.ok) {
       dispatch(submissionChanged({ activity: 'idle', failure: result.error }));
