@@ -2,21 +2,19 @@ import axios, { type AxiosResponse } from 'axios';
 import type { ZodType } from 'zod';
 import type { LogError } from '../domain/diagnostics/errorLog';
 import type { ServerAddress } from '../domain/setup/networkAddress';
-import { SERVER_ERROR_CODES } from '../utils/errorCodes';
-import { parseJson } from '../utils/parseJson';
-import { createSuccess, type Result } from '../utils/result';
-import { INVALID_RESPONSE_ERROR, NO_RESPONSE_ERROR, type ApiError } from './apiError';
-import { errorResponseSchema } from './schemas/error';
-
-/** Several times the largest catalog page or sale. Parsing more would freeze the app. */
-const MAX_RESPONSE_LENGTH = 16_000_000;
+import type { Result } from '../utils/result';
+import { NO_RESPONSE_ERROR, type ApiError } from './apiError';
+import { formatRoute, parseResponse } from './parseResponse';
+import { createRetryAfterGate } from './retryAfter';
+import { healthResponseSchema } from './schemas/pairing';
+import { createServerVerifier, type PairedServer, type ServerVerifier } from './serverVerifier';
 
 export interface Tokens {
   deviceToken: string | null;
   sessionToken: string | null;
 }
 
-export interface ApiRequest {
+export interface ApiRequest<Response = unknown> {
   /** Defaults to GET. */
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   /** Relative to /api/v1, with every variable segment encoded. */
@@ -24,14 +22,16 @@ export interface ApiRequest {
   params?: Record<string, string | number | undefined>;
   headers?: Record<string, string>;
   data?: unknown;
-  responseSchema: ZodType;
+  responseSchema: ZodType<Response>;
+  /** What a 204 stands for, on a write whose response tells the app nothing new. */
+  noContentBody?: unknown;
   /** Sends the request to this address, without tokens, instead of to the paired server. */
   address?: ServerAddress;
   timeoutMs?: number;
 }
 
 interface ApiClientOptions {
-  getBaseUrl(): string | null;
+  getServer(): PairedServer | null;
   getTokens(): Tokens;
   onUnauthorized(error: ApiError): void;
   logError: LogError;
@@ -40,7 +40,7 @@ interface ApiClientOptions {
   signal: AbortSignal;
 }
 
-export interface ApiClient {
+export interface ApiClient extends ServerVerifier {
   sendRequest(request: ApiRequest): Promise<Result<unknown, ApiError>>;
 }
 
@@ -57,44 +57,14 @@ export function buildHeaders(tokens: Partial<Tokens>): Record<string, string> {
   };
 }
 
-function getOutcome(status: number): ApiError['outcome'] {
-  if (status === 401 || status === 429) {
-    return 'deferred';
-  }
-  // A proxy's 408 can follow a request that the server still handles.
-  return status >= 400 && status < 500 && status !== 408 ? 'rejected' : 'unknown';
-}
-
-/** Returns "GET /customers/:id". An id can identify a customer, so the log omits it. */
-function formatRoute({ method = 'GET', url }: ApiRequest): string {
-  return `${method} ${url.replace(/^(\/[^/]+)\/[^/]+/, '$1/:id')}`;
-}
-
-function parseResponse(
-  { status, data }: AxiosResponse<string>,
-  request: ApiRequest,
-  logError: LogError,
-): Result<unknown, ApiError> {
-  const body = data.length <= MAX_RESPONSE_LENGTH ? parseJson(data) : undefined;
-  if (status >= 200 && status < 300) {
-    const parsed = request.responseSchema.safeParse(body);
-    if (parsed.success) {
-      return createSuccess(parsed.data);
-    }
-    logError(formatRoute(request), parsed.error);
-    return { ok: false, error: INVALID_RESPONSE_ERROR };
-  }
-  const response = errorResponseSchema.safeParse(body).data;
-  const code = SERVER_ERROR_CODES.find(known => known === response?.code) ?? 'unrecognized';
-  logError(formatRoute(request), `HTTP ${status} ${code}`);
-  const error: ApiError = response
-    ? { ...response, code, outcome: getOutcome(status) }
-    : INVALID_RESPONSE_ERROR;
-  return { ok: false, error };
-}
-
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const http = axios.create({ responseType: 'text', validateStatus: null });
+  const retryAfterGate = createRetryAfterGate();
+  const verifier = createServerVerifier((address, timeoutMs) =>
+    sendTo(address, { url: '/health', responseSchema: healthResponseSchema, timeoutMs }).then(
+      ({ result }) => result,
+    ),
+  );
 
   /** Returns null when no response arrived. */
   async function fetchResponse(
@@ -116,23 +86,59 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       .finally(() => clearTimeout(deadline));
   }
 
-  async function sendRequest(request: ApiRequest): Promise<Result<unknown, ApiError>> {
-    const baseUrl = request.address ? formatBaseUrl(request.address) : options.getBaseUrl();
-    if (baseUrl === null || options.signal.aborted) {
-      return { ok: false, error: NO_RESPONSE_ERROR };
-    }
-    const tokens = request.address ? {} : options.getTokens();
-    const response = await fetchResponse(request, baseUrl, tokens);
+  /** `status` is undefined when nothing was sent, or no response arrived. */
+  async function sendTo<Response>(
+    address: ServerAddress,
+    request: ApiRequest<Response>,
+    tokens: Partial<Tokens> = {},
+  ): Promise<{ result: Result<Response, ApiError>; status?: number }> {
+    const baseUrl = formatBaseUrl(address);
+    const gateKey = `${baseUrl} ${formatRoute(request)}`;
+    const waitError = retryAfterGate.findError(gateKey);
+    const response =
+      waitError || options.signal.aborted ? null : await fetchResponse(request, baseUrl, tokens);
     if (response === null) {
-      return { ok: false, error: NO_RESPONSE_ERROR };
+      return { result: { ok: false, error: waitError ?? NO_RESPONSE_ERROR } };
     }
     const result = parseResponse(response, request, options.logError);
-    // A late 401 for tokens that have since been replaced must not end the new sign-in.
-    if (!result.ok && response.status === 401 && tokens === options.getTokens()) {
-      options.onUnauthorized(result.error);
+    if (!result.ok) {
+      retryAfterGate.recordError(gateKey, result.error);
     }
-    return result;
+    return { result, status: response.status };
   }
 
-  return { sendRequest };
+  async function sendWithTokens(
+    server: PairedServer,
+    request: ApiRequest,
+  ): Promise<Result<unknown, ApiError>> {
+    const tokens = options.getTokens();
+    const verification = await verifier.verifyServer(server);
+    if (!verification.ok) {
+      return verification;
+    }
+    const { result, status } = await sendTo(server, request, tokens);
+    if (!result.ok && result.error.code === 'no_response') {
+      verifier.expireVerification(server);
+    }
+    if (result.ok || status !== 401) {
+      return result;
+    }
+    // Any other server answers 401 too, since it does not know the tokens.
+    const sender = await verifier.checkServer(server);
+    // A late 401 for tokens that have since been replaced must not end the new sign-in.
+    if (sender.ok && tokens === options.getTokens()) {
+      options.onUnauthorized(result.error);
+    }
+    return sender.ok ? result : sender;
+  }
+
+  async function sendRequest(request: ApiRequest): Promise<Result<unknown, ApiError>> {
+    if (request.address) {
+      return (await sendTo(request.address, request)).result;
+    }
+    const server = options.getServer();
+    return server ? sendWithTokens(server, request) : { ok: false, error: NO_RESPONSE_ERROR };
+  }
+
+  return { ...verifier, sendRequest };
 }

@@ -9,6 +9,10 @@ export interface ApiError extends Failure {
   outcome: 'rejected' | 'deferred' | 'unknown';
   attemptId?: string | null;
   saleNumber?: string | null;
+  /** The remaining wait that the server asked for with Retry-After. */
+  retryAfterMs?: number;
+  /** The route and fields that made a 2xx response unreadable: "GET /health, serverId: invalid_type". */
+  unreadableFields?: string;
 }
 
 export const NO_RESPONSE_ERROR: ApiError = {
@@ -21,6 +25,12 @@ export const INVALID_RESPONSE_ERROR: ApiError = {
   outcome: 'unknown',
   code: 'invalid_response',
   message: 'The store server sent an answer that this app cannot read. Try again.',
+};
+
+export const OTHER_SERVER_ERROR: ApiError = {
+  outcome: 'unknown',
+  code: 'different_server',
+  message: "Another server is answering at the store server's address. Tell a manager.",
 };
 
 /** Whether `failure` is the server's final answer, which a retry would only repeat. */

@@ -23,6 +23,7 @@ export const cashMovementsApi = baseApi.injectEndpoints({
         url: `/cash-movements/${encodeURIComponent(id)}`,
         data: request,
         responseSchema: cashMovementSchema.refine(movement => movement.id === id),
+        noContentBody: { ...request, id, cashierName: '', createdAt: new Date().toISOString() },
       }),
       invalidatesTags: ['RegisterSession'],
     }),

@@ -17,7 +17,7 @@ import { createRootReducer } from './rootReducer';
 import { approvalEnded } from './slices/approvalSlice';
 import { writeHealthChanged } from './slices/appSlice';
 import { errorLogged } from './slices/errorLogSlice';
-import { selectBaseUrl } from './slices/pairingSlice';
+import { selectServerPairing } from './slices/pairingSlice';
 import { handleUnauthorized } from './thunks/authThunks';
 import { startApp } from './thunks/lifecycleThunks';
 import type { AppDispatch, ReduxStore, RootState, ThunkExtra } from './types';
@@ -44,7 +44,7 @@ export function createRuntime(adapters: DeviceAdapters, config: AppConfig): Runt
     store.dispatch(writeHealthChanged(isHealthy)),
   );
   const apiClient = createApiClient({
-    getBaseUrl: () => selectBaseUrl(store.getState()),
+    getServer: () => selectServerPairing(store.getState()),
     getTokens: tokenStorage.getTokens,
     onUnauthorized: error => store.dispatch(handleUnauthorized(error)),
     logError,

@@ -13,7 +13,11 @@ import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectIsWriteHealthy } from '../../store/slices/appSlice';
-import { selectIsOffline, selectOfflineSince } from '../../store/slices/connectionSlice';
+import {
+  selectIsOffline,
+  selectIsOtherServer,
+  selectOfflineSince,
+} from '../../store/slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../../store/slices/registerSlice';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
@@ -85,6 +89,7 @@ export function StatusBanner({
   const isCloseUnconfirmed = useAppSelector(selectIsCloseUnconfirmed);
   const isOffline = useAppSelector(selectIsOffline);
   const offlineSince = useAppSelector(selectOfflineSince);
+  const isOtherServer = useAppSelector(selectIsOtherServer);
   const isWriteHealthy = useAppSelector(selectIsWriteHealthy);
 
   if (!isWriteHealthy) {
@@ -100,7 +105,7 @@ export function StatusBanner({
     <Banner
       icon={WifiOff}
       title={offlineSince ? `Offline since ${formatDayAndTime(offlineSince)}` : 'Offline'}
-      message={offlineMessage}
+      message={isOtherServer ? "Another server is at the store server's address." : offlineMessage}
     >
       <LinkButton
         label="Pair again"

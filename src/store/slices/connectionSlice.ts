@@ -8,6 +8,8 @@ export interface ConnectionState {
   /** Null until the first health response after launch. */
   lastContactAt: string | null;
   missedCheckCount: number;
+  /** Whether the last health check was answered with another `serverId`. */
+  isOtherServer?: boolean;
 }
 
 const initialState: ConnectionState = {
@@ -25,9 +27,14 @@ const connectionSlice = createSlice({
     },
     healthCheckMissed(state) {
       state.missedCheckCount += 1;
+      delete state.isOtherServer;
       if (state.value === 'online' && state.missedCheckCount >= RECONNECTING_MISS_COUNT) {
         state.value = 'reconnecting';
       }
+    },
+    otherServerResponded(state) {
+      state.value = 'offline';
+      state.isOtherServer = true;
     },
     offlineTimerElapsed(state) {
       state.value = 'offline';
@@ -39,12 +46,14 @@ const connectionSlice = createSlice({
   selectors: {
     selectConnectionValue: state => state.value,
     selectIsOffline: state => state.value === 'offline',
+    selectIsOtherServer: state => state.isOtherServer ?? false,
     /** Null unless offline, so that a health check re-renders no subscriber. */
     selectOfflineSince: state => (state.value === 'offline' ? state.lastContactAt : null),
   },
 });
 
 export const connectionReducer = connectionSlice.reducer;
-export const { serverResponded, healthCheckMissed, offlineTimerElapsed } = connectionSlice.actions;
-export const { selectConnectionValue, selectIsOffline, selectOfflineSince } =
+export const { serverResponded, healthCheckMissed, otherServerResponded, offlineTimerElapsed } =
+  connectionSlice.actions;
+export const { selectConnectionValue, selectIsOffline, selectIsOtherServer, selectOfflineSince } =
   connectionSlice.selectors;

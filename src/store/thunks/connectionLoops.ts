@@ -1,14 +1,19 @@
 import { buildHeaders, formatBaseUrl } from '../../api/apiClient';
 import { getBackoffDelayMs } from '../../api/baseApi';
 import { readEventStream } from '../../api/eventStream';
-import type { ServerAddress } from '../../domain/setup/networkAddress';
+import type { PairedServer } from '../../api/serverVerifier';
 import { sleep } from '../../utils/sleep';
 import { selectPrinterState } from '../selectors/printerSelectors';
 import { selectSessionExpiresAt, sessionExpired } from '../slices/authSlice';
-import { healthCheckMissed, offlineTimerElapsed, serverResponded } from '../slices/connectionSlice';
+import {
+  healthCheckMissed,
+  offlineTimerElapsed,
+  otherServerResponded,
+  serverResponded,
+} from '../slices/connectionSlice';
 import { selectIsRevoked } from '../slices/pairingSlice';
 import type { AppThunk } from '../types';
-import { applyServerEvent, checkHealth, refreshStoreData } from './connectionThunks';
+import { applyServerEvent, refreshStoreData } from './connectionThunks';
 import { probePrinter } from './printThunks';
 
 /* Each exported thunk runs until `signal` aborts. */
@@ -23,8 +28,8 @@ function expireSessionAt(serverTime: string): AppThunk {
   };
 }
 
-export function monitorHealth(server: ServerAddress, signal: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { config }) => {
+export function monitorHealth(server: PairedServer, signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { apiClient, config }) => {
     const startOfflineTimer = (): ReturnType<typeof setTimeout> =>
       setTimeout(() => dispatch(offlineTimerElapsed()), config.offlineAfterMs);
     let offlineTimer = startOfflineTimer();
@@ -32,7 +37,7 @@ export function monitorHealth(server: ServerAddress, signal: AbortSignal): AppTh
 
     while (!signal.aborted) {
       const interval = sleep(config.healthIntervalMs, signal);
-      const health = await dispatch(checkHealth(server));
+      const health = await apiClient.checkServer(server, config.healthTimeoutMs);
       if (signal.aborted) {
         return;
       }
@@ -41,6 +46,8 @@ export function monitorHealth(server: ServerAddress, signal: AbortSignal): AppTh
         offlineTimer = startOfflineTimer();
         dispatch(serverResponded(new Date().toISOString()));
         dispatch(expireSessionAt(health.value.serverTime));
+      } else if (health.error.code === 'different_server') {
+        dispatch(otherServerResponded());
       } else {
         dispatch(healthCheckMissed());
       }
@@ -49,25 +56,40 @@ export function monitorHealth(server: ServerAddress, signal: AbortSignal): AppTh
   };
 }
 
-export function followEvents(server: ServerAddress, signal: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { config, logError, tokenStorage }) => {
+/** Reads the stream until it ends, and resolves with the wait that the server asked for. */
+function readEvents(
+  server: PairedServer,
+  signal: AbortSignal,
+): AppThunk<Promise<number | undefined>> {
+  return async (dispatch, _getState, { apiClient, config, logError, tokenStorage }) => {
+    if (!(await apiClient.verifyServer(server)).ok || signal.aborted) {
+      return undefined;
+    }
+    const { status, retryAfterMs } = await readEventStream({
+      baseUrl: formatBaseUrl(server),
+      headers: buildHeaders({ deviceToken: tokenStorage.getTokens().deviceToken }),
+      idleTimeoutMs: config.eventStreamIdleTimeoutMs,
+      signal,
+      logError,
+      // The stream has no replay.
+      onOpen: () => dispatch(refreshStoreData()),
+      onEvent: event => dispatch(applyServerEvent(event)),
+    });
+    apiClient.expireVerification(server);
+    if (status === 401) {
+      // An ordinary request reads the error body and handles the revocation.
+      await dispatch(refreshStoreData());
+    }
+    return retryAfterMs;
+  };
+}
+
+export function followEvents(server: PairedServer, signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { config }) => {
     let attemptCount = 0;
     while (!signal.aborted && !selectIsRevoked(getState())) {
       const openedAtMs = Date.now();
-      const { status, retryAfterMs = 0 } = await readEventStream({
-        baseUrl: formatBaseUrl(server),
-        headers: buildHeaders({ deviceToken: tokenStorage.getTokens().deviceToken }),
-        idleTimeoutMs: config.eventStreamIdleTimeoutMs,
-        signal,
-        logError,
-        // The stream has no replay.
-        onOpen: () => dispatch(refreshStoreData()),
-        onEvent: event => dispatch(applyServerEvent(event)),
-      });
-      if (status === 401) {
-        // An ordinary request reads the error body and handles the revocation.
-        await dispatch(refreshStoreData());
-      }
+      const retryAfterMs = (await dispatch(readEvents(server, signal))) ?? 0;
       const wasStable = Date.now() - openedAtMs > config.retryMaxDelayMs;
       attemptCount = wasStable ? 1 : attemptCount + 1;
       await sleep(Math.max(getBackoffDelayMs(attemptCount, config), retryAfterMs), signal);

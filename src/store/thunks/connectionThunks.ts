@@ -1,10 +1,5 @@
-import { getResult, type ApiError } from '../../api/apiError';
-import { baseApi, TAG_TYPES, UNTRACKED } from '../../api/baseApi';
-import { pairingApi } from '../../api/pairingApi';
+import { baseApi, TAG_TYPES } from '../../api/baseApi';
 import type { ServerEvent } from '../../api/schemas/events';
-import type { HealthResponse } from '../../api/schemas/pairing';
-import type { ServerAddress } from '../../domain/setup/networkAddress';
-import type { Result } from '../../utils/result';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectIsRevoked } from '../slices/pairingSlice';
 import { stockChanged } from '../slices/productsSlice';
@@ -12,15 +7,6 @@ import type { AppThunk } from '../types';
 import { syncCatalog } from './catalogThunks';
 import { syncHolds } from './holdSyncThunks';
 import { applyCustomerChange } from './loyaltyThunks';
-
-export function checkHealth(
-  address: ServerAddress,
-): AppThunk<Promise<Result<HealthResponse, ApiError>>> {
-  return (dispatch, _getState, { config }) => {
-    const options = { address, timeoutMs: config.healthTimeoutMs };
-    return getResult(dispatch(pairingApi.endpoints.checkHealth.initiate(options, UNTRACKED)));
-  };
-}
 
 /** Refetches the data whose events may have been missed, and uploads the waiting holds. */
 export function refreshStoreData(): AppThunk<Promise<void>> {

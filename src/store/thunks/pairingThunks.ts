@@ -1,4 +1,4 @@
-import { getResult } from '../../api/apiError';
+import { getResult, type ApiError } from '../../api/apiError';
 import { baseApi, UNTRACKED } from '../../api/baseApi';
 import { pairingApi } from '../../api/pairingApi';
 import type { HealthResponse } from '../../api/schemas/pairing';
@@ -10,7 +10,6 @@ import { NO_TOKENS } from '../persistence/tokenStorage';
 import { serverResponded } from '../slices/connectionSlice';
 import { devicePaired, selectDeviceId, selectServerPairing } from '../slices/pairingSlice';
 import type { AppThunk } from '../types';
-import { checkHealth } from './connectionThunks';
 import { STORAGE_FAILED } from './failures';
 
 const SERVER_NOT_FOUND = createFailure(
@@ -30,6 +29,21 @@ export interface PairingInput {
   canClearData?: boolean;
 }
 
+function checkHealth(address: ServerAddress): AppThunk<Promise<Result<HealthResponse, ApiError>>> {
+  return (dispatch, _getState, { config }) => {
+    const options = { address, timeoutMs: config.healthTimeoutMs };
+    return getResult(dispatch(pairingApi.endpoints.checkHealth.initiate(options, UNTRACKED)));
+  };
+}
+
+/** Diagnostics cannot be opened before pairing, so the message itself names the fields. */
+function describeUnreadableResponse({ code, unreadableFields }: ApiError): Result<never> {
+  return createFailure(
+    code,
+    `The server answered, but this app cannot read it (${unreadableFields}).`,
+  );
+}
+
 function findServer(address: ServerAddress): AppThunk<Promise<Result<HealthResponse>>> {
   return async (dispatch, _getState, { adapters, config }) => {
     let health = await dispatch(checkHealth(address));
@@ -40,6 +54,9 @@ function findServer(address: ServerAddress): AppThunk<Promise<Result<HealthRespo
     }
     if (health.ok || health.error.outcome !== 'unknown') {
       return health;
+    }
+    if (health.error.unreadableFields) {
+      return describeUnreadableResponse(health.error);
     }
     const networkType = await adapters.network.getNetworkType();
     return networkType === 'none' || networkType === 'cellular' ? NOT_ON_WIFI : SERVER_NOT_FOUND;
@@ -80,7 +97,7 @@ export function pairDevice(input: PairingInput): AppThunk<Promise<Result>> {
       dispatch(pairingApi.endpoints.pair.initiate({ address, request }, UNTRACKED)),
     );
     if (!paired.ok) {
-      return paired;
+      return paired.error.unreadableFields ? describeUnreadableResponse(paired.error) : paired;
     }
     const { deviceToken, serverId, storeName } = paired.value;
     if (!(await tokenStorage.update({ ...NO_TOKENS, deviceToken }))) {

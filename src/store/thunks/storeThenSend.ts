@@ -56,12 +56,30 @@ function resolveRefusedWrite<Value>(
   };
 }
 
+/** Sends one try. One that the server only postponed with Retry-After is repeated until `deadline`. */
+function sendTry<Value>(
+  { request }: Write<Value>,
+  deadline: number,
+): AppThunk<Promise<Result<Value, ApiError>>> {
+  return async (dispatch, _getState, { stopSignal }) => {
+    for (;;) {
+      const result = await getResult(dispatch(request));
+      const delayMs =
+        !result.ok && result.error.outcome === 'deferred' && result.error.retryAfterMs;
+      if (!delayMs || performance.now() + delayMs >= deadline || stopSignal.aborted) {
+        return result;
+      }
+      await sleep(delayMs, stopSignal);
+    }
+  };
+}
+
 /** Sends a write whose pending state is already stored, retrying for `retryWindowMs`. */
 export function sendWrite<Value>(write: Write<Value>): AppThunk<Promise<WriteResult<Value>>> {
   return async (dispatch, _getState, { config, stopSignal }) => {
     const deadline = performance.now() + (write.shouldRetry === false ? 0 : config.retryWindowMs);
     for (let tryCount = 1; ; tryCount++) {
-      const result = await getResult(dispatch(write.request));
+      const result = await dispatch(sendTry(write, deadline));
       if (result.ok) {
         return { ...result, status: 'accepted' };
       }
@@ -72,14 +90,15 @@ export function sendWrite<Value>(write: Write<Value>): AppThunk<Promise<WriteRes
       if (result.error.outcome === 'rejected') {
         return dispatch(resolveRefusedWrite(write, result.error));
       }
+      const { outcome, retryAfterMs = 0 } = result.error;
       if (
-        result.error.outcome !== 'unknown' ||
-        performance.now() >= deadline ||
+        outcome !== 'unknown' ||
+        performance.now() + retryAfterMs >= deadline ||
         stopSignal.aborted
       ) {
         return { ...result, status: 'unknown' };
       }
-      await sleep(getBackoffDelayMs(tryCount, config), stopSignal);
+      await sleep(Math.max(getBackoffDelayMs(tryCount, config), retryAfterMs), stopSignal);
     }
   };
 }
