@@ -27,7 +27,7 @@ import {
 } from '../support/registerActions';
 import { dropSales } from '../support/serverFaults';
 import { setUpProxiedRegister, startServerProxy } from '../support/serverProxy';
-import { scanBarcode } from '../support/userActions';
+import { scanBarcode } from '../../src/store/thunks/scanThunks';
 
 const PRINTER = { ip: '127.0.0.1', port: 9, paperWidthMm: 76, autoOpenDrawer: false };
 
