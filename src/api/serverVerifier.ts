@@ -24,7 +24,7 @@ export function createServerVerifier(
 ): ServerVerifier {
   const verifications = new WeakMap<PairedServer, Verification>();
 
-  async function checkServer(server: PairedServer, timeoutMs?: number): Verification {
+  async function compareServerId(server: PairedServer, timeoutMs?: number): Verification {
     const health = await fetchHealth(server, timeoutMs);
     if (health.ok && health.value.serverId === server.serverId) {
       verifications.set(server, Promise.resolve(health));
@@ -38,13 +38,17 @@ export function createServerVerifier(
     };
   }
 
+  function checkServer(server: PairedServer, timeoutMs?: number): Verification {
+    const verification = compareServerId(server, timeoutMs);
+    if (!verifications.has(server)) {
+      verifications.set(server, verification);
+    }
+    return verification;
+  }
+
   return {
     checkServer,
-    verifyServer(server) {
-      const verification = verifications.get(server) ?? checkServer(server);
-      verifications.set(server, verification);
-      return verification;
-    },
+    verifyServer: server => verifications.get(server) ?? checkServer(server),
     expireVerification: server => verifications.delete(server),
   };
 }

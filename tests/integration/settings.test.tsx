@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { MANAGER, PAIRING_CODE, PRODUCTS } from '../../dev/fixtures';
 import { signIn } from '../../src/store/thunks/authThunks';
 import { pairDevice } from '../../src/store/thunks/pairingThunks';
-import { startCatalogProxy } from '../support/catalogProxy';
+import { startServerProxy } from '../support/serverProxy';
 import { renderApp } from '../support/renderApp';
 import { startTestStore } from '../support/testStore';
 import { pressControl, typeText } from '../support/userActions';
@@ -103,11 +103,11 @@ test('counts the malformed products that were skipped', async () => {
     stage: 'unpaired',
     serverOptions: { products: PRODUCTS.slice(0, 2) },
     async arrange({ dispatch }, { server }) {
-      const proxy = await startCatalogProxy(server);
-      proxy.rewritePage = page => ({
+      const proxy = await startServerProxy(server);
+      proxy.rewriteBody('GET /catalog', page => ({
         ...page,
         products: page.products.map(product => ({ ...product, price: 'free' })),
-      });
+      }));
       const address = { protocol: 'http', host: server.host, port: proxy.server.port };
       await dispatch(pairDevice({ address, pairingCode: PAIRING_CODE }));
       await dispatch(signIn({ pin: MANAGER.pin }));

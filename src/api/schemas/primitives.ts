@@ -33,6 +33,8 @@ export const centsSchema = z.int().min(0);
 export const taxRateSchema = withReadingRule(z.number().min(0).max(1), { isMoney: true });
 
 /** The kinds of something that is only displayed. A kind that the app does not know reads as `other`. */
-export function createOpenEnumSchema<const Kind extends string>(kinds: readonly Kind[]) {
+export function createOpenEnumSchema<const Kind extends string>(
+  kinds: readonly Kind[],
+): z.ZodType<Kind | 'other', Kind | 'other'> {
   return withFallback(z.enum([...kinds, 'other']), 'other');
 }

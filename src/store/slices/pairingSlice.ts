@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { formatBaseUrl } from '../../api/apiClient';
 import type { ServerAddress } from '../../domain/setup/networkAddress';
 import { createId } from '../../utils/createId';
 import { deviceRevoked, storeDataCleared } from '../actions';
@@ -42,12 +41,11 @@ const pairingSlice = createSlice({
   selectors: {
     selectDeviceId: state => state.deviceId,
     selectServerPairing: state => state.server,
-    selectBaseUrl: state => state.server && formatBaseUrl(state.server),
+
     selectIsRevoked: state => state.isRevoked,
   },
 });
 
 export const pairingReducer = pairingSlice.reducer;
 export const { devicePaired, deviceIdRestored } = pairingSlice.actions;
-export const { selectDeviceId, selectServerPairing, selectBaseUrl, selectIsRevoked } =
-  pairingSlice.selectors;
+export const { selectDeviceId, selectServerPairing, selectIsRevoked } = pairingSlice.selectors;
