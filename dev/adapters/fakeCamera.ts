@@ -1,5 +1,6 @@
-import { useLayoutEffect } from 'react';
-import type { CameraAdapter, CameraViewProps } from '../../src/adapters/types';
+import { useEffect, useEffectEvent } from 'react';
+import type { CameraAdapter, CameraErrorKind, CameraViewProps } from '../../src/adapters/types';
+import type { DetectedCode } from '../../src/domain/scanning/cameraFilter';
 
 export interface FakeCamera extends CameraAdapter {
   /** What `requestPermission` resolves to. */
@@ -9,10 +10,24 @@ export interface FakeCamera extends CameraAdapter {
   /** Whether a `CameraView` is mounted with `isActive`. */
   isActive(): boolean;
   isTorchOn(): boolean;
-  /** Delivers one frame containing `codes`. Throws unless a `CameraView` is active. */
-  showCodes(codes: string[]): void;
-  /** Reports a camera failure. Throws unless a `CameraView` is active. */
-  emitError(): void;
+  /** Whether a `CameraView` was ever unmounted with `isActive`, after which iOS never auto-locks. */
+  wasUnmountedWhileActive: boolean;
+  /** Delivers one frame. A string is a centered barcode. Throws unless a `CameraView` is active. */
+  showCodes(codes: (string | DetectedCode)[]): void;
+  /** Reports a camera error, by default a fatal one. Throws unless a `CameraView` is active. */
+  emitError(kind?: CameraErrorKind): void;
+  /** Reports that the camera started, as after an error from which it recovered. */
+  emitStarted(): void;
+}
+
+export function createCenteredBarcode(value: string): DetectedCode {
+  return { value, is2D: false, distanceFromCenter: 0 };
+}
+
+/** Reports each change of `isActive` as a start or a stop of the camera. */
+export function useCameraEvents({ isActive, onStarted, onStopped }: CameraViewProps): void {
+  const reportChange = useEffectEvent(() => (isActive ? onStarted() : onStopped()));
+  useEffect(() => reportChange(), [isActive]);
 }
 
 export function createFakeCamera(): FakeCamera {
@@ -26,15 +41,17 @@ export function createFakeCamera(): FakeCamera {
   }
 
   function CameraView(props: CameraViewProps): null {
-    useLayoutEffect(() => {
-      if (!props.isActive) {
-        return undefined;
-      }
-      activeViewProps = props;
-      return () => {
-        activeViewProps = null;
-      };
+    useCameraEvents(props);
+    useEffect(() => {
+      activeViewProps = props.isActive ? props : null;
     }, [props]);
+    useEffect(
+      () => () => {
+        camera.wasUnmountedWhileActive ||= activeViewProps !== null;
+        activeViewProps = null;
+      },
+      [],
+    );
     return null;
   }
 
@@ -42,13 +59,19 @@ export function createFakeCamera(): FakeCamera {
     permission: 'granted',
     hasCamera: true,
     hasTorch: true,
+    wasUnmountedWhileActive: false,
     CameraView,
     requestPermission: async () => camera.permission,
     getCapabilities: () => (camera.hasCamera ? { hasTorch: camera.hasTorch } : null),
     isActive: () => activeViewProps !== null,
     isTorchOn: () => activeViewProps?.isTorchOn ?? false,
-    showCodes: codes => getActiveViewProps().onCodesDetected(codes),
-    emitError: () => getActiveViewProps().onError(new Error('Injected camera failure')),
+    showCodes: codes =>
+      getActiveViewProps().onCodesDetected(
+        codes.map(code => (typeof code === 'string' ? createCenteredBarcode(code) : code)),
+      ),
+    emitError: (kind = 'fatal') =>
+      getActiveViewProps().onError(new Error('Injected camera failure'), kind),
+    emitStarted: () => getActiveViewProps().onStarted(),
   };
   return camera;
 }

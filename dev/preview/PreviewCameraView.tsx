@@ -2,9 +2,10 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import type { CameraViewProps } from '../../src/adapters/types';
 import { sleep } from '../../src/utils/sleep';
+import { createCenteredBarcode, useCameraEvents } from '../adapters/fakeCamera';
 import { SAMPLE_BARCODES } from '../sampleBarcodes';
-import './camera.css';
 import { appConfig, deviceOptions } from './previewOptions';
+import './camera.css';
 
 /** Longer than the app's repeat filter, so that every click on a sample counts. */
 const REPEAT_DELAY_MS = appConfig.cameraRepeatIntervalMs + 100;
@@ -23,7 +24,7 @@ function SampleBarcodes({ onCodesDetected }: Pick<CameraViewProps, 'onCodesDetec
   function enqueueFrame(code: string): void {
     const previousFrame = queuesByCode.current.get(code) ?? Promise.resolve();
     const frame = previousFrame.then(() => {
-      listenerRef.current?.([code]);
+      listenerRef.current?.([createCenteredBarcode(code)]);
       return sleep(REPEAT_DELAY_MS);
     });
     queuesByCode.current.set(code, frame);
@@ -49,10 +50,13 @@ function SampleBarcodes({ onCodesDetected }: Pick<CameraViewProps, 'onCodesDetec
 export function PreviewCameraView(props: CameraViewProps): ReactElement {
   const { isActive, isTorchOn, onCodesDetected, onError } = props;
   const reportError = useEffectEvent(onError);
+  useCameraEvents(props);
 
   useEffect(() => {
     if (deviceOptions.camera === 'error') {
-      reportError(new Error('The camera option is "error"'));
+      reportError(new Error('The camera option is "error"'), 'fatal');
+    } else if (deviceOptions.camera === 'busy') {
+      reportError(new Error('The camera option is "busy"'), 'busy');
     }
   }, []);
 

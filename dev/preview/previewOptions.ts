@@ -6,7 +6,7 @@ const query = new URLSearchParams(window.location.search);
 /** The simulated device, from the page's query string. */
 export const deviceOptions = z
   .object({
-    camera: z.enum(['granted', 'denied', 'none', 'error', 'crash']).default('granted'),
+    camera: z.enum(['granted', 'denied', 'none', 'error', 'busy', 'crash']).default('granted'),
     network: z.enum(['wifi', 'ethernet', 'cellular', 'none', 'other']).default('wifi'),
   })
   .parse(Object.fromEntries(query));

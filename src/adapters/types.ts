@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { DetectedCode } from '../domain/scanning/cameraFilter';
 
 /** String values by key. Every method rejects when the underlying store fails. */
 export interface KeyValueStorage {
@@ -27,12 +28,21 @@ export interface TcpAdapter {
   connect(options: TcpConnectOptions): TcpSocket;
 }
 
+/**
+ * `transient`: the camera continues or restarts by itself. `busy`: it starts when another app
+ * releases it. `fatal`: it stays stopped.
+ */
+export type CameraErrorKind = 'transient' | 'busy' | 'fatal';
+
 export interface CameraViewProps {
+  /** Must be false before the view unmounts, or iOS keeps the screen awake and the torch on. */
   isActive: boolean;
   isTorchOn: boolean;
   /** Called for every analysed frame that contains at least one code. */
-  onCodesDetected(codes: string[]): void;
-  onError(error: unknown): void;
+  onCodesDetected(codes: DetectedCode[]): void;
+  onStarted(): void;
+  onStopped(): void;
+  onError(error: unknown, kind: CameraErrorKind): void;
 }
 
 export interface CameraAdapter {

@@ -25,12 +25,10 @@ import { SellScreen } from '../screens/SellScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShiftReportScreen } from '../screens/ShiftReportScreen';
 import { SignInScreen } from '../screens/SignInScreen';
+import { selectStage } from '../store/selectors/selectStage';
 import { selectApprovalSubject } from '../store/slices/approvalSlice';
-import { selectCashier } from '../store/slices/authSlice';
 import { selectCart } from '../store/slices/cartsSlice';
 import { selectServerPairing } from '../store/slices/pairingSlice';
-import { selectRegisterSession } from '../store/slices/registerSlice';
-import type { RootState } from '../store/types';
 import type { RootStackParamList } from './types';
 import { useHideToastOnPush } from './useHideToastOnPush';
 
@@ -39,15 +37,8 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 /** Checkout appears without a transition, and a swipe must not leave a payment in flight. */
 const CHECKOUT_OPTIONS = { animation: 'none', gestureEnabled: false } as const;
 
-function selectStage(state: RootState): 'unpaired' | 'signed_out' | 'closed' | 'open' {
-  if (selectServerPairing(state) === null) {
-    return 'unpaired';
-  }
-  if (selectCashier(state) === null) {
-    return 'signed_out';
-  }
-  return selectRegisterSession(state) === null ? 'closed' : 'open';
-}
+/** A swipe would remove the screen natively, before its camera has stopped. */
+const SCANNER_OPTIONS = { gestureEnabled: false } as const;
 
 /** The Redux state decides which screens exist. A changed `navigationKey` closes its screens. */
 export function RootNavigator(): ReactElement {
@@ -79,7 +70,6 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Sell" component={SellScreen} />
             <Stack.Group navigationKey={cartId}>
               <Stack.Screen name="Cart" component={CartScreen} />
-              <Stack.Screen name="Scanner" component={ScannerScreen} />
               <Stack.Screen name="Customer" component={CustomerScreen} />
               <Stack.Screen name="Discounts" component={DiscountsScreen} />
               <Stack.Screen name="HeldOrders" component={HeldOrdersScreen} />
@@ -104,6 +94,8 @@ export function RootNavigator(): ReactElement {
             </>
           )}
         </Stack.Group>
+        {/* In every stage, because it must stop the camera before it closes itself. */}
+        <Stack.Screen name="Scanner" component={ScannerScreen} options={SCANNER_OPTIONS} />
       </Stack.Navigator>
     </NavigationContainer>
   );

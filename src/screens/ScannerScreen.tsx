@@ -13,7 +13,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>): ReactElem
 
   return (
     <View style={styles.screen}>
-      {camera.status === 'starting' || camera.status === 'ready' ? (
+      {camera.isMounted || camera.status === 'starting' || camera.status === 'ready' ? (
         <Viewfinder camera={camera} onClose={navigation.goBack} />
       ) : (
         <CameraUnavailable reason={camera.status} camera={camera} onClose={navigation.goBack} />

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { UNKNOWN_BARCODE } from '../../dev/fixtures';
 import { renderSell, SEARCH_LABEL, TOTE_BARCODE } from '../support/sellSteps';
@@ -107,6 +107,83 @@ test('a device without a camera says so', async () => {
   await renderScannerWithCamera({ hasCamera: false });
 
   expect(await screen.findByText('No camera found')).toBeOnTheScreen();
+});
+
+test('only the product nearest the center is added', async () => {
+  const { camera, sound } = await renderScanner();
+
+  camera.showCodes([
+    { value: '412700113001', is2D: false, distanceFromCenter: 0.3 },
+    { value: TOTE_BARCODE, is2D: false, distanceFromCenter: 0.1 },
+  ]);
+
+  expect(await screen.findByLabelText('Done · 1 item $11.00')).toBeOnTheScreen();
+  expect(sound.playedSounds).toEqual(['scan_success']);
+});
+
+test('the barcode and the GS1 QR code of one pack add it once', async () => {
+  const { camera, sound } = await renderScanner({ config: { cameraRepeatIntervalMs: 60_000 } });
+  const digitalLink = `https://id.gs1.org/01/${TOTE_BARCODE.padStart(14, '0')}`;
+
+  camera.showCodes([TOTE_BARCODE]);
+  camera.showCodes([{ value: digitalLink, is2D: true, distanceFromCenter: 0 }]);
+
+  expect(await screen.findByLabelText('Done · 1 item $11.00')).toBeOnTheScreen();
+  expect(sound.playedSounds).toEqual(['scan_success']);
+});
+
+describe('the camera stops before it unmounts', () => {
+  test('on Done', async () => {
+    const { camera } = await renderScanner();
+
+    await pressControl('Done $0.00');
+
+    await screen.findByLabelText('Scan with camera');
+    expect(camera.wasUnmountedWhileActive).toBe(false);
+  });
+
+  test('after a fatal error', async () => {
+    const { camera } = await renderScanner();
+
+    camera.emitError('fatal');
+
+    await screen.findByText('The camera stopped');
+    expect(camera.wasUnmountedWhileActive).toBe(false);
+  });
+
+  test('when the sign-in expires', async () => {
+    const { adapters, server } = await renderSell({ config: { catalogPollIntervalMs: 200 } });
+    await pressControl('Scan with camera');
+    await waitUntil(adapters.camera.isActive);
+
+    server.addFault({
+      method: 'GET',
+      path: '/catalog',
+      fault: { type: 'reject', status: 401, code: 'session_expired', message: 'Expired.' },
+    });
+
+    await screen.findByLabelText('Sign in');
+    expect(adapters.camera.wasUnmountedWhileActive).toBe(false);
+  });
+});
+
+test('scanning continues after a transient camera error', async () => {
+  const { camera } = await renderScanner();
+  act(() => camera.emitError('transient'));
+
+  camera.showCodes([TOTE_BARCODE]);
+
+  expect(await screen.findByLabelText('Done · 1 item $11.00')).toBeOnTheScreen();
+});
+
+test('the viewfinder says that another app uses the camera, until the camera starts', async () => {
+  const { camera } = await renderScanner();
+  camera.emitError('busy');
+  await screen.findByText('Another app is using the camera');
+
+  camera.emitStarted();
+
+  expect(await screen.findByText('Hold a barcode inside the frame')).toBeOnTheScreen();
 });
 
 test('Try again restarts a camera that failed', async () => {

@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { Dimensions, Platform } from 'react-native';
 import { Camera, useCameraDevices } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../types';
 import { cameraAdapter } from './camera';
@@ -30,6 +31,8 @@ function renderCameraView(devices: object[], props: Partial<CameraViewProps> = {
       isActive
       isTorchOn={false}
       onCodesDetected={jest.fn()}
+      onStarted={jest.fn()}
+      onStopped={jest.fn()}
       onError={jest.fn()}
       {...props}
     />,
@@ -90,29 +93,59 @@ test('keeps the torch off on a camera that has none', () => {
   expect(renderCameraView([FRONT_CAMERA], { isTorchOn: true }).torch).toBe('off');
 });
 
-test('reports the values of the decoded codes in a frame', () => {
-  const onCodesDetected = jest.fn();
-  const { codeScanner } = renderCameraView([BACK_CAMERA], { onCodesDetected });
+describe('detected codes', () => {
+  const SENSOR_FRAME = { width: 1280, height: 720 };
 
-  codeScanner.onCodeScanned([{ value: '4006381333931' }, { value: undefined }]);
+  function detectCodes(codes: object[]) {
+    const onCodesDetected = jest.fn();
+    const { codeScanner } = renderCameraView([BACK_CAMERA], { onCodesDetected });
+    codeScanner.onCodeScanned(codes, SENSOR_FRAME);
+    return onCodesDetected.mock.lastCall?.[0];
+  }
 
-  expect(onCodesDetected).toHaveBeenCalledWith(['4006381333931']);
+  afterEach(() => jest.restoreAllMocks());
+
+  test('reports the decoded codes of a frame', () => {
+    const codes = detectCodes([
+      { type: 'ean-13', value: '4006381333931' },
+      { type: 'qr', value: 'https://example.com' },
+      { type: 'qr', value: undefined },
+    ]);
+
+    expect(codes).toEqual([
+      { value: '4006381333931', is2D: false, distanceFromCenter: 0 },
+      { value: 'https://example.com', is2D: true, distanceFromCenter: 0 },
+    ]);
+  });
+
+  test('ignores a frame in which no code was decoded', () => {
+    expect(detectCodes([{ value: undefined }])).toBeUndefined();
+  });
+
+  test.each([
+    ['ios', 'portrait', { width: 390, height: 844 }, { x: 720, y: 310 }],
+    ['android', 'portrait', { width: 390, height: 844 }, { x: 440, y: 590 }],
+    ['android', 'landscape', { width: 844, height: 390 }, { x: 720, y: 310 }],
+  ])('measures the distance from the center on %s in %s', (os, _orientation, screen, origin) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    jest.spyOn(Dimensions, 'get').mockReturnValue(screen);
+
+    const [code] = detectCodes([{ value: 'A', frame: { ...origin, width: 200, height: 100 } }]);
+
+    expect(code.distanceFromCenter).toBe(0.25);
+  });
 });
 
-test('ignores a frame in which no code was decoded', () => {
-  const onCodesDetected = jest.fn();
-  const { codeScanner } = renderCameraView([BACK_CAMERA], { onCodesDetected });
-
-  codeScanner.onCodeScanned([{ value: undefined }]);
-
-  expect(onCodesDetected).not.toHaveBeenCalled();
-});
-
-test('reports a camera error', () => {
+test.each([
+  ['session/recoverable-error', 'transient'],
+  ['unknown/unknown', 'transient'],
+  ['device/camera-already-in-use', 'busy'],
+  ['device/fatal-error', 'fatal'],
+])('reports the camera error %s as %s', (code, expectedKind) => {
   const onError = jest.fn();
   const cameraProps = renderCameraView([BACK_CAMERA], { onError });
 
-  cameraProps.onError(new Error('Camera is in use'));
+  cameraProps.onError({ code });
 
-  expect(onError).toHaveBeenCalledTimes(1);
+  expect(onError).toHaveBeenCalledWith({ code }, expectedKind);
 });

@@ -8,7 +8,7 @@ const CORNER_SIZE = 34;
 const CORNER_WIDTH = 4;
 
 /** The aiming guide over the camera image. It shrinks when notices need the room. */
-export function ScanFrame(): ReactElement {
+export function ScanFrame({ hint }: { hint: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.container}>
@@ -20,7 +20,7 @@ export function ScanFrame(): ReactElement {
         <View style={styles.line} />
       </View>
       <Text color="onFill" align="center" style={styles.hint}>
-        Hold a barcode inside the frame
+        {hint}
       </Text>
     </View>
   );

@@ -29,11 +29,13 @@ export function Viewfinder({ camera, onClose }: ViewfinderProps): ReactElement {
   return (
     <View style={styles.container}>
       {camera.isActive && <StatusBar barStyle="light-content" />}
-      {camera.status === 'ready' && (
+      {camera.isMounted && (
         <CameraView
           isActive={camera.isActive}
-          isTorchOn={isTorchOn}
+          isTorchOn={isTorchOn && camera.isActive}
           onCodesDetected={camera.handleCodes}
+          onStarted={camera.handleStarted}
+          onStopped={camera.handleStopped}
           onError={camera.handleError}
         />
       )}
@@ -57,7 +59,11 @@ export function Viewfinder({ camera, onClose }: ViewfinderProps): ReactElement {
         </View>
       </View>
       <View style={[styles.content, sidePadding]}>
-        <ScanFrame />
+        <ScanFrame
+          hint={
+            camera.isBusy ? 'Another app is using the camera' : 'Hold a barcode inside the frame'
+          }
+        />
         <CartNotices />
       </View>
     </View>

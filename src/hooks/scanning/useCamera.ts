@@ -1,42 +1,61 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { Linking } from 'react-native';
 import { useAdapters } from '../../adapters/AdaptersContext';
-import { createRepeatFilter } from '../../domain/scanning/repeatFilter';
+import type { CameraErrorKind } from '../../adapters/types';
+import type { DetectedCode } from '../../domain/scanning/cameraFilter';
 import { selectIsForeground } from '../../store/slices/appSlice';
 import { errorLogged } from '../../store/slices/errorLogSlice';
 import { scanBarcode } from '../../store/thunks/scanThunks';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
-import { useConfig } from '../app/useConfig';
 import { useIsScreenFocused } from '../app/useIsScreenFocused';
+import { useCameraFilter } from './useCameraFilter';
+import { useScannerExit } from './useScannerExit';
 
 type CameraStatus = 'starting' | 'ready' | 'denied' | 'no_camera' | 'failed';
 
 export interface CameraControls {
   status: CameraStatus;
+  /** Stays true after `status` leaves ready, until the camera has stopped. */
+  isMounted: boolean;
   isActive: boolean;
+  /** True while another app holds the camera. */
+  isBusy: boolean;
   hasTorch: boolean;
   startCamera(): void;
   openSettings(): void;
-  handleCodes(codes: string[]): void;
-  handleError(error: unknown): void;
+  handleCodes(codes: DetectedCode[]): void;
+  handleStarted(): void;
+  handleStopped(): void;
+  handleError(error: unknown, kind: CameraErrorKind): void;
 }
 
 /** Asks for the camera, and adds the codes that it detects to the cart. */
 export function useCamera(): CameraControls {
   const dispatch = useAppDispatch();
   const { camera } = useAdapters();
-  const { cameraRepeatIntervalMs } = useConfig();
+
   const isForeground = useAppSelector(selectIsForeground);
   const isScreenFocused = useIsScreenFocused();
   const [status, setStatus] = useState<CameraStatus>('starting');
-  const [filterRepeats] = useState(() => createRepeatFilter(cameraRepeatIntervalMs));
+  const [isBusy, setIsBusy] = useState(false);
+  const { isRunning, isMounted, handleStopped } = useScannerExit(status === 'ready');
+  const filterCodes = useCameraFilter();
+  const isActive = isRunning && isForeground && isScreenFocused;
+  // A transient error can recur in every frame, which would displace the rest of the log.
+  const lastErrorKindRef = useRef<CameraErrorKind | null>(null);
   // Android's permission prompt also backgrounds the app, so asking on every return would loop.
   const shouldRequestRef = useRef(true);
 
   const handleError = useCallback(
-    (error: unknown) => {
-      dispatch(errorLogged('Camera', error));
-      setStatus('failed');
+    (error: unknown, kind: CameraErrorKind) => {
+      if (kind === 'fatal' || kind !== lastErrorKindRef.current) {
+        dispatch(errorLogged('Camera', error));
+      }
+      lastErrorKindRef.current = kind;
+      setIsBusy(kind === 'busy');
+      if (kind === 'fatal') {
+        setStatus('failed');
+      }
     },
     [dispatch],
   );
@@ -51,7 +70,7 @@ export function useCamera(): CameraControls {
         setStatus(permission === 'granted' ? 'ready' : 'denied');
       }
     } catch (error) {
-      handleError(error);
+      handleError(error, 'fatal');
     }
   }, [camera, handleError]);
 
@@ -64,7 +83,9 @@ export function useCamera(): CameraControls {
 
   return {
     status,
-    isActive: isForeground && isScreenFocused,
+    isMounted,
+    isActive,
+    isBusy,
     hasTorch: status === 'ready' && camera.getCapabilities()?.hasTorch === true,
     startCamera,
     openSettings() {
@@ -72,8 +93,14 @@ export function useCamera(): CameraControls {
       Linking.openSettings();
     },
     handleCodes(codes) {
-      filterRepeats(codes, Date.now()).forEach(code => dispatch(scanBarcode(code)));
+      // Frames still arrive while the camera stops.
+      const scan = isActive ? filterCodes(codes, Date.now()) : null;
+      if (scan !== null) {
+        dispatch(scanBarcode(scan));
+      }
     },
+    handleStarted: () => setIsBusy(false),
+    handleStopped,
     handleError,
   };
 }
