@@ -34,6 +34,15 @@ describe('search', () => {
     await waitFor(() => expect(listProductNames()).toHaveLength(6));
   });
 
+  test('marks the nearest matches of a mistyped word', async () => {
+    await renderSell();
+
+    await typeText(SEARCH_LABEL, 'brithday');
+
+    expect(await screen.findByText('Nearest matches')).toBeOnTheScreen();
+    expect(listProductNames()).toEqual(['Birthday Card']);
+  });
+
   test('ignores the selected category', async () => {
     await renderSell();
     await pressControl('Bakery', 'radio');
@@ -64,6 +73,16 @@ describe('the catalog', () => {
     await waitFor(() =>
       expect(listProductNames()).toEqual(['Free-Range Eggs, Dozen', 'Whole Milk 1 gal']),
     );
+  });
+
+  test('returns to All for the next customer', async () => {
+    await renderSell({ cart: ['Canvas Tote Bag'] });
+    await pressControl('Dairy', 'radio');
+
+    await pressControl('Hold');
+    await pressControl('Hold order');
+
+    expect(await screen.findByRole('radio', { name: 'All', checked: true })).toBeOnTheScreen();
   });
 
   test('has no chips when no product has a category', async () => {

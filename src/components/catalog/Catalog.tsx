@@ -1,8 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
-import { useLayout } from '../../hooks/ui/useLayout';
+import { useCategoryChoice } from '../../hooks/catalog/useCategoryChoice';
 import { useProductSearch } from '../../hooks/catalog/useProductSearch';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { selectCatalogSyncedAt } from '../../store/slices/catalogSlice';
 import { selectCatalogFailureMessage } from '../../store/slices/catalogSyncSlice';
 import { selectCategories } from '../../store/slices/productsSlice';
@@ -13,6 +14,7 @@ import { CatalogNote } from './CatalogNote';
 import { CatalogSkeleton } from './CatalogSkeleton';
 import { CategoryChips } from './CategoryChips';
 import { EmptyCatalog } from './EmptyCatalog';
+import { NearestMatchesNote } from './NearestMatchesNote';
 import { ProductList } from './ProductList';
 
 interface CatalogProps {
@@ -29,11 +31,12 @@ export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElemen
   const { isPhoneLandscape } = useLayout();
   const categories = useAppSelector(selectCategories);
   const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning);
-  const [chosenCategory, setChosenCategory] = useState<string | null>(null);
+  const [chosenCategory, setChosenCategory] = useCategoryChoice();
   const isSearching = query.trim() !== '';
   const category = isSearching ? null : (categories.find(name => name === chosenCategory) ?? null);
-  const { productIds, isIndexing, loadMore } = useProductSearch({ query, category });
-  const isEmpty = productIds.length === 0;
+  const { productIds, isNearest, isIndexing, loadMore } = useProductSearch({ query, category });
+  // While the index is incomplete, an exact match may still follow the nearest ones.
+  const isEmpty = productIds.length === 0 || (isNearest && isIndexing);
 
   // During a first sync, each page would move the tiles under the cashier's finger.
   if (isEmpty ? isIndexing || isFirstSyncRunning : isFirstSyncRunning && !isSearching) {
@@ -60,6 +63,7 @@ export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElemen
       {!isSearching && categories.length > 0 && (
         <CategoryChips categories={categories} value={category} onChange={setChosenCategory} />
       )}
+      {isNearest && <NearestMatchesNote query={query} />}
       <CatalogNote />
     </>
   );

@@ -28,6 +28,11 @@ describe('matching', () => {
     ['Coca Cola', 'coca-cola'],
     ['Milk ½ gal', '1/2'],
     ['Eau 1,5L', '1.5l'],
+    ['Cola 12 oz', '12oz'],
+    ['Cola 12oz', '12 oz'],
+    ['Cola 12oz 6 pk', '6pk 12 oz'],
+    ['Blueberry jam 1,5 l', 'berry 1.5l'],
+    ['Сыр 500 г', '500г'],
     ['Weißbier', 'weissbier'],
     ['Smørbrød', 'smorbrod'],
     ['Masło', 'maslo'],
@@ -45,6 +50,7 @@ describe('matching', () => {
   test.each([
     ['two Latin letters inside a word', 'Blueberry', 'be'],
     ['a fraction as a whole number', 'Eggs 12', '1/2'],
+    ['a number and a unit that are apart', 'Cola 12 pack 16 oz', '12oz'],
     ['only some of the terms', 'Green tea', 'green coffee'],
     ['punctuation alone', 'Tea', '?('],
   ])('does not match %s', (_description, name, query) => {
@@ -117,7 +123,10 @@ describe('order', () => {
 
 describe('against a plain filter', () => {
   const options = { seed: 20_270_110, numRuns: 400 };
-  const word = fc.string({ unit: fc.constantFrom(...'abя1'), minLength: 1, maxLength: 5 });
+  // A number with a unit, such as "1a", has other spellings, which the plain filter does not model.
+  const word = fc
+    .string({ unit: fc.constantFrom(...'abя1'), minLength: 1, maxLength: 5 })
+    .filter(text => !/^1+[^1]/.test(text));
   const category = fc.constantFrom('Drinks', 'Food', null);
   const productVersions = fc.array(
     fc.record({

@@ -1,5 +1,13 @@
 import type { IndexedProduct } from '../catalog/product';
 import { CodeIndex } from './CodeIndex';
+import { correctTerms } from './corrections';
+import {
+  getFirstWordPattern,
+  getSpellings,
+  SHORT_LATIN_TERM,
+  toSubstringPattern,
+  toWordStartPattern,
+} from './patterns';
 import { SortedList } from './SortedList';
 import { tokenize } from './tokenize';
 import { WordIndex } from './WordIndex';
@@ -8,12 +16,13 @@ import { WordIndex } from './WordIndex';
 const MAX_QUERY_LENGTH = 1_000;
 /** A shorter pattern is seldom the rarest, and is slow to count. */
 const MIN_COUNTED_LENGTH = 3;
-const SHORT_LATIN_TERM = /^[a-z]{1,2}$/;
 
 export interface SearchOptions {
   query: string;
   category?: string | null;
   limit: number;
+  /** `nearest` matches the query with one letter corrected in a word. The default is `exact`. */
+  mode?: 'exact' | 'nearest';
 }
 
 interface Entry extends Pick<IndexedProduct, 'id' | 'name' | 'category' | 'sku' | 'barcode'> {
@@ -26,6 +35,11 @@ interface Entry extends Pick<IndexedProduct, 'id' | 'name' | 'category' | 'sku' 
 /** Returns true to end the iteration. */
 type EntryVisitor = (entry: Entry) => boolean;
 
+/** Visits the matches of one rank. A term with a space, such as "12 oz", matches as a phrase. */
+type Rank = (terms: string[], visit: EntryVisitor) => void;
+
+/** Follows the words of a name in its sort key. */
+const NAME_END = '\0';
 /** Follows a whole code, which tells it from the start of a longer code and from a part. */
 const CODE_END = ';';
 
@@ -62,7 +76,7 @@ export class SearchIndex {
     const codeWords = getCodeWords(product);
     // `join` gives flat strings, which are smaller and faster to compare than concatenated ones.
     const sortTexts = nameParts.map(part => part.sortText);
-    sortTexts.push('\0', id);
+    sortTexts.push(NAME_END, id);
     const searchTexts = nameParts.map(part => part.searchText).concat(codeWords);
     const entry = {
       id,
@@ -94,7 +108,7 @@ export class SearchIndex {
    * with the query, word starts, then matches inside words. A higher `limit` extends the same
    * list. A blank query lists every product by name.
    */
-  search({ query, category, limit }: SearchOptions): string[] {
+  search({ query, category, limit, mode }: SearchOptions): string[] {
     const terms = tokenize(query.slice(0, MAX_QUERY_LENGTH));
     const ids = new Set<string>();
     const collectEntry: EntryVisitor = entry => {
@@ -107,34 +121,63 @@ export class SearchIndex {
     if (query.trim() === '') {
       this.entriesByName.visitByPrefix('', collectEntry);
     } else if (terms.length > 0) {
-      for (const visitRank of this.getRanks(terms)) {
-        if (ids.size < limit) {
-          visitRank(collectEntry);
+      const queries = mode === 'nearest' ? this.getCorrectedQueries(terms) : getSpellings(terms);
+      const ranks = mode === 'nearest' ? this.getNearestRanks() : this.getExactRanks(terms);
+      for (const visitRank of ranks) {
+        for (const queryTerms of queries) {
+          if (ids.size < limit) {
+            visitRank(queryTerms, collectEntry);
+          }
         }
       }
     }
     return [...ids];
   }
 
-  /** Returns a function that visits the matches of each rank, the best rank first. */
-  private getRanks(terms: string[]): ((visit: EntryVisitor) => void)[] {
-    const wordStartRanks = [
-      (visit: EntryVisitor) => this.visitExactCode(terms.join(''), visit),
-      (visit: EntryVisitor) => this.entriesByName.visitByPrefix(` ${terms.join(' ')}`, visit),
-      (visit: EntryVisitor) => this.visitMatches(terms.map(toWordStartPattern), visit),
-    ];
-    return terms.every(term => SHORT_LATIN_TERM.test(term))
-      ? wordStartRanks
-      : [...wordStartRanks, visit => this.visitMatches(terms.map(toSubstringPattern), visit)];
+  private getCorrectedQueries(terms: string[]): string[][] {
+    const isKnownTerm = (term: string) => {
+      let isKnown = false;
+      const pattern = getFirstWordPattern(toWordStartPattern(term));
+      this.visitEntryLists(pattern, entries => (isKnown = entries.length > 0));
+      return isKnown;
+    };
+    return getSpellings(terms).flatMap(spelling =>
+      correctTerms(spelling, isKnownTerm, this.entriesByNameWord),
+    );
   }
 
-  private visitExactCode(wholeCode: string, visit: EntryVisitor): void {
-    this.entriesByCode.visitItemLists(` ${wholeCode}${CODE_END}`, entries => entries.some(visit));
+  private getExactRanks(terms: string[]): Rank[] {
+    const wordStartRanks = [this.visitExactCode, this.visitNameStarts, this.visitWordStarts];
+    return terms.every(term => SHORT_LATIN_TERM.test(term))
+      ? wordStartRanks
+      : [...wordStartRanks, this.visitSubstrings];
   }
+
+  /** Whole names come first, so that the many matches of one correction do not hide another's. */
+  private getNearestRanks(): Rank[] {
+    return [this.visitWholeNames, this.visitNameStarts, this.visitWordStarts];
+  }
+
+  private readonly visitExactCode: Rank = (terms, visit) =>
+    this.entriesByCode.visitItemLists(` ${terms.join('')}${CODE_END}`, entries =>
+      entries.some(visit),
+    );
+
+  private readonly visitWholeNames: Rank = (terms, visit) =>
+    this.entriesByName.visitByPrefix(` ${terms.join(' ')}${NAME_END}`, visit);
+
+  private readonly visitNameStarts: Rank = (terms, visit) =>
+    this.entriesByName.visitByPrefix(` ${terms.join(' ')}`, visit);
+
+  private readonly visitWordStarts: Rank = (terms, visit) =>
+    this.visitMatches(terms.map(toWordStartPattern), visit);
+
+  private readonly visitSubstrings: Rank = (terms, visit) =>
+    this.visitMatches(terms.map(toSubstringPattern), visit);
 
   /** Visits the entries that contain every pattern, starting from the pattern with the fewest. */
   private visitMatches(patterns: string[], visit: EntryVisitor): void {
-    const rarestPattern = this.findRarestPattern(patterns);
+    const rarestPattern = this.findRarestPattern(patterns.map(getFirstWordPattern));
     const visitIfMatch = patterns
       .filter(pattern => pattern !== rarestPattern)
       .reduce(requirePattern, visit);
@@ -168,12 +211,4 @@ export class SearchIndex {
 /** Returns a visitor that skips the entries without `pattern`. */
 function requirePattern(visit: EntryVisitor, pattern: string): EntryVisitor {
   return entry => entry.text.includes(pattern) && visit(entry);
-}
-
-function toWordStartPattern(term: string): string {
-  return ` ${term}`;
-}
-
-function toSubstringPattern(term: string): string {
-  return SHORT_LATIN_TERM.test(term) ? toWordStartPattern(term) : term;
 }

@@ -1,4 +1,5 @@
 import { removeItem } from '../../utils/removeItem';
+import type { Vocabulary } from './corrections';
 import { GramIndex } from './GramIndex';
 import { tokenizeName } from './tokenize';
 
@@ -16,7 +17,7 @@ export interface NamePart<Item> {
  * Finds items through the words of their names. Names repeat their parts, so each distinct part is
  * tokenized and indexed once. A part stays after its last item is removed, until the next launch.
  */
-export class WordIndex<Item> {
+export class WordIndex<Item> implements Vocabulary {
   private readonly partsByText = new Map<string, NamePart<Item>>();
   private readonly itemsByWord = new Map<string, Item[]>();
   private readonly wordsByGram = new GramIndex();
@@ -53,6 +54,14 @@ export class WordIndex<Item> {
         .getCandidates(pattern)
         .some(word => isMatch(word) && word !== term && visitWord(word))
     );
+  }
+
+  getCandidates(pattern: string): readonly string[] {
+    return this.wordsByGram.getCandidates(pattern);
+  }
+
+  countItems(word: string): number {
+    return this.itemsByWord.get(word)?.length ?? 0;
   }
 
   private createPart(text: string): NamePart<Item> {

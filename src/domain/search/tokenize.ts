@@ -34,6 +34,11 @@ const COMPOUND_JOINERS = /[-&]/g;
 /** The apostrophe of "l'huile" separates two words; that of "Jerry's" does not. */
 const ELISION = /'(?!s\b)/g;
 
+/** A number and its unit, such as "12oz" or "1.5l". */
+const QUANTITY = /^(\d[\d./]*)([^\d./]+)$/;
+/** What a name needs for `tokenizeName` to find another way to type it. */
+const COMPOUND_MARK = /[-&'\d]/;
+
 /** Removes differences of case, accent and character width. */
 function foldText(text: string): string {
   // On Android, Hermes calls into Java for `normalize`.
@@ -60,17 +65,24 @@ export function tokenize(text: string): string[] {
   return DIGITS.test(text) ? [text] : splitWords(foldText(text));
 }
 
+/** Returns "12 oz" for "12oz", and any other word unchanged. */
+export function separateUnit(word: string): string {
+  return word.replace(QUANTITY, '$1 $2');
+}
+
 /**
  * Splits a product name into `words` as `tokenize` does. `searchWords` adds the other ways to type
- * its compounds: "cocacola" for "Coca-Cola", and "huile" for "l'huile".
+ * its compounds: "cocacola" for "Coca-Cola", "huile" for "l'huile", and "12 oz" for "12oz".
  */
 export function tokenizeName(name: string): { words: string[]; searchWords: string[] } {
   const text = foldText(name);
   const words = splitWords(text);
-  if (!text.includes('-') && !text.includes('&') && !text.includes("'")) {
+  if (!COMPOUND_MARK.test(text)) {
     return { words, searchWords: words };
   }
   const joinedWords = splitWords(text.replace(COMPOUND_JOINERS, ''));
   const elidedWords = text.includes("'") ? splitWords(text.replace(ELISION, ' ')) : [];
-  return { words, searchWords: [...new Set(words.concat(joinedWords, elidedWords))] };
+  const separatedWords = words.flatMap(word => QUANTITY.exec(word)?.slice(1) ?? []);
+  const searchWords = [...new Set(words.concat(joinedWords, elidedWords))];
+  return { words, searchWords: searchWords.concat(separatedWords) };
 }

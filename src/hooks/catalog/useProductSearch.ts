@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { findMatches } from '../../domain/search/findMatches';
 import { selectIsIndexing } from '../../store/slices/catalogSyncSlice';
 import { useAppSelector } from '../app/reduxHooks';
 import { useProductSearcher } from './useProductSearcher';
@@ -12,6 +13,8 @@ interface ProductFilter {
 
 export interface ProductSearch {
   productIds: string[];
+  /** True when nothing matches the query as typed, and `productIds` match a correction of it. */
+  isNearest: boolean;
   hasMore: boolean;
   /** True while the search index is being built, when `productIds` may be incomplete. */
   isIndexing: boolean;
@@ -26,8 +29,8 @@ export function useProductSearch({ query, category }: ProductFilter): ProductSea
   const limit = isSameFilter ? paging.limit : PAGE_SIZE;
 
   // The extra match shows whether there is another page.
-  const matchIds = useMemo(
-    () => searcher.search({ query, category, limit: limit + 1 }),
+  const { ids: matchIds, isNearest } = useMemo(
+    () => findMatches(searcher.search, { query, category, limit: limit + 1 }),
     [searcher, query, category, limit],
   );
   const isIndexing = useAppSelector(selectIsIndexing);
@@ -40,5 +43,5 @@ export function useProductSearch({ query, category }: ProductFilter): ProductSea
     }
   }, [hasMore, query, category, limit]);
 
-  return { productIds, hasMore, isIndexing, loadMore };
+  return { productIds, isNearest, hasMore, isIndexing, loadMore };
 }
