@@ -15,7 +15,7 @@ import { CartSummary } from './CartSummary';
 import { CustomerStrip } from './CustomerStrip';
 import { PayButton } from './PayButton';
 
-const SIDE_COLUMN_WIDTH = 352;
+const SIDE_COLUMN_WIDTH = 368;
 /** The two rows of the summary above the total. */
 const TOAST_SLOT = { height: 62 };
 const SIDE_TOAST_SLOT = {
@@ -35,16 +35,16 @@ export function CartContent(): ReactElement {
       <View
         style={[
           styles.fill,
-          isPhoneLandscape ? { paddingBottom: insets.bottom } : centeredColumn,
+          isPhoneLandscape ? [styles.lineColumn, { paddingBottom: insets.bottom }] : centeredColumn,
           isTablet && !isTwoPane && styles.card,
         ]}
       >
-        {/* With two panes the catalog shows the note. */}
-        {!isPhoneLandscape && !isTwoPane && <CatalogNote />}
         <CustomerStrip onPress={() => openScreen('Customer')} />
         <View style={styles.fill}>
           <CartLineList />
         </View>
+        {/* With two panes the catalog shows the note. */}
+        {!isPhoneLandscape && !isTwoPane && <CatalogNote />}
         <CartNotices />
       </View>
       <View style={isPhoneLandscape && styles.sideColumn}>
@@ -63,6 +63,8 @@ export function CartContent(): ReactElement {
 const useStyles = createStyleHook(colors => ({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
+  // Clips the banner, which extends under the window's side insets.
+  lineColumn: { overflow: 'hidden' },
   card: {
     marginVertical: spacing.lg,
     borderWidth: 1,

@@ -1,5 +1,5 @@
-import { useLayoutEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectItemCount, selectLastChangedLine } from '../../store/selectors/cartSelectors';
@@ -27,11 +27,17 @@ function Placeholder(): ReactElement {
   );
 }
 
+interface LastChangedLineProps {
+  /** Shown before the line. The stepper is at the other end, so it stays where it is. */
+  leading?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
 /**
  * The line that changed last, for the screens that do not show the cart. It keeps its height
  * without a line, so that the first item does not put a stepper under the finger.
  */
-export function LastChangedLine(): ReactElement {
+export function LastChangedLine({ leading, style }: LastChangedLineProps): ReactElement {
   const { isPhoneLandscape } = useLayout();
   const line = useAppSelector(selectLastChangedLine);
   const hasLine = Boolean(line);
@@ -44,9 +50,10 @@ export function LastChangedLine(): ReactElement {
   }, [hasLine]);
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, style]}>
       {line && <LineHighlight line={line} />}
-      <View style={!isPhoneLandscape && centeredColumn}>
+      {leading}
+      <View style={[styles.line, !isPhoneLandscape && centeredColumn]}>
         {line ? <CartLineRow line={line} isCompact /> : <Placeholder />}
       </View>
     </View>
@@ -54,6 +61,12 @@ export function LastChangedLine(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: LAST_CHANGED_LINE_HEIGHT, justifyContent: 'center' },
+  bar: {
+    minHeight: LAST_CHANGED_LINE_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  line: { flex: 1 },
   placeholder: { paddingHorizontal: spacing.lg, paddingVertical: 6 },
 });

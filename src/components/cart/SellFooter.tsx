@@ -6,7 +6,7 @@ import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectLastChangedLine } from '../../store/selectors/cartSelectors';
-import { spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { Footer } from '../ui/Footer';
 import { ToastAnchor } from '../ui/ToastAnchor';
 import { CartActions } from './CartActions';
@@ -15,12 +15,10 @@ import { CartNotices } from './CartNotices';
 import { LAST_CHANGED_LINE_HEIGHT, LastChangedLine } from './LastChangedLine';
 import { PayButton } from './PayButton';
 
-/** The width of the last changed line when the notices are beside it. */
-const INLINE_LINE_WIDTH = 400;
 const TOAST_SLOT = { height: LAST_CHANGED_LINE_HEIGHT };
 const INLINE_TOAST_SLOT = {
   ...TOAST_SLOT,
-  pane: { side: 'right', width: INLINE_LINE_WIDTH },
+  pane: { side: 'right', width: 400 },
 } as const;
 
 /** The cart as one-pane Sell shows it. Over a phone's soft keyboard it leaves room for results. */
@@ -39,16 +37,16 @@ export const SellFooter = memo((): ReactElement | null => {
       {!isPhoneLandscape && <CartNotices />}
       <ToastAnchor toastSlot={hasLine || isCompact ? undefined : toastSlot}>
         {!isCompact && (
-          <View style={[styles.bar, edgeToEdgeStyle]}>
-            {isPhoneLandscape && (
-              <View style={styles.fill}>
-                <CartNotices />
-              </View>
-            )}
-            <View style={isPhoneLandscape ? styles.inlineLine : styles.fill}>
-              <LastChangedLine />
-            </View>
-          </View>
+          <LastChangedLine
+            leading={
+              isPhoneLandscape && (
+                <View style={styles.inlineNotices}>
+                  <CartNotices />
+                </View>
+              )
+            }
+            style={[styles.bar, edgeToEdgeStyle]}
+          />
         )}
         <Footer isFullWidth={isPhoneLandscape} style={edgeToEdgeStyle}>
           {!isPhoneLandscape && !isCompact && <CartActions />}
@@ -66,13 +64,12 @@ export const SellFooter = memo((): ReactElement | null => {
 const useStyles = createStyleHook(colors => ({
   fill: { flex: 1 },
   bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    boxSizing: 'content-box',
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  inlineLine: { width: INLINE_LINE_WIDTH },
+  inlineNotices: { maxWidth: '46%', borderRadius: radii.control, overflow: 'hidden' },
   row: { flexDirection: 'row', gap: spacing.sm },
   inlinePay: { minWidth: '35%' },
 }));

@@ -64,7 +64,6 @@ export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElemen
         <CategoryChips categories={categories} value={category} onChange={setChosenCategory} />
       )}
       {isNearest && <NearestMatchesNote query={query} />}
-      <CatalogNote />
     </>
   );
   return (
@@ -77,6 +76,7 @@ export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElemen
         header={isPhoneLandscape ? header : null}
         onEndReached={loadMore}
       />
+      <CatalogNote />
     </>
   );
 });

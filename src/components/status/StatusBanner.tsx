@@ -5,11 +5,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectIsWriteHealthy } from '../../store/slices/appSlice';
@@ -35,24 +35,23 @@ interface BannerProps {
 
 function Banner({ icon, title, message, children }: BannerProps): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   const { isPhoneLandscape } = useLayout();
-  const padding = {
-    paddingLeft: insets.left + spacing.lg,
-    paddingRight: insets.right + spacing.lg,
-  };
+
   return (
-    <View style={[styles.banner, padding]}>
-      <Icon icon={icon} color="onFill" />
-      <View accessible role="alert" style={[styles.text, isPhoneLandscape && styles.inlineText]}>
-        <Text weight="semibold" color="onFill">
-          {title}
-        </Text>
-        <Text variant="caption" color="onFill" style={styles.message}>
-          {message}
-        </Text>
+    <View style={[styles.banner, edgeToEdgeStyle]}>
+      <View style={styles.row}>
+        <Icon icon={icon} color="onFill" />
+        <View accessible role="alert" style={[styles.text, isPhoneLandscape && styles.inlineText]}>
+          <Text weight="semibold" color="onFill">
+            {title}
+          </Text>
+          <Text variant="caption" color="onFill" style={styles.message}>
+            {message}
+          </Text>
+        </View>
+        {children}
       </View>
-      {children}
     </View>
   );
 }
@@ -78,7 +77,7 @@ function UnconfirmedCloseBanner(): ReactElement {
   );
 }
 
-/** The red strip under a header, which says why the register cannot take payment. */
+/** The red strip that says why the register cannot take payment. */
 export function StatusBanner({
   offlineMessage = 'You can build and hold orders, but not take payment.',
 }: {
@@ -118,13 +117,19 @@ export function StatusBanner({
 }
 
 const useStyles = createStyleHook(colors => ({
-  banner: {
+  banner: { backgroundColor: colors.errorFill },
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    backgroundColor: colors.errorFill,
+    paddingHorizontal: spacing.lg,
   },
   text: { flex: 1, paddingVertical: spacing.sm },
-  inlineText: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlineText: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   message: { flexShrink: 1 },
 }));

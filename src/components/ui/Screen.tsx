@@ -53,7 +53,7 @@ export function Screen({
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {header}
-      {banner}
+      <View style={sidePadding}>{banner}</View>
       <View style={[styles.fill, sidePadding, verticalPadding]}>
         {layout === 'scroll' ? (
           <ScrollArea hasTextField={hasTextField} contentStyle={contentStyle}>
