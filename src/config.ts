@@ -23,6 +23,8 @@ export const DEFAULT_CONFIG = {
   printerRetryDelayMs: 150,
   printerStatusTimeoutMs: 500,
   printerWriteTimeoutMs: 10_000,
+  /** How long a drawer pulse may wait for earlier jobs and for the connection. */
+  drawerPulseExpiryMs: 5_000,
 
   /** How long a code must be out of the camera's view before it counts again. */
   cameraRepeatIntervalMs: 1_000,

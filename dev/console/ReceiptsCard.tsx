@@ -6,14 +6,11 @@ function ReceiptLine({ line }: { line: PrintedLine }) {
   if (line.kind === 'barcode') {
     return <p className="barcode">{line.value}</p>;
   }
-  // The padding that centers a double-width line is itself printed at single width.
-  const text = line.text.trimStart();
-  const padding = ' '.repeat(Math.max(0, line.columnCount - text.length * line.widthScale));
+
   return (
     <p data-align={line.align} data-bold={line.isBold}>
-      {padding}
       <span data-wide={line.widthScale > 1} data-tall={line.heightScale > 1}>
-        {text}
+        {line.text}
       </span>
     </p>
   );

@@ -9,7 +9,10 @@ export const CONSOLE_API_PREFIX = '/console-api';
 export const PRINTER_FAULT_LABELS: Record<PrinterFault, string> = {
   paper_out: 'Paper out',
   cover_open: 'Cover open',
+  runs_out_mid_job: 'Runs out mid-job',
+  frozen: 'Frozen',
   ignores_status: 'Ignores status',
+  ignores_completion: 'Never confirms',
   single_connection: 'One connection',
   queues_connections: 'Queues jobs',
   resets_mid_job: 'Resets mid-job',

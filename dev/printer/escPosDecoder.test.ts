@@ -1,8 +1,8 @@
-import { EscPosDecoder, type PrinterEvent } from './escPosDecoder';
+import { EscPosDecoder, type PrinterEvent, type PrinterModel } from './escPosDecoder';
 
-function decodeByteByByte(stream: string): PrinterEvent[] {
+function decodeByteByByte(stream: string, model?: PrinterModel): PrinterEvent[] {
   const events: PrinterEvent[] = [];
-  const decoder = new EscPosDecoder(event => events.push(event));
+  const decoder = new EscPosDecoder(event => events.push(event), model);
   Buffer.from(stream, 'latin1').forEach(byte => decoder.decodeChunk(Uint8Array.of(byte)));
   return events;
 }
@@ -48,5 +48,27 @@ test('reports unknown commands and control bytes', () => {
   expect(decodeByteByByte('\x1bz\0')).toEqual([
     { type: 'unknown_command', bytes: [0x1b, 0x7a] },
     { type: 'unknown_command', bytes: [0x00] },
+  ]);
+});
+
+test.each([
+  ['epson', 'Я'],
+  ['citizen', '\uFFFD'],
+])('decodes code page 17 as the make %s does', (make, text) => {
+  expect(decodeByteByByte('\x1bt\x11\x9f\n', { make, columnCount: 48 })).toMatchObject([
+    { line: { text } },
+  ]);
+});
+
+test('wraps a line that is longer than the paper', () => {
+  const events = decodeByteByByte('$10.00\n', { make: 'epson', columnCount: 4 });
+
+  expect(events).toMatchObject([{ line: { text: '$10.' } }, { line: { text: '00' } }]);
+});
+
+test('feeds twice for LF CR', () => {
+  expect(decodeByteByByte('A\n\r')).toMatchObject([
+    { line: { text: 'A' } },
+    { line: { text: '' } },
   ]);
 });

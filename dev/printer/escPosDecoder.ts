@@ -1,3 +1,7 @@
+import CodepageEncoder from '@point-of-sale/codepage-encoder';
+import { CODE_PAGE_NUMBERS } from '../../src/printing/codePages';
+import type { PrinterMake } from '../../src/domain/setup/printerSettings';
+
 type Alignment = 'left' | 'center' | 'right';
 
 interface TextStyle {
@@ -15,8 +19,18 @@ export type PrinterEvent =
   | { type: 'line'; line: PrintedLine }
   | { type: 'cut' }
   | { type: 'drawer_pulse' }
+  | { type: 'real_time_drawer_pulse' }
+  | { type: 'completion_query' }
   | { type: 'status_query'; statusType: number }
   | { type: 'unknown_command'; bytes: number[] };
+
+export interface PrinterModel {
+  make: PrinterMake;
+  /** A longer line wraps at this column, even in the middle of a word. */
+  columnCount: number;
+}
+
+export const DEFAULT_PRINTER_MODEL: PrinterModel = { make: 'epson', columnCount: 48 };
 
 const LF = 0x0a;
 const CR = 0x0d;
@@ -27,6 +41,7 @@ const DEFAULT_STYLE: TextStyle = { isBold: false, widthScale: 1, heightScale: 1 
 /** The supported commands. "GS k" is also followed by as many bytes as its last parameter says. */
 const PARAMETER_COUNTS: Record<string, number> = {
   'DLE \x04': 1,
+  'DLE \x14': 3,
   'ESC @': 0,
   'ESC E': 1,
   'ESC M': 1,
@@ -39,46 +54,53 @@ const PARAMETER_COUNTS: Record<string, number> = {
   'GS V': 1,
   'GS h': 1,
   'GS k': 2,
+  'GS r': 1,
   'GS w': 1,
 };
-
-const WINDOWS_1252_CODE_PAGE = 16;
-
-/** Bytes 0x80 to 0x9F, the only range in which Windows-1252 differs from Latin-1. */
-const WINDOWS_1252_CHARACTERS = '€?‚ƒ„…†‡ˆ‰Š‹Œ?Ž??‘’“”•–—˜™š›œ?žŸ';
 
 /** Decodes one connection's ESC/POS stream. A command may span any number of chunks. */
 export class EscPosDecoder {
   private commandBytes: number[] = [];
-  private codePage = 0;
+  /** The code point of each byte. Empty while the selected code page is unknown. */
+  private codePoints: number[] = [];
   private align: Alignment = 'left';
   private style = DEFAULT_STYLE;
   private line = { text: '', columnCount: 0, ...DEFAULT_STYLE };
 
-  constructor(private readonly onEvent: (event: PrinterEvent) => void) {}
+  constructor(
+    private readonly onEvent: (event: PrinterEvent) => void,
+    private readonly model = DEFAULT_PRINTER_MODEL,
+  ) {}
 
   decodeChunk(chunk: Uint8Array): void {
     for (const byte of chunk) {
       if (this.commandBytes.length > 0 || byte in PREFIX_NAMES) {
         this.appendCommandByte(byte);
-      } else if (byte === LF) {
+      } else if (byte === LF || byte === CR) {
+        // Some printers feed on either, and so print LF CR double-spaced.
         this.printLine();
       } else if (byte >= 0x20 && byte !== 0x7f) {
         this.appendCharacter(byte);
-      } else if (byte !== CR) {
+      } else {
         this.onEvent({ type: 'unknown_command', bytes: [byte] });
       }
     }
   }
 
+  private selectCodePage(codePageNumber: number): void {
+    const [codePage] =
+      CODE_PAGE_NUMBERS[this.model.make].find(([, number]) => number === codePageNumber) ?? [];
+    this.codePoints = codePage ? CodepageEncoder.getCodepoints(codePage, true) : [];
+  }
+
   private decodeCharacter(byte: number): string {
-    if (byte >= 0x80 && this.codePage !== WINDOWS_1252_CODE_PAGE) {
-      return '\uFFFD';
-    }
-    return WINDOWS_1252_CHARACTERS[byte - 0x80] ?? String.fromCharCode(byte);
+    return String.fromCodePoint(byte < 0x80 ? byte : (this.codePoints[byte] ?? 0xfffd));
   }
 
   private appendCharacter(byte: number): void {
+    if (this.line.columnCount + this.style.widthScale > this.model.columnCount) {
+      this.printLine();
+    }
     this.line = {
       text: this.line.text + this.decodeCharacter(byte),
       columnCount: this.line.columnCount + this.style.widthScale,
@@ -117,8 +139,14 @@ export class EscPosDecoder {
       case 'DLE \x04':
         this.onEvent({ type: 'status_query', statusType: value });
         break;
+      case 'DLE \x14':
+        this.onEvent({ type: 'real_time_drawer_pulse' });
+        break;
+      case 'GS r':
+        this.onEvent({ type: 'completion_query' });
+        break;
       case 'ESC @':
-        this.codePage = 0;
+        this.codePoints = [];
         this.align = 'left';
         this.style = DEFAULT_STYLE;
         break;
@@ -132,7 +160,7 @@ export class EscPosDecoder {
         this.onEvent({ type: 'drawer_pulse' });
         break;
       case 'ESC t':
-        this.codePage = value;
+        this.selectCodePage(value);
         break;
       case 'GS !':
         this.style = { ...this.style, widthScale: (value >> 4) + 1, heightScale: (value & 7) + 1 };

@@ -1,18 +1,29 @@
 import { once } from 'node:events';
 import { createServer, type Socket } from 'node:net';
-import { EscPosDecoder, type PrintedLine, type PrinterEvent } from './escPosDecoder';
+import {
+  DEFAULT_PRINTER_MODEL,
+  EscPosDecoder,
+  type PrintedLine,
+  type PrinterEvent,
+} from './escPosDecoder';
 import { buildPrintedReceipt, type PrintedReceipt } from './printedReceipt';
 
 export const PRINTER_FAULTS = [
   'paper_out',
   'cover_open',
-  /** Never answers a status query. */
+  /** Runs out of paper after the next line, and keeps the rest of the job in its buffer. */
+  'runs_out_mid_job',
+  /** Accepts connections, but reads nothing until the fault clears. */
+  'frozen',
+  /** Never answers a query. */
   'ignores_status',
+  /** Answers DLE EOT, but not GS r. */
+  'ignores_completion',
   /** Resets a new connection while another is open. */
   'single_connection',
   /** Accepts a new connection while another is open, but reads it only after that one closes. */
   'queues_connections',
-  /** Resets the connection after the first line of a receipt. */
+  /** Resets the connection after the first line of a receipt, and loses the rest. */
   'resets_mid_job',
 ] as const;
 
@@ -22,6 +33,7 @@ export type PrinterFault = (typeof PRINTER_FAULTS)[number];
 export class FakePrinter {
   readonly receipts: PrintedReceipt[] = [];
   readonly faults = new Set<PrinterFault>();
+  model = DEFAULT_PRINTER_MODEL;
   drawerPulseCount = 0;
   /** Every accepted connection, including those that a fault reset. */
   connectionCount = 0;
@@ -31,8 +43,10 @@ export class FakePrinter {
   );
   private readonly sockets = new Set<Socket>();
   private readonly chunks: Buffer[] = [];
-  /** Receipts that arrived while printing was impossible. They print when the fault clears. */
-  private readonly bufferedReceipts: PrintedReceipt[] = [];
+  /** The commands that wait while the printer is offline. They outlive their connection. */
+  private readonly receiveBuffer: { event: PrinterEvent; socket: Socket }[] = [];
+  /** What has printed since the last cut. */
+  private readonly uncutLines: PrintedLine[] = [];
 
   constructor(
     readonly host: string,
@@ -53,7 +67,8 @@ export class FakePrinter {
     } else {
       this.faults.delete(fault);
     }
-    this.printBufferedReceipts();
+    this.updateReading();
+    this.executeBufferedCommands();
   }
 
   /** Starts listening, on the same port after a `stop`. Rejects when the port is in use. */
@@ -70,7 +85,7 @@ export class FakePrinter {
 
   /** Drops every connection and the print buffer. The recorded output is kept. */
   async stop(): Promise<void> {
-    this.bufferedReceipts.length = 0;
+    this.receiveBuffer.length = 0;
     this.sockets.forEach(socket => socket.destroy());
     if (this.isRunning) {
       await once(this.server.close(), 'close');
@@ -80,14 +95,12 @@ export class FakePrinter {
   private acceptConnection(socket: Socket): void {
     this.connectionCount += 1;
     socket.on('error', () => socket.destroy());
-    const isBusy = this.sockets.size > 0;
-    if (isBusy && this.faults.has('single_connection')) {
+    if (this.sockets.size > 0 && this.faults.has('single_connection')) {
       socket.resetAndDestroy();
       return;
     }
 
-    const paperLines: PrintedLine[] = [];
-    const decoder = new EscPosDecoder(event => this.handleEvent(event, socket, paperLines));
+    const decoder = new EscPosDecoder(event => this.receiveCommand(event, socket), this.model);
     this.sockets.add(socket);
     socket.on('data', chunk => {
       this.chunks.push(chunk);
@@ -95,40 +108,77 @@ export class FakePrinter {
     });
     socket.on('close', () => {
       this.sockets.delete(socket);
-      const [nextSocket] = this.sockets;
-      nextSocket?.resume();
+      this.updateReading();
     });
-    if (!isBusy || !this.faults.has('queues_connections')) {
-      socket.resume();
-    }
+    this.updateReading();
   }
 
-  private handleEvent(event: PrinterEvent, socket: Socket, paperLines: PrintedLine[]): void {
+  private updateReading(): void {
+    Array.from(this.sockets).forEach((socket, index) => {
+      const isQueued = index > 0 && this.faults.has('queues_connections');
+      if (isQueued || this.faults.has('frozen')) {
+        socket.pause();
+      } else {
+        socket.resume();
+      }
+    });
+  }
+
+  /** Executes a real-time command on arrival, and buffers any other. */
+  private receiveCommand(event: PrinterEvent, socket: Socket): void {
     if (socket.destroyed) {
       return;
     }
-    if (event.type === 'line' && this.faults.has('resets_mid_job')) {
-      socket.resetAndDestroy();
-    } else if (event.type === 'line') {
-      paperLines.push(event.line);
+    if (event.type === 'status_query') {
+      this.sendAnswer(socket, this.getStatusByte(event.statusType));
+    } else if (event.type === 'real_time_drawer_pulse') {
+      this.drawerPulseCount += 1;
+    } else {
+      this.receiveBuffer.push({ event, socket });
+      this.executeBufferedCommands();
+    }
+  }
+
+  private executeBufferedCommands(): void {
+    while (!this.isOffline) {
+      const command = this.receiveBuffer.shift();
+      if (!command) {
+        return;
+      }
+      this.executeCommand(command.event, command.socket);
+    }
+  }
+
+  private executeCommand(event: PrinterEvent, socket: Socket): void {
+    if (event.type === 'line') {
+      this.printLine(event.line, socket);
     } else if (event.type === 'cut') {
-      this.bufferedReceipts.push(buildPrintedReceipt(paperLines.splice(0)));
-      this.printBufferedReceipts();
+      this.receipts.push(buildPrintedReceipt(this.uncutLines.splice(0)));
     } else if (event.type === 'drawer_pulse') {
       this.drawerPulseCount += 1;
-    } else if (event.type === 'status_query' && !this.faults.has('ignores_status')) {
-      socket.write(Uint8Array.of(this.getStatusByte(event.statusType)));
+    } else if (event.type === 'completion_query' && !this.faults.has('ignores_completion')) {
+      this.sendAnswer(socket, 0);
+    }
+  }
+
+  private printLine(line: PrintedLine, socket: Socket): void {
+    this.uncutLines.push(line);
+    if (this.faults.delete('runs_out_mid_job')) {
+      this.faults.add('paper_out');
+    }
+    if (this.faults.has('resets_mid_job')) {
+      socket.resetAndDestroy();
+    }
+  }
+
+  private sendAnswer(socket: Socket, byte: number): void {
+    if (socket.writable && !this.faults.has('ignores_status')) {
+      socket.write(Uint8Array.of(byte));
     }
   }
 
   private get isOffline(): boolean {
     return this.faults.has('paper_out') || this.faults.has('cover_open');
-  }
-
-  private printBufferedReceipts(): void {
-    if (!this.isOffline) {
-      this.receipts.push(...this.bufferedReceipts.splice(0));
-    }
   }
 
   /** Returns the answer to DLE EOT `statusType`. */

@@ -8,7 +8,7 @@ export interface PrintedReceipt {
 }
 
 function formatLine(line: PrintedLine): string {
-  return line.kind === 'text' ? line.text : `[barcode ${line.value}]`;
+  return line.kind === 'text' ? line.text.trimEnd() : `[barcode ${line.value}]`;
 }
 
 export function buildPrintedReceipt(paperLines: readonly PrintedLine[]): PrintedReceipt {

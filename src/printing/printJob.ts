@@ -1,48 +1,54 @@
 import type { TcpAdapter } from '../adapters/types';
 import type { AppConfig } from '../config';
 import type { LogError } from '../domain/diagnostics/errorLog';
+import type { Delivery } from '../domain/receipt/delivery';
 import type { Receipt } from '../domain/receipt/receipt';
-import type { PrinterConfig } from '../domain/setup/printerConfig';
+import type { PrinterSettings } from '../domain/setup/printerSettings';
 import { sleep } from '../utils/sleep';
-import { encodeDrawerPulse, encodeReceipt } from './encodeReceipt';
+import { deliverCommands } from './deliverCommands';
+import { encodeReceipt } from './encodeReceipt';
+import { DRAWER_PULSE, REAL_TIME_DRAWER_PULSE } from './escPosCommands';
 import { PrinterConnection } from './printerConnection';
 import type { PrinterStatus } from './printerStatus';
 
 export interface PrintJob {
   tcp: TcpAdapter;
-  printerConfig: PrinterConfig;
+  settings: PrinterSettings;
   config: AppConfig;
-  receipt?: Receipt;
-  shouldPulseDrawer: boolean;
+  document?: Receipt;
+  /** Requests one drawer pulse, which is dropped unless it can be sent before this epoch time. */
+  pulseExpiresAtMs?: number;
+  /** Whether this printer has answered a status query before. If so, silence is a fault. */
+  isStatusExpected: boolean;
   logError?: LogError;
 }
 
 export interface PrintJobResult {
   printerStatus: PrinterStatus;
-  isPrinted: boolean;
-  /** True whenever the pulse may have reached the printer, so that it is never repeated. */
-  isDrawerPulseSent: boolean;
+  document: Delivery;
+  drawerPulse: Delivery;
 }
 
-/**
- * A printer with a full buffer reads only as fast as it prints, so `printerWriteTimeoutMs` is
- * allowed once for each block of this size, which is about 100 lines.
- */
-const WRITE_TIMEOUT_BLOCK_BYTE_COUNT = 4_096;
+export const NOTHING_SENT = { document: 'not_sent', drawerPulse: 'not_sent' } as const;
 
 /**
  * Connects and queries the status, or resolves to null after `printerConnectTimeoutMs`. A busy
  * printer refuses or drops a connection; retrying is safe because only the query was written.
  */
 async function connectToPrinter(job: PrintJob): Promise<PrinterConnection | null> {
-  const { tcp, printerConfig, config } = job;
+  const { tcp, settings, config, isStatusExpected } = job;
   const deadline = Date.now() + config.printerConnectTimeoutMs;
   while (true) {
-    const connection = new PrinterConnection(tcp, printerConfig);
+    const connection = new PrinterConnection(tcp, settings);
     if (await connection.waitForOpen(deadline - Date.now())) {
       connection.writeWithStatusQuery([]);
-      await connection.waitForStatus(config.printerStatusTimeoutMs);
-      if (connection.isOpen) {
+      const timeoutMs = Math.max(
+        config.printerStatusTimeoutMs,
+        isStatusExpected ? deadline - Date.now() : 0,
+      );
+      const hasAnswered = await connection.waitForStatus(timeoutMs);
+      // A frozen printer accepts a connection, and would execute a job whenever it recovers.
+      if (connection.isOpen && (hasAnswered || !isStatusExpected)) {
         return connection;
       }
     }
@@ -54,64 +60,58 @@ async function connectToPrinter(job: PrintJob): Promise<PrinterConnection | null
   }
 }
 
-/** Writes `commands` once, and resolves to the printer's status after it received them. */
-async function deliverCommands(
+async function sendRealTimePulse(
   connection: PrinterConnection,
-  commands: readonly number[],
   config: AppConfig,
-): Promise<PrinterStatus> {
-  const blockCount = Math.ceil(commands.length / WRITE_TIMEOUT_BLOCK_BYTE_COUNT);
-  const timeoutMs = config.printerWriteTimeoutMs * blockCount;
-  const isAnsweringQueries = connection.status !== null;
-  connection.writeWithStatusQuery(commands);
+): Promise<Delivery> {
+  connection.writeWithStatusQuery(REAL_TIME_DRAWER_PULSE);
+  return (await connection.waitForStatus(config.printerStatusTimeoutMs))
+    ? 'assumed'
+    : 'unconfirmed';
+}
 
-  if (isAnsweringQueries) {
-    await connection.waitForStatus(timeoutMs);
-    return connection.status ?? 'unreachable';
+async function sendCommands(
+  connection: PrinterConnection,
+  documentBytes: number[] | undefined,
+  { config, pulseExpiresAtMs = 0 }: PrintJob,
+): Promise<PrintJobResult> {
+  const initialStatus = connection.status ?? 'ready';
+  const shouldPulse = Date.now() < pulseExpiresAtMs;
+  if (initialStatus !== 'ready' || (!shouldPulse && !documentBytes)) {
+    // An offline printer would buffer the document, and Reprint would then duplicate it.
+    const drawerPulse = shouldPulse ? await sendRealTimePulse(connection, config) : 'not_sent';
+    return { printerStatus: initialStatus, document: 'not_sent', drawerPulse };
   }
-  if (!(await connection.waitForWrites(timeoutMs))) {
-    return 'unreachable';
-  }
-  // A silent printer either ignores queries or is still serving another register. In the second
-  // case, closing now would make its late answer reset the connection and discard the commands.
-  // The wait is shorter than the connect timeout, so that another register's retries outlast it.
-  await connection.waitForStatus(config.printerConnectTimeoutMs / 2);
-  return connection.status ?? (connection.isOpen ? 'ready' : 'unreachable');
+
+  // The pulse goes first, so that a fault during the document cannot lose it.
+  const segments = [shouldPulse ? DRAWER_PULSE : [], documentBytes ?? []];
+  const { printerStatus, deliveries } = await deliverCommands(connection, segments, config);
+  const [drawerPulse = 'unconfirmed', document = 'unconfirmed'] = deliveries;
+  return {
+    printerStatus,
+    document: documentBytes ? document : 'not_sent',
+    drawerPulse: shouldPulse ? drawerPulse : 'not_sent',
+  };
 }
 
 /**
- * Prints `receipt` and pulses the drawer over one short connection; with neither, it only reads
- * the status. It rejects only if encoding throws, and never resends. Callers serialize jobs.
+ * Pulses the drawer and prints `document` over one connection; with neither, it only reads the
+ * status. It rejects only if encoding throws, and never resends. Callers serialize jobs.
  */
-export async function sendPrintJob(job: PrintJob): Promise<PrintJobResult> {
-  const { printerConfig, config, receipt, shouldPulseDrawer } = job;
-  const result: PrintJobResult = {
-    printerStatus: 'unreachable',
-    isPrinted: false,
-    isDrawerPulseSent: false,
-  };
+export async function sendPrintJob(
+  job: PrintJob,
+): Promise<PrintJobResult & { hasAnswered: boolean }> {
   // Encoding comes first so that it does not occupy a printer that other registers share.
-  const receiptBytes = receipt ? encodeReceipt(receipt, printerConfig.paperWidthMm) : [];
-  const pulseBytes = shouldPulseDrawer ? encodeDrawerPulse() : [];
-  try {
-    const connection = await connectToPrinter(job);
-    if (!connection) {
-      return result;
-    }
-
-    const initialStatus = connection.status ?? 'ready';
-    // A printer that cannot print would buffer the receipt, and Reprint would then duplicate it.
-    const commands = initialStatus === 'ready' ? [...receiptBytes, ...pulseBytes] : [...pulseBytes];
-    result.isDrawerPulseSent = shouldPulseDrawer;
-    const finalStatus =
-      commands.length > 0 ? await deliverCommands(connection, commands, config) : initialStatus;
-    result.printerStatus = initialStatus === 'ready' ? finalStatus : initialStatus;
-    result.isPrinted = receipt !== undefined && result.printerStatus === 'ready';
-    connection.close();
-    return result;
-  } catch (error) {
+  const documentBytes = job.document && encodeReceipt(job.document, job.settings);
+  const connection = await connectToPrinter(job).catch(error => {
     // The adapter throws synchronously for an address or a socket that the platform rejects.
     job.logError?.('Printer connection', error);
-    return result;
+    return null;
+  });
+  if (!connection) {
+    return { printerStatus: 'unreachable', ...NOTHING_SENT, hasAnswered: false };
   }
+  const result = await sendCommands(connection, documentBytes, job);
+  connection.close();
+  return { ...result, hasAnswered: connection.hasAnswered };
 }

@@ -1,10 +1,7 @@
+import type { CharacterSet } from './codePages';
+
 const ASCII_TEXT = /^[ -~]*$/;
-
-/** Bytes 0x80 to 0x9F, where Windows-1252 differs from Latin-1. "?" marks an unassigned byte. */
-const EXTENDED_CHARACTERS = '€?‚ƒ„…†‡ˆ‰Š‹Œ?Ž??‘’“”•–—˜™š›œ?žŸ';
-
-/** Any code point that is not a printable character of Windows-1252. */
-const UNSUPPORTED_CHARACTER = new RegExp(`[^ -~¡-ÿ${EXTENDED_CHARACTERS}]`, 'gu');
+const NON_ASCII_CHARACTER = /[^ -~]/gu;
 
 /** Control characters and every kind of space. */
 const SEPARATOR = /[\p{Cc}\p{Z}]/gu;
@@ -12,17 +9,52 @@ const SEPARATOR = /[\p{Cc}\p{Z}]/gu;
 /** Combining marks, variation selectors and joiners, which occupy no column. */
 const ZERO_WIDTH_CHARACTER = /[\p{M}\p{Cf}]/gu;
 
-/** Returns the closest printable text for `character`: "ő" gives "o", and an emoji gives "?". */
-function substituteCharacter(character: string): string {
-  const baseText = character.normalize('NFKD').replace(ZERO_WIDTH_CHARACTER, '');
-  return ASCII_TEXT.test(baseText) ? baseText : '?';
+/** The letters of the currency signs that no code page has. */
+const CURRENCY_LETTERS: Record<string, string> = {
+  '₹': 'Rs',
+  '₱': 'PHP',
+  '₺': 'TL',
+  '₽': 'RUB',
+  '₴': 'UAH',
+  '₸': 'KZT',
+  '₩': 'KRW',
+  '₪': 'ILS',
+  '₫': 'VND',
+  '฿': 'THB',
+  '₦': 'NGN',
+  '₵': 'GHS',
+  '₡': 'CRC',
+  '₲': 'PYG',
+  '₾': 'GEL',
+  '₼': 'AZN',
+  '֏': 'AMD',
+  '৳': 'Tk',
+  '₭': 'LAK',
+  '₮': 'MNT',
+  '៛': 'KHR',
+  '؋': 'AFN',
+};
+
+const UNPRINTABLE_MARK = '?';
+
+function isInCharacterSet(text: string, characterSet: CharacterSet): boolean {
+  return Array.from(text).every(
+    character => ASCII_TEXT.test(character) || characterSet.has(character),
+  );
 }
 
-/**
- * Reduces `text` to printable Windows-1252, in which each character is one byte and one column,
- * and no character can start a printer command.
- */
-export function toPrintableText(text: string): string {
+/** Returns `character`, or the closest text in `characterSet`: "ở" gives "o", and an emoji "?". */
+function substituteCharacter(character: string, characterSet: CharacterSet): string {
+  if (characterSet.has(character)) {
+    return character;
+  }
+  const substitute =
+    CURRENCY_LETTERS[character] ?? character.normalize('NFKD').replace(ZERO_WIDTH_CHARACTER, '');
+  return isInCharacterSet(substitute, characterSet) ? substitute : UNPRINTABLE_MARK;
+}
+
+/** Reduces `text` to printable ASCII and `characterSet`. Each remaining character is one column. */
+export function toPrintableText(text: string, characterSet: CharacterSet): string {
   // Hermes on Android calls Java for `normalize`, so the common case avoids it.
   if (ASCII_TEXT.test(text)) {
     return text;
@@ -31,13 +63,11 @@ export function toPrintableText(text: string): string {
     .normalize('NFC')
     .replace(SEPARATOR, ' ')
     .replace(ZERO_WIDTH_CHARACTER, '')
-    .replace(UNSUPPORTED_CHARACTER, substituteCharacter);
+    .replace(NON_ASCII_CHARACTER, character => substituteCharacter(character, characterSet));
 }
 
-/** Returns the Windows-1252 bytes of `printableText`, which must come from `toPrintableText`. */
-export function encodePrintableText(printableText: string): number[] {
-  return printableText.split('').map(character => {
-    const code = character.charCodeAt(0);
-    return code <= 0xff ? code : 0x80 + EXTENDED_CHARACTERS.indexOf(character);
-  });
+/** Whether `text` prints without any character becoming a question mark. */
+export function isTextPrintable(text: string, characterSet: CharacterSet): boolean {
+  const unmarkedText = text.replaceAll(UNPRINTABLE_MARK, '');
+  return !toPrintableText(unmarkedText, characterSet).includes(UNPRINTABLE_MARK);
 }

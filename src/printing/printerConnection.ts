@@ -1,6 +1,7 @@
 import type { TcpAdapter, TcpSocket } from '../adapters/types';
 import type { PrinterConfig } from '../domain/setup/printerConfig';
-import { parsePrinterStatus, STATUS_QUERY, type PrinterStatus } from './printerStatus';
+import { STATUS_QUERY } from './escPosCommands';
+import { countCompletions, parsePrinterStatus, type PrinterStatus } from './printerStatus';
 
 /** One TCP connection to a printer. Every wait has a timeout, and no method rejects. */
 export class PrinterConnection {
@@ -36,6 +37,16 @@ export class PrinterConnection {
     return parsePrinterStatus(this.receivedBytes, this.queryCount - 1);
   }
 
+  /** Whether the printer has answered any status query on this connection. */
+  get hasAnswered(): boolean {
+    return parsePrinterStatus(this.receivedBytes, 0) !== null;
+  }
+
+  /** How many completion queries the printer has answered. */
+  get completionCount(): number {
+    return countCompletions(this.receivedBytes);
+  }
+
   /** Resolves to whether the connection opened within `timeoutMs`. */
   waitForOpen(timeoutMs: number): Promise<boolean> {
     return this.waitUntil(() => this.isOpen, timeoutMs);
@@ -51,12 +62,17 @@ export class PrinterConnection {
     return this.waitUntil(() => this.status !== null, timeoutMs);
   }
 
-  /** Writes `commands` and then a status query, whose answer proves that they were received. */
+  /** Resolves to whether `completionCount` reached `expectedCount` within `timeoutMs`. */
+  waitForCompletions(expectedCount: number, timeoutMs: number): Promise<boolean> {
+    return this.waitUntil(() => this.completionCount >= expectedCount, timeoutMs);
+  }
+
+  /** Writes `commands` and then a status query, whose answer proves only that they were received. */
   async writeWithStatusQuery(commands: readonly number[]): Promise<void> {
     this.queryCount += 1;
     this.pendingWriteCount += 1;
     try {
-      await this.socket.write(Uint8Array.from([...commands, ...STATUS_QUERY]));
+      await this.socket.write(Uint8Array.from(commands.concat(STATUS_QUERY)));
       this.pendingWriteCount -= 1;
       this.onChange?.();
     } catch {

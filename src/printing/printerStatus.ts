@@ -1,8 +1,5 @@
 export type PrinterStatus = 'ready' | 'unreachable' | 'paper_out' | 'cover_open';
 
-/** DLE EOT 2 (offline cause), then DLE EOT 4 (paper sensor). Each is answered with one byte. */
-export const STATUS_QUERY = Uint8Array.of(0x10, 0x04, 0x02, 0x10, 0x04, 0x04);
-
 const OFFLINE_COVER_OPEN_MASK = 0x04;
 const OFFLINE_PAPER_OUT_MASK = 0x20;
 const OFFLINE_ERROR_MASK = 0x40;
@@ -34,4 +31,9 @@ export function parsePrinterStatus(
   }
   // A printer in an error state, such as a cutter jam, prints nothing until it is reset.
   return offlineCause & OFFLINE_ERROR_MASK ? 'unreachable' : 'ready';
+}
+
+/** Counts the answers to `COMPLETION_QUERY`, whose bits 4 and 7 are always 0. */
+export function countCompletions(receivedBytes: readonly number[]): number {
+  return receivedBytes.filter(byte => (byte & 0x90) === 0).length;
 }

@@ -1,12 +1,10 @@
-import { toPrintableText } from './printableText';
-
 /** The narrowest label column that is still readable beside a value. */
 const MIN_LABEL_COLUMN_COUNT = 8;
 
-/** Wraps `text` at spaces into printable lines. A word longer than `columnCount` is split. */
+/** Wraps `text` at spaces into lines. A word longer than `columnCount` is split. */
 export function wrapText(text: string, columnCount: number): string[] {
   const lines: string[] = [];
-  let remainder = toPrintableText(text).replace(/ +/g, ' ').trim();
+  let remainder = text.replace(/ +/g, ' ').trim();
   while (remainder.length > columnCount) {
     const spaceIndex = remainder.slice(0, columnCount + 1).lastIndexOf(' ');
     const breakIndex = spaceIndex > 0 ? spaceIndex : columnCount;

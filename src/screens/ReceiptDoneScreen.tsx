@@ -1,8 +1,8 @@
-import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 import { CheckoutLayout } from '../components/payment/CheckoutLayout';
 import { OutcomePane } from '../components/payment/OutcomePane';
 import { PointsRows } from '../components/payment/PointsRows';
+import { ReceiptButton } from '../components/payment/ReceiptButton';
 import { ReceiptNotice } from '../components/payment/ReceiptNotice';
 import { SaleCompleteHeadline } from '../components/payment/SaleCompleteHeadline';
 import { SaleReceiptPane } from '../components/payment/SaleReceiptPane';
@@ -13,16 +13,14 @@ import { SummaryRow } from '../components/ui/SummaryRow';
 import type { CompletedCart } from '../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useMoney } from '../hooks/app/useMoney';
-import { selectReceiptStatus } from '../store/selectors/receiptSelectors';
-import { isDrawerPulseDue, printSaleReceipt } from '../store/thunks/printThunks';
+import { selectPrinterConfig } from '../store/selectors/printerSelectors';
 import { startNewSale } from '../store/thunks/saleThunks';
 
 export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactElement {
   const { sale } = cart;
   const dispatch = useAppDispatch();
   const money = useMoney();
-  const receiptStatus = useAppSelector(state => selectReceiptStatus(state, sale.id));
-  const isDrawerPulseUnsent = useAppSelector(state => isDrawerPulseDue(state, cart));
+  const hasPrinter = useAppSelector(state => selectPrinterConfig(state) !== null);
 
   return (
     <CheckoutLayout sidePane={<SaleReceiptPane sale={sale} />}>
@@ -35,18 +33,8 @@ export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactEleme
             <PointsRows sale={sale} />
           </Card>
         }
-        notice={<ReceiptNotice status={receiptStatus} isDrawerPulseUnsent={isDrawerPulseUnsent} />}
-        secondaryAction={
-          receiptStatus !== 'not_set_up' && (
-            <Button
-              variant="outline"
-              icon={Printer}
-              label="Reprint"
-              busy={receiptStatus === 'printing'}
-              onPress={() => dispatch(printSaleReceipt())}
-            />
-          )
-        }
+        notice={<ReceiptNotice cart={cart} />}
+        secondaryAction={hasPrinter && <ReceiptButton saleId={sale.id} />}
         mainAction={<Button label="New sale" onPress={() => dispatch(startNewSale())} />}
       />
     </CheckoutLayout>

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
 import { Columns, TWO_COLUMN_MAX_WIDTH } from '../components/layout/Columns';
 import { Panes } from '../components/layout/Panes';
+import { AfterSaleSection } from '../components/settings/AfterSaleSection';
 import { PrinterSection } from '../components/settings/PrinterSection';
 import { ServerSection } from '../components/settings/ServerSection';
 import { StatusBanner } from '../components/status/StatusBanner';
@@ -19,7 +20,7 @@ import { ListRow } from '../components/ui/ListRow';
 import { Screen } from '../components/ui/Screen';
 import { ScrollArea } from '../components/ui/ScrollArea';
 import { showToast } from '../components/ui/showToast';
-import type { PrinterConfig } from '../domain/setup/printerConfig';
+import type { PrinterSettings } from '../domain/setup/printerSettings';
 import { useAppDispatch } from '../hooks/app/reduxHooks';
 import { useAsyncAction } from '../hooks/app/useAsyncAction';
 import { getPrinterFormValues } from '../hooks/setup/setupFormSchemas';
@@ -28,7 +29,7 @@ import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { useEdgeToEdgeStyle } from '../hooks/ui/useEdgeToEdgeStyle';
 import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
-import { savePrinterSettings } from '../store/thunks/printThunks';
+import { savePrinterSettings } from '../store/thunks/printerSettingsThunks';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -36,11 +37,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const paddingBottom = useBottomInset();
   const edgeToEdgeStyle = useEdgeToEdgeStyle();
   const form = usePrinterForm();
-  const saving = useAsyncAction(async (printerConfig: PrinterConfig) => {
+  const saving = useAsyncAction(async (settings: PrinterSettings) => {
     Keyboard.dismiss();
-    const result = await dispatch(savePrinterSettings(printerConfig));
+    const result = await dispatch(savePrinterSettings(settings));
     if (result.ok) {
-      form.reset(getPrinterFormValues(printerConfig));
+      form.reset(getPrinterFormValues(settings));
       showToast({ message: 'Settings saved' });
     }
     return result;
@@ -72,7 +73,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ScrollArea hasTextField contentStyle={(isLandscape || isTablet) && styles.wide}>
           <Columns
             isSideBySide={isLandscape && !isTwoPane}
-            first={<PrinterSection form={form} />}
+            first={
+              <>
+                <PrinterSection form={form} />
+                <AfterSaleSection form={form} />
+              </>
+            }
             second={!isTwoPane && deviceSections}
           />
         </ScrollArea>
@@ -81,7 +87,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           <Button
             label="Save"
             busy={saving.isBusy}
-            onPress={form.handleSubmit(printerConfig => saving.runAction(printerConfig))}
+            onPress={form.handleSubmit(settings => saving.runAction(settings))}
           />
         </Footer>
       </Panes>

@@ -1,11 +1,12 @@
 import { CASHIER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { createCardTender } from '../../src/domain/payment/tender';
+import { createPrinterSettings } from '../../src/domain/setup/printerSettings';
 import { selectCartTotals } from '../../src/store/selectors/cartSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
 import { selectSubmission } from '../../src/store/slices/submissionSlice';
 import { signIn } from '../../src/store/thunks/authThunks';
 import { addProduct } from '../../src/store/thunks/cartThunks';
-import { savePrinterSettings } from '../../src/store/thunks/printThunks';
+import { savePrinterSettings } from '../../src/store/thunks/printerSettingsThunks';
 import { cancelSale, resendSale, submitSale } from '../../src/store/thunks/saleThunks';
 import { setUpRegister, unwrapResult } from '../support/headlessRegister';
 import { addTenDollarProduct, payExactCash, waitForReceiptJob } from '../support/registerActions';
@@ -98,7 +99,7 @@ test('a cash sale prints but opens no drawer while auto-open is off', async () =
   const register = await setUpRegister(server);
   const address = { ip: printer.host, port: printer.port };
   const printerConfig = { ...address, paperWidthMm: 80, autoOpenDrawer: false } as const;
-  unwrapResult(await register.dispatch(savePrinterSettings(printerConfig)));
+  unwrapResult(await register.dispatch(savePrinterSettings(createPrinterSettings(printerConfig))));
   addTenDollarProduct(register);
 
   unwrapResult(await payExactCash(register));

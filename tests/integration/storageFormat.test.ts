@@ -55,7 +55,7 @@ describe.each([[1, storageFormat1]])('stored format %d', (_version, fixture) => 
 
     expect(selectCart(state)).toMatchObject({
       status: 'completed',
-      isDrawerPulseSent: true,
+      drawerPulse: 'assumed',
       sale: { number: '1001', total: 1100, changeDue: 900 },
     });
   });
@@ -74,7 +74,12 @@ describe.each([[1, storageFormat1]])('stored format %d', (_version, fixture) => 
   test('opens the printer settings', async () => {
     const state = (await launchOnFixture(fixture)).getState();
 
-    expect(selectPrinterConfig(state).paperWidthMm).toBe(58);
+    expect(selectPrinterConfig(state)).toMatchObject({
+      paperWidthMm: 58,
+      columnCount: 32,
+      make: 'epson',
+      receiptPrinting: 'always',
+    });
   });
 
   test('opens the catalog', async () => {

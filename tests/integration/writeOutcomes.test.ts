@@ -14,7 +14,7 @@ import {
 } from '../../src/store/thunks/cashMovementThunks';
 import { deleteHeldOrder } from '../../src/store/thunks/holdThunks';
 import { discardUnreadableData } from '../../src/store/thunks/lifecycleThunks';
-import { savePrinterSettings } from '../../src/store/thunks/printThunks';
+import { savePrinterSettings } from '../../src/store/thunks/printerSettingsThunks';
 import { closeRegister, openRegister } from '../../src/store/thunks/registerThunks';
 import {
   launchRegister,
@@ -149,12 +149,7 @@ test('printer settings that cannot be stored are not applied', async () => {
   register.adapters.storage.failWrites();
 
   await register.dispatch(
-    savePrinterSettings({
-      ip: printer.host,
-      port: printer.port,
-      paperWidthMm: 58,
-      autoOpenDrawer: false,
-    }),
+    savePrinterSettings({ ...selectPrinterConfig(register.getState()), paperWidthMm: 58 }),
   );
 
   expect(selectPrinterConfig(register.getState())?.paperWidthMm).toBe(80);

@@ -93,18 +93,18 @@ function checkMovements(ledger: Ledger, server: FakeServer): string[] {
   );
 }
 
-/** Returns, for each pulse, the sale number of the receipt in the same job, or null for none. */
+/** Returns, for each pulse, the sale number of the receipt that follows it in its job, or null. */
 export function listDrawerPulses(printer: FakePrinter): (string | null)[] {
   const pulses: (string | null)[] = [];
-  let saleNumber: string | null = null;
+  let jobPulseIndex = 0;
   const decoder = new EscPosDecoder(event => {
-    if (event.type === 'line' && event.line.kind === 'barcode') {
-      saleNumber = event.line.value;
-    } else if (event.type === 'drawer_pulse') {
-      pulses.push(saleNumber);
+    if (event.type === 'drawer_pulse' || event.type === 'real_time_drawer_pulse') {
+      pulses.push(null);
+    } else if (event.type === 'line' && event.line.kind === 'barcode') {
+      pulses.fill(event.line.value, jobPulseIndex);
     } else if (event.type === 'status_query') {
       // Every job starts and ends with a status query.
-      saleNumber = null;
+      jobPulseIndex = pulses.length;
     }
   });
   decoder.decodeChunk(printer.receivedBytes);

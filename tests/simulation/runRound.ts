@@ -1,6 +1,7 @@
 import { startFakePrinter, type FakePrinter } from '../../dev/printer/fakePrinter';
 import type { FakeServer } from '../../dev/server/fakeServer';
-import { savePrinterSettings } from '../../src/store/thunks/printThunks';
+import { createPrinterSettings } from '../../src/domain/setup/printerSettings';
+import { savePrinterSettings } from '../../src/store/thunks/printerSettingsThunks';
 import { setUpRegister, unwrapResult } from '../support/headlessRegister';
 import { finishShift, runStep } from './cashier';
 import type { Register } from './commands/context';
@@ -17,7 +18,7 @@ import { startSimulatedServer, type SimulatedServer } from './simulatedServer';
 async function pairWithPrinter(server: FakeServer, { host, port }: FakePrinter) {
   const register = await setUpRegister(server, { stage: 'paired' });
   const printerConfig = { ip: host, port, paperWidthMm: 80, autoOpenDrawer: true } as const;
-  unwrapResult(await register.dispatch(savePrinterSettings(printerConfig)));
+  unwrapResult(await register.dispatch(savePrinterSettings(createPrinterSettings(printerConfig))));
   await register.quit();
   return register.adapters;
 }

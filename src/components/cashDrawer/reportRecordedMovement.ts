@@ -1,3 +1,4 @@
+import { isDelivered } from '../../domain/receipt/delivery';
 import type { RecordedMovement } from '../../store/thunks/cashMovementThunks';
 import { showToast } from '../ui/showToast';
 import { MOVEMENT_APPEARANCES } from './movementAppearances';
@@ -6,10 +7,12 @@ import { MOVEMENT_APPEARANCES } from './movementAppearances';
 export async function reportRecordedMovement(recorded: RecordedMovement): Promise<void> {
   const { recordedMessage } = MOVEMENT_APPEARANCES[recorded.movement.type];
   showToast({ message: recordedMessage });
-  if (!(await recorded.drawerOutcome).isDrawerPulseSent) {
+  const drawerPulse = await recorded.drawerOutcome;
+  if (!isDelivered(drawerPulse)) {
+    const problem = drawerPulse === 'not_sent' ? 'did not open' : 'may not have opened';
     showToast({
       tone: 'warning',
-      message: `${recordedMessage}, but the drawer did not open. Use its key.`,
+      message: `${recordedMessage}, but the drawer ${problem}. Use its key.`,
     });
   }
 }

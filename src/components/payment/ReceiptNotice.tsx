@@ -1,29 +1,61 @@
 import Printer from 'lucide-react-native/icons/printer';
 import PrinterCheck from 'lucide-react-native/icons/printer-check';
 import type { ReactElement } from 'react';
-import type { ReceiptStatus } from '../../store/selectors/receiptSelectors';
-import { PRINT_FAILURE_TEXT } from '../status/printFailureText';
+import type { CompletedCart } from '../../domain/cart/localCart';
+import { isDelivered } from '../../domain/receipt/delivery';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { selectFailedPulse, selectReceiptStatus } from '../../store/selectors/receiptSelectors';
+import { selectReceiptDelivery } from '../../store/slices/cartsSlice';
+import { selectReceiptJob } from '../../store/slices/printerSlice';
+import { PrintFailureNotice } from '../status/PrintFailureNotice';
+import {
+  DRAWER_FAILURE_TEXT,
+  formatDeliveryTitle,
+  PRINT_FAILURE_TEXT,
+} from '../status/printFailureText';
 import { Notice } from '../ui/Notice';
 
-interface ReceiptNoticeProps {
-  status: ReceiptStatus;
-  /** Whether the sale took cash and its drawer pulse never went out. */
-  isDrawerPulseUnsent: boolean;
-}
-
-export function ReceiptNotice({ status, isDrawerPulseUnsent }: ReceiptNoticeProps): ReactElement {
-  const drawerText = isDrawerPulseUnsent ? ' The cash drawer did not open.' : '';
+/** What became of the receipt and the drawer pulse of `cart`. */
+export function ReceiptNotice({ cart }: { cart: CompletedCart }): ReactElement {
+  const saleId = cart.sale.id;
+  const status = useAppSelector(state => selectReceiptStatus(state, saleId));
+  const failedPulse = useAppSelector(state => selectFailedPulse(state, cart));
+  const hasPrintedBefore = useAppSelector(state =>
+    isDelivered(selectReceiptDelivery(state, saleId)),
+  );
+  const jobStatus = useAppSelector(
+    state => selectReceiptJob(state, saleId)?.outcome?.printerStatus,
+  );
+  const drawerText = failedPulse ? DRAWER_FAILURE_TEXT[failedPulse] : undefined;
 
   switch (status) {
     case 'printing':
       return <Notice tone="info" icon={Printer} title="Printing the receipt" />;
-    case 'printed':
+    case 'confirmed':
       return (
         <Notice
-          tone={isDrawerPulseUnsent ? 'warning' : 'success'}
+          tone={failedPulse ? 'warning' : 'success'}
           icon={PrinterCheck}
-          title="Receipt printed"
-          message={drawerText.trim()}
+          title={formatDeliveryTitle('Receipt', status)}
+          message={drawerText}
+        />
+      );
+    case 'assumed':
+      return (
+        <Notice
+          tone={failedPulse ? 'warning' : 'neutral'}
+          icon={Printer}
+          title={formatDeliveryTitle('Receipt', status)}
+          message={drawerText}
+        />
+      );
+    case 'not_requested':
+      return (
+        <Notice
+          tone={failedPulse ? 'warning' : 'neutral'}
+          icon={Printer}
+          title="The sale is saved"
+          message={drawerText ?? 'Receipts print on request.'}
         />
       );
     case 'not_set_up':
@@ -37,11 +69,12 @@ export function ReceiptNotice({ status, isDrawerPulseUnsent }: ReceiptNoticeProp
       );
     default:
       return (
-        <Notice
-          tone="warning"
-          icon={Printer}
-          title="Receipt not printed"
-          message={`The sale is saved.${drawerText} ${PRINT_FAILURE_TEXT[status]}`}
+        <PrintFailureNotice
+          subject={hasPrintedBefore ? 'Copy' : 'Receipt'}
+          delivery={status}
+          // Jobs are not stored, so after a restart only the printer's current status is known.
+          printerStatus={jobStatus ?? 'unreachable'}
+          message={['The sale is saved.', drawerText].filter(Boolean).join(' ')}
         />
       );
   }

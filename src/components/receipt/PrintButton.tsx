@@ -1,12 +1,13 @@
 import Printer from 'lucide-react-native/icons/printer';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { isDelivered } from '../../domain/receipt/delivery';
 import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import type { PrintOutcome } from '../../store/slices/printerSlice';
-import { createFailure, SUCCESS } from '../../utils/result';
-import { PRINT_FAILURE_TEXT } from '../status/printFailureText';
+import { SUCCESS } from '../../utils/result';
+import { PrintFailureNotice } from '../status/PrintFailureNotice';
+import { showDeliveryToast } from '../status/showDeliveryToast';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
-import { hideToast, showToast } from '../ui/showToast';
+import { hideToast } from '../ui/showToast';
 
 interface PrintButtonProps {
   label: string;
@@ -17,23 +18,23 @@ interface PrintButtonProps {
 
 /** Runs one print job at a time, and says why the last one did not print. */
 export function PrintButton({ label, subject, onPrint }: PrintButtonProps): ReactElement {
-  const job = useAsyncAction(
-    async () => {
-      hideToast();
-      const { isPrinted, printerStatus } = await onPrint();
-      return isPrinted ? SUCCESS : createFailure('not_printed', PRINT_FAILURE_TEXT[printerStatus]);
-    },
-    () => showToast({ message: `${subject} printed` }),
-  );
+  const [outcome, setOutcome] = useState<PrintOutcome | null>(null);
+  const job = useAsyncAction(async () => {
+    hideToast();
+    setOutcome(null);
+    const result = await onPrint();
+    setOutcome(result);
+    showDeliveryToast(subject, result.document);
+    return SUCCESS;
+  });
 
   return (
     <>
-      {job.failure && (
-        <Notice
-          tone="warning"
-          icon={Printer}
-          title={`${subject} not printed`}
-          message={job.failure.message}
+      {outcome && !isDelivered(outcome.document) && (
+        <PrintFailureNotice
+          subject={subject}
+          delivery={outcome.document}
+          printerStatus={outcome.printerStatus}
         />
       )}
       <Button label={label} icon={Printer} busy={job.isBusy} onPress={job.runAction} />

@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useMoney } from '../../hooks/app/useMoney';
 import type { CashCountForm } from '../../hooks/register/useCashCountForm';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { useMoney } from '../../hooks/app/useMoney';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { spacing } from '../../theme';
 import { AmountDisplay } from '../ui/AmountDisplay';
@@ -14,6 +14,7 @@ import { IconTile } from '../ui/IconTile';
 import { KeypadLayout } from '../ui/KeypadLayout';
 import { LinkButton } from '../ui/LinkButton';
 import { DenominationGrid } from './DenominationGrid';
+import { OpenDrawerButton } from './OpenDrawerButton';
 
 interface CashCountPaneProps {
   form: CashCountForm;
@@ -55,12 +56,15 @@ function TypedTotal(props: CashCountPaneProps): ReactElement {
           size={isTabletPortrait ? 'displayLarge' : 'display'}
           color="accentText"
         />
-        {firstDenomination !== undefined && (
-          <LinkButton
-            label="Count notes and coins"
-            onPress={() => form.selectDenomination(firstDenomination)}
-          />
-        )}
+        <View style={styles.links}>
+          <OpenDrawerButton />
+          {firstDenomination !== undefined && (
+            <LinkButton
+              label="Count notes and coins"
+              onPress={() => form.selectDenomination(firstDenomination)}
+            />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -80,7 +84,10 @@ function CountedTotal({ form, amountLabel }: CashCountPaneProps): ReactElement {
         color="accentText"
         style={isShort && styles.fill}
       />
-      <LinkButton label="Type a total instead" onPress={() => form.selectDenomination(null)} />
+      <View style={styles.links}>
+        <OpenDrawerButton />
+        <LinkButton label="Type a total instead" onPress={() => form.selectDenomination(null)} />
+      </View>
     </View>
   );
 }
@@ -120,6 +127,12 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
   shortSummary: { gap: spacing.xs },
   amount: { alignSelf: 'stretch', alignItems: 'center' },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xl,
+  },
   totalRow: { flexDirection: 'row' },
   fill: { flex: 1 },
 });

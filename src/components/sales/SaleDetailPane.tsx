@@ -8,7 +8,7 @@ import { useSaleReceipt } from '../../hooks/sales/useSaleReceipt';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectIsSaleUnprinted } from '../../store/slices/cartsSlice';
-import { printSale } from '../../store/thunks/printThunks';
+import { printSale } from '../../store/thunks/saleReceiptThunks';
 import { spacing } from '../../theme';
 import { PrintButton } from '../receipt/PrintButton';
 import { ReceiptSkeleton } from '../receipt/ReceiptSkeleton';

@@ -11,6 +11,7 @@ import { getPaymentKind, type PaymentKind } from '../../domain/sale/saleList';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import { createStyleHook } from '../../hooks/ui/useTheme';
+import { selectIsPrintingOnRequest } from '../../store/selectors/printerSelectors';
 import { selectIsSaleUnprinted } from '../../store/slices/cartsSlice';
 import { selectDeviceId } from '../../store/slices/pairingSlice';
 import { radii, spacing } from '../../theme';
@@ -60,7 +61,9 @@ export const SaleRow = memo(function SaleRowView({
   onOpen,
 }: SaleRowProps): ReactElement {
   const styles = useStyles();
-  const isUnprinted = useAppSelector(state => selectIsSaleUnprinted(state, sale.id));
+  const isUnprinted = useAppSelector(
+    state => !selectIsPrintingOnRequest(state) && selectIsSaleUnprinted(state, sale.id),
+  );
   const isFromOtherDevice = useAppSelector(selectDeviceId) !== sale.deviceId;
   const total = useMoney().format(sale.total);
   const payment = PAYMENT_APPEARANCES[getPaymentKind(sale.tenderMethods)];

@@ -1,50 +1,37 @@
 import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
-import { FormProvider, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import type { PrinterConfig } from '../../domain/setup/printerConfig';
-import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
-import { useAsyncAction } from '../../hooks/app/useAsyncAction';
+import { FormProvider } from 'react-hook-form';
+import { LETTER_SAMPLES } from '../../domain/receipt/receiptTestPage';
+import { getPrinterFormValues } from '../../hooks/setup/setupFormSchemas';
 import type { PrinterForm } from '../../hooks/setup/usePrinterForm';
-import { selectPrinterState } from '../../store/selectors/printerSelectors';
-import { printTestPage } from '../../store/thunks/printThunks';
-import { spacing } from '../../theme';
-import { createFailure, SUCCESS } from '../../utils/result';
+import { useTestPrint } from '../../hooks/setup/useTestPrint';
 import { AddressFields } from '../pairing/AddressFields';
 import { PRINTER_APPEARANCES } from '../status/PrinterBadge';
-import { PRINT_FAILURE_TEXT } from '../status/printFailureText';
+import { formatDeliveryTitle, PRINT_FAILURE_TEXT } from '../status/printFailureText';
+import { showDeliveryToast } from '../status/showDeliveryToast';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { SectionHeading } from '../ui/SectionHeading';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { showToast } from '../ui/showToast';
 import { StatusBadge } from '../ui/StatusBadge';
+import { SummaryRow } from '../ui/SummaryRow';
 import { Text } from '../ui/Text';
-import { ToggleRow } from '../ui/ToggleRow';
-
-const PAPER_WIDTHS = [
-  { value: 58, label: '58 mm' },
-  { value: 80, label: '80 mm' },
-] as const;
+import { PrinterModelFields } from './PrinterModelFields';
+import { RemovePrinterButton } from './RemovePrinterButton';
 
 const UNREACHABLE_MESSAGE = 'Check the IP and port, and that the printer is on.';
 
+const UNTESTED_APPEARANCE = {
+  label: 'Not tested',
+  longLabel: 'Printer not tested',
+  tone: 'neutral',
+} as const;
+
 export function PrinterSection({ form }: { form: PrinterForm }): ReactElement {
-  const dispatch = useAppDispatch();
-  const printerState = useAppSelector(selectPrinterState);
-  const { label, longLabel, tone } = PRINTER_APPEARANCES[printerState];
-  const paperWidth = useController({ control: form.control, name: 'paperWidthMm' }).field;
-  const autoOpenDrawer = useController({ control: form.control, name: 'autoOpenDrawer' }).field;
-  const testPrint = useAsyncAction(
-    async (printerConfig: PrinterConfig) => {
-      const { isPrinted, printerStatus } = await dispatch(printTestPage(printerConfig));
-      const message =
-        printerStatus === 'unreachable' ? UNREACHABLE_MESSAGE : PRINT_FAILURE_TEXT[printerStatus];
-      return isPrinted ? SUCCESS : createFailure('not_printed', message);
-    },
-    () => showToast({ message: 'Test page printed' }),
-  );
+  const testPrint = useTestPrint(form, delivery => showDeliveryToast('Test page', delivery));
+  const { printerState, failure } = testPrint;
+  const { label, longLabel, tone } =
+    printerState === 'untested' ? UNTESTED_APPEARANCE : PRINTER_APPEARANCES[printerState];
 
   return (
     <>
@@ -63,30 +50,17 @@ export function PrinterSection({ form }: { form: PrinterForm }): ReactElement {
         <FormProvider {...form}>
           <AddressFields hostLabel="Printer IP" hostPlaceholder="e.g. 192.168.1.50" />
         </FormProvider>
-        <View style={styles.paperWidth}>
-          <Text variant="caption" color="textSecondary">
-            Paper width
-          </Text>
-          <SegmentedControl
-            label="Paper width"
-            options={PAPER_WIDTHS}
-            value={paperWidth.value}
-            onChange={paperWidth.onChange}
-          />
-        </View>
-        <ToggleRow
-          title="Auto-open drawer"
-          subtitle="When a sale takes cash"
-          value={autoOpenDrawer.value}
-          onValueChange={autoOpenDrawer.onChange}
-          style={styles.toggle}
-        />
-        {testPrint.failure && (
+        <PrinterModelFields form={form} />
+        {failure && (
           <Notice
             tone="warning"
             icon={Printer}
-            title="Test page not printed"
-            message={testPrint.failure.message}
+            title={formatDeliveryTitle('Test page', failure.delivery)}
+            message={
+              failure.cause === 'unreachable'
+                ? UNREACHABLE_MESSAGE
+                : PRINT_FAILURE_TEXT[failure.cause]
+            }
           />
         )}
         <Button
@@ -95,14 +69,20 @@ export function PrinterSection({ form }: { form: PrinterForm }): ReactElement {
           icon={Printer}
           label="Test print"
           busy={testPrint.isBusy}
-          onPress={form.handleSubmit(printerConfig => testPrint.runAction(printerConfig))}
+          onPress={testPrint.print}
         />
+        {testPrint.hasPrinted && (
+          <>
+            <Text variant="caption" color="textSecondary">
+              Compare your language with the test page. If its letters differ, choose another make.
+            </Text>
+            {LETTER_SAMPLES.map(sample => (
+              <SummaryRow key={sample.label} label={sample.label} value={sample.letters} />
+            ))}
+          </>
+        )}
+        <RemovePrinterButton onRemoved={() => form.reset(getPrinterFormValues(null))} />
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  paperWidth: { gap: spacing.sm, marginTop: spacing.sm },
-  toggle: { paddingHorizontal: 0 },
-});

@@ -2,6 +2,7 @@ import type { SaleRequest } from '../../api/schemas/sales';
 import type { Failure } from '../../utils/result';
 import type { Cents } from '../money/money';
 import type { Tender } from '../payment/tender';
+import type { Delivery } from '../receipt/delivery';
 import type { Sale } from '../sale/sale';
 import type { Cart, HeldCart } from './cart';
 
@@ -29,8 +30,8 @@ export interface SubmittingCart extends LocalCartFields {
 export interface CompletedCart extends LocalCartFields {
   status: 'completed';
   sale: Sale;
-  /** Stored as true before the pulse is sent, so that no restart can repeat it. */
-  isDrawerPulseSent: boolean;
+  /** Stored as `unconfirmed` before the pulse is sent, so that no restart can repeat it. */
+  drawerPulse: Delivery;
 }
 
 /** Paid on another register. Its `tenders` are the money to return. */

@@ -1,4 +1,9 @@
-import type { PrinterConfig } from '../setup/printerConfig';
+import {
+  formatPrinterAddress,
+  PRINTER_MAKE_LABELS,
+  type PrinterSettings,
+} from '../setup/printerSettings';
+import type { StoreProfile } from '../setup/storeProfile';
 import type { Receipt } from './receipt';
 import {
   buildStoreHeaderRows,
@@ -6,31 +11,46 @@ import {
   buildValueRow,
   createAmountRowBuilder,
   DIVIDER_ROW,
+  SPACER_ROW,
 } from './receiptRows';
-import type { StoreProfile } from '../setup/storeProfile';
+
+/** Letters from each group of code pages. Settings shows the same, to compare the page with. */
+export const LETTER_SAMPLES = [
+  { label: 'Western', letters: 'é ñ ü ç å € £' },
+  { label: 'Polish', letters: 'ą ć ę ł ś ż' },
+  { label: 'Turkish', letters: 'ğ Ğ ı İ ş' },
+  { label: 'Baltic', letters: 'ā ē ė ī ū' },
+  { label: 'Greek', letters: 'α β γ δ έ Ω' },
+  { label: 'Cyrillic', letters: 'б г д Я і ґ' },
+];
 
 interface TestReceiptInput {
   storeProfile: StoreProfile;
-  printerConfig: PrinterConfig;
+  settings: PrinterSettings;
 }
 
-/** Builds a page that exposes a wrong paper width, code page or currency symbol. */
-export function buildTestReceipt({ storeProfile, printerConfig }: TestReceiptInput): Receipt {
+/** Builds a page that exposes a wrong column count, make or currency symbol. */
+export function buildTestReceipt({ storeProfile, settings }: TestReceiptInput): Receipt {
   const buildAmountRow = createAmountRowBuilder(storeProfile);
   return {
     rows: [
       ...buildStoreHeaderRows(storeProfile),
       buildTextRow('TEST PRINT', 'bold'),
       DIVIDER_ROW,
-      buildValueRow('Printer', `${printerConfig.ip}:${printerConfig.port}`),
-      buildValueRow('Paper', `${printerConfig.paperWidthMm} mm`),
-      buildValueRow('Auto-open drawer', printerConfig.autoOpenDrawer ? 'On' : 'Off'),
-      buildValueRow('Accents', 'é ñ ü ç å € £'),
+      buildValueRow('Printer', formatPrinterAddress(settings)),
+      buildValueRow('Make', PRINTER_MAKE_LABELS[settings.make]),
+      buildValueRow('Paper', `${settings.paperWidthMm} mm`),
+      buildValueRow('Characters per line', String(settings.columnCount)),
+      buildValueRow('Auto-open drawer', settings.autoOpenDrawer ? 'On' : 'Off'),
       buildAmountRow('Sample amount', 123_456),
       DIVIDER_ROW,
+      ...LETTER_SAMPLES.map(({ label, letters }) => buildValueRow(label, letters)),
+      DIVIDER_ROW,
       buildTextRow(
-        'If the dashed lines wrap or stop far short of the edge, change the paper width.',
+        'If the dashed lines wrap, choose fewer characters per line. If they leave wide margins, choose more.',
       ),
+      SPACER_ROW,
+      buildTextRow('If the letters differ from those in Settings, choose another make.'),
     ],
   };
 }

@@ -1,4 +1,9 @@
-import { getPairingFormValues, pairingFormSchema, printerFormSchema } from './setupFormSchemas';
+import {
+  getPairingFormValues,
+  getPrinterFormValues,
+  pairingFormSchema,
+  printerFormSchema,
+} from './setupFormSchemas';
 
 const ADDRESS = { host: '192.168.1.20', port: '8080' };
 
@@ -38,9 +43,14 @@ test('keeps https in the prefilled address', () => {
 test('normalizes a typed printer address', () => {
   const address = { host: ' 192.168.001.050:9101 ', port: '9100' };
 
-  const config = printerFormSchema.parse({ address, paperWidthMm: 58, autoOpenDrawer: false });
+  const config = printerFormSchema.parse({
+    ...getPrinterFormValues(null),
+    address,
+    paperWidthMm: 58,
+    autoOpenDrawer: false,
+  });
 
-  expect(config).toEqual({
+  expect(config).toMatchObject({
     ip: '192.168.1.50',
     port: 9101,
     paperWidthMm: 58,

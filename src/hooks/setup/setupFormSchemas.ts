@@ -5,7 +5,12 @@ import {
   parseNetworkAddress,
   type ServerAddress,
 } from '../../domain/setup/networkAddress';
-import { DEFAULT_PRINTER_PORT, type PrinterConfig } from '../../domain/setup/printerConfig';
+import { DEFAULT_PRINTER_PORT } from '../../domain/setup/printerConfig';
+import {
+  createPrinterSettings,
+  PRINTER_MAKES,
+  type PrinterSettings,
+} from '../../domain/setup/printerSettings';
 import { normalizeTypedCode } from '../../utils/normalizeTypedCode';
 
 /** The hyphens and dashes that keyboards type or substitute. */
@@ -57,8 +62,11 @@ export const printerFormSchema = z
     address: addressFieldsSchema,
     paperWidthMm: z.literal([58, 80]),
     autoOpenDrawer: z.boolean(),
+    make: z.enum(PRINTER_MAKES),
+    columnCount: z.literal([30, 32, 42, 48]),
+    receiptPrinting: z.enum(['always', 'on_request']),
   })
-  .transform(({ address, ...options }): PrinterConfig => ({
+  .transform(({ address, ...options }): PrinterSettings => ({
     ip: address.host,
     port: address.port,
     ...options,
@@ -66,10 +74,14 @@ export const printerFormSchema = z
 
 export type PrinterFormValues = z.input<typeof printerFormSchema>;
 
-export function getPrinterFormValues(config: PrinterConfig | null): PrinterFormValues {
-  return {
-    address: { host: config?.ip ?? '', port: String(config?.port ?? DEFAULT_PRINTER_PORT) },
-    paperWidthMm: config?.paperWidthMm ?? 80,
-    autoOpenDrawer: config?.autoOpenDrawer ?? true,
-  };
+const BLANK_SETTINGS = createPrinterSettings({
+  ip: '',
+  port: DEFAULT_PRINTER_PORT,
+  paperWidthMm: 80,
+  autoOpenDrawer: true,
+});
+
+export function getPrinterFormValues(settings: PrinterSettings | null): PrinterFormValues {
+  const { ip, port, ...options } = settings ?? BLANK_SETTINGS;
+  return { address: { host: ip, port: String(port) }, ...options };
 }

@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import type { PrinterConfig } from '../../domain/setup/printerConfig';
+import type { PrinterSettings } from '../../domain/setup/printerSettings';
+import { selectPrinterConfig } from '../../store/selectors/printerSelectors';
+import { useAppSelector } from '../app/reduxHooks';
 import {
   getPrinterFormValues,
   printerFormSchema,
   type PrinterFormValues,
 } from './setupFormSchemas';
-import { selectPrinterConfig } from '../../store/selectors/printerSelectors';
-import { useAppSelector } from '../app/reduxHooks';
 
-export type PrinterForm = UseFormReturn<PrinterFormValues, unknown, PrinterConfig>;
+export type PrinterForm = UseFormReturn<PrinterFormValues, unknown, PrinterSettings>;
 
 /** The printer form, filled with the printer that is in use. */
 export function usePrinterForm(): PrinterForm {

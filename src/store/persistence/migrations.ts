@@ -1,3 +1,5 @@
+import type { PrinterConfig } from '../../domain/setup/printerConfig';
+import { createPrinterSettings } from '../../domain/setup/printerSettings';
 import type { StoredSliceName } from '../rootReducer';
 
 /** Raise this with the first change to a stored schema after a release, and add its migrations. */
@@ -27,14 +29,29 @@ function migrateCartToFormat2({ lines, declinedPrices, ...cart }: CartFormat1): 
   return { ...cart, lines: migratedLines };
 }
 
+interface CartsFormat1 {
+  current: CartFormat1 & { isDrawerPulseSent?: boolean };
+  holds: { cart: CartFormat1 }[];
+  unprintedSaleIds: string[];
+}
+
 /** For each slice, its migrations by the format version that they produce. */
 const MIGRATIONS: Partial<Record<StoredSliceName, Record<number, Migration>>> = {
+  printerSettings: {
+    2: ({ config }: { config: PrinterConfig | null }) => ({
+      config: config && createPrinterSettings(config),
+    }),
+  },
   carts: {
-    2: (state: { current: CartFormat1; holds: { cart: CartFormat1 }[] }) => ({
+    2: (state: CartsFormat1) => ({
       ...state,
       keptPrices: [],
       failedScans: [],
-      current: migrateCartToFormat2(state.current),
+      current: {
+        ...migrateCartToFormat2(state.current),
+        drawerPulse: state.current.isDrawerPulseSent ? 'assumed' : 'not_sent',
+      },
+      receiptDeliveries: state.unprintedSaleIds.map(saleId => ({ saleId, delivery: 'not_sent' })),
       holds: state.holds.map(hold => ({ ...hold, cart: migrateCartToFormat2(hold.cart) })),
     }),
   },

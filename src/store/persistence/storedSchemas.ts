@@ -5,8 +5,10 @@ import type { Cashier } from '../../domain/auth/cashier';
 import type { LoyaltyReward } from '../../domain/customer/customer';
 import type { Tender } from '../../domain/payment/tender';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
+import { DELIVERIES } from '../../domain/receipt/delivery';
 import type { RegisterSession } from '../../domain/register/registerSession';
 import type { Sale } from '../../domain/sale/sale';
+import { PRINTER_MAKES } from '../../domain/setup/printerSettings';
 import type { StoreProfile } from '../../domain/setup/storeProfile';
 import { SERVER_ERROR_CODES } from '../../utils/errorCodes';
 
@@ -71,7 +73,7 @@ export const storedCartsSchema = z.object({
     cartFieldsSchema.extend({
       status: z.literal('completed'),
       sale: createOpaqueSchema<Sale>('number'),
-      isDrawerPulseSent: z.boolean(),
+      drawerPulse: z.enum(DELIVERIES),
     }),
     cartFieldsSchema.extend({
       status: z.literal('already_sold'),
@@ -87,7 +89,7 @@ export const storedCartsSchema = z.object({
     }),
   ),
   pendingDeletions: z.array(z.object({ id: z.string(), revision: z.int() })),
-  unprintedSaleIds: z.array(z.string()),
+  receiptDeliveries: z.array(z.object({ saleId: z.string(), delivery: z.enum(DELIVERIES) })),
   failedScans: z.array(
     z.object({
       id: z.string(),
@@ -148,7 +150,11 @@ export const storedPrinterSettingsSchema = z.object({
       port: z.int(),
       paperWidthMm: z.literal([58, 80]),
       autoOpenDrawer: z.boolean(),
+      make: z.enum(PRINTER_MAKES),
+      columnCount: z.literal([30, 32, 42, 48]),
+      receiptPrinting: z.enum(['always', 'on_request']),
     })
+    .or(z.literal('removed'))
     .nullable(),
 });
 

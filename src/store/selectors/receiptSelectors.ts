@@ -1,22 +1,44 @@
-import { selectIsSaleUnprinted } from '../slices/cartsSlice';
-import { selectReceiptJob, type PrintOutcome } from '../slices/printerSlice';
+import type { CompletedCart } from '../../domain/cart/localCart';
+import { sumReceived } from '../../domain/payment/tender';
+import { isDelivered, type Delivery, type FailedDelivery } from '../../domain/receipt/delivery';
+import { selectReceiptDelivery } from '../slices/cartsSlice';
+import { selectReceiptJob } from '../slices/printerSlice';
 import type { RootState } from '../types';
-import { selectPrinterConfig } from './printerSelectors';
+import { selectIsPrintingOnRequest, selectPrinterConfig } from './printerSelectors';
 
-/** `printing`, `printed`, or the printer status that explains why the receipt did not print. */
-export type ReceiptStatus = 'printing' | 'printed' | PrintOutcome['printerStatus'];
+export type ReceiptStatus = Delivery | 'printing' | 'not_requested' | 'not_set_up';
 
+/** The state of the latest attempt to print the receipt of the completed cart. */
 export function selectReceiptStatus(state: RootState, saleId: string): ReceiptStatus {
   const job = selectReceiptJob(state, saleId);
+  const delivery = selectReceiptDelivery(state, saleId);
   if (selectPrinterConfig(state) === null) {
     return 'not_set_up';
   }
-  if (job === null) {
-    // Jobs are not stored, so after a restart the reason for a missing receipt is unknown.
-    return selectIsSaleUnprinted(state, saleId) ? 'ready' : 'printed';
+  if (!job?.hasReceipt) {
+    return delivery === 'not_sent' && selectIsPrintingOnRequest(state) ? 'not_requested' : delivery;
   }
   if (job.outcome === null) {
     return 'printing';
   }
-  return job.outcome.isPrinted ? 'printed' : job.outcome.printerStatus;
+  return isDelivered(delivery) ? job.outcome.document : delivery;
+}
+
+/** Whether the drawer should open for `cart`, and no pulse can have reached the printer. */
+export function selectIsDrawerPulseDue(state: RootState, cart: CompletedCart): boolean {
+  const isAutoOpenOn = selectPrinterConfig(state)?.autoOpenDrawer ?? false;
+  return (
+    isAutoOpenOn && cart.drawerPulse === 'not_sent' && sumReceived(cart.sale.tenders, 'cash') > 0
+  );
+}
+
+/** How the drawer pulse of `cart` failed. Null if it did not, or while its job runs. */
+export function selectFailedPulse(state: RootState, cart: CompletedCart): FailedDelivery | null {
+  if (selectReceiptJob(state, cart.sale.id)?.outcome === null) {
+    return null;
+  }
+  if (cart.drawerPulse === 'unconfirmed') {
+    return 'unconfirmed';
+  }
+  return selectIsDrawerPulseDue(state, cart) ? 'not_sent' : null;
 }

@@ -8,6 +8,7 @@ import {
   type LocalCart,
   type LocalHold,
 } from '../../domain/cart/localCart';
+import type { Delivery } from '../../domain/receipt/delivery';
 import {
   addFailedScan,
   transferFailedScans,
@@ -21,14 +22,19 @@ const MAX_UNPRINTED_SALE_COUNT = 200;
 /** Bounds the entries of orders that were recalled or deleted on another register. */
 const MAX_KEPT_PRICE_COUNT = 500;
 
+interface ReceiptDelivery {
+  saleId: string;
+  delivery: Delivery;
+}
+
 /** One storage key, so that a hold, a recall or a completed sale is one write. */
 interface CartsState {
   current: LocalCart;
   holds: LocalHold[];
   /** Recalled orders that were cleared here and are still to be deleted on the server. */
   pendingDeletions: CartRevision[];
-  /** This device's most recent sales whose receipt has never printed. */
-  unprintedSaleIds: string[];
+  /** This device's most recent sales of which no receipt is confirmed as printed. */
+  receiptDeliveries: ReceiptDelivery[];
   /** The Keep answers of the orders that were held here. */
   keptPrices: KeptPrice[];
   /** Not added, of the current cart and of the orders that were held here. */
@@ -44,7 +50,7 @@ function createInitialState(): CartsState {
     current: createNewCart(),
     holds: [],
     pendingDeletions: [],
-    unprintedSaleIds: [],
+    receiptDeliveries: [],
     keptPrices: [],
     failedScans: [],
   };
@@ -52,6 +58,10 @@ function createInitialState(): CartsState {
 
 function isHoldAt(hold: LocalHold, { id, revision }: CartRevision): boolean {
   return hold.cart.id === id && hold.cart.revision === revision;
+}
+
+function findReceiptDelivery(state: CartsState, saleId: string): Delivery {
+  return state.receiptDeliveries.find(entry => entry.saleId === saleId)?.delivery ?? 'confirmed';
 }
 
 /** The reducers move carts. The thunks decide whether a move is allowed. */
@@ -65,9 +75,8 @@ const cartsSlice = createSlice({
     cartStatusChanged(state, { payload }: PayloadAction<LocalCart>) {
       state.current = payload;
       if (payload.status === 'completed') {
-        state.unprintedSaleIds = [...state.unprintedSaleIds, payload.sale.id].slice(
-          -MAX_UNPRINTED_SALE_COUNT,
-        );
+        state.receiptDeliveries.push({ saleId: payload.sale.id, delivery: 'not_sent' });
+        state.receiptDeliveries = state.receiptDeliveries.slice(-MAX_UNPRINTED_SALE_COUNT);
       }
     },
     /** Discards the current cart in favor of a new or recalled one. */
@@ -106,13 +115,15 @@ const cartsSlice = createSlice({
     pendingDeletionCleared(state, { payload }: PayloadAction<CartRevision>) {
       state.pendingDeletions = state.pendingDeletions.filter(({ id }) => id !== payload.id);
     },
-    drawerPulseChanged(state, { payload }: PayloadAction<{ saleId: string; isSent: boolean }>) {
+    drawerPulseChanged(state, { payload }: PayloadAction<{ saleId: string; delivery: Delivery }>) {
       if (state.current.status === 'completed' && state.current.sale.id === payload.saleId) {
-        state.current.isDrawerPulseSent = payload.isSent;
+        state.current.drawerPulse = payload.delivery;
       }
     },
-    receiptPrinted(state, { payload }: PayloadAction<{ saleId: string }>) {
-      state.unprintedSaleIds = state.unprintedSaleIds.filter(id => id !== payload.saleId);
+    receiptDeliveryChanged(state, { payload }: PayloadAction<ReceiptDelivery>) {
+      state.receiptDeliveries = state.receiptDeliveries
+        .map(entry => (entry.saleId === payload.saleId ? payload : entry))
+        .filter(entry => entry.delivery !== 'confirmed');
     },
   },
   extraReducers: builder => {
@@ -124,7 +135,9 @@ const cartsSlice = createSlice({
     selectLocalHolds: state => state.holds,
     selectLocalHold: (state, cartId: string) => state.holds.find(hold => hold.cart.id === cartId),
     selectPendingDeletions: state => state.pendingDeletions,
-    selectIsSaleUnprinted: (state, saleId: string) => state.unprintedSaleIds.includes(saleId),
+    selectReceiptDelivery: findReceiptDelivery,
+    selectIsSaleUnprinted: (state, saleId: string) =>
+      findReceiptDelivery(state, saleId) === 'not_sent',
   },
 });
 
@@ -140,7 +153,7 @@ export const {
   holdRemoved,
   pendingDeletionCleared,
   drawerPulseChanged,
-  receiptPrinted,
+  receiptDeliveryChanged,
 } = cartsSlice.actions;
 export const {
   selectCart,
@@ -148,5 +161,6 @@ export const {
   selectLocalHolds,
   selectLocalHold,
   selectPendingDeletions,
+  selectReceiptDelivery,
   selectIsSaleUnprinted,
 } = cartsSlice.selectors;

@@ -1,15 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { PrinterConfig } from '../../domain/setup/printerConfig';
+import type { PrinterSettings } from '../../domain/setup/printerSettings';
 import { storeDataCleared } from '../actions';
 
-/** `config` is null until a manager saves settings. */
-const initialState: { config: PrinterConfig | null } = { config: null };
+/** Null until a manager saves or removes a printer, which leaves the server's default in use. */
+export type SavedPrinterConfig = PrinterSettings | 'removed' | null;
+
+const initialState: { config: SavedPrinterConfig } = { config: null };
 
 const printerSettingsSlice = createSlice({
   name: 'printerSettings',
   initialState,
   reducers: {
-    printerSettingsSaved(state, { payload }: PayloadAction<PrinterConfig | null>) {
+    printerSettingsSaved(state, { payload }: PayloadAction<SavedPrinterConfig>) {
       state.config = payload;
     },
   },

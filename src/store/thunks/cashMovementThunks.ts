@@ -1,6 +1,7 @@
 import { getResult } from '../../api/apiError';
 import { UNCACHED, UNTRACKED } from '../../api/baseApi';
 import { cashMovementsApi } from '../../api/cashMovementsApi';
+import type { Delivery } from '../../domain/receipt/delivery';
 import {
   requiresManager,
   type CashMovement,
@@ -10,7 +11,6 @@ import { createId } from '../../utils/createId';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
 import { selectCashier } from '../slices/authSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
-import type { PrintOutcome } from '../slices/printerSlice';
 import {
   movementSubmitted,
   pendingMovementCleared,
@@ -37,7 +37,7 @@ const NO_PENDING_MOVEMENT = createFailure(
 export interface RecordedMovement {
   movement: CashMovement;
   /** Resolves when the drawer pulse has been sent, or has failed. */
-  drawerOutcome: Promise<Pick<PrintOutcome, 'isDrawerPulseSent'>>;
+  drawerOutcome: Promise<Delivery>;
 }
 
 function findMovement({
@@ -85,7 +85,7 @@ function sendMovement(
     // Stored first, so that a crash cannot open the drawer twice.
     const drawerOutcome = (await persistence.save())
       ? dispatch(pulseDrawer())
-      : Promise.resolve({ isDrawerPulseSent: false });
+      : Promise.resolve<Delivery>('not_sent');
     return { ...result, value: { movement: result.value, drawerOutcome } };
   };
 }

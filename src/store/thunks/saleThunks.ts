@@ -13,7 +13,7 @@ import { selectSubmission, submissionChanged } from '../slices/submissionSlice';
 import type { AppThunk } from '../types';
 import { buildSaleRequest } from './buildSaleRequest';
 import { CART_LOCKED, OFFLINE } from './failures';
-import { printSaleReceipt } from './printThunks';
+import { startSaleJob } from './saleReceiptThunks';
 import { sendWrite, storeThenSend, type Write, type WriteResult } from './storeThenSend';
 
 /*
@@ -43,9 +43,9 @@ function completeSale({ request, ...cart }: SubmittingCart, recordedSale: Sale):
       ...recordedSale,
       pointsSpent: recordedSale.pointsSpent ?? request.reward?.pointsCost,
     };
-    dispatch(endSubmission({ ...cart, status: 'completed', sale, isDrawerPulseSent: false }));
+    dispatch(endSubmission({ ...cart, status: 'completed', sale, drawerPulse: 'not_sent' }));
     // Not awaited: Receipt Done shows the change while the receipt prints.
-    dispatch(printSaleReceipt());
+    dispatch(startSaleJob());
   };
 }
 

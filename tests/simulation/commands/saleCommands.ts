@@ -18,7 +18,7 @@ import { selectReceiptJob } from '../../../src/store/slices/printerSlice';
 import { selectRegisterSession } from '../../../src/store/slices/registerSlice';
 import { addProduct } from '../../../src/store/thunks/cartThunks';
 import { attachCustomer, redeemReward } from '../../../src/store/thunks/loyaltyThunks';
-import { printSaleReceipt } from '../../../src/store/thunks/printThunks';
+import { printSaleReceipt } from '../../../src/store/thunks/saleReceiptThunks';
 import { applyRule } from '../../../src/store/thunks/ruleThunks';
 import { cancelSale, resendSale, submitSale } from '../../../src/store/thunks/saleThunks';
 import { addTender, removeTender } from '../../../src/store/thunks/tenderThunks';
