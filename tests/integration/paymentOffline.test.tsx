@@ -31,7 +31,7 @@ test('an approved charge is set aside with its order, and finishes the sale late
 
   await server.start();
   await pressControl(/^Held Orders/);
-  await pressControl(/\$19\.80/);
+  await pressControl(/\$19\.80, Paid, not finished$/);
   await pressControl('Finish sale, $19.80 paid');
   await pressControl('Confirm payment');
 

@@ -25,6 +25,7 @@ const STATE_BADGES: Record<HeldOrder['state'], Badge | null> = {
   on_server: null,
   unsent: { label: 'Not sent yet', tone: 'warning', icon: RefreshCw },
   partly_paid: { label: 'Partly paid', tone: 'info', icon: HandCoins },
+  paid: { label: 'Paid, not finished', tone: 'warning', icon: HandCoins },
   unconfirmed: { label: 'Payment not confirmed', tone: 'error', icon: CircleAlert },
 };
 

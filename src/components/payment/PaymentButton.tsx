@@ -7,9 +7,8 @@ import type { Payment } from '../../hooks/payment/usePayment';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { Button } from '../ui/Button';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { showFailure } from '../ui/showFailure';
-import { TENDER_METHODS } from './tenderMethods';
+import { LargeChangeDialog } from './LargeChangeDialog';
 
 const CONFIRM_LABEL = 'Confirm payment';
 const SLOW_TEXT = { label: 'Waiting for the store server', caption: 'Do not take payment again' };
@@ -18,7 +17,7 @@ const SLOW_TEXT = { label: 'Waiting for the store server', caption: 'Do not take
 export function PaymentButton({ payment }: { payment: Payment }): ReactElement {
   const money = useMoney();
   const size = useLayout().isPhoneLandscape ? 'medium' : 'large';
-  const { total, step, changeDue, performStep, isSending, isOffline } = payment;
+  const { step, changeDue, performStep, isSending, isOffline } = payment;
   const [isCheckingChange, setIsCheckingChange] = useState(false);
   const isSlow = useDebouncedValue(isSending, useConfig().slowSaleAfterMs) && isSending;
   useAnnouncement(isSlow ? `${SLOW_TEXT.label}. ${SLOW_TEXT.caption}` : null);
@@ -43,13 +42,8 @@ export function PaymentButton({ payment }: { payment: Payment }): ReactElement {
         onPress={changeDue > MAX_USUAL_CHANGE ? () => setIsCheckingChange(true) : submitStep}
       />
       {isCheckingChange && (
-        <ConfirmDialog
-          icon={TENDER_METHODS.cash.icon}
-          tone="warning"
-          title={`Give ${money.format(changeDue)} in change?`}
-          message={`That is a lot for a ${money.format(total)} sale. Check the cash received.`}
-          confirmLabel="Give change"
-          cancelLabel="Fix amount"
+        <LargeChangeDialog
+          payment={payment}
           onConfirm={submitStep}
           onCancel={() => setIsCheckingChange(false)}
         />

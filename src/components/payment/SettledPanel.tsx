@@ -6,13 +6,20 @@ import type { Payment } from '../../hooks/payment/usePayment';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 
+function describeNextStep({ isSending, isOffline, settlement }: Payment): string {
+  if (isSending) {
+    return 'Recording the sale.';
+  }
+  const confirmText = isOffline ? 'Confirm once the register is online' : 'Confirm to finish';
+  return settlement.tenders.length === 0
+    ? `${confirmText}.`
+    : `${confirmText}, go back to change the order, or remove the payments and return the money.`;
+}
+
 /** Replaces the tender form when nothing remains to pay. */
 export function SettledPanel({ payment }: { payment: Payment }): ReactElement {
   const money = useMoney();
   const { tenders, changeDue, cardExcess } = payment.settlement;
-  const confirmText = payment.isOffline
-    ? 'Confirm once the register is online'
-    : 'Confirm to finish';
 
   if (!payment.hasLines) {
     return (
@@ -42,7 +49,7 @@ export function SettledPanel({ payment }: { payment: Payment }): ReactElement {
         icon={Check}
         tone="success"
         title="Nothing to pay"
-        message={payment.isOffline ? `${confirmText}.` : `${confirmText} this sale.`}
+        message={describeNextStep(payment)}
       />
     );
   }
@@ -55,7 +62,7 @@ export function SettledPanel({ payment }: { payment: Payment }): ReactElement {
           ? 'Do not charge the card again'
           : 'Do not take the cash again'
       }
-      message={`Paid in full${changeText}. ${confirmText}, go back to change the order, or remove the payments and return the money.`}
+      message={`Paid in full${changeText}. ${describeNextStep(payment)}`}
     />
   );
 }

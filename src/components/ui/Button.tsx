@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '../../hooks/ui/useTheme';
 import { radii, sizes, spacing, type ColorName } from '../../theme';
 import { GradientFill } from './GradientFill';
@@ -66,6 +66,7 @@ export function Button({
   const { foreground, background, border }: ButtonColors = isGreyedOut
     ? DISABLED_COLORS
     : VARIANTS[variant];
+  const textAlign = amount ? undefined : 'center';
   const appearance = {
     minHeight: size === 'large' ? sizes.button : sizes.control,
     paddingHorizontal: amount ? 20 : 14,
@@ -84,17 +85,21 @@ export function Button({
       {variant === 'primary' && !isGreyedOut && <GradientFill from="action" to="actionDark" />}
       {busy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !busy && <Icon icon={icon} color={foreground} />}
-      <Text
-        variant={size === 'small' ? 'body' : 'subheading'}
-        weight={size === 'small' ? 'medium' : 'semibold'}
-        color={foreground}
-        style={amount ? styles.leadingLabel : styles.centeredLabel}
-      >
-        {label}
+      <View style={amount ? styles.leadingText : styles.centeredText}>
+        <Text
+          variant={size === 'small' ? 'body' : 'subheading'}
+          weight={size === 'small' ? 'medium' : 'semibold'}
+          color={foreground}
+          align={textAlign}
+        >
+          {label}
+        </Text>
         {caption !== undefined && (
-          <Text variant="caption" weight="medium" color={foreground}>{`\n${caption}`}</Text>
+          <Text variant="caption" weight="medium" color={foreground} align={textAlign}>
+            {caption}
+          </Text>
         )}
-      </Text>
+      </View>
       {amount !== undefined && (
         <Text variant="amount" color={foreground}>
           {amount}
@@ -113,6 +118,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     overflow: 'hidden',
   },
-  centeredLabel: { flexShrink: 1, textAlign: 'center' },
-  leadingLabel: { flexGrow: 1, flexShrink: 1 },
+  centeredText: { flexShrink: 1 },
+  leadingText: { flexGrow: 1, flexShrink: 1 },
 });

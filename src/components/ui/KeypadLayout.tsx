@@ -79,6 +79,9 @@ export function KeypadLayout({
             hasTextField={hasTextField}
             style={[styles.summary, hasKeypadBelow && styles.summaryAboveKeypad]}
             contentStyle={[
+              // The same outer padding with and without a keypad, so that showing it moves no control.
+              isTwoPane && styles.twoPaneContent,
+              isShort && !isSideBySide && styles.shortTop,
               hasKeypadBelow && (isShort ? styles.shortContent : styles.content),
               isSideBySide && styles.landscapeContent,
               contentStyle,
@@ -108,7 +111,9 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, marginHorizontal: -spacing.lg },
   summaryAboveKeypad: { marginBottom: spacing.sm },
   content: { paddingBottom: spacing.xs },
-  shortContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: 0 },
+  twoPaneContent: { paddingBottom: 0 },
+  shortTop: { paddingTop: spacing.sm },
+  shortContent: { gap: spacing.sm, paddingBottom: 0 },
   landscapeContent: { gap: spacing.sm, paddingBottom: 0 },
   side: {
     width: '42%',

@@ -33,6 +33,16 @@ describe('the entered amount', () => {
     expect(getEntryAmount(entry, 1_980)).toBe(500);
   });
 
+  test('returns to the full amount when Split is turned off', () => {
+    const entry = applyActions(
+      { type: 'splitStarted' },
+      { type: 'keyPressed', key: '5' },
+      { type: 'splitEnded' },
+    );
+
+    expect(getEntryAmount(entry, 1_980)).toBe(1_980);
+  });
+
   test('returns to the full amount when the method changes', () => {
     const entry = applyActions(
       { type: 'quickAmountSelected', amount: 5_000 },

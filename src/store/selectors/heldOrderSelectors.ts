@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { heldCartsApi } from '../../api/heldCartsApi';
 import type { HeldCart } from '../../domain/cart/cart';
 import { hasPayment, toHeldCart, type LocalHold } from '../../domain/cart/localCart';
+import { settleTenders } from '../../domain/payment/tender';
 import { selectCart, selectLocalHolds, selectPendingDeletions } from '../slices/cartsSlice';
 import type { RootState } from '../types';
 
@@ -9,19 +10,22 @@ import type { RootState } from '../types';
 export interface HeldOrder {
   cart: HeldCart;
   /**
-   * `on_server`: any register can recall it. `unsent`: waiting for upload. `partly_paid` and
-   * `unconfirmed` are set aside: they stay on this device and cannot be deleted.
+   * `on_server`: any register can recall it. `unsent`: waiting for upload. `partly_paid`, `paid`
+   * and `unconfirmed` are set aside: they stay on this device and cannot be deleted.
    */
-  state: 'on_server' | 'unsent' | 'partly_paid' | 'unconfirmed';
+  state: 'on_server' | 'unsent' | 'partly_paid' | 'paid' | 'unconfirmed';
   /** Whether recalling it needs the server. */
   needsServer: boolean;
 }
 
-function getHoldState({ cart }: LocalHold): HeldOrder['state'] {
+function getHoldState({ cart, total }: LocalHold): HeldOrder['state'] {
   if (cart.status === 'submitting') {
     return 'unconfirmed';
   }
-  return hasPayment(cart) ? 'partly_paid' : 'unsent';
+  if (!hasPayment(cart)) {
+    return 'unsent';
+  }
+  return settleTenders(total, cart.tenders).remaining > 0 ? 'partly_paid' : 'paid';
 }
 
 const selectHeldCartList = heldCartsApi.endpoints.listHeldCarts.select();
