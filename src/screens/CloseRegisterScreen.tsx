@@ -1,5 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
+import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
 import { CashCountPane } from '../components/register/CashCountPane';
 import { CloseActions } from '../components/register/CloseActions';
 import { CloseBlockerState } from '../components/register/CloseBlockerState';
@@ -7,16 +8,24 @@ import { CountReview } from '../components/register/CountReview';
 import { HoldBeforeClosingDialog } from '../components/register/HoldBeforeClosingDialog';
 import { StatusScreen } from '../components/status/StatusScreen';
 import { Button } from '../components/ui/Button';
+import { hasQuantities } from '../domain/register/cashCount';
 import { useAppSelector } from '../hooks/app/reduxHooks';
-import { useClosingCount } from '../hooks/register/useClosingCount';
-import type { ScreenProps } from '../navigation/types';
+import { useAppNavigation } from '../hooks/app/useAppNavigation';
+import { useClosingCount, type ClosingCount } from '../hooks/register/useClosingCount';
 import { selectCloseBlocker } from '../store/selectors/registerSelectors';
 
-export function CloseRegisterScreen({ navigation }: ScreenProps<'CloseRegister'>): ReactElement {
+function ClosingStep({
+  form,
+  summary,
+  isBusy,
+  failure,
+  countAgain,
+  closing,
+}: ClosingCount): ReactElement {
+  const navigation = useAppNavigation();
   const blocker = useAppSelector(selectCloseBlocker);
-  const { form, summary, isBusy, failure, countAgain } = useClosingCount();
 
-  if (blocker !== null) {
+  if (blocker !== null && !closing.isBusy) {
     return (
       <StatusScreen title="Close register">
         <CloseBlockerState blocker={blocker} />
@@ -27,9 +36,16 @@ export function CloseRegisterScreen({ navigation }: ScreenProps<'CloseRegister'>
     return (
       <StatusScreen
         title="Close register"
-        footer={<CloseActions countedCash={form.total} onCountAgain={countAgain} />}
+        isBackDisabled={closing.isBusy}
+        footer={
+          <CloseActions
+            closing={closing}
+            isAlreadyClosed={summary.status === 'closed'}
+            onCountAgain={countAgain}
+          />
+        }
       >
-        <CountReview summary={summary} countedCash={form.total} />
+        <CountReview summary={summary} enteredCash={form.total} />
       </StatusScreen>
     );
   }
@@ -47,5 +63,22 @@ export function CloseRegisterScreen({ navigation }: ScreenProps<'CloseRegister'>
       />
       <HoldBeforeClosingDialog onCancel={navigation.goBack} />
     </StatusScreen>
+  );
+}
+
+export function CloseRegisterScreen(): ReactElement {
+  const closingCount = useClosingCount();
+  const { form, closing } = closingCount;
+
+  return (
+    <>
+      <ClosingStep {...closingCount} />
+      <DiscardChangesGuard
+        hasChanges={hasQuantities(form.count) || closing.isBusy}
+        isSaving={closing.isBusy}
+        title="Discard this count?"
+        message="The notes and coins that you counted are not kept."
+      />
+    </>
   );
 }

@@ -1,7 +1,8 @@
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { CashCountPane } from '../components/register/CashCountPane';
+import { ClosingNotice } from '../components/register/ClosingNotice';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Button } from '../components/ui/Button';
 import { ChoiceButtons } from '../components/ui/ChoiceButtons';
@@ -17,11 +18,15 @@ import { useAsyncAction } from '../hooks/app/useAsyncAction';
 import { useMoney } from '../hooks/app/useMoney';
 import { useOpenSettings } from '../hooks/auth/useOpenSettings';
 import { useCashCountForm } from '../hooks/register/useCashCountForm';
-import { selectWasClosedDuringSale } from '../store/selectors/registerSelectors';
+import { useLayout } from '../hooks/ui/useLayout';
+import {
+  selectHasClosingNotice,
+  selectWasClosedDuringSale,
+} from '../store/selectors/registerSelectors';
 import { selectCashier } from '../store/slices/authSlice';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { signOut } from '../store/thunks/authThunks';
-import { openRegister } from '../store/thunks/registerThunks';
+import { openRegister, resolveInterruptedCount } from '../store/thunks/registerThunks';
 import { getFirstName } from '../utils/getFirstName';
 
 const QUICK_FLOATS: Cents[] = [0, 10_000, 15_000, 20_000];
@@ -32,6 +37,8 @@ export function RegisterOpenScreen(): ReactElement {
   const cashierName = useAppSelector(state => selectCashier(state)?.name ?? '');
   const isOffline = useAppSelector(selectIsOffline);
   const wasClosedDuringSale = useAppSelector(selectWasClosedDuringSale);
+  const hasClosingNotice = useAppSelector(selectHasClosingNotice);
+  const hasRoomForQuickFloats = !(useLayout().isShort && hasClosingNotice);
   const openSettings = useOpenSettings();
   const opening = useAsyncAction(async (openingFloat: Cents) => {
     const result = await dispatch(openRegister(openingFloat));
@@ -45,6 +52,10 @@ export function RegisterOpenScreen(): ReactElement {
     return result;
   });
   const form = useCashCountForm(opening.runAction);
+
+  useEffect(() => {
+    dispatch(resolveInterruptedCount());
+  }, [dispatch]);
 
   return (
     <Screen
@@ -78,22 +89,26 @@ export function RegisterOpenScreen(): ReactElement {
         message="How much cash is in the drawer?"
         amountLabel="Opening float"
         notice={
-          wasClosedDuringSale && (
+          wasClosedDuringSale ? (
             <Notice
               tone="warning"
               title="The register was closed"
               message="The sale was not recorded. Count the float, then finish it."
             />
+          ) : (
+            hasClosingNotice && <ClosingNotice />
           )
         }
         quickAmounts={
-          <ChoiceButtons
-            label="Quick floats"
-            options={QUICK_FLOATS.map(value => ({ value, label: money.formatShort(value) }))}
-            value={form.total}
-            disabled={opening.isBusy}
-            onChange={form.setTotal}
-          />
+          hasRoomForQuickFloats && (
+            <ChoiceButtons
+              label="Quick floats"
+              options={QUICK_FLOATS.map(value => ({ value, label: money.formatShort(value) }))}
+              value={form.total}
+              disabled={opening.isBusy}
+              onChange={form.setTotal}
+            />
+          )
         }
         isBusy={opening.isBusy}
         failureMessage={opening.failure?.message}

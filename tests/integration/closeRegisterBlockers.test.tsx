@@ -110,7 +110,7 @@ describe('after a close without a response', () => {
     await pressControl('Finish closing');
     await pressControl('Hold and continue');
     await submitCount('10000');
-    await pressControl('Close register');
+    await pressControl('Finish closing');
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });

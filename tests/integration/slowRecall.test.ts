@@ -1,8 +1,9 @@
-import { selectCart } from '../../src/store/slices/cartsSlice';
+import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
 import { recallHeldOrder } from '../../src/store/thunks/holdThunks';
 import { setUpRegister } from '../support/headlessRegister';
 import { addTenDollarProduct, holdOnServer } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
+import { waitUntil } from '../support/waitUntil';
 
 /** Starts a recall, and rings up a product before its claim returns. */
 async function sellDuringRecall() {
@@ -25,6 +26,7 @@ test('a claim does not replace a cart that was changed while it was in flight', 
 
 test('an order whose recall was overtaken by a sale can be recalled again', async () => {
   const { server, register } = await sellDuringRecall();
+  await waitUntil(() => selectLocalHolds(register.getState()).length === 0);
 
   await register.dispatch(recallHeldOrder(server.listHeldCarts()[0].cart));
 

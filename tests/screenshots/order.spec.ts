@@ -103,7 +103,7 @@ test('held orders', async ({ page, server, allowNetworkFailures, capture }) => {
   await expect.poll(() => server.listHeldCarts().length).toBe(2);
   const fault = { type: 'reject', status: 429, code: 'busy', message: 'Busy.' } as const;
   server.addFault({ method: 'PUT', path: '/held-carts/:id', count: Infinity, fault });
-  await holdOrder(page, 'Back for wallet', ['Dark Chocolate 70%']);
+  await holdOrder(page, 'Back for wallet (changed copy)', ['Dark Chocolate 70%']);
   await scanProducts(page, PRODUCT_NAMES);
   await pressButton(page, /^Held Orders/);
   await capture('held-orders');

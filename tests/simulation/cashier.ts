@@ -2,9 +2,19 @@ import { CASHIER } from '../../dev/fixtures';
 import { hasPayment } from '../../src/domain/cart/localCart';
 import { selectAppStatus } from '../../src/store/slices/appSlice';
 import { selectCashier } from '../../src/store/slices/authSlice';
-import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
-import { selectRegisterSession } from '../../src/store/slices/registerSlice';
+import {
+  selectCart,
+  selectLocalHolds,
+  selectPendingClaims,
+  selectPendingDeletions,
+} from '../../src/store/slices/cartsSlice';
+import { selectClosingResult } from '../../src/store/slices/closingSlice';
+import {
+  selectIsCloseUnconfirmed,
+  selectRegisterSession,
+} from '../../src/store/slices/registerSlice';
 import { signIn } from '../../src/store/thunks/authThunks';
+import { syncHolds } from '../../src/store/thunks/holdSyncThunks';
 import { probePrinter } from '../../src/store/thunks/printThunks';
 import { closeRegister, openRegister } from '../../src/store/thunks/registerThunks';
 import { startNewSale } from '../../src/store/thunks/saleThunks';
@@ -73,7 +83,7 @@ async function advanceToSell(context: Context, choices: Choices): Promise<boolea
       }
       break;
     case 'already_sold':
-      register.ledger.violations.push(`order ${cart.id} was paid for twice`);
+      register.ledger.holds.recordSecondOwner(cart.id, 'was paid for twice');
   }
   app.dispatch(startNewSale());
   return true;
@@ -97,9 +107,20 @@ async function advanceToClose(context: Context, choices: Choices): Promise<boole
 }
 
 async function closeOnce(context: Context, countedCash: number): Promise<boolean> {
+  const { app, register } = context;
+  const registerSessionId = selectRegisterSession(app.getState())?.id ?? '';
   beginImplicitHold(context);
-  const { ok } = await context.app.dispatchAsync(closeRegister(countedCash));
-  context.register.counts.increment(ok ? 'closes' : 'closes without a confirmation');
+  const { ok } = await app.dispatchAsync(closeRegister(countedCash));
+  register.counts.increment(ok ? 'closes' : 'closes without a confirmation');
+  if (ok) {
+    const shownCount = selectClosingResult(app.getState())?.recordedCash;
+    register.ledger.shownCountsBySessionId.set(registerSessionId, shownCount);
+    register.counts.increment(shownCount === countedCash ? 'counts used' : 'counts not used');
+    // The register closes despite a deletion that got a 4xx, and that releases the order.
+    selectPendingDeletions(app.getState()).forEach(({ id }) =>
+      register.ledger.holds.recordLostClaim(id),
+    );
+  }
   return ok;
 }
 
@@ -120,10 +141,13 @@ async function runCommand(context: Context, command: Command): Promise<unknown> 
     case 'hold':
       await enterOrder(context, command.order);
       return holdCurrentCart(context);
-    case 'recall':
+    case 'recall': {
+      const row = await chooseRow(context, command.rowIndex);
+      return row && recallOrder(context, row, command.scannedProduct?.id);
+    }
     case 'delete': {
       const row = await chooseRow(context, command.rowIndex);
-      return row && (command.type === 'recall' ? recallOrder : deleteOrder)(context, row);
+      return row && deleteOrder(context, row);
     }
     case 'clear':
       return clearCurrentCart(context);
@@ -172,6 +196,20 @@ export function runStep(register: Register, step: Step): Promise<void> {
     await runCommand(context, step.command);
     return false;
   });
+}
+
+/** Sends the waiting holds and releases, and returns the ids of the orders that the app still has. */
+export async function listOwnedOrders(register: Register): Promise<string[]> {
+  await repeatAction(
+    register,
+    async context =>
+      (await advanceToSell(context, FINAL_CHOICES)) ||
+      !(await context.app.dispatchAsync(syncHolds())).ok,
+  );
+  const state = (await register.device.launchApp()).getState();
+  const carts = [selectCart(state), ...selectLocalHolds(state).map(hold => hold.cart)];
+  const claimsLeftToClose = selectIsCloseUnconfirmed(state) ? selectPendingClaims(state) : [];
+  return [...carts, ...claimsLeftToClose].map(({ id }) => id);
 }
 
 /** Resolves everything pending, closes the register, and waits for its print jobs. */

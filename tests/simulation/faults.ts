@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+import type { FakeServer } from '../../dev/server/fakeServer';
 import type { Fault } from '../../dev/server/faults/fault';
+import type { Register } from './commands/context';
 import { SIMULATION_CONFIG } from './config';
-import type { SimulatedDevice } from './simulatedDevice';
+import { listClaimedIds } from './invariants';
 import type { SimulatedServer } from './simulatedServer';
 
 const IMMEDIATE_FAULTS: Fault[] = [
@@ -12,6 +14,9 @@ const IMMEDIATE_FAULTS: Fault[] = [
   { type: 'truncated_body' },
   { type: 'html_body' },
   { type: 'deliver_twice' },
+  { type: 'proxy_error', status: 404 },
+  { type: 'proxy_error', status: 408, isForwarded: true },
+  { type: 'proxy_error', status: 502, isForwarded: true },
 ];
 
 /** A fault that the server applies to one request. */
@@ -33,7 +38,7 @@ type StepFault =
   | { type: 'kill_after_delay'; delayMs: number }
   | { type: 'fail_writes'; writeCount: number; keyPattern: RegExp }
   | { type: 'printer_off'; connectionCount: number }
-  | { type: 'expire_tokens' | 'cut_streams' | 'restart_server' };
+  | { type: 'expire_tokens' | 'cut_streams' | 'restart_server' | 'close_on_server' };
 
 export const stepFaultArbitrary: fc.Arbitrary<StepFault> = fc.oneof(
   {
@@ -64,18 +69,31 @@ export const stepFaultArbitrary: fc.Arbitrary<StepFault> = fc.oneof(
     }),
   },
   {
-    weight: 3,
+    weight: 4,
     arbitrary: fc.record({
-      type: fc.constantFrom('expire_tokens', 'cut_streams', 'restart_server'),
+      type: fc.constantFrom('expire_tokens', 'cut_streams', 'restart_server', 'close_on_server'),
     }),
   },
 );
 
+/** Closes the register session that the cashier has seen open, which releases its claims. */
+function closeOnServer({ deviceId, ledger, counts }: Register, server: FakeServer): void {
+  const session = server
+    .listRegisterSessions()
+    .find(candidate => candidate.deviceId === deviceId && candidate.status === 'open');
+  if (session && ledger.floatsBySessionId.has(session.id)) {
+    listClaimedIds(server, deviceId).forEach(cartId => ledger.holds.recordLostClaim(cartId));
+    server.closeRegisterSession(session.id);
+    counts.increment('closes on the server');
+  }
+}
+
 export async function injectFault(
   fault: StepFault,
-  device: SimulatedDevice,
+  register: Register,
   server: SimulatedServer,
 ): Promise<void> {
+  const { device } = register;
   switch (fault.type) {
     case 'kill_at_write':
       return device.killAtWrite(fault.writeCount, fault.timing);
@@ -89,6 +107,8 @@ export async function injectFault(
       return server.current.expireSessions();
     case 'cut_streams':
       return server.current.cutEventStreams();
+    case 'close_on_server':
+      return server.whileRunning(() => closeOnServer(register, server.current));
     case 'restart_server':
       return server.restart();
   }

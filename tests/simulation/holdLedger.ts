@@ -1,31 +1,43 @@
 import type { Cart } from '../../src/domain/cart/cart';
+import { isChangedCopy } from '../../src/domain/cart/localHold';
 
 interface OrderEntry {
   /** The last stored content, followed by that of each later hold without a confirmation. */
-  contents: { text: string }[];
+  contents: { text: string; lines: string }[];
   /** `unstored` until a register confirms a hold. */
   status: 'unstored' | 'stored' | 'sold' | 'deleted';
   /** Deletions without a known outcome. While there is one, the order may be gone. */
   openDeletions: Set<object>;
+  /** A close released its claim, so two registers may have it. It still sells at most once. */
+  hasLostClaim: boolean;
+}
+
+function formatLines(cart: Cart): string {
+  return cart.lines.map(line => `${line.qty} x ${line.productId} at ${line.unitPrice}`).join(', ');
 }
 
 function formatContent(cart: Cart): string {
-  const lines = cart.lines.map(line => `${line.qty} x ${line.productId} at ${line.unitPrice}`);
   const extras = [cart.customerId, cart.redeemedRewardId, ...cart.appliedRuleIds];
-  return [...lines, ...extras.filter(Boolean)].join(', ');
+  return [formatLines(cart), ...extras.filter(Boolean)].join(', ');
 }
 
 /** What the cashiers were told about each order. */
 export class HoldLedger {
   private readonly entriesByCartId = new Map<string, OrderEntry>();
 
+  /** The lines that were held under a lost claim, which a changed copy may have. */
+  private readonly copyableLines = new Set<string>();
+
   constructor(private readonly violations: string[]) {}
 
   /** Call `confirm` once the register has said that the hold is stored. */
   beginHold(cart: Cart): { confirm(): void } {
     const entry = this.getEntry(cart.id);
-    const content = { text: formatContent(cart) };
+    const content = { text: formatContent(cart), lines: formatLines(cart) };
     entry.contents.push(content);
+    if (entry.hasLostClaim) {
+      this.copyableLines.add(content.lines);
+    }
     return {
       confirm() {
         entry.contents = entry.contents.slice(Math.max(entry.contents.indexOf(content), 0));
@@ -48,10 +60,22 @@ export class HoldLedger {
     return deletion;
   }
 
+  recordLostClaim(cartId: string): void {
+    const entry = this.getEntry(cartId);
+    entry.hasLostClaim = true;
+    entry.contents.forEach(({ lines }) => this.copyableLines.add(lines));
+  }
+
+  recordSecondOwner(cartId: string, description: string): void {
+    if (!this.getEntry(cartId).hasLostClaim) {
+      this.violations.push(`order ${cartId} ${description}`);
+    }
+  }
+
   recordSale(cartId: string): void {
     const entry = this.getEntry(cartId);
     if (entry.status === 'deleted') {
-      this.violations.push(`order ${cartId} was deleted, then sold`);
+      this.recordSecondOwner(cartId, 'was deleted, then sold');
     }
     entry.status = 'sold';
   }
@@ -65,8 +89,8 @@ export class HoldLedger {
   /** `heldCarts` is every order that can still be recalled. */
   checkRemainingOrders(heldCarts: readonly Cart[]): void {
     heldCarts.forEach(cart => this.checkHeldOrder(cart));
-    for (const [cartId, { status, openDeletions }] of this.entriesByCartId) {
-      const isRequired = status === 'stored' && openDeletions.size === 0;
+    for (const [cartId, { status, openDeletions, hasLostClaim }] of this.entriesByCartId) {
+      const isRequired = status === 'stored' && openDeletions.size === 0 && !hasLostClaim;
       if (isRequired && !heldCarts.some(cart => cart.id === cartId)) {
         this.violations.push(`order ${cartId} was held and stored, and is lost`);
       }
@@ -74,11 +98,15 @@ export class HoldLedger {
   }
 
   private checkHeldOrder(cart: Cart): void {
-    const { status, contents } = this.getEntry(cart.id);
+    const { status, contents, hasLostClaim } = this.getEntry(cart.id);
+    if (hasLostClaim) {
+      return;
+    }
+    const isExpectedCopy = isChangedCopy(cart) && this.copyableLines.has(formatLines(cart));
     const content = formatContent(cart);
     if (status === 'sold' || status === 'deleted') {
       this.violations.push(`order ${cart.id} was ${status}, and is held again`);
-    } else if (!contents.some(({ text }) => text === content)) {
+    } else if (!isExpectedCopy && !contents.some(({ text }) => text === content)) {
       const expected = contents.at(-1)?.text;
       this.violations.push(`order ${cart.id} has "${content}", but was held with "${expected}"`);
     }
@@ -89,6 +117,7 @@ export class HoldLedger {
       contents: [],
       status: 'unstored',
       openDeletions: new Set(),
+      hasLostClaim: false,
     };
     this.entriesByCartId.set(cartId, entry);
     return entry;

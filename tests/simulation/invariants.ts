@@ -82,6 +82,26 @@ function checkBalances(ledger: Ledger, server: FakeServer): string[] {
   ];
 }
 
+function checkCounts(ledger: Ledger, server: FakeServer): string[] {
+  return server
+    .listRegisterSessions()
+    .filter(({ id }) => ledger.shownCountsBySessionId.has(id))
+    .flatMap(({ id, countedCash }) =>
+      compareValues(
+        `count on screen for register session ${id}`,
+        ledger.shownCountsBySessionId.get(id),
+        countedCash ?? null,
+      ),
+    );
+}
+
+export function listClaimedIds(server: FakeServer, deviceId: string): string[] {
+  return server
+    .listHeldCarts()
+    .filter(({ claimedBy }) => claimedBy === deviceId)
+    .map(({ cart }) => cart.id);
+}
+
 function checkMovements(ledger: Ledger, server: FakeServer): string[] {
   const recordedMovements = server.listCashMovements();
   return ledger.movements.flatMap(({ reason, outcome }) =>
@@ -138,6 +158,7 @@ export function findViolations(
     ...checkSaleContents(ledger, server),
     ...checkOrdersSoldOnce(server),
     ...checkBalances(ledger, server),
+    ...checkCounts(ledger, server),
     ...checkMovements(ledger, server),
     ...checkDrawerPulses(server, printers),
   ];

@@ -37,6 +37,8 @@ export class Ledger {
   readonly paymentsByAttemptId = new Map<string, Payment>();
   readonly movements: Movement[] = [];
   readonly floatsBySessionId = new Map<string, Cents>();
+  /** The count that Sign-in gave as the server's, after each close. Null stands for "no count". */
+  readonly shownCountsBySessionId = new Map<string, Cents | null | undefined>();
   readonly holds = new HoldLedger(this.violations);
 
   getPayment(attemptId: string): Payment {

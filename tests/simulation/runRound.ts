@@ -1,26 +1,28 @@
 import { startFakePrinter, type FakePrinter } from '../../dev/printer/fakePrinter';
 import type { FakeServer } from '../../dev/server/fakeServer';
+import { isChangedCopy } from '../../src/domain/cart/localHold';
+import { selectDeviceId } from '../../src/store/slices/pairingSlice';
 import { createPrinterSettings } from '../../src/domain/setup/printerSettings';
 import { savePrinterSettings } from '../../src/store/thunks/printerSettingsThunks';
 import { setUpRegister, unwrapResult } from '../support/headlessRegister';
-import { finishShift, runStep } from './cashier';
+import { finishShift, listOwnedOrders, runStep } from './cashier';
 import type { Register } from './commands/context';
 import { RETRY_WINDOWS_MS, SIMULATION_CONFIG } from './config';
 import type { Counts } from './counts';
 import { injectFault } from './faults';
-import { findViolations, listDrawerPulses } from './invariants';
+import { findViolations, listClaimedIds, listDrawerPulses } from './invariants';
 import { Ledger } from './ledger';
 import type { Scenario, Step } from './scenario';
 import { SimulatedDevice } from './simulatedDevice';
 import { startSimulatedServer, type SimulatedServer } from './simulatedServer';
 
-/** Returns the adapters of a paired device that prints on `printer`. */
+/** Returns the adapters and id of a paired device that prints on `printer`. */
 async function pairWithPrinter(server: FakeServer, { host, port }: FakePrinter) {
   const register = await setUpRegister(server, { stage: 'paired' });
   const printerConfig = { ip: host, port, paperWidthMm: 80, autoOpenDrawer: true } as const;
   unwrapResult(await register.dispatch(savePrinterSettings(createPrinterSettings(printerConfig))));
   await register.quit();
-  return register.adapters;
+  return { adapters: register.adapters, deviceId: selectDeviceId(register.getState()) };
 }
 
 async function runScript(
@@ -31,9 +33,26 @@ async function runScript(
   for (const step of steps) {
     if (step.fault) {
       register.counts.increment(`step fault ${step.fault.type}`);
-      await injectFault(step.fault, register.device, server);
+      await injectFault(step.fault, register, server);
+    }
+    const { command } = step;
+    if (command.type === 'close' && command.hasServerClose) {
+      await injectFault({ type: 'close_on_server' }, register, server);
     }
     await runStep(register, step);
+    if (command.type === 'recall' && command.hasServerClose) {
+      await injectFault({ type: 'close_on_server' }, register, server);
+    }
+  }
+}
+
+/** Call it before the final close, which releases every claim. */
+async function checkClaims(register: Register, server: FakeServer): Promise<void> {
+  const ownedIds = await listOwnedOrders(register);
+  for (const cartId of listClaimedIds(server, register.deviceId)) {
+    if (!ownedIds.includes(cartId)) {
+      register.ledger.violations.push(`order ${cartId} stays claimed by ${register.name}`);
+    }
   }
 }
 
@@ -62,15 +81,17 @@ export async function runRound(scenario: Scenario, counts: Counts): Promise<stri
   const server = await startSimulatedServer(counts);
   const printers = await Promise.all(scenario.scripts.map(() => startFakePrinter()));
   const devices: SimulatedDevice[] = [];
+  const deviceIds: string[] = [];
   try {
     for (const [index, printer] of printers.entries()) {
       const config = { ...SIMULATION_CONFIG, retryWindowMs: RETRY_WINDOWS_MS[index] };
-      devices.push(
-        new SimulatedDevice(await pairWithPrinter(server.current, printer), config, counts),
-      );
+      const { adapters, deviceId } = await pairWithPrinter(server.current, printer);
+      devices.push(new SimulatedDevice(adapters, config, counts));
+      deviceIds.push(deviceId);
     }
     const registers = devices.map((device, index): Register => ({
       name: `register ${index + 1}`,
+      deviceId: deviceIds[index],
       device,
       otherDevices: devices.filter(other => other !== device),
       ledger,
@@ -85,10 +106,15 @@ export async function runRound(scenario: Scenario, counts: Counts): Promise<stri
 
     server.setRequestFaults([]);
     devices.forEach(device => device.clearFaults());
+    await waitForAll(registers.map(register => checkClaims(register, server.current)));
     await waitForAll(registers.map(finishShift));
     await server.current.deliverLateRequests();
 
     countResults(ledger, printers, counts);
+    server.current
+      .listHeldCarts()
+      .filter(({ cart }) => isChangedCopy(cart))
+      .forEach(() => counts.increment('changed copies left in Held Orders'));
     return findViolations(ledger, server.current, printers);
   } finally {
     devices.forEach(device => device.shutDown());

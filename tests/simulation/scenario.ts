@@ -34,6 +34,9 @@ const orderArbitrary = fc.record({
 const rowIndex = fc.nat(2);
 const amount = fc.integer({ min: 1, max: 20_000 });
 
+/** Whether the server closes the register just before a close, or just after a recall. */
+const hasServerClose = createOption(fc.constant(true), 25).map(Boolean);
+
 const commandArbitrary = fc.oneof(
   createCommand('sell', 50, {
     order: orderArbitrary,
@@ -41,12 +44,16 @@ const commandArbitrary = fc.oneof(
     overpayment: fc.nat(2_000),
   }),
   createCommand('hold', 14, { order: orderArbitrary }),
-  createCommand('recall', 15, { rowIndex }),
+  createCommand('recall', 15, {
+    rowIndex,
+    hasServerClose,
+    scannedProduct: createOption(fc.constantFrom(...CATALOG.products), 33),
+  }),
   createCommand('delete', 4, { rowIndex }),
   createCommand('clear', 5, {}),
   createCommand('switch_cashier', 3, { login: fc.constantFrom(...LOGINS) }),
   createCommand('move_cash', 6, { direction: fc.constantFrom('cash_in', 'cash_out'), amount }),
-  createCommand('close', 3, { countedCash: amount }),
+  createCommand('close', 3, { countedCash: amount, hasServerClose }),
 );
 
 const stepArbitrary = fc.record({

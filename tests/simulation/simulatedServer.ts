@@ -14,6 +14,8 @@ export interface SimulatedServer {
   /** Applies `faults` to the requests in turn. An empty list ends the faults. */
   setRequestFaults(faults: readonly (Fault | null)[]): void;
   restart(): Promise<void>;
+  /** Runs `action` between restarts, which would lose its changes. */
+  whileRunning(action: () => void): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -63,6 +65,7 @@ export async function startSimulatedServer(counts: Counts): Promise<SimulatedSer
       requestFaults = faults;
     },
     restart: () => enqueue(restartServer),
+    whileRunning: action => enqueue(async () => action()),
     stop: () =>
       enqueue(async () => {
         await current.stop();

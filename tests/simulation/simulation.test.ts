@@ -30,6 +30,10 @@ test(
     const requiredEvents = [
       'holds',
       'recalls',
+      'scans during a recall',
+      'closes on the server',
+      'request fault proxy_error',
+      'closes',
       'kills',
       'failed writes',
       'movements recorded',

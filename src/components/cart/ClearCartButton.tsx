@@ -8,9 +8,7 @@ import { LinkButton } from '../ui/LinkButton';
 
 function selectHasAnythingToClear(state: RootState): boolean {
   const cart = selectCart(state);
-  return (
-    hasContent(cart) || cart.appliedRuleIds.length > 0 || Boolean(cart.customerId || cart.label)
-  );
+  return hasContent(cart) || Boolean(cart.label);
 }
 
 export function ClearCartButton(): ReactElement | null {

@@ -1,10 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Copy from 'lucide-react-native/icons/copy';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ComponentProps, ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { isChangedCopy } from '../../domain/cart/localHold';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import { createStyleHook, useColors } from '../../hooks/ui/useTheme';
@@ -29,6 +31,7 @@ const STATE_BADGES: Record<HeldOrder['state'], Badge | null> = {
   unconfirmed: { label: 'Payment not confirmed', tone: 'error', icon: CircleAlert },
 };
 
+const COPY_BADGE: Badge = { label: 'Check for a duplicate', tone: 'warning', icon: Copy };
 const NEEDS_SERVER_BADGE: Badge = { label: 'Needs the server', icon: WifiOff };
 
 interface HeldOrderCardProps {
@@ -52,7 +55,8 @@ export function HeldOrderCard({
   const total = useMoney().format(order.cart.total);
   const isUnavailable = useAppSelector(selectIsOffline) && order.needsServer;
   const { title, lineNames, unnamedLineCount, details } = summarizeHeldCart(order.cart);
-  const badge = isUnavailable ? NEEDS_SERVER_BADGE : STATE_BADGES[order.state];
+  const stateBadge = STATE_BADGES[order.state] ?? (isChangedCopy(order.cart) ? COPY_BADGE : null);
+  const badge = isUnavailable ? NEEDS_SERVER_BADGE : stateBadge;
   const isDeletable = order.state === 'on_server' || order.state === 'unsent';
 
   return (

@@ -2,12 +2,13 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { countItems, type HeldCart } from '../../domain/cart/cart';
-import { formatCount } from '../../utils/formatCount';
-import { quoteHeldCartTitle } from './heldCartSummary';
+import { describeCartContent } from '../../domain/cart/describeCartContent';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
-import { selectItemCount } from '../../store/selectors/cartSelectors';
+import { selectCart } from '../../store/slices/cartsSlice';
+import { formatCount } from '../../utils/formatCount';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { quoteHeldCartTitle } from './heldCartSummary';
 
 interface HeldOrderDialogProps {
   cart: HeldCart;
@@ -17,8 +18,7 @@ interface HeldOrderDialogProps {
 }
 
 export function HoldAndRecallDialog({ cart, ...dialogProps }: HeldOrderDialogProps): ReactElement {
-  const itemCount = useAppSelector(selectItemCount);
-  const content = itemCount > 0 ? formatCount(itemCount, 'item') : 'a payment';
+  const content = useAppSelector(state => describeCartContent(selectCart(state)));
   return (
     <ConfirmDialog
       icon={CirclePause}

@@ -1,7 +1,8 @@
-import { formatDayAndTime, formatTime } from '../../utils/formatTime';
-import { truncateText } from '../../utils/truncateText';
 import type { HeldCart } from '../../domain/cart/cart';
+import { getHeldCartTitle } from '../../domain/cart/localHold';
+import { formatDayAndTime } from '../../utils/formatTime';
 import { getFirstName } from '../../utils/getFirstName';
+import { truncateText } from '../../utils/truncateText';
 
 const NAMED_LINE_COUNT = 2;
 
@@ -12,10 +13,6 @@ interface HeldCartSummary {
   unnamedLineCount: number;
   /** "2:38 PM · Sam · Maya Okafor" */
   details: string;
-}
-
-function getHeldCartTitle(cart: HeldCart): string {
-  return cart.label || cart.customerName || formatTime(cart.updatedAt);
 }
 
 export function quoteHeldCartTitle(cart: HeldCart): string {

@@ -17,6 +17,7 @@ import { Divider } from '../ui/Divider';
 import { SectionHeading } from '../ui/SectionHeading';
 import { StatusBadge } from '../ui/StatusBadge';
 import { SummaryRow } from '../ui/SummaryRow';
+import { UnusedCountNotice } from './UnusedCountNotice';
 
 function DifferenceBadge({ difference }: { difference: Cents }): ReactElement {
   if (difference === 0) {
@@ -31,25 +32,31 @@ function DifferenceBadge({ difference }: { difference: Cents }): ReactElement {
 
 interface CountReviewProps {
   summary: RegisterSummary;
-  countedCash: Cents;
+  enteredCash: Cents;
 }
 
-/** The count beside the server's figures. */
-export function CountReview({ summary, countedCash }: CountReviewProps): ReactElement {
+/** The count beside the server's figures. For a closed register, the count is the server's too. */
+export function CountReview({ summary, enteredCash }: CountReviewProps): ReactElement {
   const { format } = useMoney();
   const { isPhoneLandscape } = useLayout();
-  const difference = countedCash - summary.expectedCash;
+  const countedCash = summary.status === 'closed' ? (summary.countedCash ?? null) : enteredCash;
+  const difference = countedCash === null ? null : countedCash - summary.expectedCash;
 
   return (
     <>
+      {countedCash !== enteredCash && (
+        <UnusedCountNotice enteredCash={enteredCash} recordedCash={countedCash} />
+      )}
       <View style={[styles.cards, isPhoneLandscape && styles.row]}>
-        <Card style={[styles.difference, isPhoneLandscape && styles.fill]}>
-          <AmountDisplay
-            label="Difference"
-            amount={`${difference > 0 ? '+' : ''}${format(difference)}`}
-          />
-          <DifferenceBadge difference={difference} />
-        </Card>
+        {difference !== null && (
+          <Card style={[styles.difference, isPhoneLandscape && styles.fill]}>
+            <AmountDisplay
+              label="Difference"
+              amount={`${difference > 0 ? '+' : ''}${format(difference)}`}
+            />
+            <DifferenceBadge difference={difference} />
+          </Card>
+        )}
         <Card style={isPhoneLandscape && styles.fill}>
           <SummaryRow label="Opening float" value={format(summary.openingFloat)} />
           <SummaryRow label="Cash received" value={format(summary.cashReceived)} />
@@ -69,7 +76,7 @@ export function CountReview({ summary, countedCash }: CountReviewProps): ReactEl
           <SummaryRow
             variant="emphasized"
             label="Counted cash"
-            value={format(countedCash)}
+            value={countedCash === null ? 'Not counted' : format(countedCash)}
             valueColor="accentText"
           />
         </Card>

@@ -1,29 +1,30 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
-import { formatCount } from '../../utils/formatCount';
+import { describeCartContent } from '../../domain/cart/describeCartContent';
+import { hasContent } from '../../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
-import { selectItemCount } from '../../store/selectors/cartSelectors';
+import { selectCart } from '../../store/slices/cartsSlice';
 import { holdCart } from '../../store/thunks/holdThunks';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { showFailure } from '../ui/showFailure';
 
-/** Open for as long as the cart has items. */
+/** Open for as long as the cart has content. */
 export function HoldBeforeClosingDialog({
   onCancel,
 }: {
   onCancel: () => void;
 }): ReactElement | null {
   const dispatch = useAppDispatch();
-  const itemCount = useAppSelector(selectItemCount);
+  const cart = useAppSelector(selectCart);
 
-  if (itemCount === 0) {
+  if (!hasContent(cart)) {
     return null;
   }
   return (
     <ConfirmDialog
       icon={CirclePause}
       title="Hold the current cart?"
-      message={`It has ${formatCount(itemCount, 'item')}. Hold it to close the register; it stays in Held Orders.`}
+      message={`It has ${describeCartContent(cart)}. Hold it to close the register; it stays in Held Orders.`}
       confirmLabel="Hold and continue"
       onConfirm={async () => showFailure(await dispatch(holdCart()))}
       onCancel={onCancel}

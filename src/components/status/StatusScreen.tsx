@@ -9,6 +9,7 @@ interface StatusScreenProps extends ComponentProps<typeof Screen> {
   title: string;
   subtitle?: string;
   offlineMessage?: string;
+  isBackDisabled?: boolean;
 }
 
 /** A screen with Back, the status badges and the status banner. */
@@ -16,11 +17,18 @@ export function StatusScreen({
   title,
   subtitle,
   offlineMessage,
+  isBackDisabled,
   ...props
 }: StatusScreenProps): ReactElement {
   const { goBack } = useAppNavigation();
   const header = (
-    <Header title={title} subtitle={subtitle} onBack={goBack} trailing={<StatusBadges />} />
+    <Header
+      title={title}
+      subtitle={subtitle}
+      onBack={goBack}
+      isBackDisabled={isBackDisabled}
+      trailing={<StatusBadges />}
+    />
   );
   return (
     <Screen header={header} banner={<StatusBanner offlineMessage={offlineMessage} />} {...props} />

@@ -13,6 +13,7 @@ interface HeaderProps {
   subtitle?: string;
   /** Shows a Back button. */
   onBack?: () => void;
+  isBackDisabled?: boolean;
   /** An IconButton in the position of the Back button. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -25,6 +26,7 @@ export function Header({
   title,
   subtitle,
   onBack,
+  isBackDisabled,
   leading,
   trailing,
   children,
@@ -38,7 +40,7 @@ export function Header({
     paddingRight: insets.right,
   };
   const leadingControl = onBack ? (
-    <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />
+    <IconButton icon={ArrowLeft} label="Back" disabled={isBackDisabled} onPress={onBack} />
   ) : (
     leading
   );

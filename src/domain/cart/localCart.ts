@@ -78,7 +78,12 @@ export function hasPayment(cart: LocalCart): boolean {
   return cart.status !== 'active' || cart.tenders.length > 0;
 }
 
-/** Whether replacing `cart` would lose lines or money. */
+/** Whether replacing `cart` would lose lines, money, a customer, or a discount or fee. */
 export function hasContent(cart: LocalCart): boolean {
-  return cart.lines.length > 0 || hasPayment(cart);
+  return (
+    cart.lines.length > 0 ||
+    hasPayment(cart) ||
+    Boolean(cart.customerId) ||
+    cart.appliedRuleIds.length > 0
+  );
 }

@@ -51,3 +51,7 @@ export function applyCountKey(count: CashCount, key: KeypadKey): CashCount {
   const quantity = applyAmountKey(oldQuantity, key, MAX_QUANTITY);
   return { ...edited, quantities: { ...quantities, [selectedDenomination]: quantity } };
 }
+
+export function hasQuantities(count: CashCount): boolean {
+  return Object.values(count.quantities).some(quantity => quantity > 0);
+}

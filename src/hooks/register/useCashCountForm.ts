@@ -27,12 +27,15 @@ export interface CashCountForm {
 }
 
 /** An amount of cash, typed as a total or counted by notes and coins. */
-export function useCashCountForm(onSubmit: (total: Cents) => unknown): CashCountForm {
+export function useCashCountForm(
+  onSubmit: (total: Cents) => unknown,
+  initialCount = EMPTY_CASH_COUNT,
+): CashCountForm {
   const hasCashCount = useAppSelector(state => selectHasFeature(state, 'cash_count'));
   const storeDenominations = useAppSelector(state => selectStoreProfile(state)?.denominations);
   const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(cashCountFormSchema),
-    defaultValues: { count: EMPTY_CASH_COUNT },
+    defaultValues: { count: initialCount },
   });
   const { field, fieldState } = useController({ control, name: 'count' });
 

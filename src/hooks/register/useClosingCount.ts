@@ -1,24 +1,28 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { getResult } from '../../api/apiError';
 import { UNCACHED } from '../../api/baseApi';
 import { registerSessionsApi } from '../../api/registerSessionsApi';
 import type { RegisterSummary } from '../../domain/register/registerSession';
+import { selectResumableCount } from '../../store/selectors/registerSelectors';
+import { countDraftChanged } from '../../store/slices/closingSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
 import { REGISTER_NOT_OPEN } from '../../store/thunks/failures';
+import { closeRegister, leaveCount } from '../../store/thunks/registerThunks';
 import type { Failure } from '../../utils/result';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
-import { useAsyncAction } from '../app/useAsyncAction';
+import { useAsyncAction, type AsyncAction } from '../app/useAsyncAction';
 import { useCashCountForm, type CashCountForm } from './useCashCountForm';
 
 const { getRegisterSummary } = registerSessionsApi.endpoints;
 
-interface ClosingCount {
+export interface ClosingCount {
   form: CashCountForm;
   /** Null until the count is submitted, so that the count is blind. */
   summary: RegisterSummary | null;
   isBusy: boolean;
   failure: Failure | null;
   countAgain(): void;
+  closing: AsyncAction<[]>;
 }
 
 /** The count at Close register. Each submit fetches the server's figures, bypassing the cache. */
@@ -33,7 +37,20 @@ export function useClosingCount(): ClosingCount {
         : getResult(dispatch(getRegisterSummary.initiate(registerSessionId, UNCACHED))),
     setSummary,
   );
-  const form = useCashCountForm(() => runAction());
+  const form = useCashCountForm(() => runAction(), useAppSelector(selectResumableCount));
+  const closing = useAsyncAction(() => dispatch(closeRegister(form.total)));
 
-  return { form, summary, isBusy, failure, countAgain: () => setSummary(null) };
+  useEffect(() => {
+    if (registerSessionId !== undefined) {
+      dispatch(countDraftChanged({ registerSessionId, count: form.count }));
+    }
+  }, [dispatch, form.count, registerSessionId]);
+  useEffect(() => () => dispatch(leaveCount()), [dispatch]);
+
+  function countAgain(): void {
+    closing.clearFailure();
+    setSummary(null);
+  }
+
+  return { form, summary, isBusy, failure, countAgain, closing };
 }

@@ -37,6 +37,7 @@ interface CartsFormat1 {
 
 /** For each slice, its migrations by the format version that they produce. */
 const MIGRATIONS: Partial<Record<StoredSliceName, Record<number, Migration>>> = {
+  register: { 2: (state: object) => ({ ...state, closingReports: [] }) },
   printerSettings: {
     2: ({ config }: { config: PrinterConfig | null }) => ({
       config: config && createPrinterSettings(config),
@@ -46,6 +47,7 @@ const MIGRATIONS: Partial<Record<StoredSliceName, Record<number, Migration>>> = 
     2: (state: CartsFormat1) => ({
       ...state,
       keptPrices: [],
+      pendingClaims: [],
       failedScans: [],
       current: {
         ...migrateCartToFormat2(state.current),

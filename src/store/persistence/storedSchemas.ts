@@ -7,6 +7,7 @@ import type { Tender } from '../../domain/payment/tender';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
 import { DELIVERIES } from '../../domain/receipt/delivery';
 import type { RegisterSession } from '../../domain/register/registerSession';
+import type { ShiftReport } from '../../domain/register/shiftReport';
 import type { Sale } from '../../domain/sale/sale';
 import { PRINTER_MAKES } from '../../domain/setup/printerSettings';
 import type { StoreProfile } from '../../domain/setup/storeProfile';
@@ -67,6 +68,8 @@ const unfinishedCartSchema = z.discriminatedUnion('status', [
   }),
 ]);
 
+const cartRevisionSchema = z.object({ id: z.string(), revision: z.int() });
+
 export const storedCartsSchema = z.object({
   current: z.discriminatedUnion('status', [
     unfinishedCartSchema,
@@ -88,7 +91,8 @@ export const storedCartsSchema = z.object({
       uploadStarted: z.boolean(),
     }),
   ),
-  pendingDeletions: z.array(z.object({ id: z.string(), revision: z.int() })),
+  pendingDeletions: z.array(cartRevisionSchema),
+  pendingClaims: z.array(cartRevisionSchema),
   receiptDeliveries: z.array(z.object({ saleId: z.string(), delivery: z.enum(DELIVERIES) })),
   failedScans: z.array(
     z.object({
@@ -162,6 +166,13 @@ export const storedRegisterSchema = z.object({
   session: createOpaqueSchema<RegisterSession>('id').nullable(),
   pendingSessionId: z.string().nullable(),
   closingSessionId: z.string().nullable(),
+  closingReports: z.array(
+    z.object({
+      registerSessionId: z.string(),
+      openedAt: z.string(),
+      report: createOpaqueSchema<ShiftReport>('id').nullable(),
+    }),
+  ),
   pendingMovement: z
     .object({ id: z.string(), request: createOpaqueSchema<CashMovementRequest>('type') })
     .nullable(),

@@ -2,9 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 import { heldCartsApi } from '../../api/heldCartsApi';
 import type { HeldCart } from '../../domain/cart/cart';
 import { hasPayment, toHeldCart, type LocalHold } from '../../domain/cart/localCart';
+import { getHoldRevision } from '../../domain/cart/localHold';
+import { selectCashier } from '../slices/authSlice';
 import { settleTenders } from '../../domain/payment/tender';
 import { selectCart, selectLocalHolds, selectPendingDeletions } from '../slices/cartsSlice';
 import type { RootState } from '../types';
+import { selectCartTotals } from './cartSelectors';
 
 /** A row of Held Orders. */
 export interface HeldOrder {
@@ -54,3 +57,21 @@ export const selectHeldOrders = createSelector(
     );
   },
 );
+
+/** The orders that this device has claimed, as their upload would return them to the server. */
+export function selectRecalledOrders(state: RootState): HeldCart[] {
+  const cart = selectCart(state);
+  const heldCarts = selectLocalHolds(state)
+    .filter(hold => hold.cart.claimedRevision !== null)
+    .map(toHeldCart);
+  if (
+    cart.claimedRevision === null ||
+    cart.status === 'completed' ||
+    cart.status === 'already_sold'
+  ) {
+    return heldCarts;
+  }
+  const cashierName = selectCashier(state)?.name ?? '';
+  const { total } = selectCartTotals(state);
+  return [...heldCarts, { ...cart, revision: getHoldRevision(cart), cashierName, total }];
+}

@@ -1,8 +1,14 @@
 import { hasPayment } from '../../domain/cart/localCart';
+import type { CashCount } from '../../domain/register/cashCount';
 import type { Failure } from '../../utils/result';
 import { selectCart, selectLocalHolds } from '../slices/cartsSlice';
+import { selectClosingResult, selectCountDraft } from '../slices/closingSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
-import { selectPendingMovement } from '../slices/registerSlice';
+import {
+  selectPendingMovement,
+  selectRegisterSession,
+  selectUnprintedReports,
+} from '../slices/registerSlice';
 import type { RootState } from '../types';
 
 const CLOSE_BLOCKERS = {
@@ -43,4 +49,14 @@ export function selectCloseBlocker(state: RootState): CloseBlocker | null {
 export function selectWasClosedDuringSale(state: RootState): boolean {
   const cart = selectCart(state);
   return cart.status === 'active' && cart.rejection?.code === 'register_closed';
+}
+
+/** The count that an expired sign-in interrupted, if its register session is still open. */
+export function selectResumableCount(state: RootState): CashCount | undefined {
+  const draft = selectCountDraft(state);
+  return draft?.registerSessionId === selectRegisterSession(state)?.id ? draft?.count : undefined;
+}
+
+export function selectHasClosingNotice(state: RootState): boolean {
+  return selectClosingResult(state) !== null || selectUnprintedReports(state).length > 0;
 }

@@ -1,14 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { formatCount } from '../../utils/formatCount';
 import { hasPayment } from '../../domain/cart/localCart';
+import { formatCount } from '../../utils/formatCount';
 import { selectCart, selectLocalHolds } from '../slices/cartsSlice';
-import { selectPendingMovement, selectRegisterSession } from '../slices/registerSlice';
+import { selectPendingMovement, selectUnprintedReports } from '../slices/registerSlice';
 import { selectItemCount } from './cartSelectors';
 
 /** Describes the unfinished work that clearing the store's data would remove from this device. */
 export const selectUnsyncedData = createSelector(
-  [selectCart, selectItemCount, selectLocalHolds, selectPendingMovement, selectRegisterSession],
-  (cart, itemCount, holds, pendingMovement, registerSession): string[] => {
+  [selectCart, selectItemCount, selectLocalHolds, selectPendingMovement, selectUnprintedReports],
+  (cart, itemCount, holds, pendingMovement, unprintedReports): string[] => {
     const isCartUnsold = cart.status !== 'completed';
     const setAsideCount = holds.filter(hold => hasPayment(hold.cart)).length;
     const unsentCount = holds.length - setAsideCount;
@@ -18,7 +18,7 @@ export const selectUnsyncedData = createSelector(
       unsentCount > 0 && `${formatCount(unsentCount, 'held order')} not yet sent`,
       paymentCount > 0 && formatCount(paymentCount, 'unconfirmed payment'),
       pendingMovement !== null && '1 unconfirmed cash movement',
-      registerSession !== null && 'The open register, not yet counted',
+      unprintedReports.length > 0 && formatCount(unprintedReports.length, 'unprinted shift report'),
     ].filter(description => description !== false);
   },
 );

@@ -33,6 +33,8 @@ interface CartsState {
   holds: LocalHold[];
   /** Recalled orders that were cleared here and are still to be deleted on the server. */
   pendingDeletions: CartRevision[];
+  /** Claims without a known outcome. The server may be hiding these orders from other registers. */
+  pendingClaims: CartRevision[];
   /** This device's most recent sales of which no receipt is confirmed as printed. */
   receiptDeliveries: ReceiptDelivery[];
   /** The Keep answers of the orders that were held here. */
@@ -50,14 +52,15 @@ function createInitialState(): CartsState {
     current: createNewCart(),
     holds: [],
     pendingDeletions: [],
+    pendingClaims: [],
     receiptDeliveries: [],
     keptPrices: [],
     failedScans: [],
   };
 }
 
-function isHoldAt(hold: LocalHold, { id, revision }: CartRevision): boolean {
-  return hold.cart.id === id && hold.cart.revision === revision;
+function isSameRevision(a: CartRevision, b: CartRevision): boolean {
+  return a.id === b.id && a.revision === b.revision;
 }
 
 function findReceiptDelivery(state: CartsState, saleId: string): Delivery {
@@ -104,13 +107,31 @@ const cartsSlice = createSlice({
       state.failedScans = state.failedScans.filter(({ id }) => !ids.includes(id));
     },
     uploadStartedChanged(state, { payload }: PayloadAction<CartRevision & { isStarted: boolean }>) {
-      const hold = state.holds.find(candidate => isHoldAt(candidate, payload));
+      const hold = state.holds.find(candidate => isSameRevision(candidate.cart, payload));
       if (hold) {
         hold.uploadStarted = payload.isStarted;
       }
     },
     holdRemoved(state, { payload }: PayloadAction<CartRevision>) {
-      state.holds = state.holds.filter(hold => !isHoldAt(hold, payload));
+      state.holds = state.holds.filter(hold => !isSameRevision(hold.cart, payload));
+    },
+    holdCopied(state, { payload }: PayloadAction<{ cartId: string; copy: LocalHold }>) {
+      state.holds = state.holds.map(hold =>
+        hold.cart.id === payload.cartId ? payload.copy : hold,
+      );
+    },
+    claimStarted(state, { payload }: PayloadAction<CartRevision>) {
+      state.pendingClaims.push(payload);
+    },
+    /** A granted claim has a `hold`, whose upload releases it unless it is recalled first. */
+    claimEnded(state, { payload }: PayloadAction<CartRevision & { hold?: LocalHold }>) {
+      state.pendingClaims = state.pendingClaims.filter(claim => !isSameRevision(claim, payload));
+      const isOnDevice = [state.current, ...state.holds.map(hold => hold.cart)].some(
+        ({ id }) => id === payload.id,
+      );
+      if (payload.hold && !isOnDevice) {
+        state.holds.push(payload.hold);
+      }
     },
     pendingDeletionCleared(state, { payload }: PayloadAction<CartRevision>) {
       state.pendingDeletions = state.pendingDeletions.filter(({ id }) => id !== payload.id);
@@ -135,6 +156,9 @@ const cartsSlice = createSlice({
     selectLocalHolds: state => state.holds,
     selectLocalHold: (state, cartId: string) => state.holds.find(hold => hold.cart.id === cartId),
     selectPendingDeletions: state => state.pendingDeletions,
+    selectPendingClaims: state => state.pendingClaims,
+    selectIsClaimPending: (state, order: CartRevision) =>
+      state.pendingClaims.some(claim => isSameRevision(claim, order)),
     selectReceiptDelivery: findReceiptDelivery,
     selectIsSaleUnprinted: (state, saleId: string) =>
       findReceiptDelivery(state, saleId) === 'not_sent',
@@ -151,6 +175,9 @@ export const {
   failedScansRemoved,
   uploadStartedChanged,
   holdRemoved,
+  holdCopied,
+  claimStarted,
+  claimEnded,
   pendingDeletionCleared,
   drawerPulseChanged,
   receiptDeliveryChanged,
@@ -161,6 +188,8 @@ export const {
   selectLocalHolds,
   selectLocalHold,
   selectPendingDeletions,
+  selectPendingClaims,
+  selectIsClaimPending,
   selectReceiptDelivery,
   selectIsSaleUnprinted,
 } = cartsSlice.selectors;

@@ -1,12 +1,23 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CashMovementRequest } from '../../api/schemas/cashMovements';
 import type { RegisterSession } from '../../domain/register/registerSession';
+import type { ShiftReport } from '../../domain/register/shiftReport';
 import { storeDataCleared } from '../actions';
 import { signedIn } from './authSlice';
 
 export interface PendingMovement {
   id: string;
   request: CashMovementRequest;
+}
+
+/** Bounds the stored size when nobody prints or dismisses them. */
+const MAX_CLOSING_REPORT_COUNT = 20;
+
+export interface ClosingReport {
+  registerSessionId: string;
+  openedAt: string;
+  /** Null until the server has delivered it. */
+  report: ShiftReport | null;
 }
 
 interface RegisterState {
@@ -16,6 +27,8 @@ interface RegisterState {
   pendingSessionId: string | null;
   /** The register session whose close request may have reached the server, or may still. */
   closingSessionId: string | null;
+  /** Newest first. Each is stored before its close is sent, and kept until printed or dismissed. */
+  closingReports: ClosingReport[];
   /** A cash movement without a known outcome. */
   pendingMovement: PendingMovement | null;
 }
@@ -24,8 +37,13 @@ const initialState: RegisterState = {
   session: null,
   pendingSessionId: null,
   closingSessionId: null,
+  closingReports: [],
   pendingMovement: null,
 };
+
+function omitReport(reports: ClosingReport[], id: string | undefined): ClosingReport[] {
+  return reports.filter(({ registerSessionId }) => registerSessionId !== id);
+}
 
 const registerSlice = createSlice({
   name: 'register',
@@ -47,6 +65,13 @@ const registerSlice = createSlice({
         state.pendingSessionId = null;
       }
     },
+    closingReportSaved(state, { payload }: PayloadAction<ClosingReport>) {
+      const others = omitReport(state.closingReports, payload.registerSessionId);
+      state.closingReports = [payload, ...others].slice(0, MAX_CLOSING_REPORT_COUNT);
+    },
+    closingReportRemoved(state, { payload }: PayloadAction<{ registerSessionId: string }>) {
+      state.closingReports = omitReport(state.closingReports, payload.registerSessionId);
+    },
     movementSubmitted(state, { payload }: PayloadAction<PendingMovement>) {
       state.pendingMovement = payload;
     },
@@ -66,6 +91,11 @@ const registerSlice = createSlice({
     selectRegisterSession: state => state.session,
     selectPendingSessionId: state => state.pendingSessionId,
     selectIsCloseUnconfirmed: state => state.session?.id === state.closingSessionId,
+    /** The reports of the register sessions that have ended. */
+    selectUnprintedReports: createSelector(
+      [(state: RegisterState) => state.closingReports, (state: RegisterState) => state.session?.id],
+      omitReport,
+    ),
     selectPendingMovement: state => state.pendingMovement,
   },
 });
@@ -76,6 +106,8 @@ export const {
   registerSessionReceived,
   closingSessionChanged,
   registerClosed,
+  closingReportSaved,
+  closingReportRemoved,
   movementSubmitted,
   pendingMovementCleared,
 } = registerSlice.actions;
@@ -83,5 +115,6 @@ export const {
   selectRegisterSession,
   selectPendingSessionId,
   selectIsCloseUnconfirmed,
+  selectUnprintedReports,
   selectPendingMovement,
 } = registerSlice.selectors;

@@ -2,19 +2,25 @@ import { isRejection } from '../../api/apiError';
 import { UNTRACKED } from '../../api/baseApi';
 import { heldCartsApi } from '../../api/heldCartsApi';
 import type { CartRevision, HeldCart } from '../../domain/cart/cart';
-import { hasPayment, toHeldCart } from '../../domain/cart/localCart';
+import { hasPayment, toHeldCart, type LocalHold } from '../../domain/cart/localCart';
+import { createChangedCopy } from '../../domain/cart/localHold';
+import { createId } from '../../utils/createId';
 import { SUCCESS, type Failure, type Result } from '../../utils/result';
 import { selectCashier } from '../slices/authSlice';
 import {
+  holdCopied,
   holdRemoved,
   pendingDeletionCleared,
   selectLocalHold,
   selectLocalHolds,
+  selectPendingClaims,
   selectPendingDeletions,
   uploadStartedChanged,
 } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
+import { selectIsCloseUnconfirmed } from '../slices/registerSlice';
 import type { AppThunk } from '../types';
+import { checkClaim, claimAsHold } from './claimThunks';
 import { OFFLINE } from './failures';
 import { storeThenSend, type WriteResult } from './storeThenSend';
 
@@ -32,15 +38,9 @@ function updateCachedRow(cartId: string, heldCart: HeldCart | null): AppThunk {
   };
 }
 
-function uploadHold(cartId: string): AppThunk<Promise<Result>> {
-  return async (dispatch, getState) => {
-    const hold = selectLocalHold(getState(), cartId);
-    if (!hold || hasPayment(hold.cart)) {
-      return SUCCESS;
-    }
-    if (selectIsOffline(getState())) {
-      return OFFLINE;
-    }
+function sendHold(hold: LocalHold): AppThunk<Promise<Result>> {
+  return async dispatch => {
+    const cartId = hold.cart.id;
     const cartRevision = { id: cartId, revision: hold.cart.revision };
     const heldCart = toHeldCart(hold);
     const result = await dispatch(
@@ -60,6 +60,52 @@ function uploadHold(cartId: string): AppThunk<Promise<Result>> {
     dispatch(updateCachedRow(cartId, heldCart));
     dispatch(holdRemoved(cartRevision));
     return SUCCESS;
+  };
+}
+
+/** The changes to an order that another register has claimed meanwhile become a new order. */
+export function uploadHold(cartId: string): AppThunk<Promise<Result>> {
+  return async (dispatch, getState) => {
+    const hold = selectLocalHold(getState(), cartId);
+    if (!hold || hasPayment(hold.cart)) {
+      return SUCCESS;
+    }
+    if (selectIsOffline(getState())) {
+      return OFFLINE;
+    }
+    // Once an upload has started, the server's revision may be that upload's.
+    if (hold.cart.claimedRevision === null || hold.uploadStarted) {
+      return dispatch(sendHold(hold));
+    }
+    const isUnchanged = await dispatch(checkClaim(cartId, hold.cart.claimedRevision));
+    if (!isUnchanged.ok) {
+      return isUnchanged;
+    }
+    // The cashier can recall the hold, and hold it again, during the check.
+    if (selectLocalHold(getState(), cartId) !== hold) {
+      return dispatch(uploadHold(cartId));
+    }
+    if (isUnchanged.value) {
+      return dispatch(sendHold(hold));
+    }
+    const copy = createChangedCopy(hold, createId());
+    dispatch(holdCopied({ cartId, copy }));
+    return dispatch(sendHold(copy));
+  };
+}
+
+/** Learns the outcome of an interrupted recall's claim, and returns the order to the server. */
+function releaseClaim(order: CartRevision): AppThunk<Promise<Result>> {
+  return async (dispatch, getState) => {
+    // The close releases it, and could do so after the claim is granted.
+    if (selectIsCloseUnconfirmed(getState())) {
+      return SUCCESS;
+    }
+    if (selectIsOffline(getState()) || selectCashier(getState()) === null) {
+      return OFFLINE;
+    }
+    const claim = await dispatch(claimAsHold(order));
+    return claim.status === 'unknown' ? claim : dispatch(uploadHold(order.id));
   };
 }
 
@@ -92,19 +138,14 @@ function sendDeletion(cart: CartRevision): AppThunk<Promise<Result>> {
   };
 }
 
-/** Uploads one hold, if it is still on this device, after any upload in progress. */
-export function syncHold(cartId: string): AppThunk<Promise<Result>> {
-  return (dispatch, _getState, { enqueueHoldSync }) =>
-    enqueueHoldSync(() => dispatch(uploadHold(cartId)));
-}
-
-/** Sends every waiting hold and deletion. It fails with a rejection only if every failure is one. */
+/** Sends every waiting hold, deletion and release. It fails with a rejection only if every failure is one. */
 export function syncHolds(): AppThunk<Promise<Result>> {
   return (dispatch, getState, { enqueueHoldSync }) =>
     enqueueHoldSync(async () => {
       const tasks = [
         ...selectLocalHolds(getState()).map(hold => uploadHold(hold.cart.id)),
         ...selectPendingDeletions(getState()).map(sendDeletion),
+        ...selectPendingClaims(getState()).map(releaseClaim),
       ];
       const failures: Failure[] = [];
       for (const task of tasks) {

@@ -1,14 +1,17 @@
-import { UNTRACKED } from '../../api/baseApi';
-import { heldCartsApi } from '../../api/heldCartsApi';
-import type { CartRevision } from '../../domain/cart/cart';
+import type { CartLine, CartRevision } from '../../domain/cart/cart';
 import {
   createClaimedCart,
   hasContent,
   hasPayment,
   type LocalCart,
 } from '../../domain/cart/localCart';
+import {
+  exceedsHoldLimit,
+  getHeldCartTitle,
+  getHoldRevision,
+  MAX_LOCAL_HOLD_COUNT,
+} from '../../domain/cart/localHold';
 import { MAX_AMOUNT } from '../../domain/money/money';
-import { formatTime } from '../../utils/formatTime';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
 import { selectCartTotals } from '../selectors/cartSelectors';
 import { selectCashier } from '../slices/authSlice';
@@ -19,14 +22,15 @@ import {
   holdRemoved,
   selectCart,
   selectLocalHold,
+  selectLocalHolds,
 } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../slices/registerSlice';
 import { selectSubmission } from '../slices/submissionSlice';
 import type { AppThunk } from '../types';
+import { claimAsHold } from './claimThunks';
 import { CART_LOCKED, OFFLINE, TOTAL_TOO_LARGE } from './failures';
-import { deleteServerCart, syncHold } from './holdSyncThunks';
-import { storeThenSend } from './storeThenSend';
+import { deleteServerCart, syncHolds, uploadHold } from './holdSyncThunks';
 
 const HOLD_NOT_STORED = createFailure(
   'storage_failed',
@@ -40,13 +44,24 @@ const CART_CHANGED_DURING_RECALL = createFailure(
   'cart_changed',
   'The cart changed, so the order was not recalled. It is still in Held Orders.',
 );
+const TOO_MANY_HOLDS = createFailure(
+  'too_many_holds',
+  `This register is full: it keeps ${MAX_LOCAL_HOLD_COUNT} unsent orders, or fewer large ones. Finish or delete one in Held Orders first.`,
+);
 const CLOSE_UNCONFIRMED = createFailure(
   'unconfirmed_close',
   'Closing this register was not confirmed. Finish closing it, then recall the order.',
 );
 
-/** Moves the current cart to this device's holds, and returns its label. */
-function moveCartToHolds(typedLabel: string): AppThunk<Result<string>> {
+interface HoldOptions {
+  /** Replaces the cart's label. An empty one removes it. */
+  typedLabel?: string;
+  /** The hold that is about to be recalled, which does not count toward the limit. */
+  recalledId?: string;
+}
+
+/** Moves the current cart to this device's holds, and returns its title. */
+function moveCartToHolds({ typedLabel, recalledId }: HoldOptions): AppThunk<Result<string>> {
   return (dispatch, getState) => {
     const state = getState();
     const cart = selectCart(state);
@@ -62,25 +77,29 @@ function moveCartToHolds(typedLabel: string): AppThunk<Result<string>> {
       return TOTAL_TOO_LARGE;
     }
     const updatedAt = new Date().toISOString();
-    const label = typedLabel.trim() || cart.label || cart.customerName || formatTime(updatedAt);
+    const label = (typedLabel ?? cart.label)?.trim() || null;
     const hold = {
-      cart: { ...cart, label, updatedAt, revision: cart.revision + 1 },
+      cart: { ...cart, label, updatedAt, revision: getHoldRevision(cart) },
       cashierName: selectCashier(state)?.name ?? '',
       total,
       uploadStarted: false,
     };
+    const otherHolds = selectLocalHolds(state).filter(other => other.cart.id !== recalledId);
+    if (exceedsHoldLimit([...otherHolds, hold])) {
+      return TOO_MANY_HOLDS;
+    }
     dispatch(cartHeld({ hold, nextCart: createNewCart() }));
-    return createSuccess(label);
+    return createSuccess(getHeldCartTitle(hold.cart));
   };
 }
 
 /**
- * Holds the current cart and resolves with its label once it is stored; a listener uploads it.
+ * Holds the current cart and resolves with its title once it is stored; a listener uploads it.
  * A cart with a payment is set aside instead: it stays on this device.
  */
-export function holdCart(typedLabel = ''): AppThunk<Promise<Result<string>>> {
+export function holdCart(typedLabel?: string): AppThunk<Promise<Result<string>>> {
   return async (dispatch, _getState, { persistence }) => {
-    const result = dispatch(moveCartToHolds(typedLabel));
+    const result = dispatch(moveCartToHolds({ typedLabel }));
     return !result.ok || (await persistence.save()) ? result : HOLD_NOT_STORED;
   };
 }
@@ -89,7 +108,7 @@ export function holdCart(typedLabel = ''): AppThunk<Promise<Result<string>>> {
 function switchToCart(cart: LocalCart): AppThunk<Result> {
   return (dispatch, getState) => {
     if (hasContent(selectCart(getState()))) {
-      const result = dispatch(moveCartToHolds(''));
+      const result = dispatch(moveCartToHolds({ recalledId: cart.id }));
       if (!result.ok) {
         return result;
       }
@@ -101,17 +120,35 @@ function switchToCart(cart: LocalCart): AppThunk<Result> {
 
 /** Ensures that the server has `cartId`, by uploading it if it is still a local hold. */
 function requireServerCopy(cartId: string): AppThunk<Promise<Result>> {
+  return async (dispatch, getState) =>
+    selectIsOffline(getState()) ? OFFLINE : dispatch(uploadHold(cartId));
+}
+
+/** Call it in the hold queue, so that no upload releases the claim before the cart is current. */
+function claimAndRecall(
+  order: CartRevision,
+  linesAtRequest: CartLine[],
+): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
-    if (selectIsOffline(getState())) {
-      return OFFLINE;
+    const serverCopy = await dispatch(requireServerCopy(order.id));
+    const claim = serverCopy.ok ? await dispatch(claimAsHold(order)) : serverCopy;
+    if (!claim.ok) {
+      return claim;
     }
-    return selectLocalHold(getState(), cartId) ? dispatch(syncHold(cartId)) : SUCCESS;
+    const cart = selectCart(getState());
+    if (cart.id === order.id) {
+      return SUCCESS;
+    }
+    // A slow claim must not swap out a sale that has been rung up since.
+    return cart.lines === linesAtRequest
+      ? dispatch(switchToCart(createClaimedCart(claim.value)))
+      : CART_CHANGED_DURING_RECALL;
   };
 }
 
 /** Recalls the listed order. If the current cart has content, the caller has asked to hold it. */
 export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promise<Result>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { enqueueHoldSync }) => {
     const hold = selectLocalHold(getState(), id);
     if (hold && !hold.uploadStarted) {
       return dispatch(switchToCart(hold.cart));
@@ -119,31 +156,19 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
     if (selectIsCloseUnconfirmed(getState())) {
       return CLOSE_UNCONFIRMED;
     }
-    const linesBeforeClaim = selectCart(getState()).lines;
-    const serverCopy = await dispatch(requireServerCopy(id));
-    if (!serverCopy.ok) {
-      return serverCopy;
+    const { lines } = selectCart(getState());
+    const result = await enqueueHoldSync(() => dispatch(claimAndRecall({ id, revision }, lines)));
+    if (!result.ok) {
+      // Not awaited: it releases the claim, if there is one, while the cashier goes on.
+      dispatch(syncHolds());
     }
-    const request = heldCartsApi.endpoints.claimHeldCart.initiate({ id, revision }, UNTRACKED);
-    // The local copy must be gone from storage, or a crash would list its old revision again.
-    const claim = await dispatch(storeThenSend({ request }));
-    if (!claim.ok) {
-      return claim;
-    }
-    // A repeated claim must not create a second copy on this device.
-    if (selectCart(getState()).id === id || selectLocalHold(getState(), id)) {
-      return SUCCESS;
-    }
-    // A slow claim must not swap out a sale that has been rung up since. The order stays listed.
-    return selectCart(getState()).lines === linesBeforeClaim
-      ? dispatch(switchToCart(createClaimedCart(claim.value)))
-      : CART_CHANGED_DURING_RECALL;
+    return result;
   };
 }
 
 /** Deletes the listed order. The caller has asked for confirmation. */
 export function deleteHeldOrder({ id, revision }: CartRevision): AppThunk<Promise<Result>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState, { enqueueHoldSync, persistence }) => {
     const hold = selectLocalHold(getState(), id);
     if (hold && hasPayment(hold.cart)) {
       return createFailure(
@@ -155,7 +180,7 @@ export function deleteHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
       dispatch(holdRemoved({ id, revision }));
       return (await persistence.save()) ? SUCCESS : DELETION_NOT_STORED;
     }
-    const serverCopy = await dispatch(requireServerCopy(id));
+    const serverCopy = await enqueueHoldSync(() => dispatch(requireServerCopy(id)));
     if (!serverCopy.ok) {
       return serverCopy;
     }

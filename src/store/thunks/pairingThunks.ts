@@ -10,6 +10,7 @@ import { NO_TOKENS } from '../persistence/tokenStorage';
 import { serverResponded } from '../slices/connectionSlice';
 import { devicePaired, selectDeviceId, selectServerPairing } from '../slices/pairingSlice';
 import type { AppThunk } from '../types';
+import { releaseAllClaims } from './claimThunks';
 import { STORAGE_FAILED } from './failures';
 
 const SERVER_NOT_FOUND = createFailure(
@@ -118,6 +119,10 @@ export function pairDevice(input: PairingInput): AppThunk<Promise<Result>> {
 /** Clears the tokens and all of the store's data. The caller has asked for confirmation. */
 export function unpairDevice(): AppThunk<Promise<Result>> {
   return async (dispatch, _getState, { persistence, tokenStorage }) => {
+    const release = await dispatch(releaseAllClaims());
+    if (!release.ok) {
+      return release;
+    }
     if (!(await tokenStorage.update(NO_TOKENS))) {
       return STORAGE_FAILED;
     }

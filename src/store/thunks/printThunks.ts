@@ -1,10 +1,9 @@
-import { isDelivered, type Delivery } from '../../domain/receipt/delivery';
+import type { Delivery } from '../../domain/receipt/delivery';
 import { buildErrorLogReceipt } from '../../domain/receipt/errorLogReceipt';
 import { buildTestReceipt } from '../../domain/receipt/receiptTestPage';
 import { buildShiftReportReceipt } from '../../domain/receipt/shiftReportReceipt';
 import type { ShiftReport } from '../../domain/register/shiftReport';
 import type { PrinterSettings } from '../../domain/setup/printerSettings';
-import { unprintedReportChanged } from '../slices/closingSlice';
 import { selectErrorLog } from '../slices/errorLogSlice';
 import type { PrintOutcome } from '../slices/printerSlice';
 import type { AppThunk } from '../types';
@@ -14,15 +13,6 @@ export function printShiftReport(report: ShiftReport): AppThunk<Promise<PrintOut
   return runPrintJob({
     buildDocument: ({ storeProfile }) => buildShiftReportReceipt({ report, storeProfile }),
   });
-}
-
-/** Keeps a report that fails to print, because the closed register session cannot be reopened. */
-export function printClosingReport(report: ShiftReport): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const { document, printerStatus } = await dispatch(printShiftReport(report));
-    const hasFailed = !isDelivered(document) && printerStatus !== 'not_set_up';
-    dispatch(unprintedReportChanged(hasFailed ? { report, printerStatus } : null));
-  };
 }
 
 export function pulseDrawer(): AppThunk<Promise<Delivery>> {

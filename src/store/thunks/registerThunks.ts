@@ -3,13 +3,15 @@ import { UNCACHED, UNTRACKED } from '../../api/baseApi';
 import { registerSessionsApi } from '../../api/registerSessionsApi';
 import { hasContent } from '../../domain/cart/localCart';
 import type { Cents } from '../../domain/money/money';
+import { getCountedTotal } from '../../domain/register/cashCount';
 import type { RegisterSession } from '../../domain/register/registerSession';
-import type { ShiftReport } from '../../domain/register/shiftReport';
 import { createId } from '../../utils/createId';
-import { createSuccess, type Result } from '../../utils/result';
+import type { Result } from '../../utils/result';
+import { selectRecalledOrders } from '../selectors/heldOrderSelectors';
 import { selectCloseBlocker } from '../selectors/registerSelectors';
+import { selectHasSessionExpired } from '../slices/authSlice';
 import { selectCart } from '../slices/cartsSlice';
-import { selectHasFeature } from '../slices/catalogSlice';
+import { closingFinished, countDraftChanged, selectCountDraft } from '../slices/closingSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import {
   closingSessionChanged,
@@ -23,18 +25,14 @@ import {
 import type { AppThunk } from '../types';
 import { signOut } from './authThunks';
 import { clearCart } from './cartThunks';
+import { fetchClosingReport, printAfterClosing, requestClosingReport } from './closingReportThunks';
 import { OFFLINE, REGISTER_NOT_OPEN } from './failures';
 import { syncHolds } from './holdSyncThunks';
 import { holdCart } from './holdThunks';
 import { storeThenSend } from './storeThenSend';
 
-const { openRegisterSession, closeRegisterSession, getShiftReport } = registerSessionsApi.endpoints;
-
-export interface ClosedRegister {
-  session: RegisterSession;
-  /** Null when the server has no shift report, or did not deliver it. */
-  report: ShiftReport | null;
-}
+const { openRegisterSession, closeRegisterSession, getRegisterSummary } =
+  registerSessionsApi.endpoints;
 
 /** Opens the register. If an earlier request had opened it, the result has that request's float. */
 export function openRegister(openingFloat: Cents): AppThunk<Promise<Result<RegisterSession>>> {
@@ -87,32 +85,64 @@ function sendClose(id: string, countedCash: Cents): AppThunk<Promise<Result<Regi
   };
 }
 
-/** Closes the register and signs out. A cart with lines is held; the caller has asked about it. */
-export function closeRegister(countedCash: Cents): AppThunk<Promise<Result<ClosedRegister>>> {
+/** Closes the register and signs out. A cart with content is held; the caller has asked about it. */
+export function closeRegister(countedCash: Cents): AppThunk<Promise<Result<RegisterSession>>> {
   return async (dispatch, getState, { persistence }) => {
-    const id = selectRegisterSession(getState())?.id;
+    const session = selectRegisterSession(getState());
     const blocker = selectCloseBlocker(getState());
-    if (id === undefined) {
+    if (session === null) {
       return REGISTER_NOT_OPEN;
     }
     if (blocker !== null) {
       return { ok: false, error: blocker };
     }
     const upload = await dispatch(uploadAllCarts());
-    // A hold that the server rejects stays on this device, and must not keep the register open.
-    if (!upload.ok && !isRejection(upload.error)) {
+    // A new hold that the server rejects stays on this device, and must not keep the register open.
+    if (!upload.ok && (!isRejection(upload.error) || selectRecalledOrders(getState()).length > 0)) {
       return upload;
     }
-    const closed = await dispatch(sendClose(id, countedCash));
+    const requested = dispatch(requestClosingReport(session));
+    const closed = await dispatch(sendClose(session.id, countedCash));
     if (!closed.ok) {
       return closed;
     }
-    const report = selectHasFeature(getState(), 'shift_report')
-      ? await getResult(dispatch(getShiftReport.initiate({ id }, UNCACHED)))
-      : null;
+    // Fetched now, because it needs the sign-in that closing ends.
+    const report = requested && (await dispatch(fetchClosingReport(requested)));
     const signingOut = dispatch(signOut());
-    dispatch(registerClosed({ registerSessionId: id }));
+    dispatch(registerClosed({ registerSessionId: session.id }));
+    dispatch(
+      closingFinished({ enteredCash: countedCash, recordedCash: closed.value.countedCash ?? null }),
+    );
+    if (requested && report?.ok) {
+      dispatch(printAfterClosing({ ...requested, report: report.value }));
+    }
     await Promise.all([signingOut, persistence.save()]);
-    return createSuccess({ session: closed.value, report: report?.ok ? report.value : null });
+    return closed;
+  };
+}
+
+/** Forgets the count on Close register, unless an expired sign-in has removed that screen. */
+export function leaveCount(): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectHasSessionExpired(getState())) {
+      dispatch(countDraftChanged(null));
+    }
+  };
+}
+
+/** Reports what the server has for a count whose register session ended while nobody was signed in. */
+export function resolveInterruptedCount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const draft = selectCountDraft(getState());
+    if (draft === null) {
+      return;
+    }
+    const summary = await getResult(
+      dispatch(getRegisterSummary.initiate(draft.registerSessionId, UNCACHED)),
+    );
+    if (summary.ok && selectCountDraft(getState()) === draft) {
+      const recordedCash = summary.value.countedCash ?? null;
+      dispatch(closingFinished({ enteredCash: getCountedTotal(draft.count), recordedCash }));
+    }
   };
 }

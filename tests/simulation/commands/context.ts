@@ -6,6 +6,7 @@ import type { SimulatedDevice } from '../simulatedDevice';
 /** One register, and what outlives its app process. */
 export interface Register {
   name: string;
+  deviceId: string;
   device: SimulatedDevice;
   otherDevices: SimulatedDevice[];
   ledger: Ledger;

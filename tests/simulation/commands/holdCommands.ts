@@ -1,14 +1,14 @@
-import { isRejection } from '../../../src/api/apiError';
 import { UNCACHED } from '../../../src/api/baseApi';
 import { heldCartsApi } from '../../../src/api/heldCartsApi';
 import type { CartRevision } from '../../../src/domain/cart/cart';
 import { hasContent } from '../../../src/domain/cart/localCart';
 import { selectHeldOrders } from '../../../src/store/selectors/heldOrderSelectors';
 import { selectCart, selectLocalHolds } from '../../../src/store/slices/cartsSlice';
-import { clearCart } from '../../../src/store/thunks/cartThunks';
+import { addProduct, clearCart } from '../../../src/store/thunks/cartThunks';
 import { deleteHeldOrder, holdCart, recallHeldOrder } from '../../../src/store/thunks/holdThunks';
 import type { RootState } from '../../../src/store/types';
 import type { Context } from './context';
+import { isRejectedWrite } from './isRejectedWrite';
 import { removeTenders } from './saleCommands';
 
 /** Hold, or Set aside for a cart with a payment. */
@@ -46,10 +46,20 @@ function ownsOrder(state: RootState, cartId: string): boolean {
   );
 }
 
-export async function recallOrder(context: Context, row: CartRevision): Promise<void> {
+/** The cashier scans `scannedProductId` while the recall waits for the server. */
+export async function recallOrder(
+  context: Context,
+  row: CartRevision,
+  scannedProductId?: string,
+): Promise<void> {
   const { app, register } = context;
   beginImplicitHold(context);
-  const result = await app.dispatchAsync(recallHeldOrder(row));
+  const recall = app.dispatchAsync(recallHeldOrder(row));
+  if (scannedProductId && selectCart(app.getState()).id !== row.id) {
+    app.dispatch(addProduct(scannedProductId));
+    register.counts.increment('scans during a recall');
+  }
+  const result = await recall;
   if (!result.ok) {
     register.counts.increment(`recalls ended by ${result.error.code}`);
     return;
@@ -62,7 +72,7 @@ export async function recallOrder(context: Context, row: CartRevision): Promise<
   }
   const otherApps = register.otherDevices.flatMap(device => device.runningApp ?? []);
   if (otherApps.some(otherApp => ownsOrder(otherApp.getState(), row.id))) {
-    register.ledger.violations.push(`order ${row.id} was recalled while another register had it`);
+    register.ledger.holds.recordSecondOwner(row.id, 'was recalled while another register had it');
   }
 }
 
@@ -72,7 +82,7 @@ export async function deleteOrder({ app, register }: Context, row: CartRevision)
   if (result.ok) {
     deletion.confirm();
     register.counts.increment('deletions');
-  } else if (isRejection(result.error) || ['has_payment', 'offline'].includes(result.error.code)) {
+  } else if (isRejectedWrite(result) || ['has_payment', 'offline'].includes(result.error.code)) {
     deletion.reject();
   }
 }

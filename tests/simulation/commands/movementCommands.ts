@@ -1,4 +1,4 @@
-import { getResult, isRejection } from '../../../src/api/apiError';
+import { getResult } from '../../../src/api/apiError';
 import { UNCACHED } from '../../../src/api/baseApi';
 import { cashMovementsApi } from '../../../src/api/cashMovementsApi';
 import {
@@ -14,11 +14,12 @@ import { approveAsManager } from '../../support/registerActions';
 import type { Movement } from '../ledger';
 import type { Command } from '../scenario';
 import type { Context } from './context';
+import { isRejectedWrite } from './isRejectedWrite';
 
 function recordOutcome(movement: Movement, result: Result<unknown>): void {
   if (result.ok) {
     movement.outcome = 'recorded';
-  } else if (isRejection(result.error)) {
+  } else if (isRejectedWrite(result)) {
     movement.outcome = 'declined';
   }
 }

@@ -1,0 +1,16 @@
+import { formatCount } from '../../utils/formatCount';
+import { countItems } from './cart';
+import { hasPayment, type LocalCart } from './localCart';
+
+/** Completes "It has …" for a cart with content: "3 items", or "a customer". */
+export function describeCartContent(cart: LocalCart): string {
+  if (cart.lines.length > 0) {
+    return formatCount(countItems(cart.lines), 'item');
+  }
+  if (hasPayment(cart)) {
+    return 'a payment';
+  }
+  return [cart.customerId && 'a customer', cart.appliedRuleIds.length > 0 && 'discounts or fees']
+    .filter(Boolean)
+    .join(' and ');
+}

@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native';
+import { CASHIER, CUSTOMER_WITH_140_POINTS } from '../../dev/fixtures';
+import { attachCustomer } from '../../src/store/thunks/loyaltyThunks';
+import { closeRegister, openRegister } from '../../src/store/thunks/registerThunks';
+import { confirmClose, renderCloseRegister, submitCount } from '../support/closingSteps';
+import { addTenDollarProduct, holdOnServer, payExactCash } from '../support/registerActions';
+import { renderApp } from '../support/renderApp';
+import { STALL_FAULT } from '../support/serverFaults';
+import { pressControl, pressDigits, signInWithPin } from '../support/userActions';
+
+const CLOSE_PATH = '/register-sessions/:id/close';
+
+describe('a register that is already closed', () => {
+  test('shows the first count after a lost response and a recount', async () => {
+    await renderCloseRegister({
+      arrangeConfig: { retryWindowMs: 0 },
+      arrange({ dispatch }, { server }) {
+        server.addFault({ path: CLOSE_PATH, fault: { type: 'drop_response' } });
+        return dispatch(closeRegister(10_100));
+      },
+    });
+
+    await submitCount('11100');
+
+    expect(screen.getByLabelText('Counted cash $101.00')).toBeOnTheScreen();
+    expect(screen.getByText(/Your count of \$111\.00 was not used/)).toBeOnTheScreen();
+  });
+
+  test('shows no count when it was closed on the server', async () => {
+    const { server } = await renderCloseRegister();
+    server.closeRegisterSession();
+    await pressDigits('5');
+
+    await pressControl('Continue');
+
+    expect(await screen.findByLabelText('Counted cash Not counted')).toBeOnTheScreen();
+  });
+
+  test('says on Sign-in that the count was not used when it closed during the review', async () => {
+    const { server } = await renderCloseRegister();
+    await submitCount('5');
+    server.closeRegisterSession();
+
+    await confirmClose();
+
+    expect(
+      screen.getByText('The store server has no count. Your count of $0.05 was not used.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a sign-in that expires on Close register', () => {
+  async function expireWhileClosing() {
+    const { server } = await renderCloseRegister();
+    await submitCount('5');
+    server.expireSessions();
+    await confirmClose();
+    return server;
+  }
+
+  test('returns to the count', async () => {
+    await expireWhileClosing();
+
+    await signInWithPin(CASHIER.pin);
+
+    expect(await screen.findByLabelText('Counted cash $0.05')).toBeOnTheScreen();
+  });
+
+  test('leaves no unconfirmed close', async () => {
+    await expireWhileClosing();
+    await signInWithPin(CASHIER.pin);
+
+    await pressControl('Back');
+
+    await screen.findByRole('button', { name: 'Menu' });
+    expect(screen.queryByText('Closing is not confirmed')).toBeNull();
+  });
+
+  test('reports the unused count when the server has closed the register meanwhile', async () => {
+    const server = await expireWhileClosing();
+    server.closeRegisterSession();
+
+    await signInWithPin(CASHIER.pin);
+
+    expect(await screen.findByText(/Your count of \$0\.05 was not used/)).toBeOnTheScreen();
+  });
+});
+
+test('Back asks before it discards a count of notes and coins', async () => {
+  await renderCloseRegister();
+  await pressControl('Count notes and coins');
+  await pressDigits('1');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard this count?')).toBeOnTheScreen();
+});
+
+test('Back is disabled while closing', async () => {
+  const { server } = await renderCloseRegister();
+  server.addFault({ path: CLOSE_PATH, fault: STALL_FAULT });
+  await submitCount('5');
+
+  await pressControl('Close register');
+
+  expect(await screen.findByRole('button', { name: 'Back', disabled: true })).toBeOnTheScreen();
+});
+
+test('Payment does not call a reopened register closed', async () => {
+  await renderApp({
+    async arrange(register, { server }) {
+      addTenDollarProduct(register);
+      server.closeRegisterSession();
+      await payExactCash(register);
+      await register.dispatch(openRegister(10_000));
+    },
+  });
+
+  await pressControl(/^Pay|^Finish/);
+
+  expect(await screen.findByText(/It is open again/)).toBeOnTheScreen();
+});
+
+test('Held Orders asks before a recall replaces a cart that has only a customer', async () => {
+  await renderApp({
+    device: 'tablet',
+    async arrange(register) {
+      addTenDollarProduct(register);
+      await holdOnServer(register, 'Table 4');
+      register.dispatch(attachCustomer(CUSTOMER_WITH_140_POINTS));
+    },
+  });
+  await pressControl(/^Held Orders/);
+
+  await pressControl(/^Recall Table 4/);
+
+  expect(
+    await screen.findByText('It has a customer. Hold it to recall “Table 4”.'),
+  ).toBeOnTheScreen();
+});
