@@ -31,6 +31,13 @@ export const DEFAULT_CONFIG = {
   /** How long the Scanner waits for the camera to stop before it closes. */
   cameraStopTimeoutMs: 300,
   searchDebounceMs: 200,
+
+  /** The longest average time between a hardware scanner's keys. People type more slowly. */
+  scanKeyIntervalMs: 60,
+  /** The pause between keys that separates typed text from a scan. */
+  scanPauseMs: 300,
+  /** How long the hidden scanner input keeps characters that no Enter follows. */
+  strayTextExpiryMs: 2_000,
 };
 
 export type AppConfig = typeof DEFAULT_CONFIG;

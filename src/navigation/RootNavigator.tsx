@@ -15,6 +15,7 @@ import { CustomerScreen } from '../screens/CustomerScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { DiscountsScreen } from '../screens/DiscountsScreen';
 import { HeldOrdersScreen } from '../screens/HeldOrdersScreen';
+import { NotAddedScreen } from '../screens/NotAddedScreen';
 import { PairingScreen } from '../screens/PairingScreen';
 import { PriceChangesScreen } from '../screens/PriceChangesScreen';
 import { RecentSalesScreen } from '../screens/RecentSalesScreen';
@@ -73,6 +74,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Customer" component={CustomerScreen} />
               <Stack.Screen name="Discounts" component={DiscountsScreen} />
               <Stack.Screen name="HeldOrders" component={HeldOrdersScreen} />
+              <Stack.Screen name="NotAdded" component={NotAddedScreen} />
               <Stack.Screen name="PriceChanges" component={PriceChangesScreen} />
               <Stack.Screen name="Checkout" component={CheckoutScreen} options={CHECKOUT_OPTIONS} />
             </Stack.Group>

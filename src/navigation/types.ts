@@ -3,6 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { CashMovementType } from '../domain/register/cashMovement';
+import type { ExpectedScan } from '../domain/scanning/scanOutcome';
 
 /** `isPaying` is set when Pay opened the screen, which then continues towards Payment. */
 export type PayStepParams = { isPaying: boolean } | undefined;
@@ -15,13 +16,14 @@ export type RootStackParamList = {
   RegisterOpen: undefined;
   Settings: undefined;
   Diagnostics: undefined;
-  /** `searchText` fills the search field. */
-  Sell: { searchText?: string } | undefined;
+  Sell: undefined;
   Cart: undefined;
-  Scanner: undefined;
+  /** With `expected`, the camera closes once it has read a card or a receipt. */
+  Scanner: { expected: ExpectedScan } | undefined;
   Customer: undefined;
   Discounts: undefined;
   HeldOrders: undefined;
+  NotAdded: PayStepParams;
   PriceChanges: PayStepParams;
   /** Payment, then Receipt Done. */
   Checkout: undefined;

@@ -5,7 +5,7 @@ import { StatusBanner } from '../components/status/StatusBanner';
 import { Screen } from '../components/ui/Screen';
 import { useIsScreenFocused } from '../hooks/app/useIsScreenFocused';
 import { useLayout } from '../hooks/ui/useLayout';
-import { useScanToCart } from '../hooks/scanning/useScanToCart';
+import { useScanToCart } from '../components/scanner/useScanToCart';
 import type { ScreenProps } from '../navigation/types';
 
 export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {

@@ -1,32 +1,28 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { showToast } from '../components/ui/showToast';
-import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
-import { useHardwareScan } from '../hooks/scanning/useHardwareScan';
+import { useAppSelector } from '../hooks/app/reduxHooks';
+import { useScanToCart } from '../components/scanner/useScanToCart';
+import type { ScreenProps } from '../navigation/types';
 import { selectCart } from '../store/slices/cartsSlice';
 import { selectSubmission } from '../store/slices/submissionSlice';
-import { scanBarcode, signalScan } from '../store/thunks/scanThunks';
 import { AlreadySoldScreen } from './AlreadySoldScreen';
 import { PaymentNotConfirmedScreen } from './PaymentNotConfirmedScreen';
 import { PaymentScreen } from './PaymentScreen';
 import { ReceiptDoneScreen } from './ReceiptDoneScreen';
 
 /** Shows the screen for the cart's status. The navigator closes it when the cart is replaced. */
-export function CheckoutScreen(): ReactElement {
-  const dispatch = useAppDispatch();
+export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactElement {
   const cart = useAppSelector(selectCart);
   const isSending = useAppSelector(state => selectSubmission(state).activity === 'sending');
 
   // Only an editable cart has a screen to go back to.
   usePreventRemove(cart.status !== 'active', () => undefined);
 
-  useHardwareScan(scan => {
-    if (cart.status === 'completed') {
-      dispatch(scanBarcode(scan));
-    } else {
-      dispatch(signalScan(false));
-      showToast({ tone: 'error', message: 'Items cannot be added during payment.' });
-    }
+  useScanToCart({
+    isCartShown: false,
+    isPaying: true,
+    // After a sale, the new cart closes this screen.
+    onProduct: () => cart.status === 'active' && navigation.popTo('Sell'),
   });
 
   if (cart.status === 'completed') {

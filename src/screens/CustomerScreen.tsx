@@ -4,10 +4,10 @@ import { CustomerDetails } from '../components/customer/CustomerDetails';
 import { CustomerSearchResults } from '../components/customer/CustomerSearchResults';
 import { useCustomerEntry } from '../components/customer/useCustomerEntry';
 import { OrderScreen } from '../components/order/OrderScreen';
+import { SearchOrScanBar } from '../components/scanner/SearchOrScanBar';
 import { Button } from '../components/ui/Button';
 import { LinkButton } from '../components/ui/LinkButton';
 import { ScrollArea } from '../components/ui/ScrollArea';
-import { SearchField } from '../components/ui/SearchField';
 import { showFailure } from '../components/ui/showFailure';
 import { SkeletonList } from '../components/ui/Skeleton';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
@@ -20,7 +20,8 @@ export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactEl
   const dispatch = useAppDispatch();
   const { isTablet, isPhoneLandscape } = useLayout();
   const hasCustomer = useAppSelector(state => Boolean(selectCart(state).customerId));
-  const { inputRef, query, isLookingUpCard, ...entry } = useCustomerEntry();
+  const { text, isLookingUpCard, ...entry } = useCustomerEntry();
+  const query = text.trim();
   const isSearching = query !== '';
 
   return (
@@ -40,15 +41,13 @@ export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactEl
       }
     >
       <ScrollArea contentStyle={isPhoneLandscape && styles.fullWidth}>
-        <SearchField
-          ref={inputRef}
+        <SearchOrScanBar
+          expected="customer"
           placeholder="Name, phone or card number"
           autoFocus={!hasCustomer}
-          // Enter returns the focus to the scanner input, so the next scan is not appended here.
-          submitBehavior="blurAndSubmit"
-          hasText={isSearching}
+          value={text}
           onChangeText={entry.changeText}
-          onSubmitEditing={event => entry.submitText(event.nativeEvent.text)}
+          onSubmitEditing={entry.submitText}
           onClear={entry.clearText}
         />
         {isSearching && <CustomerSearchResults query={query} onSelect={entry.selectCustomer} />}

@@ -6,7 +6,7 @@ import { TWO_COLUMN_MAX_WIDTH } from '../components/layout/Columns';
 import { OrderScreen } from '../components/order/OrderScreen';
 import { ScrollArea } from '../components/ui/ScrollArea';
 import { useLayout } from '../hooks/ui/useLayout';
-import { useScanBesideCart } from '../hooks/scanning/useScanBesideCart';
+import { useScanBesideCart } from '../components/scanner/useScanBesideCart';
 import type { ScreenProps } from '../navigation/types';
 
 export function DiscountsScreen({ navigation }: ScreenProps<'Discounts'>): ReactElement {

@@ -3,7 +3,7 @@ import { DeleteOrderDialog, HoldAndRecallDialog } from '../components/heldOrders
 import { HeldOrderList } from '../components/heldOrders/HeldOrderList';
 import { useHeldOrderActions } from '../components/heldOrders/useHeldOrderActions';
 import { OrderScreen } from '../components/order/OrderScreen';
-import { useScanBesideCart } from '../hooks/scanning/useScanBesideCart';
+import { useScanBesideCart } from '../components/scanner/useScanBesideCart';
 
 export function HeldOrdersScreen(): ReactElement {
   const { request, isBusy, ...actions } = useHeldOrderActions();

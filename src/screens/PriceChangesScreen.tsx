@@ -8,7 +8,7 @@ import { Text } from '../components/ui/Text';
 import { VirtualList } from '../components/ui/VirtualList';
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import { usePayStep } from '../hooks/payment/usePayStep';
-import { useScanToCart } from '../hooks/scanning/useScanToCart';
+import { useScanToCart } from '../components/scanner/useScanToCart';
 import type { ScreenProps } from '../navigation/types';
 import { selectPriceChanges } from '../store/selectors/cartSelectors';
 import { centeredColumn, spacing } from '../theme';

@@ -5,8 +5,8 @@ import { ReceiptSkeleton } from '../components/receipt/ReceiptSkeleton';
 import { SaleDetailPane } from '../components/sales/SaleDetailPane';
 import { SaleList } from '../components/sales/SaleList';
 import { useReceiptLookup } from '../components/sales/useReceiptLookup';
+import { SearchOrScanBar } from '../components/scanner/SearchOrScanBar';
 import { StatusScreen } from '../components/status/StatusScreen';
-import { SearchField } from '../components/ui/SearchField';
 import { Text } from '../components/ui/Text';
 import { useSaleList } from '../hooks/sales/useSaleList';
 import { useLayout } from '../hooks/ui/useLayout';
@@ -69,7 +69,8 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
   return (
     <StatusScreen layout="full" title="Recent sales" contentStyle={styles.panes}>
       <View style={styles.listPane}>
-        <SearchField
+        <SearchOrScanBar
+          expected="receipt"
           placeholder="Search or scan a receipt number"
           value={searchText}
           maxLength={MAX_SALE_QUERY_LENGTH}

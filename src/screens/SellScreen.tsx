@@ -9,25 +9,19 @@ import { StatusBanner } from '../components/status/StatusBanner';
 import { Screen } from '../components/ui/Screen';
 import { useSearchQuery } from '../hooks/catalog/useSearchQuery';
 import { useCheckoutRedirect } from '../hooks/payment/useCheckoutRedirect';
-import { useScanToCart } from '../hooks/scanning/useScanToCart';
+import { useScanToCart } from '../components/scanner/useScanToCart';
 import { useLayout } from '../hooks/ui/useLayout';
-import type { ScreenProps } from '../navigation/types';
 import { spacing } from '../theme';
 
-export function SellScreen({ route }: ScreenProps<'Sell'>): ReactElement {
+export function SellScreen(): ReactElement {
   const { isTwoPane, isPhoneLandscape } = useLayout();
-  const { query, setQuery, fieldKey, clearQuery } = useSearchQuery(route.params?.searchText);
+  const { query, clearQuery } = useSearchQuery();
 
   useScanToCart();
   useCheckoutRedirect();
 
   const searchBar = (
-    <ProductSearchBar
-      key={fieldKey}
-      query={query}
-      onQueryChange={setQuery}
-      style={isPhoneLandscape ? styles.headerSearch : styles.search}
-    />
+    <ProductSearchBar style={isPhoneLandscape ? styles.headerSearch : styles.search} />
   );
 
   return (

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
-import { UNKNOWN_BARCODE } from '../../dev/fixtures';
+import { CUSTOMER_WITH_140_POINTS, UNKNOWN_BARCODE } from '../../dev/fixtures';
 import { renderSell, SEARCH_LABEL, TOTE_BARCODE } from '../support/sellSteps';
-import { pressControl, scanBarcode } from '../support/userActions';
+import { openMenuItem, pressControl, scanBarcode } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 async function renderScanner(options = {}) {
@@ -48,14 +48,37 @@ test('a barcode that stays in view counts once', async () => {
   expect(await screen.findByLabelText('Quantity of Canvas Tote Bag, 1')).toBeOnTheScreen();
 });
 
-test('Search on an unknown code opens Sell with that code in the search field', async () => {
+test('an unknown code offers a search on Sell', async () => {
   const { camera } = await renderScanner();
   camera.showCodes([UNKNOWN_BARCODE]);
+  await pressControl('No product for barcode 036000291452');
 
-  await pressControl('Search');
+  await pressControl(/^Search:/);
 
-  expect(await screen.findByText('No products found')).toBeOnTheScreen();
-  expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('036000291452');
+  expect(await screen.findByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
+});
+
+test('a card read from Customer returns there with its customer', async () => {
+  const { adapters } = await renderSell();
+  await pressControl('Customer');
+  await pressControl('Scan with camera');
+  await waitUntil(adapters.camera.isActive);
+
+  adapters.camera.showCodes([CUSTOMER_WITH_140_POINTS.cardNumber]);
+
+  expect(await screen.findByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
+});
+
+test('a receipt read from Recent sales opens its sale', async () => {
+  const { adapters, server } = await renderSell();
+  server.seedSales(3);
+  await openMenuItem('Recent sales');
+  await pressControl('Scan with camera');
+  await waitUntil(adapters.camera.isActive);
+
+  adapters.camera.showCodes(['1002']);
+
+  expect(await screen.findByLabelText('Sale: #1002')).toBeOnTheScreen();
 });
 
 test('a hardware scan counts while the camera is open', async () => {

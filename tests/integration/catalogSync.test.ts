@@ -175,14 +175,14 @@ test('keeps the catalog when the server cannot be reached', async () => {
   expect(selectProductCount(register.getState())).toBe(3);
 });
 
-test('a scan before the first sync ends says that products are still loading', async () => {
+test('a scan before the first sync ends gets a message that stays true', async () => {
   const { server } = await startTestStore();
   server.addFault({ path: '/catalog', fault: { type: 'drop_request' }, count: Infinity });
   const { dispatch } = await launchRegister();
   const address = { protocol: 'http', host: server.host, port: server.port };
   await dispatch(pairDevice({ address, pairingCode: PAIRING_CODE }));
 
-  const result = dispatch(scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]));
+  const outcome = await dispatch(scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]));
 
-  expect(result.error.message).toBe('Products are still loading. Scan it again in a moment.');
+  expect(outcome.message).toBe('412700112097 was scanned before the products loaded');
 });

@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { createCashTender } from '../../src/domain/payment/tender';
+import { editCart } from '../../src/store/thunks/cartThunks';
 import {
   getConfirmButton,
   observeHardwareBack,
@@ -60,12 +62,23 @@ test('offline, Confirm is disabled with the reason', async () => {
   expect(getConfirmButton()).toBeDisabled();
 });
 
-test('a scan is rejected with the failure sound', async () => {
-  const { adapters } = await renderPayment();
+test('a scan before any tender adds its product, and returns to Sell', async () => {
+  await renderPayment();
 
   scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]);
 
-  expect(await screen.findByText('Items cannot be added during payment.')).toBeOnTheScreen();
-  expect(adapters.sound.playedSounds).toEqual(['scan_failure']);
-  expect(screen.getByLabelText('Cash received $19.80')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Pay $29.70' })).toBeOnTheScreen();
+});
+
+test('a scan after a tender is reported, and leaves the payment as it is', async () => {
+  await renderWithOrder({
+    arrange: ({ dispatch }) => dispatch(editCart({ tenders: [createCashTender(500)] })),
+  });
+  await pressControl(/^Pay /);
+  await screen.findByRole('radio', { name: 'Card' });
+
+  scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]);
+
+  expect(await screen.findByText('Canvas Tote Bag was scanned during payment')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Card' })).toBeOnTheScreen();
 });

@@ -21,6 +21,9 @@ export const TEST_CONFIG: AppConfig = {
   printerRetryDelayMs: 20,
   printerStatusTimeoutMs: 10_000,
   searchDebounceMs: 0,
+  // Keys that share a task are a scan, however slowly they render, and the next task is a pause.
+  scanPauseMs: 0,
+  scanKeyIntervalMs: 60_000,
 };
 
 const cleanups: (() => unknown)[] = [];

@@ -1,4 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { sleep } from '../../src/utils/sleep';
+import { TEST_CONFIG } from './testStore';
 
 /**
  * Presses the control once it exists and is enabled. The query and the press share one task,
@@ -33,11 +35,29 @@ export function typeText(label: string | RegExp, text: string): Promise<void> {
   });
 }
 
-/** Types `text` and Enter into a field that is already on the screen. */
+/** Sends `text` and Enter to a field that is already on the screen, at a scanner's speed. */
 export function submitText(label: string | RegExp, text: string): void {
   const field = screen.getByLabelText(label);
   fireEvent.changeText(field, text);
   fireEvent(field, 'submitEditing', { nativeEvent: { text } });
+}
+
+/** Types `text`, and presses Enter after a pause, as a person does. */
+export async function typeAndSubmit(label: string | RegExp, text: string): Promise<void> {
+  await typeText(label, text);
+  await sleep(TEST_CONFIG.scanPauseMs);
+  fireEvent(screen.getByLabelText(label), 'submitEditing', { nativeEvent: { text } });
+}
+
+/** Types `typedText`, and scans `code` into the same field after a pause. */
+export async function scanAfterText(
+  label: string | RegExp,
+  typedText: string,
+  code: string,
+): Promise<void> {
+  await typeText(label, typedText);
+  await sleep(TEST_CONFIG.scanPauseMs);
+  submitText(label, typedText + code);
 }
 
 /** Types `code` and Enter into the hidden input, as a hardware scanner does. */

@@ -3,20 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
 import { selectPriceChanges } from '../../store/selectors/cartSelectors';
-import {
-  selectCartMessages,
-  selectReceiptFailure,
-  selectScanFailure,
-} from '../../store/slices/cartFeedbackSlice';
+import { selectFailedScans } from '../../store/selectors/scanSelectors';
+import { selectCartMessages, selectReceiptFailure } from '../../store/slices/cartFeedbackSlice';
+import { NotAddedNotice } from '../notAdded/NotAddedNotice';
 import { CartChangedNotice } from './CartChangedNotice';
 import { PriceChangeNotice } from './PriceChangeNotice';
 import { ReceiptFailureNotice } from './ReceiptFailureNotice';
-import { ScanFailureNotice } from './ScanFailureNotice';
 
 /** What the cashier has to see about the cart, as strips that share one row. */
 export function CartNotices(): ReactElement | null {
   const isScreenFocused = useIsScreenFocused();
-  const scanFailure = useAppSelector(selectScanFailure);
+  const failedScans = useAppSelector(selectFailedScans);
   const messages = useAppSelector(selectCartMessages);
   // Skipped while covered: a sale sends a stock event for each line, and each would check all lines.
   const priceChanges = useAppSelector(state =>
@@ -24,7 +21,10 @@ export function CartNotices(): ReactElement | null {
   );
   const receiptFailure = useAppSelector(selectReceiptFailure);
   const hasNotice =
-    scanFailure || receiptFailure || messages.length > 0 || Boolean(priceChanges?.length);
+    failedScans.length > 0 ||
+    receiptFailure ||
+    messages.length > 0 ||
+    Boolean(priceChanges?.length);
 
   // A notice on a covered screen would still be announced, and so interrupt Payment.
   if (!isScreenFocused || !hasNotice) {
@@ -32,7 +32,7 @@ export function CartNotices(): ReactElement | null {
   }
   return (
     <View style={styles.row}>
-      {scanFailure && <ScanFailureNotice failure={scanFailure} />}
+      <NotAddedNotice scans={failedScans} />
       {receiptFailure && <ReceiptFailureNotice receipt={receiptFailure} />}
       <CartChangedNotice isStrip />
       {priceChanges && priceChanges.length > 0 && <PriceChangeNotice changes={priceChanges} />}

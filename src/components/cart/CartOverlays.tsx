@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useScanToCart } from '../scanner/useScanToCart';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { selectCartLine, selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import {
@@ -30,6 +31,12 @@ function LineAnnouncer(): null {
   return null;
 }
 
+/** Takes the scans of every screen that has no handler of its own. */
+function FallbackScanHandler(): null {
+  useScanToCart({ isCartShown: false });
+  return null;
+}
+
 /** The cart's dialogs and announcements. Mounted once, whichever screen shows the cart. */
 export function CartOverlays(): ReactElement {
   const dispatch = useAppDispatch();
@@ -46,10 +53,13 @@ export function CartOverlays(): ReactElement {
   return (
     <>
       <LineAnnouncer />
+      <FallbackScanHandler />
       {dialog?.type === 'hold' && <HoldDialog onClose={closeDialog} />}
       {dialog?.type === 'clear' && <ClearCartDialog onClose={closeDialog} />}
-      {editedLine && <QuantityDialog line={editedLine} onClose={closeDialog} />}
-      {productChoice && <ProductChoiceDialog productIds={productChoice} />}
+      {dialog?.type === 'quantity' && editedLine && (
+        <QuantityDialog line={editedLine} typedQty={dialog.typedQty} onClose={closeDialog} />
+      )}
+      {productChoice && <ProductChoiceDialog choice={productChoice} />}
     </>
   );
 }

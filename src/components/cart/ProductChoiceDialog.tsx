@@ -1,8 +1,9 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import { productChoiceClosed } from '../../store/slices/cartFeedbackSlice';
+import { productChoiceClosed, type ProductChoice } from '../../store/slices/cartFeedbackSlice';
 import { addProduct } from '../../store/thunks/cartThunks';
+import { resolveFailedScan } from '../../store/thunks/failedScanThunks';
 import { ProductRow } from '../catalog/ProductRow';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -12,7 +13,8 @@ import { showFailure } from '../ui/showFailure';
 /** A catalog can give a placeholder barcode to thousands of products. */
 const MAX_LISTED_COUNT = 50;
 
-export function ProductChoiceDialog({ productIds }: { productIds: string[] }): ReactElement {
+export function ProductChoiceDialog({ choice }: { choice: ProductChoice }): ReactElement {
+  const { barcode, productIds } = choice;
   const dispatch = useAppDispatch();
 
   function closeChoice(): void {
@@ -21,7 +23,11 @@ export function ProductChoiceDialog({ productIds }: { productIds: string[] }): R
 
   function chooseProduct(productId: string): void {
     closeChoice();
-    showFailure(dispatch(addProduct(productId)));
+    const result = dispatch(addProduct(productId));
+    if (result.ok) {
+      dispatch(resolveFailedScan(barcode));
+    }
+    showFailure(result);
   }
 
   return (

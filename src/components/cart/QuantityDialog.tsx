@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { applyAmountKey, type KeypadKey } from '../../domain/money/amountEntry';
 import { MAX_QTY, type CartLine } from '../../domain/cart/cart';
+import { applyAmountKey, type KeypadKey } from '../../domain/money/amountEntry';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -14,22 +16,23 @@ import { useLineActions } from './useLineActions';
 
 interface QuantityDialogProps {
   line: CartLine;
+  typedQty: number | undefined;
   onClose: () => void;
 }
 
-export function QuantityDialog({ line, onClose }: QuantityDialogProps): ReactElement {
+export function QuantityDialog({ line, typedQty, onClose }: QuantityDialogProps): ReactElement {
+  const dispatch = useAppDispatch();
   const { setQty } = useLineActions(line.id);
-  // Null until the first key, so that the first digit replaces the old quantity.
-  const [typedQty, setTypedQty] = useState<number | null>(null);
+
   const [isOverLimit, setIsOverLimit] = useState(false);
   const qty = typedQty ?? line.qty;
-  useAnnouncement(typedQty === null ? null : `Quantity ${typedQty}`);
+  useAnnouncement(typedQty === undefined ? null : `Quantity ${typedQty}`);
 
   function pressKey(key: KeypadKey): void {
     const nextQty = applyAmountKey(key === 'backspace' ? qty : (typedQty ?? 0), key);
     setIsOverLimit(nextQty > MAX_QTY);
     if (nextQty <= MAX_QTY) {
-      setTypedQty(nextQty);
+      dispatch(cartDialogOpened({ type: 'quantity', lineId: line.id, typedQty: nextQty }));
     }
   }
 
@@ -56,7 +59,7 @@ export function QuantityDialog({ line, onClose }: QuantityDialogProps): ReactEle
         </Text>
         <Text
           variant="display"
-          color={typedQty === null ? 'textSecondary' : 'accentText'}
+          color={typedQty === undefined ? 'textSecondary' : 'accentText'}
           align="center"
         >
           {qty}

@@ -6,6 +6,7 @@ import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { addProduct } from '../../store/thunks/cartThunks';
+import { resolveSearchedScan } from '../../store/thunks/failedScanThunks';
 import { radii, spacing } from '../../theme';
 import { showFailure } from '../ui/showFailure';
 import { VirtualList } from '../ui/VirtualList';
@@ -47,8 +48,11 @@ export function ProductList({
       const result = dispatch(addProduct(productId));
       haptics.triggerHaptic(result.ok ? 'tap' : 'failure');
       showFailure(result);
+      if (result.ok && variant === 'rows') {
+        dispatch(resolveSearchedScan());
+      }
     },
-    [dispatch, haptics],
+    [dispatch, haptics, variant],
   );
 
   // Tiles do not depend on the last id, so another page of them re-renders none.

@@ -1,87 +1,54 @@
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { memo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
-import { extractScan, type CatalogLookup } from '../../domain/scanning/extractScan';
-import { createScanBuffer } from '../../domain/scanning/scanBuffer';
-import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { memo, type ReactElement } from 'react';
+import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
+import { useSearchQuery } from '../../hooks/catalog/useSearchQuery';
 import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
+import { scanSearchEnded, selectSearchedScanId } from '../../store/slices/cartFeedbackSlice';
 import { findProductsByBarcode, searchProducts } from '../../store/thunks/catalogThunks';
-import { scanBarcode } from '../../store/thunks/scanThunks';
-import { spacing } from '../../theme';
-import { KEEP_FOCUS_ON_SUBMIT } from '../scanner/keepFocusOnSubmit';
-import { IconButton } from '../ui/IconButton';
-import { SearchField } from '../ui/SearchField';
+import { SearchOrScanBar } from '../scanner/SearchOrScanBar';
 
-interface ProductSearchBarProps {
-  /** Read into the field only on mount: a controlled field would join fast scans. */
-  query: string;
-  onQueryChange: (query: string) => void;
-  style: StyleProp<ViewStyle>;
-}
+const NUMERIC_CODE = /^\d{3,}$/;
 
-/** The search field, which also receives hardware scans while focused, and the camera button. */
-export const ProductSearchBar = memo(
-  ({ query, onQueryChange, style }: ProductSearchBarProps): ReactElement => {
-    const dispatch = useAppDispatch();
-    const navigation = useAppNavigation();
-    const isKeyboardOpen = useIsSoftKeyboardOpen();
-    const inputRef = useRef<TextInput>(null);
-    const [initialQuery] = useState(query);
-    const [scanBuffer] = useState(createScanBuffer);
+/** The search field and the camera button. Enter adds a typed code, and keeps typed words. */
+export const ProductSearchBar = memo(({ style }: { style: StyleProp<ViewStyle> }): ReactElement => {
+  const dispatch = useAppDispatch();
 
-    const catalog: CatalogLookup = {
-      isKnownCode: text => dispatch(findProductsByBarcode(text)).length > 0,
-      hasSearchResults: text => dispatch(searchProducts({ query: text, limit: 1 })).length > 0,
-    };
+  const isKeyboardOpen = useIsSoftKeyboardOpen();
+  const isScreenFocused = useIsScreenFocused();
+  const { query, setQuery, clearQuery } = useSearchQuery();
+  const searchedScanId = useAppSelector(state =>
+    isScreenFocused ? selectSearchedScanId(state) : null,
+  );
 
-    function clearField(): void {
-      inputRef.current?.clear();
-      onQueryChange('');
-    }
+  /** A search for an entry of Not added that is given up must not resolve it later. */
+  function endSearch(): void {
+    clearQuery();
+    dispatch(scanSearchEnded());
+  }
 
-    function handleChangeText(text: string): void {
-      scanBuffer.noteChange(text);
-      onQueryChange(scanBuffer.getRemainder(text));
-    }
-
-    function handleSubmit(text: string): void {
-      const remainder = scanBuffer.getRemainder(text).trim();
-      const scan = remainder === '' ? null : extractScan(remainder, catalog);
-      if (scan !== null) {
-        scanBuffer.consumeScan(text);
-        clearField();
-        dispatch(scanBarcode(scan));
-      } else if (isKeyboardOpen && remainder !== '') {
-        inputRef.current?.blur();
-      }
-    }
-
+  function isTypedCode(text: string): boolean {
     return (
-      <View style={[styles.bar, style]}>
-        <SearchField
-          ref={inputRef}
-          placeholder="Search name, SKU or barcode"
-          defaultValue={initialQuery}
-          hasText={query !== ''}
-          {...KEEP_FOCUS_ON_SUBMIT}
-          onChangeText={handleChangeText}
-          onSubmitEditing={event => handleSubmit(event.nativeEvent.text)}
-          onClear={clearField}
-          containerStyle={styles.field}
-        />
-        <IconButton
-          variant="solid"
-          icon={ScanBarcode}
-          label="Scan with camera"
-          onPress={() => navigation.navigate('Scanner')}
-        />
-      </View>
+      dispatch(findProductsByBarcode(text)).length > 0 ||
+      (NUMERIC_CODE.test(text) && dispatch(searchProducts({ query: text, limit: 1 })).length === 0)
     );
-  },
-);
+  }
 
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: spacing.sm },
-  field: { flex: 1 },
+  return (
+    <SearchOrScanBar
+      // A phone ignores focus() during a screen transition, so Not added's Search remounts the field.
+      key={searchedScanId}
+      autoFocus={searchedScanId !== null}
+      placeholder="Search name, SKU or barcode"
+      value={query}
+      submitBehavior="submit"
+      isTypedCode={isTypedCode}
+      onChangeText={setQuery}
+      onSubmitEditing={isKeyboardOpen && query !== '' ? Keyboard.dismiss : undefined}
+      onScan={endSearch}
+      onBlur={query === '' ? endSearch : undefined}
+      onClear={clearQuery}
+      containerStyle={style}
+    />
+  );
 });

@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_REFERENCE_LENGTH } from '../../domain/payment/tender';
-import { findTrailingCode } from '../../domain/scanning/extractScan';
-import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import type { Payment } from '../../hooks/payment/usePayment';
 import { useInputFocus } from '../../hooks/ui/useInputFocus';
 import { createStyleHook } from '../../hooks/ui/useTheme';
-import { findProductsByBarcode } from '../../store/thunks/catalogThunks';
-import { signalScan } from '../../store/thunks/scanThunks';
 import { radii, sizes, spacing, typography } from '../../theme';
 import { BaseInput, type BaseInputProps } from '../ui/BaseInput';
 import { TextField } from '../ui/TextField';
@@ -37,28 +33,9 @@ interface CardReferenceFieldProps {
 }
 
 export function CardReferenceField({ payment, isInline }: CardReferenceFieldProps): ReactElement {
-  const dispatch = useAppDispatch();
-
-  function changeReference(reference: string): void {
-    payment.updateEntry({ type: 'referenceChanged', reference });
-  }
-
-  /** A hardware scan types into the focused field and ends with Enter, which confirms nothing. */
-  function rejectScannedProduct(text: string): void {
-    const code = findTrailingCode(
-      text,
-      suffix => dispatch(findProductsByBarcode(suffix)).length > 0,
-    );
-    if (code !== undefined) {
-      changeReference(text.slice(0, -code.length));
-      dispatch(signalScan(false));
-    }
-  }
-
   const inputProps: BaseInputProps = {
     value: payment.entry.reference,
-    onChangeText: changeReference,
-    onSubmitEditing: event => rejectScannedProduct(event.nativeEvent.text),
+    onChangeText: reference => payment.updateEntry({ type: 'referenceChanged', reference }),
     editable: !payment.isSending,
     maxLength: MAX_REFERENCE_LENGTH,
     autoCapitalize: 'characters',

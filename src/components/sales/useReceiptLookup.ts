@@ -1,37 +1,21 @@
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
-import { useHardwareScan } from '../../hooks/scanning/useHardwareScan';
-import { findSaleByNumber, PARTIAL_NUMBER_CODE } from '../../store/thunks/saleLookupThunks';
-import { signalScan } from '../../store/thunks/scanThunks';
-import { showFailure } from '../ui/showFailure';
+import { useScanToCart } from '../scanner/useScanToCart';
+import { findSaleByNumber } from '../../store/thunks/saleLookupThunks';
 
 /**
  * Calls `onFound` when a hardware scanner reads a receipt. Returns the handler for Enter in the
- * search field, where part of a number is a search and not a failed scan.
+ * search field, where the list explains a number that is partial or unknown.
  */
 export function useReceiptLookup(onFound: (saleId: string) => void): (text: string) => void {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  useScanToCart({ expected: 'receipt', isCartShown: false, onReceipt: onFound });
 
-  async function lookUpSale(text: string, source: 'scanner' | 'search_field'): Promise<void> {
+  return async text => {
     const result = await dispatch(findSaleByNumber(text));
-    const isSearch =
-      source === 'search_field' && !result.ok && result.error.code === PARTIAL_NUMBER_CODE;
-    if (isSearch || !navigation.isFocused()) {
-      return;
-    }
-    dispatch(signalScan(result.ok));
-    showFailure(result);
-    if (result.ok) {
+    if (result.ok && navigation.isFocused()) {
       onFound(result.value.id);
-    }
-  }
-
-  useHardwareScan(scan => lookUpSale(scan, 'scanner'));
-
-  return text => {
-    if (text.trim() !== '') {
-      lookUpSale(text, 'search_field');
     }
   };
 }

@@ -26,12 +26,14 @@ const TEXTS = {
 interface CameraUnavailableProps {
   reason: keyof typeof TEXTS;
   camera: CameraControls;
+  title: string;
   onClose: () => void;
 }
 
 export function CameraUnavailable({
   reason,
   camera,
+  title,
   onClose,
 }: CameraUnavailableProps): ReactElement {
   useAnnouncement(TEXTS[reason].title);
@@ -41,7 +43,7 @@ export function CameraUnavailable({
     failed: { label: 'Try again', onPress: camera.startCamera },
   };
   return (
-    <Screen layout="full" header={<Header title="Scan items" onBack={onClose} />}>
+    <Screen layout="full" header={<Header title={title} onBack={onClose} />}>
       <ScrollArea>
         <EmptyState icon={CameraOff} tone="warning" {...TEXTS[reason]} action={actions[reason]} />
       </ScrollArea>

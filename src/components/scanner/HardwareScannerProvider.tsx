@@ -1,13 +1,12 @@
 import {
   useEffect,
-  useMemo,
   useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
+  type RefObject,
 } from 'react';
-import { Keyboard, StyleSheet, TextInput } from 'react-native';
-import { createScanBuffer } from '../../domain/scanning/scanBuffer';
+import { Keyboard, type TextInput } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import {
   HardwareScannerContext,
@@ -15,18 +14,56 @@ import {
   type ScanHandler,
 } from '../../hooks/scanning/useHardwareScan';
 import { selectIsForeground } from '../../store/slices/appSlice';
+import { findProductsByBarcode } from '../../store/thunks/catalogThunks';
 import { signalScan } from '../../store/thunks/scanThunks';
-import { KEEP_FOCUS_ON_SUBMIT } from './keepFocusOnSubmit';
+import type { AppDispatch } from '../../store/types';
+import { removeItem } from '../../utils/removeItem';
+import { HiddenScannerInput } from './HiddenScannerInput';
 
-/** Lets a tapped text field report its focus before the hidden input would take it back. */
-const REFOCUS_DELAY_MS = 50;
+/**
+ * A move of the focus reports its blur and then its focus, both before the next frame. That frame
+ * therefore sees which field has it, however slow the device is.
+ */
+function restoreFocusAfterBlur(scanner: HardwareScanner): void {
+  requestAnimationFrame(scanner.restoreFocus);
+}
 
-function focusInput(input: TextInput | null): void {
-  if (input && !input.isFocused()) {
-    // Android leaves the soft keyboard open when the focus only moves to another input.
-    Keyboard.dismiss();
-    input.focus();
-  }
+function createHardwareScanner(
+  inputRef: RefObject<TextInput | null>,
+  dispatch: AppDispatch,
+): HardwareScanner {
+  const handlers: ScanHandler[] = [];
+  // Not React state, which a slow render would leave behind the events.
+  const focusedFieldIds = new Set<string>();
+
+  const scanner: HardwareScanner = {
+    addHandler(handler) {
+      handlers.push(handler);
+      return () => removeItem(handlers, handler);
+    },
+    hasHandler: () => handlers.length > 0,
+    submitScan(scan) {
+      const handler = handlers.at(-1) ?? (() => dispatch(signalScan(false)));
+      handler(scan);
+    },
+    isKnownCode: text => dispatch(findProductsByBarcode(text)).length > 0,
+    setFieldFocus(fieldId, isFocused) {
+      if (isFocused) {
+        focusedFieldIds.add(fieldId);
+      } else if (focusedFieldIds.delete(fieldId)) {
+        restoreFocusAfterBlur(scanner);
+      }
+    },
+    restoreFocus() {
+      const input = inputRef.current;
+      if (input && !input.isFocused() && focusedFieldIds.size === 0) {
+        // Android leaves the soft keyboard open when the focus only moves to another input.
+        Keyboard.dismiss();
+        input.focus();
+      }
+    },
+  };
+  return scanner;
 }
 
 /**
@@ -37,81 +74,24 @@ export function HardwareScannerProvider({ children }: PropsWithChildren): ReactE
   const dispatch = useAppDispatch();
   const isForeground = useAppSelector(selectIsForeground);
   const inputRef = useRef<TextInput>(null);
-  const handlersRef = useRef<ScanHandler[]>([]);
-  const [scanBuffer] = useState(createScanBuffer);
-  const [focusedFieldCount, setFocusedFieldCount] = useState(0);
-  const [blurCount, setBlurCount] = useState(0);
-  const shouldHoldFocusRef = useRef(false);
-
-  const scanner = useMemo<HardwareScanner>(
-    () => ({
-      addHandler(handler) {
-        handlersRef.current.push(handler);
-        return () => {
-          handlersRef.current = handlersRef.current.filter(other => other !== handler);
-        };
-      },
-      releaseFocus() {
-        setFocusedFieldCount(count => count + 1);
-        return () => setFocusedFieldCount(count => count - 1);
-      },
-      restoreFocus() {
-        if (shouldHoldFocusRef.current) {
-          focusInput(inputRef.current);
-        }
-      },
-    }),
-    [],
-  );
+  const [scanner] = useState(() => createHardwareScanner(inputRef, dispatch));
 
   useEffect(() => {
-    shouldHoldFocusRef.current = focusedFieldCount === 0 && isForeground;
-    if (!shouldHoldFocusRef.current) {
+    if (isForeground) {
       // React Native ignores focus() while it believes that the input still has the focus.
       inputRef.current?.blur();
-      return undefined;
+      scanner.restoreFocus();
     }
-    const timer = setTimeout(() => focusInput(inputRef.current), REFOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [blurCount, focusedFieldCount, isForeground]);
-
-  function submitScan(text: string): void {
-    const scan = scanBuffer.consumeScan(text);
-    inputRef.current?.clear();
-    const handler = handlersRef.current.at(-1) ?? (() => dispatch(signalScan(false)));
-    // A scanner that ends with CR and LF submits twice.
-    if (scan !== '') {
-      handler(scan);
-    }
-  }
+  }, [isForeground, scanner]);
 
   return (
     <HardwareScannerContext value={scanner}>
       {children}
-      <TextInput
+      <HiddenScannerInput
         ref={inputRef}
-        aria-label="Barcode scanner input"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
-        caretHidden
-        contextMenuHidden
-        disableFullscreenUI
-        // Otherwise an iPad shows its shortcut bar for as long as the input has the focus.
-        disableKeyboardShortcuts
-        showSoftInputOnFocus={false}
-        {...KEEP_FOCUS_ON_SUBMIT}
-        onBlur={() => setBlurCount(count => count + 1)}
-        onChangeText={scanBuffer.noteChange}
-        onSubmitEditing={event => submitScan(event.nativeEvent.text)}
-        style={styles.input}
+        onScan={scanner.submitScan}
+        onBlur={() => restoreFocusAfterBlur(scanner)}
       />
     </HardwareScannerContext>
   );
 }
-
-const styles = StyleSheet.create({
-  // A view without area cannot take the focus.
-  input: { position: 'absolute', top: 0, left: 0, width: 1, height: 1, padding: 0, opacity: 0 },
-});

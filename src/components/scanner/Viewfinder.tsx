@@ -15,11 +15,12 @@ import { ScanFrame } from './ScanFrame';
 
 interface ViewfinderProps {
   camera: CameraControls;
+  title: string;
   onClose: () => void;
 }
 
 /** The camera image with its controls, frame and notices. */
-export function Viewfinder({ camera, onClose }: ViewfinderProps): ReactElement {
+export function Viewfinder({ camera, title, onClose }: ViewfinderProps): ReactElement {
   const styles = useStyles();
   const { CameraView } = useAdapters().camera;
   const insets = useSafeAreaInsets();
@@ -43,7 +44,7 @@ export function Viewfinder({ camera, onClose }: ViewfinderProps): ReactElement {
         <View style={styles.bar}>
           <IconButton variant="camera" icon={X} label="Close scanner" onPress={onClose} />
           <Text role="heading" variant="heading" color="onFill">
-            Scan items
+            {title}
           </Text>
           <View style={styles.torch}>
             {camera.hasTorch && (

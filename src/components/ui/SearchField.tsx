@@ -12,14 +12,12 @@ import { IconButton } from './IconButton';
 interface SearchFieldProps extends BaseInputProps {
   /** Also the accessible name. */
   placeholder: string;
-  /** Whether the clear button shows. An uncontrolled field, which has no `value`, passes it. */
-  hasText?: boolean;
+
   onClear: () => void;
   containerStyle?: StyleProp<ViewStyle>;
 }
 
 export function SearchField({
-  hasText,
   onClear,
   containerStyle,
   ...inputProps
@@ -39,7 +37,7 @@ export function SearchField({
       <View style={styles.icon}>
         <Icon icon={Search} color={isFocused ? 'text' : 'textSecondary'} />
       </View>
-      {(hasText ?? Boolean(inputProps.value)) && (
+      {Boolean(inputProps.value) && (
         <IconButton icon={X} iconSize={sizes.iconSmall} label="Clear search" onPress={onClear} />
       )}
     </View>

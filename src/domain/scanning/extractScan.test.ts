@@ -1,26 +1,72 @@
 import { extractScan } from './extractScan';
 
-const catalog = {
-  isKnownCode: (text: string) => ['412700112097', '11209', '12', 'TOTE-0042'].includes(text),
-  hasSearchResults: (text: string) => ['milk', 'milk 1', '4127', '11209'].includes(text.trim()),
-};
+const KNOWN_CODES = ['412700112097', '11209', 'TOTE-0042', 'TOTE'];
+const CRITERIA = { isKnownCode: (text: string) => KNOWN_CODES.includes(text), keyIntervalMs: 60 };
+const SCANNER_DURATION_MS = 100;
+const TYPING_DURATION_MS = 2_000;
 
-test.each([
-  ['a known code, even if it has search results', '11209', '11209'],
-  ['an unknown code', '036000291452', '036000291452'],
-  ['a barcode after a typed word', 'milk412700112097', '412700112097'],
-  ['a barcode after typed digits', 'milk 1412700112097', '412700112097'],
-  ['a barcode after text without results', 'xyzzy412700112097', '412700112097'],
-  ['a code with letters after a typed word', 'milkTOTE-0042', 'TOTE-0042'],
-  ['a short code after a typed word', 'milk11209', '11209'],
-  ['an unknown barcode after a typed word', 'milk036000291452', '036000291452'],
-  ['the whole of an unknown barcode that ends in a short code', '036000211209', '036000211209'],
-  ['the whole of an unknown label that ends in a short code', 'LOT-11209', 'LOT-11209'],
-  ['the whole of typed words that end in a short code', 'milk 12', 'milk 12'],
-])('finds %s', (_description, text, expectedScan) => {
-  expect(extractScan(text, catalog)).toBe(expectedScan);
+function submitKeys(previousText: string, keys: string, burstDurationMs: number, criteria = {}) {
+  return extractScan(
+    { text: previousText + keys, previousText, burstDurationMs },
+    { ...CRITERIA, ...criteria },
+  );
+}
+
+describe('at the speed of a scanner', () => {
+  test.each([
+    ['an unknown code', '', '036000291452'],
+    ['a barcode after typed digits', 'Table 4', '412700112097'],
+    ['a short code after a word', 'ma', '20041'],
+    ['a known code of letters', 'milk', 'TOTE'],
+    ['a link', 'Ann', 'https://example.com/a'],
+    ['the whole of an unknown barcode that ends in a known one', '', '9412700112097'],
+    ['the whole of that barcode after a word', 'milk', '9412700112097'],
+    ['the whole of an unknown label that ends in a known code', '', 'XTOTE-0042'],
+  ])('finds %s', (_description, typedText, scan) => {
+    expect(submitKeys(typedText, scan, SCANNER_DURATION_MS)).toEqual({ scan, typedText });
+  });
+
+  test.each(['choclate', 'Table 4', '12'])('reads the queued keys "%s" as typing', keys => {
+    expect(submitKeys('', keys, SCANNER_DURATION_MS)).toBeNull();
+  });
+
+  test('finds a scan at a caret inside the text', () => {
+    const submitted = {
+      text: 'Ann20041 Lee',
+      previousText: 'Ann Lee',
+      burstDurationMs: SCANNER_DURATION_MS,
+    };
+
+    expect(extractScan(submitted, CRITERIA)).toEqual({ scan: '20041', typedText: 'Ann Lee' });
+  });
 });
 
-test.each(['milk', '4127'])('finds no scan in the search "%s"', text => {
-  expect(extractScan(text, catalog)).toBeNull();
+describe('at the speed of typing', () => {
+  test.each(['004417', '5550104477', '11209'])('leaves %s in the field', keys => {
+    expect(submitKeys('', keys, TYPING_DURATION_MS)).toBeNull();
+  });
+
+  test.each([
+    ['after a pause', 'A1', '412700112097', 'A1'],
+    ['straight after a word', '', 'milk412700112097', 'milk'],
+    ['with a pause inside it', '4127', '00112097', ''],
+  ])('finds a catalog barcode %s', (_description, previousText, keys, typedText) => {
+    expect(submitKeys(previousText, keys, TYPING_DURATION_MS)).toEqual({
+      scan: '412700112097',
+      typedText,
+    });
+  });
+
+  test('leaves a catalog barcode in the field if Enter follows a pause', () => {
+    expect(submitKeys('Refund 412700112097', '', TYPING_DURATION_MS)).toBeNull();
+  });
+
+  test('finds the whole number in a field that takes typed codes', () => {
+    const criteria = { isTypedCode: (text: string) => /^\d+$/.test(text) };
+
+    expect(submitKeys('milk9412700112097', '', TYPING_DURATION_MS, criteria)).toEqual({
+      scan: '9412700112097',
+      typedText: 'milk',
+    });
+  });
 });

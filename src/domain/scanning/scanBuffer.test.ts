@@ -8,9 +8,10 @@ function typeScans(scans: { code: string; isClearIgnored: boolean }[]): string[]
   return scans.map(({ code, isClearIgnored }) => {
     for (const character of code) {
       text += character;
-      buffer.noteChange(text);
+      buffer.noteChange(text, '', 0);
     }
-    const scan = buffer.consumeScan(text);
+    const scan = buffer.getText(text);
+    buffer.consumeText(text, '');
     text = isClearIgnored ? text : '';
     return scan;
   });
@@ -27,17 +28,30 @@ test('returns every scan unchanged, whichever clear() calls are ignored', () => 
   );
 });
 
-test('returns an empty scan for a second submit of the same text', () => {
+test('has no text for a second submit of the same text', () => {
   const buffer = createScanBuffer();
-  buffer.consumeScan('123');
 
-  expect(buffer.consumeScan('123')).toBe('');
+  buffer.consumeText('123', '');
+
+  expect(buffer.getText('123')).toBe('');
 });
 
-test('reads the remainder without consuming it', () => {
+test('keeps the typed text before a scan that the input still holds', () => {
   const buffer = createScanBuffer();
-  buffer.consumeScan('123');
+  buffer.consumeText('Ann123', 'Ann');
 
-  expect(buffer.getRemainder('123milk')).toBe('milk');
-  expect(buffer.consumeScan('123milk')).toBe('milk');
+  buffer.noteChange('Ann1234', 'Ann', 0);
+
+  expect(buffer.getText('Ann1234')).toBe('Ann4');
+});
+
+test('starts a burst at the first key after a pause', () => {
+  const buffer = createScanBuffer();
+  buffer.noteChange('A', '', 0);
+  buffer.endBurst();
+
+  buffer.noteChange('A1', 'A', 500);
+  buffer.noteChange('A12', 'A1', 510);
+
+  expect(buffer.getBurst()).toEqual({ previousText: 'A', startedAtMs: 500 });
 });

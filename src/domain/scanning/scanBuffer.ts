@@ -1,35 +1,51 @@
-/**
- * Separates the scans that a hardware scanner types into one text input. React Native silently
- * ignores `clear()` during fast input, so earlier scans may remain as a prefix of the text.
- */
-export interface ScanBuffer {
-  /** Call with the text of every change event. */
-  noteChange(text: string): void;
-  /** Returns the part of the input's `text` that has not been consumed yet. */
-  getRemainder(text: string): string;
-  /** Call with the text of a submit event. Returns its trimmed remainder, and consumes it. */
-  consumeScan(text: string): string;
+/** The keys since the last pause. */
+export interface KeyBurst {
+  /** The text from before the first of these keys. */
+  previousText: string;
+  startedAtMs: number;
 }
 
-export function createScanBuffer(): ScanBuffer {
-  let consumedText = '';
+/**
+ * Follows the text of one input. React Native silently ignores a new `value` or `clear()` during
+ * fast input, so a consumed scan may remain at the start of the native text.
+ */
+export interface ScanBuffer {
+  /** Returns `inputText`, from a change or submit event, without the consumed scans. */
+  getText(inputText: string): string;
+  /** Call for every change event. `previousText` is the input's value before it. */
+  noteChange(inputText: string, previousText: string, nowMs: number): void;
+  getBurst(): KeyBurst | null;
+  endBurst(): void;
+  /** From now on, reads `inputText` as `keptText`. */
+  consumeText(inputText: string, keptText: string): void;
+}
 
-  function getRemainder(text: string): string {
-    return text.startsWith(consumedText) ? text.slice(consumedText.length) : text;
-  }
+const NOTHING_CONSUMED = { inputText: '', keptText: '' };
+
+export function createScanBuffer(): ScanBuffer {
+  let consumed = NOTHING_CONSUMED;
+  let burst: KeyBurst | null = null;
 
   return {
-    noteChange(text) {
-      const isExtension = text.length > consumedText.length && text.startsWith(consumedText);
+    getText: inputText =>
+      inputText.startsWith(consumed.inputText)
+        ? consumed.keptText + inputText.slice(consumed.inputText.length)
+        : inputText,
+    noteChange(inputText, previousText, nowMs) {
+      const isExtension =
+        inputText !== consumed.inputText && inputText.startsWith(consumed.inputText);
       if (!isExtension) {
-        consumedText = '';
+        consumed = NOTHING_CONSUMED;
       }
+      burst ??= { previousText, startedAtMs: nowMs };
     },
-    getRemainder,
-    consumeScan(text) {
-      const scan = getRemainder(text);
-      consumedText = text;
-      return scan.trim();
+    getBurst: () => burst,
+    endBurst() {
+      burst = null;
+    },
+    consumeText(inputText, keptText) {
+      consumed = { inputText, keptText };
+      burst = null;
     },
   };
 }

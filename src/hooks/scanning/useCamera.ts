@@ -5,10 +5,10 @@ import type { CameraErrorKind } from '../../adapters/types';
 import type { DetectedCode } from '../../domain/scanning/cameraFilter';
 import { selectIsForeground } from '../../store/slices/appSlice';
 import { errorLogged } from '../../store/slices/errorLogSlice';
-import { scanBarcode } from '../../store/thunks/scanThunks';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 import { useIsScreenFocused } from '../app/useIsScreenFocused';
 import { useCameraFilter } from './useCameraFilter';
+import type { ScanHandler } from './useHardwareScan';
 import { useScannerExit } from './useScannerExit';
 
 type CameraStatus = 'starting' | 'ready' | 'denied' | 'no_camera' | 'failed';
@@ -29,8 +29,8 @@ export interface CameraControls {
   handleError(error: unknown, kind: CameraErrorKind): void;
 }
 
-/** Asks for the camera, and adds the codes that it detects to the cart. */
-export function useCamera(): CameraControls {
+/** Asks for the camera, and passes the codes that it detects to `onScan`. */
+export function useCamera(onScan: ScanHandler): CameraControls {
   const dispatch = useAppDispatch();
   const { camera } = useAdapters();
 
@@ -96,7 +96,7 @@ export function useCamera(): CameraControls {
       // Frames still arrive while the camera stops.
       const scan = isActive ? filterCodes(codes, Date.now()) : null;
       if (scan !== null) {
-        dispatch(scanBarcode(scan));
+        onScan(scan);
       }
     },
     handleStarted: () => setIsBusy(false),

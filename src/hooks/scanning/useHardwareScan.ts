@@ -6,15 +6,19 @@ export type ScanHandler = (scan: string) => void;
 export interface HardwareScanner {
   /** Sends scans to `handler` until the returned function is called. The last one added wins. */
   addHandler(handler: ScanHandler): () => void;
-  /** Stops the hidden input from taking the focus until the returned function is called. */
-  releaseFocus(): () => void;
-  /** Focuses the hidden input at once, unless the focus is released. */
+  /** False until the register is open. */
+  hasHandler(): boolean;
+  submitScan: ScanHandler;
+  isKnownCode(text: string): boolean;
+  /** The hidden input leaves the focus alone while any visible field reports that it has it. */
+  setFieldFocus(fieldId: string, isFocused: boolean): void;
+  /** Focuses the hidden input at once, unless a visible field has the focus. */
   restoreFocus(): void;
 }
 
 export const HardwareScannerContext = createContext<HardwareScanner | null>(null);
 
-/** Receives hardware scans while the screen is focused. Without a handler, a scan is rejected. */
+/** Receives hardware scans while the screen is focused, whichever input they are typed into. */
 export function useHardwareScan(onScan: ScanHandler): void {
   const scanner = useContext(HardwareScannerContext);
   const isScreenFocused = useIsScreenFocused();
@@ -22,15 +26,5 @@ export function useHardwareScan(onScan: ScanHandler): void {
   useEffect(
     () => (isScreenFocused ? scanner?.addHandler(scan => handleScan(scan)) : undefined),
     [isScreenFocused, scanner],
-  );
-}
-
-/** Leaves the keyboard focus to a visible text field while `isFieldFocused`. */
-export function useScannerFocusRelease(isFieldFocused: boolean): void {
-  const scanner = useContext(HardwareScannerContext);
-  const isScreenFocused = useIsScreenFocused();
-  useEffect(
-    () => (isFieldFocused && isScreenFocused ? scanner?.releaseFocus() : undefined),
-    [isFieldFocused, isScreenFocused, scanner],
   );
 }

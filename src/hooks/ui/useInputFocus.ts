@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import type { TextInputProps } from 'react-native';
-import { useScannerFocusRelease } from '../scanning/useHardwareScan';
 
 type FocusHandlers = Pick<TextInputProps, 'onFocus' | 'onBlur'>;
 
 /** Tracks the focus of a TextInput. The returned handlers also call the given ones. */
 export function useInputFocus({ onFocus, onBlur }: FocusHandlers): [boolean, FocusHandlers] {
   const [isFocused, setIsFocused] = useState(false);
-  useScannerFocusRelease(isFocused);
+
   const handlers: FocusHandlers = {
     onFocus: event => {
       setIsFocused(true);

@@ -1,11 +1,12 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import type { Failure } from '../../utils/result';
+import { removeItem } from '../../utils/removeItem';
 import { storeDataCleared } from '../actions';
 import { cartHeld, cartReplaced } from './cartsSlice';
 
-export interface ScanFailure extends Failure {
-  /** The scanned text, without any scanner prefix. */
+/** A scan that matched several products. */
+export interface ProductChoice {
   barcode: string;
+  productIds: string[];
 }
 
 /** A receipt whose job failed after the next sale had started. */
@@ -14,14 +15,22 @@ export interface ReceiptFailure {
   isDrawerPulseUnsent: boolean;
 }
 
-type CartDialog = { type: 'hold' } | { type: 'clear' } | { type: 'quantity'; lineId: string };
+type CartDialog =
+  | { type: 'hold' }
+  | { type: 'clear' }
+  /** `typedQty` is missing until the first key, so that the first digit replaces the old quantity. */
+  | { type: 'quantity'; lineId: string; typedQty?: number };
 
 interface CartFeedbackState {
   lastChangedLineId: string | null;
-  /** The last scan, if it added nothing. */
-  scanFailure: ScanFailure | null;
-  /** For each scan that matched several products, their ids. The first is shown. */
-  productChoices: string[][];
+  /** The text of Sell's search field. */
+  searchQuery: string;
+  /** The entry of Not added that the next chosen search result resolves. */
+  searchedScanId: string | null;
+  /** The scans that the server is being asked about, as a card or a receipt. */
+  pendingBarcodes: string[];
+  /** The first is shown. */
+  productChoices: ProductChoice[];
   /** Changes that the cashier did not make, such as a withdrawn discount. */
   messages: string[];
   receiptFailure: ReceiptFailure | null;
@@ -31,7 +40,9 @@ interface CartFeedbackState {
 
 const initialState: CartFeedbackState = {
   lastChangedLineId: null,
-  scanFailure: null,
+  searchQuery: '',
+  searchedScanId: null,
+  pendingBarcodes: [],
   productChoices: [],
   messages: [],
   receiptFailure: null,
@@ -44,15 +55,24 @@ const cartFeedbackSlice = createSlice({
   reducers: {
     lineChanged(state, { payload }: PayloadAction<{ lineId: string }>) {
       state.lastChangedLineId = payload.lineId;
-      state.scanFailure = null;
     },
-    scanFailed(state, { payload }: PayloadAction<ScanFailure>) {
-      state.scanFailure = payload;
+    searchQueryChanged(state, { payload }: PayloadAction<string>) {
+      state.searchQuery = payload;
     },
-    scanFailureDismissed(state) {
-      state.scanFailure = null;
+    scanSearchStarted(state, { payload }: PayloadAction<{ scanId: string }>) {
+      state.searchQuery = '';
+      state.searchedScanId = payload.scanId;
     },
-    productChoiceOffered(state, { payload }: PayloadAction<string[]>) {
+    scanSearchEnded(state) {
+      state.searchedScanId = null;
+    },
+    scanLookupStarted(state, { payload }: PayloadAction<string>) {
+      state.pendingBarcodes.push(payload);
+    },
+    scanLookupEnded(state, { payload }: PayloadAction<string>) {
+      removeItem(state.pendingBarcodes, payload);
+    },
+    productChoiceOffered(state, { payload }: PayloadAction<ProductChoice>) {
       state.productChoices.push(payload);
     },
     productChoiceClosed(state) {
@@ -81,7 +101,9 @@ const cartFeedbackSlice = createSlice({
   },
   selectors: {
     selectLastChangedLineId: state => state.lastChangedLineId,
-    selectScanFailure: state => state.scanFailure,
+    selectSearchQuery: state => state.searchQuery,
+    selectSearchedScanId: state => state.searchedScanId,
+    selectPendingBarcodes: state => state.pendingBarcodes,
     selectProductChoice: state => state.productChoices[0] ?? null,
     selectCartMessages: state => state.messages,
     selectReceiptFailure: state => state.receiptFailure,
@@ -92,8 +114,11 @@ const cartFeedbackSlice = createSlice({
 export const cartFeedbackReducer = cartFeedbackSlice.reducer;
 export const {
   lineChanged,
-  scanFailed,
-  scanFailureDismissed,
+  searchQueryChanged,
+  scanSearchStarted,
+  scanSearchEnded,
+  scanLookupStarted,
+  scanLookupEnded,
   productChoiceOffered,
   productChoiceClosed,
   cartMessageAdded,
@@ -104,7 +129,9 @@ export const {
 } = cartFeedbackSlice.actions;
 export const {
   selectLastChangedLineId,
-  selectScanFailure,
+  selectSearchQuery,
+  selectSearchedScanId,
+  selectPendingBarcodes,
   selectProductChoice,
   selectCartMessages,
   selectReceiptFailure,

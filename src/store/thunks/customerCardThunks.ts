@@ -2,9 +2,10 @@ import { getResult } from '../../api/apiError';
 import { UNCACHED } from '../../api/baseApi';
 import { customersApi } from '../../api/customersApi';
 import { MAX_CUSTOMER_QUERY_LENGTH } from '../../api/schemas/customers';
-import { normalizeScan } from '../../domain/scanning/barcode';
+import type { Customer } from '../../domain/customer/customer';
 import { filterByCardNumber } from '../../domain/customer/customerCard';
-import { createFailure, type Result } from '../../utils/result';
+import { normalizeScan } from '../../domain/scanning/barcode';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
 import { selectCart } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import type { AppThunk } from '../types';
@@ -12,10 +13,10 @@ import { OFFLINE } from './failures';
 import { attachCustomer } from './loyaltyThunks';
 
 /**
- * Attaches the one customer whose card number is `scan`. The failure code is `ambiguous_card`
+ * Finds the one customer whose card number is `scan`. The failure code is `ambiguous_card`
  * when `scan` has search results but identifies none of them.
  */
-export function attachCustomerByCard(scan: string): AppThunk<Promise<Result>> {
+export function findCustomerByCard(scan: string): AppThunk<Promise<Result<Customer>>> {
   return async (dispatch, getState) => {
     const cardNumber = normalizeScan(scan);
     if (cardNumber.length > MAX_CUSTOMER_QUERY_LENGTH) {
@@ -24,16 +25,14 @@ export function attachCustomerByCard(scan: string): AppThunk<Promise<Result>> {
     if (selectIsOffline(getState())) {
       return OFFLINE;
     }
-    const cartId = selectCart(getState()).id;
+
     const search = await getResult(
       dispatch(customersApi.endpoints.searchCustomers.initiate(cardNumber, UNCACHED)),
     );
     if (!search.ok) {
       return search;
     }
-    if (selectCart(getState()).id !== cartId) {
-      return createFailure('cart_changed', 'The card was scanned for another cart.');
-    }
+
     const { customers } = search.value;
     const [cardholder, ...otherCardholders] = filterByCardNumber(customers, cardNumber);
     if (!cardholder) {
@@ -45,6 +44,18 @@ export function attachCustomerByCard(scan: string): AppThunk<Promise<Result>> {
           'ambiguous_card',
           `Several customers have card ${cardNumber}. Search by name.`,
         )
-      : dispatch(attachCustomer(cardholder));
+      : createSuccess(cardholder);
+  };
+}
+
+/** Attaches the customer whose card number the cashier typed. */
+export function attachCustomerByCard(text: string): AppThunk<Promise<Result>> {
+  return async (dispatch, getState) => {
+    const cartId = selectCart(getState()).id;
+    const result = await dispatch(findCustomerByCard(text));
+    if (selectCart(getState()).id !== cartId) {
+      return createFailure('cart_changed', 'The card was entered for another cart.');
+    }
+    return result.ok ? dispatch(attachCustomer(result.value)) : result;
   };
 }

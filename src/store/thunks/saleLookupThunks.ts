@@ -9,9 +9,6 @@ import { selectIsOffline } from '../slices/connectionSlice';
 import type { AppThunk } from '../types';
 import { OFFLINE } from './failures';
 
-/** The code of a failed lookup whose text is part of at least one sale number. */
-export const PARTIAL_NUMBER_CODE = 'partial_sale_number';
-
 const NOT_A_RECEIPT = createFailure('invalid_sale_number', 'That is not a receipt number.');
 
 /** Finds the sale whose whole number is `text`, as typed or scanned. */
@@ -32,7 +29,7 @@ export function findSaleByNumber(text: string): AppThunk<Promise<Result<SaleSumm
     }
     const { sales } = result.value;
     const sale = sales.find(({ number }) => normalizeSaleNumber(number) === saleNumber);
-    const failureCode = sales.length > 0 ? PARTIAL_NUMBER_CODE : 'unknown_sale_number';
+    const failureCode = sales.length > 0 ? 'partial_sale_number' : 'unknown_sale_number';
     return sale ? createSuccess(sale) : createFailure(failureCode, `No sale #${saleNumber}`);
   };
 }

@@ -1,17 +1,31 @@
-import { MAX_SCAN_LENGTH, normalizeScan } from '../../domain/scanning/barcode';
-import { createFailure, SUCCESS, type Result } from '../../utils/result';
+import type { Product } from '../../domain/catalog/product';
+import { isValidGtin, MAX_SCAN_LENGTH, normalizeScan } from '../../domain/scanning/barcode';
+import type { FailedScan, ScanFailure } from '../../domain/scanning/failedScan';
+import type { ExpectedScan, ScanOutcome } from '../../domain/scanning/scanOutcome';
+import { selectFailedScans } from '../selectors/scanSelectors';
 import {
   cartDialogClosed,
   productChoiceOffered,
-  scanFailed,
   selectCartDialog,
 } from '../slices/cartFeedbackSlice';
-import { selectCart } from '../slices/cartsSlice';
+import { failedScansRemoved, selectCart } from '../slices/cartsSlice';
 import { selectCatalogSyncedAt } from '../slices/catalogSlice';
-import type { AppThunk } from '../types';
-import { addProduct } from './cartThunks';
+import { selectIsOffline } from '../slices/connectionSlice';
+import type { AppThunk, RootState } from '../types';
+import { addProduct, changeCartLineQty } from './cartThunks';
 import { findProductsByBarcode } from './catalogThunks';
+import { recordFailedScan, resolveFailedScan } from './failedScanThunks';
 import { startNewSale } from './saleThunks';
+import { lookUpScan } from './scanLookupThunks';
+
+/** Card and sale numbers are short enough to equal a SKU. From EAN-8 on, a product always wins. */
+const MAX_AMBIGUOUS_LENGTH = 7;
+
+export interface ScanOptions {
+  expected?: ExpectedScan;
+  /** On Payment, a product that follows a tender is listed in Not added instead. */
+  isPaying?: boolean;
+}
 
 /** Plays the sound and the haptic of a successful or a failed scan. */
 export function signalScan(isSuccess: boolean): AppThunk {
@@ -21,46 +35,132 @@ export function signalScan(isSuccess: boolean): AppThunk {
   };
 }
 
-function addScannedProduct(scan: string): AppThunk<Result> {
+/** A dialog that opened before a scan must not apply to the scanned item. A typed quantity is kept. */
+function closeCartDialog(): AppThunk {
   return (dispatch, getState) => {
-    if (scan.length > MAX_SCAN_LENGTH) {
-      return createFailure(
-        'scan_too_long',
-        `That code is longer than ${MAX_SCAN_LENGTH} characters.`,
-      );
+    const dialog = selectCartDialog(getState());
+    if (dialog?.type === 'quantity' && dialog.typedQty) {
+      dispatch(changeCartLineQty(dialog.lineId, dialog.typedQty));
     }
-    const products = dispatch(findProductsByBarcode(scan));
-    const activeProducts = products.filter(product => product.active);
-    if (activeProducts.length > 1) {
-      dispatch(productChoiceOffered(activeProducts.map(product => product.id)));
-      return SUCCESS;
+    if (dialog !== null) {
+      dispatch(cartDialogClosed());
     }
-    const product = activeProducts[0] ?? products[0];
-    if (product) {
-      return dispatch(addProduct(product.id));
-    }
-    return selectCatalogSyncedAt(getState()) === null
-      ? createFailure('catalog_loading', 'Products are still loading. Scan it again in a moment.')
-      : createFailure('unknown_barcode', `No product for barcode ${normalizeScan(scan)}`);
   };
 }
 
-/** Adds one unit of the scanned product, from the camera or a hardware scanner. */
-export function scanBarcode(scan: string): AppThunk<Result> {
+function rejectScan(barcode: string, failure: ScanFailure): AppThunk<ScanOutcome> {
+  return dispatch => {
+    dispatch(recordFailedScan(barcode, failure));
+    return { type: 'not_added', message: failure.message };
+  };
+}
+
+/** Adds one unit of `product` as the result of scanning `barcode`. */
+function addScannedProduct(barcode: string, product: Product): AppThunk<ScanOutcome> {
   return (dispatch, getState) => {
-    if (selectCart(getState()).status === 'completed') {
+    // A product that is refused leaves the last sale's change in view.
+    if (product.active && selectCart(getState()).status === 'completed') {
       dispatch(startNewSale());
     }
-    // A Clear or Hold dialog that opened before this scan must not apply to the scanned item.
-    if (selectCartDialog(getState()) !== null) {
-      dispatch(cartDialogClosed());
+    const result = dispatch(addProduct(product.id));
+    if (result.ok) {
+      dispatch(resolveFailedScan(barcode));
+      return { type: 'line', productName: product.name };
     }
-    const result = dispatch(addScannedProduct(scan));
-    if (!result.ok) {
-      const barcode = normalizeScan(scan.slice(0, MAX_SCAN_LENGTH));
-      dispatch(scanFailed({ ...result.error, barcode }));
+    const message = result.error.message.replace(/\.$/, '');
+    return dispatch(rejectScan(barcode, { kind: 'refused', message }));
+  };
+}
+
+function routeProducts(
+  barcode: string,
+  products: [Product, ...Product[]],
+  { isPaying }: ScanOptions,
+): AppThunk<ScanOutcome> {
+  return (dispatch, getState) => {
+    const activeProducts = products.filter(product => product.active);
+    const product = activeProducts[0] ?? products[0];
+    const { status, tenders } = selectCart(getState());
+    const isLocked = status === 'active' ? isPaying && tenders.length > 0 : status !== 'completed';
+    if (product.active && isLocked) {
+      const message = `${product.name} was scanned during payment`;
+      return dispatch(rejectScan(barcode, { kind: 'deferred', message }));
     }
-    dispatch(signalScan(result.ok));
-    return result;
+    if (activeProducts.length <= 1) {
+      return dispatch(addScannedProduct(barcode, product));
+    }
+    dispatch(startNewSale());
+    dispatch(
+      recordFailedScan(barcode, {
+        kind: 'deferred',
+        message: `Several products have barcode ${barcode}`,
+      }),
+    );
+    dispatch(productChoiceOffered({ barcode, productIds: activeProducts.map(({ id }) => id) }));
+    return { type: 'product_choice' };
+  };
+}
+
+function selectUnknownScanFailure(
+  state: RootState,
+  barcode: string,
+  expected?: ExpectedScan,
+): ScanFailure {
+  if (expected && !isValidGtin(barcode)) {
+    const notFound =
+      expected === 'customer' ? `No customer for card ${barcode}` : `No sale #${barcode}`;
+    return selectIsOffline(state)
+      ? { kind: 'deferred', message: `${barcode} was scanned while offline` }
+      : { kind: 'unknown', message: notFound };
+  }
+  return selectCatalogSyncedAt(state) === null
+    ? { kind: 'deferred', message: `${barcode} was scanned before the products loaded` }
+    : { kind: 'unknown', message: `No product for barcode ${barcode}` };
+}
+
+/** Decides what a scan is. A product is added before the first `await`, so scans keep their order. */
+function routeScan(scan: string, options: ScanOptions): AppThunk<Promise<ScanOutcome>> {
+  return async (dispatch, getState) => {
+    const barcode = normalizeScan(scan.slice(0, MAX_SCAN_LENGTH));
+    if (scan.length > MAX_SCAN_LENGTH) {
+      const message = `That code is longer than ${MAX_SCAN_LENGTH} characters`;
+      return dispatch(rejectScan(barcode, { kind: 'unknown', message }));
+    }
+    const [product, ...otherProducts] = dispatch(findProductsByBarcode(scan));
+    const failure = selectUnknownScanFailure(getState(), barcode, options.expected);
+    const cartId = selectCart(getState()).id;
+    const needsLookup = !product || (options.expected && barcode.length <= MAX_AMBIGUOUS_LENGTH);
+    const outcome = needsLookup && (await dispatch(lookUpScan(barcode, failure, options.expected)));
+    if (outcome) {
+      return outcome;
+    }
+    return product && selectCart(getState()).id === cartId
+      ? dispatch(routeProducts(barcode, [product, ...otherProducts], options))
+      : { type: 'not_added', message: failure.message };
+  };
+}
+
+/** The one entry point for every scan. It ends as a line, a customer, a receipt or in Not added. */
+export function scanBarcode(
+  scan: string,
+  options: ScanOptions = {},
+): AppThunk<Promise<ScanOutcome>> {
+  return async dispatch => {
+    dispatch(closeCartDialog());
+    const outcome = await dispatch(routeScan(scan, options));
+    dispatch(signalScan(outcome.type !== 'not_added'));
+    return outcome;
+  };
+}
+
+/** Scans a deferred entry of Not added again. A success resolves it, and a new entry replaces it. */
+export function retryFailedScan({ id, barcode }: FailedScan): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const previousScans = selectFailedScans(getState());
+    const outcome = dispatch(scanBarcode(barcode));
+    if (selectFailedScans(getState()).some(scan => !previousScans.includes(scan))) {
+      dispatch(failedScansRemoved([id]));
+    }
+    await outcome;
   };
 }

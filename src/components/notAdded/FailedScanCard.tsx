@@ -1,0 +1,75 @@
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { FailedScan } from '../../domain/scanning/failedScan';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { selectFailedScanTitle } from '../../store/selectors/scanSelectors';
+import { scanSearchStarted } from '../../store/slices/cartFeedbackSlice';
+import { failedScansRemoved } from '../../store/slices/cartsSlice';
+import { retryFailedScan } from '../../store/thunks/scanThunks';
+import { spacing } from '../../theme';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+
+function describeFailedScan({ previousItemName, scanCount }: FailedScan): string {
+  const position =
+    previousItemName === null ? 'Before the first item' : `After ${previousItemName}`;
+  return scanCount > 1 ? `${position} · scanned ${scanCount} times` : position;
+}
+
+export function FailedScanCard({ scan }: { scan: FailedScan }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const title = useAppSelector(state => selectFailedScanTitle(state, scan));
+
+  function searchProduct(): void {
+    dispatch(scanSearchStarted({ scanId: scan.id }));
+    navigation.popTo('Sell');
+  }
+
+  function renderButton(
+    label: string,
+    variant: 'tinted' | 'outline',
+    onPress: () => void,
+  ): ReactElement {
+    return (
+      <Button
+        size="small"
+        variant={variant}
+        label={label}
+        aria-label={`${label}: ${title}`}
+        onPress={onPress}
+      />
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View accessible style={styles.heading}>
+        <IconTile icon={ScanBarcode} tone="warning" />
+        <View style={styles.text}>
+          <Text weight="medium">{title}</Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {describeFailedScan(scan)}
+          </Text>
+        </View>
+      </View>
+      <ButtonRow>
+        {scan.kind === 'unknown' && renderButton('Search', 'tinted', searchProduct)}
+        {scan.kind === 'deferred' &&
+          renderButton('Add', 'tinted', () => dispatch(retryFailedScan(scan)))}
+        {renderButton('Skip', 'outline', () => dispatch(failedScansRemoved([scan.id])))}
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, marginTop: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

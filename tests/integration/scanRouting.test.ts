@@ -1,0 +1,149 @@
+import { CUSTOMER_WITH_140_POINTS, TEN_DOLLAR_PRODUCT, UNKNOWN_BARCODE } from '../../dev/fixtures';
+import { createCashTender } from '../../src/domain/payment/tender';
+import { selectItemCount } from '../../src/store/selectors/cartSelectors';
+import { selectNextPayStep } from '../../src/store/selectors/payStepSelectors';
+import { selectFailedScans } from '../../src/store/selectors/scanSelectors';
+import { selectCart } from '../../src/store/slices/cartsSlice';
+import { clearCart, editCart } from '../../src/store/thunks/cartThunks';
+import { recallHeldOrder } from '../../src/store/thunks/holdThunks';
+import { retryFailedScan, scanBarcode } from '../../src/store/thunks/scanThunks';
+import { buildProduct } from '../support/builders';
+import {
+  relaunchRegister,
+  setUpRegister,
+  type HeadlessRegister,
+} from '../support/headlessRegister';
+import { addTenDollarProduct, holdOnServer, payExactCash } from '../support/registerActions';
+import { STALL_FAULT } from '../support/serverFaults';
+import { startTestStore } from '../support/testStore';
+
+const TOTE_BARCODE = TEN_DOLLAR_PRODUCT.barcode[0];
+const CARD_NUMBER = CUSTOMER_WITH_140_POINTS.cardNumber;
+const UNKNOWN_MESSAGE = 'No product for barcode 036000291452';
+
+async function startRegister(serverOptions = {}) {
+  const { server } = await startTestStore(serverOptions);
+  return { server, register: await setUpRegister(server) };
+}
+
+function listMessages({ getState }: HeadlessRegister): string[] {
+  return selectFailedScans(getState()).map(scan => scan.message);
+}
+
+test('a failed scan survives a restart', async () => {
+  const { register } = await startRegister();
+  await register.dispatch(scanBarcode(UNKNOWN_BARCODE));
+
+  const relaunched = await relaunchRegister(register, {});
+
+  expect(listMessages(relaunched)).toEqual([UNKNOWN_MESSAGE]);
+});
+
+test('a scan is listed while the server is still being asked', async () => {
+  const { server, register } = await startRegister();
+  server.addFault({ path: '/customers', fault: STALL_FAULT });
+
+  register.dispatch(scanBarcode(UNKNOWN_BARCODE));
+
+  expect(selectNextPayStep(register.getState())).toBe('NotAdded');
+});
+
+test('repeats of an unknown code share one entry', async () => {
+  const { register } = await startRegister();
+  await register.dispatch(scanBarcode(UNKNOWN_BARCODE));
+
+  await register.dispatch(scanBarcode(UNKNOWN_BARCODE));
+
+  expect(selectFailedScans(register.getState())).toMatchObject([{ scanCount: 2 }]);
+});
+
+test('a held order takes its failed scans with it, and brings them back', async () => {
+  const { register } = await startRegister();
+  addTenDollarProduct(register);
+  await register.dispatch(scanBarcode(UNKNOWN_BARCODE));
+  const { id } = selectCart(register.getState());
+  await holdOnServer(register, 'Ann');
+  const messagesWhileHeld = listMessages(register);
+
+  await register.dispatch(recallHeldOrder({ id, revision: 1 }));
+
+  expect(messagesWhileHeld).toEqual([]);
+  expect(listMessages(register)).toEqual([UNKNOWN_MESSAGE]);
+});
+
+test('clearing the cart drops its failed scans', async () => {
+  const { register } = await startRegister();
+  addTenDollarProduct(register);
+  await register.dispatch(scanBarcode(UNKNOWN_BARCODE));
+
+  register.dispatch(clearCart());
+
+  expect(listMessages(register)).toEqual([]);
+});
+
+test('a scan that failed after a sale passes to the next sale', async () => {
+  const { register } = await startRegister();
+  addTenDollarProduct(register);
+  await payExactCash(register);
+  await register.dispatch(scanBarcode(UNKNOWN_BARCODE));
+
+  await register.dispatch(scanBarcode(TOTE_BARCODE));
+
+  expect(listMessages(register)).toEqual([UNKNOWN_MESSAGE]);
+});
+
+test('adding one of two deferred scans leaves the other', async () => {
+  const { register } = await startRegister();
+  register.dispatch(editCart({ tenders: [createCashTender(500)] }));
+  await register.dispatch(scanBarcode(TOTE_BARCODE, { isPaying: true }));
+  await register.dispatch(scanBarcode(TOTE_BARCODE, { isPaying: true }));
+
+  await register.dispatch(retryFailedScan(selectFailedScans(register.getState())[0]));
+
+  expect(selectItemCount(register.getState())).toBe(1);
+  expect(listMessages(register)).toEqual(['Canvas Tote Bag was scanned during payment']);
+});
+
+test('a shared barcode is listed until a product is chosen', async () => {
+  const { register } = await startRegister({
+    extraProducts: [buildProduct({ barcode: [TOTE_BARCODE] })],
+  });
+
+  await register.dispatch(scanBarcode(TOTE_BARCODE));
+
+  expect(listMessages(register)).toEqual(['Several products have barcode 412700112097']);
+});
+
+test('a card leaves no entry', async () => {
+  const { register } = await startRegister();
+
+  await register.dispatch(scanBarcode(CARD_NUMBER));
+
+  expect(selectCart(register.getState()).customerName).toBe('Maya Okafor');
+  expect(listMessages(register)).toEqual([]);
+});
+
+test('a card is not attached to a cart that was started during its lookup', async () => {
+  const { register } = await startRegister();
+  addTenDollarProduct(register);
+  const outcome = register.dispatch(scanBarcode(CARD_NUMBER));
+
+  register.dispatch(clearCart());
+  await outcome;
+
+  expect(selectCart(register.getState()).customerId).toBeUndefined();
+});
+
+test.each([
+  [undefined, 'line'],
+  ['receipt', 'receipt'],
+])('with %s expected, a sale number that is also a SKU is a %s', async (expected, type) => {
+  const { server, register } = await startRegister({
+    extraProducts: [buildProduct({ sku: '1002' })],
+  });
+  server.seedSales(3);
+
+  const outcome = await register.dispatch(scanBarcode('1002', { expected }));
+
+  expect(outcome.type).toBe(type);
+});
