@@ -2,7 +2,7 @@ import type { GestureResponderEvent } from 'react-native';
 
 /** Two taps are a double tap up to this time and this distance apart. */
 export const DOUBLE_TAP_INTERVAL_MS = 600;
-export const DOUBLE_TAP_RADIUS = 24;
+const DOUBLE_TAP_RADIUS = 24;
 
 export interface Tap {
   x: number;
