@@ -1,8 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { spacing } from '../../theme';
 import { Chip } from '../ui/Chip';
 import { Scroller } from '../ui/Scroller';
+import { StickyChip } from './StickyChip';
+
+const AnimatedScroller = Animated.createAnimatedComponent(Scroller);
 
 interface CategoryChipsProps {
   categories: string[];
@@ -12,25 +16,37 @@ interface CategoryChipsProps {
 }
 
 export function CategoryChips({ categories, value, onChange }: CategoryChipsProps): ReactElement {
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(
+    event => scrollOffset.set(event.contentOffset.x),
+    [scrollOffset],
+  );
+  const [viewportWidth, setViewportWidth] = useState(0);
+
   return (
-    <Scroller
+    <AnimatedScroller
       horizontal
       role="radiogroup"
       aria-label="Category"
       showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={handleScroll}
+      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >
       <Chip label="All" isSelected={value === null} onPress={() => onChange(null)} />
       {categories.map(category => (
-        <Chip
+        <StickyChip
           key={category}
           label={category}
           isSelected={value === category}
+          scrollOffset={scrollOffset}
+          viewportWidth={viewportWidth}
           onPress={() => onChange(category)}
         />
       ))}
-    </Scroller>
+    </AnimatedScroller>
   );
 }
 
