@@ -71,7 +71,7 @@ function TypedTotal(props: CashCountPaneProps): ReactElement {
 }
 
 function CountedTotal({ form, amountLabel }: CashCountPaneProps): ReactElement {
-  const { isShort } = useLayout();
+  const { isShort, isLandscape } = useLayout();
   const money = useMoney();
 
   return (
@@ -85,7 +85,8 @@ function CountedTotal({ form, amountLabel }: CashCountPaneProps): ReactElement {
         style={isShort && styles.fill}
       />
       <View style={styles.links}>
-        <OpenDrawerButton />
+        {/* A small phone has room for one link beside the total. */}
+        {(!isShort || isLandscape) && <OpenDrawerButton />}
         <LinkButton label="Type a total instead" onPress={() => form.selectDenomination(null)} />
       </View>
     </View>

@@ -25,17 +25,13 @@ export function PrintFailureNotice({
   message,
 }: PrintFailureNoticeProps): ReactElement {
   const cause = useAppSelector(state => selectFailureCause(state, printerStatus));
-  const sentences = [
-    message,
-    delivery === 'unconfirmed' && 'Printing was interrupted.',
-    PRINT_FAILURE_TEXT[cause],
-  ];
+
   return (
     <Notice
       tone="warning"
       icon={Printer}
       title={formatDeliveryTitle(subject, delivery)}
-      message={sentences.filter(Boolean).join(' ')}
+      message={[message, PRINT_FAILURE_TEXT[cause]].filter(Boolean).join(' ')}
     />
   );
 }
