@@ -3,11 +3,16 @@ import {
   selectPrinterConfig,
   selectPrinterState,
 } from '../../src/store/selectors/printerSelectors';
-import { selectFailedPulse, selectReceiptStatus } from '../../src/store/selectors/receiptSelectors';
+import {
+  selectFailedPulse,
+  selectReceiptStatus,
+  selectUnresolvedReceiptFailure,
+} from '../../src/store/selectors/receiptSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
 import { removePrinter, savePrinterSettings } from '../../src/store/thunks/printerSettingsThunks';
 import { printErrorLog, probePrinter, pulseDrawer } from '../../src/store/thunks/printThunks';
-import { printSaleReceipt } from '../../src/store/thunks/saleReceiptThunks';
+import { printSale, printSaleReceipt } from '../../src/store/thunks/saleReceiptThunks';
+import { startNewSale } from '../../src/store/thunks/saleThunks';
 import {
   launchRegister,
   relaunchRegister,
@@ -55,6 +60,20 @@ describe('the drawer', () => {
     await register.dispatch(printSaleReceipt());
 
     expect(printer.drawerPulseCount).toBe(1);
+  });
+
+  test('is reported on Sell when its pulse expired although the receipt printed', async () => {
+    const { register } = await setUpWithPrinter({ config: { drawerPulseExpiryMs: 0 } });
+    addTenDollarProduct(register);
+    unwrapResult(await payExactCash(register));
+
+    register.dispatch(startNewSale());
+
+    await waitUntil(() => selectUnresolvedReceiptFailure(register.getState()));
+    expect(selectUnresolvedReceiptFailure(register.getState())).toMatchObject({
+      isReceiptMissing: false,
+      failedPulse: 'not_sent',
+    });
   });
 
   test('gets no pulse that waited behind a stalled job', async () => {
@@ -122,6 +141,20 @@ describe('the receipt', () => {
     const restarted = await launchRegister({ adapters: register.adapters });
 
     expect(getOutcome(restarted)).toEqual({ receipt: 'unconfirmed', failedPulse: 'unconfirmed' });
+  });
+
+  test('is no longer reported on Sell once it has printed from Recent sales', async () => {
+    const { printer, register } = await setUpWithPrinter();
+    printer.setFault('paper_out', true);
+    addTenDollarProduct(register);
+    const sale = unwrapResult(await payExactCash(register));
+    register.dispatch(startNewSale());
+    await waitUntil(() => selectUnresolvedReceiptFailure(register.getState()));
+    printer.setFault('paper_out', false);
+
+    await register.dispatch(printSale(sale));
+
+    expect(selectUnresolvedReceiptFailure(register.getState())).toBeNull();
   });
 
   test.each([

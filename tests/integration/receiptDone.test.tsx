@@ -141,6 +141,7 @@ test('reports a receipt that fails after the next sale has started', async () =>
 
   // A short timeout could end the print job before New sale is pressed.
   disableTcp(adapters);
+  await pressControl('Receipt not printed');
 
   expect(
     await screen.findByText(

@@ -20,6 +20,7 @@ export const TEST_CONFIG: AppConfig = {
   printerConnectTimeoutMs: 10_000,
   printerRetryDelayMs: 20,
   printerStatusTimeoutMs: 10_000,
+  drawerPulseExpiryMs: 60_000,
   searchDebounceMs: 0,
   // Keys that share a task are a scan, however slowly they render, and the next task is a pause.
   scanPauseMs: 0,

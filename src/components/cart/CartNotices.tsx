@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
 import { selectPriceChanges } from '../../store/selectors/cartSelectors';
+import { selectUnresolvedReceiptFailure } from '../../store/selectors/receiptSelectors';
 import { selectFailedScans } from '../../store/selectors/scanSelectors';
-import { selectCartMessages, selectReceiptFailure } from '../../store/slices/cartFeedbackSlice';
+import { selectCartMessages } from '../../store/slices/cartFeedbackSlice';
 import { NotAddedNotice } from '../notAdded/NotAddedNotice';
 import { CartChangedNotice } from './CartChangedNotice';
 import { PriceChangeNotice } from './PriceChangeNotice';
@@ -19,7 +20,7 @@ export function CartNotices(): ReactElement | null {
   const priceChanges = useAppSelector(state =>
     isScreenFocused ? selectPriceChanges(state) : null,
   );
-  const receiptFailure = useAppSelector(selectReceiptFailure);
+  const receiptFailure = useAppSelector(selectUnresolvedReceiptFailure);
   const hasNotice =
     failedScans.length > 0 ||
     receiptFailure ||

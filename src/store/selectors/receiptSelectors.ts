@@ -1,6 +1,7 @@
 import type { CompletedCart } from '../../domain/cart/localCart';
 import { sumReceived } from '../../domain/payment/tender';
 import { isDelivered, type Delivery, type FailedDelivery } from '../../domain/receipt/delivery';
+import { selectReceiptFailure, type ReceiptFailure } from '../slices/cartFeedbackSlice';
 import { selectReceiptDelivery } from '../slices/cartsSlice';
 import { selectReceiptJob } from '../slices/printerSlice';
 import type { RootState } from '../types';
@@ -41,4 +42,12 @@ export function selectFailedPulse(state: RootState, cart: CompletedCart): Failed
     return 'unconfirmed';
   }
   return selectIsDrawerPulseDue(state, cart) ? 'not_sent' : null;
+}
+
+/** The failure to report on Sell, until its receipt has printed or the printer is removed. */
+export function selectUnresolvedReceiptFailure(state: RootState): ReceiptFailure | null {
+  const failure = selectReceiptFailure(state);
+  const hasPrintedSince =
+    failure?.isReceiptMissing && isDelivered(selectReceiptDelivery(state, failure.saleId));
+  return hasPrintedSince || selectPrinterConfig(state) === null ? null : failure;
 }

@@ -1,4 +1,5 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import type { FailedDelivery } from '../../domain/receipt/delivery';
 import { removeItem } from '../../utils/removeItem';
 import { storeDataCleared } from '../actions';
 import { cartHeld, cartReplaced } from './cartsSlice';
@@ -9,10 +10,12 @@ export interface ProductChoice {
   productIds: string[];
 }
 
-/** A receipt whose job failed after the next sale had started. */
+/** A receipt or drawer pulse that failed after the next sale had started. */
 export interface ReceiptFailure {
+  saleId: string;
   saleNumber: string;
-  isDrawerPulseUnsent: boolean;
+  isReceiptMissing: boolean;
+  failedPulse: FailedDelivery | null;
 }
 
 type CartDialog =

@@ -96,7 +96,7 @@ function runCompletedCartJob(hasReceipt: boolean): AppThunk<Promise<void>> {
       (isReceiptMissing || failedPulse) &&
       outcome.printerStatus !== 'not_set_up'
     ) {
-      dispatch(receiptFailureChanged({ saleNumber, isDrawerPulseUnsent: failedPulse !== null }));
+      dispatch(receiptFailureChanged({ saleId, saleNumber, isReceiptMissing, failedPulse }));
     }
   };
 }
