@@ -5,11 +5,12 @@ import { SellFooter } from '../components/cart/SellFooter';
 import { Catalog } from '../components/catalog/Catalog';
 import { ProductSearchBar } from '../components/catalog/ProductSearchBar';
 import { SellHeader } from '../components/menu/SellHeader';
+import { useScanToCart } from '../components/scanner/useScanToCart';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Screen } from '../components/ui/Screen';
 import { useSearchQuery } from '../hooks/catalog/useSearchQuery';
 import { useCheckoutRedirect } from '../hooks/payment/useCheckoutRedirect';
-import { useScanToCart } from '../components/scanner/useScanToCart';
+import { useCountRedirect } from '../hooks/register/useCountRedirect';
 import { useLayout } from '../hooks/ui/useLayout';
 import { spacing } from '../theme';
 
@@ -19,6 +20,7 @@ export function SellScreen(): ReactElement {
 
   useScanToCart();
   useCheckoutRedirect();
+  useCountRedirect();
 
   const searchBar = (
     <ProductSearchBar style={isPhoneLandscape ? styles.headerSearch : styles.search} />

@@ -1,4 +1,3 @@
-import type { FakePrinter } from '../../dev/printer/fakePrinter';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { selectPrinterConfig } from '../../src/store/selectors/printerSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
@@ -31,7 +30,7 @@ const MOVEMENT_PATH = '/cash-movements/:id';
 const MOVEMENT_LIST_PATH = '/register-sessions/:id/cash-movements';
 
 let server: FakeServer;
-let printer: FakePrinter;
+
 let register: HeadlessRegister;
 
 /** The first request to `path` is lost, and a proxy answers every later one with `status`. */
@@ -41,7 +40,7 @@ function loseThenRefuse(path: string, type: 'drop_request' | 'drop_response', st
 }
 
 beforeEach(async () => {
-  ({ server, printer } = await startTestStore());
+  ({ server } = await startTestStore());
   register = await setUpRegister(server);
 });
 

@@ -1,7 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
-import { useCountRedirect } from '../../hooks/register/useCountRedirect';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectStoreName } from '../../store/selectors/storeSelectors';
 import { selectCashier } from '../../store/slices/authSlice';
@@ -21,7 +20,7 @@ export const SellHeader = memo(({ searchBar }: { searchBar?: ReactNode }): React
   const { isTablet, width } = useLayout();
   const storeName = useAppSelector(selectStoreName);
   const cashierName = useAppSelector(state => selectCashier(state)?.name ?? '');
-  useCountRedirect();
+
   const isWide = isTablet && width >= WIDE_MIN_WIDTH && !searchBar;
 
   return (
