@@ -38,14 +38,7 @@ type PairingErrorCode =
   'invalid_address' | 'invalid_port' | 'not_on_wifi' | 'server_not_found' | 'different_server';
 
 type LookupErrorCode =
-  | 'scan_too_long'
-  | 'catalog_loading'
-  | 'unknown_barcode'
-  | 'ambiguous_card'
-  | 'unknown_card'
-  | 'invalid_sale_number'
-  | 'partial_sale_number'
-  | 'unknown_sale_number';
+  'scan_too_long' | 'unknown_card' | 'invalid_sale_number' | 'unknown_sale_number';
 
 type CartErrorCode =
   | 'empty_cart'

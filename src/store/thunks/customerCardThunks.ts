@@ -12,10 +12,7 @@ import type { AppThunk } from '../types';
 import { OFFLINE } from './failures';
 import { attachCustomer } from './loyaltyThunks';
 
-/**
- * Finds the one customer whose card number is `scan`. The failure code is `ambiguous_card`
- * when `scan` has search results but identifies none of them.
- */
+/** Finds the one customer whose card number is `scan`. */
 export function findCustomerByCard(scan: string): AppThunk<Promise<Result<Customer>>> {
   return async (dispatch, getState) => {
     const cardNumber = normalizeScan(scan);
@@ -35,16 +32,9 @@ export function findCustomerByCard(scan: string): AppThunk<Promise<Result<Custom
 
     const { customers } = search.value;
     const [cardholder, ...otherCardholders] = filterByCardNumber(customers, cardNumber);
-    if (!cardholder) {
-      const code = customers.length > 0 ? 'ambiguous_card' : 'unknown_card';
-      return createFailure(code, `No customer for card ${cardNumber}`);
-    }
-    return otherCardholders.length > 0
-      ? createFailure(
-          'ambiguous_card',
-          `Several customers have card ${cardNumber}. Search by name.`,
-        )
-      : createSuccess(cardholder);
+    return cardholder && otherCardholders.length === 0
+      ? createSuccess(cardholder)
+      : createFailure('unknown_card', `No customer for card ${cardNumber}`);
   };
 }
 

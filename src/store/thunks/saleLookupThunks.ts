@@ -29,7 +29,9 @@ export function findSaleByNumber(text: string): AppThunk<Promise<Result<SaleSumm
     }
     const { sales } = result.value;
     const sale = sales.find(({ number }) => normalizeSaleNumber(number) === saleNumber);
-    const failureCode = sales.length > 0 ? 'partial_sale_number' : 'unknown_sale_number';
-    return sale ? createSuccess(sale) : createFailure(failureCode, `No sale #${saleNumber}`);
+
+    return sale
+      ? createSuccess(sale)
+      : createFailure('unknown_sale_number', `No sale #${saleNumber}`);
   };
 }
