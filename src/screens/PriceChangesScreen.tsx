@@ -3,18 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { OrderScreen } from '../components/order/OrderScreen';
 import { PriceAnswerButtons } from '../components/priceChanges/PriceAnswerButtons';
 import { PriceChangeCard } from '../components/priceChanges/PriceChangeCard';
+import { useScanToCart } from '../components/scanner/useScanToCart';
 import { Footer } from '../components/ui/Footer';
 import { Text } from '../components/ui/Text';
 import { VirtualList } from '../components/ui/VirtualList';
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import { usePayStep } from '../hooks/payment/usePayStep';
-import { useScanToCart } from '../components/scanner/useScanToCart';
+import { useEdgeToEdgeStyle } from '../hooks/ui/useEdgeToEdgeStyle';
 import type { ScreenProps } from '../navigation/types';
 import { selectPriceChanges } from '../store/selectors/cartSelectors';
 import { centeredColumn, spacing } from '../theme';
 
 export function PriceChangesScreen({ route }: ScreenProps<'PriceChanges'>): ReactElement {
   const changes = useAppSelector(selectPriceChanges);
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   usePayStep(route);
   useScanToCart();
 
@@ -34,7 +36,7 @@ export function PriceChangesScreen({ route }: ScreenProps<'PriceChanges'>): Reac
           contentContainerStyle={styles.content}
         />
       </View>
-      <Footer>
+      <Footer style={edgeToEdgeStyle}>
         <PriceAnswerButtons changes={changes} />
       </Footer>
     </OrderScreen>

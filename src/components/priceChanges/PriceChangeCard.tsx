@@ -19,7 +19,7 @@ export function PriceChangeCard({ change }: { change: PriceChange }): ReactEleme
       <View accessible style={styles.heading}>
         <IconTile icon={Tag} />
         <View style={styles.text}>
-          <Text weight="medium">
+          <Text weight="medium" numberOfLines={3}>
             {line.qty > 1 && `${line.qty} × `}
             {line.nameSnapshot}
           </Text>
