@@ -15,6 +15,11 @@ import {
 } from '../status/printFailureText';
 import { Notice } from '../ui/Notice';
 
+const DELIVERED_APPEARANCES = {
+  confirmed: { tone: 'success', icon: PrinterCheck },
+  assumed: { tone: 'neutral', icon: Printer },
+} as const;
+
 /** What became of the receipt and the drawer pulse of `cart`. */
 export function ReceiptNotice({ cart }: { cart: CompletedCart }): ReactElement {
   const saleId = cart.sale.id;
@@ -32,23 +37,17 @@ export function ReceiptNotice({ cart }: { cart: CompletedCart }): ReactElement {
     case 'printing':
       return <Notice tone="info" icon={Printer} title="Printing the receipt" />;
     case 'confirmed':
+    case 'assumed': {
+      const { tone, icon } = DELIVERED_APPEARANCES[status];
       return (
         <Notice
-          tone={failedPulse ? 'warning' : 'success'}
-          icon={PrinterCheck}
+          tone={failedPulse ? 'warning' : tone}
+          icon={icon}
           title={formatDeliveryTitle('Receipt', status)}
           message={drawerText}
         />
       );
-    case 'assumed':
-      return (
-        <Notice
-          tone={failedPulse ? 'warning' : 'neutral'}
-          icon={Printer}
-          title={formatDeliveryTitle('Receipt', status)}
-          message={drawerText}
-        />
-      );
+    }
     case 'not_requested':
       return (
         <Notice
