@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 import { AdaptersContext } from './adapters/AdaptersContext';
 import type { DeviceAdapters } from './adapters/types';
 import { HardwareScannerProvider } from './components/scanner/HardwareScannerProvider';
+import { AppearanceProvider } from './components/settings/AppearanceProvider';
 import { OverlayProvider } from './components/ui/OverlayProvider';
 import { TapFilterProvider } from './components/ui/TapFilterProvider';
 import { DEFAULT_CONFIG, type AppConfig } from './config';
@@ -24,9 +25,13 @@ interface AppProps {
 
 export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactElement {
   const { runtime, restartRuntime } = useRuntime(adapters, config);
-  const appearance = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemAppearance = useColorScheme() === 'dark' ? 'dark' : 'light';
   if (runtime === null) {
-    return <LaunchScreen />;
+    return (
+      <AppearanceContext value={systemAppearance}>
+        <LaunchScreen />
+      </AppearanceContext>
+    );
   }
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -36,7 +41,7 @@ export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactEleme
             <ConfigContext value={config}>
               <Provider store={runtime.store}>
                 <ProductCacheContext value={runtime.productCache}>
-                  <AppearanceContext value={appearance}>
+                  <AppearanceProvider systemAppearance={systemAppearance}>
                     <HardwareScannerProvider>
                       <TapFilterProvider>
                         <OverlayProvider>
@@ -44,7 +49,7 @@ export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactEleme
                         </OverlayProvider>
                       </TapFilterProvider>
                     </HardwareScannerProvider>
-                  </AppearanceContext>
+                  </AppearanceProvider>
                 </ProductCacheContext>
               </Provider>
             </ConfigContext>

@@ -1,4 +1,5 @@
 import type {
+  AppearanceAdapter,
   DeviceAdapters,
   DeviceInfoAdapter,
   HapticName,
@@ -8,6 +9,7 @@ import type {
   SoundAdapter,
   SoundName,
 } from '../../src/adapters/types';
+import type { AppearanceSetting } from '../../src/domain/setup/appearanceSetting';
 import { createFakeCamera, type FakeCamera } from './fakeCamera';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 import { createNodeTcpAdapter } from './nodeTcp';
@@ -20,6 +22,7 @@ export interface FakeAdapters extends DeviceAdapters {
   deviceInfo: DeviceInfoAdapter & { deviceType: 'phone' | 'tablet' };
   sound: SoundAdapter & { playedSounds: SoundName[] };
   haptics: HapticsAdapter & { triggeredHaptics: HapticName[] };
+  appearance: AppearanceAdapter & { setting: AppearanceSetting };
 }
 
 /** An in-memory phone on Wi-Fi with real TCP, for Node. Assign to its fields to change it. */
@@ -41,6 +44,12 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
     triggeredHaptics: [],
     triggerHaptic: name => haptics.triggeredHaptics.push(name),
   };
+  const appearance: FakeAdapters['appearance'] = {
+    setting: 'system',
+    applySetting(setting) {
+      appearance.setting = setting;
+    },
+  };
 
   return {
     storage: createMemoryStorage(),
@@ -51,6 +60,7 @@ export function createFakeAdapters(overrides: Partial<FakeAdapters> = {}): FakeA
     deviceInfo,
     sound,
     haptics,
+    appearance,
     ...overrides,
   };
 }

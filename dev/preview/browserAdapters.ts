@@ -46,4 +46,9 @@ export const browserAdapters: DeviceAdapters = {
   sound: { playSound },
   // A desktop browser has no vibration motor.
   haptics: { triggerHaptic: () => {} },
+  appearance: {
+    applySetting(setting) {
+      document.documentElement.style.colorScheme = setting === 'system' ? 'light dark' : setting;
+    },
+  },
 };

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { DetectedCode } from '../domain/scanning/cameraFilter';
+import type { AppearanceSetting } from '../domain/setup/appearanceSetting';
 
 /** String values by key. Every method rejects when the underlying store fails. */
 export interface KeyValueStorage {
@@ -76,6 +77,11 @@ export interface HapticsAdapter {
   triggerHaptic(name: HapticName): void;
 }
 
+export interface AppearanceAdapter {
+  /** Sets the appearance of what the system draws: the keyboard, the cursor and the navigation bar. */
+  applySetting(setting: AppearanceSetting): void;
+}
+
 /** Every device capability that the app uses. Adapters only translate calls. */
 export interface DeviceAdapters {
   storage: KeyValueStorage;
@@ -87,4 +93,5 @@ export interface DeviceAdapters {
   deviceInfo: DeviceInfoAdapter;
   sound: SoundAdapter;
   haptics: HapticsAdapter;
+  appearance: AppearanceAdapter;
 }

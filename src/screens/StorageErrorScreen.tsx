@@ -19,6 +19,7 @@ const DATA_LABELS: Record<LoadFailure['name'], string> = {
   auth: 'Sign-in',
   carts: 'Cart and unsent orders',
   catalog: 'Discounts and rewards',
+  displaySettings: 'Appearance',
   pairing: 'Server pairing',
   printerSettings: 'Printer settings',
   register: 'Register session',

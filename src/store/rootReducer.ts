@@ -18,6 +18,7 @@ import { catalogReducer } from './slices/catalogSlice';
 import { catalogSyncReducer } from './slices/catalogSyncSlice';
 import { closingReducer } from './slices/closingSlice';
 import { connectionReducer } from './slices/connectionSlice';
+import { displaySettingsReducer, storedDisplaySettingsSchema } from './slices/displaySettingsSlice';
 import { errorLogReducer } from './slices/errorLogSlice';
 import { pairingReducer } from './slices/pairingSlice';
 import { printerSettingsReducer } from './slices/printerSettingsSlice';
@@ -45,6 +46,7 @@ const STORED_REDUCERS = {
   auth: authReducer,
   carts: cartsReducer,
   catalog: catalogReducer,
+  displaySettings: displaySettingsReducer,
   pairing: pairingReducer,
   printerSettings: printerSettingsReducer,
   register: registerReducer,
@@ -56,12 +58,14 @@ type State = { [Key in keyof Reducers]: ReturnType<Reducers[Key]> };
 export type StoredSliceName = keyof typeof STORED_REDUCERS;
 
 export function createRootReducer({ persistSlice }: Persistence): Reducer<State> {
-  const { auth, carts, catalog, pairing, printerSettings, register } = STORED_REDUCERS;
+  const { auth, carts, catalog, displaySettings, pairing, printerSettings, register } =
+    STORED_REDUCERS;
   return combineReducers({
     ...PLAIN_REDUCERS,
     auth: persistSlice('auth', auth, storedAuthSchema),
     carts: persistSlice('carts', carts, storedCartsSchema),
     catalog: persistSlice('catalog', catalog, storedCatalogSchema),
+    displaySettings: persistSlice('displaySettings', displaySettings, storedDisplaySettingsSchema),
     pairing: persistSlice('pairing', pairing, storedPairingSchema),
     printerSettings: persistSlice('printerSettings', printerSettings, storedPrinterSettingsSchema),
     register: persistSlice('register', register, storedRegisterSchema),

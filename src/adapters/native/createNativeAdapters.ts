@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../types';
+import { appearanceAdapter } from './appearance';
 import { cameraAdapter } from './camera';
 import { deviceInfoAdapter } from './deviceInfo';
 import { hapticsAdapter } from './haptics';
@@ -18,5 +19,6 @@ export function createNativeAdapters(): DeviceAdapters {
     deviceInfo: deviceInfoAdapter,
     sound: createSoundAdapter(),
     haptics: hapticsAdapter,
+    appearance: appearanceAdapter,
   };
 }
