@@ -6,6 +6,7 @@ import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
 import { Columns, TWO_COLUMN_MAX_WIDTH } from '../components/layout/Columns';
 import { Panes } from '../components/layout/Panes';
 import { AfterSaleSection } from '../components/settings/AfterSaleSection';
+import { AppearanceSection } from '../components/settings/AppearanceSection';
 import { PrinterSection } from '../components/settings/PrinterSection';
 import { ServerSection } from '../components/settings/ServerSection';
 import { StatusBanner } from '../components/status/StatusBanner';
@@ -49,6 +50,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
   const deviceSections = (
     <>
+      <AppearanceSection />
       <ServerSection />
       <Card variant="list">
         <ListRow

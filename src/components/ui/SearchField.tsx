@@ -1,8 +1,10 @@
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Keyboard, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useInputFocus } from '../../hooks/ui/useInputFocus';
+import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { radii, sizes, spacing, typography } from '../../theme';
 import { BaseInput, type BaseInputProps } from './BaseInput';
@@ -23,6 +25,7 @@ export function SearchField({
   ...inputProps
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
+  const isSoftKeyboardOpen = useIsSoftKeyboardOpen();
   const [isFocused, focusHandlers] = useInputFocus(inputProps);
   return (
     <View style={[styles.frame, isFocused && styles.focused, containerStyle]}>
@@ -37,6 +40,15 @@ export function SearchField({
       <View style={styles.icon}>
         <Icon icon={Search} color={isFocused ? 'text' : 'textSecondary'} />
       </View>
+      {/* An iPhone's keyboard has no key that closes it. */}
+      {isFocused && isSoftKeyboardOpen && !inputProps.value && (
+        <IconButton
+          icon={KeyboardOff}
+          iconSize={sizes.iconSmall}
+          label="Hide keyboard"
+          onPress={Keyboard.dismiss}
+        />
+      )}
       {Boolean(inputProps.value) && (
         <IconButton icon={X} iconSize={sizes.iconSmall} label="Clear search" onPress={onClear} />
       )}

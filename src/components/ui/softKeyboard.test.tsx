@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Dimensions, Keyboard } from 'react-native';
 import { renderComponent } from '../../../tests/support/renderComponent';
 import { openSoftKeyboard } from '../../../tests/support/softKeyboard';
 import { Button } from './Button';
 import { KeypadLayout } from './KeypadLayout';
+import { SearchField } from './SearchField';
 import { TextField } from './TextField';
 
 const PORTRAIT = { width: 390, height: 844 };
@@ -52,4 +53,14 @@ test('a screen without a text field does not follow the keyboard', () => {
   renderForm(PORTRAIT, { hasTextField: false });
 
   expect(getFocusedFieldOffset()).toBeUndefined();
+});
+
+test('an empty search field offers to hide the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  renderComponent(<SearchField placeholder="Search" value="" onClear={jest.fn()} />);
+  fireEvent(screen.getByLabelText('Search'), 'focus');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Hide keyboard' }));
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

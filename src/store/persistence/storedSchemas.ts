@@ -9,6 +9,7 @@ import { DELIVERIES } from '../../domain/receipt/delivery';
 import type { RegisterSession } from '../../domain/register/registerSession';
 import type { ShiftReport } from '../../domain/register/shiftReport';
 import type { Sale } from '../../domain/sale/sale';
+import { APPEARANCE_SETTINGS } from '../../domain/setup/appearanceSetting';
 import { PRINTER_MAKES } from '../../domain/setup/printerSettings';
 import type { StoreProfile } from '../../domain/setup/storeProfile';
 import { SERVER_ERROR_CODES } from '../../utils/errorCodes';
@@ -177,3 +178,5 @@ export const storedRegisterSchema = z.object({
     .object({ id: z.string(), request: createOpaqueSchema<CashMovementRequest>('type') })
     .nullable(),
 });
+
+export const storedDisplaySettingsSchema = z.object({ appearance: z.enum(APPEARANCE_SETTINGS) });

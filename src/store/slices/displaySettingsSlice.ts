@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
-import { APPEARANCE_SETTINGS, type AppearanceSetting } from '../../domain/setup/appearanceSetting';
+import type { AppearanceSetting } from '../../domain/setup/appearanceSetting';
 
 /** These belong to the device, so unpairing keeps them. */
 const initialState: { appearance: AppearanceSetting } = { appearance: 'system' };
@@ -19,5 +18,3 @@ const displaySettingsSlice = createSlice({
 export const displaySettingsReducer = displaySettingsSlice.reducer;
 export const { appearanceSelected } = displaySettingsSlice.actions;
 export const { selectAppearanceSetting } = displaySettingsSlice.selectors;
-
-export const storedDisplaySettingsSchema = z.object({ appearance: z.enum(APPEARANCE_SETTINGS) });
