@@ -5,6 +5,7 @@ import {
   storedAuthSchema,
   storedCartsSchema,
   storedCatalogSchema,
+  storedDisplaySettingsSchema,
   storedPairingSchema,
   storedPrinterSettingsSchema,
   storedRegisterSchema,
@@ -18,7 +19,7 @@ import { catalogReducer } from './slices/catalogSlice';
 import { catalogSyncReducer } from './slices/catalogSyncSlice';
 import { closingReducer } from './slices/closingSlice';
 import { connectionReducer } from './slices/connectionSlice';
-import { displaySettingsReducer, storedDisplaySettingsSchema } from './slices/displaySettingsSlice';
+import { displaySettingsReducer } from './slices/displaySettingsSlice';
 import { errorLogReducer } from './slices/errorLogSlice';
 import { pairingReducer } from './slices/pairingSlice';
 import { printerSettingsReducer } from './slices/printerSettingsSlice';
