@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { CartContent } from '../components/cart/CartContent';
 import { CartHeader } from '../components/cart/CartHeader';
-import { StatusBanner } from '../components/status/StatusBanner';
 import { Screen } from '../components/ui/Screen';
 import { useIsScreenFocused } from '../hooks/app/useIsScreenFocused';
 import { useLayout } from '../hooks/ui/useLayout';
@@ -21,12 +20,7 @@ export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {
   }, [isScreenFocused, isTwoPane, navigation]);
 
   return (
-    <Screen
-      layout="full"
-      background={isTablet ? 'background' : 'surface'}
-      header={<CartHeader />}
-      banner={<StatusBanner />}
-    >
+    <Screen layout="full" background={isTablet ? 'background' : 'surface'} header={<CartHeader />}>
       <CartContent />
     </Screen>
   );

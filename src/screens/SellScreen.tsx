@@ -6,7 +6,6 @@ import { Catalog } from '../components/catalog/Catalog';
 import { ProductSearchBar } from '../components/catalog/ProductSearchBar';
 import { SellHeader } from '../components/menu/SellHeader';
 import { useScanToCart } from '../components/scanner/useScanToCart';
-import { StatusBanner } from '../components/status/StatusBanner';
 import { Screen } from '../components/ui/Screen';
 import { useSearchQuery } from '../hooks/catalog/useSearchQuery';
 import { useCheckoutRedirect } from '../hooks/payment/useCheckoutRedirect';
@@ -30,7 +29,6 @@ export function SellScreen(): ReactElement {
     <Screen
       layout="full"
       header={<SellHeader searchBar={isPhoneLandscape ? searchBar : undefined} />}
-      banner={<StatusBanner />}
       contentStyle={isTwoPane && styles.panes}
     >
       <View style={styles.catalog}>

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { TEN_DOLLAR_PRODUCT, UNKNOWN_BARCODE } from '../../dev/fixtures';
 import { expect, test } from './support/fixtures';
-import { getButton, pressButton, startShift } from './support/flows';
-import { scanProducts } from './support/scanBarcode';
+import { getButton, launchApp, pressButton, startShift, waitForText } from './support/flows';
+import { scanBarcode, scanProducts } from './support/scanBarcode';
 
 const TOTE = TEN_DOLLAR_PRODUCT.name;
 const FIRST_TILE = /^Aged Cheddar 8 oz, \$/;
@@ -72,6 +72,17 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
       expect(await getButtonsByPoint(page)).toMatchObject(buttonsBefore);
     });
 
+    test('going offline moves no tile', async ({ page, server, allowNetworkFailures }) => {
+      allowNetworkFailures();
+      await launchApp(page, '?offlineAfterMs=3000&healthIntervalMs=300');
+      const boxBefore = await getButton(page, FIRST_TILE).boundingBox();
+
+      await server.stop();
+
+      await waitForText(page, /^Offline since/);
+      expect(await getButton(page, FIRST_TILE).boundingBox()).toEqual(boxBefore);
+    });
+
     test('Undo covers no button on Sell', async ({ page }) => {
       await scanProducts(page, [TOTE]);
 
@@ -113,3 +124,20 @@ for (const deviceName of ['a small phone', 'a phone in landscape'] as const) {
     });
   });
 }
+
+test.describe('on a phone in landscape', () => {
+  test.use({ viewport: VIEWPORTS['a phone in landscape'] });
+
+  test('two notices move and cover no button', async ({ page, server }) => {
+    await scanProducts(page, [TOTE]);
+    await expect(getButton(page, `Decrease ${TOTE}`)).toBeVisible();
+    const buttonsBefore = await getButtonsByPoint(page);
+
+    await scanBarcode(page, UNKNOWN_BARCODE);
+    server.updateProduct(TEN_DOLLAR_PRODUCT.id, { price: 1_100 });
+
+    await expect(getButton(page, /^No product/)).toBeVisible();
+    await expect(getButton(page, /^Price changed/)).toBeVisible();
+    expect(await getButtonsByPoint(page)).toMatchObject(buttonsBefore);
+  });
+});

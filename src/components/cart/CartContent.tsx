@@ -6,6 +6,7 @@ import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { centeredColumn, radii, spacing } from '../../theme';
 import { CatalogNote } from '../catalog/CatalogNote';
+import { StatusBanner } from '../status/StatusBanner';
 import { Footer } from '../ui/Footer';
 import { ToastAnchor } from '../ui/ToastAnchor';
 import { CartActions } from './CartActions';
@@ -45,6 +46,7 @@ export function CartContent(): ReactElement {
         </View>
         {/* With two panes the catalog shows the note. */}
         {!isPhoneLandscape && !isTwoPane && <CatalogNote />}
+        <StatusBanner />
         <CartNotices />
       </View>
       <View style={isPhoneLandscape && styles.sideColumn}>

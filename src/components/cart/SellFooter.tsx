@@ -7,6 +7,7 @@ import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import { radii, spacing } from '../../theme';
+import { StatusBanner } from '../status/StatusBanner';
 import { Footer } from '../ui/Footer';
 import { ToastAnchor } from '../ui/ToastAnchor';
 import { CartActions } from './CartActions';
@@ -34,6 +35,7 @@ export const SellFooter = memo((): ReactElement | null => {
   const toastSlot = isPhoneLandscape ? INLINE_TOAST_SLOT : TOAST_SLOT;
   return (
     <ToastAnchor>
+      <StatusBanner />
       {!isPhoneLandscape && <CartNotices />}
       <ToastAnchor toastSlot={hasLine || isCompact ? undefined : toastSlot}>
         {!isCompact && (

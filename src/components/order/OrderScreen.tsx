@@ -43,7 +43,7 @@ export function OrderScreen({
     <Screen
       layout="full"
       header={<Header title={title} onBack={() => navigation.goBack()} trailing={trailing} />}
-      banner={<StatusBanner />}
+      banner={!isTwoPane && <StatusBanner />}
       footer={
         footer &&
         !isTwoPane && (
