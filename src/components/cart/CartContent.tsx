@@ -44,8 +44,7 @@ export function CartContent(): ReactElement {
         <View style={styles.fill}>
           <CartLineList />
         </View>
-        {/* With two panes the catalog shows the note. */}
-        {!isPhoneLandscape && !isTwoPane && <CatalogNote />}
+        {!isPhoneLandscape && <CatalogNote />}
         <StatusBanner />
         <CartNotices />
       </View>

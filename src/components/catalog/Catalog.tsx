@@ -28,7 +28,7 @@ function selectIsFirstSyncRunning(state: RootState): boolean {
 
 /** Tiles by category, or the rows that match `query` in any category. */
 export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElement => {
-  const { isPhoneLandscape } = useLayout();
+  const { isPhoneLandscape, isTwoPane } = useLayout();
   const categories = useAppSelector(selectCategories);
   const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning);
   const [chosenCategory, setChosenCategory] = useCategoryChoice();
@@ -76,7 +76,7 @@ export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElemen
         header={isPhoneLandscape ? header : null}
         onEndReached={loadMore}
       />
-      <CatalogNote />
+      {!isTwoPane && <CatalogNote />}
     </>
   );
 });
