@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FailedScanCard } from '../components/notAdded/FailedScanCard';
 import { OrderScreen } from '../components/order/OrderScreen';
+import { useScanBesideCart } from '../components/scanner/useScanBesideCart';
 import { Button } from '../components/ui/Button';
 import { Footer } from '../components/ui/Footer';
 import { Text } from '../components/ui/Text';
 import { VirtualList } from '../components/ui/VirtualList';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { usePayStep } from '../hooks/payment/usePayStep';
-import { useScanBesideCart } from '../components/scanner/useScanBesideCart';
+import { useEdgeToEdgeStyle } from '../hooks/ui/useEdgeToEdgeStyle';
 import type { ScreenProps } from '../navigation/types';
 import { selectCanOpenPayment } from '../store/selectors/payStepSelectors';
 import { selectFailedScans } from '../store/selectors/scanSelectors';
@@ -19,6 +20,7 @@ export function NotAddedScreen({ navigation, route }: ScreenProps<'NotAdded'>): 
   const dispatch = useAppDispatch();
   const scans = useAppSelector(selectFailedScans);
   const canPay = useAppSelector(selectCanOpenPayment);
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   usePayStep(route);
   useScanBesideCart();
 
@@ -31,7 +33,7 @@ export function NotAddedScreen({ navigation, route }: ScreenProps<'NotAdded'>): 
     <OrderScreen title="Not added">
       <View style={styles.column}>
         <VirtualList
-          data={scans}
+          data={[...scans].reverse()}
           keyExtractor={scan => scan.id}
           renderItem={({ item }) => <FailedScanCard scan={item} />}
           ListHeaderComponent={
@@ -42,7 +44,7 @@ export function NotAddedScreen({ navigation, route }: ScreenProps<'NotAdded'>): 
           contentContainerStyle={styles.content}
         />
       </View>
-      <Footer>
+      <Footer style={edgeToEdgeStyle}>
         <Button
           variant="outline"
           label={canPay ? 'Skip all and pay' : 'Skip all'}
