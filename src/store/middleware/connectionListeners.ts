@@ -5,6 +5,8 @@ import { syncTimeRecorded } from '../slices/catalogSlice';
 import { catalogSynced } from '../slices/catalogSyncSlice';
 import { selectConnectionValue } from '../slices/connectionSlice';
 import { selectServerPairing, type ServerPairing } from '../slices/pairingSlice';
+import { registerSessionReceived } from '../slices/registerSlice';
+import { syncFullCatalog } from '../thunks/catalogThunks';
 import { followEvents, monitorHealth, pollStoreData } from '../thunks/connectionLoops';
 import { refreshStoreData } from '../thunks/connectionThunks';
 import { syncHolds } from '../thunks/holdSyncThunks';
@@ -47,6 +49,12 @@ export function addConnectionListeners(startListening: StartAppListening): void 
       dispatch(baseApi.util.invalidateTags([...TAG_TYPES]));
       await dispatch(syncHolds());
     },
+  });
+
+  // A server that was restored from a backup may still accept the stored cursor.
+  startListening({
+    actionCreator: registerSessionReceived,
+    effect: (_action, { dispatch }) => dispatch(syncFullCatalog()),
   });
 
   startListening({

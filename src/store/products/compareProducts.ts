@@ -9,8 +9,11 @@ export function areIndexedFieldsEqual(a: Product, b: Product): boolean {
   return INDEXED_FIELDS.every(field => isValueEqual(a[field], b[field]));
 }
 
-/** Compares every field that either product has, so that a new field needs no change here. */
+/**
+ * Compares every field that either product has, so that a new field needs no change here. Nothing
+ * reads `updatedAt`, and it is all that a page adds to a stock event that was already stored.
+ */
 export function areProductsEqual(a: Product, b: Product): boolean {
   const fields = Object.keys({ ...a, ...b }) as (keyof Product)[];
-  return fields.every(field => isValueEqual(a[field], b[field]));
+  return fields.every(field => field === 'updatedAt' || isValueEqual(a[field], b[field]));
 }

@@ -9,21 +9,22 @@ import { forEachInBatches } from '../../utils/forEachInBatches';
 import { sleep } from '../../utils/sleep';
 import { storeDataCleared } from '../actions';
 import { searchIndexUpdated, shardWriteHealthChanged } from '../slices/catalogSyncSlice';
+import { selectServerPairing } from '../slices/pairingSlice';
 import {
   productsChanged,
   selectProductById,
   selectShards,
   shardLoaded,
   stockChanged,
-  type ProductChanges,
   type StateWithProducts,
 } from '../slices/productsSlice';
+import { createCatalogStorage } from './catalogStorage';
 import { areIndexedFieldsEqual } from './compareProducts';
+import { createRecordStorage } from './recordStorage';
 import { createSearchIndexer, type ProductSearcher, type SearchIndexer } from './searchIndexer';
 import { SHARD_INDEXES } from './shards';
-import { readShard } from './shardStorage';
-import { createShardWriter } from './shardWriter';
-import { createSyncState, type SyncState } from './syncState';
+import { createCheckpoint, createSyncState, restoreSyncState, type SyncState } from './syncState';
+import { createWriteScheduler } from './writeScheduler';
 
 /** The unstored data about one store's catalog. `storeDataCleared` replaces it. */
 export interface CatalogSession {
@@ -35,14 +36,16 @@ export interface CatalogSession {
   /** The stock events since the last page was requested, by product id. That page may be older. */
   readonly recentStockChanges: Map<string, StockChange>;
   syncState: SyncState;
+  /** Makes the next sync a full one. */
+  isFullSyncDue: boolean;
 }
 
 export interface ProductCache {
-  /** Keeps the indexes and the stored shards in step with the `products` state. */
+  /** Keeps the indexes and the stored products in step with the `products` state. */
   middleware: Middleware;
   getSession(): CatalogSession;
   getSearcher(): ProductSearcher;
-  /** Reads the stored shards, once. Resolves when scanning works; search indexing follows. */
+  /** Reads the stored products and cursor, once. Resolves when scanning works; search indexing follows. */
   load(): Promise<void>;
   pauseWrites(): void;
   resumeWrites(): void;
@@ -57,17 +60,35 @@ interface ProductCacheOptions {
   logError: LogError;
 }
 
+/** Returns the ids of the products that `action` changed. */
+function findChangedIds(
+  action: unknown,
+  previousState: StateWithProducts,
+  state: StateWithProducts,
+): string[] {
+  if (stockChanged.match(action)) {
+    return [action.payload.productId];
+  }
+  if (!productsChanged.match(action)) {
+    return [];
+  }
+  const { products, removedIds } = action.payload;
+  return [...new Set(products.map(product => product.id).concat(removedIds))].filter(
+    id => selectProductById(previousState, id) !== selectProductById(state, id),
+  );
+}
+
 function updateIndexes(
   { barcodeIndex, searchIndexer }: CatalogSession,
-  { products, removedIds }: ProductChanges,
+  changedIds: string[],
   previousState: StateWithProducts,
   state: StateWithProducts,
 ): void {
-  const changedIds: string[] = [];
-  for (const id of new Set(products.map(product => product.id).concat(removedIds))) {
+  const reindexedIds: string[] = [];
+  for (const id of changedIds) {
     const previous = selectProductById(previousState, id);
     const current = selectProductById(state, id);
-    if (previous === current || (previous && current && areIndexedFieldsEqual(previous, current))) {
+    if (previous && current && areIndexedFieldsEqual(previous, current)) {
       continue;
     }
     if (previous) {
@@ -76,9 +97,9 @@ function updateIndexes(
     if (current) {
       barcodeIndex.add(current);
     }
-    changedIds.push(id);
+    reindexedIds.push(id);
   }
-  searchIndexer.enqueue(changedIds);
+  searchIndexer.enqueue(reindexedIds);
 }
 
 export function createProductCache({
@@ -91,12 +112,22 @@ export function createProductCache({
   let sessionController = new AbortController();
   let session = createSession(sessionController.signal);
   let loading: Promise<void> | undefined;
-  const shardWriter = createShardWriter({
-    storage,
+  const catalogStorage = createCatalogStorage(createRecordStorage(storage, logError));
+  const writeScheduler = createWriteScheduler({
     delayMs: config.catalogWriteDelayMs,
-    getShard: shardIndex => selectShards(store.getState())[shardIndex],
+    write: saveCatalog,
     onHealthChanged: isHealthy => store.dispatch(shardWriteHealthChanged(isHealthy)),
   });
+
+  function getServerId(): string | undefined {
+    return selectServerPairing(store.getState())?.serverId;
+  }
+
+  async function saveCatalog(): Promise<boolean> {
+    await loading;
+    const checkpoint = createCheckpoint(session.syncState, getServerId());
+    return catalogStorage.save({ shards: selectShards(store.getState()), checkpoint });
+  }
 
   function createSession(signal: AbortSignal): CatalogSession {
     return {
@@ -110,23 +141,23 @@ export function createProductCache({
       enqueueSync: createCoalescingQueue(),
       recentStockChanges: new Map(),
       syncState: createSyncState(),
+      isFullSyncDue: false,
     };
   }
 
-  async function loadShards({
-    signal,
-    barcodeIndex,
-    searchIndexer,
-  }: CatalogSession): Promise<void> {
+  async function loadCatalog(): Promise<void> {
+    const { signal, barcodeIndex, searchIndexer } = session;
     const loadedIds: string[] = [];
-    // Each read yields to the event loop, so one shard is one task.
-    for (const shardIndex of SHARD_INDEXES) {
-      const products = await readShard(storage, shardIndex, logError);
+    const checkpoint = await catalogStorage.load((shardIndex, products) => {
       if (products.length > 0 && !signal.aborted) {
         store.dispatch(shardLoaded({ shardIndex, products }));
         barcodeIndex.addWithDeferredSkus(products);
         products.forEach(product => loadedIds.push(product.id));
       }
+    });
+    // A kill while pairing with another server can leave the previous server's catalog.
+    if (checkpoint && checkpoint.serverId === getServerId() && !signal.aborted) {
+      session.syncState = restoreSyncState(checkpoint);
     }
     if (loadedIds.length > 0 && !signal.aborted) {
       store.dispatch(searchIndexUpdated({ isComplete: false }));
@@ -141,8 +172,8 @@ export function createProductCache({
     sessionController = new AbortController();
     session = createSession(sessionController.signal);
     // Not delayed: after a crash, another store's products must not load.
-    SHARD_INDEXES.forEach(shardWriter.markDirty);
-    shardWriter.flush();
+    catalogStorage.markCleared();
+    writeScheduler.flush();
   }
 
   const middleware: Middleware = middlewareApi => {
@@ -159,14 +190,11 @@ export function createProductCache({
       const previousState = store.getState();
       const result = next(action);
       const state = store.getState();
-      const [previousShards, shards] = [selectShards(previousState), selectShards(state)];
-      if (shards !== previousShards && !shardLoaded.match(action)) {
-        SHARD_INDEXES.filter(index => shards[index] !== previousShards[index]).forEach(
-          shardWriter.markDirty,
-        );
-        if (productsChanged.match(action)) {
-          updateIndexes(session, action.payload, previousState, state);
-        }
+      if (selectShards(state) !== selectShards(previousState) && !shardLoaded.match(action)) {
+        const changedIds = findChangedIds(action, previousState, state);
+        updateIndexes(session, changedIds, previousState, state);
+        catalogStorage.markChanged(changedIds);
+        writeScheduler.schedule();
       }
       return result;
     };
@@ -176,13 +204,13 @@ export function createProductCache({
     middleware,
     getSession: () => session,
     getSearcher: () => session.searchIndexer.getSearcher(),
-    load: () => (loading ??= loadShards(session)),
-    pauseWrites: shardWriter.pause,
-    resumeWrites: shardWriter.resume,
-    flush: shardWriter.flush,
+    load: () => (loading ??= loadCatalog()),
+    pauseWrites: writeScheduler.pause,
+    resumeWrites: writeScheduler.resume,
+    flush: writeScheduler.flush,
     stop() {
       sessionController.abort();
-      shardWriter.stop();
+      writeScheduler.stop();
     },
   };
 }

@@ -6,7 +6,7 @@ export const SHARD_INDEXES = Array.from({ length: SHARD_COUNT }, (_, index) => i
 /** Products by id. */
 export type Shard = ReadonlyMap<string, Product>;
 
-/** FNV-1a. Stored shards depend on it, so a change needs a new `SHARD_VERSION`. */
+/** FNV-1a. Stored shards depend on it, so a change needs a new `RECORD_VERSION`. */
 export function getShardIndex(productId: string): number {
   let hash = 0x811c9dc5;
   for (let index = 0; index < productId.length; index++) {

@@ -65,8 +65,13 @@ function runSync(session: CatalogSession): AppThunk<Promise<void>> {
       return;
     }
     // Only a full sync returns the products omitted at `MAX_PRODUCT_COUNT`.
-    if (session.syncState.isOverLimit && selectProductCount(getState()) < MAX_PRODUCT_COUNT) {
+    const hasNewCapacity =
+      session.syncState.isOverLimit && selectProductCount(getState()) < MAX_PRODUCT_COUNT;
+    if (session.isFullSyncDue || hasNewCapacity) {
+      session.isFullSyncDue = false;
       session.syncState = createSyncState();
+      // Drops the stored cursor, so that a relaunch starts the full sync again.
+      await productCache.flush();
     }
     dispatch(catalogSyncStarted());
     const result = await dispatch(syncPages(session));
@@ -79,13 +84,21 @@ function runSync(session: CatalogSession): AppThunk<Promise<void>> {
 }
 
 /**
- * Fetches the changes since the last sync, or everything after a launch. Syncs run one at a time,
+ * Fetches the changes since the last sync, or everything without a cursor. Syncs run one at a time,
  * with at most one waiting. A failure is reported through the `catalogSync` state.
  */
 export function syncCatalog(): AppThunk<Promise<void>> {
   return (dispatch, _getState, { productCache }) => {
     const session = productCache.getSession();
     return session.enqueueSync(() => dispatch(runSync(session)));
+  };
+}
+
+/** Fetches every product again, which repairs a difference that no cursor shows. Selling continues. */
+export function syncFullCatalog(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { productCache }) => {
+    productCache.getSession().isFullSyncDue = true;
+    return dispatch(syncCatalog());
   };
 }
 
