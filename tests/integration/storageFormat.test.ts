@@ -21,13 +21,17 @@ import storageFormat1Pending from '../fixtures/storageFormat1Pending.json';
 import { launchRegister, relaunchRegister } from '../support/headlessRegister';
 import { startTestStore } from '../support/testStore';
 
-/** Launches on `fixture`, with its ports replaced by those of a server that never answers. */
+/** Launches on `fixture`, with its ports and serverId replaced by those of a server that never answers. */
 async function launchOnFixture(fixture) {
   const { server, printer } = await startTestStore();
   server.addFault({ fault: { type: 'drop_request' }, count: Infinity });
+  const { serverId } = JSON.parse(JSON.parse(fixture.storage['persist:pairing']).server);
   const entries = Object.entries(fixture.storage).map(([key, value]) => [
     key,
-    value.replaceAll(':8080', `:${server.port}`).replaceAll(':9100', `:${printer.port}`),
+    value
+      .replaceAll(serverId, server.serverId)
+      .replaceAll(':8080', `:${server.port}`)
+      .replaceAll(':9100', `:${printer.port}`),
   ]);
   const storage = createMemoryStorage(entries);
   const secureStorage = createMemoryStorage(Object.entries(fixture.secureStorage));
@@ -95,6 +99,12 @@ describe('unfinished work in stored format 1', () => {
     return JSON.parse(JSON.parse(storageFormat1Pending.storage[`persist:${sliceName}`])[field]);
   }
 
+  /** The app sends nothing else until a health check has returned the paired serverId. */
+  function answerOnlyHealthChecks(server) {
+    server.clearFaults();
+    server.addFault({ path: /^(?!\/health)/, fault: { type: 'drop_request' }, count: Infinity });
+  }
+
   function findRequestBody(server, route) {
     return server.listRequests().find(request => request.route === route)?.body;
   }
@@ -114,6 +124,7 @@ describe('unfinished work in stored format 1', () => {
 
   test('resends the stored sale request unchanged', async () => {
     const { dispatch, server } = await launchOnFixture(storageFormat1Pending);
+    answerOnlyHealthChecks(server);
 
     await dispatch(resendSale());
 
@@ -124,6 +135,7 @@ describe('unfinished work in stored format 1', () => {
 
   test('resends the stored cash movement unchanged', async () => {
     const { dispatch, server } = await launchOnFixture(storageFormat1Pending);
+    answerOnlyHealthChecks(server);
 
     await dispatch(sendPendingMovement());
 
