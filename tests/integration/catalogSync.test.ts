@@ -105,6 +105,7 @@ describe('with rewritten pages', () => {
     const proxy = await startServerProxy(await startCatalogServer(3));
     const register = await pairRegister(proxy.server);
     await register.quit();
+    proxy.server.expireCursors();
     proxy.rewriteBody('GET /catalog', rewritePage);
     return relaunchAndSync(register);
   }
