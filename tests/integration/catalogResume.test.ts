@@ -4,9 +4,9 @@ import { CASHIER } from '../../dev/fixtures';
 import { selectSkippedProductCount } from '../../src/store/slices/catalogSyncSlice';
 import { selectShards } from '../../src/store/slices/productsSlice';
 import { signIn } from '../../src/store/thunks/authThunks';
+import { addProduct } from '../../src/store/thunks/cartThunks';
 import { syncCatalog } from '../../src/store/thunks/catalogThunks';
 import { openRegister } from '../../src/store/thunks/registerThunks';
-import { scanBarcode } from '../../src/store/thunks/scanThunks';
 import { buildProduct } from '../support/builders';
 import { pairRegister, relaunchAndSync, startCatalogServer } from '../support/catalogSteps';
 import { launchRegister, setUpRegister } from '../support/headlessRegister';
@@ -109,7 +109,7 @@ test('an unreadable product is still counted and not for sale after a relaunch',
   const { dispatch, getState } = await relaunchAndSync(register);
 
   expect(selectSkippedProductCount(getState())).toBe(1);
-  expect(dispatch(scanBarcode('B1')).error.code).toBe('not_for_sale');
+  expect(dispatch(addProduct('p1')).error.code).toBe('not_for_sale');
 });
 
 test('a sale writes no shard', async () => {
@@ -118,7 +118,7 @@ test('a sale writes no shard', async () => {
   const writtenKeys = new Set();
   register.adapters.storage.onWrite(key => CATALOG_KEY.test(key) && writtenKeys.add(key));
 
-  register.dispatch(scanBarcode('B1'));
+  register.dispatch(addProduct('p1'));
   await payExactCash(register);
   await syncAndSave(register);
 

@@ -102,9 +102,9 @@ describe('a product', () => {
   test('whose update is unreadable is not for sale, with the cause', async () => {
     const { register } = await syncUnreadableUpdate();
 
-    const result = register.dispatch(scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]));
+    const outcome = await register.dispatch(scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]));
 
-    expect(result.error.message).toBe(
+    expect(outcome.message).toBe(
       `${TEN_DOLLAR_PRODUCT.name} is not for sale. Its update from the store server could not be read.`,
     );
   });
