@@ -10,7 +10,7 @@ import type { FakeServer } from '../../dev/server/fakeServer';
 import { setUpRegister, type RegisterOptions } from './headlessRegister';
 import { addCleanup, startTestStore } from './testStore';
 
-export interface ProxiedResponse {
+interface ProxiedResponse {
   status: number;
   headers: Record<string, string>;
   /** Sent as JSON. Undefined for no body. */
