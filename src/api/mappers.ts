@@ -7,8 +7,17 @@ import type { WireHeldCart } from './schemas/heldCarts';
 
 /* A mapper to the wire lists its fields, so that a new local field is never sent by accident. */
 
-export function toWireLine({ productId, nameSnapshot, unitPrice, qty, taxRate }: CartLine): Line {
-  return { productId, nameSnapshot, unitPrice, qty, taxRate };
+/** A field that a store does not use is undefined, and so is not sent. */
+export function toWireLine(line: CartLine, shouldSendId = false): Line {
+  const { productId, nameSnapshot, unitPrice, qty, taxRate } = line;
+  const { isExemptFromRules, minimumAge, details } = line;
+  const optionalFields = {
+    id: shouldSendId ? line.id : undefined,
+    isExemptFromRules,
+    minimumAge,
+    details,
+  };
+  return { productId, nameSnapshot, unitPrice, qty, taxRate, ...optionalFields };
 }
 
 export function toWireTotals(totals: CartTotals): Totals {
@@ -21,11 +30,20 @@ export function toWireHeldCart(cart: HeldCart): WireHeldCart {
   const { customerId, customerName, appliedRuleIds, approvals, redeemedRewardId } = cart;
   const header = { id, revision, label, total, cashierName, createdAt, updatedAt };
   const pricing = { customerId, customerName, appliedRuleIds, approvals, redeemedRewardId };
+  // Details refer to lines by id.
+  const hasDetails = cart.lines.some(line => line.details);
   const lines = cart.lines.map(line => ({
-    ...toWireLine(line),
+    ...toWireLine(line, hasDetails),
     declinedPrice: line.declinedPrice,
   }));
-  return { ...header, ...pricing, status: 'held', lines };
+  return {
+    ...header,
+    ...pricing,
+    status: 'held',
+    lines,
+    note: cart.note,
+    checkedAge: cart.checkedAge,
+  };
 }
 
 export function fromWireHeldCart({ status, lines, ...cart }: WireHeldCart): HeldCart {
@@ -33,7 +51,7 @@ export function fromWireHeldCart({ status, lines, ...cart }: WireHeldCart): Held
     ...cart,
     lines: lines.map((line, index) => ({
       ...line,
-      id: `line-${index + 1}`,
+      id: line.id ?? `line-${index + 1}`,
       declinedPrice: line.declinedPrice ?? undefined,
     })),
   };

@@ -118,6 +118,8 @@ export function validateSale(
       cashierName: cashier.name,
       customerName: customer?.name,
       lines: request.lines,
+      note: request.note,
+      checkedAge: request.checkedAge,
       tenders,
       changeDue,
       pointsEarned,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_LINE_COUNT } from '../../domain/cart/cart';
-import { lineSchema, ruleApprovalSchema } from './pricing';
+import { lineSchema, orderDetailsSchema, ruleApprovalSchema } from './pricing';
 import { amountSchema, idSchema, revisionSchema, timestampSchema } from './primitives';
 import { withFallback } from './readingRules';
 
@@ -22,6 +22,7 @@ export const heldCartSchema = z.object({
   approvals: z.array(ruleApprovalSchema),
   redeemedRewardId: idSchema.nullish(),
   label: z.string().nullish(),
+  ...orderDetailsSchema.shape,
   revision: revisionSchema.describe('Incremented by each hold and each claim.'),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

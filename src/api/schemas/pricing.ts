@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { MAX_QTY, type Line } from '../../domain/cart/cart';
+import { MAX_NOTE_LENGTH, MAX_QTY, type Line } from '../../domain/cart/cart';
+import { WEIGHT_UNITS, type LineDetails } from '../../domain/cart/lineDetails';
 import type { Adjustment, TaxByRate, Totals } from '../../domain/pricing/totals';
 import {
   amountSchema,
@@ -9,12 +10,38 @@ import {
   taxRateSchema,
 } from './primitives';
 
+const ageSchema = z.int().min(0).max(150);
+
+const lineDetailsSchema = z.object({
+  weight: z
+    .object({ thousandths: z.int().min(1), unit: z.enum(WEIGHT_UNITS), pricePerUnit: amountSchema })
+    .nullish(),
+  labelCode: z.string().nullish().describe('The scanned code of a scale label.'),
+  openPrice: z
+    .object({ description: z.string().nullish(), barcode: z.string().nullish() })
+    .nullish(),
+  priceChange: z
+    .object({ listPrice: amountSchema, reason: z.string(), approvalId: idSchema.nullish() })
+    .nullish(),
+  depositForLineId: idSchema.nullish(),
+}) satisfies z.ZodType<LineDetails>;
+
+/** What a held cart, a sale request and a sale carry with the sale_details feature. */
+export const orderDetailsSchema = z.object({
+  note: z.string().max(MAX_NOTE_LENGTH).nullish(),
+  checkedAge: ageSchema.nullish().describe('The highest minimumAge for which an ID was checked.'),
+});
+
 export const lineSchema = z.object({
+  id: idSchema.nullish().describe('Sent with the sale_details or refunds feature.'),
   productId: idSchema,
   nameSnapshot: z.string(),
   unitPrice: amountSchema,
   qty: z.int().min(1).max(MAX_QTY),
   taxRate: taxRateSchema,
+  isExemptFromRules: z.boolean().nullish(),
+  minimumAge: ageSchema.nullish(),
+  details: lineDetailsSchema.nullish(),
 }) satisfies z.ZodType<Line>;
 
 /** A manager's approval of one manager-only rule on one cart. */

@@ -6,6 +6,7 @@ import { loyaltyRewardSchema, pricingRuleSchema } from './catalog';
 import {
   adjustmentSchema,
   lineSchema,
+  orderDetailsSchema,
   ruleApprovalSchema,
   taxByRateSchema,
   totalsSchema,
@@ -36,6 +37,7 @@ export const saleRequestSchema = z.object({
   cashierId: idSchema.describe('Who confirmed the payment. Another cashier may resend it.'),
   registerSessionId: idSchema,
   lines: z.array(lineSchema).min(1).max(MAX_LINE_COUNT),
+  ...orderDetailsSchema.shape,
   rules: z.array(pricingRuleSchema),
   approvals: z.array(ruleApprovalSchema),
   reward: loyaltyRewardSchema.nullish(),
@@ -55,6 +57,7 @@ export const saleSchema = totalsSchema.extend({
   cashierName: z.string(),
   customerName: z.string().nullish(),
   lines: z.array(lineSchema),
+  ...orderDetailsSchema.shape,
   adjustments: z.array(adjustmentSchema),
   taxes: z.array(taxByRateSchema),
   tenders: z.array(tenderSchema.extend({ method: recordedMethodSchema })),

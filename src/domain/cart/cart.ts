@@ -1,11 +1,15 @@
 import { sumAmounts, type Cents } from '../money/money';
+import type { LineDetails } from './lineDetails';
 
 export const MAX_QTY = 999;
 export const MAX_LINE_COUNT = 2_000;
 export const MAX_LABEL_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 200;
 
 /** A line as it is priced, sent and printed. Its amount is `unitPrice` × `qty`. */
 export interface Line {
+  /** Absent in a sale from a server that does not store it. */
+  id?: string | null;
   productId: string;
   nameSnapshot: string;
   unitPrice: Cents;
@@ -13,6 +17,8 @@ export interface Line {
   taxRate: number;
   /** No discount, reward or fee is computed on the line. */
   isExemptFromRules?: boolean | null;
+  minimumAge?: number | null;
+  details?: LineDetails | null;
 }
 
 export type Price = Pick<Line, 'unitPrice' | 'taxRate'>;
@@ -34,6 +40,9 @@ export interface Cart {
   approvals: { ruleId: string; approvalId: string }[];
   redeemedRewardId?: string | null;
   label?: string | null;
+  note?: string | null;
+  /** The highest minimum age for which the cashier checked an ID. */
+  checkedAge?: number | null;
   /** Incremented by each hold and each claim. */
   revision: number;
   createdAt: string;

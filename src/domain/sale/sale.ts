@@ -12,6 +12,8 @@ export interface Sale extends Totals {
   cashierName: string;
   customerName?: string | null;
   lines: Line[];
+  note?: string | null;
+  checkedAge?: number | null;
   adjustments: Adjustment[];
   taxes: TaxByRate[];
   tenders: RecordedTender[];

@@ -2,7 +2,17 @@ import type { Cents } from '../money/money';
 import type { PrinterConfig } from './printerConfig';
 
 /** The optional capabilities of an admin server. The app hides those that a server does not list. */
-export const FEATURES = ['recent_sales', 'cash_movements', 'cash_count', 'shift_report'] as const;
+export const FEATURES = [
+  'recent_sales',
+  'cash_movements',
+  'cash_count',
+  'shift_report',
+  'sale_details',
+  'price_changes',
+  'customer_enrollment',
+  'refunds',
+  'audit_events',
+] as const;
 
 export type Feature = (typeof FEATURES)[number];
 

@@ -12,6 +12,7 @@ import {
 } from '../selectors/cartSelectors';
 import { selectCashier } from '../slices/authSlice';
 import { selectCart } from '../slices/cartsSlice';
+import { selectHasFeature } from '../slices/catalogSlice';
 import { selectRegisterSession } from '../slices/registerSlice';
 import type { RootState } from '../types';
 import { CARD_EXCEEDS_REMAINING, REGISTER_NOT_OPEN, TOTAL_TOO_LARGE } from './failures';
@@ -52,11 +53,15 @@ export function buildSaleRequest(
     return createFailure('amount_remaining', 'The payments do not cover the total yet.');
   }
 
+  const shouldSendLineIds =
+    selectHasFeature(state, 'sale_details') || selectHasFeature(state, 'refunds');
   const request: SaleRequest = {
     attemptId: createId(),
     cashierId: cashier.id,
     registerSessionId: registerSession.id,
-    lines: cart.lines.map(toWireLine),
+    lines: cart.lines.map(line => toWireLine(line, shouldSendLineIds)),
+    note: cart.note,
+    checkedAge: cart.checkedAge,
     rules: selectAppliedRules(state),
     approvals: cart.approvals,
     reward: selectRedeemedReward(state),
