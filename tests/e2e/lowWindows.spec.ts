@@ -103,7 +103,13 @@ for (const [name, device] of Object.entries(LOW_DEVICES)) {
       await pressButton(page, /^Pay /);
       await expectAllKeysInView(page, device);
 
-      for (const digit of '1234') {
+      await selectRadio(page, 'Card');
+      await pressButton(page, 'Change amount');
+      await pressDigits(page, '100');
+      await pressButton(page, 'Add $1.00 card payment');
+      await expectAllKeysInView(page, device);
+
+      for (const digit of '12') {
         await selectRadio(page, 'Cash');
         await pressDigits(page, `${digit}0`);
         await pressButton(page, `Add $0.${digit}0 cash payment`);
