@@ -1,5 +1,5 @@
 /** The keys since the last pause. */
-export interface KeyBurst {
+interface KeyBurst {
   /** The text from before the first of these keys. */
   previousText: string;
   startedAtMs: number;
