@@ -105,7 +105,7 @@ describe('a product', () => {
     const outcome = await register.dispatch(scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]));
 
     expect(outcome.message).toBe(
-      `${TEN_DOLLAR_PRODUCT.name} is not for sale. Its update from the store server could not be read.`,
+      `${TEN_DOLLAR_PRODUCT.name} is not for sale: its update from the store server could not be read`,
     );
   });
 
@@ -129,7 +129,7 @@ describe('a product', () => {
     const result = register.dispatch(changeCartLineQty(getFirstLineId(register), 2));
 
     expect(result.error.message).toBe(
-      `${TEN_DOLLAR_PRODUCT.name} is not for sale. It was removed from the catalog.`,
+      `${TEN_DOLLAR_PRODUCT.name} is not for sale: it was removed from the catalog.`,
     );
   });
 });
