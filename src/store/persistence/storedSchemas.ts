@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { CashMovementRequest } from '../../api/schemas/cashMovements';
 import type { SaleRequest } from '../../api/schemas/sales';
 import type { Cashier } from '../../domain/auth/cashier';
+import type { LineDetails } from '../../domain/cart/lineDetails';
 import type { LoyaltyReward } from '../../domain/customer/customer';
 import type { Tender } from '../../domain/payment/tender';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
@@ -38,6 +39,9 @@ const cartFieldsSchema = z.object({
       nameSnapshot: z.string(),
       qty: z.int(),
       declinedPrice: priceSchema.optional(),
+      isExemptFromRules: z.boolean().nullish(),
+      minimumAge: z.int().nullish(),
+      details: z.custom<LineDetails>().nullish(),
     }),
   ),
   customerId: z.string().nullish(),
@@ -46,6 +50,8 @@ const cartFieldsSchema = z.object({
   approvals: z.array(z.object({ ruleId: z.string(), approvalId: z.string() })),
   redeemedRewardId: z.string().nullish(),
   label: z.string().nullish(),
+  note: z.string().nullish(),
+  checkedAge: z.int().nullish(),
   revision: z.int(),
   createdAt: z.string(),
   updatedAt: z.string(),
