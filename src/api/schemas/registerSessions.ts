@@ -26,9 +26,15 @@ export const registerSummarySchema = registerSessionSchema.extend({
   cardTotal: centsSchema,
   cashInTotal: centsSchema.nullish().describe('Sent with the cash_movements feature.'),
   cashOutTotal: centsSchema.nullish().describe('Sent with the cash_movements feature.'),
+  refundCount: z.int().min(0).nullish().describe('Sent with the refunds feature.'),
+  refundTotal: centsSchema.nullish().describe('With tax, before cash rounding.'),
+  cashRefunded: centsSchema.nullish(),
+  cardRefunded: centsSchema.nullish(),
   expectedCash: z
     .int()
-    .describe('openingFloat + cashReceived - changeGiven + cashInTotal - cashOutTotal'),
+    .describe(
+      'openingFloat + cashReceived - changeGiven + cashInTotal - cashOutTotal - cashRefunded',
+    ),
 }) satisfies z.ZodType<RegisterSummary>;
 
 /** The sums over one register session's sales, and its cash movements, oldest first. */
@@ -42,6 +48,8 @@ export const shiftReportSchema = withReadingRule(
     taxTotal: centsSchema,
     total: centsSchema,
     taxes: z.array(taxByRateSchema),
+    refundTaxTotal: centsSchema.nullish().describe('The tax in refundTotal.'),
+    refundTaxes: z.array(taxByRateSchema).nullish(),
     movements: z.array(cashMovementSchema),
   }),
   { canSkipItems: true },

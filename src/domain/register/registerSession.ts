@@ -20,5 +20,10 @@ export interface RegisterSummary extends RegisterSession {
   cardTotal: Cents;
   cashInTotal?: Cents | null;
   cashOutTotal?: Cents | null;
+  refundCount?: number | null;
+  /** The refunds that this session paid, with their tax and before cash rounding. */
+  refundTotal?: Cents | null;
+  cashRefunded?: Cents | null;
+  cardRefunded?: Cents | null;
   expectedCash: Cents;
 }
