@@ -47,6 +47,11 @@ type CartErrorCode =
   | 'line_not_found'
   | 'not_for_sale'
   | 'invalid_qty'
+  | 'invalid_weight'
+  | 'invalid_price'
+  | 'invalid_label'
+  | 'repeated_product'
+  | 'age_check_required'
   | 'too_many_lines'
   | 'too_many_holds'
   | 'total_too_large';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { WEIGHT_UNITS } from '../../domain/cart/lineDetails';
 import type { Product } from '../../domain/catalog/product';
 import type { LoyaltyReward } from '../../domain/customer/customer';
 import { MAX_AMOUNT } from '../../domain/money/money';
@@ -15,6 +16,18 @@ import { storeProfileSchema } from './storeProfile';
 
 export const CATALOG_PAGE_SIZE = 1_000;
 
+const COUNTED_UNITS = ['', 'each', 'ea', 'pc', 'pcs', 'piece'];
+
+function normalizeUnit(value: unknown): unknown {
+  const unit = typeof value === 'string' ? value.trim().toLowerCase() : value;
+  return COUNTED_UNITS.some(countedUnit => countedUnit === unit) ? null : unit;
+}
+
+/** A product is not sold without an unreadable field that decides its price or its age check. */
+function createSellingFieldSchema<Schema extends z.ZodType>(schema: Schema) {
+  return withReadingRule(schema, { isMoney: true }).nullish();
+}
+
 export const productSchema = z.object({
   id: idSchema,
   sku: z.string().max(200),
@@ -27,6 +40,16 @@ export const productSchema = z.object({
   active: z.boolean(),
   updatedAt: withFallback(timestampSchema, '1970-01-01T00:00:00Z'),
   category: z.string().max(200).nullish(),
+  unit: withReadingRule(createSellingFieldSchema(z.enum(WEIGHT_UNITS)), {
+    normalize: normalizeUnit,
+  }).describe('Sold by weight. price is per unit.'),
+  plu: z.string().max(20).nullish().describe('Compared without leading zeros.'),
+  isOpenPrice: createSellingFieldSchema(z.boolean()).describe('The cashier types the price.'),
+  minimumAge: createSellingFieldSchema(z.int().min(0).max(150)),
+  depositProductId: createSellingFieldSchema(z.string().max(200)).describe(
+    'Added as a linked line.',
+  ),
+  isExemptFromRules: createSellingFieldSchema(z.boolean()),
   revision: revisionSchema.describe("The server's change counter at this product's last change."),
 }) satisfies z.ZodType<Product>;
 

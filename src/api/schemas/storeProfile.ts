@@ -24,6 +24,10 @@ export const storeProfileSchema = z.object({
     .array(z.string())
     .nullish()
     .describe(`Any of ${FEATURES.join(', ')}. Unknown names are ignored.`),
+  labelPatterns: z
+    .array(z.string())
+    .nullish()
+    .describe('The 13-character patterns of scale labels, such as "02IIIIIVPPPPC".'),
   denominations: z
     .array(amountSchema.min(1))
     .nullish()

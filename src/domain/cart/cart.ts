@@ -56,10 +56,27 @@ export interface HeldCart extends Cart {
   total: Cents;
 }
 
+export function isDepositLine(line: Line): boolean {
+  return Boolean(line.details?.depositForLineId);
+}
+
+/** A deposit is not an item. */
 export function countItems(lines: readonly Line[]): number {
-  return sumAmounts(lines.map(line => line.qty));
+  return sumAmounts(lines.map(line => (isDepositLine(line) ? 0 : line.qty)));
 }
 
 export function getLineTotal(line: Line): number {
   return line.unitPrice * line.qty;
+}
+
+/** Returns the first line whose product an earlier line has. */
+export function findRepeatedLine(lines: readonly Line[]): Line | undefined {
+  const productIds = new Set<string>();
+  for (const line of lines) {
+    if (productIds.has(line.productId)) {
+      return line;
+    }
+    productIds.add(line.productId);
+  }
+  return undefined;
 }

@@ -1,5 +1,6 @@
-import type { Product } from '../catalog/product';
+import { needsEntry, type Product } from '../catalog/product';
 import type { CartLine, Price } from './cart';
+import { findDeposit, linkDeposit } from './lineGroups';
 
 /* Pure edits of a cart's lines. Each returns a new array and leaves its input unchanged. */
 
@@ -8,37 +9,71 @@ function getCatalogPrice({ price, taxRate }: Product): Price {
 }
 
 export function createLine(id: string, product: Product): CartLine {
-  const { id: productId, name } = product;
-  return { id, productId, nameSnapshot: name, qty: 1, ...getCatalogPrice(product) };
+  const { id: productId, name, isExemptFromRules, minimumAge } = product;
+  return {
+    id,
+    productId,
+    nameSnapshot: name,
+    qty: 1,
+    ...getCatalogPrice(product),
+    ...(isExemptFromRules ? { isExemptFromRules } : {}),
+    ...(minimumAge ? { minimumAge } : {}),
+  };
 }
 
-/** Whether the units of `addedLine` join `line`. A server accepts one line for each product. */
+/** Whether the units of `addedLine` join `line`. */
 export function canMergeLines(line: CartLine, addedLine: CartLine): boolean {
-  return line.productId === addedLine.productId;
+  return line.productId === addedLine.productId && !line.details && !addedLine.details;
 }
 
-/** Inserts `addedLine` at `index`, unless it merges. A merged line keeps its own id and price. */
+/**
+ * Inserts `addedLine` at `index`, unless it merges. A merged line keeps its own id and price.
+ * `deposit` is inserted after the resulting line, unless that has one.
+ */
 export function addLine(
   lines: readonly CartLine[],
   addedLine: CartLine,
   index = lines.length,
+  deposit?: CartLine,
 ): CartLine[] {
   const target = lines.find(line => canMergeLines(line, addedLine));
-  return target
-    ? setLineQty(lines, target.id, target.qty + addedLine.qty)
+  const newLines = target
+    ? mergeLine(lines, target, addedLine)
     : [...lines.slice(0, index), addedLine, ...lines.slice(index)];
+  const parentId = (target ?? addedLine).id;
+  return deposit && !findDeposit(lines, parentId)
+    ? newLines.flatMap(line => (line.id === parentId ? [line, linkDeposit(deposit, line)] : line))
+    : newLines;
 }
 
+/** The product may have got a minimum age since `target` was added. */
+function mergeLine(lines: readonly CartLine[], target: CartLine, addedLine: CartLine): CartLine[] {
+  const { minimumAge } = addedLine;
+  return setLineQty(lines, target.id, target.qty + addedLine.qty).map(line =>
+    minimumAge && line.id === target.id ? { ...line, minimumAge } : line,
+  );
+}
+
+function isInGroup(line: CartLine, lineId: string): boolean {
+  return line.id === lineId || line.details?.depositForLineId === lineId;
+}
+
+/** A deposit follows the quantity of its line. */
 export function setLineQty(lines: readonly CartLine[], lineId: string, qty: number): CartLine[] {
-  return lines.map(line => (line.id === lineId ? { ...line, qty } : line));
+  return lines.map(line => (isInGroup(line, lineId) ? { ...line, qty } : line));
 }
 
+/** Removes the line with its deposit. */
 export function removeLine(lines: readonly CartLine[], lineId: string): CartLine[] {
-  return lines.filter(line => line.id !== lineId);
+  return lines.filter(line => !isInGroup(line, lineId));
 }
 
 /** Whether `product` has a price or tax rate that `line` neither has nor has declined. */
 export function hasPriceChange(line: CartLine, product: Product): boolean {
+  // A server without sale_details may return a held weighed or open-price line without its details.
+  if (line.details || needsEntry(product)) {
+    return false;
+  }
   return ![line, line.declinedPrice].some(
     price => price?.unitPrice === product.price && price.taxRate === product.taxRate,
   );

@@ -14,3 +14,9 @@ export interface LineDetails {
   /** Makes this the deposit of that line. */
   depositForLineId?: string | null;
 }
+
+/** What a weight, a scale label or a typed price decides about a line. */
+export interface LineEntry {
+  unitPrice: Cents;
+  details: LineDetails;
+}

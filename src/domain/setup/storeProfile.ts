@@ -23,6 +23,7 @@ export interface StoreProfile {
   receiptFooter?: string | null;
   defaultPrinter?: PrinterConfig | null;
   features?: string[] | null;
+  labelPatterns?: string[] | null;
   denominations?: Cents[] | null;
 }
 

@@ -1,4 +1,4 @@
-import { MAX_LINE_COUNT, MAX_QTY, type CartLine } from '../../domain/cart/cart';
+import { findRepeatedLine, MAX_LINE_COUNT, MAX_QTY, type CartLine } from '../../domain/cart/cart';
 import {
   addLine,
   createLine,
@@ -6,6 +6,8 @@ import {
   setLineQty,
   type acceptPrice,
 } from '../../domain/cart/cartLines';
+import type { LineEntry } from '../../domain/cart/lineDetails';
+import { findDeposit } from '../../domain/cart/lineGroups';
 import type { CartChanges } from '../../domain/cart/localCart';
 import { describeUnavailability } from '../../domain/catalog/describeUnavailability';
 import { MAX_AMOUNT, type Cents } from '../../domain/money/money';
@@ -22,7 +24,7 @@ import {
 } from '../selectors/cartSelectors';
 import { cartMessagesDismissed, lineChanged } from '../slices/cartFeedbackSlice';
 import { cartEdited, cartReplaced, createNewCart, selectCart } from '../slices/cartsSlice';
-import { selectCatalogSyncedAt } from '../slices/catalogSlice';
+import { selectCatalogSyncedAt, selectHasFeature } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectProductById } from '../slices/productsSlice';
 import type { AppThunk } from '../types';
@@ -39,6 +41,7 @@ const LINE_NOT_FOUND = createFailure('line_not_found', 'That item is no longer i
 export interface RemovedLine {
   cartId: string;
   line: CartLine;
+  deposit?: CartLine;
   index: number;
 }
 
@@ -78,9 +81,16 @@ export function acknowledgeCartChanges(total: Cents): AppThunk {
 }
 
 /** Replaces the lines, and highlights the one that differs. */
-function saveLines(lines: CartLine[]): AppThunk<Result> {
+export function saveLines(lines: CartLine[]): AppThunk<Result> {
   return (dispatch, getState) => {
     const previousLines = selectCartLines(getState());
+    const repeatedLine = lines.length > previousLines.length && findRepeatedLine(lines);
+    if (repeatedLine && !selectHasFeature(getState(), 'sale_details')) {
+      return createFailure(
+        'repeated_product',
+        `This store takes one line of ${repeatedLine.nameSnapshot} in a sale`,
+      );
+    }
     const changedLine = lines.find((line, index) => line !== previousLines[index]);
     const result = dispatch(editCart({ lines }));
     if (result.ok && changedLine) {
@@ -90,8 +100,8 @@ function saveLines(lines: CartLine[]): AppThunk<Result> {
   };
 }
 
-/** Adds one unit. An existing line keeps the price that it was added at. */
-export function addProduct(productId: string): AppThunk<Result> {
+/** Adds one unit with its deposit. An existing line keeps the price that it was added at. */
+export function addProduct(productId: string, entry?: LineEntry): AppThunk<Result> {
   return (dispatch, getState) => {
     const product = selectProductById(getState(), productId);
     if (!product?.active) {
@@ -100,9 +110,24 @@ export function addProduct(productId: string): AppThunk<Result> {
         describeUnavailability(product?.name ?? 'That product', product),
       );
     }
-    const line = createLine(createId(), product);
-    return dispatch(saveLines(addLine(selectCartLines(getState()), line)));
+    const { name, depositProductId } = product;
+    // A deposit product may be inactive, which keeps it from being sold alone.
+    const depositProduct = depositProductId
+      ? selectProductById(getState(), depositProductId)
+      : null;
+    if (depositProduct === undefined || depositProduct?.isUnreadable) {
+      return createFailure('not_for_sale', `The deposit for ${name} is missing from the catalog`);
+    }
+    const lines = selectCartLines(getState());
+    const line = { ...createLine(createId(), product), ...entry };
+    const deposit = depositProduct ? createLine(createId(), depositProduct) : undefined;
+    return dispatch(saveLines(addLine(lines, line, lines.length, deposit)));
   };
+}
+
+/** Adds a product as a tap on it does. */
+export function sellProduct(productId: string): AppThunk<Result> {
+  return addProduct(productId);
 }
 
 export function changeCartLineQty(lineId: string, qty: number): AppThunk<Result> {
@@ -128,18 +153,21 @@ export function removeCartLine(lineId: string): AppThunk<Result<RemovedLine>> {
     if (!line) {
       return LINE_NOT_FOUND;
     }
+    const deposit = findDeposit(lines, lineId);
     const result = dispatch(editCart({ lines: removeLine(lines, lineId) }));
-    return result.ok ? createSuccess({ cartId: id, line, index: lines.indexOf(line) }) : result;
+    return result.ok
+      ? createSuccess({ cartId: id, line, deposit, index: lines.indexOf(line) })
+      : result;
   };
 }
 
 /** Undoes `removeCartLine`. Units of the same product that were added since are kept. */
-export function restoreCartLine({ cartId, line, index }: RemovedLine): AppThunk<Result> {
+export function restoreCartLine({ cartId, line, deposit, index }: RemovedLine): AppThunk<Result> {
   return (dispatch, getState) => {
     if (selectCart(getState()).id !== cartId) {
       return createFailure('cart_changed', 'That item was removed from another cart.');
     }
-    return dispatch(saveLines(addLine(selectCartLines(getState()), line, index)));
+    return dispatch(saveLines(addLine(selectCartLines(getState()), line, index, deposit)));
   };
 }
 
