@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_NOTE_LENGTH, MAX_QTY, type Line } from '../../domain/cart/cart';
 import { WEIGHT_UNITS, type LineDetails } from '../../domain/cart/lineDetails';
-import type { Adjustment, TaxByRate, Totals } from '../../domain/pricing/totals';
+import type { Adjustment, PricingMode, TaxByRate, Totals } from '../../domain/pricing/totals';
 import {
   amountSchema,
   centsSchema,
@@ -9,6 +9,7 @@ import {
   idSchema,
   taxRateSchema,
 } from './primitives';
+import { withReadingRule } from './readingRules';
 
 const ageSchema = z.int().min(0).max(150);
 
@@ -54,6 +55,20 @@ export const totalsSchema = z.object({
   taxTotal: centsSchema,
   total: amountSchema,
 }) satisfies z.ZodType<Totals>;
+
+/** An unreadable mode makes its record unreadable, since the default mode has other totals. */
+export const pricingModeSchema = z.object({
+  pricesIncludeTax: withReadingRule(z.boolean(), { isMoney: true })
+    .nullish()
+    .describe('Whether prices, fixed discounts and fees contain their tax. Defaults to false.'),
+  cashRoundingIncrement: amountSchema
+    .nullish()
+    .describe('What is due in cash is rounded half-up to a multiple of this. 0 means no rounding.'),
+}) satisfies z.ZodType<PricingMode>;
+
+export const cashRoundingSchema = withReadingRule(z.int(), { isMoney: true })
+  .nullish()
+  .describe('What the tenders paid less the total. Negative when cash was rounded down.');
 
 /** The amount of one applied rule or reward. Discounts and rewards subtract; fees add. */
 export const adjustmentSchema = z.object({

@@ -5,8 +5,10 @@ import type { Sale, SaleSummary } from '../../domain/sale/sale';
 import { loyaltyRewardSchema, pricingRuleSchema } from './catalog';
 import {
   adjustmentSchema,
+  cashRoundingSchema,
   lineSchema,
   orderDetailsSchema,
+  pricingModeSchema,
   ruleApprovalSchema,
   taxByRateSchema,
   totalsSchema,
@@ -44,6 +46,8 @@ export const saleRequestSchema = z.object({
   customerId: idSchema.nullish(),
   totals: totalsSchema,
   tenders: z.array(tenderSchema),
+  ...pricingModeSchema.shape,
+  cashRounding: cashRoundingSchema,
 });
 export type SaleRequest = z.infer<typeof saleRequestSchema>;
 
@@ -62,6 +66,8 @@ export const saleSchema = totalsSchema.extend({
   taxes: z.array(taxByRateSchema),
   tenders: z.array(tenderSchema.extend({ method: recordedMethodSchema })),
   changeDue: centsSchema,
+  ...pricingModeSchema.shape,
+  cashRounding: cashRoundingSchema,
   pointsEarned: withFallback(z.int().min(0), 0),
   pointsSpent: z.int().min(0).nullish().describe('The cost of the redeemed reward.'),
   pointsBalance: z.int().nullish().describe("The customer's points after this sale."),

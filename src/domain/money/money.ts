@@ -34,6 +34,12 @@ export function extractTax(amount: Cents, rate: number): Cents {
   return scaleAmount(amount, scaledRate, RATE_SCALE + scaledRate);
 }
 
+/** Rounds `amount`, which is not negative, half-up to a multiple of `increment`, if there is one. */
+export function roundCash(amount: Cents, increment?: Cents | null): Cents {
+  const step = increment || 1;
+  return scaleAmount(amount, 1, step) * step;
+}
+
 export function sumAmounts(amounts: readonly Cents[]): Cents {
   return amounts.reduce((sum, amount) => sum + amount, 0);
 }

@@ -8,6 +8,14 @@ export interface Totals {
   total: Cents;
 }
 
+/** How a store turns prices into what is due. An absent field means added tax, or no rounding. */
+export interface PricingMode {
+  /** Whether prices, fixed discounts and fees contain their tax. */
+  pricesIncludeTax?: boolean | null;
+  /** What is due in cash is rounded half-up to a multiple of this. */
+  cashRoundingIncrement?: Cents | null;
+}
+
 /** An applied rule or reward, by its id. Discounts and rewards subtract; fees add. */
 export interface Adjustment {
   id: string;

@@ -1,9 +1,9 @@
 import type { Line } from '../cart/cart';
 import type { Cents } from '../money/money';
 import type { RecordedTender } from '../payment/tender';
-import type { Adjustment, TaxByRate, Totals } from '../pricing/totals';
+import type { Adjustment, PricingMode, TaxByRate, Totals } from '../pricing/totals';
 
-export interface Sale extends Totals {
+export interface Sale extends Totals, PricingMode {
   id: string;
   number: string;
   attemptId: string;
@@ -18,6 +18,8 @@ export interface Sale extends Totals {
   taxes: TaxByRate[];
   tenders: RecordedTender[];
   changeDue: Cents;
+  /** What the tenders paid less `total`. */
+  cashRounding?: Cents | null;
   pointsEarned: number;
   pointsSpent?: number | null;
   /** The customer's points after this sale, if the server states them. */
