@@ -1,4 +1,10 @@
 export const MAX_FAILED_ATTEMPTS = 5;
+export const FAILED_ATTEMPT_LIFETIME_MS = 10 * 60_000;
+
+/** Appends `nowMs` to the times of the failed attempts, and drops those that have expired. */
+export function addFailedAttempt(attemptTimesMs: readonly number[], nowMs: number): number[] {
+  return [...attemptTimesMs.filter(timeMs => nowMs - timeMs < FAILED_ATTEMPT_LIFETIME_MS), nowMs];
+}
 
 /**
  * Returns how long a lockout that ends at `lockedUntilMs` still lasts. A remainder above

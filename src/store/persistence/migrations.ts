@@ -37,6 +37,7 @@ interface CartsFormat1 {
 
 /** For each slice, its migrations by the format version that they produce. */
 const MIGRATIONS: Partial<Record<StoredSliceName, Record<number, Migration>>> = {
+  auth: { 2: (state: object) => ({ ...state, isLocked: false, failedAttemptTimesMs: [] }) },
   register: { 2: (state: object) => ({ ...state, closingReports: [] }) },
   printerSettings: {
     2: ({ config }: { config: PrinterConfig | null }) => ({

@@ -47,7 +47,9 @@ const cartFieldsSchema = z.object({
   customerId: z.string().nullish(),
   customerName: z.string().nullish(),
   appliedRuleIds: z.array(z.string()),
-  approvals: z.array(z.object({ ruleId: z.string(), approvalId: z.string() })),
+  approvals: z.array(
+    z.object({ ruleId: z.string(), approvalId: z.string(), approvedSubtotal: z.int().nullish() }),
+  ),
   redeemedRewardId: z.string().nullish(),
   label: z.string().nullish(),
   note: z.string().nullish(),
@@ -127,7 +129,8 @@ export const storedAuthSchema = z.object({
     .object({ cashier: createOpaqueSchema<Cashier>('id'), expiresAt: z.string() })
     .nullable(),
   hasExpired: z.boolean(),
-  failedAttemptCount: z.int(),
+  isLocked: z.boolean(),
+  failedAttemptTimesMs: z.array(z.number()),
   lockedUntilMs: z.number(),
 });
 
@@ -173,6 +176,7 @@ export const storedRegisterSchema = z.object({
   session: createOpaqueSchema<RegisterSession>('id').nullable(),
   pendingSessionId: z.string().nullable(),
   closingSessionId: z.string().nullable(),
+  lastOpeningFloat: z.int().optional(),
   closingReports: z.array(
     z.object({
       registerSessionId: z.string(),

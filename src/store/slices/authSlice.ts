@@ -1,6 +1,7 @@
 import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { SignInResponse } from '../../api/schemas/auth';
 import type { Cashier } from '../../domain/auth/cashier';
+import { addFailedAttempt } from '../../domain/auth/lockout';
 import { deviceRevoked, storeDataCleared } from '../actions';
 import { devicePaired } from './pairingSlice';
 
@@ -8,7 +9,10 @@ interface AuthState {
   session: { cashier: Cashier; expiresAt: string } | null;
   /** Whether the last sign-in ended by expiring, which Sign-in explains. */
   hasExpired: boolean;
-  failedAttemptCount: number;
+  /** A locked register keeps its session, so that it still syncs, until the next sign-in. */
+  isLocked: boolean;
+  /** When each wrong PIN or password since the last lockout was entered, in epoch milliseconds. */
+  failedAttemptTimesMs: number[];
   /** The end of the last lockout, in epoch milliseconds. */
   lockedUntilMs: number;
 }
@@ -16,7 +20,8 @@ interface AuthState {
 const initialState: AuthState = {
   session: null,
   hasExpired: false,
-  failedAttemptCount: 0,
+  isLocked: false,
+  failedAttemptTimesMs: [],
   lockedUntilMs: 0,
 };
 
@@ -29,19 +34,20 @@ const authSlice = createSlice({
     signedIn(state, { payload }: PayloadAction<Omit<SignInResponse, 'sessionToken'>>) {
       state.session = { cashier: payload.cashier, expiresAt: payload.expiresAt };
       state.hasExpired = false;
+      state.isLocked = false;
+    },
+    registerLocked(state) {
+      state.isLocked = true;
     },
     sessionExpired(state) {
       state.hasExpired ||= state.session !== null;
       state.session = null;
     },
-    credentialsAccepted(state) {
-      state.failedAttemptCount = 0;
-    },
-    credentialsRejected(state) {
-      state.failedAttemptCount += 1;
+    credentialsRejected(state, { payload }: PayloadAction<{ nowMs: number }>) {
+      state.failedAttemptTimesMs = addFailedAttempt(state.failedAttemptTimesMs, payload.nowMs);
     },
     lockoutStarted(state, { payload }: PayloadAction<{ lockedUntilMs: number }>) {
-      state.failedAttemptCount = 0;
+      state.failedAttemptTimesMs = [];
       state.lockedUntilMs = payload.lockedUntilMs;
     },
   },
@@ -56,24 +62,21 @@ const authSlice = createSlice({
     selectIsManager: state => state.session?.cashier.isManager ?? false,
     selectSessionExpiresAt: state => state.session?.expiresAt ?? null,
     selectHasSessionExpired: state => state.hasExpired,
-    selectFailedAttemptCount: state => state.failedAttemptCount,
+    selectIsLocked: state => state.session !== null && state.isLocked,
+    selectFailedAttemptCount: state => state.failedAttemptTimesMs.length,
     selectLockedUntilMs: state => state.lockedUntilMs,
   },
 });
 
 export const authReducer = authSlice.reducer;
-export const {
-  signedIn,
-  sessionExpired,
-  credentialsAccepted,
-  credentialsRejected,
-  lockoutStarted,
-} = authSlice.actions;
+export const { signedIn, sessionExpired, registerLocked, credentialsRejected, lockoutStarted } =
+  authSlice.actions;
 export const {
   selectCashier,
   selectIsManager,
   selectSessionExpiresAt,
   selectHasSessionExpired,
+  selectIsLocked,
   selectFailedAttemptCount,
   selectLockedUntilMs,
 } = authSlice.selectors;

@@ -6,7 +6,6 @@ import { getLockoutRemainingMs, MAX_FAILED_ATTEMPTS } from '../../domain/auth/lo
 import { createFailure, SUCCESS, type Result } from '../../utils/result';
 import { deviceRevoked } from '../actions';
 import {
-  credentialsAccepted,
   credentialsRejected,
   lockoutStarted,
   selectFailedAttemptCount,
@@ -20,7 +19,10 @@ import { STORAGE_FAILED } from './failures';
 
 const LOCKED_OUT = createFailure('too_many_attempts', 'Too many tries. Wait, then try again.');
 
-/** Runs `sendCredentials` unless locked out, and counts rejected credentials toward the lockout. */
+/**
+ * Runs `sendCredentials` unless locked out, and counts rejected credentials toward the lockout. A
+ * success leaves the count, or a cashier could reset it between guesses with their own PIN.
+ */
 export function verifyCredentials<Value>(
   sendCredentials: () => Promise<Result<Value>>,
 ): AppThunk<Promise<Result<Value>>> {
@@ -31,11 +33,10 @@ export function verifyCredentials<Value>(
     }
     const result = await sendCredentials();
     if (result.ok) {
-      dispatch(credentialsAccepted());
       return result;
     }
     if (result.error.code === 'invalid_credentials') {
-      dispatch(credentialsRejected());
+      dispatch(credentialsRejected({ nowMs: Date.now() }));
     }
     if (
       result.error.code === 'too_many_attempts' ||
@@ -48,7 +49,7 @@ export function verifyCredentials<Value>(
   };
 }
 
-/** Signs in, or switches cashier. A current sign-in is replaced only on success. */
+/** Signs in, or unlocks. A current sign-in is replaced only on success. */
 export function signIn(credentials: SignInRequest): AppThunk<Promise<Result>> {
   return async (dispatch, _getState, { tokenStorage }) => {
     const result = await dispatch(
