@@ -17,7 +17,7 @@ import { DiscountsScreen } from '../screens/DiscountsScreen';
 import { HeldOrdersScreen } from '../screens/HeldOrdersScreen';
 import { NotAddedScreen } from '../screens/NotAddedScreen';
 import { PairingScreen } from '../screens/PairingScreen';
-import { PriceChangesScreen } from '../screens/PriceChangesScreen';
+import { PriceUpdatesScreen } from '../screens/PriceUpdatesScreen';
 import { RecentSalesScreen } from '../screens/RecentSalesScreen';
 import { RegisterOpenScreen } from '../screens/RegisterOpenScreen';
 import { SaleDetailScreen } from '../screens/SaleDetailScreen';
@@ -75,7 +75,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Discounts" component={DiscountsScreen} />
               <Stack.Screen name="HeldOrders" component={HeldOrdersScreen} />
               <Stack.Screen name="NotAdded" component={NotAddedScreen} />
-              <Stack.Screen name="PriceChanges" component={PriceChangesScreen} />
+              <Stack.Screen name="PriceUpdates" component={PriceUpdatesScreen} />
               <Stack.Screen name="Checkout" component={CheckoutScreen} options={CHECKOUT_OPTIONS} />
             </Stack.Group>
             <Stack.Screen name="SwitchCashier" component={SignInScreen} />

@@ -24,7 +24,7 @@ export type RootStackParamList = {
   Discounts: undefined;
   HeldOrders: undefined;
   NotAdded: PayStepParams;
-  PriceChanges: PayStepParams;
+  PriceUpdates: PayStepParams;
   /** Payment, then Receipt Done. */
   Checkout: undefined;
   RecentSales: undefined;

@@ -1,8 +1,8 @@
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { declinePrice } from '../../src/domain/cart/cartLines';
-import { selectCartLines, selectPriceChanges } from '../../src/store/selectors/cartSelectors';
-import { answerPriceChanges } from '../../src/store/thunks/cartThunks';
+import { selectCartLines, selectPriceUpdates } from '../../src/store/selectors/cartSelectors';
+import { answerPriceUpdates } from '../../src/store/thunks/cartThunks';
 import { recallHeldOrder } from '../../src/store/thunks/holdThunks';
 import {
   relaunchRegister,
@@ -32,8 +32,8 @@ beforeEach(async () => {
   register = await setUpRegister(server);
   addTenDollarProduct(register);
   server.updateProduct(TEN_DOLLAR_PRODUCT.id, { price: 1_200 });
-  await waitUntil(() => selectPriceChanges(register.getState()).length > 0);
-  register.dispatch(answerPriceChanges(selectPriceChanges(register.getState()), declinePrice));
+  await waitUntil(() => selectPriceUpdates(register.getState()).length > 0);
+  register.dispatch(answerPriceUpdates(selectPriceUpdates(register.getState()), declinePrice));
   await holdOnServer(register, 'Table 4');
 });
 
@@ -43,7 +43,7 @@ test('Keep survives a recall on another register', async () => {
   await recallOnlyOrder(otherRegister);
 
   expect(selectCartLines(otherRegister.getState())).toMatchObject([{ unitPrice: 1_000 }]);
-  expect(selectPriceChanges(otherRegister.getState())).toEqual([]);
+  expect(selectPriceUpdates(otherRegister.getState())).toEqual([]);
 });
 
 test('Keep survives a restart and a server that drops it, on the register that held it', async () => {
@@ -63,5 +63,5 @@ test('another register asks again when the server drops Keep', async () => {
 
   await recallOnlyOrder(otherRegister);
 
-  expect(selectPriceChanges(otherRegister.getState())).toHaveLength(1);
+  expect(selectPriceUpdates(otherRegister.getState())).toHaveLength(1);
 });

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
-import { selectPriceChanges } from '../../store/selectors/cartSelectors';
+import { selectPriceUpdates } from '../../store/selectors/cartSelectors';
 import { selectUnresolvedReceiptFailure } from '../../store/selectors/receiptSelectors';
 import { selectFailedScans } from '../../store/selectors/scanSelectors';
 import { selectCartMessages } from '../../store/slices/cartFeedbackSlice';
 import { NotAddedNotice } from '../notAdded/NotAddedNotice';
 import { CartChangedNotice } from './CartChangedNotice';
-import { PriceChangeNotice } from './PriceChangeNotice';
+import { PriceUpdateNotice } from './PriceUpdateNotice';
 import { ReceiptFailureNotice } from './ReceiptFailureNotice';
 
 /** What the cashier has to see about the cart, as strips that share one row. */
@@ -17,15 +17,15 @@ export function CartNotices(): ReactElement | null {
   const failedScans = useAppSelector(selectFailedScans);
   const messages = useAppSelector(selectCartMessages);
   // Skipped while covered: a sale sends a stock event for each line, and each would check all lines.
-  const priceChanges = useAppSelector(state =>
-    isScreenFocused ? selectPriceChanges(state) : null,
+  const priceUpdates = useAppSelector(state =>
+    isScreenFocused ? selectPriceUpdates(state) : null,
   );
   const receiptFailure = useAppSelector(selectUnresolvedReceiptFailure);
   const hasNotice =
     failedScans.length > 0 ||
     receiptFailure ||
     messages.length > 0 ||
-    Boolean(priceChanges?.length);
+    Boolean(priceUpdates?.length);
 
   // A notice on a covered screen would still be announced, and so interrupt Payment.
   if (!isScreenFocused || !hasNotice) {
@@ -36,7 +36,7 @@ export function CartNotices(): ReactElement | null {
       <NotAddedNotice scans={failedScans} />
       {receiptFailure && <ReceiptFailureNotice receipt={receiptFailure} />}
       <CartChangedNotice isStrip />
-      {priceChanges && priceChanges.length > 0 && <PriceChangeNotice changes={priceChanges} />}
+      {priceUpdates && priceUpdates.length > 0 && <PriceUpdateNotice updates={priceUpdates} />}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import {
   addLine,
   canMergeLines,
   declinePrice,
-  hasPriceChange,
+  hasPriceUpdate,
   removeLine,
   setLineQty,
 } from './cartLines';
@@ -36,16 +36,16 @@ test('removes one of two lines of a product', () => {
   expect(removeLine([TEA, { ...TEA, id: 'second' }], 'second')).toEqual([TEA]);
 });
 
-test('a declined price is not a price change', () => {
+test('a declined price is not a price update', () => {
   const product = buildProduct({ price: 1200 });
 
-  expect(hasPriceChange(declinePrice(TEA, product), product)).toBe(false);
+  expect(hasPriceUpdate(declinePrice(TEA, product), product)).toBe(false);
 });
 
-test('a price that was declined before an update is a price change again', () => {
+test('a price that was declined before an update is a price update again', () => {
   const keptLine = declinePrice(TEA, buildProduct({ price: 1200 }));
 
   const updatedLine = acceptPrice(keptLine, buildProduct({ price: 1500 }));
 
-  expect(hasPriceChange(updatedLine, buildProduct({ price: 1200 }))).toBe(true);
+  expect(hasPriceUpdate(updatedLine, buildProduct({ price: 1200 }))).toBe(true);
 });

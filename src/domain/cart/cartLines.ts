@@ -69,7 +69,7 @@ export function removeLine(lines: readonly CartLine[], lineId: string): CartLine
 }
 
 /** Whether `product` has a price or tax rate that `line` neither has nor has declined. */
-export function hasPriceChange(line: CartLine, product: Product): boolean {
+export function hasPriceUpdate(line: CartLine, product: Product): boolean {
   // A server without sale_details may return a held weighed or open-price line without its details.
   if (line.details || needsEntry(product)) {
     return false;

@@ -1,6 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { countItems, type Cart, type CartLine } from '../../domain/cart/cart';
-import { hasPriceChange } from '../../domain/cart/cartLines';
+import { hasPriceUpdate } from '../../domain/cart/cartLines';
 import type { Product } from '../../domain/catalog/product';
 import type { LoyaltyReward } from '../../domain/customer/customer';
 import { getUnusedRewardAmount } from '../../domain/customer/loyalty';
@@ -15,12 +15,12 @@ import { selectProductById } from '../slices/productsSlice';
 import type { RootState } from '../types';
 
 /** A line whose product has a different price or tax rate in the catalog. */
-export interface PriceChange {
+export interface PriceUpdate {
   line: CartLine;
   product: Product;
 }
 
-const NO_PRICE_CHANGES: PriceChange[] = [];
+const NO_PRICE_UPDATES: PriceUpdate[] = [];
 
 const filterAppliedRules = lruMemoize((rules: PricingRule[], ruleIds: string[]) =>
   rules.filter(rule => rule.active && ruleIds.includes(rule.id)),
@@ -106,16 +106,16 @@ export const selectSettlement = createSelector(
   settleTenders,
 );
 
-function findPriceChanges(state: RootState): PriceChange[] {
-  const changes = selectCartLines(state).flatMap(line => {
+function findPriceUpdates(state: RootState): PriceUpdate[] {
+  const updates = selectCartLines(state).flatMap(line => {
     const product = selectProductById(state, line.productId);
-    return product && hasPriceChange(line, product) ? [{ line, product }] : [];
+    return product && hasPriceUpdate(line, product) ? [{ line, product }] : [];
   });
-  return changes.length > 0 ? changes : NO_PRICE_CHANGES;
+  return updates.length > 0 ? updates : NO_PRICE_UPDATES;
 }
 
-/** The price changes that wait for the cashier's Update or Keep. */
-export const selectPriceChanges = lruMemoize(findPriceChanges, {
+/** The price updates that wait for the cashier's Update or Keep. */
+export const selectPriceUpdates = lruMemoize(findPriceUpdates, {
   equalityCheck: (a: RootState, b: RootState) =>
     a.products === b.products && selectCart(a) === selectCart(b),
 });

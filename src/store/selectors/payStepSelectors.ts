@@ -2,13 +2,13 @@ import { selectCart } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../slices/registerSlice';
 import type { RootState } from '../types';
-import { selectPriceChanges } from './cartSelectors';
+import { selectPriceUpdates } from './cartSelectors';
 import { selectFailedScans } from './scanSelectors';
 
 /** What Pay asks before it opens Payment, in order. Each step is a screen that calls `usePayStep`. */
 const PAY_STEPS = [
   { screen: 'NotAdded', isPending: (state: RootState) => selectFailedScans(state).length > 0 },
-  { screen: 'PriceChanges', isPending: (state: RootState) => selectPriceChanges(state).length > 0 },
+  { screen: 'PriceUpdates', isPending: (state: RootState) => selectPriceUpdates(state).length > 0 },
 ] as const;
 
 export type PayStepScreen = (typeof PAY_STEPS)[number]['screen'];

@@ -20,7 +20,7 @@ import {
   selectCartLines,
   selectCartTotals,
   selectTotalsOfCart,
-  type PriceChange,
+  type PriceUpdate,
 } from '../selectors/cartSelectors';
 import { cartMessagesDismissed, lineChanged } from '../slices/cartFeedbackSlice';
 import { cartEdited, cartReplaced, createNewCart, selectCart } from '../slices/cartsSlice';
@@ -189,13 +189,13 @@ export function clearCart(): AppThunk<Result> {
   };
 }
 
-/** Applies `answer`, which is `acceptPrice` or `declinePrice`, to the `changes` that the cashier saw. */
-export function answerPriceChanges(
-  changes: readonly PriceChange[],
+/** Applies `answer`, which is `acceptPrice` or `declinePrice`, to the `updates` that the cashier saw. */
+export function answerPriceUpdates(
+  updates: readonly PriceUpdate[],
   answer: typeof acceptPrice,
 ): AppThunk<Result> {
   return (dispatch, getState) => {
-    const productByLineId = new Map(changes.map(({ line, product }) => [line.id, product]));
+    const productByLineId = new Map(updates.map(({ line, product }) => [line.id, product]));
     const lines = selectCartLines(getState()).map(line => {
       const product = productByLineId.get(line.id);
       return product ? answer(line, product) : line;

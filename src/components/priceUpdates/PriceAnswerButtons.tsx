@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { acceptPrice, declinePrice } from '../../domain/cart/cartLines';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import type { PriceChange } from '../../store/selectors/cartSelectors';
-import { answerPriceChanges } from '../../store/thunks/cartThunks';
+import type { PriceUpdate } from '../../store/selectors/cartSelectors';
+import { answerPriceUpdates } from '../../store/thunks/cartThunks';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { showFailure } from '../ui/showFailure';
 
 interface PriceAnswerButtonsProps {
-  changes: readonly PriceChange[];
+  updates: readonly PriceUpdate[];
   /** The name of the one line that the buttons answer. Without it they answer the whole list. */
   lineName?: string;
 }
 
-export function PriceAnswerButtons({ changes, lineName }: PriceAnswerButtonsProps): ReactElement {
+export function PriceAnswerButtons({ updates, lineName }: PriceAnswerButtonsProps): ReactElement {
   const dispatch = useAppDispatch();
   const isForList = lineName === undefined;
 
@@ -22,7 +22,7 @@ export function PriceAnswerButtons({ changes, lineName }: PriceAnswerButtonsProp
       size: isForList ? 'large' : 'small',
       label: isForList ? `${verb} all` : verb,
       'aria-label': isForList ? `${verb} all` : `${verb} price of ${lineName}`,
-      onPress: () => showFailure(dispatch(answerPriceChanges(changes, answer))),
+      onPress: () => showFailure(dispatch(answerPriceUpdates(updates, answer))),
     } as const;
   }
 

@@ -1,5 +1,5 @@
 import { buildCartLine, buildProduct } from '../../../tests/support/builders';
-import { describePriceChange } from './describePriceChange';
+import { describePriceUpdate } from './describePriceUpdate';
 import { formatMoney } from '../../domain/money/money';
 
 test.each([
@@ -7,7 +7,7 @@ test.each([
   [{ taxRate: 0.0725 }, 'tax 0% to 7.25%'],
   [{ price: 900, taxRate: 0.05 }, '$10.00 to $9.00, tax 0% to 5%'],
 ])('describes the change %j as "%s"', (fields, expectedText) => {
-  const text = describePriceChange(buildCartLine(), buildProduct(fields), amount =>
+  const text = describePriceUpdate(buildCartLine(), buildProduct(fields), amount =>
     formatMoney(amount, '$'),
   );
 

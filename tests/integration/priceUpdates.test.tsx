@@ -6,21 +6,21 @@ import { pressControl, scanBarcode } from '../support/userActions';
 const TOTE = 'Canvas Tote Bag';
 
 /** Sell, after the 10.00 product in the cart has gone up to 12.00. */
-async function renderPriceChange(options = {}) {
+async function renderPriceUpdate(options = {}) {
   const app = await renderSell({ cart: [TOTE], ...options });
   app.server.updateProduct(TEN_DOLLAR_PRODUCT.id, { price: 1_200 });
   await screen.findByRole('button', { name: 'Price changed' });
   return app;
 }
 
-async function answerPriceChange(verb: 'Keep' | 'Update'): Promise<void> {
+async function answerPriceUpdate(verb: 'Keep' | 'Update'): Promise<void> {
   await pressControl('Price changed');
   await pressControl(`${verb} price of ${TOTE}`);
   await screen.findByLabelText(SEARCH_LABEL);
 }
 
 test('the strip opens the list, and changes no price', async () => {
-  await renderPriceChange();
+  await renderPriceUpdate();
 
   await pressControl('Price changed');
 
@@ -30,24 +30,24 @@ test('the strip opens the list, and changes no price', async () => {
 });
 
 test('Update applies the new price, and returns to Sell', async () => {
-  await renderPriceChange();
+  await renderPriceUpdate();
 
-  await answerPriceChange('Update');
+  await answerPriceUpdate('Update');
 
   expect(await screen.findByRole('button', { name: 'Pay $13.20' })).toBeOnTheScreen();
 });
 
 test('Keep leaves the line as it is, and ends the notice', async () => {
-  await renderPriceChange();
+  await renderPriceUpdate();
 
-  await answerPriceChange('Keep');
+  await answerPriceUpdate('Keep');
 
   expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
   expect(screen.queryByText('Price changed')).toBeNull();
 });
 
 test.each(['phone', 'tablet'])('on a %s, Pay asks first and then opens Payment', async device => {
-  await renderPriceChange({ device });
+  await renderPriceUpdate({ device });
 
   await pressControl('Pay $11.00');
   await pressControl('Update all');
@@ -70,10 +70,10 @@ test('each of four changes is listed, and answered by itself', async () => {
 });
 
 test('a price that was declined once is asked about again after an Update', async () => {
-  const { server } = await renderPriceChange();
-  await answerPriceChange('Keep');
+  const { server } = await renderPriceUpdate();
+  await answerPriceUpdate('Keep');
   server.updateProduct(TEN_DOLLAR_PRODUCT.id, { price: 1_500 });
-  await answerPriceChange('Update');
+  await answerPriceUpdate('Update');
 
   server.updateProduct(TEN_DOLLAR_PRODUCT.id, { price: 1_200 });
   await pressControl('Price changed');
@@ -82,7 +82,7 @@ test('a price that was declined once is asked about again after an Update', asyn
 });
 
 test('Undo joins a rescanned line at the new price', async () => {
-  await renderPriceChange({ device: 'tablet' });
+  await renderPriceUpdate({ device: 'tablet' });
   await pressControl(`Decrease ${TOTE}`);
   scanBarcode(TOTE_BARCODE);
   await screen.findByRole('button', { name: 'Pay $13.20' });

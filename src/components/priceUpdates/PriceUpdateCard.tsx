@@ -2,17 +2,17 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMoney } from '../../hooks/app/useMoney';
-import type { PriceChange } from '../../store/selectors/cartSelectors';
+import type { PriceUpdate } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
-import { describePriceChange } from './describePriceChange';
+import { describePriceUpdate } from './describePriceUpdate';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { PriceAnswerButtons } from './PriceAnswerButtons';
 
-export function PriceChangeCard({ change }: { change: PriceChange }): ReactElement {
+export function PriceUpdateCard({ update }: { update: PriceUpdate }): ReactElement {
   const money = useMoney();
-  const { line, product } = change;
+  const { line, product } = update;
 
   return (
     <Card style={styles.card}>
@@ -24,11 +24,11 @@ export function PriceChangeCard({ change }: { change: PriceChange }): ReactEleme
             {line.nameSnapshot}
           </Text>
           <Text weight="semibold" color="accentText">
-            {describePriceChange(line, product, money.format)}
+            {describePriceUpdate(line, product, money.format)}
           </Text>
         </View>
       </View>
-      <PriceAnswerButtons changes={[change]} lineName={line.nameSnapshot} />
+      <PriceAnswerButtons updates={[update]} lineName={line.nameSnapshot} />
     </Card>
   );
 }

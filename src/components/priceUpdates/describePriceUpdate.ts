@@ -3,7 +3,7 @@ import { formatRate, type Cents } from '../../domain/money/money';
 import type { Product } from '../../domain/catalog/product';
 
 /** Returns the old and new values: "$4.29 to $4.49, tax 0% to 5%". */
-export function describePriceChange(
+export function describePriceUpdate(
   line: CartLine,
   product: Product,
   formatAmount: (amount: Cents) => string,

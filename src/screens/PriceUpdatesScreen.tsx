@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OrderScreen } from '../components/order/OrderScreen';
-import { PriceAnswerButtons } from '../components/priceChanges/PriceAnswerButtons';
-import { PriceChangeCard } from '../components/priceChanges/PriceChangeCard';
+import { PriceAnswerButtons } from '../components/priceUpdates/PriceAnswerButtons';
+import { PriceUpdateCard } from '../components/priceUpdates/PriceUpdateCard';
 import { useScanToCart } from '../components/scanner/useScanToCart';
 import { Footer } from '../components/ui/Footer';
 import { Text } from '../components/ui/Text';
@@ -11,11 +11,11 @@ import { useAppSelector } from '../hooks/app/reduxHooks';
 import { usePayStep } from '../hooks/payment/usePayStep';
 import { useEdgeToEdgeStyle } from '../hooks/ui/useEdgeToEdgeStyle';
 import type { ScreenProps } from '../navigation/types';
-import { selectPriceChanges } from '../store/selectors/cartSelectors';
+import { selectPriceUpdates } from '../store/selectors/cartSelectors';
 import { centeredColumn, spacing } from '../theme';
 
-export function PriceChangesScreen({ route }: ScreenProps<'PriceChanges'>): ReactElement {
-  const changes = useAppSelector(selectPriceChanges);
+export function PriceUpdatesScreen({ route }: ScreenProps<'PriceUpdates'>): ReactElement {
+  const updates = useAppSelector(selectPriceUpdates);
   const edgeToEdgeStyle = useEdgeToEdgeStyle();
   usePayStep(route);
   useScanToCart();
@@ -24,9 +24,9 @@ export function PriceChangesScreen({ route }: ScreenProps<'PriceChanges'>): Reac
     <OrderScreen title="Price changes">
       <View style={styles.column}>
         <VirtualList
-          data={changes}
-          keyExtractor={change => change.line.id}
-          renderItem={({ item }) => <PriceChangeCard change={item} />}
+          data={updates}
+          keyExtractor={update => update.line.id}
+          renderItem={({ item }) => <PriceUpdateCard update={item} />}
           ListHeaderComponent={
             <Text color="textSecondary">
               The store changed these prices after the items were added. Keep the old price, or
@@ -37,7 +37,7 @@ export function PriceChangesScreen({ route }: ScreenProps<'PriceChanges'>): Reac
         />
       </View>
       <Footer style={edgeToEdgeStyle}>
-        <PriceAnswerButtons changes={changes} />
+        <PriceAnswerButtons updates={updates} />
       </Footer>
     </OrderScreen>
   );
