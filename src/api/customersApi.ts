@@ -1,4 +1,4 @@
-import type { Customer } from '../domain/customer/customer';
+import type { Customer, CustomerEnrollment } from '../domain/customer/customer';
 import { baseApi } from './baseApi';
 import { customerListSchema, customerSchema, type CustomerList } from './schemas/customers';
 
@@ -18,6 +18,15 @@ export const customersApi = baseApi.injectEndpoints({
         responseSchema: customerSchema,
       }),
       providesTags: ['Customer'],
+    }),
+    enrollCustomer: build.mutation<Customer, { id: string; enrollment: CustomerEnrollment }>({
+      query: ({ id, enrollment }) => ({
+        method: 'PUT',
+        url: `/customers/${encodeURIComponent(id)}`,
+        data: enrollment,
+        responseSchema: customerSchema,
+      }),
+      invalidatesTags: ['Customer'],
     }),
   }),
 });

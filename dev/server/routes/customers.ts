@@ -1,8 +1,10 @@
 import {
+  customerEnrollmentSchema,
   customerListSchema,
   customerQuerySchema,
   customerSchema,
 } from '../../../src/api/schemas/customers';
+import { findExistingCustomer } from '../../../src/domain/customer/findExistingCustomer';
 import { requireRow } from '../errors';
 import { searchCustomers } from '../rules/customerSearch';
 import { idParamsSchema, type RoutePlugin } from './routePlugin';
@@ -30,5 +32,26 @@ export const customerRoutes: RoutePlugin = async (app, { state }) => {
       response: { 200: customerSchema },
     },
     handler: async ({ params }) => requireRow(state.customers.get(params.id)),
+  });
+
+  app.put('/customers/:id', {
+    config: { access: 'cashier', feature: 'customer_enrollment' },
+    schema: {
+      operationId: 'enrollCustomer',
+      summary: 'Create a customer, or return the one who has this id, card or phone number',
+      params: idParamsSchema,
+      body: customerEnrollmentSchema,
+      response: { 200: customerSchema },
+    },
+    async handler({ params: { id }, body }) {
+      const existing =
+        state.customers.get(id) ?? findExistingCustomer(state.customers.list(), body);
+      if (existing) {
+        return existing;
+      }
+      const customer = { ...body, id, loyaltyPoints: 0 };
+      state.customers.set(id, customer);
+      return customer;
+    },
   });
 };

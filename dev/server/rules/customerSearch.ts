@@ -1,4 +1,5 @@
 import type { Customer } from '../../../src/domain/customer/customer';
+import { isSamePhone, isValidPhone, normalizePhone } from '../../../src/domain/customer/phone';
 import { tokenize } from '../../../src/domain/search/tokenize';
 
 const MAX_RESULT_COUNT = 50;
@@ -15,16 +16,16 @@ function compactText(text: string | null | undefined): string {
 export function searchCustomers(customers: readonly Customer[], query: string): Customer[] {
   const terms = splitTerms(query);
   const compactQuery = compactText(query);
+  const typedPhone = normalizePhone(query);
   const hasExactCard = (customer: Customer): boolean =>
     compactQuery !== '' && compactText(customer.cardNumber) === compactQuery;
 
   return customers
     .filter(({ name, phone, cardNumber }) => {
       const fields = [name, phone, cardNumber].map(compactText);
-      const phoneDigits = compactText(phone);
-      const isPhoneWithCountryCode = phoneDigits !== '' && compactQuery.endsWith(phoneDigits);
       return (
-        isPhoneWithCountryCode || terms.every(term => fields.some(field => field.includes(term)))
+        (isValidPhone(typedPhone) && isSamePhone(phone ?? '', typedPhone)) ||
+        terms.every(term => fields.some(field => field.includes(term)))
       );
     })
     .sort((a, b) => Number(hasExactCard(b)) - Number(hasExactCard(a)))

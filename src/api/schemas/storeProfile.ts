@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { PrinterConfig } from '../../domain/setup/printerConfig';
 import { FEATURES, type StoreProfile } from '../../domain/setup/storeProfile';
-import { amountSchema, portSchema } from './primitives';
+import { amountSchema, idSchema, portSchema } from './primitives';
 import { withFallback } from './readingRules';
 
 const printerConfigSchema = z.object({
@@ -28,6 +28,12 @@ export const storeProfileSchema = z.object({
     .array(z.string())
     .nullish()
     .describe('The 13-character patterns of scale labels, such as "02IIIIIVPPPPC".'),
+  favoriteProductIds: z
+    .array(idSchema)
+    .nullish()
+    .describe(
+      'The tiles that each sale starts with, in order. Unknown and inactive ids are ignored.',
+    ),
   denominations: z
     .array(amountSchema.min(1))
     .nullish()

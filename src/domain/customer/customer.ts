@@ -8,6 +8,13 @@ export interface Customer {
   loyaltyPoints: number;
 }
 
+/** What a cashier enters for a new customer. */
+export interface CustomerEnrollment {
+  name: string;
+  phone: string;
+  cardNumber?: string;
+}
+
 export interface LoyaltyReward {
   id: string;
   name: string;

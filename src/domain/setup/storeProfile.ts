@@ -25,6 +25,7 @@ export interface StoreProfile {
   features?: string[] | null;
   labelPatterns?: string[] | null;
   denominations?: Cents[] | null;
+  favoriteProductIds?: string[] | null;
 }
 
 export function getCurrencySymbol(storeProfile: StoreProfile | null): string {
