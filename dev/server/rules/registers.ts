@@ -110,6 +110,9 @@ export function addSaleToRegister(state: ServerState, sale: Sale): void {
     cashReceived: register.cashReceived + cashReceived,
     changeGiven: register.changeGiven + sale.changeDue,
     cardTotal: register.cardTotal + sumReceived(sale.tenders, 'card'),
+    cashRounding: sale.cashRounding
+      ? (register.cashRounding ?? 0) + sale.cashRounding
+      : register.cashRounding,
     expectedCash: register.expectedCash + cashReceived - sale.changeDue,
     subtotal: register.subtotal + sale.subtotal,
     discountTotal: register.discountTotal + sale.discountTotal,

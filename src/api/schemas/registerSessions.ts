@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { RegisterSession, RegisterSummary } from '../../domain/register/registerSession';
 import type { ShiftReport } from '../../domain/register/shiftReport';
 import { cashMovementSchema } from './cashMovements';
-import { taxByRateSchema } from './pricing';
+import { cashRoundingSchema, taxByRateSchema } from './pricing';
 import { amountSchema, centsSchema, idSchema, timestampSchema } from './primitives';
 import { withFallback, withReadingRule } from './readingRules';
 
@@ -24,6 +24,7 @@ export const registerSummarySchema = registerSessionSchema.extend({
   cashReceived: centsSchema.describe('The cash handed over, before change.'),
   changeGiven: centsSchema,
   cardTotal: centsSchema,
+  cashRounding: cashRoundingSchema.describe("The sum of the sales' cashRounding."),
   cashInTotal: centsSchema.nullish().describe('Sent with the cash_movements feature.'),
   cashOutTotal: centsSchema.nullish().describe('Sent with the cash_movements feature.'),
   refundCount: z.int().min(0).nullish().describe('Sent with the refunds feature.'),

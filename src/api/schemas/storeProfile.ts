@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { PrinterConfig } from '../../domain/setup/printerConfig';
 import { FEATURES, type StoreProfile } from '../../domain/setup/storeProfile';
+import { DATE_ORDERS, DECIMAL_SEPARATORS, SYMBOL_POSITIONS } from '../../utils/locale';
+import { pricingModeSchema } from './pricing';
 import { amountSchema, idSchema, portSchema } from './primitives';
 import { withFallback } from './readingRules';
 
@@ -15,6 +17,16 @@ const printerConfigSchema = z.object({
 export const storeProfileSchema = z.object({
   name: z.string(),
   currencySymbol: z.string().max(8).nullish().describe('Defaults to "$".'),
+  symbolPosition: z.enum(SYMBOL_POSITIONS).nullish().describe('Defaults to "before".'),
+  decimalSeparator: z.enum(DECIMAL_SEPARATORS).nullish().describe('Defaults to ".".'),
+  groupSeparator: z
+    .string()
+    .max(1)
+    .nullish()
+    .describe('Between thousands; may be empty. Defaults to "," or, with a decimal comma, ".".'),
+  dateOrder: z.enum(DATE_ORDERS).nullish().describe('Defaults to "mdy".'),
+  uses24HourClock: z.boolean().nullish().describe('Defaults to false.'),
+  ...pricingModeSchema.shape,
   receiptHeader: z.string().nullish(),
   receiptFooter: z.string().nullish(),
   defaultPrinter: printerConfigSchema

@@ -18,6 +18,8 @@ export interface RegisterSummary extends RegisterSession {
   cashReceived: Cents;
   changeGiven: Cents;
   cardTotal: Cents;
+  /** The sum of the sales' `cashRounding`. */
+  cashRounding?: Cents | null;
   cashInTotal?: Cents | null;
   cashOutTotal?: Cents | null;
   refundCount?: number | null;

@@ -1,4 +1,6 @@
+import { DEFAULT_LOCALE, type Locale } from '../../utils/locale';
 import type { Cents } from '../money/money';
+import type { PricingMode } from '../pricing/totals';
 import type { PrinterConfig } from './printerConfig';
 
 /** The optional capabilities of an admin server. The app hides those that a server does not list. */
@@ -16,9 +18,11 @@ export const FEATURES = [
 
 export type Feature = (typeof FEATURES)[number];
 
-export interface StoreProfile {
+type LocaleFields = { [Field in keyof Locale]?: Locale[Field] | null };
+
+export interface StoreProfile extends PricingMode, LocaleFields {
   name: string;
-  currencySymbol?: string | null;
+
   receiptHeader?: string | null;
   receiptFooter?: string | null;
   defaultPrinter?: PrinterConfig | null;
@@ -34,4 +38,17 @@ export function getCurrencySymbol(storeProfile: StoreProfile | null): string {
 
 export function hasFeature(storeProfile: StoreProfile | null, feature: Feature): boolean {
   return storeProfile?.features?.includes(feature) ?? false;
+}
+
+export function getLocale(storeProfile: LocaleFields | null): Locale {
+  const defaultGroupSeparator =
+    storeProfile?.decimalSeparator === ',' ? '.' : DEFAULT_LOCALE.groupSeparator;
+  return {
+    currencySymbol: storeProfile?.currencySymbol ?? DEFAULT_LOCALE.currencySymbol,
+    symbolPosition: storeProfile?.symbolPosition ?? DEFAULT_LOCALE.symbolPosition,
+    decimalSeparator: storeProfile?.decimalSeparator ?? DEFAULT_LOCALE.decimalSeparator,
+    groupSeparator: storeProfile?.groupSeparator ?? defaultGroupSeparator,
+    dateOrder: storeProfile?.dateOrder ?? DEFAULT_LOCALE.dateOrder,
+    uses24HourClock: storeProfile?.uses24HourClock ?? DEFAULT_LOCALE.uses24HourClock,
+  };
 }
