@@ -65,6 +65,17 @@ export function toApprovalRequest(subject: ApprovalSubject): ApprovalRequest {
       return { approvalType: subject.type, registerSessionId: subject.registerSessionId };
     case 'rule':
       return { approvalType: subject.type, ruleId: subject.rule.id, cartId: subject.cartId };
+    case 'price_change': {
+      const { id: lineId, productId, unitPrice, qty } = subject.line;
+      return {
+        approvalType: subject.type,
+        cartId: subject.cartId,
+        lineId,
+        productId,
+        unitPrice,
+        qty,
+      };
+    }
     case 'cash_movement':
       return { approvalType: subject.type, movementId: subject.movementId };
   }

@@ -12,6 +12,10 @@ function formatSubject(request: ApprovalRequest): string {
       return JSON.stringify([request.approvalType]);
     case 'rule':
       return JSON.stringify([request.approvalType, request.ruleId, request.cartId]);
+    case 'price_change': {
+      const { approvalType, cartId, lineId, productId, unitPrice, qty } = request;
+      return JSON.stringify([approvalType, cartId, lineId, productId, unitPrice, qty]);
+    }
     case 'cash_movement':
       return JSON.stringify([request.approvalType, request.movementId]);
     case 'shift_report':

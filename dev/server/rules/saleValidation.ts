@@ -20,6 +20,7 @@ import { ApiError, requireRow } from '../errors';
 import type { ServerState } from '../state/serverState';
 import { requireApproval } from './approvals';
 import { requireUnsoldCart } from './heldCarts';
+import { requirePriceApprovals } from './priceChanges';
 import { requireOpenRegister } from './registers';
 
 export const FIRST_SALE_NUMBER = 1001;
@@ -91,6 +92,7 @@ export function validateSale(
   const customer = request.customerId
     ? requireRow(state.customers.get(request.customerId), 'unknown_customer')
     : undefined;
+  requirePriceApprovals(state, cartId, request.lines);
   const rules = requireRules(state, cartId, request);
   const reward = request.reward ? requireReward(state, request.reward.id, customer) : undefined;
 

@@ -5,8 +5,9 @@ import {
   MIN_PIN_LENGTH,
   type Cashier,
 } from '../../domain/auth/cashier';
+import { MAX_QTY } from '../../domain/cart/cart';
 import { tokenSchema } from './pairing';
-import { idSchema, timestampSchema } from './primitives';
+import { amountSchema, idSchema, timestampSchema } from './primitives';
 import { registerSessionSchema } from './registerSessions';
 
 const pinSchema = z.string().regex(/^\d+$/).min(MIN_PIN_LENGTH).max(MAX_PIN_LENGTH);
@@ -45,6 +46,14 @@ export const approvalRequestSchema = z.discriminatedUnion('approvalType', [
   managerPinSchema.extend({ approvalType: z.literal('rule'), ruleId: idSchema, cartId: idSchema }),
   managerPinSchema.extend({ approvalType: z.literal('cash_movement'), movementId: idSchema }),
   managerPinSchema.extend({ approvalType: z.literal('shift_report'), registerSessionId: idSchema }),
+  managerPinSchema.extend({
+    approvalType: z.literal('price_change'),
+    cartId: idSchema,
+    lineId: idSchema,
+    productId: idSchema,
+    unitPrice: amountSchema,
+    qty: z.int().min(1).max(MAX_QTY),
+  }),
 ]);
 
 export type ApprovalRequest = z.infer<typeof approvalRequestSchema>;

@@ -22,7 +22,17 @@ const lineDetailsSchema = z.object({
     .object({ description: z.string().nullish(), barcode: z.string().nullish() })
     .nullish(),
   priceChange: z
-    .object({ listPrice: amountSchema, reason: z.string(), approvalId: idSchema.nullish() })
+    .object({
+      listPrice: amountSchema,
+      reason: z.string(),
+      approvalId: idSchema.nullish(),
+      approvedQty: z
+        .int()
+        .min(1)
+        .max(MAX_QTY)
+        .nullish()
+        .describe('The qty that approvalId was granted for.'),
+    })
     .nullish(),
   depositForLineId: idSchema.nullish(),
 }) satisfies z.ZodType<LineDetails>;

@@ -46,6 +46,12 @@ export const storeProfileSchema = z.object({
     .describe(
       'The tiles that each sale starts with, in order. Unknown and inactive ids are ignored.',
     ),
+  priceChangeLimitPercent: z
+    .number()
+    .min(0)
+    .max(100)
+    .nullish()
+    .describe('With price_changes, the largest reduction that needs no manager. Defaults to 0.'),
   denominations: z
     .array(amountSchema.min(1))
     .nullish()

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ApprovalSubject } from '../../domain/auth/approvalSubject';
 import { CASH_MOVEMENT_LABELS } from '../../domain/register/cashMovement';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useMoney, type MoneyFormatter } from '../../hooks/app/useMoney';
 import { usePinEntry } from '../../hooks/auth/usePinEntry';
 import { approvalEnded } from '../../store/slices/approvalSlice';
 import { submitApprovalPin } from '../../store/thunks/approvalThunks';
@@ -18,7 +19,7 @@ import { PinDots } from '../ui/PinDots';
 import { LockoutNotice } from './LockoutNotice';
 
 /** Completes "Enter a manager PIN for …". */
-function describeSubject(subject: ApprovalSubject): string {
+function describeSubject(subject: ApprovalSubject, money: MoneyFormatter): string {
   switch (subject.type) {
     case 'settings':
       return 'Settings';
@@ -26,6 +27,10 @@ function describeSubject(subject: ApprovalSubject): string {
       return 'the shift report';
     case 'rule':
       return truncateText(subject.rule.name);
+    case 'price_change': {
+      const { qty, nameSnapshot, unitPrice } = subject.line;
+      return `${qty} × ${truncateText(nameSnapshot)} at ${money.format(unitPrice)} instead of ${money.format(subject.listPrice)}`;
+    }
     case 'cash_movement':
       return CASH_MOVEMENT_LABELS[subject.movement.type];
   }
@@ -34,6 +39,7 @@ function describeSubject(subject: ApprovalSubject): string {
 /** The dialog behind `requestApproval`. */
 export function ManagerApprovalDialog({ subject }: { subject: ApprovalSubject }): ReactElement {
   const dispatch = useAppDispatch();
+  const money = useMoney();
   const entry = usePinEntry(pin => dispatch(submitApprovalPin(subject, pin)));
   const cancelApproval = () => dispatch(approvalEnded(null));
   const wrongPinMessage =
@@ -48,7 +54,7 @@ export function ManagerApprovalDialog({ subject }: { subject: ApprovalSubject })
     <Dialog
       icon={ShieldCheck}
       title="Manager approval"
-      message={`Enter a manager PIN for ${describeSubject(subject)}.`}
+      message={`Enter a manager PIN for ${describeSubject(subject, money)}.`}
       onDismiss={() => !entry.isBusy && cancelApproval()}
       keypad={
         <Keypad

@@ -1,9 +1,12 @@
+import type { CartLine } from '../cart/cart';
+import type { Cents } from '../money/money';
 import type { PricingRule } from '../pricing/pricingRule';
 import type { CashMovementInput } from '../register/cashMovement';
 
 /** What a manager is asked to approve. */
 export type ApprovalSubject =
   | { type: 'settings' }
+  | { type: 'price_change'; cartId: string; line: CartLine; listPrice: Cents }
   | { type: 'shift_report'; registerSessionId: string }
   | { type: 'rule'; rule: PricingRule; cartId: string }
   | { type: 'cash_movement'; movementId: string; movement: CashMovementInput };

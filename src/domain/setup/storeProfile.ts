@@ -28,6 +28,7 @@ export interface StoreProfile extends PricingMode, LocaleFields {
   defaultPrinter?: PrinterConfig | null;
   features?: string[] | null;
   labelPatterns?: string[] | null;
+  priceChangeLimitPercent?: number | null;
   denominations?: Cents[] | null;
   favoriteProductIds?: string[] | null;
 }

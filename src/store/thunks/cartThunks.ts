@@ -9,10 +9,11 @@ import {
 import type { LineEntry } from '../../domain/cart/lineDetails';
 import { findDeposit } from '../../domain/cart/lineGroups';
 import type { CartChanges } from '../../domain/cart/localCart';
+import { getApprovedQty } from '../../domain/cart/priceChange';
 import { describeUnavailability } from '../../domain/catalog/describeUnavailability';
 import { MAX_AMOUNT, type Cents } from '../../domain/money/money';
 import { createId } from '../../utils/createId';
-import { formatInteger } from '../../utils/formatCount';
+import { formatCount, formatInteger } from '../../utils/formatCount';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
 import {
   selectAcknowledgedTotal,
@@ -35,7 +36,10 @@ const TOO_MANY_LINES = createFailure(
   'too_many_lines',
   `A cart can have at most ${formatInteger(MAX_LINE_COUNT)} lines.`,
 );
-const LINE_NOT_FOUND = createFailure('line_not_found', 'That item is no longer in the cart.');
+export const LINE_NOT_FOUND = createFailure(
+  'line_not_found',
+  'That item is no longer in the cart.',
+);
 
 /** What Undo needs to put a line back. */
 export interface RemovedLine {
@@ -141,6 +145,12 @@ export function changeCartLineQty(lineId: string, qty: number): AppThunk<Result>
     const isForSale = product?.active ?? selectCatalogSyncedAt(getState()) === null;
     if (qty > line.qty && !isForSale) {
       return createFailure('not_for_sale', describeUnavailability(line.nameSnapshot, product));
+    }
+    if (qty > getApprovedQty(line)) {
+      return createFailure(
+        'invalid_qty',
+        `A manager approved this price for ${formatCount(getApprovedQty(line), 'unit')}. Scan to add more.`,
+      );
     }
     return dispatch(saveLines(setLineQty(selectCartLines(getState()), lineId, qty)));
   };
