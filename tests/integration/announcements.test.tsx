@@ -35,6 +35,7 @@ test('announces that the register is offline', async () => {
 
 test('announces that the connection is back', async () => {
   const { server } = await renderSell();
+  await screen.findByLabelText('Connection: Online');
   await server.stop();
   await screen.findByLabelText('Connection: Reconnecting');
   announce.mockClear();

@@ -137,7 +137,7 @@ test('a withdrawn rule is reported on Sell', async () => {
   });
 
   server.updateRule(TEN_PERCENT_RULE.id, { active: false });
-  await pressControl('The cart changed');
+  await pressControl(/was removed/);
 
   expect(await screen.findByText(/Member 10%/)).toBeOnTheScreen();
 });

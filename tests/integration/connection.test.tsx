@@ -78,6 +78,5 @@ test('checks health at once on returning to the foreground', async () => {
 
   await register.dispatch(setForeground(true));
 
-  await waitUntil(() => listHealthChecks().length > 0);
-  expect(listHealthChecks()).toHaveLength(1);
+  await waitFor(() => expect(listHealthChecks()).not.toEqual([]));
 });

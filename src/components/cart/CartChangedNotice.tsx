@@ -24,7 +24,11 @@ export function CartChangedNotice({ isStrip = false }: { isStrip?: boolean }): R
   }
 
   return isStrip ? (
-    <DismissibleStrip {...content} onDismiss={dismissMessages} />
+    <DismissibleStrip
+      {...content}
+      summary={messages.length === 1 ? messages[0] : undefined}
+      onDismiss={dismissMessages}
+    />
   ) : (
     <Notice {...content} action={{ label: 'OK', onPress: dismissMessages }} />
   );

@@ -10,19 +10,26 @@ interface DismissibleStripProps {
   icon: LucideIcon;
   title: string;
   message: string;
+  /** The strip's text, in place of `title`. */
+  summary?: string;
   onDismiss: () => void;
 }
 
 /** A strip that shows `message` in a dialog, where the cashier dismisses it. */
 export function DismissibleStrip({
   message,
+  summary,
   onDismiss,
   ...heading
 }: DismissibleStripProps): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
-      <NoticeStrip {...heading} onPress={() => setIsDialogOpen(true)} />
+      <NoticeStrip
+        {...heading}
+        title={summary ?? heading.title}
+        onPress={() => setIsDialogOpen(true)}
+      />
       {isDialogOpen && (
         <Dialog
           {...heading}
