@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { MOVEMENT_APPEARANCES } from '../components/cashDrawer/movementAppearances';
 import { MovementFields } from '../components/cashDrawer/MovementFields';
 import { reportRecordedMovement } from '../components/cashDrawer/reportRecordedMovement';
+import { useExcessCashWarning } from '../components/cashDrawer/useExcessCashWarning';
 import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
 import { StatusScreen } from '../components/status/StatusScreen';
 import { Button } from '../components/ui/Button';
@@ -23,7 +24,9 @@ export function CashMovementScreen({
   const title = CASH_MOVEMENT_LABELS[type];
   const isOffline = useAppSelector(selectIsOffline);
   const isFocused = useIsScreenFocused();
+  const excessCashWarning = useExcessCashWarning();
   const form = useCashMovementForm(type, {
+    confirmPayout: excessCashWarning.confirmPayout,
     onRecorded: reportRecordedMovement,
     onRegisterClosed: showFailure,
   });
@@ -55,6 +58,7 @@ export function CashMovementScreen({
         <MovementFields type={type} control={form.control} disabled={form.isBusy} />
       </KeypadLayout>
 
+      {excessCashWarning.dialog}
       <DiscardChangesGuard
         hasChanges={form.isDirty && !form.isFinished}
         isSaving={form.isBusy}

@@ -36,9 +36,8 @@ function verifyManagerPin(pin: string): Cashier {
 }
 
 export const authRoutes: RoutePlugin = async (app, { state }) => {
-  // Separate limits, so that a cashier's own sign-in does not reset wrong manager PINs.
-  const limitSignIns = createAttemptLimiter();
-  const limitApprovals = createAttemptLimiter();
+  // One limit, because both routes tell whether a PIN is a manager's.
+  const limitAttempts = createAttemptLimiter();
 
   app.post('/sign-in', {
     config: { access: 'device', errorCodes: ['invalid_credentials', 'too_many_attempts'] },
@@ -49,7 +48,7 @@ export const authRoutes: RoutePlugin = async (app, { state }) => {
       response: { 200: signInResponseSchema },
     },
     handler: async ({ body, device }) => {
-      const { id, name, isManager } = limitSignIns(device.id, () => verifyCredentials(body));
+      const { id, name, isManager } = limitAttempts(device.id, () => verifyCredentials(body));
       const sessionToken = randomUUID();
       const expiresAtMs = Date.now() + state.sessionLifetimeMs;
       state.authSessionsByToken.set(sessionToken, {
@@ -79,7 +78,7 @@ export const authRoutes: RoutePlugin = async (app, { state }) => {
     },
     handler: async ({ body, device, cashier }) => {
       const { pin } = body;
-      const approver = pin ? limitApprovals(device.id, () => verifyManagerPin(pin)) : cashier;
+      const approver = pin ? limitAttempts(device.id, () => verifyManagerPin(pin)) : cashier;
       if (!approver.isManager) {
         throw new ApiError('approval_required');
       }

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { applyAmountKey, type KeypadKey } from '../../domain/money/amountEntry';
+import type { Cents } from '../../domain/money/money';
 import type { CashMovementType } from '../../domain/register/cashMovement';
 import { recordCashMovement, type RecordedMovement } from '../../store/thunks/cashMovementThunks';
 import { createSuccess, type Failure, type Result } from '../../utils/result';
@@ -23,6 +24,7 @@ interface CashMovementForm {
 }
 
 interface CashMovementHandlers {
+  confirmPayout(amount: Cents): Promise<boolean>;
   onRecorded(recorded: RecordedMovement): void;
   /** This rejection removes the form's screen, so the form cannot show its message. */
   onRegisterClosed(result: Result<unknown>): void;
@@ -30,7 +32,7 @@ interface CashMovementHandlers {
 
 export function useCashMovementForm(
   type: CashMovementType,
-  { onRecorded, onRegisterClosed }: CashMovementHandlers,
+  { confirmPayout, onRecorded, onRegisterClosed }: CashMovementHandlers,
 ): CashMovementForm {
   const dispatch = useAppDispatch();
 
@@ -43,7 +45,7 @@ export function useCashMovementForm(
   const { isDirty, isSubmitted } = formState;
 
   async function sendMovement(fields: CashMovementFields): Promise<Result<Submission>> {
-    const result = await dispatch(recordCashMovement({ type, ...fields }));
+    const result = await dispatch(recordCashMovement({ type, ...fields }, confirmPayout));
     if (!result.ok && result.error.code === 'register_closed') {
       onRegisterClosed(result);
     }

@@ -1,6 +1,7 @@
 import { getResult } from '../../api/apiError';
 import { UNCACHED, UNTRACKED } from '../../api/baseApi';
 import { cashMovementsApi } from '../../api/cashMovementsApi';
+import type { Cents } from '../../domain/money/money';
 import type { Delivery } from '../../domain/receipt/delivery';
 import {
   requiresManager,
@@ -33,6 +34,8 @@ const NO_PENDING_MOVEMENT = createFailure(
   'no_pending_movement',
   'That movement is already recorded.',
 );
+
+const PAYOUT_DECLINED = createFailure('cancelled', 'The cash out was not recorded.');
 
 export interface RecordedMovement {
   movement: CashMovement;
@@ -118,8 +121,14 @@ export function discardPendingMovement(): AppThunk<Promise<Result>> {
   };
 }
 
-/** Records a movement and opens the drawer, after a manager's approval if its type needs one. */
-export function recordCashMovement(input: CashMovementInput): ReturnType<typeof sendMovement> {
+/**
+ * Records a movement and opens the drawer, after a manager's approval if its type needs one. An
+ * approved Cash out then waits for `confirmPayout`.
+ */
+export function recordCashMovement(
+  input: CashMovementInput,
+  confirmPayout?: (amount: Cents) => Promise<boolean>,
+): ReturnType<typeof sendMovement> {
   return async (dispatch, getState) => {
     const cashierId = selectCashier(getState())?.id;
     const registerSessionId = selectRegisterSession(getState())?.id;
@@ -135,6 +144,9 @@ export function recordCashMovement(input: CashMovementInput): ReturnType<typeof 
       : createSuccess(undefined);
     if (!approval.ok) {
       return approval;
+    }
+    if (input.type === 'cash_out' && confirmPayout && !(await confirmPayout(input.amount))) {
+      return PAYOUT_DECLINED;
     }
     const request = { ...input, cashierId, registerSessionId, approvalId: approval.value };
     return selectPendingMovement(getState()) === null
