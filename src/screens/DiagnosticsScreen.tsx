@@ -10,6 +10,7 @@ import { StatusBadge } from '../components/ui/StatusBadge';
 import { Text } from '../components/ui/Text';
 import type { ErrorLogEntry } from '../domain/diagnostics/errorLog';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
+import { useLocale } from '../hooks/app/useLocale';
 import type { ScreenProps } from '../navigation/types';
 import { selectErrorLog } from '../store/slices/errorLogSlice';
 import { printErrorLog } from '../store/thunks/printThunks';
@@ -18,15 +19,18 @@ import { formatCount } from '../utils/formatCount';
 import { formatDayAndTime } from '../utils/formatTime';
 
 function LogRow({ entry }: { entry: ErrorLogEntry }): ReactElement {
+  const locale = useLocale();
   return (
     <View accessible style={styles.row}>
       <View style={styles.heading}>
         <Text weight="medium" style={styles.source}>
           {entry.source}
         </Text>
-        {entry.count > 1 && <StatusBadge size="small" label={formatCount(entry.count, 'time')} />}
+        {entry.count > 1 && (
+          <StatusBadge size="small" label={formatCount(entry.count, 'time', locale)} />
+        )}
         <Text variant="caption" color="textSecondary">
-          {formatDayAndTime(entry.time)}
+          {formatDayAndTime(entry.time, locale)}
         </Text>
       </View>
       <Text variant="caption" color="textSecondary">

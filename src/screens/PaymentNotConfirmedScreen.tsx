@@ -18,11 +18,11 @@ import { Notice } from '../components/ui/Notice';
 import { showFailure } from '../components/ui/showFailure';
 import { showToast } from '../components/ui/showToast';
 import { SummaryRow } from '../components/ui/SummaryRow';
-import { formatCount } from '../utils/formatCount';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
+import { useLocale } from '../hooks/app/useLocale';
+import { useMoney } from '../hooks/app/useMoney';
 import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { useLayout } from '../hooks/ui/useLayout';
-import { useMoney } from '../hooks/app/useMoney';
 import {
   selectCartTotals,
   selectItemCount,
@@ -32,6 +32,7 @@ import { selectIsOffline } from '../store/slices/connectionSlice';
 import { selectSubmission } from '../store/slices/submissionSlice';
 import { holdCart } from '../store/thunks/holdThunks';
 import { cancelSale, resendSale } from '../store/thunks/saleThunks';
+import { formatCount } from '../utils/formatCount';
 
 const TITLE = 'Payment not confirmed';
 
@@ -45,13 +46,17 @@ function getAdvice(isBusy: boolean, isOffline: boolean): string {
 }
 
 function PaymentFigures(): ReactElement {
+  const locale = useLocale();
   const money = useMoney();
   const itemCount = useAppSelector(selectItemCount);
   const { total } = useAppSelector(selectCartTotals);
   const { tenders, changeDue } = useAppSelector(selectSettlement);
   return (
     <Card>
-      <SummaryRow label={`Total, ${formatCount(itemCount, 'item')}`} value={money.format(total)} />
+      <SummaryRow
+        label={`Total, ${formatCount(itemCount, 'item', locale)}`}
+        value={money.format(total)}
+      />
       <TenderSummaryRows tenders={tenders} />
       {changeDue > 0 && <SummaryRow label="Change" value={money.format(changeDue)} />}
     </Card>

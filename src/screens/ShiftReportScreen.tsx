@@ -8,12 +8,14 @@ import { StatusScreen } from '../components/status/StatusScreen';
 import { Footer } from '../components/ui/Footer';
 import { ScrollArea } from '../components/ui/ScrollArea';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
+import { useLocale } from '../hooks/app/useLocale';
 import type { ScreenProps } from '../navigation/types';
 import { selectRegisterSession } from '../store/slices/registerSlice';
 import { printShiftReport } from '../store/thunks/printThunks';
 import { formatDayAndTime } from '../utils/formatTime';
 
 export function ShiftReportScreen({ route }: ScreenProps<'ShiftReport'>): ReactElement {
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const id = useAppSelector(state => selectRegisterSession(state)?.id);
   const query = useGetShiftReportQuery(
@@ -28,7 +30,7 @@ export function ShiftReportScreen({ route }: ScreenProps<'ShiftReport'>): ReactE
     <StatusScreen
       layout="full"
       title="Shift report"
-      subtitle={report && `As of ${formatDayAndTime(report.generatedAt)}`}
+      subtitle={report && `As of ${formatDayAndTime(report.generatedAt, locale)}`}
     >
       {error && (
         <ScrollArea>

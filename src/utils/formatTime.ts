@@ -1,26 +1,36 @@
 import dayjs from 'dayjs';
+import type { Locale } from './locale';
 
-/** Formats `timestamp` as "2:41 PM". */
-export function formatTime(timestamp: string): string {
-  return dayjs(timestamp).format('h:mm A');
+const DAY_PATTERNS = { mdy: 'MMM D', dmy: 'D MMM', ymd: 'MMM D' };
+const DATE_PATTERNS = { mdy: 'MMM D, YYYY', dmy: 'D MMM YYYY', ymd: 'YYYY-MM-DD' };
+
+/** Formats `timestamp` as "2:41 PM" or "14:41", in the device's time zone. */
+export function formatTime(timestamp: string, locale: Locale): string {
+  return dayjs(timestamp).format(locale.uses24HourClock ? 'HH:mm' : 'h:mm A');
+}
+
+/** Formats `timestamp` as "Jan 4, 2027", "4 Jan 2027" or "2027-01-04". */
+export function formatDate(timestamp: string, locale: Locale): string {
+  return dayjs(timestamp).format(DATE_PATTERNS[locale.dateOrder]);
 }
 
 /** Formats like `formatTime`, with the day first unless it is today: "Yesterday, 5:52 PM". */
-export function formatDayAndTime(timestamp: string): string {
+export function formatDayAndTime(timestamp: string, locale: Locale): string {
   const time = dayjs(timestamp);
   if (time.isSame(dayjs(), 'day')) {
-    return formatTime(timestamp);
+    return formatTime(timestamp, locale);
   }
   const isYesterday = time.isSame(dayjs().subtract(1, 'day'), 'day');
-  return `${isYesterday ? 'Yesterday' : time.format('MMM D')}, ${formatTime(timestamp)}`;
+  const day = isYesterday ? 'Yesterday' : time.format(DAY_PATTERNS[locale.dateOrder]);
+  return `${day}, ${formatTime(timestamp, locale)}`;
 }
 
 /** Formats `timestamp` as "Today", "Yesterday" or "Monday, Jan 4, 2027". */
-export function formatDayHeading(timestamp: string): string {
+export function formatDayHeading(timestamp: string, locale: Locale): string {
   const time = dayjs(timestamp);
   if (time.isSame(dayjs(), 'day')) {
     return 'Today';
   }
   const isYesterday = time.isSame(dayjs().subtract(1, 'day'), 'day');
-  return isYesterday ? 'Yesterday' : time.format('dddd, MMM D, YYYY');
+  return isYesterday ? 'Yesterday' : `${time.format('dddd')}, ${formatDate(timestamp, locale)}`;
 }

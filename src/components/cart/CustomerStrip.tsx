@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLocale } from '../../hooks/app/useLocale';
 import {
   useAttachedCustomer,
   type AttachedCustomer,
@@ -8,6 +9,7 @@ import {
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
+import type { Locale } from '../../utils/locale';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -19,12 +21,13 @@ interface CustomerStripProps {
   onPress?: () => void;
 }
 
-function describeLoyalty({
-  customer,
-  affordableRewards,
-  redeemedReward,
-}: AttachedCustomer): string {
-  const points = customer ? formatCount(customer.loyaltyPoints, 'point') : 'Points not loaded';
+function describeLoyalty(
+  { customer, affordableRewards, redeemedReward }: AttachedCustomer,
+  locale: Locale,
+): string {
+  const points = customer
+    ? formatCount(customer.loyaltyPoints, 'point', locale)
+    : 'Points not loaded';
   if (redeemedReward) {
     return `${points} · ${redeemedReward.name} redeemed`;
   }
@@ -36,6 +39,7 @@ function describeLoyalty({
 /** The cart's customer with their points. Renders nothing without one. */
 export function CustomerStrip({ trailing, onPress }: CustomerStripProps): ReactElement | null {
   const styles = useStyles();
+  const locale = useLocale();
   const attachedCustomer = useAttachedCustomer();
   if (attachedCustomer === null) {
     return null;
@@ -48,7 +52,7 @@ export function CustomerStrip({ trailing, onPress }: CustomerStripProps): ReactE
           {attachedCustomer.name}
         </Text>
         <Text variant="caption" color="accentText" numberOfLines={1}>
-          {describeLoyalty(attachedCustomer)}
+          {describeLoyalty(attachedCustomer, locale)}
         </Text>
       </View>
       {trailing ?? (onPress && <Icon icon={ChevronRight} color="accentText" />)}

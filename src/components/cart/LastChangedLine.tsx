@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectItemCount, selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import { centeredColumn, spacing } from '../../theme';
@@ -14,11 +15,12 @@ import { LineHighlight } from './LineHighlight';
 export const LAST_CHANGED_LINE_HEIGHT = 56;
 
 function Placeholder(): ReactElement {
+  const locale = useLocale();
   const itemCount = useAppSelector(selectItemCount);
   return (
     <View style={styles.placeholder}>
       <Text weight="medium" color="textSecondary" numberOfLines={1}>
-        {itemCount > 0 ? `${formatCount(itemCount, 'item')} in the cart` : 'No items yet'}
+        {itemCount > 0 ? `${formatCount(itemCount, 'item', locale)} in the cart` : 'No items yet'}
       </Text>
       <Text variant="caption" color="textSecondary" numberOfLines={1}>
         Each item you add shows here

@@ -6,6 +6,7 @@ import {
   hasAmount,
   type CashMovement,
 } from '../../domain/register/cashMovement';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
@@ -14,6 +15,7 @@ import { Text } from '../ui/Text';
 import { MOVEMENT_APPEARANCES } from './movementAppearances';
 
 export function MovementRow({ movement }: { movement: CashMovement }): ReactElement {
+  const locale = useLocale();
   const money = useMoney();
   const { type, reason, cashierName, managerName } = movement;
   const { icon, tone } = MOVEMENT_APPEARANCES[type];
@@ -21,7 +23,7 @@ export function MovementRow({ movement }: { movement: CashMovement }): ReactElem
   const amount = hasAmount(type)
     ? `${isCashIn ? '+' : ''}${money.format(getCashDelta(movement))}`
     : 'No sale';
-  const origin = `${formatDayAndTime(movement.createdAt)} · ${cashierName}`;
+  const origin = `${formatDayAndTime(movement.createdAt, locale)} · ${cashierName}`;
   const approval = managerName && managerName !== cashierName && `Approved by ${managerName}`;
   const labelParts = [CASH_MOVEMENT_LABELS[type], amount, reason, origin, approval];
 

@@ -2,7 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
-import { selectCatalogSyncedAt } from '../../store/slices/catalogSlice';
+import { selectCatalogSyncedAt, selectLocale } from '../../store/slices/catalogSlice';
 import { selectCatalogFailureMessage } from '../../store/slices/catalogSyncSlice';
 import { selectConnectionValue } from '../../store/slices/connectionSlice';
 import type { RootState } from '../../store/types';
@@ -17,8 +17,9 @@ function selectNote(state: RootState): string | null {
     case 'reconnecting':
       return null;
     case 'offline': {
+      const locale = selectLocale(state);
       const syncedAt = selectCatalogSyncedAt(state);
-      return `Prices ${syncedAt ? `from ${formatDayAndTime(syncedAt)} ` : ''}may be out of date`;
+      return `Prices ${syncedAt ? `from ${formatDayAndTime(syncedAt, locale)} ` : ''}may be out of date`;
     }
   }
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_CUSTOMER_QUERY_LENGTH } from '../../api/schemas/customers';
 import type { Customer } from '../../domain/customer/customer';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useCustomerSearch } from '../../hooks/customer/useCustomerSearch';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -25,12 +26,13 @@ const MAX_ROW_COUNT = 25;
 const BADGE_MIN_WINDOW_WIDTH = 430;
 
 function PointsBalance({ points }: { points: number }): ReactElement {
+  const locale = useLocale();
   return useLayout().width >= BADGE_MIN_WINDOW_WIDTH ? (
-    <StatusBadge tone="info" label={formatCount(points, 'point')} />
+    <StatusBadge tone="info" label={formatCount(points, 'point', locale)} />
   ) : (
     <View>
       <Text weight="semibold" color="accentText" align="right">
-        {formatInteger(points)}
+        {formatInteger(points, locale)}
       </Text>
       <Text variant="caption" color="textSecondary" align="right">
         {points === 1 ? 'point' : 'points'}
@@ -47,12 +49,13 @@ interface CustomerListProps {
 }
 
 function CustomerList({ customers, isStale, onSelect }: CustomerListProps): ReactElement {
+  const locale = useLocale();
   return (
     <>
       <Card variant="list" aria-busy={isStale} style={isStale && styles.stale}>
         {customers.slice(0, MAX_ROW_COUNT).map(customer => {
           const contact = formatPhoneAndCard(customer);
-          const points = formatCount(customer.loyaltyPoints, 'point');
+          const points = formatCount(customer.loyaltyPoints, 'point', locale);
           return (
             <ListRow
               key={customer.id}

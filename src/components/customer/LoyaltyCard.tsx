@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Customer } from '../../domain/customer/customer';
 import { getRewardProgress } from '../../domain/customer/loyalty';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { AttachedCustomer } from '../../hooks/customer/useAttachedCustomer';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { createStyleHook } from '../../hooks/ui/useTheme';
@@ -14,6 +15,7 @@ import { Text } from '../ui/Text';
 import { formatPhoneAndCard } from './formatPhoneAndCard';
 
 function RewardProgressBar({ customer }: { customer: Customer }): ReactElement | null {
+  const locale = useLocale();
   const styles = useStyles();
   const rewards = useAppSelector(selectLoyaltyRewards);
   if (rewards.length === 0) {
@@ -28,7 +30,7 @@ function RewardProgressBar({ customer }: { customer: Customer }): ReactElement |
       </View>
       <Text variant="caption" color="onFill" numberOfLines={2}>
         {progress
-          ? `${formatCount(progress.missingPoints, 'more point')} to ${progress.nextReward.name}`
+          ? `${formatCount(progress.missingPoints, 'more point', locale)} to ${progress.nextReward.name}`
           : 'Enough points for every reward'}
       </Text>
     </View>
@@ -37,6 +39,7 @@ function RewardProgressBar({ customer }: { customer: Customer }): ReactElement |
 
 /** The attached customer. Only the name shows until the server has sent the record. */
 export function LoyaltyCard({ attached }: { attached: AttachedCustomer }): ReactElement {
+  const locale = useLocale();
   const styles = useStyles();
   const { name, customer } = attached;
   useAnnouncement(`${name} is attached to this sale`);
@@ -54,9 +57,13 @@ export function LoyaltyCard({ attached }: { attached: AttachedCustomer }): React
           </Text>
         </View>
         {customer && (
-          <View accessible role="group" aria-label={formatCount(customer.loyaltyPoints, 'point')}>
+          <View
+            accessible
+            role="group"
+            aria-label={formatCount(customer.loyaltyPoints, 'point', locale)}
+          >
             <Text variant="title" color="onFill" align="right">
-              {formatInteger(customer.loyaltyPoints)}
+              {formatInteger(customer.loyaltyPoints, locale)}
             </Text>
             <Text variant="caption" color="onFill" align="right">
               {customer.loyaltyPoints === 1 ? 'point' : 'points'}

@@ -1,7 +1,8 @@
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
-import { formatCount } from '../../utils/formatCount';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useAttachedCustomer } from '../../hooks/customer/useAttachedCustomer';
+import { formatCount } from '../../utils/formatCount';
 import { truncateText } from '../../utils/truncateText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -9,6 +10,7 @@ import { RewardList } from './RewardList';
 
 /** The attached customer's rewards. Renders nothing when the cart has no customer. */
 export function RedeemDialog({ onClose }: { onClose: () => void }): ReactElement | null {
+  const locale = useLocale();
   const attached = useAttachedCustomer();
   if (!attached) {
     return null;
@@ -19,7 +21,9 @@ export function RedeemDialog({ onClose }: { onClose: () => void }): ReactElement
     <Dialog
       icon={Gift}
       title="Redeem a reward"
-      message={customer ? `${name} has ${formatCount(customer.loyaltyPoints, 'point')}.` : name}
+      message={
+        customer ? `${name} has ${formatCount(customer.loyaltyPoints, 'point', locale)}.` : name
+      }
       dismissOnBackdropPress
       onDismiss={onClose}
       actions={<Button label="Done" onPress={onClose} />}

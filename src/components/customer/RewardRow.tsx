@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Customer, LoyaltyReward } from '../../domain/customer/customer';
 import { getMissingPoints } from '../../domain/customer/loyalty';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { selectUnusedRewardAmount } from '../../store/selectors/cartSelectors';
 import { redeemReward, removeReward } from '../../store/thunks/loyaltyThunks';
@@ -23,11 +24,12 @@ interface SelectableRewardProps extends Pick<ListRowProps, 'title' | 'leading' |
 
 /** A row with the cost of `reward`, and the part of its value that the order is too small for. */
 function SelectableReward({ reward, ...rowProps }: SelectableRewardProps): ReactElement {
+  const locale = useLocale();
   const money = useMoney();
   const unusedAmount = useAppSelector(state => selectUnusedRewardAmount(state, reward));
   return (
     <View>
-      <ListRow subtitle={formatCount(reward.pointsCost, 'point')} {...rowProps} />
+      <ListRow subtitle={formatCount(reward.pointsCost, 'point', locale)} {...rowProps} />
       {unusedAmount > 0 && (
         <Text variant="caption" weight="medium" color="warning" style={styles.unusedAmount}>
           {`${money.format(unusedAmount)} would go unused`}
@@ -65,6 +67,7 @@ interface RewardRowProps {
 
 /** A reward that is not redeemed. It has no button while `customer` cannot afford it. */
 export function RewardRow({ customer, reward }: RewardRowProps): ReactElement {
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const missingPoints = getMissingPoints(customer, reward);
 
@@ -73,7 +76,7 @@ export function RewardRow({ customer, reward }: RewardRowProps): ReactElement {
       <ListRow
         disabled
         title={reward.name}
-        subtitle={`${formatCount(reward.pointsCost, 'point')} · needs ${formatInteger(missingPoints)} more`}
+        subtitle={`${formatCount(reward.pointsCost, 'point', locale)} · needs ${formatInteger(missingPoints, locale)} more`}
         leading={<IconTile icon={Lock} tone="neutral" />}
       />
     );

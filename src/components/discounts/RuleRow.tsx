@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
 import { getSignedAmount } from '../../domain/pricing/totals';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useColors } from '../../hooks/ui/useTheme';
 import { selectCartTotals } from '../../store/selectors/cartSelectors';
@@ -35,7 +36,7 @@ function RuleAmount({ rule }: { rule: PricingRule }): ReactElement | null {
 export function RuleRow({ rule }: { rule: PricingRule }): ReactElement {
   const colors = useColors();
   const dispatch = useAppDispatch();
-  const money = useMoney();
+  const locale = useLocale();
   const isManager = useAppSelector(selectIsManager);
   const isOffline = useAppSelector(selectIsOffline);
   const isApplied = useAppSelector(state => selectCart(state).appliedRuleIds.includes(rule.id));
@@ -57,7 +58,7 @@ export function RuleRow({ rule }: { rule: PricingRule }): ReactElement {
   return (
     <ToggleRow
       title={rule.name}
-      subtitle={isUnavailable ? 'Needs the store server' : describeRule(rule, money.format)}
+      subtitle={isUnavailable ? 'Needs the store server' : describeRule(rule, locale)}
       value={isApplied}
       disabled={isUnavailable || isApproving}
       onValueChange={handleValueChange}

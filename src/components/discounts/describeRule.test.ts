@@ -1,5 +1,5 @@
 import { buildPricingRule } from '../../../tests/support/builders';
-import { formatMoney } from '../../domain/money/money';
+import { DEFAULT_LOCALE } from '../../utils/locale';
 import { describeRule } from './describeRule';
 
 test.each([
@@ -13,5 +13,5 @@ test.each([
   ['$0.10 per item', { kind: 'service_fee', mode: 'fixed', scope: 'line' }],
   ['$4.50 plus tax', { kind: 'delivery_fee', mode: 'fixed', value: 450, taxRate: 0.1 }],
 ])('describes a rule as "%s"', (expected, fields) => {
-  expect(describeRule(buildPricingRule(fields), amount => formatMoney(amount, '$'))).toBe(expected);
+  expect(describeRule(buildPricingRule(fields), DEFAULT_LOCALE)).toBe(expected);
 });

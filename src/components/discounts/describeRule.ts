@@ -1,9 +1,13 @@
-import { formatRate, type Cents } from '../../domain/money/money';
+import { formatMoney, formatRate } from '../../domain/money/money';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
+import type { Locale } from '../../utils/locale';
 
 /** Formats what `rule` does: "10% off the order", "$0.25 off each item", "$4.50". */
-export function describeRule(rule: PricingRule, formatAmount: (amount: Cents) => string): string {
-  const value = rule.mode === 'percent' ? formatRate(rule.value / 100) : formatAmount(rule.value);
+export function describeRule(rule: PricingRule, locale: Locale): string {
+  const value =
+    rule.mode === 'percent'
+      ? formatRate(rule.value / 100, locale)
+      : formatMoney(rule.value, locale);
   const target = rule.scope === 'line' ? 'each item' : 'the order';
   if (rule.kind === 'discount') {
     return `${value} off ${target}`;

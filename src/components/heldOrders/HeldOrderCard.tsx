@@ -8,6 +8,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { isChangedCopy } from '../../domain/cart/localHold';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { createStyleHook, useColors } from '../../hooks/ui/useTheme';
 import type { HeldOrder } from '../../store/selectors/heldOrderSelectors';
@@ -50,11 +51,12 @@ export function HeldOrderCard({
   onRecall,
   onDelete,
 }: HeldOrderCardProps): ReactElement {
+  const locale = useLocale();
   const styles = useStyles();
   const colors = useColors();
   const total = useMoney().format(order.cart.total);
   const isUnavailable = useAppSelector(selectIsOffline) && order.needsServer;
-  const { title, lineNames, unnamedLineCount, details } = summarizeHeldCart(order.cart);
+  const { title, lineNames, unnamedLineCount, details } = summarizeHeldCart(order.cart, locale);
   const stateBadge = STATE_BADGES[order.state] ?? (isChangedCopy(order.cart) ? COPY_BADGE : null);
   const badge = isUnavailable ? NEEDS_SERVER_BADGE : stateBadge;
   const isDeletable = order.state === 'on_server' || order.state === 'unsent';
@@ -91,7 +93,7 @@ export function HeldOrderCard({
             <Text
               color="textSecondary"
               style={styles.lineCount}
-            >{`, +${formatInteger(unnamedLineCount)}`}</Text>
+            >{`, +${formatInteger(unnamedLineCount, locale)}`}</Text>
           )}
         </View>
         <View style={[styles.details, isDeletable && styles.detailsBesideAction]}>

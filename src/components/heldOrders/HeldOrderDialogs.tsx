@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { countItems, type HeldCart } from '../../domain/cart/cart';
 import { describeCartContent } from '../../domain/cart/describeCartContent';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { formatCount } from '../../utils/formatCount';
@@ -18,12 +19,13 @@ interface HeldOrderDialogProps {
 }
 
 export function HoldAndRecallDialog({ cart, ...dialogProps }: HeldOrderDialogProps): ReactElement {
-  const content = useAppSelector(state => describeCartContent(selectCart(state)));
+  const locale = useLocale();
+  const content = useAppSelector(state => describeCartContent(selectCart(state), locale));
   return (
     <ConfirmDialog
       icon={CirclePause}
       title="Hold the current cart?"
-      message={`It has ${content}. Hold it to recall ${quoteHeldCartTitle(cart)}.`}
+      message={`It has ${content}. Hold it to recall ${quoteHeldCartTitle(cart, locale)}.`}
       confirmLabel="Hold and recall"
       {...dialogProps}
     />
@@ -31,13 +33,14 @@ export function HoldAndRecallDialog({ cart, ...dialogProps }: HeldOrderDialogPro
 }
 
 export function DeleteOrderDialog({ cart, ...dialogProps }: HeldOrderDialogProps): ReactElement {
+  const locale = useLocale();
   const total = useMoney().format(cart.total);
   return (
     <ConfirmDialog
       icon={Trash2}
       tone="error"
-      title={`Delete ${quoteHeldCartTitle(cart)}?`}
-      message={`It has ${formatCount(countItems(cart.lines), 'item')} for ${total}. This cannot be undone.`}
+      title={`Delete ${quoteHeldCartTitle(cart, locale)}?`}
+      message={`It has ${formatCount(countItems(cart.lines), 'item', locale)} for ${total}. This cannot be undone.`}
       confirmLabel="Delete order"
       {...dialogProps}
     />

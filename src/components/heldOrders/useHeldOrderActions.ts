@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import type { HeldCart } from '../../domain/cart/cart';
-import { quoteHeldCartTitle } from './heldCartSummary';
 import { hasContent } from '../../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAsyncAction } from '../../hooks/app/useAsyncAction';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { HeldOrder } from '../../store/selectors/heldOrderSelectors';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { deleteHeldOrder, recallHeldOrder } from '../../store/thunks/holdThunks';
 import { showFailure } from '../ui/showFailure';
 import { showToast } from '../ui/showToast';
+import { quoteHeldCartTitle } from './heldCartSummary';
 
 const OPERATIONS = {
   recall: { createThunk: recallHeldOrder, pastTense: 'Recalled' },
@@ -34,6 +35,7 @@ interface HeldOrderActions {
 
 /** Runs one recall or deletion at a time, and shows its outcome in a toast. */
 export function useHeldOrderActions(): HeldOrderActions {
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const hasCurrentCart = useAppSelector(state => hasContent(selectCart(state)));
   const [request, setRequest] = useState<HeldOrderRequest | null>(null);
@@ -44,7 +46,7 @@ export function useHeldOrderActions(): HeldOrderActions {
     const result = await dispatch(createThunk(cart));
     setRequest(null);
     if (result.ok) {
-      showToast({ message: `${pastTense} ${quoteHeldCartTitle(cart)}` });
+      showToast({ message: `${pastTense} ${quoteHeldCartTitle(cart, locale)}` });
     }
     showFailure(result);
     return result;

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectStoreName } from '../../store/selectors/storeSelectors';
 import { selectCashier } from '../../store/slices/authSlice';
@@ -14,6 +15,7 @@ import { Text } from '../ui/Text';
 
 /** The store, and a card with the signed-in cashier. */
 export function MenuHeader({ trailing }: { trailing: ReactNode }): ReactElement {
+  const locale = useLocale();
   const { isPhoneLandscape } = useLayout();
   const storeName = useAppSelector(selectStoreName);
   const cashier = useAppSelector(selectCashier);
@@ -37,7 +39,8 @@ export function MenuHeader({ trailing }: { trailing: ReactNode }): ReactElement 
               {cashier.name}
             </Text>
             <Text variant="caption" color="onFillSecondary">
-              {cashier.isManager ? 'Manager' : 'Cashier'} · Open since {formatDayAndTime(openedAt)}
+              {cashier.isManager ? 'Manager' : 'Cashier'} · Open since{' '}
+              {formatDayAndTime(openedAt, locale)}
             </Text>
           </View>
         </View>

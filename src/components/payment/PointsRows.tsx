@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Sale } from '../../domain/sale/sale';
+import { useLocale } from '../../hooks/app/useLocale';
 import { formatCount } from '../../utils/formatCount';
 import { truncateText } from '../../utils/truncateText';
 import { SummaryRow } from '../ui/SummaryRow';
@@ -9,6 +10,7 @@ const MAX_NAME_LENGTH = 24;
 
 /** What `sale` did to its customer's points. Renders nothing without a customer. */
 export function PointsRows({ sale }: { sale: Sale }): ReactElement | null {
+  const locale = useLocale();
   const { customerName, pointsEarned, pointsSpent, pointsBalance } = sale;
   if (!customerName) {
     return null;
@@ -17,14 +19,14 @@ export function PointsRows({ sale }: { sale: Sale }): ReactElement | null {
     <>
       <SummaryRow
         label={`${truncateText(customerName, MAX_NAME_LENGTH)} earned`}
-        value={`+${formatCount(pointsEarned, 'point')}`}
+        value={`+${formatCount(pointsEarned, 'point', locale)}`}
         valueColor="accentText"
       />
       {pointsSpent ? (
-        <SummaryRow label="Spent on the reward" value={formatCount(pointsSpent, 'point')} />
+        <SummaryRow label="Spent on the reward" value={formatCount(pointsSpent, 'point', locale)} />
       ) : null}
       {typeof pointsBalance === 'number' && (
-        <SummaryRow label="Balance" value={formatCount(pointsBalance, 'point')} />
+        <SummaryRow label="Balance" value={formatCount(pointsBalance, 'point', locale)} />
       )}
     </>
   );

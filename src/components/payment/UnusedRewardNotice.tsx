@@ -1,6 +1,7 @@
 import Gift from 'lucide-react-native/icons/gift';
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import {
   selectRedeemedReward,
@@ -13,6 +14,7 @@ import { showFailure } from '../ui/showFailure';
 
 /** Warns that the redeemed reward is worth more than the order, since it costs its full points. */
 export function UnusedRewardNotice(): ReactElement | null {
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const money = useMoney();
   const reward = useAppSelector(state => selectRedeemedReward(state));
@@ -27,7 +29,7 @@ export function UnusedRewardNotice(): ReactElement | null {
       tone="warning"
       icon={Gift}
       title={`${money.format(unusedAmount)} of the reward goes unused`}
-      message={`It still costs ${formatCount(reward.pointsCost, 'point')}.`}
+      message={`It still costs ${formatCount(reward.pointsCost, 'point', locale)}.`}
       action={{ label: 'Remove', onPress: () => showFailure(dispatch(removeReward())) }}
     />
   );

@@ -1,17 +1,17 @@
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMoney } from '../../hooks/app/useMoney';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { PriceUpdate } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
-import { describePriceUpdate } from './describePriceUpdate';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
+import { describePriceUpdate } from './describePriceUpdate';
 import { PriceAnswerButtons } from './PriceAnswerButtons';
 
 export function PriceUpdateCard({ update }: { update: PriceUpdate }): ReactElement {
-  const money = useMoney();
+  const locale = useLocale();
   const { line, product } = update;
 
   return (
@@ -24,7 +24,7 @@ export function PriceUpdateCard({ update }: { update: PriceUpdate }): ReactEleme
             {line.nameSnapshot}
           </Text>
           <Text weight="semibold" color="accentText">
-            {describePriceUpdate(line, product, money.format)}
+            {describePriceUpdate(line, product, locale)}
           </Text>
         </View>
       </View>

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Cents } from '../../domain/money/money';
 import type { RegisterSummary } from '../../domain/register/registerSession';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing } from '../../theme';
@@ -37,6 +38,7 @@ interface CountReviewProps {
 
 /** The count beside the server's figures. For a closed register, the count is the server's too. */
 export function CountReview({ summary, enteredCash }: CountReviewProps): ReactElement {
+  const locale = useLocale();
   const { format } = useMoney();
   const { isPhoneLandscape } = useLayout();
   const countedCash = summary.status === 'closed' ? (summary.countedCash ?? null) : enteredCash;
@@ -85,9 +87,9 @@ export function CountReview({ summary, enteredCash }: CountReviewProps): ReactEl
       <Card>
         <SummaryRow
           label="Opened"
-          value={`${formatDayAndTime(summary.openedAt)} by ${getFirstName(summary.cashierName)}`}
+          value={`${formatDayAndTime(summary.openedAt, locale)} by ${getFirstName(summary.cashierName)}`}
         />
-        <SummaryRow label="Sales" value={formatInteger(summary.saleCount)} />
+        <SummaryRow label="Sales" value={formatInteger(summary.saleCount, locale)} />
         <SummaryRow label="Card payments" value={format(summary.cardTotal)} />
       </Card>
     </>

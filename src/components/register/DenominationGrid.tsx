@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { CashCountForm } from '../../hooks/register/useCashCountForm';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -11,6 +12,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** One tile per note or coin. The keypad edits the quantity of the selected tile. */
 export function DenominationGrid({ form }: { form: CashCountForm }): ReactElement {
+  const locale = useLocale();
   const styles = useStyles();
   const money = useMoney();
   const { isShort } = useLayout();
@@ -40,7 +42,7 @@ export function DenominationGrid({ form }: { form: CashCountForm }): ReactElemen
                 {label}
               </Text>
               <Text weight="medium" color={isSelected ? 'onFill' : quantityColor} numberOfLines={1}>
-                × {formatInteger(quantity)}
+                × {formatInteger(quantity, locale)}
               </Text>
             </Touchable>
           </View>

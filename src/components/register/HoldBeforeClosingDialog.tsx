@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { describeCartContent } from '../../domain/cart/describeCartContent';
 import { hasContent } from '../../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { holdCart } from '../../store/thunks/holdThunks';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -14,6 +15,7 @@ export function HoldBeforeClosingDialog({
 }: {
   onCancel: () => void;
 }): ReactElement | null {
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const cart = useAppSelector(selectCart);
 
@@ -24,7 +26,7 @@ export function HoldBeforeClosingDialog({
     <ConfirmDialog
       icon={CirclePause}
       title="Hold the current cart?"
-      message={`It has ${describeCartContent(cart)}. Hold it to close the register; it stays in Held Orders.`}
+      message={`It has ${describeCartContent(cart, locale)}. Hold it to close the register; it stays in Held Orders.`}
       confirmLabel="Hold and continue"
       onConfirm={async () => showFailure(await dispatch(holdCart()))}
       onCancel={onCancel}

@@ -2,6 +2,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectPrinterState, type PrinterState } from '../../store/selectors/printerSelectors';
 import { selectCashier } from '../../store/slices/authSlice';
 import { closingReportRemoved, type ClosingReport } from '../../store/slices/registerSlice';
@@ -29,6 +30,7 @@ export function UnprintedReportNotice({
   newest,
   reportCount,
 }: UnprintedReportNoticeProps): ReactElement {
+  const locale = useLocale();
   const dispatch = useAppDispatch();
 
   const printerRemedy = PRINTER_REMEDIES[useAppSelector(selectPrinterState)] ?? '';
@@ -45,7 +47,7 @@ export function UnprintedReportNotice({
       title={
         reportCount > 1 ? `${reportCount} shift reports not printed` : 'Shift report not printed'
       }
-      message={`Opened ${formatDayAndTime(newest.openedAt)}. ${remedy}`.trim()}
+      message={`Opened ${formatDayAndTime(newest.openedAt, locale)}. ${remedy}`.trim()}
     >
       <View style={styles.actions}>
         <LinkButton

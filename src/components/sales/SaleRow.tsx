@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import type { SaleSummary } from '../../domain/sale/sale';
 import { getPaymentKind, type PaymentKind } from '../../domain/sale/saleList';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectIsPrintingOnRequest } from '../../store/selectors/printerSelectors';
@@ -60,6 +61,7 @@ export const SaleRow = memo(function SaleRowView({
   isSelected,
   onOpen,
 }: SaleRowProps): ReactElement {
+  const locale = useLocale();
   const styles = useStyles();
   const isUnprinted = useAppSelector(
     state => !selectIsPrintingOnRequest(state) && selectIsSaleUnprinted(state, sale.id),
@@ -68,7 +70,7 @@ export const SaleRow = memo(function SaleRowView({
   const total = useMoney().format(sale.total);
   const payment = PAYMENT_APPEARANCES[getPaymentKind(sale.tenderMethods)];
   const origin = [
-    formatTime(sale.createdAt),
+    formatTime(sale.createdAt, locale),
     sale.cashierName,
     isFromOtherDevice && sale.deviceName,
   ]
@@ -81,7 +83,7 @@ export const SaleRow = memo(function SaleRowView({
     <View style={isLastOfDay && styles.dayEnd}>
       {isFirstOfDay && (
         <View style={styles.heading}>
-          <SectionHeading title={formatDayHeading(sale.createdAt)} />
+          <SectionHeading title={formatDayHeading(sale.createdAt, locale)} />
         </View>
       )}
       <Touchable

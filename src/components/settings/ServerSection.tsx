@@ -1,8 +1,8 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatCount } from '../../utils/formatCount';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectStoreName } from '../../store/selectors/storeSelectors';
 import { selectCatalogSyncedAt } from '../../store/slices/catalogSlice';
 import {
@@ -12,6 +12,7 @@ import {
 import { selectServerPairing } from '../../store/slices/pairingSlice';
 import { selectProductCount } from '../../store/slices/productsSlice';
 import { spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { truncateText } from '../../utils/truncateText';
 import { ConnectionBadge } from '../status/ConnectionBadge';
@@ -23,6 +24,7 @@ import { SummaryRow } from '../ui/SummaryRow';
 import { UnpairDialog } from './UnpairDialog';
 
 export function ServerSection(): ReactElement {
+  const locale = useLocale();
   const storeName = useAppSelector(selectStoreName);
   const server = useAppSelector(selectServerPairing);
   const productCount = useAppSelector(selectProductCount);
@@ -37,12 +39,15 @@ export function ServerSection(): ReactElement {
       <Card>
         <SummaryRow label="Store" value={truncateText(storeName)} />
         {server && <SummaryRow label="Address" value={`${server.host}:${server.port}`} />}
-        <SummaryRow label="Catalog" value={formatCount(productCount, 'product')} />
-        <SummaryRow label="Last sync" value={syncedAt ? formatDayAndTime(syncedAt) : 'Not yet'} />
+        <SummaryRow label="Catalog" value={formatCount(productCount, 'product', locale)} />
+        <SummaryRow
+          label="Last sync"
+          value={syncedAt ? formatDayAndTime(syncedAt, locale) : 'Not yet'}
+        />
         {skippedCount > 0 && (
           <Notice
             tone="warning"
-            title={`${formatCount(skippedCount, 'product')} skipped`}
+            title={`${formatCount(skippedCount, 'product', locale)} skipped`}
             message="The details could not be read. Check the catalog on the admin server."
           />
         )}

@@ -1,21 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../utils/formatCount';
 import type { ShiftReport } from '../../domain/register/shiftReport';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { radii, spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { BrandPattern } from '../ui/BrandPattern';
 import { Text } from '../ui/Text';
 
 export function SalesHighlight({ report }: { report: ShiftReport }): ReactElement {
+  const locale = useLocale();
   const money = useMoney();
   return (
     <View style={styles.card}>
       <BrandPattern />
       <View>
-        <Text color="onFillSecondary">{formatCount(report.saleCount, 'sale')} this shift</Text>
+        <Text color="onFillSecondary">
+          {formatCount(report.saleCount, 'sale', locale)} this shift
+        </Text>
         <AmountDisplay
           aria-label="Sales this shift"
           amount={money.format(report.total)}
@@ -23,7 +27,7 @@ export function SalesHighlight({ report }: { report: ShiftReport }): ReactElemen
           align="left"
         />
         <Text variant="caption" color="onFillSecondary" numberOfLines={1}>
-          Opened {formatDayAndTime(report.openedAt)} by {report.cashierName}
+          Opened {formatDayAndTime(report.openedAt, locale)} by {report.cashierName}
         </Text>
       </View>
     </View>

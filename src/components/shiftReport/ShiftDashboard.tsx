@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatRate } from '../../domain/money/money';
-import type { ShiftReport } from '../../domain/register/shiftReport';
 import { getCashSales } from '../../domain/receipt/shiftReportReceipt';
+import type { ShiftReport } from '../../domain/register/shiftReport';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
-import { useLayout } from '../../hooks/ui/useLayout';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { selectHasFeature } from '../../store/slices/catalogSlice';
 import { radii } from '../../theme';
 import { MovementList } from '../cashDrawer/MovementList';
@@ -60,6 +61,7 @@ function MovementSection({ movements }: Pick<ShiftReport, 'movements'>): ReactEl
 }
 
 export function ShiftDashboard({ report }: { report: ShiftReport }): ReactElement {
+  const locale = useLocale();
   const { format } = useMoney();
   const hasTwoColumns = useHasTwoColumns();
   const hasMovements = useAppSelector(state => selectHasFeature(state, 'cash_movements'));
@@ -71,7 +73,7 @@ export function ShiftDashboard({ report }: { report: ShiftReport }): ReactElemen
         <SummaryRow label="Discounts" value={format(-report.discountTotal)} />
         <SummaryRow label="Fees" value={format(report.feeTotal)} />
         {report.taxes.map(({ rate, amount }) => (
-          <SummaryRow key={rate} label={`Tax ${formatRate(rate)}`} value={format(amount)} />
+          <SummaryRow key={rate} label={`Tax ${formatRate(rate, locale)}`} value={format(amount)} />
         ))}
         <Divider />
         <SummaryRow variant="strong" label="Total sales" value={format(report.total)} />

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -83,6 +84,7 @@ export function StatusBanner({
 }: {
   offlineMessage?: string;
 }): ReactElement | null {
+  const locale = useLocale();
   const navigation = useAppNavigation();
   const routeName = useRoute().name;
   const isCloseUnconfirmed = useAppSelector(selectIsCloseUnconfirmed);
@@ -103,7 +105,7 @@ export function StatusBanner({
   return (
     <Banner
       icon={WifiOff}
-      title={offlineSince ? `Offline since ${formatDayAndTime(offlineSince)}` : 'Offline'}
+      title={offlineSince ? `Offline since ${formatDayAndTime(offlineSince, locale)}` : 'Offline'}
       message={isOtherServer ? "Another server is at the store server's address." : offlineMessage}
     >
       <LinkButton

@@ -1,11 +1,12 @@
 import { formatCount } from '../../utils/formatCount';
+import type { Locale } from '../../utils/locale';
 import { countItems } from './cart';
 import { hasPayment, type LocalCart } from './localCart';
 
 /** Completes "It has …" for a cart with content: "3 items", or "a customer". */
-export function describeCartContent(cart: LocalCart): string {
+export function describeCartContent(cart: LocalCart, locale: Locale): string {
   if (cart.lines.length > 0) {
-    return formatCount(countItems(cart.lines), 'item');
+    return formatCount(countItems(cart.lines), 'item', locale);
   }
   if (hasPayment(cart)) {
     return 'a payment';

@@ -1,5 +1,6 @@
 import { buildCartLine } from '../../../tests/support/builders';
 import { createId } from '../../utils/createId';
+import { DEFAULT_LOCALE } from '../../utils/locale';
 import { createEmptyCart, type LocalHold } from './localCart';
 import { createChangedCopy, exceedsHoldLimit } from './localHold';
 
@@ -19,7 +20,7 @@ test.each([
 });
 
 test('shortens a label so that the mark of a copy fits in 60 characters', () => {
-  const copy = createChangedCopy(buildHold(1, 'x'.repeat(60)), 'cart-2');
+  const copy = createChangedCopy(buildHold(1, 'x'.repeat(60)), 'cart-2', DEFAULT_LOCALE);
 
   expect(copy.cart.label).toBe(`${'x'.repeat(44)}… (changed copy)`);
 });

@@ -1,4 +1,5 @@
 import { formatTime } from '../../utils/formatTime';
+import { DEFAULT_LOCALE, type Locale } from '../../utils/locale';
 import { truncateText } from '../../utils/truncateText';
 import { MAX_LABEL_LENGTH, type Cart, type HeldCart } from './cart';
 import { createClaimedCart, type LocalCart, type LocalHold } from './localCart';
@@ -11,8 +12,8 @@ const MAX_LOCAL_HOLD_BYTES = 900_000;
 const COPY_SUFFIX = ' (changed copy)';
 
 /** Only a typed label is kept in the cart, so the automatic title follows its customer. */
-export function getHeldCartTitle(cart: Cart): string {
-  return cart.label || cart.customerName || formatTime(cart.updatedAt);
+export function getHeldCartTitle(cart: Cart, locale = DEFAULT_LOCALE): string {
+  return cart.label || cart.customerName || formatTime(cart.updatedAt, locale);
 }
 
 export function exceedsHoldLimit(holds: readonly LocalHold[]): boolean {
@@ -46,8 +47,8 @@ export function isChangedCopy(cart: Cart): boolean {
 }
 
 /** Returns `hold` as a new, marked order. An approval is valid only for the old cart id. */
-export function createChangedCopy(hold: LocalHold, id: string): LocalHold {
-  const title = getHeldCartTitle(hold.cart);
+export function createChangedCopy(hold: LocalHold, id: string, locale: Locale): LocalHold {
+  const title = getHeldCartTitle(hold.cart, locale);
   const label = isChangedCopy(hold.cart)
     ? title
     : truncateText(title, MAX_LABEL_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;

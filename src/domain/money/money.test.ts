@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { DEFAULT_LOCALE } from '../../utils/locale';
 import {
   allocateAmount,
   applyRate,
@@ -51,13 +52,13 @@ test.each([
   [120418, '$1,204.18'],
   [-348, '-$3.48'],
 ])('formats %d cents as %s', (amount, expected) => {
-  expect(formatMoney(amount, '$')).toBe(expected);
+  expect(formatMoney(amount, DEFAULT_LOCALE)).toBe(expected);
 });
 
 test('omits the decimals of a whole amount in the short form', () => {
-  expect(formatShortMoney(2000, '$')).toBe('$20');
+  expect(formatShortMoney(2000, DEFAULT_LOCALE)).toBe('$20');
 });
 
 test('formats a rate without floating-point noise', () => {
-  expect(formatRate(0.0725)).toBe('7.25%');
+  expect(formatRate(0.0725, DEFAULT_LOCALE)).toBe('7.25%');
 });

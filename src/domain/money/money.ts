@@ -1,4 +1,5 @@
-import { formatInteger } from '../../utils/formatCount';
+import { formatDecimal, formatInteger } from '../../utils/formatCount';
+import type { Locale } from '../../utils/locale';
 
 /** An integer number of cents. */
 export type Cents = number;
@@ -67,20 +68,32 @@ export function allocateAmount(amount: Cents, weights: readonly number[]): Cents
   return shares.map(share => share.cents);
 }
 
-/** Formats -120418 as "-$1,204.18". */
-export function formatMoney(amount: Cents, currencySymbol: string): string {
-  const magnitude = Math.abs(amount);
-  const units = formatInteger(Math.floor(magnitude / 100));
-  const cents = String(magnitude % 100).padStart(2, '0');
-  return `${amount < 0 ? '-' : ''}${currencySymbol}${units}.${cents}`;
+function addSignAndSymbol(amount: Cents, digits: string, locale: Locale): string {
+  const sign = amount < 0 ? '-' : '';
+  // The space does not break, so that a wrapped line keeps the symbol with its amount.
+  return locale.symbolPosition === 'after' && locale.currencySymbol
+    ? `${sign}${digits}\u00a0${locale.currencySymbol}`
+    : `${sign}${locale.currencySymbol}${digits}`;
+}
+
+/** Formats -120418 as "-$1,204.18" or "-1.204,18 €". */
+export function formatMoney(amount: Cents, locale: Locale): string {
+  return addSignAndSymbol(amount, formatDecimal(Math.abs(amount), 2, locale), locale);
 }
 
 /** Formats like `formatMoney`, without the decimals of a whole amount: "$20". */
-export function formatShortMoney(amount: Cents, currencySymbol: string): string {
-  return formatMoney(amount, currencySymbol).replace(/\.00$/, '');
+export function formatShortMoney(amount: Cents, locale: Locale): string {
+  return amount % 100 === 0
+    ? addSignAndSymbol(amount, formatInteger(Math.abs(amount) / 100, locale), locale)
+    : formatMoney(amount, locale);
+}
+
+/** Formats `MAX_AMOUNT` without a symbol: "999,999.99". */
+export function formatMaxAmount(locale: Locale): string {
+  return formatDecimal(MAX_AMOUNT, 2, locale);
 }
 
 /** Formats 0.0725 as "7.25%". */
-export function formatRate(rate: number): string {
-  return `${Number((rate * 100).toFixed(4))}%`;
+export function formatRate(rate: number, locale: Locale): string {
+  return `${Number((rate * 100).toFixed(4))}%`.replace('.', locale.decimalSeparator);
 }

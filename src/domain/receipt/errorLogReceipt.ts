@@ -1,4 +1,5 @@
 import { formatInteger } from '../../utils/formatCount';
+import { DEFAULT_LOCALE } from '../../utils/locale';
 import type { ErrorLogEntry } from '../diagnostics/errorLog';
 import type { Receipt } from './receipt';
 import {
@@ -9,11 +10,14 @@ import {
   formatReceiptTime,
 } from './receiptRows';
 
-export function buildErrorLogReceipt(entries: readonly ErrorLogEntry[]): Receipt {
+export function buildErrorLogReceipt(
+  entries: readonly ErrorLogEntry[],
+  locale = DEFAULT_LOCALE,
+): Receipt {
   const entryRows = entries.flatMap(({ source, detail, time, count }) => [
     DIVIDER_ROW,
-    buildValueRow(source, `${formatInteger(count)}x`),
-    buildDetailRow(formatReceiptTime(time)),
+    buildValueRow(source, `${formatInteger(count, locale)}x`),
+    buildDetailRow(formatReceiptTime(time, locale)),
     buildDetailRow(detail),
   ]);
   return { rows: [buildTextRow('DIAGNOSTICS', 'large'), ...entryRows] };

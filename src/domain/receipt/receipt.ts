@@ -1,10 +1,11 @@
 import { formatCount, formatInteger } from '../../utils/formatCount';
+import type { Locale } from '../../utils/locale';
 import { countItems, getLineTotal, type Line } from '../cart/cart';
 import { formatMoney } from '../money/money';
 import { getReceivedAmount, TENDER_LABELS, type RecordedTender } from '../payment/tender';
 import { getSignedAmount } from '../pricing/totals';
 import type { Sale } from '../sale/sale';
-import { getCurrencySymbol, hasFeature, type StoreProfile } from '../setup/storeProfile';
+import { getLocale, hasFeature, type StoreProfile } from '../setup/storeProfile';
 import {
   buildDetailRow,
   buildParagraphRows,
@@ -46,24 +47,26 @@ interface ReceiptInput {
 /** 14 characters fill 58 mm paper. "{" is excluded because it starts a barcode control code. */
 const BARCODE_VALUE_PATTERN = /^[\w#./-]{1,14}$/;
 
-function buildSaleDetailRows(sale: Sale): ReceiptRow[] {
+function buildSaleDetailRows(sale: Sale, locale: Locale): ReceiptRow[] {
   return [
     buildValueRow('Sale', `#${sale.number}`, 'bold'),
-    buildValueRow('Date', formatReceiptTime(sale.createdAt)),
+    buildValueRow('Date', formatReceiptTime(sale.createdAt, locale)),
     buildValueRow('Cashier', sale.cashierName),
     ...(sale.customerName ? [buildValueRow('Customer', sale.customerName)] : []),
   ];
 }
 
-function buildLineRows(line: Line, currencySymbol: string): ReceiptRow[] {
-  const row = buildValueRow(line.nameSnapshot, formatMoney(getLineTotal(line), currencySymbol));
+function buildLineRows(line: Line, locale: Locale): ReceiptRow[] {
+  const row = buildValueRow(line.nameSnapshot, formatMoney(getLineTotal(line), locale));
   return line.qty === 1
     ? [row]
-    : [row, buildDetailRow(`${line.qty} x ${formatMoney(line.unitPrice, currencySymbol)}`)];
+    : [row, buildDetailRow(`${line.qty} x ${formatMoney(line.unitPrice, locale)}`)];
 }
 
-function buildTotalRows(sale: Sale, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
-  const itemCountText = formatCount(countItems(sale.lines), 'item');
+function buildTotalRows(sale: Sale, storeProfile: StoreProfile): ReceiptRow[] {
+  const locale = getLocale(storeProfile);
+  const buildAmountRow = createAmountRowBuilder(storeProfile);
+  const itemCountText = formatCount(countItems(sale.lines), 'item', locale);
   return [
     buildAmountRow(`Subtotal (${itemCountText})`, sale.subtotal),
     ...sale.adjustments.map(adjustment =>
@@ -72,7 +75,7 @@ function buildTotalRows(sale: Sale, buildAmountRow: AmountRowBuilder): ReceiptRo
         getSignedAmount(adjustment),
       ),
     ),
-    ...buildTaxRows(sale.taxes, buildAmountRow),
+    ...buildTaxRows(sale.taxes, locale),
     buildAmountRow('TOTAL', sale.total, 'large'),
   ];
 }
@@ -90,20 +93,20 @@ function buildPaymentRows(sale: Sale, buildAmountRow: AmountRowBuilder): Receipt
   return rows;
 }
 
-function buildLoyaltyRows(sale: Sale, storeProfile: StoreProfile): ReceiptRow[] {
+function buildLoyaltyRows(sale: Sale, locale: Locale): ReceiptRow[] {
   const rows: ReceiptRow[] = [];
   if (sale.discountTotal > 0) {
-    const savings = formatMoney(sale.discountTotal, getCurrencySymbol(storeProfile));
+    const savings = formatMoney(sale.discountTotal, locale);
     rows.push(buildTextRow(`You saved ${savings}`, 'bold'));
   }
   if (sale.pointsSpent) {
-    rows.push(buildTextRow(`Points spent: ${formatInteger(sale.pointsSpent)}`));
+    rows.push(buildTextRow(`Points spent: ${formatInteger(sale.pointsSpent, locale)}`));
   }
   if (sale.pointsEarned > 0) {
-    rows.push(buildTextRow(`Points earned: ${formatInteger(sale.pointsEarned)}`));
+    rows.push(buildTextRow(`Points earned: ${formatInteger(sale.pointsEarned, locale)}`));
   }
   if (typeof sale.pointsBalance === 'number') {
-    rows.push(buildTextRow(`Points balance: ${formatInteger(sale.pointsBalance)}`));
+    rows.push(buildTextRow(`Points balance: ${formatInteger(sale.pointsBalance, locale)}`));
   }
   return rows;
 }
@@ -115,11 +118,11 @@ function buildBarcodeRows(sale: Sale, storeProfile: StoreProfile): ReceiptRow[] 
 }
 
 export function buildReceipt({ sale, storeProfile, isCopy }: ReceiptInput): Receipt {
-  const currencySymbol = getCurrencySymbol(storeProfile);
+  const locale = getLocale(storeProfile);
   const buildAmountRow = createAmountRowBuilder(storeProfile);
   const closingSections = [
     buildPaymentRows(sale, buildAmountRow),
-    buildLoyaltyRows(sale, storeProfile),
+    buildLoyaltyRows(sale, locale),
     buildParagraphRows(storeProfile.receiptFooter),
     buildBarcodeRows(sale, storeProfile),
   ];
@@ -127,11 +130,11 @@ export function buildReceipt({ sale, storeProfile, isCopy }: ReceiptInput): Rece
     rows: [
       ...buildStoreHeaderRows(storeProfile),
       ...(isCopy ? [buildTextRow('*** COPY ***', 'bold'), SPACER_ROW] : []),
-      ...buildSaleDetailRows(sale),
+      ...buildSaleDetailRows(sale, locale),
       DIVIDER_ROW,
-      ...sale.lines.flatMap(line => buildLineRows(line, currencySymbol)),
+      ...sale.lines.flatMap(line => buildLineRows(line, locale)),
       DIVIDER_ROW,
-      ...buildTotalRows(sale, buildAmountRow),
+      ...buildTotalRows(sale, storeProfile),
       ...closingSections.flatMap(rows => (rows.length > 0 ? [SPACER_ROW, ...rows] : [])),
     ],
   };

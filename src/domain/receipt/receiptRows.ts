@@ -1,8 +1,9 @@
-import dayjs from 'dayjs';
+import { formatDate, formatTime } from '../../utils/formatTime';
+import type { Locale } from '../../utils/locale';
 import { formatMoney, formatRate, type Cents } from '../money/money';
-import type { ReceiptRow } from './receipt';
-import { getCurrencySymbol, type StoreProfile } from '../setup/storeProfile';
 import type { TaxByRate } from '../pricing/totals';
+import { getLocale, type StoreProfile } from '../setup/storeProfile';
+import type { ReceiptRow } from './receipt';
 
 export type ReceiptTextStyle = 'normal' | 'bold' | 'large';
 
@@ -52,18 +53,17 @@ export type AmountRowBuilder = (
 
 /** Returns a builder of value rows whose amounts are in the currency of `storeProfile`. */
 export function createAmountRowBuilder(storeProfile: StoreProfile): AmountRowBuilder {
-  const currencySymbol = getCurrencySymbol(storeProfile);
-  return (label, amount, style) => buildValueRow(label, formatMoney(amount, currencySymbol), style);
+  const locale = getLocale(storeProfile);
+  return (label, amount, style) => buildValueRow(label, formatMoney(amount, locale), style);
 }
 
-export function buildTaxRows(
-  taxes: readonly TaxByRate[],
-  buildAmountRow: AmountRowBuilder,
-): ReceiptRow[] {
-  return taxes.map(tax => buildAmountRow(`Tax ${formatRate(tax.rate)}`, tax.amount));
+export function buildTaxRows(taxes: readonly TaxByRate[], locale: Locale): ReceiptRow[] {
+  return taxes.map(tax =>
+    buildValueRow(`Tax ${formatRate(tax.rate, locale)}`, formatMoney(tax.amount, locale)),
+  );
 }
 
 /** Formats an ISO 8601 `timestamp` in the device's time zone: "Jan 4, 2027 2:41 PM". */
-export function formatReceiptTime(timestamp: string): string {
-  return dayjs(timestamp).format('MMM D, YYYY h:mm A');
+export function formatReceiptTime(timestamp: string, locale: Locale): string {
+  return `${formatDate(timestamp, locale)} ${formatTime(timestamp, locale)}`;
 }

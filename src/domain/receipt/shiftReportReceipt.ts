@@ -1,8 +1,9 @@
 import { formatInteger } from '../../utils/formatCount';
+import type { Locale } from '../../utils/locale';
 import type { Cents } from '../money/money';
 import { CASH_MOVEMENT_LABELS, getCashDelta, type CashMovement } from '../register/cashMovement';
 import type { ShiftReport } from '../register/shiftReport';
-import type { StoreProfile } from '../setup/storeProfile';
+import { getLocale, type StoreProfile } from '../setup/storeProfile';
 import type { Receipt, ReceiptRow } from './receipt';
 import {
   buildDetailRow,
@@ -26,7 +27,7 @@ function buildSection(title: string, rows: ReceiptRow[]): ReceiptRow[] {
   return rows.length > 0 ? [SPACER_ROW, buildTextRow(title, 'bold'), DIVIDER_ROW, ...rows] : [];
 }
 
-function buildSessionRows(report: ShiftReport): ReceiptRow[] {
+function buildSessionRows(report: ShiftReport, locale: Locale): ReceiptRow[] {
   const isOpen = report.status === 'open';
   return [
     buildTextRow('SHIFT REPORT', 'bold'),
@@ -34,33 +35,41 @@ function buildSessionRows(report: ShiftReport): ReceiptRow[] {
     SPACER_ROW,
     buildValueRow('Register', report.deviceName),
     buildValueRow('Opened by', report.cashierName),
-    buildValueRow('Opened', formatReceiptTime(report.openedAt)),
+    buildValueRow('Opened', formatReceiptTime(report.openedAt, locale)),
     buildValueRow(
       isOpen ? 'As of' : 'Closed',
-      formatReceiptTime(report.closedAt ?? report.generatedAt),
+      formatReceiptTime(report.closedAt ?? report.generatedAt, locale),
     ),
   ];
 }
 
-function buildSalesRows(report: ShiftReport, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
+function buildSalesRows(
+  report: ShiftReport,
+  buildAmountRow: AmountRowBuilder,
+  locale: Locale,
+): ReceiptRow[] {
   return [
-    buildValueRow('Number of sales', formatInteger(report.saleCount)),
+    buildValueRow('Number of sales', formatInteger(report.saleCount, locale)),
     buildAmountRow('Gross sales', report.subtotal),
     buildAmountRow('Discounts', -report.discountTotal),
     buildAmountRow('Fees', report.feeTotal),
-    ...buildTaxRows(report.taxes, buildAmountRow),
+    ...buildTaxRows(report.taxes, locale),
     buildAmountRow('Total sales', report.total, 'bold'),
   ];
 }
 
-function buildMovementRows(movement: CashMovement, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
+function buildMovementRows(
+  movement: CashMovement,
+  buildAmountRow: AmountRowBuilder,
+  locale: Locale,
+): ReceiptRow[] {
   const label = CASH_MOVEMENT_LABELS[movement.type];
   return [
     movement.type === 'drawer_open'
       ? buildValueRow(label, 'No sale')
       : buildAmountRow(label, getCashDelta(movement)),
     buildDetailRow(movement.reason),
-    buildDetailRow(formatReceiptTime(movement.createdAt)),
+    buildDetailRow(formatReceiptTime(movement.createdAt, locale)),
     buildDetailRow(`By ${movement.cashierName}`),
     ...(movement.managerName ? [buildDetailRow(`Approved by ${movement.managerName}`)] : []),
   ];
@@ -99,19 +108,20 @@ export function buildShiftReportReceipt({
   report,
   storeProfile,
 }: ShiftReportReceiptInput): Receipt {
+  const locale = getLocale(storeProfile);
   const buildAmountRow = createAmountRowBuilder(storeProfile);
   return {
     rows: [
       buildTextRow(storeProfile.name, 'large'),
-      ...buildSessionRows(report),
-      ...buildSection('SALES', buildSalesRows(report, buildAmountRow)),
+      ...buildSessionRows(report, locale),
+      ...buildSection('SALES', buildSalesRows(report, buildAmountRow, locale)),
       ...buildSection('PAYMENTS', [
         buildAmountRow('Cash', getCashSales(report)),
         buildAmountRow('Card', report.cardTotal),
       ]),
       ...buildSection(
         'CASH MOVEMENTS',
-        report.movements.flatMap(movement => buildMovementRows(movement, buildAmountRow)),
+        report.movements.flatMap(movement => buildMovementRows(movement, buildAmountRow, locale)),
       ),
       ...buildSection('CASH DRAWER', buildDrawerRows(report, buildAmountRow)),
     ],

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { formatMoney, formatShortMoney, type Cents } from '../../domain/money/money';
-import { selectCurrencySymbol } from '../../store/slices/catalogSlice';
-import { useAppSelector } from './reduxHooks';
+import { useLocale } from './useLocale';
 
 export interface MoneyFormatter {
   /** "$20.00" */
@@ -12,12 +11,12 @@ export interface MoneyFormatter {
 
 /** Formats amounts in the store's currency. */
 export function useMoney(): MoneyFormatter {
-  const currencySymbol = useAppSelector(selectCurrencySymbol);
+  const locale = useLocale();
   return useMemo(
     () => ({
-      format: amount => formatMoney(amount, currencySymbol),
-      formatShort: amount => formatShortMoney(amount, currencySymbol),
+      format: amount => formatMoney(amount, locale),
+      formatShort: amount => formatShortMoney(amount, locale),
     }),
-    [currencySymbol],
+    [locale],
   );
 }

@@ -11,7 +11,8 @@ import {
 } from '../../domain/register/cashCount';
 import { selectHasFeature, selectStoreProfile } from '../../store/slices/catalogSlice';
 import { useAppSelector } from '../app/reduxHooks';
-import { cashCountFormSchema } from './cashCountFormSchema';
+import { useLocale } from '../app/useLocale';
+import { createCashCountFormSchema } from './cashCountFormSchema';
 
 export interface CashCountForm {
   count: CashCount;
@@ -31,10 +32,11 @@ export function useCashCountForm(
   onSubmit: (total: Cents) => unknown,
   initialCount = EMPTY_CASH_COUNT,
 ): CashCountForm {
+  const locale = useLocale();
   const hasCashCount = useAppSelector(state => selectHasFeature(state, 'cash_count'));
   const storeDenominations = useAppSelector(state => selectStoreProfile(state)?.denominations);
   const { control, getValues, handleSubmit } = useForm({
-    resolver: zodResolver(cashCountFormSchema),
+    resolver: zodResolver(createCashCountFormSchema(locale)),
     defaultValues: { count: initialCount },
   });
   const { field, fieldState } = useController({ control, name: 'count' });

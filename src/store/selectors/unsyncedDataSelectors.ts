@@ -2,19 +2,27 @@ import { createSelector } from '@reduxjs/toolkit';
 import { hasPayment } from '../../domain/cart/localCart';
 import { formatCount } from '../../utils/formatCount';
 import { selectCart, selectLocalHolds } from '../slices/cartsSlice';
+import { selectLocale } from '../slices/catalogSlice';
 import { selectPendingMovement, selectUnprintedReports } from '../slices/registerSlice';
 import { selectItemCount } from './cartSelectors';
 
 /** Describes the unfinished work that clearing the store's data would remove from this device. */
 export const selectUnsyncedData = createSelector(
-  [selectCart, selectItemCount, selectLocalHolds, selectPendingMovement, selectUnprintedReports],
-  (cart, itemCount, holds, pendingMovement, unprintedReports): string[] => {
+  [
+    selectCart,
+    selectItemCount,
+    selectLocalHolds,
+    selectPendingMovement,
+    selectUnprintedReports,
+    selectLocale,
+  ],
+  (cart, itemCount, holds, pendingMovement, unprintedReports, locale): string[] => {
     const isCartUnsold = cart.status !== 'completed';
     const setAsideCount = holds.filter(hold => hasPayment(hold.cart)).length;
     const unsentCount = holds.length - setAsideCount;
     const paymentCount = setAsideCount + (isCartUnsold && hasPayment(cart) ? 1 : 0);
     return [
-      isCartUnsold && itemCount > 0 && `The cart, with ${formatCount(itemCount, 'item')}`,
+      isCartUnsold && itemCount > 0 && `The cart, with ${formatCount(itemCount, 'item', locale)}`,
       unsentCount > 0 && `${formatCount(unsentCount, 'held order')} not yet sent`,
       paymentCount > 0 && formatCount(paymentCount, 'unconfirmed payment'),
       pendingMovement !== null && '1 unconfirmed cash movement',

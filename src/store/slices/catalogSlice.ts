@@ -1,9 +1,9 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { LoyaltyReward } from '../../domain/customer/customer';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
 import {
-  getCurrencySymbol,
+  getLocale,
   hasFeature,
   type Feature,
   type StoreProfile,
@@ -55,7 +55,7 @@ const catalogSlice = createSlice({
     selectLoyaltyRewards: state => state.loyaltyRewards,
     selectStoreProfile: state => state.storeProfile,
     selectCatalogSyncedAt: state => state.syncedAt,
-    selectCurrencySymbol: state => getCurrencySymbol(state.storeProfile),
+    selectLocale: createSelector([(state: CatalogState) => state.storeProfile], getLocale),
     selectHasFeature: (state, feature: Feature) => hasFeature(state.storeProfile, feature),
   },
 });
@@ -67,6 +67,6 @@ export const {
   selectLoyaltyRewards,
   selectStoreProfile,
   selectCatalogSyncedAt,
-  selectCurrencySymbol,
+  selectLocale,
   selectHasFeature,
 } = catalogSlice.selectors;

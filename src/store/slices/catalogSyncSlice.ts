@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { MAX_PRODUCT_COUNT } from '../../domain/catalog/product';
 import { formatInteger } from '../../utils/formatCount';
+import type { Locale } from '../../utils/locale';
 import { storeDataCleared } from '../actions';
+import type { RootState } from '../types';
+import { selectLocale } from './catalogSlice';
 
-const PRODUCT_LIMIT_TEXT = formatInteger(MAX_PRODUCT_COUNT);
-const PRODUCT_LIMIT_MESSAGE = `The catalog has more than ${PRODUCT_LIMIT_TEXT} products. This register holds only the first ${PRODUCT_LIMIT_TEXT}.`;
 const WRITE_FAILURE_MESSAGE =
   'The catalog could not be saved on this device, so it may be incomplete offline. Free some storage space.';
 
@@ -39,6 +40,11 @@ const initialState: CatalogSyncState = {
   isIndexing: false,
 };
 
+function describeProductLimit(locale: Locale): string {
+  const limit = formatInteger(MAX_PRODUCT_COUNT, locale);
+  return `The catalog has more than ${limit} products. This register holds only the first ${limit}.`;
+}
+
 const catalogSyncSlice = createSlice({
   name: 'catalogSync',
   initialState,
@@ -71,9 +77,9 @@ const catalogSyncSlice = createSlice({
     selectCatalogSyncStatus: state => state.status,
     selectReceivedProductCount: state => state.receivedCount,
     selectSkippedProductCount: state => state.skippedCount,
-    selectCatalogFailureMessage: state =>
+    selectSyncProblem: (state, locale: Locale) =>
       state.syncFailureMessage ??
-      (state.isOverLimit ? PRODUCT_LIMIT_MESSAGE : null) ??
+      (state.isOverLimit ? describeProductLimit(locale) : null) ??
       (state.hasWriteFailed ? WRITE_FAILURE_MESSAGE : null),
 
     selectIsIndexing: state => state.isIndexing,
@@ -93,7 +99,10 @@ export const {
   selectCatalogSyncStatus,
   selectReceivedProductCount,
   selectSkippedProductCount,
-  selectCatalogFailureMessage,
 
   selectIsIndexing,
 } = catalogSyncSlice.selectors;
+
+export function selectCatalogFailureMessage(state: RootState): string | null {
+  return catalogSyncSlice.selectors.selectSyncProblem(state, selectLocale(state));
+}

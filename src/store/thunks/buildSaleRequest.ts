@@ -12,10 +12,10 @@ import {
 } from '../selectors/cartSelectors';
 import { selectCashier } from '../slices/authSlice';
 import { selectCart } from '../slices/cartsSlice';
-import { selectHasFeature } from '../slices/catalogSlice';
+import { selectHasFeature, selectLocale } from '../slices/catalogSlice';
 import { selectRegisterSession } from '../slices/registerSlice';
 import type { RootState } from '../types';
-import { CARD_EXCEEDS_REMAINING, REGISTER_NOT_OPEN, TOTAL_TOO_LARGE } from './failures';
+import { CARD_EXCEEDS_REMAINING, createTotalTooLargeFailure, REGISTER_NOT_OPEN } from './failures';
 
 /** Snapshots the current cart under a new attemptId, if its tenders settle `confirmedTotal`. */
 export function buildSaleRequest(
@@ -34,7 +34,7 @@ export function buildSaleRequest(
     return createFailure('empty_cart', 'Add an item before taking payment.');
   }
   if (totals.total > MAX_AMOUNT) {
-    return TOTAL_TOO_LARGE;
+    return createTotalTooLargeFailure(selectLocale(state));
   }
   if (totals.total !== confirmedTotal) {
     return createFailure('total_changed', 'The total changed. Check it, then confirm again.');

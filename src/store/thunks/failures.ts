@@ -1,4 +1,5 @@
-import { formatMoney, MAX_AMOUNT } from '../../domain/money/money';
+import { formatMaxAmount } from '../../domain/money/money';
+import { DEFAULT_LOCALE, type Locale } from '../../utils/locale';
 import { createFailure, type Failure, type Result } from '../../utils/result';
 
 export const OFFLINE = createFailure(
@@ -20,12 +21,13 @@ export const REGISTER_NOT_OPEN = createFailure(
   'Sign in and open the register first.',
 );
 
-export const TOTAL_TOO_LARGE = createFailure(
-  'total_too_large',
-  `A sale can total at most ${formatMoney(MAX_AMOUNT, '')}.`,
-);
+export function createTotalTooLargeFailure(locale: Locale): Result<never> {
+  return createFailure('total_too_large', `A sale can total at most ${formatMaxAmount(locale)}.`);
+}
 
 export const CARD_EXCEEDS_REMAINING = createFailure(
   'card_exceeds_remaining',
   'A card cannot pay more than what remains.',
 );
+
+export const TOTAL_TOO_LARGE = createTotalTooLargeFailure(DEFAULT_LOCALE);

@@ -17,6 +17,7 @@ import {
   selectPendingDeletions,
   uploadStartedChanged,
 } from '../slices/cartsSlice';
+import { selectLocale } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../slices/registerSlice';
 import type { AppThunk } from '../types';
@@ -88,7 +89,7 @@ export function uploadHold(cartId: string): AppThunk<Promise<Result>> {
     if (isUnchanged.value) {
       return dispatch(sendHold(hold));
     }
-    const copy = createChangedCopy(hold, createId());
+    const copy = createChangedCopy(hold, createId(), selectLocale(getState()));
     dispatch(holdCopied({ cartId, copy }));
     return dispatch(sendHold(copy));
   };
