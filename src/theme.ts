@@ -85,6 +85,11 @@ export const palettes: Record<Appearance, Colors> = {
   dark: createPalette(1),
 };
 
+export interface ColorPair {
+  foreground: ColorName;
+  background: ColorName;
+}
+
 /** The foreground and background of badges, notices and icon tiles. */
 export const tones = {
   info: { foreground: 'accentText', background: 'accentSurface' },
@@ -92,7 +97,7 @@ export const tones = {
   success: { foreground: 'success', background: 'successSurface' },
   warning: { foreground: 'warning', background: 'warningSurface' },
   error: { foreground: 'error', background: 'errorSurface' },
-} as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
+} as const satisfies Record<string, ColorPair>;
 
 export type Tone = keyof typeof tones;
 
@@ -105,6 +110,11 @@ export const categoryTones = [
   { foreground: 'pinkText', background: 'pinkSurface' },
   { foreground: 'violetText', background: 'violetSurface' },
 ] as const;
+
+/** Returns the tone of the category at `categoryIndex`. The tones repeat, and -1 is neutral. */
+export function getCategoryTone(categoryIndex: number): ColorPair {
+  return categoryTones[categoryIndex % categoryTones.length] ?? tones.neutral;
+}
 
 /** Android ignores `fontWeight` for bundled font files, so each weight is a family. */
 export const fonts = {

@@ -47,7 +47,12 @@ beforeEach(() => {
 
 /** Renders the whole App against its own server and printer, and resolves once it has launched. */
 export async function renderApp(options: AppOptions = {}): Promise<RenderedApp> {
-  const testStore = await startTestStore({ products: PRODUCTS, ...options.serverOptions });
+  const testStore = await startTestStore({
+    products: PRODUCTS,
+    ...options.serverOptions,
+    // The fixture's favorites would hide part of a small catalog.
+    storeProfile: { favoriteProductIds: null, ...options.serverOptions?.storeProfile },
+  });
   const adapters = createFakeAdapters();
   const { deviceType, width, height } = DEVICES[options.device ?? 'phone'];
   adapters.deviceInfo.deviceType = deviceType;

@@ -1,9 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement } from 'react';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
-import { useCategoryChoice } from '../../hooks/catalog/useCategoryChoice';
+import { useCatalogFilter } from '../../hooks/catalog/useCatalogFilter';
 import { useProductSearch } from '../../hooks/catalog/useProductSearch';
 import { useLayout } from '../../hooks/ui/useLayout';
+import { selectFavoriteProductIds } from '../../store/selectors/favoriteSelectors';
 import { selectCatalogSyncedAt } from '../../store/slices/catalogSlice';
 import { selectCatalogFailureMessage } from '../../store/slices/catalogSyncSlice';
 import { selectCategories } from '../../store/slices/productsSlice';
@@ -26,15 +27,18 @@ function selectIsFirstSyncRunning(state: RootState): boolean {
   return selectCatalogSyncedAt(state) === null && selectCatalogFailureMessage(state) === null;
 }
 
-/** Tiles by category, or the rows that match `query` in any category. */
+/** Tiles of the favorites or a category, or the rows that match `query` in any category. */
 export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElement => {
   const { isPhoneLandscape, isTwoPane } = useLayout();
   const categories = useAppSelector(selectCategories);
   const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning);
-  const [chosenCategory, setChosenCategory] = useCategoryChoice();
+  const favoriteIds = useAppSelector(selectFavoriteProductIds);
+  const [filter, setFilter] = useCatalogFilter();
   const isSearching = query.trim() !== '';
-  const category = isSearching ? null : (categories.find(name => name === chosenCategory) ?? null);
-  const { productIds, isNearest, isIndexing, loadMore } = useProductSearch({ query, category });
+  const category = !isSearching && filter.type === 'category' ? filter.category : null;
+  const { isNearest, isIndexing, ...search } = useProductSearch({ query, category });
+  const isShowingFavorites = !isSearching && filter.type === 'favorites';
+  const productIds = isShowingFavorites ? favoriteIds : search.productIds;
   // While the index is incomplete, an exact match may still follow the nearest ones.
   const isEmpty = productIds.length === 0 || (isNearest && isIndexing);
 
@@ -60,8 +64,13 @@ export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElemen
 
   const header = (
     <>
-      {!isSearching && categories.length > 0 && (
-        <CategoryChips categories={categories} value={category} onChange={setChosenCategory} />
+      {!isSearching && (categories.length > 0 || favoriteIds.length > 0) && (
+        <CategoryChips
+          categories={categories}
+          hasFavorites={favoriteIds.length > 0}
+          value={filter}
+          onChange={setFilter}
+        />
       )}
       {isNearest && <NearestMatchesNote query={query} />}
     </>
@@ -72,9 +81,9 @@ export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElemen
       <ProductList
         variant={isSearching ? 'rows' : 'tiles'}
         productIds={productIds}
-        filterKey={isSearching ? query : category}
+        filterKey={isSearching ? query : `${filter.type} ${category}`}
         header={isPhoneLandscape ? header : null}
-        onEndReached={loadMore}
+        onEndReached={isShowingFavorites ? undefined : search.loadMore}
       />
       {!isTwoPane && <CatalogNote />}
     </>

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '../../utils/formatCount';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectReceivedProductCount } from '../../store/slices/catalogSyncSlice';
-import { radii, sizes, spacing } from '../../theme';
-import { Card } from '../ui/Card';
+import { radii, sizes } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-import { TILE_HEIGHT, TILE_MARGIN } from './ProductTile';
-import { useColumnCount } from './useColumnCount';
+import { GRID_PADDING, TILE_MARGIN, useTileLayout } from './useTileLayout';
 
-const ROW_COUNT = 4;
+const ROW_COUNT = 5;
 
 export function CatalogSkeleton(): ReactElement {
-  const columnCount = useColumnCount();
+  const { columnCount, tileHeight } = useTileLayout();
   const receivedCount = useAppSelector(selectReceivedProductCount);
   const label =
     receivedCount > 0
@@ -22,17 +20,17 @@ export function CatalogSkeleton(): ReactElement {
 
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.container}>
-      <Text weight="medium" color="textSecondary">
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text weight="medium" color="textSecondary">
+          {label}
+        </Text>
+      </View>
       {Array.from({ length: ROW_COUNT }, (_row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {Array.from({ length: columnCount }, (_column, columnIndex) => (
-            <Card key={columnIndex} style={styles.tile}>
-              <Skeleton width={sizes.touchTarget} height={sizes.touchTarget} />
-              <Skeleton width="80%" height={14} />
-              <Skeleton width="40%" height={18} />
-            </Card>
+            <View key={columnIndex} style={styles.tile}>
+              <Skeleton height={tileHeight} radius={radii.tile} />
+            </View>
           ))}
         </View>
       ))}
@@ -41,19 +39,14 @@ export function CatalogSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    gap: spacing.md,
-    paddingTop: TILE_MARGIN,
-    paddingHorizontal: spacing.lg,
-    overflow: 'hidden',
+  container: { flex: 1, paddingHorizontal: GRID_PADDING, overflow: 'hidden' },
+  // As high as the chips, so that the tiles appear where their blocks were.
+  label: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginVertical: 6,
+    marginHorizontal: TILE_MARGIN,
   },
-  row: { flexDirection: 'row', gap: spacing.md },
-  tile: {
-    flex: 1,
-    justifyContent: 'space-between',
-    height: TILE_HEIGHT,
-    padding: spacing.md,
-    borderRadius: radii.tile,
-  },
+  row: { flexDirection: 'row' },
+  tile: { flex: 1, margin: TILE_MARGIN },
 });

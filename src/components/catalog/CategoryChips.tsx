@@ -1,7 +1,9 @@
+import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
-import { spacing } from '../../theme';
+import type { CatalogFilter } from '../../domain/catalog/catalogFilter';
+import { getCategoryTone, spacing } from '../../theme';
 import { Chip } from '../ui/Chip';
 import { Scroller } from '../ui/Scroller';
 import { StickyChip } from './StickyChip';
@@ -10,12 +12,17 @@ const AnimatedScroller = Animated.createAnimatedComponent(Scroller);
 
 interface CategoryChipsProps {
   categories: string[];
-  /** Null selects All. */
-  value: string | null;
-  onChange: (category: string | null) => void;
+  hasFavorites: boolean;
+  value: CatalogFilter;
+  onChange: (filter: CatalogFilter) => void;
 }
 
-export function CategoryChips({ categories, value, onChange }: CategoryChipsProps): ReactElement {
+export function CategoryChips({
+  categories,
+  hasFavorites,
+  value,
+  onChange,
+}: CategoryChipsProps): ReactElement {
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(
     event => scrollOffset.set(event.contentOffset.x),
@@ -35,15 +42,28 @@ export function CategoryChips({ categories, value, onChange }: CategoryChipsProp
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >
-      <Chip label="All" isSelected={value === null} onPress={() => onChange(null)} />
-      {categories.map(category => (
+      {hasFavorites && (
+        <Chip
+          label="Favorites"
+          icon={Star}
+          isSelected={value.type === 'favorites'}
+          onPress={() => onChange({ type: 'favorites' })}
+        />
+      )}
+      <Chip
+        label="All"
+        isSelected={value.type === 'all'}
+        onPress={() => onChange({ type: 'all' })}
+      />
+      {categories.map((category, index) => (
         <StickyChip
           key={category}
           label={category}
-          isSelected={value === category}
+          dotTone={getCategoryTone(index)}
+          isSelected={value.type === 'category' && value.category === category}
           scrollOffset={scrollOffset}
           viewportWidth={viewportWidth}
-          onPress={() => onChange(category)}
+          onPress={() => onChange({ type: 'category', category })}
         />
       ))}
     </AnimatedScroller>

@@ -7,23 +7,21 @@ import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { addProduct } from '../../store/thunks/cartThunks';
 import { resolveSearchedScan } from '../../store/thunks/failedScanThunks';
-import { radii, spacing } from '../../theme';
+import { radii } from '../../theme';
 import { showFailure } from '../ui/showFailure';
 import { VirtualList } from '../ui/VirtualList';
 import { ProductRow } from './ProductRow';
-import { ProductTile, TILE_MARGIN } from './ProductTile';
-import { useColumnCount } from './useColumnCount';
-
-const GRID_PADDING = spacing.lg - TILE_MARGIN;
+import { ProductTile } from './ProductTile';
+import { GRID_PADDING, TILE_MARGIN, useTileLayout } from './useTileLayout';
 
 interface ProductListProps {
   variant: 'tiles' | 'rows';
   productIds: string[];
   /** The list returns to its top when this changes. */
-  filterKey: string | null;
+  filterKey: string;
   /** Scrolls with the tiles, at the full width of the pane. */
   header?: ReactElement | null;
-  onEndReached: () => void;
+  onEndReached?: () => void;
 }
 
 /** Products that a tap adds to the cart. */
@@ -37,7 +35,7 @@ export function ProductList({
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { haptics } = useAdapters();
-  const columnCount = useColumnCount();
+  const { columnCount, tileHeight } = useTileLayout();
   const paddingBottom = useBottomInset();
   const listRef = useRef<FlashListRef<string>>(null);
 
@@ -60,7 +58,7 @@ export function ProductList({
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<string>) => {
       if (variant === 'tiles') {
-        return <ProductTile productId={item} onPress={addToCart} />;
+        return <ProductTile productId={item} height={tileHeight} onPress={addToCart} />;
       }
       const isLast = item === lastRowId;
       return (
@@ -69,7 +67,7 @@ export function ProductList({
         </View>
       );
     },
-    [addToCart, lastRowId, styles, variant],
+    [addToCart, lastRowId, styles, tileHeight, variant],
   );
 
   return (

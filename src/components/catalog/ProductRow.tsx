@@ -18,7 +18,7 @@ export const ProductRow = memo(({ productId, onPress }: ProductRowProps): ReactE
   if (item === null) {
     return null;
   }
-  const { product, categoryIndex, price, cartQty, lowStockQty, accessibleName } = item;
+  const { product, tone, price, cartQty, lowStockQty, accessibleName } = item;
   return (
     <ListRow
       aria-label={accessibleName}
@@ -26,7 +26,7 @@ export const ProductRow = memo(({ productId, onPress }: ProductRowProps): ReactE
       subtitle={product.sku && `SKU ${product.sku}`}
       leading={
         <View>
-          <InitialsTile name={product.name} colorIndex={categoryIndex} />
+          <InitialsTile name={product.name} tone={tone} />
           {cartQty > 0 && <CountBadge size="small" count={cartQty} style={styles.count} />}
         </View>
       }

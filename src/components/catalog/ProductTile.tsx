@@ -1,78 +1,88 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useProductItem } from '../../hooks/catalog/useProductItem';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { createStyleHook } from '../../hooks/ui/useTheme';
+import { useColors } from '../../hooks/ui/useTheme';
 import { radii, spacing } from '../../theme';
 import { CountBadge } from '../ui/CountBadge';
-import { InitialsTile } from '../ui/InitialsTile';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { LowStockBadge } from './LowStockBadge';
+import { TILE_MARGIN } from './useTileLayout';
 
-export const TILE_HEIGHT = 146;
-export const TILE_MARGIN = spacing.md / 2;
+const BORDER_WIDTH = 2;
 
 interface ProductTileProps {
   productId: string;
+  height: number;
   onPress: (productId: string) => void;
 }
 
-export const ProductTile = memo(({ productId, onPress }: ProductTileProps): ReactElement | null => {
-  const styles = useStyles();
-  const { isPhoneLandscape } = useLayout();
-  const item = useProductItem(productId);
-  if (item === null) {
-    return null;
-  }
-  const { product, categoryIndex, price, cartQty, lowStockQty, accessibleName } = item;
-  return (
-    <Touchable
-      aria-label={accessibleName}
-      onPress={() => onPress(productId)}
-      repeatKey={`add ${productId}`}
-      pressedStyle={styles.pressed}
-      style={[styles.tile, isPhoneLandscape && styles.compact, cartQty > 0 && styles.inCart]}
-    >
-      <View style={styles.top}>
-        <InitialsTile name={product.name} colorIndex={categoryIndex} isCompact={isPhoneLandscape} />
-        {cartQty > 0 && <CountBadge count={cartQty} />}
-      </View>
-      <Text weight="medium" numberOfLines={2} style={styles.name}>
-        {product.name}
-      </Text>
-      <View style={styles.bottom}>
-        <Text variant="subheading" weight="semibold" color="accentText">
-          {price}
+export const ProductTile = memo(
+  ({ productId, height, onPress }: ProductTileProps): ReactElement | null => {
+    const colors = useColors();
+    const { isTablet } = useLayout();
+    const item = useProductItem(productId);
+    if (item === null) {
+      return null;
+    }
+    const { product, tone, price, cartQty, lowStockQty, accessibleName } = item;
+    const colorStyle = {
+      backgroundColor: colors[tone.background],
+      borderColor: cartQty > 0 ? colors.accentText : colors.transparent,
+    };
+    return (
+      <Touchable
+        aria-label={accessibleName}
+        onPress={() => onPress(productId)}
+        repeatKey={`add ${productId}`}
+        style={[styles.tile, isTablet && styles.tabletTile, colorStyle, { height }]}
+      >
+        <Text weight="medium" numberOfLines={3} style={!isTablet && styles.phoneName}>
+          {product.name}
         </Text>
-        {lowStockQty !== null && <LowStockBadge qty={lowStockQty} />}
-      </View>
-    </Touchable>
-  );
-});
+        <View style={styles.bottom}>
+          <Text
+            variant={isTablet ? 'subheading' : 'body'}
+            weight="semibold"
+            color={tone.foreground}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.price}
+          >
+            {price}
+          </Text>
+          <View style={styles.status}>
+            {lowStockQty !== null && (
+              <Text
+                variant="small"
+                color={lowStockQty === 0 ? 'error' : 'warning'}
+              >{`${lowStockQty} left`}</Text>
+            )}
+            {cartQty > 0 && <CountBadge count={cartQty} />}
+          </View>
+        </View>
+      </Touchable>
+    );
+  },
+);
 
-const useStyles = createStyleHook(colors => ({
+const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    minHeight: TILE_HEIGHT,
     margin: TILE_MARGIN,
-    padding: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.border,
+    padding: 7,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radii.tile,
-    backgroundColor: colors.surface,
   },
-  // A whole row fits between the categories and the last changed line.
-  compact: { minHeight: 0 },
-  inCart: { padding: spacing.md - 1, borderWidth: 2, borderColor: colors.accentText },
-  pressed: { backgroundColor: colors.accentSurface },
-  top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
-  name: { marginTop: 6 },
+  tabletTile: { padding: spacing.md - BORDER_WIDTH },
+  phoneName: { fontSize: 13, lineHeight: 17 },
+  // The status wraps above a long price. The height is fixed, so that adding a product moves no tile.
   bottom: {
+    flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    marginTop: 'auto',
   },
-}));
+  price: { flexShrink: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
+});

@@ -52,6 +52,6 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.accentFill,
   },
-  regular: { minWidth: 26, minHeight: 26 },
+  regular: { minWidth: 22, minHeight: 22 },
   small: { minWidth: 18, minHeight: 18 },
 }));

@@ -1,14 +1,17 @@
+import { formatProductPrice } from '../../domain/catalog/formatProductPrice';
 import type { Product } from '../../domain/catalog/product';
 import { getLowStockQty } from '../../domain/catalog/stock';
 import { selectQtyByProductId } from '../../store/selectors/cartSelectors';
 import { selectCategories, selectProductById } from '../../store/slices/productsSlice';
+import { getCategoryTone, type ColorPair } from '../../theme';
 import { useAppSelector } from '../app/reduxHooks';
 import { useMoney } from '../app/useMoney';
 
 interface ProductItem {
   product: Product;
-  /** The position of its category among the chips, if it has one. */
-  categoryIndex: number | undefined;
+  /** The colors of its category. */
+  tone: ColorPair;
+  /** "$1.59", "$0.69/lb" or "Enter price". */
   price: string;
   cartQty: number;
   lowStockQty: number | null;
@@ -24,8 +27,8 @@ export function useProductItem(productId: string): ProductItem | null {
   if (!product) {
     return null;
   }
-  const categoryIndex = product.category ? categories.indexOf(product.category) : undefined;
-  const price = money.format(product.price);
+  const tone = getCategoryTone(categories.indexOf(product.category ?? ''));
+  const price = formatProductPrice(product, money.format);
   const lowStockQty = getLowStockQty(product);
   const accessibleName = [
     product.name,
@@ -33,5 +36,5 @@ export function useProductItem(productId: string): ProductItem | null {
     ...(lowStockQty === null ? [] : [`${lowStockQty} left`]),
     ...(cartQty === 0 ? [] : [`${cartQty} in cart`]),
   ].join(', ');
-  return { product, categoryIndex, price, cartQty, lowStockQty, accessibleName };
+  return { product, tone, price, cartQty, lowStockQty, accessibleName };
 }

@@ -1,0 +1,13 @@
+import type { Cents } from '../money/money';
+import type { Product } from './product';
+
+/** Formats "$1.59", "$0.69/lb" for a weighed product, or "Enter price" for a department. */
+export function formatProductPrice(
+  { price, unit, isOpenPrice }: Product,
+  formatAmount: (amount: Cents) => string,
+): string {
+  if (unit) {
+    return `${formatAmount(price)}/${unit}`;
+  }
+  return isOpenPrice ? 'Enter price' : formatAmount(price);
+}
