@@ -76,6 +76,8 @@ export function toApprovalRequest(subject: ApprovalSubject): ApprovalRequest {
         qty,
       };
     }
+    case 'refund':
+      return { approvalType: subject.type, attemptId: subject.attemptId, amount: subject.amount };
     case 'cash_movement':
       return { approvalType: subject.type, movementId: subject.movementId };
   }

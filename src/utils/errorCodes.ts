@@ -22,6 +22,8 @@ export const SERVER_ERROR_CODES = [
   'unknown_cashier',
   'unknown_customer',
   'attempt_reused',
+  'refund_conflict',
+  'not_refundable',
   'too_many_attempts',
   'internal_error',
   'events_unavailable',
@@ -71,6 +73,8 @@ type RegisterErrorCode =
   | 'no_pending_movement'
   | 'unconfirmed_close';
 
+type RefundErrorCode = 'unfinished_refund' | 'no_pending_refund' | 'cash_exceeds_expected';
+
 export type ErrorCode =
   | ServerErrorCode
   | RequestErrorCode
@@ -79,4 +83,5 @@ export type ErrorCode =
   | LookupErrorCode
   | CartErrorCode
   | PaymentErrorCode
+  | RefundErrorCode
   | RegisterErrorCode;

@@ -16,6 +16,8 @@ function formatSubject(request: ApprovalRequest): string {
       const { approvalType, cartId, lineId, productId, unitPrice, qty } = request;
       return JSON.stringify([approvalType, cartId, lineId, productId, unitPrice, qty]);
     }
+    case 'refund':
+      return JSON.stringify([request.approvalType, request.attemptId, request.amount]);
     case 'cash_movement':
       return JSON.stringify([request.approvalType, request.movementId]);
     case 'shift_report':

@@ -44,6 +44,11 @@ const managerPinSchema = z.object({
 export const approvalRequestSchema = z.discriminatedUnion('approvalType', [
   managerPinSchema.extend({ approvalType: z.literal('settings') }),
   managerPinSchema.extend({ approvalType: z.literal('rule'), ruleId: idSchema, cartId: idSchema }),
+  managerPinSchema.extend({
+    approvalType: z.literal('refund'),
+    attemptId: idSchema,
+    amount: amountSchema.describe('The card and cash amounts together.'),
+  }),
   managerPinSchema.extend({ approvalType: z.literal('cash_movement'), movementId: idSchema }),
   managerPinSchema.extend({ approvalType: z.literal('shift_report'), registerSessionId: idSchema }),
   managerPinSchema.extend({

@@ -31,6 +31,8 @@ function describeSubject(subject: ApprovalSubject, money: MoneyFormatter): strin
       const { qty, nameSnapshot, unitPrice } = subject.line;
       return `${qty} × ${truncateText(nameSnapshot)} at ${money.format(unitPrice)} instead of ${money.format(subject.listPrice)}`;
     }
+    case 'refund':
+      return `a refund of ${money.format(subject.amount)}`;
     case 'cash_movement':
       return CASH_MOVEMENT_LABELS[subject.movement.type];
   }

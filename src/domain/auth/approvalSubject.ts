@@ -9,4 +9,5 @@ export type ApprovalSubject =
   | { type: 'price_change'; cartId: string; line: CartLine; listPrice: Cents }
   | { type: 'shift_report'; registerSessionId: string }
   | { type: 'rule'; rule: PricingRule; cartId: string }
+  | { type: 'refund'; attemptId: string; amount: Cents }
   | { type: 'cash_movement'; movementId: string; movement: CashMovementInput };
