@@ -6,6 +6,7 @@ import { CartOverlays } from '../components/cart/CartOverlays';
 import { ConnectionAnnouncer } from '../components/status/ConnectionAnnouncer';
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import { useColors } from '../hooks/ui/useTheme';
+import { AgeCheckScreen } from '../screens/AgeCheckScreen';
 import { CartScreen } from '../screens/CartScreen';
 import { CashDrawerScreen } from '../screens/CashDrawerScreen';
 import { CashMovementScreen } from '../screens/CashMovementScreen';
@@ -76,6 +77,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="HeldOrders" component={HeldOrdersScreen} />
               <Stack.Screen name="NotAdded" component={NotAddedScreen} />
               <Stack.Screen name="PriceUpdates" component={PriceUpdatesScreen} />
+              <Stack.Screen name="AgeCheck" component={AgeCheckScreen} />
               <Stack.Screen name="Checkout" component={CheckoutScreen} options={CHECKOUT_OPTIONS} />
             </Stack.Group>
             <Stack.Screen name="SwitchCashier" component={SignInScreen} />

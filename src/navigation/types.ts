@@ -24,6 +24,7 @@ export type RootStackParamList = {
   Discounts: undefined;
   HeldOrders: undefined;
   NotAdded: PayStepParams;
+  AgeCheck: PayStepParams;
   PriceUpdates: PayStepParams;
   /** Payment, then Receipt Done. */
   Checkout: undefined;

@@ -5,13 +5,16 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactEle
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
-import { selectCartLines, selectLastChangedLine } from '../../store/selectors/cartSelectors';
+import { selectLastChangedLine } from '../../store/selectors/cartSelectors';
+import { selectLineGroups } from '../../store/selectors/lineSelectors';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollArea } from '../ui/ScrollArea';
 import { VirtualList } from '../ui/VirtualList';
 import { SwipeableCartLine } from './SwipeableCartLine';
 
-const selectLineIds = createSelector([selectCartLines], lines => lines.map(line => line.id));
+const selectLineIds = createSelector([selectLineGroups], groups =>
+  groups.map(({ line }) => line.id),
+);
 
 function renderLine({ item }: ListRenderItemInfo<string>): ReactElement {
   return <SwipeableCartLine lineId={item} />;

@@ -1,16 +1,19 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getLineTotal, type CartLine } from '../../domain/cart/cart';
-import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import type { CartLine } from '../../domain/cart/cart';
+import { getLineTitle } from '../../domain/cart/describeLine';
+import { getGroupTotal } from '../../domain/cart/lineGroups';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
-import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
+import { selectDeposit } from '../../store/selectors/lineSelectors';
 import { selectProductById } from '../../store/slices/productsSlice';
 import { spacing } from '../../theme';
-import { QuantityStepper } from '../ui/QuantityStepper';
 import { Text } from '../ui/Text';
 import { WarningText } from '../ui/WarningText';
+import { describeLinePrice } from './describeLinePrice';
 import { getLineWarning } from './getLineWarning';
+import { LineQuantityControl } from './LineQuantityControl';
 import { useLineActions } from './useLineActions';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove' }];
@@ -24,14 +27,13 @@ interface CartLineRowProps {
 }
 
 export function CartLineRow({ line, isCompact = false }: CartLineRowProps): ReactElement {
-  const { productId, nameSnapshot, qty } = line;
-  const dispatch = useAppDispatch();
   const money = useMoney();
-  const { removeWithUndo, setQty } = useLineActions(line.id);
+  const { removeWithUndo } = useLineActions(line.id);
   const warning = useAppSelector(state =>
-    getLineWarning(line, selectProductById(state, productId)),
+    getLineWarning(line, selectProductById(state, line.productId)),
   );
-  const total = money.format(getLineTotal(line));
+  const deposit = useAppSelector(state => selectDeposit(state, line.id));
+  const total = money.format(getGroupTotal({ line, deposit }));
   const isStacked = !isCompact && total.length > MAX_INLINE_TOTAL_LENGTH;
 
   return (
@@ -43,24 +45,23 @@ export function CartLineRow({ line, isCompact = false }: CartLineRowProps): Reac
         style={styles.text}
       >
         <Text weight="medium" numberOfLines={isCompact ? 1 : 2}>
-          {nameSnapshot}
+          {getLineTitle(line)}
         </Text>
         {(!isCompact || warning === null) && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {money.format(line.unitPrice)} each
+            {describeLinePrice(line, money)}
+            {isCompact && deposit && ' + deposit'}
+          </Text>
+        )}
+        {!isCompact && deposit && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            + {deposit.nameSnapshot} {money.format(deposit.unitPrice)} each
           </Text>
         )}
         {warning !== null && <WarningText icon={TriangleAlert} message={warning} />}
       </View>
       <View style={isStacked ? styles.stacked : styles.inline}>
-        <QuantityStepper
-          itemId={line.id}
-          itemName={nameSnapshot}
-          value={qty}
-          onDecrement={() => setQty(qty - 1)}
-          onIncrement={() => setQty(qty + 1)}
-          onValuePress={() => dispatch(cartDialogOpened({ type: 'quantity', lineId: line.id }))}
-        />
+        <LineQuantityControl line={line} />
         <Text weight="semibold" align="right" style={styles.total}>
           {total}
         </Text>

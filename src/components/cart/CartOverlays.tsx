@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
+import { formatWeight } from '../../domain/cart/weight';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
-import { useScanToCart } from '../scanner/useScanToCart';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { selectCartLine, selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import {
   cartDialogClosed,
   selectCartDialog,
+  selectLineEntryRequest,
   selectProductChoice,
 } from '../../store/slices/cartFeedbackSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectProductById } from '../../store/slices/productsSlice';
 import type { RootState } from '../../store/types';
+import { AgeCheckDialog } from '../ageCheck/AgeCheckDialog';
+import { ChangeWeightDialog } from '../lineEntry/ChangeWeightDialog';
+import { CodeDialog } from '../lineEntry/CodeDialog';
+import { LineEntryDialog } from '../lineEntry/LineEntryDialog';
+import { useScanToCart } from '../scanner/useScanToCart';
 import { ClearCartDialog } from './ClearCartDialog';
 import { getLineWarning } from './getLineWarning';
 import { HoldDialog } from './HoldDialog';
@@ -23,7 +29,9 @@ function selectLineAnnouncement(state: RootState): string | null {
     return null;
   }
   const warning = getLineWarning(line, selectProductById(state, line.productId));
-  return `${line.nameSnapshot}, quantity ${line.qty}${warning ? `. ${warning}` : ''}`;
+  const weight = line.details?.weight;
+  const amount = weight ? formatWeight(weight) : `quantity ${line.qty}`;
+  return `${line.nameSnapshot}, ${amount}${warning ? `. ${warning}` : ''}`;
 }
 
 function LineAnnouncer(): null {
@@ -42,8 +50,9 @@ export function CartOverlays(): ReactElement {
   const dispatch = useAppDispatch();
   const dialog = useAppSelector(selectCartDialog);
   const productChoice = useAppSelector(selectProductChoice);
+  const lineEntryRequest = useAppSelector(selectLineEntryRequest);
   const editedLine = useAppSelector(state =>
-    dialog?.type === 'quantity' ? selectCartLine(state, dialog.lineId) : undefined,
+    dialog && 'lineId' in dialog ? selectCartLine(state, dialog.lineId) : undefined,
   );
 
   function closeDialog(): void {
@@ -59,7 +68,18 @@ export function CartOverlays(): ReactElement {
       {dialog?.type === 'quantity' && editedLine && (
         <QuantityDialog line={editedLine} typedQty={dialog.typedQty} onClose={closeDialog} />
       )}
-      {productChoice && <ProductChoiceDialog choice={productChoice} />}
+      {dialog?.type === 'code' && <CodeDialog onClose={closeDialog} />}
+      {dialog?.type === 'weight' && editedLine?.details?.weight && (
+        <ChangeWeightDialog
+          line={editedLine}
+          weight={editedLine.details.weight}
+          onClose={closeDialog}
+        />
+      )}
+      {/* One at a time, so that a scan puts no other dialog over a half-typed weight or price. */}
+      {lineEntryRequest && <LineEntryDialog key={lineEntryRequest.id} request={lineEntryRequest} />}
+      {!lineEntryRequest && productChoice && <ProductChoiceDialog choice={productChoice} />}
+      {!lineEntryRequest && !productChoice && <AgeCheckDialog />}
     </>
   );
 }

@@ -2,8 +2,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { productChoiceClosed, type ProductChoice } from '../../store/slices/cartFeedbackSlice';
-import { addProduct } from '../../store/thunks/cartThunks';
-import { resolveFailedScan } from '../../store/thunks/failedScanThunks';
+import { sellProduct } from '../../store/thunks/cartThunks';
 import { ProductRow } from '../catalog/ProductRow';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -23,11 +22,7 @@ export function ProductChoiceDialog({ choice }: { choice: ProductChoice }): Reac
 
   function chooseProduct(productId: string): void {
     closeChoice();
-    const result = dispatch(addProduct(productId));
-    if (result.ok) {
-      dispatch(resolveFailedScan(barcode));
-    }
-    showFailure(result);
+    showFailure(dispatch(sellProduct(productId, { barcode, kind: 'deferred' })));
   }
 
   return (

@@ -6,7 +6,7 @@ export function getLineWarning(line: CartLine, product: Product | undefined): st
   if (product?.active === false) {
     return 'No longer for sale';
   }
-  if (!product?.trackStock || line.qty <= product.stockQty) {
+  if (!product?.trackStock || product.unit || line.qty <= product.stockQty) {
     return null;
   }
   return product.stockQty > 0 ? `Only ${product.stockQty} in stock` : 'Out of stock';

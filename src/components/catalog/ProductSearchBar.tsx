@@ -6,6 +6,7 @@ import { useSearchQuery } from '../../hooks/catalog/useSearchQuery';
 import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { scanSearchEnded, selectSearchedScanId } from '../../store/slices/cartFeedbackSlice';
 import { findProductsByBarcode, searchProducts } from '../../store/thunks/catalogThunks';
+import { CodeKeypadButton } from '../lineEntry/CodeKeypadButton';
 import { SearchOrScanBar } from '../scanner/SearchOrScanBar';
 
 const NUMERIC_CODE = /^\d{3,}$/;
@@ -48,6 +49,7 @@ export const ProductSearchBar = memo(({ style }: { style: StyleProp<ViewStyle> }
       onScan={endSearch}
       onBlur={query === '' ? endSearch : undefined}
       onClear={clearQuery}
+      extraButton={<CodeKeypadButton />}
       containerStyle={style}
     />
   );

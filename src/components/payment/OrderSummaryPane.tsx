@@ -1,7 +1,9 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getLineTotal, type CartLine } from '../../domain/cart/cart';
+import { getLineTotal, isDepositLine, type CartLine } from '../../domain/cart/cart';
+import { getLineTitle } from '../../domain/cart/describeLine';
+import { formatWeight } from '../../domain/cart/weight';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import { selectCartLines, selectCartTotals } from '../../store/selectors/cartSelectors';
@@ -14,15 +16,22 @@ import { VirtualList } from '../ui/VirtualList';
 
 function SummaryLine({ line }: { line: CartLine }): ReactElement {
   const money = useMoney();
+  const weight = line.details?.weight;
+  const isDeposit = isDepositLine(line);
+  const color = isDeposit ? 'textSecondary' : 'text';
   return (
     <View accessible style={styles.line}>
       <Text weight="semibold" color="accentText" style={styles.qty}>
-        {line.qty}×
+        {isDeposit ? '' : `${line.qty}×`}
       </Text>
-      <Text numberOfLines={2} style={styles.name}>
-        {line.nameSnapshot}
+      <Text color={color} numberOfLines={2} style={styles.name}>
+        {isDeposit && '+ '}
+        {getLineTitle(line)}
+        {weight && <Text color="textSecondary"> · {formatWeight(weight)}</Text>}
       </Text>
-      <Text weight="medium">{money.format(getLineTotal(line))}</Text>
+      <Text weight="medium" color={color}>
+        {money.format(getLineTotal(line))}
+      </Text>
     </View>
   );
 }

@@ -15,6 +15,7 @@ import {
 } from '../../hooks/scanning/useHardwareScan';
 import { selectIsForeground } from '../../store/slices/appSlice';
 import { findProductsByBarcode } from '../../store/thunks/catalogThunks';
+import { findLabeledProduct } from '../../store/thunks/labelThunks';
 import { signalScan } from '../../store/thunks/scanThunks';
 import type { AppDispatch } from '../../store/types';
 import { removeItem } from '../../utils/removeItem';
@@ -46,7 +47,9 @@ function createHardwareScanner(
       const handler = handlers.at(-1) ?? (() => dispatch(signalScan(false)));
       handler(scan);
     },
-    isKnownCode: text => dispatch(findProductsByBarcode(text)).length > 0,
+    isKnownCode: text =>
+      dispatch(findProductsByBarcode(text)).length > 0 ||
+      Boolean(dispatch(findLabeledProduct(text))?.ok),
     setFieldFocus(fieldId, isFocused) {
       if (isFocused) {
         focusedFieldIds.add(fieldId);

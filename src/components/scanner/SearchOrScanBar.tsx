@@ -10,11 +10,14 @@ import { SearchField } from '../ui/SearchField';
 interface SearchOrScanBarProps extends ComponentProps<typeof SearchField> {
   /** What the camera looks for, other than products. */
   expected?: ExpectedScan;
+  /** Shown before the camera button. */
+  extraButton?: ReactElement;
 }
 
 /** A search field and the camera button. */
 export function SearchOrScanBar({
   expected,
+  extraButton,
   containerStyle,
   ...fieldProps
 }: SearchOrScanBarProps): ReactElement {
@@ -22,6 +25,7 @@ export function SearchOrScanBar({
   return (
     <View style={[styles.bar, containerStyle]}>
       <SearchField {...fieldProps} containerStyle={styles.field} />
+      {extraButton}
       <IconButton
         variant="solid"
         icon={ScanBarcode}

@@ -19,11 +19,20 @@ const DIGIT_ROWS: KeypadKey[][] = [
 const KEY_ROWS: Record<KeypadProps['variant'], KeypadKey[][]> = {
   pin: [...DIGIT_ROWS, ['clear', '0', 'backspace']],
   money: [...DIGIT_ROWS, ['00', '0', 'backspace']],
+  price: [...DIGIT_ROWS, ['00', '0', 'backspace']],
+  weight: [...DIGIT_ROWS, ['.', '0', 'backspace']],
+};
+
+const KEY_NAMES: Partial<Record<KeypadKey, string>> = {
+  backspace: 'Backspace',
+  '.': 'Decimal point',
 };
 
 interface KeypadProps {
-  /** `pin` has a Clear key and suits a white surface. `money` has 00 and suits the grey one. */
-  variant: 'pin' | 'money';
+  /** `money` suits the grey surface, and the others a white one. They differ in the key before 0. */
+  variant: 'pin' | 'money' | 'price' | 'weight';
+  /** The label of the `weight` variant's "." key. */
+  decimalSeparator?: string;
   onKeyPress: (key: KeypadKey) => void;
   /**
    * `flexible` keys grow from 44 to 60 with the free height of a column, `fill` keys take all of
@@ -34,7 +43,13 @@ interface KeypadProps {
 }
 
 export const Keypad = memo(
-  ({ variant, onKeyPress, sizing = 'flexible', disabled = false }: KeypadProps): ReactElement => {
+  ({
+    variant,
+    onKeyPress,
+    sizing = 'flexible',
+    disabled = false,
+    decimalSeparator = '.',
+  }: KeypadProps): ReactElement => {
     const styles = useStyles();
     // The keys share one, so that quick taps on both sides of the gap between two keys count.
     const repeatKey = useId();
@@ -59,14 +74,14 @@ export const Keypad = memo(
             {row.map(key => (
               <Touchable
                 key={key}
-                aria-label={key === 'backspace' ? 'Backspace' : undefined}
+                aria-label={KEY_NAMES[key]}
                 disabled={disabled}
                 onPress={() => handleKeyPress(key)}
                 repeatKey={repeatKey}
                 pressedStyle={styles.pressedKey}
-                style={[styles.key, variant === 'pin' && styles.pinKey]}
+                style={[styles.key, variant !== 'money' && styles.greyKey]}
               >
-                <KeyLabel keypadKey={key} />
+                <KeyLabel keypadKey={key === '.' ? decimalSeparator : key} />
               </Touchable>
             ))}
           </View>
@@ -76,7 +91,7 @@ export const Keypad = memo(
   },
 );
 
-function KeyLabel({ keypadKey }: { keypadKey: KeypadKey }): ReactElement {
+function KeyLabel({ keypadKey }: { keypadKey: string }): ReactElement {
   if (keypadKey === 'backspace') {
     return <Icon icon={Delete} size={26} />;
   }
@@ -114,6 +129,6 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.tile,
     backgroundColor: colors.surface,
   },
-  pinKey: { backgroundColor: colors.controlSurface },
+  greyKey: { backgroundColor: colors.controlSurface },
   pressedKey: { backgroundColor: colors.disabledSurface },
 }));

@@ -80,3 +80,8 @@ export function findRepeatedLine(lines: readonly Line[]): Line | undefined {
   }
   return undefined;
 }
+
+/** Whether `line` is one weighed or labeled package, whose `qty` stays 1. */
+export function isPackageLine({ details }: Line): boolean {
+  return Boolean(details?.weight || details?.labelCode);
+}

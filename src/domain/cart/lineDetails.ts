@@ -12,9 +12,17 @@ export interface PriceChange {
   approvedQty?: number | null;
 }
 
+export const MAX_DESCRIPTION_LENGTH = 60;
+
+export interface Weight {
+  thousandths: number;
+  unit: WeightUnit;
+  pricePerUnit: Cents;
+}
+
 /** How a line's `unitPrice` was decided. A line with details never merges and is never repriced. */
 export interface LineDetails {
-  weight?: { thousandths: number; unit: WeightUnit; pricePerUnit: Cents } | null;
+  weight?: Weight | null;
   /** The scanned code of a scale label. */
   labelCode?: string | null;
   /** A typed price. `barcode` is the unknown code that it was entered for. */

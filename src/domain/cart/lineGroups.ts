@@ -1,4 +1,5 @@
-import { isDepositLine, type CartLine, type Line } from './cart';
+import type { Cents } from '../money/money';
+import { getLineTotal, isDepositLine, type CartLine, type Line } from './cart';
 
 /** An item's line with the deposit line that follows its quantity. The two are shown as one row. */
 export interface LineGroup<GroupLine extends Line = CartLine> {
@@ -26,4 +27,8 @@ export function findDeposit(lines: readonly CartLine[], lineId: string): CartLin
 export function linkDeposit(deposit: CartLine, parent: CartLine): CartLine {
   const details = { depositForLineId: parent.id };
   return { ...deposit, qty: parent.qty, isExemptFromRules: true, details };
+}
+
+export function getGroupTotal({ line, deposit }: LineGroup<Line>): Cents {
+  return getLineTotal(line) + (deposit ? getLineTotal(deposit) : 0);
 }

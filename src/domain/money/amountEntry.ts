@@ -2,7 +2,7 @@ import { MAX_AMOUNT } from './money';
 
 type Digit = '0' | '1' | '2' | '3' | '4' | '5' | '6' | '7' | '8' | '9';
 
-export type KeypadKey = Digit | '00' | 'backspace' | 'clear';
+export type KeypadKey = Digit | '00' | '.' | 'backspace' | 'clear';
 
 /** Returns `digits` after a key press. A key that would exceed `maxLength` is ignored. */
 export function applyDigitKey(digits: string, key: KeypadKey, maxLength = Infinity): string {

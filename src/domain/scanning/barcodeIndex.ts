@@ -1,4 +1,5 @@
 import { MultiMap } from '../../utils/MultiMap';
+import { normalizePlu } from '../catalog/plu';
 import type { IndexedProduct } from '../catalog/product';
 import { extractGtins, getGtinForms, MAX_SCAN_LENGTH, normalizeScan } from './barcode';
 import {
@@ -15,6 +16,7 @@ import {
 export class BarcodeIndex {
   private readonly idsByBarcode = new MultiMap();
   private readonly idsBySku = new MultiMap();
+  private readonly idsByPlu = new MultiMap();
   /** Only the codes that differ from their canonical form, which are few in most catalogs. */
   private readonly idsByCanonicalBarcode = new MultiMap();
   private readonly idsByCanonicalSku = new MultiMap();
@@ -58,6 +60,12 @@ export class BarcodeIndex {
     return [...new Set(ids)].sort();
   }
 
+  /** A scan is never read as a bare PLU, which could as well be a sale number. */
+  findProductIdsByPlu(plu: string): string[] {
+    this.indexAllDeferredLists();
+    return [...this.idsByPlu.get(normalizePlu(plu))].sort();
+  }
+
   private findBySecondaryKey(code: string): string[] | undefined {
     this.indexAllDeferredLists();
     const canonicalCode = canonicalizeCode(decodeAzertyDigits(code) ?? code);
@@ -92,7 +100,7 @@ export class BarcodeIndex {
   }
 
   private forEachSecondaryKey(
-    { sku, barcode }: IndexedProduct,
+    { sku, barcode, plu }: IndexedProduct,
     visit: (map: MultiMap, key: string) => void,
   ): void {
     const visitCanonicalForm = (map: MultiMap, code: string) => {
@@ -102,6 +110,9 @@ export class BarcodeIndex {
       }
     };
     visit(this.idsBySku, sku);
+    if (plu) {
+      visit(this.idsByPlu, normalizePlu(plu));
+    }
     visitCanonicalForm(this.idsByCanonicalSku, sku);
     barcode.forEach(code => visitCanonicalForm(this.idsByCanonicalBarcode, code));
   }

@@ -1,3 +1,4 @@
+import { normalizePlu } from '../catalog/plu';
 import type { IndexedProduct } from '../catalog/product';
 import { CodeIndex } from './CodeIndex';
 import { correctTerms } from './corrections';
@@ -25,7 +26,10 @@ export interface SearchOptions {
   mode?: 'exact' | 'nearest';
 }
 
-interface Entry extends Pick<IndexedProduct, 'id' | 'name' | 'category' | 'sku' | 'barcode'> {
+interface Entry extends Pick<
+  IndexedProduct,
+  'id' | 'name' | 'category' | 'sku' | 'barcode' | 'plu'
+> {
   /** The words of the name, each after a space, then the id. */
   sortKey: string;
   /** The words of the name and the codes, each after a space, so that it includes its patterns. */
@@ -44,7 +48,11 @@ const NAME_END = '\0';
 const CODE_END = ';';
 
 /** Returns the words of the codes, each after a space. "AB-12" is found as "ab12" and "12". */
-function getCodeWords({ sku, barcode }: Pick<IndexedProduct, 'sku' | 'barcode'>): string[] {
+function getCodeWords({
+  sku,
+  barcode,
+  plu,
+}: Pick<IndexedProduct, 'sku' | 'barcode' | 'plu'>): string[] {
   const words: string[] = [];
   const addCode = (code: string) => {
     const parts = tokenize(code);
@@ -55,10 +63,13 @@ function getCodeWords({ sku, barcode }: Pick<IndexedProduct, 'sku' | 'barcode'>)
   };
   addCode(sku);
   barcode.forEach(addCode);
+  if (plu) {
+    addCode(normalizePlu(plu));
+  }
   return words;
 }
 
-/** Searches the active products by name, SKU and barcode. */
+/** Searches the active products by name, SKU, barcode and PLU. */
 export class SearchIndex {
   private readonly entriesById = new Map<string, Entry>();
   private readonly entriesByName = new SortedList<Entry>();
@@ -67,7 +78,7 @@ export class SearchIndex {
 
   /** Adds `product` or replaces its previous version. An inactive product is removed. */
   set(product: IndexedProduct): void {
-    const { id, name, category, sku, barcode, active } = product;
+    const { id, name, category, sku, barcode, plu, active } = product;
     this.delete(id);
     if (!active) {
       return;
@@ -84,6 +95,7 @@ export class SearchIndex {
       category,
       sku,
       barcode,
+      plu,
       sortKey: sortTexts.join(''),
       text: searchTexts.join(''),
     };
@@ -104,7 +116,7 @@ export class SearchIndex {
   }
 
   /**
-   * Returns the ids of the first `limit` matches, ranked: exact SKU or barcode, names that start
+   * Returns the ids of the first `limit` matches, ranked: exact code, names that start
    * with the query, word starts, then matches inside words. A higher `limit` extends the same
    * list. A blank query lists every product by name.
    */
@@ -147,7 +159,12 @@ export class SearchIndex {
   }
 
   private getExactRanks(terms: string[]): Rank[] {
-    const wordStartRanks = [this.visitExactCode, this.visitNameStarts, this.visitWordStarts];
+    const wordStartRanks = [
+      this.visitPaddedPlu,
+      this.visitExactCode,
+      this.visitNameStarts,
+      this.visitWordStarts,
+    ];
     return terms.every(term => SHORT_LATIN_TERM.test(term))
       ? wordStartRanks
       : [...wordStartRanks, this.visitSubstrings];
@@ -157,6 +174,15 @@ export class SearchIndex {
   private getNearestRanks(): Rank[] {
     return [this.visitWholeNames, this.visitNameStarts, this.visitWordStarts];
   }
+
+  /** Leading zeros are ignored in a PLU, but not in the other codes. */
+  private readonly visitPaddedPlu: Rank = (terms, visit) => {
+    const code = terms.join('');
+    const plu = normalizePlu(code);
+    if (plu !== code) {
+      this.visitExactCode([plu], entry => normalizePlu(entry.plu ?? '') === plu && visit(entry));
+    }
+  };
 
   private readonly visitExactCode: Rank = (terms, visit) =>
     this.entriesByCode.visitItemLists(` ${terms.join('')}${CODE_END}`, entries =>

@@ -3,7 +3,14 @@ import { useCallback } from 'react';
 import type { PayStepParams } from '../../navigation/types';
 import { useAppNavigation } from '../app/useAppNavigation';
 
-const SIDE_SCREENS = ['Customer', 'Discounts', 'HeldOrders', 'NotAdded', 'PriceUpdates'] as const;
+const SIDE_SCREENS = [
+  'Customer',
+  'Discounts',
+  'HeldOrders',
+  'NotAdded',
+  'AgeCheck',
+  'PriceUpdates',
+] as const;
 
 type OrderScreenName = (typeof SIDE_SCREENS)[number] | 'Checkout';
 

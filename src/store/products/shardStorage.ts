@@ -14,6 +14,7 @@ export function isUsableProduct(value: Partial<Product> | null): value is Produc
     typeof value.price === 'number' &&
     typeof value.taxRate === 'number' &&
     typeof (value.category ?? '') === 'string' &&
+    typeof (value.plu ?? '') === 'string' &&
     Array.isArray(value.barcode) &&
     value.barcode.every(isString)
   );

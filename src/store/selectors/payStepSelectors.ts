@@ -3,12 +3,14 @@ import { selectIsOffline } from '../slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../slices/registerSlice';
 import type { RootState } from '../types';
 import { selectPriceUpdates } from './cartSelectors';
+import { selectAgeCheck } from './lineSelectors';
 import { selectFailedScans } from './scanSelectors';
 
 /** What Pay asks before it opens Payment, in order. Each step is a screen that calls `usePayStep`. */
 const PAY_STEPS = [
   { screen: 'NotAdded', isPending: (state: RootState) => selectFailedScans(state).length > 0 },
   { screen: 'PriceUpdates', isPending: (state: RootState) => selectPriceUpdates(state).length > 0 },
+  { screen: 'AgeCheck', isPending: (state: RootState) => selectAgeCheck(state) !== null },
 ] as const;
 
 export type PayStepScreen = (typeof PAY_STEPS)[number]['screen'];

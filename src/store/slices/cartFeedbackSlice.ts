@@ -1,5 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { FailedDelivery } from '../../domain/receipt/delivery';
+import type { FailedScan } from '../../domain/scanning/failedScan';
 import { removeItem } from '../../utils/removeItem';
 import { storeDataCleared } from '../actions';
 import { cartHeld, cartReplaced } from './cartsSlice';
@@ -8,6 +9,16 @@ import { cartHeld, cartReplaced } from './cartsSlice';
 export interface ProductChoice {
   barcode: string;
   productIds: string[];
+}
+
+/** The entry of Not added that a line resolves. */
+export type ResolvedScan = Pick<FailedScan, 'barcode' | 'kind'>;
+
+/** A product that waits for its weight or its price. */
+export interface LineEntryRequest {
+  id: string;
+  productId: string;
+  scan?: ResolvedScan;
 }
 
 /** A receipt or drawer pulse that failed after the next sale had started. */
@@ -21,6 +32,8 @@ export interface ReceiptFailure {
 type CartDialog =
   | { type: 'hold' }
   | { type: 'clear' }
+  | { type: 'code' }
+  | { type: 'weight'; lineId: string }
   /** `typedQty` is missing until the first key, so that the first digit replaces the old quantity. */
   | { type: 'quantity'; lineId: string; typedQty?: number };
 
@@ -34,6 +47,10 @@ interface CartFeedbackState {
   pendingBarcodes: string[];
   /** The first is shown. */
   productChoices: ProductChoice[];
+  /** The first is shown. Scans go on meanwhile, and do not close it. */
+  lineEntryRequests: LineEntryRequest[];
+  /** The age whose dialog was closed without an answer, which Pay then asks for. */
+  postponedAge: number | null;
   /** Changes that the cashier did not make, such as a withdrawn discount. */
   messages: string[];
   receiptFailure: ReceiptFailure | null;
@@ -47,6 +64,8 @@ const initialState: CartFeedbackState = {
   searchedScanId: null,
   pendingBarcodes: [],
   productChoices: [],
+  lineEntryRequests: [],
+  postponedAge: null,
   messages: [],
   receiptFailure: null,
   dialog: null,
@@ -81,6 +100,15 @@ const cartFeedbackSlice = createSlice({
     productChoiceClosed(state) {
       state.productChoices.shift();
     },
+    lineEntryRequested(state, { payload }: PayloadAction<LineEntryRequest>) {
+      state.lineEntryRequests.push(payload);
+    },
+    lineEntryClosed(state, { payload: id }: PayloadAction<string>) {
+      state.lineEntryRequests = state.lineEntryRequests.filter(request => request.id !== id);
+    },
+    ageCheckPostponed(state, { payload }: PayloadAction<number>) {
+      state.postponedAge = payload;
+    },
     cartMessageAdded(state, { payload }: PayloadAction<string>) {
       if (!state.messages.includes(payload)) {
         state.messages.push(payload);
@@ -108,6 +136,8 @@ const cartFeedbackSlice = createSlice({
     selectSearchedScanId: state => state.searchedScanId,
     selectPendingBarcodes: state => state.pendingBarcodes,
     selectProductChoice: state => state.productChoices[0] ?? null,
+    selectLineEntryRequest: state => state.lineEntryRequests[0] ?? null,
+    selectPostponedAge: state => state.postponedAge,
     selectCartMessages: state => state.messages,
     selectReceiptFailure: state => state.receiptFailure,
     selectCartDialog: state => state.dialog,
@@ -124,6 +154,9 @@ export const {
   scanLookupEnded,
   productChoiceOffered,
   productChoiceClosed,
+  lineEntryRequested,
+  lineEntryClosed,
+  ageCheckPostponed,
   cartMessageAdded,
   cartMessagesDismissed,
   receiptFailureChanged,
@@ -136,6 +169,8 @@ export const {
   selectSearchedScanId,
   selectPendingBarcodes,
   selectProductChoice,
+  selectLineEntryRequest,
+  selectPostponedAge,
   selectCartMessages,
   selectReceiptFailure,
   selectCartDialog,

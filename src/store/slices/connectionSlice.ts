@@ -7,6 +7,8 @@ export interface ConnectionState {
   value: 'online' | 'reconnecting' | 'offline';
   /** Null until the first health response after launch. */
   lastContactAt: string | null;
+  /** The server's clock at the last health response. */
+  serverTime?: string;
   missedCheckCount: number;
   /** Whether the last health check was answered with another `serverId`. */
   isOtherServer?: boolean;
@@ -22,8 +24,11 @@ const connectionSlice = createSlice({
   name: 'connection',
   initialState,
   reducers: {
-    serverResponded(_state, { payload }: PayloadAction<string>): ConnectionState {
-      return { value: 'online', lastContactAt: payload, missedCheckCount: 0 };
+    serverResponded({ serverTime }, { payload }: PayloadAction<string>): ConnectionState {
+      return { value: 'online', lastContactAt: payload, serverTime, missedCheckCount: 0 };
+    },
+    serverTimeReceived(state, { payload }: PayloadAction<string>) {
+      state.serverTime = payload;
     },
     healthCheckMissed(state) {
       state.missedCheckCount += 1;
@@ -45,6 +50,7 @@ const connectionSlice = createSlice({
   },
   selectors: {
     selectConnectionValue: state => state.value,
+    selectServerTime: state => state.serverTime,
     selectIsOffline: state => state.value === 'offline',
     selectIsOtherServer: state => state.isOtherServer ?? false,
     /** Null unless offline, so that a health check re-renders no subscriber. */
@@ -53,7 +59,17 @@ const connectionSlice = createSlice({
 });
 
 export const connectionReducer = connectionSlice.reducer;
-export const { serverResponded, healthCheckMissed, otherServerResponded, offlineTimerElapsed } =
-  connectionSlice.actions;
-export const { selectConnectionValue, selectIsOffline, selectIsOtherServer, selectOfflineSince } =
-  connectionSlice.selectors;
+export const {
+  serverResponded,
+  serverTimeReceived,
+  healthCheckMissed,
+  otherServerResponded,
+  offlineTimerElapsed,
+} = connectionSlice.actions;
+export const {
+  selectConnectionValue,
+  selectServerTime,
+  selectIsOffline,
+  selectIsOtherServer,
+  selectOfflineSince,
+} = connectionSlice.selectors;

@@ -1,4 +1,10 @@
-import { findRepeatedLine, MAX_LINE_COUNT, MAX_QTY, type CartLine } from '../../domain/cart/cart';
+import {
+  findRepeatedLine,
+  isPackageLine,
+  MAX_LINE_COUNT,
+  MAX_QTY,
+  type CartLine,
+} from '../../domain/cart/cart';
 import {
   addLine,
   createLine,
@@ -11,6 +17,7 @@ import { findDeposit } from '../../domain/cart/lineGroups';
 import type { CartChanges } from '../../domain/cart/localCart';
 import { getApprovedQty } from '../../domain/cart/priceChange';
 import { describeUnavailability } from '../../domain/catalog/describeUnavailability';
+import { needsEntry } from '../../domain/catalog/product';
 import { MAX_AMOUNT, type Cents } from '../../domain/money/money';
 import { createId } from '../../utils/createId';
 import { formatCount, formatInteger } from '../../utils/formatCount';
@@ -23,12 +30,18 @@ import {
   selectTotalsOfCart,
   type PriceUpdate,
 } from '../selectors/cartSelectors';
-import { cartMessagesDismissed, lineChanged } from '../slices/cartFeedbackSlice';
+import {
+  cartMessagesDismissed,
+  lineChanged,
+  lineEntryRequested,
+  type ResolvedScan,
+} from '../slices/cartFeedbackSlice';
 import { cartEdited, cartReplaced, createNewCart, selectCart } from '../slices/cartsSlice';
 import { selectCatalogSyncedAt, selectHasFeature } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectProductById } from '../slices/productsSlice';
 import type { AppThunk } from '../types';
+import { resolveFailedScan, takeSearchedScan } from './failedScanThunks';
 import { CART_LOCKED, TOTAL_TOO_LARGE } from './failures';
 
 const INVALID_QTY = createFailure('invalid_qty', `A line can have 1 to ${MAX_QTY} units.`);
@@ -92,7 +105,7 @@ export function saveLines(lines: CartLine[]): AppThunk<Result> {
     if (repeatedLine && !selectHasFeature(getState(), 'sale_details')) {
       return createFailure(
         'repeated_product',
-        `This store takes one line of ${repeatedLine.nameSnapshot} in a sale`,
+        `${repeatedLine.nameSnapshot} is already in the cart. Sell this one in a separate sale.`,
       );
     }
     const changedLine = lines.find((line, index) => line !== previousLines[index]);
@@ -129,9 +142,28 @@ export function addProduct(productId: string, entry?: LineEntry): AppThunk<Resul
   };
 }
 
-/** Adds a product as a tap on it does. */
-export function sellProduct(productId: string): AppThunk<Result> {
-  return addProduct(productId);
+/**
+ * Adds a product as a tap on it does: at once, or through the dialog for its weight or its price.
+ * `scan` is the entry of Not added that the line resolves.
+ */
+export function sellProduct(productId: string, scan?: ResolvedScan): AppThunk<Result> {
+  return (dispatch, getState) => {
+    const product = selectProductById(getState(), productId);
+    if (!product?.active || !needsEntry(product)) {
+      const result = dispatch(addProduct(productId));
+      if (result.ok && scan) {
+        dispatch(resolveFailedScan(scan.barcode));
+      }
+      return result;
+    }
+    if (selectCart(getState()).status !== 'active') {
+      return CART_LOCKED;
+    }
+    dispatch(
+      lineEntryRequested({ id: createId(), productId, scan: scan ?? dispatch(takeSearchedScan()) }),
+    );
+    return SUCCESS;
+  };
 }
 
 export function changeCartLineQty(lineId: string, qty: number): AppThunk<Result> {
@@ -139,6 +171,9 @@ export function changeCartLineQty(lineId: string, qty: number): AppThunk<Result>
     const line = selectCartLine(getState(), lineId);
     if (!line) {
       return LINE_NOT_FOUND;
+    }
+    if (isPackageLine(line) && qty !== line.qty) {
+      return createFailure('invalid_qty', 'Weigh or scan each package separately.');
     }
     const product = selectProductById(getState(), line.productId);
     // Before the first sync ends, a missing product may still arrive.
@@ -158,13 +193,20 @@ export function changeCartLineQty(lineId: string, qty: number): AppThunk<Result>
 
 export function removeCartLine(lineId: string): AppThunk<Result<RemovedLine>> {
   return (dispatch, getState) => {
-    const { id, lines } = selectCart(getState());
+    const { id, lines, checkedAge } = selectCart(getState());
     const line = selectCartLine(getState(), lineId);
     if (!line) {
       return LINE_NOT_FOUND;
     }
     const deposit = findDeposit(lines, lineId);
-    const result = dispatch(editCart({ lines: removeLine(lines, lineId) }));
+    const remainingLines = removeLine(lines, lineId);
+    // An emptied cart may serve the next customer, whose ID has not been checked.
+    const result = dispatch(
+      editCart({
+        lines: remainingLines,
+        checkedAge: remainingLines.length > 0 ? checkedAge : undefined,
+      }),
+    );
     return result.ok
       ? createSuccess({ cartId: id, line, deposit, index: lines.indexOf(line) })
       : result;

@@ -111,6 +111,18 @@ export function findProductsByBarcode(code: string): AppThunk<Product[]> {
       .flatMap(id => selectProductById(getState(), id) ?? []);
 }
 
+/** Returns the products for sale that have `plu`, or else those not for sale. */
+export function findProductsByPlu(plu: string): AppThunk<Product[]> {
+  return (_dispatch, getState, { productCache }) => {
+    const products = productCache
+      .getSession()
+      .barcodeIndex.findProductIdsByPlu(plu)
+      .flatMap(id => selectProductById(getState(), id) ?? []);
+    const activeProducts = products.filter(product => product.active);
+    return activeProducts.length > 0 ? activeProducts : products;
+  };
+}
+
 /** Returns ranked product ids.  */
 export function searchProducts(options: SearchOptions): AppThunk<string[]> {
   return (_dispatch, _getState, { productCache }) => productCache.getSearcher().search(options);

@@ -10,6 +10,7 @@ import {
   offlineTimerElapsed,
   otherServerResponded,
   serverResponded,
+  serverTimeReceived,
 } from '../slices/connectionSlice';
 import { selectIsRevoked } from '../slices/pairingSlice';
 import type { AppThunk } from '../types';
@@ -45,6 +46,7 @@ export function monitorHealth(server: PairedServer, signal: AbortSignal): AppThu
         clearTimeout(offlineTimer);
         offlineTimer = startOfflineTimer();
         dispatch(serverResponded(new Date().toISOString()));
+        dispatch(serverTimeReceived(health.value.serverTime));
         dispatch(expireSessionAt(health.value.serverTime));
       } else if (health.error.code === 'different_server') {
         dispatch(otherServerResponded());

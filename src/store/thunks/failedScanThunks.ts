@@ -1,8 +1,12 @@
-import type { ScanFailure } from '../../domain/scanning/failedScan';
+import type { FailedScan, ScanFailure } from '../../domain/scanning/failedScan';
 import { createId } from '../../utils/createId';
 import { selectLastChangedLine } from '../selectors/cartSelectors';
 import { selectFailedScans } from '../selectors/scanSelectors';
-import { scanSearchEnded, selectSearchedScanId } from '../slices/cartFeedbackSlice';
+import {
+  scanSearchEnded,
+  selectSearchedScanId,
+  selectSearchQuery,
+} from '../slices/cartFeedbackSlice';
 import { failedScansRemoved, scanFailed, selectCart } from '../slices/cartsSlice';
 import type { AppThunk } from '../types';
 
@@ -36,5 +40,14 @@ export function resolveSearchedScan(): AppThunk {
       dispatch(failedScansRemoved([scanId]));
       dispatch(scanSearchEnded());
     }
+  };
+}
+
+/** Ends the Search of an entry, and returns that entry, which stays listed until a dialog adds its line. */
+export function takeSearchedScan(): AppThunk<FailedScan | undefined> {
+  return (dispatch, getState) => {
+    const scanId = selectSearchQuery(getState()) === '' ? null : selectSearchedScanId(getState());
+    dispatch(scanSearchEnded());
+    return selectFailedScans(getState()).find(scan => scan.id === scanId);
   };
 }

@@ -1,4 +1,5 @@
-import type { Product } from '../../domain/catalog/product';
+import type { LineEntry } from '../../domain/cart/lineDetails';
+import { needsEntry, type Product } from '../../domain/catalog/product';
 import { isValidGtin, MAX_SCAN_LENGTH, normalizeScan } from '../../domain/scanning/barcode';
 import type { FailedScan, ScanFailure } from '../../domain/scanning/failedScan';
 import type { ExpectedScan, ScanOutcome } from '../../domain/scanning/scanOutcome';
@@ -12,9 +13,10 @@ import { failedScansRemoved, selectCart } from '../slices/cartsSlice';
 import { selectCatalogSyncedAt } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import type { AppThunk, RootState } from '../types';
-import { addProduct, changeCartLineQty } from './cartThunks';
+import { addProduct, changeCartLineQty, sellProduct } from './cartThunks';
 import { findProductsByBarcode } from './catalogThunks';
 import { recordFailedScan, resolveFailedScan } from './failedScanThunks';
+import { findLabeledProduct } from './labelThunks';
 import { startNewSale } from './saleThunks';
 import { lookUpScan } from './scanLookupThunks';
 
@@ -55,14 +57,24 @@ function rejectScan(barcode: string, failure: ScanFailure): AppThunk<ScanOutcome
   };
 }
 
-/** Adds one unit of `product` as the result of scanning `barcode`. */
-function addScannedProduct(barcode: string, product: Product): AppThunk<ScanOutcome> {
+/** Adds `product` as the result of scanning `barcode`. `entry` is what a scale label states. */
+function addScannedProduct(
+  barcode: string,
+  product: Product,
+  entry?: LineEntry,
+): AppThunk<ScanOutcome> {
   return (dispatch, getState) => {
     // A product that is refused leaves the last sale's change in view.
     if (product.active && selectCart(getState()).status === 'completed') {
       dispatch(startNewSale());
     }
-    const result = dispatch(addProduct(product.id));
+    if (product.active && needsEntry(product) && !entry) {
+      const message = `${product.name} needs a ${product.unit ? 'weight' : 'price'}`;
+      dispatch(recordFailedScan(barcode, { kind: 'deferred', message }));
+      dispatch(sellProduct(product.id, { barcode, kind: 'deferred' }));
+      return { type: 'line_entry' };
+    }
+    const result = dispatch(addProduct(product.id, entry));
     if (result.ok) {
       dispatch(resolveFailedScan(barcode));
       return { type: 'line', productName: product.name };
@@ -76,6 +88,7 @@ function routeProducts(
   barcode: string,
   products: [Product, ...Product[]],
   { isPaying }: ScanOptions,
+  entry?: LineEntry,
 ): AppThunk<ScanOutcome> {
   return (dispatch, getState) => {
     const activeProducts = products.filter(product => product.active);
@@ -87,7 +100,7 @@ function routeProducts(
       return dispatch(rejectScan(barcode, { kind: 'deferred', message }));
     }
     if (activeProducts.length <= 1) {
-      return dispatch(addScannedProduct(barcode, product));
+      return dispatch(addScannedProduct(barcode, product, entry));
     }
     dispatch(startNewSale());
     dispatch(
@@ -105,6 +118,7 @@ function selectUnknownScanFailure(
   state: RootState,
   barcode: string,
   expected?: ExpectedScan,
+  message = `No product for barcode ${barcode}`,
 ): ScanFailure {
   if (expected && !isValidGtin(barcode)) {
     const notFound =
@@ -115,7 +129,7 @@ function selectUnknownScanFailure(
   }
   return selectCatalogSyncedAt(state) === null
     ? { kind: 'deferred', message: `${barcode} was scanned before the products loaded` }
-    : { kind: 'unknown', message: `No product for barcode ${barcode}` };
+    : { kind: 'unknown', message };
 }
 
 /** Decides what a scan is. A product is added before the first `await`, so scans keep their order. */
@@ -127,7 +141,17 @@ function routeScan(scan: string, options: ScanOptions): AppThunk<Promise<ScanOut
       return dispatch(rejectScan(barcode, { kind: 'unknown', message }));
     }
     const [product, ...otherProducts] = dispatch(findProductsByBarcode(scan));
-    const failure = selectUnknownScanFailure(getState(), barcode, options.expected);
+    const label = product ? null : dispatch(findLabeledProduct(barcode));
+    if (label?.ok) {
+      return dispatch(routeProducts(barcode, [label.value.product], options, label.value.entry));
+    }
+    // An unusable label is still looked up, because loyalty cards share the prefixes of labels.
+    const failure = selectUnknownScanFailure(
+      getState(),
+      barcode,
+      options.expected,
+      label?.error.message,
+    );
     const cartId = selectCart(getState()).id;
     const needsLookup = !product || (options.expected && barcode.length <= MAX_AMBIGUOUS_LENGTH);
     const outcome = needsLookup && (await dispatch(lookUpScan(barcode, failure, options.expected)));

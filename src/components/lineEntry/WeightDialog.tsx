@@ -1,0 +1,115 @@
+import WeightIcon from 'lucide-react-native/icons/weight';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Weight } from '../../domain/cart/lineDetails';
+import { WEIGHT_LIMIT_MESSAGE } from '../../domain/cart/lineEntries';
+import {
+  applyWeightKey,
+  calculateWeightPrice,
+  formatWeight,
+  MAX_WEIGHT_THOUSANDTHS,
+  parseWeight,
+} from '../../domain/cart/weight';
+import type { KeypadKey } from '../../domain/money/amountEntry';
+import { useMoney } from '../../hooks/app/useMoney';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { spacing } from '../../theme';
+import type { Result } from '../../utils/result';
+import { AmountDisplay } from '../ui/AmountDisplay';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { EntryDialog } from './EntryDialog';
+
+interface WeightDialogProps {
+  productName: string;
+  /** `thousandths` is shown until the first key, and is 0 for a new line. */
+  weight: Weight;
+  note?: string;
+  /** A failure is shown, and leaves the dialog open. */
+  onConfirm: (weight: Weight) => Result;
+  onCancel: () => void;
+  /** Offered for a line that is already in the cart. */
+  onRemove?: () => void;
+}
+
+export function WeightDialog({
+  productName,
+  weight: initialWeight,
+  note,
+  onConfirm,
+  onCancel,
+  onRemove,
+}: WeightDialogProps): ReactElement {
+  const money = useMoney();
+  const { isShort } = useLayout();
+  const [text, setText] = useState<string | null>(null);
+  const [error, setError] = useState<string | null>(null);
+
+  const { unit, pricePerUnit } = initialWeight;
+  const weight =
+    text === null ? initialWeight : { ...initialWeight, thousandths: parseWeight(text) };
+  const weightText = text === null ? formatWeight(weight) : `${text || '0'} ${unit}`;
+  const cellStyle = [styles.cell, isShort && styles.shortCell];
+  useAnnouncement(text === null ? null : weightText);
+
+  function pressKey(key: KeypadKey): void {
+    const nextText = applyWeightKey(text ?? '', key);
+    const isOverLimit = parseWeight(nextText) > MAX_WEIGHT_THOUSANDTHS;
+    setError(isOverLimit ? WEIGHT_LIMIT_MESSAGE : null);
+    if (!isOverLimit) {
+      setText(nextText);
+    }
+  }
+
+  function confirmWeight(): void {
+    const result = onConfirm(weight);
+    setError(result.ok ? null : result.error.message);
+  }
+
+  return (
+    <EntryDialog
+      icon={WeightIcon}
+      title={productName}
+      message={`${money.format(pricePerUnit)}/${unit}`}
+      keypad={{ variant: 'weight', onKeyPress: pressKey }}
+      error={error}
+      note={note}
+      confirmLabel={onRemove ? 'Done' : 'Add'}
+      secondaryAction={
+        onRemove && text === null ? (
+          <Button variant="outline" label="Remove" onPress={onRemove} />
+        ) : undefined
+      }
+      onConfirm={confirmWeight}
+      onCancel={onCancel}
+    >
+      <Card style={styles.card}>
+        <AmountDisplay
+          size="title"
+          align="left"
+          label="Weight"
+          amount={weightText}
+          color={text === null ? 'textSecondary' : 'text'}
+          style={cellStyle}
+        />
+        <Divider isVertical />
+        <AmountDisplay
+          size="title"
+          align="left"
+          label="Price"
+          amount={money.format(calculateWeightPrice(weight))}
+          color="accentText"
+          style={cellStyle}
+        />
+      </Card>
+    </EntryDialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 0 },
+  cell: { flex: 1, paddingVertical: 10 },
+  shortCell: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,16 @@
+import type { Line } from './cart';
+import { formatWeight } from './weight';
+
+/** The name of a line in a list. An open-price item goes by its description, if it has one. */
+export function getLineTitle({ nameSnapshot, details }: Line): string {
+  return details?.openPrice?.description || nameSnapshot;
+}
+
+/** "2.34 lb Bananas", "2 × Cold Brew Coffee" or "Sourdough Loaf". */
+export function summarizeLine(line: Line): string {
+  const weight = line.details?.weight;
+  if (weight) {
+    return `${formatWeight(weight)} ${line.nameSnapshot}`;
+  }
+  return line.qty > 1 ? `${line.qty} × ${getLineTitle(line)}` : getLineTitle(line);
+}

@@ -1,0 +1,34 @@
+import { applyDigitKey, type KeypadKey } from '../money/amountEntry';
+import type { Cents } from '../money/money';
+import type { Weight } from './lineDetails';
+
+export const MAX_WEIGHT_THOUSANDTHS = 999_999;
+
+const THOUSANDTHS_PER_UNIT = 1_000;
+const MAX_DECIMAL_COUNT = 3;
+
+/** Returns the typed weight after a key press. Its decimal separator is always ".". */
+export function applyWeightKey(text: string, key: KeypadKey): string {
+  if (key === '.') {
+    return text.includes('.') ? text : `${text || '0'}.`;
+  }
+  const nextText = applyDigitKey(text, key).replace(/^0(?=\d)/, '');
+  const [, decimals = ''] = nextText.split('.');
+  return decimals.length > MAX_DECIMAL_COUNT ? text : nextText;
+}
+
+/** Converts "2.34" to 2340. */
+export function parseWeight(text: string): number {
+  return Math.round(Number(text) * THOUSANDTHS_PER_UNIT);
+}
+
+/** Returns `pricePerUnit` × the weight, rounded half-up. */
+export function calculateWeightPrice({ thousandths, pricePerUnit }: Weight): Cents {
+  return Math.floor((pricePerUnit * thousandths + THOUSANDTHS_PER_UNIT / 2) / THOUSANDTHS_PER_UNIT);
+}
+
+/** Formats as a scale does: "2.750 kg", and "2.34 lb" unless the third decimal is needed. */
+export function formatWeight({ thousandths, unit }: Pick<Weight, 'thousandths' | 'unit'>): string {
+  const decimalCount = unit === 'lb' && thousandths % 10 === 0 ? 2 : MAX_DECIMAL_COUNT;
+  return `${(thousandths / THOUSANDTHS_PER_UNIT).toFixed(decimalCount)} ${unit}`;
+}

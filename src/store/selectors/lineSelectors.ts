@@ -1,0 +1,47 @@
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { findAgeCheck, type AgeCheck } from '../../domain/cart/ageCheck';
+import type { CartLine } from '../../domain/cart/cart';
+import { groupLines } from '../../domain/cart/lineGroups';
+import { compareStrings } from '../../utils/compareStrings';
+import type { Shard } from '../products/shards';
+import { selectCart } from '../slices/cartsSlice';
+import { selectProductById, selectShards } from '../slices/productsSlice';
+import type { RootState } from '../types';
+import { selectCartLines } from './cartSelectors';
+
+export const selectLineGroups = createSelector([selectCartLines], lines => groupLines(lines));
+
+const selectDepositsByLineId = createSelector(
+  [selectLineGroups],
+  groups => new Map(groups.map(({ line, deposit }) => [line.id, deposit])),
+);
+
+export function selectDeposit(state: RootState, lineId: string): CartLine | undefined {
+  return selectDepositsByLineId(state).get(lineId);
+}
+
+function findPendingAgeCheck(state: RootState): AgeCheck | null {
+  const cart = selectCart(state);
+  // A server without sale_details may return a held line without its minimumAge.
+  const getMinimumAge = (line: CartLine) =>
+    line.minimumAge ?? selectProductById(state, line.productId)?.minimumAge ?? 0;
+  return cart.status === 'active' ? findAgeCheck(cart, getMinimumAge) : null;
+}
+
+/** The age check that payment waits for. */
+export const selectAgeCheck = lruMemoize(findPendingAgeCheck, {
+  equalityCheck: (a: RootState, b: RootState) =>
+    a.products === b.products && selectCart(a) === selectCart(b),
+});
+
+// Memoized by shard, because each stock event replaces one.
+const listOpenPriceProducts = weakMapMemoize((shard: Shard) =>
+  [...shard.values()].filter(product => product.active && product.isOpenPrice && !product.unit),
+);
+
+/** The departments that take a typed price, by SKU, which lets a store choose the first. */
+export const selectOpenPriceProducts = createSelector([selectShards], shards =>
+  shards
+    .flatMap(shard => listOpenPriceProducts(shard))
+    .sort((a, b) => compareStrings(a.sku, b.sku)),
+);
