@@ -19,6 +19,9 @@ export const DEFAULT_CONFIG = {
 
   lockoutDurationMs: 60_000,
 
+  /** How long units that return to the cart withdraw the audit event of their removal. */
+  auditUndoWindowMs: 10_000,
+
   printerConnectTimeoutMs: 3_000,
   printerRetryDelayMs: 150,
   printerStatusTimeoutMs: 500,

@@ -7,6 +7,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { addAccessControl } from './access';
 import { ApiError, HttpError } from './errors';
+import { auditEventRoutes } from './routes/auditEvents';
 import { authRoutes } from './routes/auth';
 import { cashMovementRoutes } from './routes/cashMovements';
 import { catalogRoutes } from './routes/catalog';
@@ -34,6 +35,7 @@ const ROUTE_PLUGINS = [
   heldCartRoutes,
   registerSessionRoutes,
   cashMovementRoutes,
+  auditEventRoutes,
   saleRoutes,
 ];
 

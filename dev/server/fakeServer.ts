@@ -1,11 +1,12 @@
 import type { FastifyInstance } from 'fastify';
-import type { CashMovement } from '../../src/domain/register/cashMovement';
-import type { Customer } from '../../src/domain/customer/customer';
+import type { AuditEvent } from '../../src/domain/audit/auditEvent';
 import type { Product } from '../../src/domain/catalog/product';
+import type { Customer } from '../../src/domain/customer/customer';
+import type { CashMovement } from '../../src/domain/register/cashMovement';
 import type { Sale } from '../../src/domain/sale/sale';
 import type { StoreProfile } from '../../src/domain/setup/storeProfile';
 import { createAdminActions, type AdminActions } from './adminActions';
-import { createApp, addRoutes } from './app';
+import { addRoutes, createApp } from './app';
 import { createFaultPlan, type FaultPlan } from './faults/fault';
 import { addFaultHooks, type LoggedRequest } from './faults/faultHooks';
 import { createLateRequests } from './faults/lateRequests';
@@ -50,6 +51,7 @@ export interface FakeServer extends AdminActions, Omit<FaultPlan, 'takeFault'> {
   getCustomer(id: string): Customer | undefined;
   listRegisterSessions(): RegisterRecord[];
   listCashMovements(): CashMovement[];
+  listAuditEvents(): AuditEvent[];
   listDevices(): Device[];
   getStoreProfile(): StoreProfile;
   /** The last 1,000 requests, oldest first. */
@@ -118,6 +120,7 @@ export async function startFakeServer(options: FakeServerOptions = {}): Promise<
     getCustomer: state.customers.get,
     listRegisterSessions: state.registers.list,
     listCashMovements: state.movements.list,
+    listAuditEvents: state.auditEvents.list,
     listDevices: state.devices.list,
     getStoreProfile: state.getStoreProfile,
     listRequests: () => [...requestLog],

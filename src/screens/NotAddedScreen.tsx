@@ -13,7 +13,7 @@ import { useEdgeToEdgeStyle } from '../hooks/ui/useEdgeToEdgeStyle';
 import type { ScreenProps } from '../navigation/types';
 import { selectCanOpenPayment } from '../store/selectors/payStepSelectors';
 import { selectFailedScans } from '../store/selectors/scanSelectors';
-import { failedScansRemoved } from '../store/slices/cartsSlice';
+import { failedScansSkipped } from '../store/slices/cartsSlice';
 import { centeredColumn, spacing } from '../theme';
 
 export function NotAddedScreen({ navigation, route }: ScreenProps<'NotAdded'>): ReactElement {
@@ -26,7 +26,7 @@ export function NotAddedScreen({ navigation, route }: ScreenProps<'NotAdded'>): 
 
   function skipAll(): void {
     navigation.setParams({ isPaying: canPay });
-    dispatch(failedScansRemoved(scans.map(scan => scan.id)));
+    dispatch(failedScansSkipped(scans.map(scan => scan.id)));
   }
 
   return (

@@ -5,10 +5,12 @@ import { baseApi } from '../api/baseApi';
 import type { AppConfig } from '../config';
 import type { LogError } from '../domain/diagnostics/errorLog';
 import { createSerialQueue } from '../utils/createSerialQueue';
+import { addAuditListeners } from './middleware/auditListeners';
 import { addCartListeners } from './middleware/cartListeners';
 import { addConnectionListeners } from './middleware/connectionListeners';
 import { addErrorLogListeners } from './middleware/errorLogListeners';
 import { addPrinterListeners } from './middleware/printerListeners';
+import { createAuditStorage } from './persistence/auditStorage';
 import { createGuardedStorage } from './persistence/guardedStorage';
 import { createPersistence } from './persistence/persistence';
 import { createTokenStorage } from './persistence/tokenStorage';
@@ -16,6 +18,7 @@ import { createProductCache, type ProductCache } from './products/productCache';
 import { createRootReducer } from './rootReducer';
 import { approvalEnded } from './slices/approvalSlice';
 import { writeHealthChanged } from './slices/appSlice';
+import { auditEventsLoaded, selectQueuedEvents } from './slices/auditSlice';
 import { errorLogged } from './slices/errorLogSlice';
 import { selectServerPairing } from './slices/pairingSlice';
 import { handleUnauthorized } from './thunks/authThunks';
@@ -43,6 +46,11 @@ export function createRuntime(adapters: DeviceAdapters, config: AppConfig): Runt
   const persistence = createPersistence(storage, logError, isHealthy =>
     store.dispatch(writeHealthChanged(isHealthy)),
   );
+  const auditStorage = createAuditStorage({
+    storage,
+    getEvents: () => selectQueuedEvents(store.getState()),
+    onLoad: events => store.dispatch(auditEventsLoaded(events)),
+  });
   const apiClient = createApiClient({
     getServer: () => selectServerPairing(store.getState()),
     getTokens: tokenStorage.getTokens,
@@ -57,6 +65,7 @@ export function createRuntime(adapters: DeviceAdapters, config: AppConfig): Runt
     apiClient,
     tokenStorage,
     persistence,
+    auditStorage,
     productCache,
     logError,
     enqueuePrintJob: createSerialQueue(),
@@ -65,6 +74,7 @@ export function createRuntime(adapters: DeviceAdapters, config: AppConfig): Runt
   };
 
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra });
+  addAuditListeners(listeners.startListening);
   addCartListeners(listeners.startListening);
   addConnectionListeners(listeners.startListening);
   addErrorLogListeners(listeners.startListening);

@@ -12,6 +12,7 @@ import {
 } from './persistence/storedSchemas';
 import { approvalReducer } from './slices/approvalSlice';
 import { appReducer } from './slices/appSlice';
+import { auditReducer } from './slices/auditSlice';
 import { authReducer } from './slices/authSlice';
 import { cartFeedbackReducer } from './slices/cartFeedbackSlice';
 import { cartsReducer } from './slices/cartsSlice';
@@ -32,6 +33,8 @@ const PLAIN_REDUCERS = {
   api: baseApi.reducer,
   app: appReducer,
   approval: approvalReducer,
+  // `auditStorage` stores this slice.
+  audit: auditReducer,
   cartFeedback: cartFeedbackReducer,
   catalogSync: catalogSyncReducer,
   closing: closingReducer,

@@ -10,6 +10,7 @@ import type { ApiClient } from '../api/apiClient';
 import type { AppConfig } from '../config';
 import type { LogError } from '../domain/diagnostics/errorLog';
 import type { SerialQueue } from '../utils/createSerialQueue';
+import type { AuditStorage } from './persistence/auditStorage';
 import type { Persistence } from './persistence/persistence';
 import type { TokenStorage } from './persistence/tokenStorage';
 import type { ProductCache } from './products/productCache';
@@ -22,6 +23,7 @@ export interface ThunkExtra {
   apiClient: ApiClient;
   tokenStorage: TokenStorage;
   persistence: Persistence;
+  auditStorage: AuditStorage;
   productCache: ProductCache;
   logError: LogError;
   enqueuePrintJob: SerialQueue;

@@ -1,3 +1,4 @@
+import { shiftEventListSchema, shiftEventsQuerySchema } from '../../../src/api/schemas/auditEvents';
 import {
   closeRegisterRequestSchema,
   openRegisterRequestSchema,
@@ -6,9 +7,26 @@ import {
   shiftReportQuerySchema,
   shiftReportSchema,
 } from '../../../src/api/schemas/registerSessions';
+import type { Cashier } from '../../../src/domain/auth/cashier';
 import { requireApproval } from '../rules/approvals';
 import { closeRegister, listMovements, openRegister, requireRegister } from '../rules/registers';
+import { buildShiftBreakdown, listFigureEvents } from '../rules/shiftBreakdown';
+import type { RegisterRecord } from '../state/records';
+import type { ServerState } from '../state/serverState';
 import { idParamsSchema, type RoutePlugin } from './routePlugin';
+
+/** The figures of an open register session include the expected cash, so they need a manager. */
+function requireReportAccess(
+  state: ServerState,
+  register: RegisterRecord,
+  cashier: Cashier,
+  approvalId: string | undefined,
+): void {
+  if (register.status === 'open' && !cashier.isManager) {
+    const subject = { approvalType: 'shift_report', registerSessionId: register.id } as const;
+    requireApproval(state, approvalId, subject, 'The shift report');
+  }
+}
 
 export const registerSessionRoutes: RoutePlugin = async (app, { state }) => {
   app.put('/register-sessions/:id', {
@@ -64,16 +82,30 @@ export const registerSessionRoutes: RoutePlugin = async (app, { state }) => {
     },
     handler: async ({ params, query, device, cashier }) => {
       const register = requireRegister(state, device.id, params.id);
-      if (register.status === 'open' && !cashier.isManager) {
-        const subject = { approvalType: 'shift_report', registerSessionId: params.id } as const;
-        requireApproval(state, query.approvalId, subject, 'The shift report');
-      }
+      requireReportAccess(state, register, cashier, query.approvalId);
       return {
         ...register,
+        ...buildShiftBreakdown(state, register),
         deviceName: device.name,
         generatedAt: new Date().toISOString(),
         movements: listMovements(state, register.id),
       };
+    },
+  });
+
+  app.get('/register-sessions/:id/events', {
+    config: { access: 'cashier', feature: 'shift_report', errorCodes: ['approval_required'] },
+    schema: {
+      operationId: 'listShiftEvents',
+      summary: "List the events behind one of a cashier's figures, newest first",
+      params: idParamsSchema,
+      querystring: shiftEventsQuerySchema,
+      response: { 200: shiftEventListSchema },
+    },
+    handler: async ({ params, query, device, cashier }) => {
+      const register = requireRegister(state, device.id, params.id);
+      requireReportAccess(state, register, cashier, query.approvalId);
+      return { events: listFigureEvents(state, register.id, query) };
     },
   });
 };

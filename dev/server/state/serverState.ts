@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { CashMovement } from '../../../src/domain/register/cashMovement';
+import type { AuditEvent } from '../../../src/domain/audit/auditEvent';
 import type { Customer, LoyaltyReward } from '../../../src/domain/customer/customer';
 import type { PricingRule } from '../../../src/domain/pricing/pricingRule';
+import type { CashMovement } from '../../../src/domain/register/cashMovement';
 import type { StoreProfile } from '../../../src/domain/setup/storeProfile';
 import * as fixtures from '../../fixtures';
 import { createEventHub } from '../eventHub';
@@ -82,6 +83,7 @@ export function createServerState(options: StateOptions) {
     openRegisterIdsByDevice: createTable<string>('openRegisterIdsByDevice'),
     movements: createTable<CashMovement>('movements'),
     movementIdsByRegister: createTable<string[]>('movementIdsByRegister'),
+    auditEvents: createTable<AuditEvent>('auditEvents'),
 
     sales: createTable<records.SaleRecord>('sales'),
     saleIdsByNumber: createTable<string>('saleIdsByNumber'),

@@ -5,6 +5,7 @@ import { cashMovementSchema } from './cashMovements';
 import { cashRoundingSchema, taxByRateSchema } from './pricing';
 import { amountSchema, centsSchema, idSchema, timestampSchema } from './primitives';
 import { withFallback, withReadingRule } from './readingRules';
+import { shiftBreakdownSchema } from './shiftBreakdown';
 
 export const registerSessionSchema = z.object({
   id: idSchema,
@@ -52,6 +53,7 @@ export const shiftReportSchema = withReadingRule(
     refundTaxTotal: centsSchema.nullish().describe('The tax in refundTotal.'),
     refundTaxes: z.array(taxByRateSchema).nullish(),
     movements: z.array(cashMovementSchema),
+    ...shiftBreakdownSchema.shape,
   }),
   { canSkipItems: true },
 ) satisfies z.ZodType<ShiftReport>;

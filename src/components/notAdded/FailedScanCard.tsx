@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { selectFailedScanTitle } from '../../store/selectors/scanSelectors';
 import { scanSearchStarted } from '../../store/slices/cartFeedbackSlice';
-import { failedScansRemoved } from '../../store/slices/cartsSlice';
+import { failedScansSkipped } from '../../store/slices/cartsSlice';
 import { retryFailedScan } from '../../store/thunks/scanThunks';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
@@ -62,7 +62,7 @@ export function FailedScanCard({ scan }: { scan: FailedScan }): ReactElement {
         {scan.kind === 'unknown' && renderButton('Search', 'tinted', searchProduct)}
         {scan.kind === 'deferred' &&
           renderButton('Add', 'tinted', () => dispatch(retryFailedScan(scan)))}
-        {renderButton('Skip', 'outline', () => dispatch(failedScansRemoved([scan.id])))}
+        {renderButton('Skip', 'outline', () => dispatch(failedScansSkipped([scan.id])))}
       </ButtonRow>
     </Card>
   );

@@ -2,8 +2,9 @@ import type { Cents } from '../money/money';
 import type { TaxByRate, Totals } from '../pricing/totals';
 import type { CashMovement } from './cashMovement';
 import type { RegisterSummary } from './registerSession';
+import type { ShiftBreakdown } from './shiftBreakdown';
 
-export interface ShiftReport extends RegisterSummary, Totals {
+export interface ShiftReport extends RegisterSummary, Totals, ShiftBreakdown {
   deviceName: string;
   generatedAt: string;
   taxes: TaxByRate[];

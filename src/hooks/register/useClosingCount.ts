@@ -1,19 +1,15 @@
 import { useEffect, useState } from 'react';
-import { getResult } from '../../api/apiError';
-import { UNCACHED } from '../../api/baseApi';
-import { registerSessionsApi } from '../../api/registerSessionsApi';
+import type { Cents } from '../../domain/money/money';
 import type { RegisterSummary } from '../../domain/register/registerSession';
 import { selectResumableCount } from '../../store/selectors/registerSelectors';
 import { countDraftChanged } from '../../store/slices/closingSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
-import { REGISTER_NOT_OPEN } from '../../store/thunks/failures';
+import { submitClosingCount } from '../../store/thunks/auditThunks';
 import { closeRegister, leaveCount } from '../../store/thunks/registerThunks';
 import type { Failure } from '../../utils/result';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 import { useAsyncAction, type AsyncAction } from '../app/useAsyncAction';
 import { useCashCountForm, type CashCountForm } from './useCashCountForm';
-
-const { getRegisterSummary } = registerSessionsApi.endpoints;
 
 export interface ClosingCount {
   form: CashCountForm;
@@ -30,14 +26,11 @@ export function useClosingCount(): ClosingCount {
   const dispatch = useAppDispatch();
   const registerSessionId = useAppSelector(state => selectRegisterSession(state)?.id);
   const [summary, setSummary] = useState<RegisterSummary | null>(null);
-  const { runAction, isBusy, failure } = useAsyncAction<[], RegisterSummary>(
-    async () =>
-      registerSessionId === undefined
-        ? REGISTER_NOT_OPEN
-        : getResult(dispatch(getRegisterSummary.initiate(registerSessionId, UNCACHED))),
+  const { runAction, isBusy, failure } = useAsyncAction(
+    (countedCash: Cents) => dispatch(submitClosingCount(countedCash)),
     setSummary,
   );
-  const form = useCashCountForm(() => runAction(), useAppSelector(selectResumableCount));
+  const form = useCashCountForm(runAction, useAppSelector(selectResumableCount));
   const closing = useAsyncAction(() => dispatch(closeRegister(form.total)));
 
   useEffect(() => {

@@ -67,6 +67,10 @@ function findReceiptDelivery(state: CartsState, saleId: string): Delivery {
   return state.receiptDeliveries.find(entry => entry.saleId === saleId)?.delivery ?? 'confirmed';
 }
 
+function removeFailedScans(state: CartsState, { payload: ids }: PayloadAction<string[]>): void {
+  state.failedScans = state.failedScans.filter(({ id }) => !ids.includes(id));
+}
+
 /** The reducers move carts. The thunks decide whether a move is allowed. */
 const cartsSlice = createSlice({
   name: 'carts',
@@ -103,9 +107,9 @@ const cartsSlice = createSlice({
     scanFailed(state, { payload }: PayloadAction<FailedScan>) {
       state.failedScans = addFailedScan(state.failedScans, payload);
     },
-    failedScansRemoved(state, { payload: ids }: PayloadAction<string[]>) {
-      state.failedScans = state.failedScans.filter(({ id }) => !ids.includes(id));
-    },
+    failedScansRemoved: removeFailedScans,
+    /** The cashier left their items out of the cart. */
+    failedScansSkipped: removeFailedScans,
     uploadStartedChanged(state, { payload }: PayloadAction<CartRevision & { isStarted: boolean }>) {
       const hold = state.holds.find(candidate => isSameRevision(candidate.cart, payload));
       if (hold) {
@@ -173,6 +177,7 @@ export const {
   cartHeld,
   scanFailed,
   failedScansRemoved,
+  failedScansSkipped,
   uploadStartedChanged,
   holdRemoved,
   holdCopied,

@@ -4,18 +4,23 @@ import { selectIsOffline } from '../slices/connectionSlice';
 import { selectIsRevoked } from '../slices/pairingSlice';
 import { stockChanged } from '../slices/productsSlice';
 import type { AppThunk } from '../types';
+import { sendAuditEvents } from './auditThunks';
 import { syncCatalog } from './catalogThunks';
 import { syncHolds } from './holdSyncThunks';
 import { applyCustomerChange } from './loyaltyThunks';
 
-/** Refetches the data whose events may have been missed, and uploads the waiting holds. */
+/** Refetches the data whose events may have been missed, and uploads the waiting holds and audit events. */
 export function refreshStoreData(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectIsOffline(getState()) || selectIsRevoked(getState())) {
       return;
     }
     dispatch(baseApi.util.invalidateTags([...TAG_TYPES]));
-    await Promise.all([dispatch(syncCatalog()), dispatch(syncHolds())]);
+    await Promise.all([
+      dispatch(syncCatalog()),
+      dispatch(syncHolds()),
+      dispatch(sendAuditEvents()),
+    ]);
   };
 }
 

@@ -13,7 +13,9 @@ import {
 } from '../../domain/cart/localHold';
 import { MAX_AMOUNT } from '../../domain/money/money';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
+import { heldOrderDeleted } from '../actions';
 import { selectCartTotals } from '../selectors/cartSelectors';
+import { selectHeldOrders } from '../selectors/heldOrderSelectors';
 import { selectCashier } from '../slices/authSlice';
 import {
   cartHeld,
@@ -166,8 +168,7 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
   };
 }
 
-/** Deletes the listed order. The caller has asked for confirmation. */
-export function deleteHeldOrder({ id, revision }: CartRevision): AppThunk<Promise<Result>> {
+function removeHeldOrder({ id, revision }: CartRevision): AppThunk<Promise<Result>> {
   return async (dispatch, getState, { enqueueHoldSync, persistence }) => {
     const hold = selectLocalHold(getState(), id);
     if (hold && hasPayment(hold.cart)) {
@@ -186,5 +187,17 @@ export function deleteHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
     }
     const result = await dispatch(deleteServerCart({ id, revision }));
     return result.ok ? SUCCESS : result;
+  };
+}
+
+/** Deletes the listed order. The caller has asked for confirmation. */
+export function deleteHeldOrder(order: CartRevision): AppThunk<Promise<Result>> {
+  return async (dispatch, getState) => {
+    const listed = selectHeldOrders(getState()).find(({ cart }) => cart.id === order.id);
+    const result = await dispatch(removeHeldOrder(order));
+    if (listed && (result.ok || result === DELETION_NOT_STORED)) {
+      dispatch(heldOrderDeleted(listed.cart));
+    }
+    return result;
   };
 }

@@ -4,6 +4,7 @@ import { buildTestReceipt } from '../../domain/receipt/receiptTestPage';
 import { buildShiftReportReceipt } from '../../domain/receipt/shiftReportReceipt';
 import type { ShiftReport } from '../../domain/register/shiftReport';
 import type { PrinterSettings } from '../../domain/setup/printerSettings';
+import { countDrawerOpened } from '../actions';
 import { selectErrorLog } from '../slices/errorLogSlice';
 import type { PrintOutcome } from '../slices/printerSlice';
 import type { AppThunk } from '../types';
@@ -21,7 +22,10 @@ export function pulseDrawer(): AppThunk<Promise<Delivery>> {
 
 /** Opens the drawer for the opening or the closing count, which is neither a sale nor a movement. */
 export function openDrawerForCount(): AppThunk<Promise<Delivery>> {
-  return pulseDrawer();
+  return dispatch => {
+    dispatch(countDrawerOpened());
+    return dispatch(pulseDrawer());
+  };
 }
 
 export function probePrinter(): AppThunk<Promise<PrintOutcome>> {

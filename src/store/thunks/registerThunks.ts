@@ -23,6 +23,7 @@ import {
   selectRegisterSession,
 } from '../slices/registerSlice';
 import type { AppThunk } from '../types';
+import { flushAuditEvents } from './auditThunks';
 import { signOut } from './authThunks';
 import { clearCart } from './cartThunks';
 import { fetchClosingReport, printAfterClosing, requestClosingReport } from './closingReportThunks';
@@ -100,6 +101,11 @@ export function closeRegister(countedCash: Cents): AppThunk<Promise<Result<Regis
     // A new hold that the server rejects stays on this device, and must not keep the register open.
     if (!upload.ok && (!isRejection(upload.error) || selectRecalledOrders(getState()).length > 0)) {
       return upload;
+    }
+    const audit = await dispatch(flushAuditEvents());
+    // Rejected events stay queued, and must not keep the register open either.
+    if (!audit.ok && !isRejection(audit.error)) {
+      return audit;
     }
     const requested = dispatch(requestClosingReport(session));
     const closed = await dispatch(sendClose(session.id, countedCash));

@@ -2,6 +2,7 @@ import { isDelivered } from '../../domain/receipt/delivery';
 import { buildReceipt } from '../../domain/receipt/receipt';
 import type { Sale } from '../../domain/sale/sale';
 import { NOTHING_SENT } from '../../printing/printJob';
+import { receiptCopySent } from '../actions';
 import { selectIsPrintingOnRequest } from '../selectors/printerSelectors';
 import { selectIsDrawerPulseDue } from '../selectors/receiptSelectors';
 import { receiptFailureChanged } from '../slices/cartFeedbackSlice';
@@ -59,6 +60,9 @@ function runSaleJob(
       ? await dispatch(job)
       : { printerStatus: 'storage_failed', ...NOTHING_SENT };
 
+    if (!isOriginal && outcome.document !== 'not_sent') {
+      dispatch(receiptCopySent(sale));
+    }
     if (isOriginal || isDelivered(outcome.document)) {
       dispatch(receiptDeliveryChanged({ saleId, delivery: outcome.document }));
     }

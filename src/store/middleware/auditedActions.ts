@@ -1,0 +1,124 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { authApi } from '../../api/authApi';
+import { registerSessionsApi } from '../../api/registerSessionsApi';
+import type { AuditDetails } from '../../domain/audit/auditEvent';
+import { listLineChanges } from '../../domain/audit/lineChanges';
+import type { CartLine, Line } from '../../domain/cart/cart';
+import type { LocalCart } from '../../domain/cart/localCart';
+import { getReceivedAmount, TENDER_LABELS, type Tender } from '../../domain/payment/tender';
+import { cashCounted, countDrawerOpened, heldOrderDeleted, receiptCopySent } from '../actions';
+import { selectCartTotals } from '../selectors/cartSelectors';
+import { selectApprovalSubject } from '../slices/approvalSlice';
+import {
+  cartEdited,
+  cartReplaced,
+  failedScansSkipped,
+  selectAllFailedScans,
+  selectCart,
+} from '../slices/cartsSlice';
+import type { RootState } from '../types';
+
+/** `id` is set when a restart can make the cashier repeat the action, which is still one event. */
+export type AuditedAction = AuditDetails & { id?: string; undoKey?: string };
+
+const { createApproval } = authApi.endpoints;
+const { openRegisterSession } = registerSessionsApi.endpoints;
+
+/** A description is cut to a few names anyway, and a cart can have thousands. */
+const MAX_LISTED_LINE_COUNT = 10;
+
+function describeLines(lines: readonly Line[]): string {
+  return lines
+    .slice(0, MAX_LISTED_LINE_COUNT)
+    .map(({ qty, nameSnapshot }) => (qty > 1 ? `${qty} × ${nameSnapshot}` : nameSnapshot))
+    .join(', ');
+}
+
+function listRemovals(cart: LocalCart, lines: readonly CartLine[]): AuditedAction[] {
+  return listLineChanges(cart.lines, lines).map(({ productId, name, qty, amount, hasLine }) => ({
+    type: hasLine ? 'qty_reduced' : 'line_removed',
+    qty: -qty,
+    amount: -amount,
+    description: name,
+    undoKey: `${cart.id} ${productId} ${amount / qty}`,
+  }));
+}
+
+function listRemovedTenders(cart: LocalCart, tenders: readonly Tender[]): AuditedAction[] {
+  return cart.tenders
+    .filter(tender => tenders.length < cart.tenders.length && !tenders.includes(tender))
+    .map(tender => ({
+      type: 'tender_removed',
+      amount: getReceivedAmount(tender),
+      description: TENDER_LABELS[tender.method],
+    }));
+}
+
+/** A recall holds the current cart first, so only Clear replaces an active cart that has lines. */
+function listClearedCarts(state: RootState): AuditedAction[] {
+  const { id, status, lines, updatedAt } = selectCart(state);
+  if (status !== 'active' || lines.length === 0) {
+    return [];
+  }
+  return [
+    {
+      id: `${id}-${Date.parse(updatedAt)}`,
+      type: 'cart_cleared',
+      amount: selectCartTotals(state).total,
+      description: describeLines(lines),
+    },
+  ];
+}
+
+function listFailedApprovals(state: RootState, errorCode: string | undefined): AuditedAction[] {
+  const subject = selectApprovalSubject(state);
+  if (subject === null || errorCode !== 'invalid_credentials') {
+    return [];
+  }
+  return [{ type: 'approval_failed', amount: 0, description: `For ${subject.type}` }];
+}
+
+/** Returns what `action` means for the audit trail. `state` is the one that it was applied to. */
+export function listAuditedActions(action: UnknownAction, state: RootState): AuditedAction[] {
+  if (cartEdited.match(action)) {
+    const cart = selectCart(state);
+    const { lines, tenders = cart.tenders } = action.payload;
+    return [...(lines ? listRemovals(cart, lines) : []), ...listRemovedTenders(cart, tenders)];
+  }
+  if (cartReplaced.match(action)) {
+    return listClearedCarts(state);
+  }
+  if (heldOrderDeleted.match(action)) {
+    const { id, revision, total, lines } = action.payload;
+    const description = describeLines(lines);
+    return [{ id: `${id}-${revision}`, type: 'hold_deleted', amount: total, description }];
+  }
+  if (failedScansSkipped.match(action)) {
+    return selectAllFailedScans(state)
+      .filter(({ id }) => action.payload.includes(id))
+      .map(({ id, barcode }) => ({
+        id,
+        type: 'scan_skipped',
+        amount: 0,
+        description: barcode,
+      }));
+  }
+  if (receiptCopySent.match(action)) {
+    const { total, number } = action.payload;
+    return [{ type: 'receipt_reprinted', amount: total, description: number }];
+  }
+  if (createApproval.matchRejected(action)) {
+    return listFailedApprovals(state, action.payload?.code);
+  }
+  if (openRegisterSession.matchFulfilled(action)) {
+    const { id, openingFloat } = action.meta.arg.originalArgs;
+    return [{ id, type: 'float_counted', amount: openingFloat, description: '' }];
+  }
+  if (cashCounted.match(action)) {
+    return [{ type: 'cash_counted', amount: action.payload, description: '' }];
+  }
+  if (countDrawerOpened.match(action)) {
+    return [{ type: 'count_drawer_opened', amount: 0, description: '' }];
+  }
+  return [];
+}

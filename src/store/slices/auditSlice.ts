@@ -1,0 +1,46 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  enqueueEvent,
+  enqueueRemoval,
+  isUndoable,
+  type QueuedEvent,
+} from '../../domain/audit/auditQueue';
+import { storeDataCleared } from '../actions';
+
+interface AuditState {
+  /** Oldest first. */
+  events: QueuedEvent[];
+}
+
+const initialState: AuditState = { events: [] };
+
+const auditSlice = createSlice({
+  name: 'audit',
+  initialState,
+  reducers: {
+    auditEventQueued: (state, { payload }: PayloadAction<QueuedEvent>) => ({
+      events: (payload.undoWindow ? enqueueRemoval : enqueueEvent)(state.events, payload),
+    }),
+    auditEventsLoaded: (state, { payload }: PayloadAction<QueuedEvent[]>) => ({
+      events: state.events.reduce(enqueueEvent, payload),
+    }),
+    /** Makes final each removal whose undo window has ended by the payload, in epoch milliseconds. */
+    undoWindowsEnded(state, { payload }: PayloadAction<number>) {
+      state.events
+        .filter(event => !isUndoable(event, payload))
+        .forEach(event => delete event.undoWindow);
+    },
+    auditEventsSent: (state, { payload: ids }: PayloadAction<string[]>) => ({
+      events: state.events.filter(({ id }) => !ids.includes(id)),
+    }),
+  },
+  extraReducers: builder => {
+    builder.addCase(storeDataCleared, () => initialState);
+  },
+  selectors: { selectQueuedEvents: state => state.events },
+});
+
+export const auditReducer = auditSlice.reducer;
+export const { auditEventQueued, auditEventsLoaded, undoWindowsEnded, auditEventsSent } =
+  auditSlice.actions;
+export const { selectQueuedEvents } = auditSlice.selectors;
