@@ -15,12 +15,14 @@ import type { HeldOrder } from '../../store/selectors/heldOrderSelectors';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { sizes, spacing } from '../../theme';
 import { formatInteger } from '../../utils/formatCount';
+import { NoteText } from '../note/NoteText';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { summarizeHeldCart } from './heldCartSummary';
+import { PrintSlipButton } from './PrintSlipButton';
 
 type Badge = ComponentProps<typeof StatusBadge>;
 
@@ -65,7 +67,7 @@ export function HeldOrderCard({
     <Card style={styles.card}>
       <Touchable
         aria-label={[`Recall ${title}`, total, badge?.label].filter(Boolean).join(', ')}
-        accessibilityHint={`${lineNames}. ${details}`}
+        accessibilityHint={[lineNames, order.cart.note, details].filter(Boolean).join('. ')}
         aria-busy={isRecalling}
         disabled={disabled || isUnavailable}
         onPress={() => onRecall(order)}
@@ -96,6 +98,7 @@ export function HeldOrderCard({
             >{`, +${formatInteger(unnamedLineCount, locale)}`}</Text>
           )}
         </View>
+        {order.cart.note ? <NoteText note={order.cart.note} /> : null}
         <View style={[styles.details, isDeletable && styles.detailsBesideAction]}>
           <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.shrinking}>
             {details}
@@ -104,6 +107,16 @@ export function HeldOrderCard({
         </View>
       </Touchable>
       {/* A sibling, because a button inside a button is hidden from screen readers. */}
+      {isDeletable && (
+        <View style={styles.printAction}>
+          <PrintSlipButton
+            key={order.cart.id}
+            cart={order.cart}
+            title={title}
+            disabled={disabled}
+          />
+        </View>
+      )}
       {isDeletable && (
         <View style={styles.action}>
           {isRecalling ? (
@@ -143,7 +156,8 @@ const useStyles = createStyleHook(colors => ({
     gap: 6,
     minHeight: 28,
   },
-  detailsBesideAction: { paddingRight: 28 },
+  detailsBesideAction: { paddingRight: 28 + sizes.touchTarget },
+  printAction: { position: 'absolute', right: spacing.xs + sizes.touchTarget, bottom: spacing.xs },
   action: {
     position: 'absolute',
     right: spacing.xs,

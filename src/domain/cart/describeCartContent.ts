@@ -11,7 +11,11 @@ export function describeCartContent(cart: LocalCart, locale: Locale): string {
   if (hasPayment(cart)) {
     return 'a payment';
   }
-  return [cart.customerId && 'a customer', cart.appliedRuleIds.length > 0 && 'discounts or fees']
+  return [
+    cart.customerId && 'a customer',
+    cart.note && 'a note',
+    cart.appliedRuleIds.length > 0 && 'discounts or fees',
+  ]
     .filter(Boolean)
     .join(' and ');
 }

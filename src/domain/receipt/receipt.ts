@@ -6,6 +6,7 @@ import { getReceivedAmount, TENDER_LABELS, type RecordedTender } from '../paymen
 import { getSignedAmount } from '../pricing/totals';
 import type { Sale } from '../sale/sale';
 import { getLocale, hasFeature, type StoreProfile } from '../setup/storeProfile';
+import { buildPriceChangeRows } from './priceChangeRows';
 import {
   buildDetailRow,
   buildParagraphRows,
@@ -57,10 +58,26 @@ function buildSaleDetailRows(sale: Sale, locale: Locale): ReceiptRow[] {
 }
 
 function buildLineRows(line: Line, locale: Locale): ReceiptRow[] {
-  const row = buildValueRow(line.nameSnapshot, formatMoney(getLineTotal(line), locale));
-  return line.qty === 1
-    ? [row]
-    : [row, buildDetailRow(`${line.qty} x ${formatMoney(line.unitPrice, locale)}`)];
+  return [
+    buildValueRow(line.nameSnapshot, formatMoney(getLineTotal(line), locale)),
+    ...(line.qty === 1
+      ? []
+      : [buildDetailRow(`${line.qty} x ${formatMoney(line.unitPrice, locale)}`)]),
+    ...buildPriceChangeRows(line, locale),
+  ];
+}
+
+/** The lines and the note of a sale or a held order, between dividers. */
+export function buildOrderRows(
+  { lines, note }: Pick<Sale, 'lines' | 'note'>,
+  locale: Locale,
+): ReceiptRow[] {
+  return [
+    DIVIDER_ROW,
+    ...lines.flatMap(line => buildLineRows(line, locale)),
+    ...(note ? [SPACER_ROW, ...buildParagraphRows(`Note: ${note}`)] : []),
+    DIVIDER_ROW,
+  ];
 }
 
 function buildTotalRows(sale: Sale, storeProfile: StoreProfile): ReceiptRow[] {
@@ -131,9 +148,7 @@ export function buildReceipt({ sale, storeProfile, isCopy }: ReceiptInput): Rece
       ...buildStoreHeaderRows(storeProfile),
       ...(isCopy ? [buildTextRow('*** COPY ***', 'bold'), SPACER_ROW] : []),
       ...buildSaleDetailRows(sale, locale),
-      DIVIDER_ROW,
-      ...sale.lines.flatMap(line => buildLineRows(line, locale)),
-      DIVIDER_ROW,
+      ...buildOrderRows(sale, locale),
       ...buildTotalRows(sale, storeProfile),
       ...closingSections.flatMap(rows => (rows.length > 0 ? [SPACER_ROW, ...rows] : [])),
     ],
