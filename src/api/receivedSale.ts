@@ -14,7 +14,8 @@ export interface SaleAttempt {
 function describeRequestedSale({ cartId, request }: SaleAttempt): Partial<Sale> {
   const { registerSessionId, lines, tenders, totals } = request;
   const { adjustments, taxes } = calculateTotals(request);
-  const { changeDue } = settleTenders(totals.total, tenders);
+  const { pricesIncludeTax, cashRoundingIncrement, cashRounding } = request;
+  const { changeDue } = settleTenders(totals.total, tenders, cashRoundingIncrement);
   const header = { id: cartId, number: 'unknown', createdAt: new Date().toISOString() };
   return {
     ...header,
@@ -26,6 +27,9 @@ function describeRequestedSale({ cartId, request }: SaleAttempt): Partial<Sale> 
     taxes,
     tenders,
     changeDue,
+    pricesIncludeTax,
+    cashRoundingIncrement,
+    cashRounding,
   };
 }
 

@@ -50,14 +50,14 @@ function PaymentFigures(): ReactElement {
   const money = useMoney();
   const itemCount = useAppSelector(selectItemCount);
   const { total } = useAppSelector(selectCartTotals);
-  const { tenders, changeDue } = useAppSelector(selectSettlement);
+  const { tenders, cashRounding, changeDue } = useAppSelector(selectSettlement);
   return (
     <Card>
       <SummaryRow
         label={`Total, ${formatCount(itemCount, 'item', locale)}`}
         value={money.format(total)}
       />
-      <TenderSummaryRows tenders={tenders} />
+      <TenderSummaryRows tenders={tenders} cashRounding={cashRounding} />
       {changeDue > 0 && <SummaryRow label="Change" value={money.format(changeDue)} />}
     </Card>
   );

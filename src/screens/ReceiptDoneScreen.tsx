@@ -29,7 +29,7 @@ export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactEleme
         details={
           <Card>
             <SummaryRow label="Total" value={money.format(sale.total)} />
-            <TenderSummaryRows tenders={sale.tenders} />
+            <TenderSummaryRows tenders={sale.tenders} cashRounding={sale.cashRounding} />
             <PointsRows sale={sale} />
           </Card>
         }

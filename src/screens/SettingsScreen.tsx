@@ -7,6 +7,7 @@ import { Columns, TWO_COLUMN_MAX_WIDTH } from '../components/layout/Columns';
 import { Panes } from '../components/layout/Panes';
 import { AfterSaleSection } from '../components/settings/AfterSaleSection';
 import { AppearanceSection } from '../components/settings/AppearanceSection';
+import { PaymentSection } from '../components/settings/PaymentSection';
 import { PrinterSection } from '../components/settings/PrinterSection';
 import { ServerSection } from '../components/settings/ServerSection';
 import { StatusBanner } from '../components/status/StatusBanner';
@@ -50,6 +51,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
   const deviceSections = (
     <>
+      <PaymentSection />
       <AppearanceSection />
       <ServerSection />
       <Card variant="list">

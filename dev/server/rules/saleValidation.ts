@@ -11,7 +11,6 @@ import {
   getReceivedAmount,
   settleTenders,
   type Settlement,
-  type Tender,
 } from '../../../src/domain/payment/tender';
 import { calculateTotals } from '../../../src/domain/pricing/pricing';
 import type { PricingRule } from '../../../src/domain/pricing/pricingRule';
@@ -66,14 +65,21 @@ function requireReward(
   return reward;
 }
 
-function requireSettlement(total: Cents, tenders: readonly Tender[]): Settlement {
-  const settlement = settleTenders(total, tenders);
+function requireSettlement(total: Cents, request: SaleRequest): Settlement {
+  const { tenders, cashRoundingIncrement, cashRounding } = request;
+  const settlement = settleTenders(total, tenders, cashRoundingIncrement);
   const hasCorrectAmounts = tenders.every((tender, index) =>
     tender.method === 'card'
       ? getReceivedAmount(tender) === tender.amount
       : settlement.tenders[index]?.amount === tender.amount,
   );
-  if (!hasCorrectAmounts || settlement.remaining > 0 || settlement.cardExcess > 0) {
+  const hasCorrectRounding = settlement.cashRounding === (cashRounding ?? 0);
+  if (
+    !hasCorrectAmounts ||
+    !hasCorrectRounding ||
+    settlement.remaining > 0 ||
+    settlement.cardExcess > 0
+  ) {
     throw new ApiError('invalid_tenders');
   }
   return settlement;
@@ -96,11 +102,13 @@ export function validateSale(
   const rules = requireRules(state, cartId, request);
   const reward = request.reward ? requireReward(state, request.reward.id, customer) : undefined;
 
-  const totals = calculateTotals({ lines: request.lines, rules, reward });
+  // The customer paid in the mode of the request, even if the store has changed its own since.
+  const { pricesIncludeTax, cashRoundingIncrement, cashRounding } = request;
+  const totals = calculateTotals({ lines: request.lines, rules, reward, pricesIncludeTax });
   if (totalsSchema.keyof().options.some(field => totals[field] !== request.totals[field])) {
     throw new ApiError('totals_mismatch');
   }
-  const { tenders, changeDue } = requireSettlement(totals.total, request.tenders);
+  const { tenders, changeDue } = requireSettlement(totals.total, request);
   const discountedSubtotal = totals.subtotal - totals.discountTotal;
   const pointsEarned = customer ? Math.floor(discountedSubtotal / CENTS_PER_POINT) : 0;
   const pointsSpent = reward?.pointsCost;
@@ -124,6 +132,9 @@ export function validateSale(
       checkedAge: request.checkedAge,
       tenders,
       changeDue,
+      pricesIncludeTax,
+      cashRoundingIncrement,
+      cashRounding,
       pointsEarned,
       pointsSpent,
       pointsBalance: updatedCustomer?.loyaltyPoints,

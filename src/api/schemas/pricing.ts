@@ -91,4 +91,7 @@ export const adjustmentSchema = z.object({
 export const taxByRateSchema = z.object({
   rate: taxRateSchema,
   amount: centsSchema,
+  net: centsSchema
+    .nullish()
+    .describe('With pricesIncludeTax: what was sold at this rate, without its tax.'),
 }) satisfies z.ZodType<TaxByRate>;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getSignedAmount } from '../../domain/pricing/totals';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
-import { selectCartTotals } from '../../store/selectors/cartSelectors';
+import { selectCartTotals, selectPricingMode } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
 import { SummaryRow } from '../ui/SummaryRow';
 
@@ -11,6 +11,7 @@ import { SummaryRow } from '../ui/SummaryRow';
 export function TotalsSummary(): ReactElement {
   const money = useMoney();
   const { subtotal, adjustments, taxTotal, total } = useAppSelector(selectCartTotals);
+  const pricesIncludeTax = useAppSelector(state => selectPricingMode(state).pricesIncludeTax);
   return (
     <View style={styles.rows}>
       <SummaryRow label="Subtotal" value={money.format(subtotal)} />
@@ -22,7 +23,10 @@ export function TotalsSummary(): ReactElement {
           valueColor={adjustment.kind === 'fee' ? 'text' : 'success'}
         />
       ))}
-      <SummaryRow label="Tax" value={money.format(taxTotal)} />
+      <SummaryRow
+        label={pricesIncludeTax ? 'Tax included' : 'Tax'}
+        value={money.format(taxTotal)}
+      />
       <SummaryRow variant="strong" label="Total" value={money.format(total)} />
     </View>
   );

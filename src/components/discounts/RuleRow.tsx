@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useColors } from '../../hooks/ui/useTheme';
-import { selectCartTotals } from '../../store/selectors/cartSelectors';
+import { selectCartTotals, selectPricingMode } from '../../store/selectors/cartSelectors';
 import { selectIsManager } from '../../store/slices/authSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
@@ -37,6 +37,7 @@ export function RuleRow({ rule }: { rule: PricingRule }): ReactElement {
   const colors = useColors();
   const dispatch = useAppDispatch();
   const locale = useLocale();
+  const pricesIncludeTax = useAppSelector(state => selectPricingMode(state).pricesIncludeTax);
   const isManager = useAppSelector(selectIsManager);
   const isOffline = useAppSelector(selectIsOffline);
   const isApplied = useAppSelector(state => selectCart(state).appliedRuleIds.includes(rule.id));
@@ -58,7 +59,9 @@ export function RuleRow({ rule }: { rule: PricingRule }): ReactElement {
   return (
     <ToggleRow
       title={rule.name}
-      subtitle={isUnavailable ? 'Needs the store server' : describeRule(rule, locale)}
+      subtitle={
+        isUnavailable ? 'Needs the store server' : describeRule(rule, locale, pricesIncludeTax)
+      }
       value={isApplied}
       disabled={isUnavailable || isApproving}
       onValueChange={handleValueChange}

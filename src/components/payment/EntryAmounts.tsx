@@ -30,9 +30,9 @@ export function EntryAmounts({ payment }: { payment: Payment }): ReactElement {
   const money = useMoney();
   const { isPhoneLandscape, isShort } = useLayout();
   const cellStyle = [styles.cell, isShort && styles.shortCell];
-  const { entry, settlement } = payment;
-  const amount = getEntryAmount(entry, settlement.remaining);
-  const difference = amount - settlement.remaining;
+  const { entry, amountDue } = payment;
+  const amount = getEntryAmount(entry, amountDue);
+  const difference = amount - amountDue;
 
   return (
     <Card style={[styles.card, isPhoneLandscape && styles.growing]}>

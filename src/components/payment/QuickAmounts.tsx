@@ -10,8 +10,8 @@ const MAX_CHARACTER_COUNT = 22;
 
 export function QuickAmounts({ payment }: { payment: Payment }): ReactElement {
   const money = useMoney();
-  const { entry, settlement, updateEntry, isSending } = payment;
-  const roundOptions = getQuickCashAmounts(settlement.remaining).map(amount => ({
+  const { entry, amountDue, updateEntry, isSending } = payment;
+  const roundOptions = getQuickCashAmounts(amountDue).map(amount => ({
     value: amount,
     label: money.formatShort(amount),
   }));

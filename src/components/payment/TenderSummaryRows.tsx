@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
+import type { Cents } from '../../domain/money/money';
 import { sumReceived, type RecordedTender } from '../../domain/payment/tender';
 import { useMoney } from '../../hooks/app/useMoney';
 import { SummaryRow } from '../ui/SummaryRow';
 
-/** One row for each card charge, and one for all the cash. */
-export function TenderSummaryRows({
-  tenders,
-}: {
+interface TenderSummaryRowsProps {
   tenders: readonly RecordedTender[];
-}): ReactElement {
+  cashRounding?: Cents | null;
+}
+
+/** One row for each card charge, one for any rounding, and one for all the cash. */
+export function TenderSummaryRows({ tenders, cashRounding }: TenderSummaryRowsProps): ReactElement {
   const money = useMoney();
   const cardTenders = tenders.filter(tender => tender.method === 'card');
   const cashReceived = sumReceived(tenders, 'cash');
@@ -22,6 +24,7 @@ export function TenderSummaryRows({
           value={money.format(amount)}
         />
       ))}
+      {!!cashRounding && <SummaryRow label="Cash rounding" value={money.format(cashRounding)} />}
       {cashReceived > 0 && <SummaryRow label="Cash received" value={money.format(cashReceived)} />}
     </>
   );

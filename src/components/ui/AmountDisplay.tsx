@@ -10,6 +10,8 @@ interface AmountDisplayProps {
   label?: string;
   /** A formatted amount. */
   amount: string;
+  /** Explains the amount, below it. */
+  caption?: string;
   size?: 'title' | 'display' | 'displayLarge';
   color?: ColorName;
   align?: 'center' | 'left';
@@ -22,6 +24,7 @@ interface AmountDisplayProps {
 export function AmountDisplay({
   label,
   amount,
+  caption,
   size = 'display',
   color,
   align = 'center',
@@ -32,12 +35,13 @@ export function AmountDisplay({
   const fittingFontSize = width > 0 ? width / (amount.length * CHARACTER_WIDTH_EM) : Infinity;
   const fontSize = Math.min(typography[size].fontSize, fittingFontSize);
   const textAlign = align === 'center' ? align : undefined;
+  const description = ariaLabel ? `${ariaLabel} ${amount}` : amount;
 
   return (
     <View
       accessible
       role="group"
-      aria-label={ariaLabel ? `${ariaLabel} ${amount}` : amount}
+      aria-label={caption ? `${description}. ${caption}` : description}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={[styles.container, style]}
     >
@@ -60,6 +64,11 @@ export function AmountDisplay({
       >
         {amount}
       </Text>
+      {caption !== undefined && (
+        <Text variant="caption" color="textSecondary" align={textAlign}>
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_AMOUNT, sumAmounts, type Cents } from '../money/money';
+import { MAX_AMOUNT, roundCash, sumAmounts, type Cents } from '../money/money';
 
 export const MAX_REFERENCE_LENGTH = 64;
 
@@ -25,7 +25,12 @@ export const TENDER_LABELS: Record<RecordedTender['method'], string> = {
 export interface Settlement {
   /** The given tenders, with each cash `amount` set to what it pays. */
   tenders: Tender[];
+  /** What a card must pay to finish the sale. */
   remaining: Cents;
+  /** What cash must pay to finish the sale. It is 0 exactly when `remaining` is. */
+  cashRemaining: Cents;
+  /** What finishing the sale in cash adds to the total. Negative when cash is rounded down. */
+  cashRounding: Cents;
   changeDue: Cents;
   /** How far the card tenders exceed the total. A sale requires 0. */
   cardExcess: Cents;
@@ -51,27 +56,43 @@ export function sumReceived(tenders: readonly RecordedTender[], method: Tender['
 /**
  * Applies `tenders` to `total`. Cards count first because a charge cannot be adjusted, so a
  * total that changes after cash was recorded changes only the cash amounts and the change.
+ * What the cards leave is due in cash, rounded to `cashRoundingIncrement`.
  */
-export function settleTenders(total: Cents, tenders: readonly Tender[]): Settlement {
+export function settleTenders(
+  total: Cents,
+  tenders: readonly Tender[],
+  cashRoundingIncrement?: Cents | null,
+): Settlement {
   const cardTotal = sumReceived(tenders, 'card');
-  let remaining = Math.max(total - cardTotal, 0);
+  const cashShare = Math.max(total - cardTotal, 0);
+  const cashDue = roundCash(cashShare, cashRoundingIncrement);
+  let cashRemaining = cashDue;
   let changeDue = 0;
   const settledTenders = tenders.map(tender => {
     if (tender.method === 'card') {
       return tender;
     }
     const tendered = getReceivedAmount(tender);
-    const amount = Math.min(tendered, remaining);
-    remaining -= amount;
+    const amount = Math.min(tendered, cashRemaining);
+    cashRemaining -= amount;
     changeDue += tendered - amount;
     return { ...tender, amount, tendered };
   });
+  // Cash pays whole increments only, so a card that finishes the sale also covers the odd cents.
+  const cashPaid = cashDue - cashRemaining;
+  const oddCents = cashPaid % (cashRoundingIncrement || 1);
   return {
     tenders: settledTenders,
-    remaining,
+    remaining: cashRemaining > 0 ? cashShare - cashPaid + oddCents : 0,
+    cashRemaining,
+    cashRounding: cashDue - cashShare,
     changeDue,
     cardExcess: Math.max(cardTotal - total, 0),
   };
+}
+
+export function getRemaining(settlement: Settlement, method: Tender['method']): Cents {
+  return method === 'cash' ? settlement.cashRemaining : settlement.remaining;
 }
 
 export function isValidTender(tender: Tender): boolean {

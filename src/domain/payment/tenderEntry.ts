@@ -1,6 +1,12 @@
 import { applyAmountKey, type KeypadKey } from '../money/amountEntry';
 import type { Cents } from '../money/money';
-import { createCardTender, createCashTender, type Settlement, type Tender } from './tender';
+import {
+  createCardTender,
+  createCashTender,
+  getRemaining,
+  type Settlement,
+  type Tender,
+} from './tender';
 
 /** The tender that the cashier is entering on Payment. */
 export interface TenderEntry {
@@ -59,7 +65,7 @@ export function reduceTenderEntry(entry: TenderEntry, action: TenderEntryAction)
     case 'referenceChanged':
       return { ...entry, reference: action.reference };
     case 'reset':
-      return INITIAL_TENDER_ENTRY;
+      return { ...INITIAL_TENDER_ENTRY, method: entry.method };
   }
 }
 
@@ -69,9 +75,9 @@ export function getEntryAmount({ amount }: TenderEntry, remaining: Cents): Cents
 
 /** `settlement` covers the recorded tenders, without `entry`. */
 export function getPaymentStep(entry: TenderEntry, settlement: Settlement): PaymentStep {
-  const { remaining, cardExcess } = settlement;
+  const remaining = getRemaining(settlement, entry.method);
   if (remaining === 0) {
-    return cardExcess > 0 ? { type: 'blocked' } : { type: 'confirm', tender: null };
+    return settlement.cardExcess > 0 ? { type: 'blocked' } : { type: 'confirm', tender: null };
   }
   const amount = getEntryAmount(entry, remaining);
   if (amount === 0 || (entry.method === 'card' && amount > remaining)) {

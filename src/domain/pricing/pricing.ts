@@ -84,10 +84,18 @@ function calculateFee(netLines: readonly NetLine[], rule: PricingRule): Cents {
     : getRuleAmount(rule, sumNets(netLines), 1);
 }
 
+function calculateTax(base: Cents, rate: number, { pricesIncludeTax }: PricingInput): TaxByRate {
+  if (!pricesIncludeTax) {
+    return { rate, amount: applyRate(base, rate) };
+  }
+  const amount = extractTax(base, rate);
+  return { rate, amount, net: base - amount };
+}
+
 /** The one place where totals are computed, for every screen, the receipt and the server. */
 export function calculateTotals(input: PricingInput): CartTotals {
   const { lines, rules, reward, pricesIncludeTax } = input;
-  const calculateTax = pricesIncludeTax ? extractTax : applyRate;
+
   const netLines = lines.map(line => ({ line, net: getLineTotal(line) }));
   const ruleLines = netLines.filter(({ line }) => !line.isExemptFromRules);
   const subtotal = sumNets(netLines);
@@ -105,9 +113,9 @@ export function calculateTotals(input: PricingInput): CartTotals {
 
   const taxes: TaxByRate[] = [];
   const lineTotals = netLines.map(({ line, net }) => {
-    const tax = calculateTax(net, line.taxRate);
-    taxes.push({ rate: line.taxRate, amount: tax });
-    return { net, tax };
+    const tax = calculateTax(net, line.taxRate, input);
+    taxes.push(tax);
+    return { net, tax: tax.amount };
   });
 
   const fees: CartTotals['fees'] = [];
@@ -115,9 +123,9 @@ export function calculateTotals(input: PricingInput): CartTotals {
     const amount = lines.length > 0 ? calculateFee(ruleLines, rule) : 0;
     const rate = rule.taxRate ?? 0;
     adjustments.push({ id: rule.id, kind: 'fee', name: rule.name, amount });
-    const tax = calculateTax(amount, rate);
-    taxes.push({ rate, amount: tax });
-    fees.push({ id: rule.id, amount, tax });
+    const tax = calculateTax(amount, rate, input);
+    taxes.push(tax);
+    fees.push({ id: rule.id, amount, tax: tax.amount });
   }
 
   const netTotal = sumNets(netLines);

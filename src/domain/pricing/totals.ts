@@ -1,4 +1,4 @@
-import type { Cents } from '../money/money';
+import { sumAmounts, type Cents } from '../money/money';
 
 export interface Totals {
   subtotal: Cents;
@@ -27,6 +27,8 @@ export interface Adjustment {
 export interface TaxByRate {
   rate: number;
   amount: Cents;
+  /** What was sold at `rate`, without its tax. Stated when prices include tax. */
+  net?: Cents | null;
 }
 
 export function getSignedAmount(adjustment: Adjustment): number {
@@ -34,13 +36,27 @@ export function getSignedAmount(adjustment: Adjustment): number {
   return isReduction ? -adjustment.amount : adjustment.amount;
 }
 
+/** Whether any of `taxTotal` is contained in the prices instead of added to them. */
+export function isTaxIncluded(totals: Totals): boolean {
+  const { subtotal, discountTotal, feeTotal, taxTotal, total } = totals;
+  return total < subtotal - discountTotal + feeTotal + taxTotal;
+}
+
+function sumTaxes(rate: number, taxes: readonly TaxByRate[]): TaxByRate {
+  const amount = sumAmounts(taxes.map(tax => tax.amount));
+  const nets = taxes.flatMap(tax => tax.net ?? []);
+  return nets.length === taxes.length ? { rate, amount, net: sumAmounts(nets) } : { rate, amount };
+}
+
 /** Sums `taxes` per rate, in ascending order of rate. The zero rate is left out. */
 export function groupTaxesByRate(taxes: readonly TaxByRate[]): TaxByRate[] {
-  const amountByRate = new Map<number, number>();
-  for (const { rate, amount } of taxes) {
-    amountByRate.set(rate, (amountByRate.get(rate) ?? 0) + amount);
-  }
-  return Array.from(amountByRate, ([rate, amount]) => ({ rate, amount }))
-    .filter(tax => tax.rate > 0)
-    .sort((a, b) => a.rate - b.rate);
+  return [...new Set(taxes.map(tax => tax.rate))]
+    .filter(rate => rate > 0)
+    .sort((a, b) => a - b)
+    .map(rate =>
+      sumTaxes(
+        rate,
+        taxes.filter(tax => tax.rate === rate),
+      ),
+    );
 }

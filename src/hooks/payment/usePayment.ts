@@ -1,6 +1,11 @@
 import { useCallback, useState } from 'react';
 import type { Cents } from '../../domain/money/money';
-import { settleTenders, type Settlement, type Tender } from '../../domain/payment/tender';
+import {
+  getRemaining,
+  settleTenders,
+  type Settlement,
+  type Tender,
+} from '../../domain/payment/tender';
 import {
   getPaymentStep,
   INITIAL_TENDER_ENTRY,
@@ -13,9 +18,11 @@ import {
   selectAcknowledgedTotal,
   selectCartLines,
   selectCartTotals,
+  selectPricingMode,
 } from '../../store/selectors/cartSelectors';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
+import { selectDefaultPaymentMethod } from '../../store/slices/displaySettingsSlice';
 import { submitSale } from '../../store/thunks/saleThunks';
 import { addTender } from '../../store/thunks/tenderThunks';
 import { SUCCESS, type Result } from '../../utils/result';
@@ -25,6 +32,8 @@ export interface Payment {
   total: Cents;
   /** The recorded tenders, applied to `total`. */
   settlement: Settlement;
+  /** What the method of `entry` must pay to finish the sale. */
+  amountDue: Cents;
   entry: TenderEntry;
   updateEntry(action: TenderEntryAction): void;
   step: PaymentStep;
@@ -43,8 +52,9 @@ export interface Payment {
 function getDraftEntry(
   draft: { tenders: Tender[]; entry: TenderEntry },
   tenders: Tender[],
+  method: Tender['method'],
 ): TenderEntry {
-  return draft.tenders === tenders ? draft.entry : INITIAL_TENDER_ENTRY;
+  return draft.tenders === tenders ? draft.entry : { ...INITIAL_TENDER_ENTRY, method };
 }
 
 /** The state of the Payment form. */
@@ -56,24 +66,29 @@ export function usePayment(): Payment {
   const isOffline = useAppSelector(selectIsOffline);
   const cartTenders = useAppSelector(state => selectCart(state).tenders);
   const isSending = useAppSelector(state => selectCart(state).status === 'submitting');
-  const [draft, setDraft] = useState({ tenders: cartTenders, entry: INITIAL_TENDER_ENTRY });
+  const increment = useAppSelector(state => selectPricingMode(state).cashRoundingIncrement);
+  const defaultMethod = useAppSelector(selectDefaultPaymentMethod);
+  const [draft, setDraft] = useState({
+    tenders: cartTenders,
+    entry: { ...INITIAL_TENDER_ENTRY, method: defaultMethod },
+  });
   // A submitting cart includes the final tender, which the form keeps showing as its entry.
   const tenders = isSending ? draft.tenders : cartTenders;
-  const draftEntry = getDraftEntry(draft, tenders);
+  const draftEntry = getDraftEntry(draft, tenders, defaultMethod);
   const updateEntry = useCallback(
     (action: TenderEntryAction) =>
       setDraft(current => ({
         tenders,
-        entry: reduceTenderEntry(getDraftEntry(current, tenders), action),
+        entry: reduceTenderEntry(getDraftEntry(current, tenders, defaultMethod), action),
       })),
-    [tenders],
+    [tenders, defaultMethod],
   );
 
-  const settlement = settleTenders(total, tenders);
+  const settlement = settleTenders(total, tenders, increment);
   const entry = { ...draftEntry, isSplit: draftEntry.isSplit || tenders.length > 0 };
   const step: PaymentStep = hasLines ? getPaymentStep(entry, settlement) : { type: 'blocked' };
   const entryTender = step.type === 'blocked' ? null : step.tender;
-  const { changeDue } = settleTenders(total, tenders.concat(entryTender ?? []));
+  const { changeDue } = settleTenders(total, tenders.concat(entryTender ?? []), increment);
 
   async function performStep(): Promise<Result> {
     switch (step.type) {
@@ -92,6 +107,7 @@ export function usePayment(): Payment {
   return {
     total,
     settlement,
+    amountDue: getRemaining(settlement, entry.method),
     entry,
     updateEntry,
     step,

@@ -189,4 +189,7 @@ export const storedRegisterSchema = z.object({
     .nullable(),
 });
 
-export const storedDisplaySettingsSchema = z.object({ appearance: z.enum(APPEARANCE_SETTINGS) });
+export const storedDisplaySettingsSchema = z.object({
+  appearance: z.enum(APPEARANCE_SETTINGS),
+  defaultPaymentMethod: z.enum(['cash', 'card']),
+});

@@ -8,9 +8,14 @@ import type { Cents } from '../../domain/money/money';
 import { settleTenders } from '../../domain/payment/tender';
 import { calculateTotals, type CartTotals } from '../../domain/pricing/pricing';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
+import type { PricingMode } from '../../domain/pricing/totals';
 import { selectLastChangedLineId } from '../slices/cartFeedbackSlice';
 import { selectCart } from '../slices/cartsSlice';
-import { selectLoyaltyRewards, selectPricingRules } from '../slices/catalogSlice';
+import {
+  selectLoyaltyRewards,
+  selectPricingRules,
+  selectStoreProfile,
+} from '../slices/catalogSlice';
 import { selectProductById } from '../slices/productsSlice';
 import type { RootState } from '../types';
 
@@ -22,14 +27,20 @@ export interface PriceUpdate {
 
 const NO_PRICE_UPDATES: PriceUpdate[] = [];
 
+const DEFAULT_PRICING_MODE: PricingMode = {};
+
 const filterAppliedRules = lruMemoize((rules: PricingRule[], ruleIds: string[]) =>
   rules.filter(rule => rule.active && ruleIds.includes(rule.id)),
 );
 
 // One cache for both callers below, so that an edit's limit check and its render share a result.
 const calculateMemoizedTotals = lruMemoize(
-  (lines: CartLine[], rules: PricingRule[], reward: LoyaltyReward | null) =>
-    calculateTotals({ lines, rules, reward }),
+  (
+    lines: CartLine[],
+    rules: PricingRule[],
+    reward: LoyaltyReward | null,
+    pricesIncludeTax: PricingMode['pricesIncludeTax'],
+  ) => calculateTotals({ lines, rules, reward, pricesIncludeTax }),
 );
 
 export function selectAppliedRules(
@@ -49,15 +60,31 @@ export function selectRedeemedReward(
 /** Returns the totals that `cart` has under the current rules and rewards. */
 export function selectTotalsOfCart(state: RootState, cart: Cart): CartTotals {
   const rules = selectAppliedRules(state, cart);
-  return calculateMemoizedTotals(cart.lines, rules, selectRedeemedReward(state, cart));
+  const reward = selectRedeemedReward(state, cart);
+  return calculateMemoizedTotals(
+    cart.lines,
+    rules,
+    reward,
+    selectStoreProfile(state)?.pricesIncludeTax,
+  );
 }
 
 /** The totals of the current cart. While it is submitting, they are those that were confirmed. */
 export function selectCartTotals(state: RootState): CartTotals {
   const cart = selectCart(state);
+  if (cart.status !== 'submitting') {
+    return selectTotalsOfCart(state, cart);
+  }
+  const { rules, reward, pricesIncludeTax } = cart.request;
+  return calculateMemoizedTotals(cart.lines, rules, reward ?? null, pricesIncludeTax);
+}
+
+/** The store's mode, or that in which the current cart was confirmed while it is submitting. */
+export function selectPricingMode(state: RootState): PricingMode {
+  const cart = selectCart(state);
   return cart.status === 'submitting'
-    ? calculateMemoizedTotals(cart.lines, cart.request.rules, cart.request.reward ?? null)
-    : selectTotalsOfCart(state, cart);
+    ? cart.request
+    : (selectStoreProfile(state) ?? DEFAULT_PRICING_MODE);
 }
 
 /** It differs from the current total after a change that the cashier neither made nor acknowledged. */
@@ -102,7 +129,11 @@ export function selectLastChangedLine(state: RootState): CartLine | undefined {
 
 /** The recorded tenders, applied to the current total. */
 export const selectSettlement = createSelector(
-  [(state: RootState) => selectCartTotals(state).total, state => selectCart(state).tenders],
+  [
+    (state: RootState) => selectCartTotals(state).total,
+    state => selectCart(state).tenders,
+    state => selectPricingMode(state).cashRoundingIncrement,
+  ],
   settleTenders,
 );
 

@@ -3,9 +3,11 @@ import { heldCartsApi } from '../../api/heldCartsApi';
 import type { HeldCart } from '../../domain/cart/cart';
 import { hasPayment, toHeldCart, type LocalHold } from '../../domain/cart/localCart';
 import { getHoldRevision } from '../../domain/cart/localHold';
-import { selectCashier } from '../slices/authSlice';
+import type { Cents } from '../../domain/money/money';
 import { settleTenders } from '../../domain/payment/tender';
+import { selectCashier } from '../slices/authSlice';
 import { selectCart, selectLocalHolds, selectPendingDeletions } from '../slices/cartsSlice';
+import { selectStoreProfile } from '../slices/catalogSlice';
 import type { RootState } from '../types';
 import { selectCartTotals } from './cartSelectors';
 
@@ -21,14 +23,19 @@ export interface HeldOrder {
   needsServer: boolean;
 }
 
-function getHoldState({ cart, total }: LocalHold): HeldOrder['state'] {
+function getHoldState(
+  { cart, total }: LocalHold,
+  cashRoundingIncrement?: Cents | null,
+): HeldOrder['state'] {
   if (cart.status === 'submitting') {
     return 'unconfirmed';
   }
   if (!hasPayment(cart)) {
     return 'unsent';
   }
-  return settleTenders(total, cart.tenders).remaining > 0 ? 'partly_paid' : 'paid';
+  return settleTenders(total, cart.tenders, cashRoundingIncrement).remaining > 0
+    ? 'partly_paid'
+    : 'paid';
 }
 
 const selectHeldCartList = heldCartsApi.endpoints.listHeldCarts.select();
@@ -40,13 +47,14 @@ export const selectHeldOrders = createSelector(
     selectPendingDeletions,
     (state: RootState) => selectCart(state).id,
     (state: RootState) => selectHeldCartList(state).data,
+    (state: RootState) => selectStoreProfile(state)?.cashRoundingIncrement,
   ],
-  (holds, pendingDeletions, currentCartId, serverList): HeldOrder[] => {
+  (holds, pendingDeletions, currentCartId, serverList, cashRoundingIncrement): HeldOrder[] => {
     const localCarts = [...holds.map(hold => hold.cart), ...pendingDeletions];
     const localIds = new Set([currentCartId, ...localCarts.map(({ id }) => id)]);
     const localOrders = holds.map(hold => ({
       cart: toHeldCart(hold),
-      state: getHoldState(hold),
+      state: getHoldState(hold, cashRoundingIncrement),
       needsServer: hold.uploadStarted,
     }));
     const serverOrders = (serverList ?? [])

@@ -7,6 +7,7 @@ import { createFailure, createSuccess, type Result } from '../../utils/result';
 import {
   selectAppliedRules,
   selectCartTotals,
+  selectPricingMode,
   selectRedeemedReward,
   selectSettlement,
 } from '../selectors/cartSelectors';
@@ -40,10 +41,9 @@ export function buildSaleRequest(
     return createFailure('total_changed', 'The total changed. Check it, then confirm again.');
   }
 
-  const settlement = settleTenders(totals.total, [
-    ...cart.tenders,
-    ...(finalTender ? [finalTender] : []),
-  ]);
+  const { pricesIncludeTax, cashRoundingIncrement } = selectPricingMode(state);
+  const tenders = cart.tenders.concat(finalTender ?? []);
+  const settlement = settleTenders(totals.total, tenders, cashRoundingIncrement);
   const isCardTooLarge =
     finalTender?.method === 'card' && finalTender.amount > selectSettlement(state).remaining;
   if (isCardTooLarge || settlement.cardExcess > 0) {
@@ -68,6 +68,10 @@ export function buildSaleRequest(
     customerId: cart.customerId,
     totals: toWireTotals(totals),
     tenders: settlement.tenders,
+    ...(pricesIncludeTax && { pricesIncludeTax }),
+    ...(cashRoundingIncrement
+      ? { cashRoundingIncrement, cashRounding: settlement.cashRounding }
+      : null),
   };
   return request.tenders.every(isValidTender)
     ? createSuccess(request)

@@ -6,6 +6,7 @@ import { createFailure, type Result } from '../../utils/result';
 import {
   selectAppliedRules,
   selectCartTotals,
+  selectPricingMode,
   selectRedeemedReward,
 } from '../selectors/cartSelectors';
 import { cartMessageAdded } from '../slices/cartFeedbackSlice';
@@ -85,6 +86,12 @@ export function reportPricingChanges(previousState: RootState): AppThunk {
     const previousEntries = listPricing(previousState);
     if (selectCartTotals(getState()).total === selectCartTotals(previousState).total) {
       return;
+    }
+    if (
+      !selectPricingMode(getState()).pricesIncludeTax !==
+      !selectPricingMode(previousState).pricesIncludeTax
+    ) {
+      dispatch(cartMessageAdded('The store changed whether prices include tax.'));
     }
     for (const entry of listPricing(getState())) {
       if (!previousEntries.some(previousEntry => shallowEqual(previousEntry, entry))) {
