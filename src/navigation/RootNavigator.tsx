@@ -10,6 +10,7 @@ import { AgeCheckScreen } from '../screens/AgeCheckScreen';
 import { CartScreen } from '../screens/CartScreen';
 import { CashDrawerScreen } from '../screens/CashDrawerScreen';
 import { CashMovementScreen } from '../screens/CashMovementScreen';
+import { ChangePriceScreen } from '../screens/ChangePriceScreen';
 import { CheckoutScreen } from '../screens/CheckoutScreen';
 import { CloseRegisterScreen } from '../screens/CloseRegisterScreen';
 import { CustomerScreen } from '../screens/CustomerScreen';
@@ -72,6 +73,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Sell" component={SellScreen} />
             <Stack.Group navigationKey={cartId}>
               <Stack.Screen name="Cart" component={CartScreen} />
+              <Stack.Screen name="ChangePrice" component={ChangePriceScreen} />
               <Stack.Screen name="Customer" component={CustomerScreen} />
               <Stack.Screen name="Discounts" component={DiscountsScreen} />
               <Stack.Screen name="HeldOrders" component={HeldOrdersScreen} />

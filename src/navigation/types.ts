@@ -20,6 +20,7 @@ export type RootStackParamList = {
   Cart: undefined;
   /** With `expected`, the camera closes once it has read a card or a receipt. */
   Scanner: { expected: ExpectedScan } | undefined;
+  ChangePrice: { lineId: string };
   Customer: undefined;
   Discounts: undefined;
   HeldOrders: undefined;

@@ -6,6 +6,7 @@ import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { centeredColumn, radii, spacing } from '../../theme';
 import { CatalogNote } from '../catalog/CatalogNote';
+import { NoteStrip } from '../note/NoteStrip';
 import { StatusBanner } from '../status/StatusBanner';
 import { Footer } from '../ui/Footer';
 import { ToastAnchor } from '../ui/ToastAnchor';
@@ -41,6 +42,7 @@ export function CartContent(): ReactElement {
         ]}
       >
         <CustomerStrip onPress={() => openScreen('Customer')} />
+        <NoteStrip />
         <View style={styles.fill}>
           <CartLineList />
         </View>

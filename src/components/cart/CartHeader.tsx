@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useCartHeading } from '../../hooks/cart/useCartHeading';
+import { NoteButton } from '../note/NoteButton';
 import { StatusBadges } from '../status/StatusBadges';
 import { Header } from '../ui/Header';
 import { ClearCartButton } from './ClearCartButton';
@@ -15,6 +16,7 @@ export function CartHeader(): ReactElement {
       trailing={
         <>
           <StatusBadges />
+          <NoteButton />
           <ClearCartButton />
         </>
       }

@@ -9,14 +9,16 @@ import { useMoney } from '../../hooks/app/useMoney';
 import { selectDeposit } from '../../store/selectors/lineSelectors';
 import { selectProductById } from '../../store/slices/productsSlice';
 import { spacing } from '../../theme';
+import { ListPrice } from '../priceChange/ListPrice';
+import { PriceChangeReason } from '../priceChange/PriceChangeReason';
 import { Text } from '../ui/Text';
 import { WarningText } from '../ui/WarningText';
 import { describeLinePrice } from './describeLinePrice';
 import { getLineWarning } from './getLineWarning';
 import { LineQuantityControl } from './LineQuantityControl';
+import { LineTextArea } from './LineTextArea';
 import { useLineActions } from './useLineActions';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: 'Remove' }];
 /** A longer total, from "$1,000.00", moves above the stepper and leaves its width to the name. */
 const MAX_INLINE_TOTAL_LENGTH = 8;
 
@@ -24,31 +26,34 @@ interface CartLineRowProps {
   line: CartLine;
   /** Keeps every line at the same height, with a warning in place of the unit price. */
   isCompact?: boolean;
+  /** Makes the name and the price a button. */
+  onPress?: () => void;
 }
 
-export function CartLineRow({ line, isCompact = false }: CartLineRowProps): ReactElement {
+export function CartLineRow({ line, isCompact = false, onPress }: CartLineRowProps): ReactElement {
   const money = useMoney();
   const { removeWithUndo } = useLineActions(line.id);
   const warning = useAppSelector(state =>
     getLineWarning(line, selectProductById(state, line.productId)),
   );
   const deposit = useAppSelector(state => selectDeposit(state, line.id));
+  const priceChange = line.details?.priceChange;
   const total = money.format(getGroupTotal({ line, deposit }));
   const isStacked = !isCompact && total.length > MAX_INLINE_TOTAL_LENGTH;
 
   return (
     <View style={styles.row}>
-      <View
-        accessible
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={removeWithUndo}
-        style={styles.text}
-      >
+      <LineTextArea onPress={onPress} onRemove={removeWithUndo}>
         <Text weight="medium" numberOfLines={isCompact ? 1 : 2}>
           {getLineTitle(line)}
         </Text>
         {(!isCompact || warning === null) && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {priceChange && (
+              <>
+                <ListPrice amount={priceChange.listPrice} />{' '}
+              </>
+            )}
             {describeLinePrice(line, money)}
             {isCompact && deposit && ' + deposit'}
           </Text>
@@ -58,8 +63,9 @@ export function CartLineRow({ line, isCompact = false }: CartLineRowProps): Reac
             + {deposit.nameSnapshot} {money.format(deposit.unitPrice)} each
           </Text>
         )}
+        {!isCompact && priceChange && <PriceChangeReason reason={priceChange.reason} />}
         {warning !== null && <WarningText icon={TriangleAlert} message={warning} />}
-      </View>
+      </LineTextArea>
       <View style={isStacked ? styles.stacked : styles.inline}>
         <LineQuantityControl line={line} />
         <Text weight="semibold" align="right" style={styles.total}>
@@ -78,7 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 6,
   },
-  text: { flex: 1 },
+
   inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 2 },
   total: { minWidth: 58 },

@@ -16,6 +16,7 @@ import { AgeCheckDialog } from '../ageCheck/AgeCheckDialog';
 import { ChangeWeightDialog } from '../lineEntry/ChangeWeightDialog';
 import { CodeDialog } from '../lineEntry/CodeDialog';
 import { LineEntryDialog } from '../lineEntry/LineEntryDialog';
+import { NoteDialog } from '../note/NoteDialog';
 import { useScanToCart } from '../scanner/useScanToCart';
 import { ClearCartDialog } from './ClearCartDialog';
 import { getLineWarning } from './getLineWarning';
@@ -64,6 +65,7 @@ export function CartOverlays(): ReactElement {
       <LineAnnouncer />
       <FallbackScanHandler />
       {dialog?.type === 'hold' && <HoldDialog onClose={closeDialog} />}
+      {dialog?.type === 'note' && <NoteDialog onClose={closeDialog} />}
       {dialog?.type === 'clear' && <ClearCartDialog onClose={closeDialog} />}
       {dialog?.type === 'quantity' && editedLine && (
         <QuantityDialog line={editedLine} typedQty={dialog.typedQty} onClose={closeDialog} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useCartHeading } from '../../hooks/cart/useCartHeading';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { sizes, spacing } from '../../theme';
+import { NoteButton } from '../note/NoteButton';
 import { Text } from '../ui/Text';
 import { CartContent } from './CartContent';
 import { ClearCartButton } from './ClearCartButton';
@@ -21,6 +22,7 @@ function PaneHeader(): ReactElement {
       >
         {subtitle ? `${title} · ${subtitle}` : title}
       </Text>
+      <NoteButton />
       <ClearCartButton />
     </View>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useOpenChangePrice } from '../../hooks/cart/useOpenChangePrice';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectCartLine } from '../../store/selectors/cartSelectors';
 import { selectLastChangedLineId } from '../../store/slices/cartFeedbackSlice';
@@ -38,13 +39,14 @@ function LineContent({ lineId }: { lineId: string }): ReactElement | null {
   const styles = useStyles();
   const line = useAppSelector(state => selectCartLine(state, lineId), shallowEqual);
   const isHighlighted = useAppSelector(state => selectLastChangedLineId(state) === lineId);
+  const openChangePrice = useOpenChangePrice(lineId);
   if (!line) {
     return null;
   }
   return (
     <View style={styles.content}>
       {isHighlighted && <LineHighlight line={line} />}
-      <CartLineRow line={line} />
+      <CartLineRow line={line} onPress={openChangePrice} />
     </View>
   );
 }

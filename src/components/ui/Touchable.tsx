@@ -15,10 +15,7 @@ import { useTapFilter } from './TapFilterProvider';
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
-interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'onPress' | 'accessibilityActions' | 'onAccessibilityAction'
-> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   /**
    * Identifies an action that quick taps may repeat, including its subject: `add ${productId}`.
@@ -39,6 +36,8 @@ export function Touchable({
   repeatKey,
   style,
   pressedStyle = styles.pressed,
+  accessibilityActions = [],
+  onAccessibilityAction,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const viewRef = useRef<View>(null);
@@ -63,10 +62,12 @@ export function Touchable({
       role="button"
       focusable={false}
       onPress={handlePress}
-      {...(needsActivateAction && {
-        accessibilityActions: ACTIVATE_ACTIONS,
-        onAccessibilityAction: () => handlePress(),
-      })}
+      accessibilityActions={
+        needsActivateAction ? [...ACTIVATE_ACTIONS, ...accessibilityActions] : accessibilityActions
+      }
+      onAccessibilityAction={event =>
+        event.nativeEvent.actionName === 'activate' ? handlePress() : onAccessibilityAction?.(event)
+      }
       style={({ pressed }) => [style, pressed && pressedStyle]}
       {...pressableProps}
     />

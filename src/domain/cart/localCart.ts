@@ -78,12 +78,13 @@ export function hasPayment(cart: LocalCart): boolean {
   return cart.status !== 'active' || cart.tenders.length > 0;
 }
 
-/** Whether replacing `cart` would lose lines, money, a customer, or a discount or fee. */
+/** Whether replacing `cart` would lose lines, money, a customer, a note, or a discount or fee. */
 export function hasContent(cart: LocalCart): boolean {
   return (
     cart.lines.length > 0 ||
     hasPayment(cart) ||
     Boolean(cart.customerId) ||
+    Boolean(cart.note) ||
     cart.appliedRuleIds.length > 0
   );
 }

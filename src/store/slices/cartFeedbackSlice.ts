@@ -32,6 +32,7 @@ export interface ReceiptFailure {
 type CartDialog =
   | { type: 'hold' }
   | { type: 'clear' }
+  | { type: 'note' }
   | { type: 'code' }
   | { type: 'weight'; lineId: string }
   /** `typedQty` is missing until the first key, so that the first digit replaces the old quantity. */

@@ -1,5 +1,6 @@
 import type { CartLine } from '../../domain/cart/cart';
 import type { PriceChange } from '../../domain/cart/lineDetails';
+import { PRICE_LIMIT_MESSAGE } from '../../domain/cart/lineEntries';
 import {
   getListPrice,
   insertChangedLine,
@@ -36,7 +37,7 @@ function validatePrice(state: RootState, line: CartLine, unitPrice: Cents): Resu
     return createFailure('invalid_price', 'The price of this item cannot be changed.');
   }
   if (!Number.isInteger(unitPrice) || unitPrice < 0 || unitPrice > MAX_AMOUNT) {
-    return createFailure('invalid_price', 'That price is too high.');
+    return createFailure('invalid_price', PRICE_LIMIT_MESSAGE);
   }
   return unitPrice === getListPrice(line)
     ? createFailure('invalid_price', 'That is the regular price.')
