@@ -7,14 +7,15 @@
   filter: brightness(1.4);
 }
 
-/* One row between the Scanner's header and its frame. */
+/* Between the Scanner's header and its frame. */
 .camera-samples {
   position: fixed;
   top: calc(68px + env(safe-area-inset-top));
   left: env(safe-area-inset-left);
   right: 0;
   display: flex;
-  justify-content: safe center;
+  flex-wrap: wrap;
+  justify-content: center;
   gap: 6px;
   padding: 0 16px;
   overflow: auto;

@@ -12,15 +12,22 @@ import type { ServerState } from './state/serverState';
 const DEVICE = { deviceId: 'seeded-device', deviceName: 'Front counter' };
 const SALE_INTERVAL_MS = 4 * 60_000;
 
+const PLAIN_PRODUCTS = PRODUCTS.filter(
+  ({ unit, isOpenPrice, minimumAge, depositProductId, isExemptFromRules }) =>
+    !(unit || isOpenPrice || minimumAge || depositProductId || isExemptFromRules),
+);
+
 function buildRequest(state: ServerState, registerSessionId: string, index: number): SaleRequest {
-  const startIndex = (index * 7) % PRODUCTS.length;
-  const lines = PRODUCTS.slice(startIndex, startIndex + 1 + (index % 4)).map((product, offset) => ({
-    productId: product.id,
-    nameSnapshot: product.name,
-    unitPrice: product.price,
-    taxRate: product.taxRate,
-    qty: 1 + ((index + offset) % 3),
-  }));
+  const startIndex = (index * 7) % PLAIN_PRODUCTS.length;
+  const lines = PLAIN_PRODUCTS.slice(startIndex, startIndex + 1 + (index % 4)).map(
+    (product, offset) => ({
+      productId: product.id,
+      nameSnapshot: product.name,
+      unitPrice: product.price,
+      taxRate: product.taxRate,
+      qty: 1 + ((index + offset) % 3),
+    }),
+  );
   const totals = toWireTotals(calculateTotals({ lines, rules: [] }));
   const customers = state.customers.list();
   return {

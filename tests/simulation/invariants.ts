@@ -3,6 +3,7 @@ import type { FakePrinter } from '../../dev/printer/fakePrinter';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import type { Sale } from '../../src/domain/sale/sale';
 import { CATALOG } from './catalog';
+import { listLineKinds } from './commands/lineCommands';
 import { listReceivedAmounts, type Ledger, type Payment } from './ledger';
 
 /* Each check returns its violations. */
@@ -27,7 +28,13 @@ function checkSaleCounts(ledger: Ledger, server: FakeServer): string[] {
 
 function summarizeSale(sale: Sale | Payment, receivedAmounts: Payment['receivedAmounts']) {
   const { cartId, registerSessionId, cashierName, total } = sale;
-  const lines = sale.lines.map(line => [line.productId, line.qty, line.unitPrice, line.taxRate]);
+  const lines = sale.lines.map(line => [
+    line.productId,
+    line.qty,
+    line.unitPrice,
+    line.taxRate,
+    ...listLineKinds([line]),
+  ]);
   return { cartId, registerSessionId, cashierName, total, lines, receivedAmounts };
 }
 
@@ -50,13 +57,22 @@ function checkOrdersSoldOnce(server: FakeServer): string[] {
     .map(cartId => `order ${cartId} was sold twice`);
 }
 
+function checkAges(server: FakeServer): string[] {
+  return server
+    .listSales()
+    .filter(({ lines, checkedAge }) =>
+      lines.some(line => (line.minimumAge ?? 0) > (checkedAge ?? 0)),
+    )
+    .map(({ number }) => `sale ${number} has an item whose age was not checked`);
+}
+
 function checkBalances(ledger: Ledger, server: FakeServer): string[] {
   return [
-    ...CATALOG.products.flatMap(({ id, stockQty }) =>
+    ...CATALOG.products.flatMap(({ id, stockQty, trackStock, unit }) =>
       compareValues(
         `stock of ${id}`,
         server.getProduct(id)?.stockQty,
-        stockQty - ledger.countSoldUnits(id),
+        stockQty - (trackStock && !unit ? ledger.countSoldUnits(id) : 0),
       ),
     ),
     ...CATALOG.customers.flatMap(({ id, loyaltyPoints }) =>
@@ -157,6 +173,7 @@ export function findViolations(
     ...checkSaleCounts(ledger, server),
     ...checkSaleContents(ledger, server),
     ...checkOrdersSoldOnce(server),
+    ...checkAges(server),
     ...checkBalances(ledger, server),
     ...checkCounts(ledger, server),
     ...checkMovements(ledger, server),

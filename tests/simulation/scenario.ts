@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { LOGINS } from '../../dev/fixtures';
-import { CATALOG } from './catalog';
+import { PRICE_LABEL_CODE, WEIGHT_LABEL_CODE } from '../../dev/sampleBarcodes';
+import { CATALOG, PICKED_PRODUCTS } from './catalog';
 import { requestFaultArbitrary, stepFaultArbitrary } from './faults';
 
 const STEP_COUNT = 60;
@@ -24,7 +25,13 @@ function createCommand<const Type extends string, Fields>(
 }
 
 const orderArbitrary = fc.record({
-  products: fc.array(fc.constantFrom(...CATALOG.products), { minLength: 1, maxLength: 3 }),
+  products: fc.array(fc.constantFrom(...PICKED_PRODUCTS.plain, ...PICKED_PRODUCTS.other), {
+    minLength: 1,
+    maxLength: 3,
+  }),
+  /** What the cashier types for a weight, in thousandths, or for an open price, in cents. */
+  typedValue: fc.integer({ min: 1, max: 5_000 }),
+  labelCode: createOption(fc.constantFrom(PRICE_LABEL_CODE, WEIGHT_LABEL_CODE), 20),
   rule: createOption(fc.constantFrom(...CATALOG.rules), 25),
   customer: createOption(fc.constantFrom(...CATALOG.customers), 35),
   reward: createOption(fc.constantFrom(...CATALOG.rewards), 60),
@@ -47,7 +54,7 @@ const commandArbitrary = fc.oneof(
   createCommand('recall', 15, {
     rowIndex,
     hasServerClose,
-    scannedProduct: createOption(fc.constantFrom(...CATALOG.products), 33),
+    scannedProduct: createOption(fc.constantFrom(...PICKED_PRODUCTS.plain), 33),
   }),
   createCommand('delete', 4, { rowIndex }),
   createCommand('clear', 5, {}),

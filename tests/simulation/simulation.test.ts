@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LINE_KIND_NAMES } from './commands/lineCommands';
 import { Counts } from './counts';
 import { runRound } from './runRound';
 import { generateScenario } from './scenario';
@@ -38,6 +39,7 @@ test(
       'failed writes',
       'movements recorded',
       'drawer pulses for sales',
+      ...LINE_KIND_NAMES,
     ];
     expect(requiredEvents.filter(name => counts.getCount(name) === 0)).toEqual([]);
     const faultRate = counts.getCount('requests with a fault') / counts.getCount('requests');

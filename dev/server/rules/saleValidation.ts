@@ -21,6 +21,7 @@ import { requireApproval } from './approvals';
 import { requireUnsoldCart } from './heldCarts';
 import { requirePriceApprovals } from './priceChanges';
 import { requireOpenRegister } from './registers';
+import { requireDistinctProducts } from './saleLines';
 
 export const FIRST_SALE_NUMBER = 1001;
 
@@ -99,6 +100,7 @@ export function validateSale(
     ? requireRow(state.customers.get(request.customerId), 'unknown_customer')
     : undefined;
   requirePriceApprovals(state, cartId, request.lines);
+  requireDistinctProducts(state, request.lines);
   const rules = requireRules(state, cartId, request);
   const reward = request.reward ? requireReward(state, request.reward.id, customer) : undefined;
 

@@ -7,6 +7,7 @@ import type { AttemptOutcome, Device, SaleRecord } from '../state/records';
 import type { ServerState } from '../state/serverState';
 import { removeHeldCart } from './heldCarts';
 import { addSaleToRegister } from './registers';
+import { countStockUnits } from './saleLines';
 import { validateSale } from './saleValidation';
 
 export function saveStock(state: ServerState, product: Product, stockQty: number): void {
@@ -28,10 +29,11 @@ export function saveSale(state: ServerState, record: SaleRecord): void {
 }
 
 function deductStock(state: ServerState, sale: Sale): void {
-  for (const { productId, qty } of sale.lines) {
-    const product = state.catalog.getProduct(productId);
-    if (product?.trackStock) {
-      saveStock(state, product, product.stockQty - qty);
+  for (const line of sale.lines) {
+    const product = state.catalog.getProduct(line.productId);
+    const unitCount = product ? countStockUnits(line, product) : 0;
+    if (product && unitCount > 0) {
+      saveStock(state, product, product.stockQty - unitCount);
     }
   }
 }

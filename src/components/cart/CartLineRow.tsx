@@ -5,6 +5,7 @@ import type { CartLine } from '../../domain/cart/cart';
 import { getLineTitle } from '../../domain/cart/describeLine';
 import { getGroupTotal } from '../../domain/cart/lineGroups';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { selectDeposit } from '../../store/selectors/lineSelectors';
 import { selectProductById } from '../../store/slices/productsSlice';
@@ -32,6 +33,7 @@ interface CartLineRowProps {
 
 export function CartLineRow({ line, isCompact = false, onPress }: CartLineRowProps): ReactElement {
   const money = useMoney();
+  const locale = useLocale();
   const { removeWithUndo } = useLineActions(line.id);
   const warning = useAppSelector(state =>
     getLineWarning(line, selectProductById(state, line.productId)),
@@ -54,7 +56,7 @@ export function CartLineRow({ line, isCompact = false, onPress }: CartLineRowPro
                 <ListPrice amount={priceChange.listPrice} />{' '}
               </>
             )}
-            {describeLinePrice(line, money)}
+            {describeLinePrice(line, locale)}
             {isCompact && deposit && ' + deposit'}
           </Text>
         )}

@@ -10,6 +10,7 @@ import {
   selectProductChoice,
 } from '../../store/slices/cartFeedbackSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
+import { selectLocale } from '../../store/slices/catalogSlice';
 import { selectProductById } from '../../store/slices/productsSlice';
 import type { RootState } from '../../store/types';
 import { AgeCheckDialog } from '../ageCheck/AgeCheckDialog';
@@ -31,7 +32,7 @@ function selectLineAnnouncement(state: RootState): string | null {
   }
   const warning = getLineWarning(line, selectProductById(state, line.productId));
   const weight = line.details?.weight;
-  const amount = weight ? formatWeight(weight) : `quantity ${line.qty}`;
+  const amount = weight ? formatWeight(weight, selectLocale(state)) : `quantity ${line.qty}`;
   return `${line.nameSnapshot}, ${amount}${warning ? `. ${warning}` : ''}`;
 }
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { CartLine } from '../../domain/cart/cart';
 import { formatWeight } from '../../domain/cart/weight';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
 import { radii, sizes, spacing } from '../../theme';
@@ -18,6 +19,7 @@ import { useLineActions } from './useLineActions';
 export function LineQuantityControl({ line }: { line: CartLine }): ReactElement {
   const { id: lineId, nameSnapshot, qty, details } = line;
   const styles = useStyles();
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const { removeWithUndo, setQty } = useLineActions(lineId);
 
@@ -33,7 +35,7 @@ export function LineQuantityControl({ line }: { line: CartLine }): ReactElement 
     );
   }
   if (details?.weight) {
-    const weightText = formatWeight(details.weight);
+    const weightText = formatWeight(details.weight, locale);
     return (
       <Touchable
         aria-label={`Weight of ${nameSnapshot}, ${weightText}`}

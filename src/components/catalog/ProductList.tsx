@@ -5,7 +5,7 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { createStyleHook } from '../../hooks/ui/useTheme';
-import { addProduct } from '../../store/thunks/cartThunks';
+import { sellProduct } from '../../store/thunks/cartThunks';
 import { resolveSearchedScan } from '../../store/thunks/failedScanThunks';
 import { radii } from '../../theme';
 import { showFailure } from '../ui/showFailure';
@@ -43,7 +43,7 @@ export function ProductList({
 
   const addToCart = useCallback(
     (productId: string) => {
-      const result = dispatch(addProduct(productId));
+      const result = dispatch(sellProduct(productId));
       haptics.triggerHaptic(result.ok ? 'tap' : 'failure');
       showFailure(result);
       if (result.ok && variant === 'rows') {

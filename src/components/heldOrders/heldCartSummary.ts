@@ -1,4 +1,5 @@
-import type { HeldCart } from '../../domain/cart/cart';
+import { isDepositLine, type HeldCart } from '../../domain/cart/cart';
+import { summarizeLine } from '../../domain/cart/describeLine';
 import { getHeldCartTitle } from '../../domain/cart/localHold';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { getFirstName } from '../../utils/getFirstName';
@@ -21,15 +22,14 @@ export function quoteHeldCartTitle(cart: HeldCart, locale: Locale): string {
 }
 
 export function summarizeHeldCart(cart: HeldCart, locale: Locale): HeldCartSummary {
-  const namedLines = cart.lines.slice(0, NAMED_LINE_COUNT);
+  const itemLines = cart.lines.filter(line => !isDepositLine(line));
+  const namedLines = itemLines.slice(0, NAMED_LINE_COUNT);
   const title = getHeldCartTitle(cart, locale);
   const customerName = cart.customerName === title ? null : cart.customerName;
   return {
     title,
-    lineNames: namedLines
-      .map(({ qty, nameSnapshot }) => (qty > 1 ? `${qty} × ${nameSnapshot}` : nameSnapshot))
-      .join(', '),
-    unnamedLineCount: cart.lines.length - namedLines.length,
+    lineNames: namedLines.map(line => summarizeLine(line, locale)).join(', '),
+    unnamedLineCount: itemLines.length - namedLines.length,
     details: [
       formatDayAndTime(cart.updatedAt, locale),
       getFirstName(cart.cashierName),

@@ -6,11 +6,14 @@ import { WEIGHT_LIMIT_MESSAGE } from '../../domain/cart/lineEntries';
 import {
   applyWeightKey,
   calculateWeightPrice,
+  formatPricePerUnit,
+  formatTypedWeight,
   formatWeight,
   MAX_WEIGHT_THOUSANDTHS,
   parseWeight,
 } from '../../domain/cart/weight';
 import type { KeypadKey } from '../../domain/money/amountEntry';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -43,14 +46,15 @@ export function WeightDialog({
   onRemove,
 }: WeightDialogProps): ReactElement {
   const money = useMoney();
+  const locale = useLocale();
   const { isShort } = useLayout();
   const [text, setText] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
 
-  const { unit, pricePerUnit } = initialWeight;
   const weight =
     text === null ? initialWeight : { ...initialWeight, thousandths: parseWeight(text) };
-  const weightText = text === null ? formatWeight(weight) : `${text || '0'} ${unit}`;
+  const weightText =
+    text === null ? formatWeight(weight, locale) : formatTypedWeight(text, weight.unit, locale);
   const cellStyle = [styles.cell, isShort && styles.shortCell];
   useAnnouncement(text === null ? null : weightText);
 
@@ -72,8 +76,12 @@ export function WeightDialog({
     <EntryDialog
       icon={WeightIcon}
       title={productName}
-      message={`${money.format(pricePerUnit)}/${unit}`}
-      keypad={{ variant: 'weight', onKeyPress: pressKey }}
+      message={formatPricePerUnit(weight, locale)}
+      keypad={{
+        variant: 'weight',
+        decimalSeparator: locale.decimalSeparator,
+        onKeyPress: pressKey,
+      }}
       error={error}
       note={note}
       confirmLabel={onRemove ? 'Done' : 'Add'}

@@ -4,15 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import type { FailedScan } from '../../domain/scanning/failedScan';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { selectOpenPriceProducts } from '../../store/selectors/lineSelectors';
 import { selectFailedScanTitle } from '../../store/selectors/scanSelectors';
 import { scanSearchStarted } from '../../store/slices/cartFeedbackSlice';
 import { failedScansSkipped } from '../../store/slices/cartsSlice';
+import { sellProduct } from '../../store/thunks/cartThunks';
 import { retryFailedScan } from '../../store/thunks/scanThunks';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
+import { showFailure } from '../ui/showFailure';
 import { Text } from '../ui/Text';
 
 function describeFailedScan({ previousItemName, scanCount }: FailedScan): string {
@@ -25,6 +28,8 @@ export function FailedScanCard({ scan }: { scan: FailedScan }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const title = useAppSelector(state => selectFailedScanTitle(state, scan));
+
+  const departmentId = useAppSelector(state => selectOpenPriceProducts(state)[0]?.id);
 
   function searchProduct(): void {
     dispatch(scanSearchStarted({ scanId: scan.id }));
@@ -60,6 +65,11 @@ export function FailedScanCard({ scan }: { scan: FailedScan }): ReactElement {
       </View>
       <ButtonRow>
         {scan.kind === 'unknown' && renderButton('Search', 'tinted', searchProduct)}
+        {scan.kind === 'unknown' &&
+          departmentId !== undefined &&
+          renderButton('Enter price', 'tinted', () =>
+            showFailure(dispatch(sellProduct(departmentId, scan))),
+          )}
         {scan.kind === 'deferred' &&
           renderButton('Add', 'tinted', () => dispatch(retryFailedScan(scan)))}
         {renderButton('Skip', 'outline', () => dispatch(failedScansSkipped([scan.id])))}

@@ -5,6 +5,7 @@ import { getLineTotal, isDepositLine, type CartLine } from '../../domain/cart/ca
 import { getLineTitle } from '../../domain/cart/describeLine';
 import { formatWeight } from '../../domain/cart/weight';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { selectCartLines, selectCartTotals } from '../../store/selectors/cartSelectors';
 import { spacing } from '../../theme';
@@ -16,6 +17,7 @@ import { VirtualList } from '../ui/VirtualList';
 
 function SummaryLine({ line }: { line: CartLine }): ReactElement {
   const money = useMoney();
+  const locale = useLocale();
   const weight = line.details?.weight;
   const isDeposit = isDepositLine(line);
   const color = isDeposit ? 'textSecondary' : 'text';
@@ -27,7 +29,7 @@ function SummaryLine({ line }: { line: CartLine }): ReactElement {
       <Text color={color} numberOfLines={2} style={styles.name}>
         {isDeposit && '+ '}
         {getLineTitle(line)}
-        {weight && <Text color="textSecondary"> · {formatWeight(weight)}</Text>}
+        {weight && <Text color="textSecondary"> · {formatWeight(weight, locale)}</Text>}
       </Text>
       <Text weight="medium" color={color}>
         {money.format(getLineTotal(line))}

@@ -1,3 +1,4 @@
+import type { Locale } from '../../utils/locale';
 import type { Line } from './cart';
 import { formatWeight } from './weight';
 
@@ -7,10 +8,10 @@ export function getLineTitle({ nameSnapshot, details }: Line): string {
 }
 
 /** "2.34 lb Bananas", "2 × Cold Brew Coffee" or "Sourdough Loaf". */
-export function summarizeLine(line: Line): string {
+export function summarizeLine(line: Line, locale: Locale): string {
   const weight = line.details?.weight;
   if (weight) {
-    return `${formatWeight(weight)} ${line.nameSnapshot}`;
+    return `${formatWeight(weight, locale)} ${line.nameSnapshot}`;
   }
   return line.qty > 1 ? `${line.qty} × ${getLineTitle(line)}` : getLineTitle(line);
 }

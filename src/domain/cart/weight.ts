@@ -1,6 +1,7 @@
+import type { Locale } from '../../utils/locale';
 import { applyDigitKey, type KeypadKey } from '../money/amountEntry';
-import type { Cents } from '../money/money';
-import type { Weight } from './lineDetails';
+import { formatMoney, type Cents } from '../money/money';
+import type { Weight, WeightUnit } from './lineDetails';
 
 export const MAX_WEIGHT_THOUSANDTHS = 999_999;
 
@@ -27,8 +28,28 @@ export function calculateWeightPrice({ thousandths, pricePerUnit }: Weight): Cen
   return Math.floor((pricePerUnit * thousandths + THOUSANDTHS_PER_UNIT / 2) / THOUSANDTHS_PER_UNIT);
 }
 
+/** Formats the text of `applyWeightKey`. */
+export function formatTypedWeight(text: string, unit: WeightUnit, locale: Locale): string {
+  return `${(text || '0').replace('.', locale.decimalSeparator)} ${unit}`;
+}
+
+/** Formats as "$0.69/lb". */
+export function formatPricePerUnit(
+  { pricePerUnit, unit }: Pick<Weight, 'pricePerUnit' | 'unit'>,
+  locale: Locale,
+): string {
+  return `${formatMoney(pricePerUnit, locale)}/${unit}`;
+}
+
 /** Formats as a scale does: "2.750 kg", and "2.34 lb" unless the third decimal is needed. */
-export function formatWeight({ thousandths, unit }: Pick<Weight, 'thousandths' | 'unit'>): string {
+export function formatWeight(
+  { thousandths, unit }: Pick<Weight, 'thousandths' | 'unit'>,
+  locale: Locale,
+): string {
   const decimalCount = unit === 'lb' && thousandths % 10 === 0 ? 2 : MAX_DECIMAL_COUNT;
-  return `${(thousandths / THOUSANDTHS_PER_UNIT).toFixed(decimalCount)} ${unit}`;
+  return formatTypedWeight(
+    (thousandths / THOUSANDTHS_PER_UNIT).toFixed(decimalCount),
+    unit,
+    locale,
+  );
 }

@@ -1,6 +1,8 @@
 import { formatCount, formatInteger } from '../../utils/formatCount';
 import type { Locale } from '../../utils/locale';
-import { countItems, getLineTotal, type Line } from '../cart/cart';
+import { countItems, getLineTotal, isDepositLine, type Line } from '../cart/cart';
+import { getLineTitle } from '../cart/describeLine';
+import { formatPricePerUnit, formatWeight } from '../cart/weight';
 import { formatMoney } from '../money/money';
 import { getReceivedAmount, TENDER_LABELS, type RecordedTender } from '../payment/tender';
 import { getSignedAmount } from '../pricing/totals';
@@ -54,15 +56,26 @@ function buildSaleDetailRows(sale: Sale, locale: Locale): ReceiptRow[] {
     buildValueRow('Date', formatReceiptTime(sale.createdAt, locale)),
     buildValueRow('Cashier', sale.cashierName),
     ...(sale.customerName ? [buildValueRow('Customer', sale.customerName)] : []),
+    ...(sale.checkedAge ? [buildValueRow('ID checked', `${sale.checkedAge} or older`)] : []),
   ];
 }
 
+/** How the amount of a line comes about: "2.34 lb x $0.69/lb" or "2 x $1.89". */
+function buildQuantityRows({ qty, unitPrice, details }: Line, locale: Locale): ReceiptRow[] {
+  const weight = details?.weight;
+  if (weight) {
+    return [
+      buildDetailRow(`${formatWeight(weight, locale)} x ${formatPricePerUnit(weight, locale)}`),
+    ];
+  }
+  return qty === 1 ? [] : [buildDetailRow(`${qty} x ${formatMoney(unitPrice, locale)}`)];
+}
+
 function buildLineRows(line: Line, locale: Locale): ReceiptRow[] {
+  const name = isDepositLine(line) ? `+ ${line.nameSnapshot}` : getLineTitle(line);
   return [
-    buildValueRow(line.nameSnapshot, formatMoney(getLineTotal(line), locale)),
-    ...(line.qty === 1
-      ? []
-      : [buildDetailRow(`${line.qty} x ${formatMoney(line.unitPrice, locale)}`)]),
+    buildValueRow(name, formatMoney(getLineTotal(line), locale)),
+    ...buildQuantityRows(line, locale),
     ...buildPriceChangeRows(line, locale),
   ];
 }

@@ -11,6 +11,7 @@ import {
   selectRedeemedReward,
   selectSettlement,
 } from '../selectors/cartSelectors';
+import { selectAgeCheck } from '../selectors/lineSelectors';
 import { selectCashier } from '../slices/authSlice';
 import { selectCart } from '../slices/cartsSlice';
 import { selectHasFeature, selectLocale } from '../slices/catalogSlice';
@@ -33,6 +34,9 @@ export function buildSaleRequest(
   }
   if (cart.lines.length === 0) {
     return createFailure('empty_cart', 'Add an item before taking payment.');
+  }
+  if (selectAgeCheck(state)) {
+    return createFailure('age_check_required', "Go back and check the customer's ID first.");
   }
   if (totals.total > MAX_AMOUNT) {
     return createTotalTooLargeFailure(selectLocale(state));

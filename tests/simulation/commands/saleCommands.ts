@@ -16,10 +16,9 @@ import { selectCart } from '../../../src/store/slices/cartsSlice';
 import { selectIsOffline } from '../../../src/store/slices/connectionSlice';
 import { selectReceiptJob } from '../../../src/store/slices/printerSlice';
 import { selectRegisterSession } from '../../../src/store/slices/registerSlice';
-import { addProduct } from '../../../src/store/thunks/cartThunks';
 import { attachCustomer, redeemReward } from '../../../src/store/thunks/loyaltyThunks';
-import { printSaleReceipt } from '../../../src/store/thunks/saleReceiptThunks';
 import { applyRule } from '../../../src/store/thunks/ruleThunks';
+import { printSaleReceipt } from '../../../src/store/thunks/saleReceiptThunks';
 import { cancelSale, resendSale, submitSale } from '../../../src/store/thunks/saleThunks';
 import { addTender, removeTender } from '../../../src/store/thunks/tenderThunks';
 import type { RootState } from '../../../src/store/types';
@@ -28,11 +27,13 @@ import { waitUntil } from '../../support/waitUntil';
 import { listReceivedAmounts, type Payment } from '../ledger';
 import type { Command, Order } from '../scenario';
 import type { Context } from './context';
+import { answerAgeCheck, enterLines, listLineKinds } from './lineCommands';
 
 /** Adds `order` to whatever the cart has. The cashier goes on without a part that fails. */
-export async function enterOrder({ app }: Context, order: Order): Promise<void> {
-  const { products, rule, customer, reward } = order;
-  products.forEach(product => app.dispatch(addProduct(product.id)));
+export async function enterOrder(context: Context, order: Order): Promise<void> {
+  const { app } = context;
+  const { rule, customer, reward } = order;
+  await enterLines(context, order);
   if (rule) {
     await app.dispatchAsync(approveAsManager(applyRule(rule)));
   }
@@ -74,6 +75,7 @@ function readOutcome({ app, register }: Context, attemptId: string): void {
   const cart = selectCart(app.getState());
   if (cart.status === 'completed') {
     register.ledger.recordOutcome(attemptId, 'completed');
+    listLineKinds(cart.sale.lines).forEach(kind => register.counts.increment(kind));
   } else if (cart.status === 'active') {
     const code = cart.rejection?.code;
     register.ledger.recordOutcome(attemptId, code === 'storage_failed' ? 'not_sent' : 'declined');
@@ -100,6 +102,7 @@ export async function sellOrder(context: Context, command: Command<'sell'>): Pro
   const getSettlement = () => selectSettlement(app.getState());
   await enterOrder(context, command.order);
   await waitUntil(() => !selectIsOffline(app.getState()));
+  answerAgeCheck(context);
   // A rejected or set-aside cart still has its tenders.
   if (getSettlement().cardExcess > 0) {
     removeTenders(context);

@@ -1,0 +1,56 @@
+import type { ProductFixture } from '../../../dev/fixtures';
+import { isDepositLine, type Line } from '../../../src/domain/cart/cart';
+import { createOpenPriceEntry, createWeightEntry } from '../../../src/domain/cart/lineEntries';
+import { selectAgeCheck } from '../../../src/store/selectors/lineSelectors';
+import { selectLineEntryRequest } from '../../../src/store/slices/cartFeedbackSlice';
+import { confirmAgeCheck } from '../../../src/store/thunks/ageCheckThunks';
+import { sellProduct } from '../../../src/store/thunks/cartThunks';
+import { completeLineEntry } from '../../../src/store/thunks/lineEntryThunks';
+import { scanBarcode } from '../../support/userActions';
+import type { Order } from '../scenario';
+import type { Context } from './context';
+
+/** Taps a product, and answers its weight or price dialog with `typedValue`. */
+function pickProduct(
+  { app }: Context,
+  { id, unit, price }: ProductFixture,
+  typedValue: number,
+): void {
+  app.dispatch(sellProduct(id));
+  const request = selectLineEntryRequest(app.getState());
+  if (request) {
+    const entry = unit
+      ? createWeightEntry({ thousandths: typedValue, unit, pricePerUnit: price })
+      : createOpenPriceEntry(typedValue);
+    app.dispatch(completeLineEntry(request, entry));
+  }
+}
+
+export async function enterLines(context: Context, order: Order): Promise<void> {
+  order.products.forEach(product => pickProduct(context, product, order.typedValue));
+  if (order.labelCode) {
+    await context.app.dispatchAsync(scanBarcode(order.labelCode));
+  }
+}
+
+/** Left until payment, so that orders are also held with the question open. */
+export function answerAgeCheck({ app }: Context): void {
+  const check = selectAgeCheck(app.getState());
+  if (check) {
+    app.dispatch(confirmAgeCheck(check));
+  }
+}
+
+const LINE_KINDS: Record<string, (line: Line) => unknown> = {
+  'weighed lines': line => line.details?.weight && !line.details.labelCode,
+  'label lines': line => line.details?.labelCode,
+  'open-price lines': line => line.details?.openPrice,
+  'age-checked lines': line => line.minimumAge,
+  'deposit lines': isDepositLine,
+};
+
+export const LINE_KIND_NAMES = Object.keys(LINE_KINDS);
+
+export function listLineKinds(lines: readonly Line[]): string[] {
+  return lines.flatMap(line => LINE_KIND_NAMES.filter(name => LINE_KINDS[name](line)));
+}
