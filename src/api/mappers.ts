@@ -63,8 +63,14 @@ export function toApprovalRequest(subject: ApprovalSubject): ApprovalRequest {
       return { approvalType: subject.type };
     case 'shift_report':
       return { approvalType: subject.type, registerSessionId: subject.registerSessionId };
-    case 'rule':
-      return { approvalType: subject.type, ruleId: subject.rule.id, cartId: subject.cartId };
+    case 'rule': {
+      const { rule, cartId, subtotal } = subject;
+      return { approvalType: subject.type, ruleId: rule.id, cartId, subtotal };
+    }
+    case 'cash_difference': {
+      const { registerSessionId, countedCash } = subject;
+      return { approvalType: subject.type, registerSessionId, countedCash };
+    }
     case 'price_change': {
       const { id: lineId, productId, unitPrice, qty } = subject.line;
       return {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ApprovalRequest } from '../../../src/api/schemas/auth';
 import type { Cashier } from '../../../src/domain/auth/cashier';
+import type { Cents } from '../../../src/domain/money/money';
 import { ApiError } from '../errors';
 import type { Approval } from '../state/records';
 import type { ServerState } from '../state/serverState';
@@ -20,9 +21,15 @@ function formatSubject(request: ApprovalRequest): string {
       return JSON.stringify([request.approvalType, request.attemptId, request.amount]);
     case 'cash_movement':
       return JSON.stringify([request.approvalType, request.movementId]);
+    case 'cash_difference':
+      return JSON.stringify([request.approvalType, request.registerSessionId, request.countedCash]);
     case 'shift_report':
       return JSON.stringify([request.approvalType, request.registerSessionId]);
   }
+}
+
+function getSubtotal(request: ApprovalRequest): Cents | undefined {
+  return request.approvalType === 'rule' ? request.subtotal : undefined;
 }
 
 /** Returns the approval's id, which is the same for a repeated request. */
@@ -32,10 +39,11 @@ export function grantApproval(
   manager: Cashier,
 ): string {
   const subject = formatSubject(request);
-  const requestKey = `${manager.id} ${subject}`;
+  const maxSubtotal = getSubtotal(request);
+  const requestKey = `${manager.id} ${subject} ${maxSubtotal}`;
   const approvalId = state.approvalIdsByRequest.get(requestKey) ?? randomUUID();
   state.approvalIdsByRequest.set(requestKey, approvalId);
-  state.approvals.set(approvalId, { subject, managerName: manager.name });
+  state.approvals.set(approvalId, { subject, maxSubtotal, managerName: manager.name });
   return approvalId;
 }
 
@@ -47,7 +55,8 @@ export function requireApproval(
   actionName: string,
 ): Approval {
   const approval = approvalId ? state.approvals.get(approvalId) : undefined;
-  if (approval?.subject !== formatSubject(request)) {
+  const exceedsSubtotal = (getSubtotal(request) ?? 0) > (approval?.maxSubtotal ?? Infinity);
+  if (approval?.subject !== formatSubject(request) || exceedsSubtotal) {
     throw new ApiError('approval_required', {
       message: `${actionName} needs a manager’s approval.`,
     });

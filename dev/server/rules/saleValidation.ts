@@ -42,7 +42,13 @@ function requireRules(state: ServerState, cartId: string, request: SaleRequest):
     }
     if (rule.managerOnly) {
       const approvalId = request.approvals.findLast(({ ruleId }) => ruleId === id)?.approvalId;
-      requireApproval(state, approvalId, { approvalType: 'rule', ruleId: id, cartId }, rule.name);
+      const { subtotal } = request.totals;
+      requireApproval(
+        state,
+        approvalId,
+        { approvalType: 'rule', ruleId: id, cartId, subtotal },
+        rule.name,
+      );
     }
     return rule;
   });

@@ -21,6 +21,8 @@ export interface AuthSession {
 export interface Approval {
   /** What was approved, as formatted by `formatSubject`. */
   subject: string;
+  /** The largest subtotal that a rule's approval covers, if its request stated one. */
+  maxSubtotal?: number;
   managerName: string;
 }
 

@@ -7,7 +7,7 @@ import {
 } from '../../domain/auth/cashier';
 import { MAX_QTY } from '../../domain/cart/cart';
 import { tokenSchema } from './pairing';
-import { amountSchema, idSchema, timestampSchema } from './primitives';
+import { amountSchema, centsSchema, idSchema, timestampSchema } from './primitives';
 import { registerSessionSchema } from './registerSessions';
 
 const pinSchema = z.string().regex(/^\d+$/).min(MIN_PIN_LENGTH).max(MAX_PIN_LENGTH);
@@ -43,7 +43,17 @@ const managerPinSchema = z.object({
 
 export const approvalRequestSchema = z.discriminatedUnion('approvalType', [
   managerPinSchema.extend({ approvalType: z.literal('settings') }),
-  managerPinSchema.extend({ approvalType: z.literal('rule'), ruleId: idSchema, cartId: idSchema }),
+  managerPinSchema.extend({
+    approvalType: z.literal('rule'),
+    ruleId: idSchema,
+    cartId: idSchema,
+    subtotal: centsSchema.optional().describe('The largest subtotal that the approval covers.'),
+  }),
+  managerPinSchema.extend({
+    approvalType: z.literal('cash_difference'),
+    registerSessionId: idSchema,
+    countedCash: amountSchema,
+  }),
   managerPinSchema.extend({
     approvalType: z.literal('refund'),
     attemptId: idSchema,

@@ -56,7 +56,13 @@ export const lineSchema = z.object({
 }) satisfies z.ZodType<Line>;
 
 /** A manager's approval of one manager-only rule on one cart. */
-export const ruleApprovalSchema = z.object({ ruleId: idSchema, approvalId: idSchema });
+export const ruleApprovalSchema = z.object({
+  ruleId: idSchema,
+  approvalId: idSchema,
+  approvedSubtotal: centsSchema
+    .nullish()
+    .describe('The subtotal that the manager saw. Without it, a recalled cart asks again.'),
+});
 
 export const totalsSchema = z.object({
   subtotal: centsSchema,

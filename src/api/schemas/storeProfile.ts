@@ -56,4 +56,13 @@ export const storeProfileSchema = z.object({
     .array(amountSchema.min(1))
     .nullish()
     .describe('The notes and coins for cash_count, in cents. Defaults to those of the US.'),
+  idleLockSeconds: z
+    .int()
+    .min(0)
+    .max(86_400)
+    .nullish()
+    .describe('How long without input until the register locks. Defaults to 600; 0 is never.'),
+  cashDifferenceLimit: amountSchema
+    .nullish()
+    .describe('The largest closing difference that needs no note and manager. Absent: no limit.'),
 }) satisfies z.ZodType<StoreProfile>;

@@ -1,22 +1,13 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ApprovalSubject } from '../../domain/auth/approvalSubject';
-import { CASH_MOVEMENT_LABELS } from '../../domain/register/cashMovement';
-import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { CASH_MOVEMENT_LABELS, hasAmount } from '../../domain/register/cashMovement';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney, type MoneyFormatter } from '../../hooks/app/useMoney';
-import { usePinEntry } from '../../hooks/auth/usePinEntry';
 import { approvalEnded } from '../../store/slices/approvalSlice';
+import { selectCart } from '../../store/slices/cartsSlice';
 import { submitApprovalPin } from '../../store/thunks/approvalThunks';
-import { spacing } from '../../theme';
 import { truncateText } from '../../utils/truncateText';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
-import { Dialog } from '../ui/Dialog';
-import { ErrorText } from '../ui/ErrorText';
-import { Keypad } from '../ui/Keypad';
-import { PinDots } from '../ui/PinDots';
-import { LockoutNotice } from './LockoutNotice';
+import { ManagerPinDialog } from './ManagerPinDialog';
 
 /** Completes "Enter a manager PIN for …". */
 function describeSubject(subject: ApprovalSubject, money: MoneyFormatter): string {
@@ -33,69 +24,50 @@ function describeSubject(subject: ApprovalSubject, money: MoneyFormatter): strin
     }
     case 'refund':
       return `a refund of ${money.format(subject.amount)}`;
+    case 'cash_difference':
+      return 'closing the register';
     case 'cash_movement':
       return CASH_MOVEMENT_LABELS[subject.movement.type];
   }
+}
+
+/** The money that the approval covers, and the cashier's reason. */
+function describeAmount(subject: ApprovalSubject, money: MoneyFormatter): string | undefined {
+  if (subject.type === 'rule') {
+    const effect = subject.rule.kind === 'discount' ? 'off' : 'on';
+    return `${money.format(subject.amount)} ${effect} a subtotal of ${money.format(subject.subtotal)}`;
+  }
+  if (subject.type === 'cash_movement') {
+    const { type, amount, reason } = subject.movement;
+    return hasAmount(type) ? `${money.format(amount)} · ${reason}` : reason;
+  }
+  if (subject.type === 'cash_difference') {
+    const { difference, note } = subject;
+    return `${money.format(Math.abs(difference))} ${difference > 0 ? 'over' : 'short'} · ${note}`;
+  }
+  return undefined;
 }
 
 /** The dialog behind `requestApproval`. */
 export function ManagerApprovalDialog({ subject }: { subject: ApprovalSubject }): ReactElement {
   const dispatch = useAppDispatch();
   const money = useMoney();
-  const entry = usePinEntry(pin => dispatch(submitApprovalPin(subject, pin)));
-  const cancelApproval = () => dispatch(approvalEnded(null));
+  const ruleId = subject.type === 'rule' ? subject.rule.id : null;
+  const isRuleOn = useAppSelector(state =>
+    selectCart(state).appliedRuleIds.some(id => id === ruleId),
+  );
   const wrongPinMessage =
-    subject.type === 'rule'
+    subject.type === 'rule' && !isRuleOn
       ? `Wrong PIN. The ${subject.rule.kind === 'discount' ? 'discount' : 'fee'} is still off.`
-      : 'Wrong PIN. Try again.';
-  const isLockedOut = entry.lockoutSeconds > 0;
-  const failureMessage =
-    entry.failure?.code === 'invalid_credentials' ? wrongPinMessage : entry.failure?.message;
+      : undefined;
 
   return (
-    <Dialog
-      icon={ShieldCheck}
-      title="Manager approval"
+    <ManagerPinDialog
       message={`Enter a manager PIN for ${describeSubject(subject, money)}.`}
-      onDismiss={() => !entry.isBusy && cancelApproval()}
-      keypad={
-        <Keypad
-          variant="pin"
-          sizing="fixed"
-          disabled={isLockedOut || entry.isBusy}
-          onKeyPress={entry.pressKey}
-        />
-      }
-      actions={
-        <ButtonRow>
-          <Button
-            variant="outline"
-            label="Cancel"
-            disabled={entry.isBusy}
-            onPress={cancelApproval}
-          />
-          <Button
-            label="Approve"
-            disabled={!entry.canSubmit}
-            busy={entry.isBusy}
-            onPress={entry.submit}
-          />
-        </ButtonRow>
-      }
-    >
-      {isLockedOut ? (
-        <LockoutNotice seconds={entry.lockoutSeconds} />
-      ) : (
-        <View style={styles.status}>
-          <PinDots length={entry.digitCount} rejectionCount={entry.rejectionCount} />
-          <ErrorText message={failureMessage ?? null} align="center" />
-        </View>
-      )}
-    </Dialog>
+      detail={describeAmount(subject, money)}
+      wrongPinMessage={wrongPinMessage}
+      verifyPin={pin => dispatch(submitApprovalPin(subject, pin))}
+      onCancel={() => dispatch(approvalEnded(null))}
+    />
   );
 }
-
-// The minimum height keeps the keys in place when the message appears.
-const styles = StyleSheet.create({
-  status: { alignItems: 'center', gap: spacing.sm, minHeight: 42 },
-});

@@ -30,6 +30,13 @@ export interface CartLine extends Line {
   declinedPrice?: Price;
 }
 
+export interface RuleApproval {
+  ruleId: string;
+  approvalId: string;
+  /** The subtotal that the manager saw. Absent after a recall from a server that drops it. */
+  approvedSubtotal?: Cents | null;
+}
+
 /** The fields that a cart has in every status. */
 export interface Cart {
   id: string;
@@ -37,7 +44,7 @@ export interface Cart {
   customerId?: string | null;
   customerName?: string | null;
   appliedRuleIds: string[];
-  approvals: { ruleId: string; approvalId: string }[];
+  approvals: RuleApproval[];
   redeemedRewardId?: string | null;
   label?: string | null;
   note?: string | null;

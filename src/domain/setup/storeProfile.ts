@@ -30,6 +30,8 @@ export interface StoreProfile extends PricingMode, LocaleFields {
   labelPatterns?: string[] | null;
   priceChangeLimitPercent?: number | null;
   denominations?: Cents[] | null;
+  idleLockSeconds?: number | null;
+  cashDifferenceLimit?: Cents | null;
   favoriteProductIds?: string[] | null;
 }
 

@@ -3,6 +3,7 @@ import type { Cart } from '../../domain/cart/cart';
 import type { LoyaltyReward } from '../../domain/customer/customer';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
 import { createFailure, type Result } from '../../utils/result';
+import { selectRuleSubject } from '../selectors/approvalSelectors';
 import {
   selectAppliedRules,
   selectCartTotals,
@@ -25,7 +26,7 @@ function omitRule(cart: Cart, ruleId: string): Pick<Cart, 'appliedRuleIds' | 'ap
   };
 }
 
-/** Turns `rule` on. A manager-only rule waits for a manager's approval. */
+/** Turns `rule` on. A manager-only rule waits for an approval of the current subtotal. */
 export function applyRule(rule: PricingRule): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
     const cartId = selectCart(getState()).id;
@@ -34,11 +35,16 @@ export function applyRule(rule: PricingRule): AppThunk<Promise<Result>> {
       if (selectIsOffline(getState())) {
         return OFFLINE;
       }
-      const approval = await dispatch(requestApproval({ type: 'rule', rule, cartId }));
+      const subject = selectRuleSubject(getState(), rule);
+      const approval = await dispatch(requestApproval(subject));
       if (!approval.ok) {
         return approval;
       }
-      newApprovals.push({ ruleId: rule.id, approvalId: approval.value });
+      newApprovals.push({
+        ruleId: rule.id,
+        approvalId: approval.value,
+        approvedSubtotal: subject.subtotal,
+      });
     }
 
     const cart = selectCart(getState());
