@@ -17,8 +17,10 @@ import { CustomerScreen } from '../screens/CustomerScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { DiscountsScreen } from '../screens/DiscountsScreen';
 import { HeldOrdersScreen } from '../screens/HeldOrdersScreen';
+import { NewCustomerScreen } from '../screens/NewCustomerScreen';
 import { NotAddedScreen } from '../screens/NotAddedScreen';
 import { PairingScreen } from '../screens/PairingScreen';
+import { PriceCheckScreen } from '../screens/PriceCheckScreen';
 import { PriceUpdatesScreen } from '../screens/PriceUpdatesScreen';
 import { RecentSalesScreen } from '../screens/RecentSalesScreen';
 import { RegisterOpenScreen } from '../screens/RegisterOpenScreen';
@@ -75,6 +77,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Cart" component={CartScreen} />
               <Stack.Screen name="ChangePrice" component={ChangePriceScreen} />
               <Stack.Screen name="Customer" component={CustomerScreen} />
+              <Stack.Screen name="NewCustomer" component={NewCustomerScreen} />
               <Stack.Screen name="Discounts" component={DiscountsScreen} />
               <Stack.Screen name="HeldOrders" component={HeldOrdersScreen} />
               <Stack.Screen name="NotAdded" component={NotAddedScreen} />
@@ -83,6 +86,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="Checkout" component={CheckoutScreen} options={CHECKOUT_OPTIONS} />
             </Stack.Group>
             <Stack.Screen name="SwitchCashier" component={SignInScreen} />
+            <Stack.Screen name="PriceCheck" component={PriceCheckScreen} />
             <Stack.Screen name="RecentSales" component={RecentSalesScreen} />
             <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
             <Stack.Screen name="CashDrawer" component={CashDrawerScreen} />

@@ -8,6 +8,9 @@ import type { ExpectedScan } from '../domain/scanning/scanOutcome';
 /** `isPaying` is set when Pay opened the screen, which then continues towards Payment. */
 export type PayStepParams = { isPaying: boolean } | undefined;
 
+/** The screens to which Scanner returns one code as `cameraScan`, without routing it. */
+export type CodeScanScreen = 'NewCustomer' | 'PriceCheck';
+
 export type RootStackParamList = {
   Pairing: undefined;
   PairAgain: undefined;
@@ -19,9 +22,11 @@ export type RootStackParamList = {
   Sell: undefined;
   Cart: undefined;
   /** With `expected`, the camera closes once it has read a card or a receipt. */
-  Scanner: { expected: ExpectedScan } | undefined;
+  Scanner: { expected: ExpectedScan } | { returnTo: CodeScanScreen } | undefined;
   ChangePrice: { lineId: string };
   Customer: undefined;
+  NewCustomer: { searchQuery?: string; cameraScan?: string };
+  PriceCheck: { cameraScan?: string } | undefined;
   Discounts: undefined;
   HeldOrders: undefined;
   NotAdded: PayStepParams;

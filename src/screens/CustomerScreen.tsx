@@ -14,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
 import { selectCart } from '../store/slices/cartsSlice';
+import { selectHasFeature } from '../store/slices/catalogSlice';
 import { detachCustomer } from '../store/thunks/loyaltyThunks';
 
 export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactElement {
@@ -23,6 +24,14 @@ export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactEl
   const { text, isLookingUpCard, ...entry } = useCustomerEntry();
   const query = text.trim();
   const isSearching = query !== '';
+  const canEnroll = useAppSelector(state => selectHasFeature(state, 'customer_enrollment'));
+
+  function openNewCustomer(): void {
+    navigation.navigate('NewCustomer', { searchQuery: query });
+    entry.clearText();
+  }
+
+  const enrollAction = canEnroll ? { label: 'New customer', onPress: openNewCustomer } : undefined;
 
   return (
     <OrderScreen
@@ -42,7 +51,7 @@ export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactEl
     >
       <ScrollArea contentStyle={isPhoneLandscape && styles.fullWidth}>
         <SearchOrScanBar
-          expected="customer"
+          scannerParams={{ expected: 'customer' }}
           placeholder="Name, phone or card number"
           autoFocus={!hasCustomer}
           value={text}
@@ -50,9 +59,15 @@ export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactEl
           onSubmitEditing={entry.submitText}
           onClear={entry.clearText}
         />
-        {isSearching && <CustomerSearchResults query={query} onSelect={entry.selectCustomer} />}
+        {isSearching && (
+          <CustomerSearchResults
+            query={query}
+            enrollAction={enrollAction}
+            onSelect={entry.selectCustomer}
+          />
+        )}
         {!isSearching && isLookingUpCard && <SkeletonList label="Looking up card" rowCount={1} />}
-        {!isSearching && !isLookingUpCard && <CustomerDetails />}
+        {!isSearching && !isLookingUpCard && <CustomerDetails enrollAction={enrollAction} />}
       </ScrollArea>
     </OrderScreen>
   );

@@ -70,7 +70,7 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
     <StatusScreen layout="full" title="Recent sales" contentStyle={styles.panes}>
       <View style={styles.listPane}>
         <SearchOrScanBar
-          expected="receipt"
+          scannerParams={{ expected: 'receipt' }}
           placeholder="Search or scan a receipt number"
           value={searchText}
           maxLength={MAX_SALE_QUERY_LENGTH}

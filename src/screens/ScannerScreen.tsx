@@ -1,38 +1,61 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CameraUnavailable } from '../components/scanner/CameraUnavailable';
+import { CameraPane } from '../components/scanner/CameraPane';
 import { ScannerFooter } from '../components/scanner/ScannerFooter';
-import { Viewfinder } from '../components/scanner/Viewfinder';
-import { useCamera } from '../hooks/scanning/useCamera';
 import { useScanToCart } from '../components/scanner/useScanToCart';
-import type { ScreenProps } from '../navigation/types';
+import { Button } from '../components/ui/Button';
+import { Footer } from '../components/ui/Footer';
+import type { ExpectedScan } from '../domain/scanning/scanOutcome';
+import { useAppNavigation } from '../hooks/app/useAppNavigation';
+import { useHardwareScan } from '../hooks/scanning/useHardwareScan';
+import type { CodeScanScreen, ScreenProps } from '../navigation/types';
 
 const TITLES = { customer: 'Scan a card', receipt: 'Scan a receipt' };
+const CODE_TITLES = { NewCustomer: TITLES.customer, PriceCheck: 'Scan an item' };
 
-export function ScannerScreen({ navigation, route }: ScreenProps<'Scanner'>): ReactElement {
-  const expected = route.params?.expected;
+function CartScanner({ expected }: { expected?: ExpectedScan }): ReactElement {
+  const navigation = useAppNavigation();
   const handleScan = useScanToCart({
     expected,
     onCustomer: expected === 'customer' ? navigation.goBack : undefined,
     onReceipt:
       expected === 'receipt' ? saleId => navigation.replace('SaleDetail', { saleId }) : undefined,
   });
-  const camera = useCamera(handleScan);
-  const props = {
-    camera,
-    title: expected ? TITLES[expected] : 'Scan items',
-    onClose: navigation.goBack,
-  };
-
   return (
     <View style={styles.screen}>
-      {camera.isMounted || camera.status === 'starting' || camera.status === 'ready' ? (
-        <Viewfinder {...props} />
-      ) : (
-        <CameraUnavailable reason={camera.status} {...props} />
-      )}
+      <CameraPane
+        title={expected ? TITLES[expected] : 'Scan items'}
+        onScan={handleScan}
+        onClose={navigation.goBack}
+      />
       <ScannerFooter onDone={navigation.goBack} />
     </View>
+  );
+}
+
+function CodeScanner({ returnTo }: { returnTo: CodeScanScreen }): ReactElement {
+  const navigation = useAppNavigation();
+
+  function returnScan(cameraScan: string): void {
+    navigation.popTo(returnTo, { cameraScan }, { merge: true });
+  }
+
+  useHardwareScan(returnScan);
+  return (
+    <View style={styles.screen}>
+      <CameraPane title={CODE_TITLES[returnTo]} onScan={returnScan} onClose={navigation.goBack} />
+      <Footer>
+        <Button variant="outline" label="Cancel" onPress={navigation.goBack} />
+      </Footer>
+    </View>
+  );
+}
+
+export function ScannerScreen({ route: { params } }: ScreenProps<'Scanner'>): ReactElement {
+  return params && 'returnTo' in params ? (
+    <CodeScanner returnTo={params.returnTo} />
+  ) : (
+    <CartScanner expected={params?.expected} />
   );
 }
 

@@ -17,6 +17,7 @@ import { CategoryChips } from './CategoryChips';
 import { EmptyCatalog } from './EmptyCatalog';
 import { NearestMatchesNote } from './NearestMatchesNote';
 import { ProductList } from './ProductList';
+import { useSellProduct } from './useSellProduct';
 
 interface CatalogProps {
   query: string;
@@ -39,6 +40,7 @@ export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElemen
   const { isNearest, isIndexing, ...search } = useProductSearch({ query, category });
   const isShowingFavorites = !isSearching && filter.type === 'favorites';
   const productIds = isShowingFavorites ? favoriteIds : search.productIds;
+  const sellProduct = useSellProduct(isSearching);
   // While the index is incomplete, an exact match may still follow the nearest ones.
   const isEmpty = productIds.length === 0 || (isNearest && isIndexing);
 
@@ -83,6 +85,7 @@ export const Catalog = memo(({ query, onClearQuery }: CatalogProps): ReactElemen
         productIds={productIds}
         filterKey={isSearching ? query : `${filter.type} ${category}`}
         header={isPhoneLandscape ? header : null}
+        onPress={sellProduct}
         onEndReached={isShowingFavorites ? undefined : search.loadMore}
       />
       {!isTwoPane && <CatalogNote />}

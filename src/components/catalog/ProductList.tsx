@@ -1,14 +1,9 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useAdapters } from '../../adapters/AdaptersContext';
-import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { createStyleHook } from '../../hooks/ui/useTheme';
-import { sellProduct } from '../../store/thunks/cartThunks';
-import { resolveSearchedScan } from '../../store/thunks/failedScanThunks';
 import { radii } from '../../theme';
-import { showFailure } from '../ui/showFailure';
 import { VirtualList } from '../ui/VirtualList';
 import { ProductRow } from './ProductRow';
 import { ProductTile } from './ProductTile';
@@ -21,53 +16,41 @@ interface ProductListProps {
   filterKey: string;
   /** Scrolls with the tiles, at the full width of the pane. */
   header?: ReactElement | null;
+  onPress: (productId: string) => void;
   onEndReached?: () => void;
 }
 
-/** Products that a tap adds to the cart. */
 export function ProductList({
   variant,
   productIds,
   filterKey,
   header,
+  onPress,
   onEndReached,
 }: ProductListProps): ReactElement {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
-  const { haptics } = useAdapters();
+
   const { columnCount, tileHeight } = useTileLayout();
   const paddingBottom = useBottomInset();
   const listRef = useRef<FlashListRef<string>>(null);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
-  const addToCart = useCallback(
-    (productId: string) => {
-      const result = dispatch(sellProduct(productId));
-      haptics.triggerHaptic(result.ok ? 'tap' : 'failure');
-      showFailure(result);
-      if (result.ok && variant === 'rows') {
-        dispatch(resolveSearchedScan());
-      }
-    },
-    [dispatch, haptics, variant],
-  );
-
   // Tiles do not depend on the last id, so another page of them re-renders none.
   const lastRowId = variant === 'rows' ? productIds.at(-1) : undefined;
   const renderItem = useCallback(
     ({ item, index }: ListRenderItemInfo<string>) => {
       if (variant === 'tiles') {
-        return <ProductTile productId={item} height={tileHeight} onPress={addToCart} />;
+        return <ProductTile productId={item} height={tileHeight} onPress={onPress} />;
       }
       const isLast = item === lastRowId;
       return (
         <View style={[styles.row, index === 0 && styles.firstRow, isLast && styles.lastRow]}>
-          <ProductRow productId={item} onPress={addToCart} />
+          <ProductRow productId={item} onPress={onPress} />
         </View>
       );
     },
-    [addToCart, lastRowId, styles, tileHeight, variant],
+    [onPress, lastRowId, styles, tileHeight, variant],
   );
 
   return (

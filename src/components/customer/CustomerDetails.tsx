@@ -13,8 +13,12 @@ import { SectionHeading } from '../ui/SectionHeading';
 import { LoyaltyCard } from './LoyaltyCard';
 import { RewardList } from './RewardList';
 
+interface CustomerDetailsProps {
+  enrollAction?: { label: string; onPress: () => void };
+}
+
 /** The attached customer's card and rewards, or how to attach a customer. */
-export function CustomerDetails(): ReactElement {
+export function CustomerDetails({ enrollAction }: CustomerDetailsProps): ReactElement {
   const attached = useAttachedCustomer();
   const { isPhoneLandscape } = useLayout();
   const isOffline = useAppSelector(selectIsOffline);
@@ -40,6 +44,7 @@ export function CustomerDetails(): ReactElement {
       icon={UserRoundSearch}
       title="Add a customer"
       message="Scan their loyalty card, or search for them by name or phone number."
+      action={enrollAction}
     />
   );
 }

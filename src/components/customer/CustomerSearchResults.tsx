@@ -81,11 +81,13 @@ function CustomerList({ customers, isStale, onSelect }: CustomerListProps): Reac
 
 interface CustomerSearchResultsProps {
   query: string;
+  enrollAction?: { label: string; onPress: () => void };
   onSelect: (customer: Customer) => void;
 }
 
 export function CustomerSearchResults({
   query,
+  enrollAction,
   onSelect,
 }: CustomerSearchResultsProps): ReactElement {
   const search = useCustomerSearch(query);
@@ -104,6 +106,7 @@ export function CustomerSearchResults({
           icon={SearchX}
           title="No customer found"
           message={`No name, phone or card number matches “${query}”.`}
+          action={enrollAction}
         />
       );
     case 'stale':

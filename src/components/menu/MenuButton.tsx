@@ -4,6 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Menu from 'lucide-react-native/icons/menu';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
+import Tag from 'lucide-react-native/icons/tag';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
@@ -73,7 +74,10 @@ export function MenuButton(): ReactElement {
         onPress: () => navigation.navigate('SwitchCashier'),
       },
     ],
-    featureItems.filter(({ feature }) => hasFeature(storeProfile, feature)),
+    [
+      { label: 'Price check', icon: Tag, onPress: () => navigation.navigate('PriceCheck') },
+      ...featureItems.filter(({ feature }) => hasFeature(storeProfile, feature)),
+    ],
     [
       { label: 'Settings', icon: Settings, needsManagerPin, onPress: openSettings },
       {
@@ -89,10 +93,7 @@ export function MenuButton(): ReactElement {
       <IconButton icon={Menu} label="Menu" onPress={openMenu} />
       {isOpen && (
         <Overlay>
-          <SideMenu
-            sections={sections.filter(items => items.length > 0)}
-            onClose={() => setIsOpen(false)}
-          />
+          <SideMenu sections={sections} onClose={() => setIsOpen(false)} />
         </Overlay>
       )}
     </>

@@ -1,22 +1,22 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ExpectedScan } from '../../domain/scanning/scanOutcome';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import type { RootStackParamList } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 
 interface SearchOrScanBarProps extends ComponentProps<typeof SearchField> {
-  /** What the camera looks for, other than products. */
-  expected?: ExpectedScan;
+  /** Without them, the camera adds products to the cart. */
+  scannerParams?: RootStackParamList['Scanner'];
   /** Shown before the camera button. */
   extraButton?: ReactElement;
 }
 
 /** A search field and the camera button. */
 export function SearchOrScanBar({
-  expected,
+  scannerParams,
   extraButton,
   containerStyle,
   ...fieldProps
@@ -30,7 +30,7 @@ export function SearchOrScanBar({
         variant="solid"
         icon={ScanBarcode}
         label="Scan with camera"
-        onPress={() => navigation.navigate('Scanner', expected && { expected })}
+        onPress={() => navigation.navigate('Scanner', scannerParams)}
       />
     </View>
   );

@@ -16,6 +16,8 @@ export interface TextFieldProps extends BaseInputProps {
   error?: string;
   /** Marks the field when its error is shown elsewhere. */
   isInvalid?: boolean;
+  /** A button at the end of the frame. */
+  trailing?: ReactElement;
   containerStyle?: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +26,7 @@ export function TextField({
   error,
   isInvalid = false,
   secureTextEntry = false,
+  trailing,
   containerStyle,
   style,
   ...inputProps
@@ -48,6 +51,7 @@ export function TextField({
           {...inputProps}
           {...focusHandlers}
         />
+        {trailing}
         {secureTextEntry && (
           <IconButton
             icon={isRevealed ? EyeOff : Eye}

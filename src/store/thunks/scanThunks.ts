@@ -21,7 +21,7 @@ import { startNewSale } from './saleThunks';
 import { lookUpScan } from './scanLookupThunks';
 
 /** Card and sale numbers are short enough to equal a SKU. From EAN-8 on, a product always wins. */
-const MAX_AMBIGUOUS_LENGTH = 7;
+export const MAX_AMBIGUOUS_LENGTH = 7;
 
 export interface ScanOptions {
   expected?: ExpectedScan;

@@ -1,0 +1,69 @@
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import { useEffect, type ReactElement } from 'react';
+import { NewCustomerCard } from '../components/customer/NewCustomerCard';
+import { useCardScan } from '../components/customer/useCardScan';
+import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
+import { StatusScreen } from '../components/status/StatusScreen';
+import { Button } from '../components/ui/Button';
+import { ErrorText } from '../components/ui/ErrorText';
+import { Notice } from '../components/ui/Notice';
+import { showFailure } from '../components/ui/showFailure';
+import { useAppSelector } from '../hooks/app/reduxHooks';
+import { useIsScreenFocused } from '../hooks/app/useIsScreenFocused';
+import { useNewCustomerForm } from '../hooks/customer/useNewCustomerForm';
+import type { ScreenProps } from '../navigation/types';
+import { selectIsOffline } from '../store/slices/connectionSlice';
+import { formatCount } from '../utils/formatCount';
+
+export function NewCustomerScreen({ navigation, route }: ScreenProps<'NewCustomer'>): ReactElement {
+  const isOffline = useAppSelector(selectIsOffline);
+  const isFocused = useIsScreenFocused();
+  const form = useNewCustomerForm(route.params.searchQuery ?? '');
+  const { existing } = form;
+  useCardScan(form.setCardNumber);
+
+  useEffect(() => {
+    if (form.isFinished && isFocused) {
+      navigation.goBack();
+    }
+  }, [form.isFinished, isFocused, navigation]);
+
+  return (
+    <StatusScreen
+      title="New customer"
+      offlineMessage="Adding a customer needs the store server."
+      hasTextField
+      footer={
+        <>
+          <ErrorText message={form.failure?.message} align="center" />
+          <Button
+            label="Add customer"
+            disabled={isOffline}
+            busy={form.isBusy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <NewCustomerCard form={form} />
+      {existing && (
+        <Notice
+          tone="warning"
+          icon={UserRoundSearch}
+          title={`${existing.customer.name} has this ${existing.hasCard ? 'card' : 'number'}`}
+          message={formatCount(existing.customer.loyaltyPoints, 'point')}
+          action={{
+            label: 'Attach',
+            onPress: () => showFailure(form.attachExisting(existing.customer)),
+          }}
+        />
+      )}
+      <DiscardChangesGuard
+        hasChanges={(form.isDirty || form.isBusy) && !form.isFinished}
+        isSaving={form.isBusy}
+        title="Discard this customer?"
+        message="What you typed will be lost."
+      />
+    </StatusScreen>
+  );
+}
