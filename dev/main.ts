@@ -1,6 +1,7 @@
 import { startServerWithPrinter } from './fakeStore';
 import { LOGINS, PAIRING_CODE } from './fixtures';
 import { loadCatalogFile } from './fixtures/catalogFile';
+import { loadProfileFile } from './fixtures/profileFile';
 import { parseEnvironment } from './parseEnvironment';
 import { startDevServer } from './preview/devServer';
 import { startFakePrinter } from './printer/fakePrinter';
@@ -24,7 +25,15 @@ function printRows(rows: [label: string, value: string][]): void {
 
 async function main(): Promise<void> {
   const environment = parseEnvironment(process.env);
-  const { DEV_HOST: host, DEV_CATALOG_FILE: catalogFile } = environment;
+  const {
+    DEV_HOST: host,
+    DEV_CATALOG_FILE: catalogFile,
+    DEV_PROFILE_FILE: profileFile,
+  } = environment;
+  const extraProducts = catalogFile ? loadCatalogFile(catalogFile) : [];
+  const storeOptions = profileFile
+    ? loadProfileFile(profileFile, extraProducts)
+    : { extraProducts };
 
   const printer = await startFakePrinter({ host, port: environment.DEV_PRINTER_PORT }).catch(
     explainListenError('DEV_PRINTER_PORT'),
@@ -33,7 +42,7 @@ async function main(): Promise<void> {
     host,
     port: environment.DEV_SERVER_PORT,
     stateFile: environment.DEV_STATE_FILE,
-    extraProducts: catalogFile ? loadCatalogFile(catalogFile) : [],
+    ...storeOptions,
   }).catch(explainListenError('DEV_SERVER_PORT'));
   const devServer = await startDevServer({ server, printer }, environment.DEV_PREVIEW_PORT).catch(
     explainListenError('DEV_PREVIEW_PORT'),

@@ -20,6 +20,7 @@ const environmentSchema = z.object({
   DEV_PREVIEW_PORT: portSchema.default(5173),
   DEV_STATE_FILE: z.string().default('.dev-state.json'),
   DEV_CATALOG_FILE: z.string().refine(existsSync, 'must be an existing file').optional(),
+  DEV_PROFILE_FILE: z.string().refine(existsSync, 'must be an existing file').optional(),
 });
 
 type DevEnvironment = z.infer<typeof environmentSchema>;

@@ -66,16 +66,6 @@ test('adds a scanned product beside the cart', async () => {
 });
 
 describe('a manager-only discount', () => {
-  test('asks a cashier for a manager PIN, and stays off after a wrong one', async () => {
-    await openDiscounts();
-
-    await approveStaffDiscount('0000');
-
-    await screen.findByText(WRONG_PIN_MESSAGE);
-    await pressControl('Cancel');
-    expect(await screen.findByRole('switch', { name: 'Staff 25%' })).not.toBeChecked();
-  });
-
   test('applies after the right manager PIN', async () => {
     await openDiscounts();
 

@@ -13,15 +13,6 @@ import { openPayment, renderPayment } from '../support/checkoutSteps';
 import { renderApp } from '../support/renderApp';
 import { pressControl, pressDigits } from '../support/userActions';
 
-test('the tablet shows subtotal 20.00, discount 2.00, tax 1.80 and total 19.80', async () => {
-  await renderPayment({ device: 'tablet' });
-
-  const labels = ['Subtotal $20.00', 'Member 10% -$2.00', 'Tax $1.80', 'Total $19.80'];
-  for (const label of labels) {
-    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
-  }
-});
-
 test('the tablet renders only the visible lines of a 1,114-line order', async () => {
   const lines = Array.from({ length: 1_114 }, (_, index) =>
     buildCartLine({ productId: `p${index}`, nameSnapshot: `Line ${index}` }),

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getProductByName, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { addProductsByName } from './registerActions';
 import { renderApp, type AppOptions, type RenderedApp } from './renderApp';
+import { pressControl, typeText } from './userActions';
 
 export const SEARCH_LABEL = 'Search name, SKU or barcode';
 export const TOTE_BARCODE = TEN_DOLLAR_PRODUCT.barcode[0];
@@ -34,4 +35,16 @@ export async function renderSell(options: SellOptions = {}): Promise<RenderedApp
   });
   await screen.findByLabelText(/^Birthday Card, \$/);
   return app;
+}
+
+export async function holdWithLabel(label: string): Promise<void> {
+  await pressControl('Hold');
+  await typeText(/^Label/, label);
+  await pressControl('Hold order');
+}
+
+export function listLineQuantities(): string[] {
+  return screen
+    .getAllByRole('button', { name: /^Quantity of/ })
+    .map(button => button.props.accessibilityLabel);
 }
