@@ -1,5 +1,7 @@
 import type { ServerAddress } from '../domain/setup/networkAddress';
+import { buildHeaders } from './apiClient';
 import { baseApi } from './baseApi';
+import { signInResponseSchema, type SignInResponse } from './schemas/auth';
 import {
   healthResponseSchema,
   pairResponseSchema,
@@ -21,6 +23,20 @@ export const pairingApi = baseApi.injectEndpoints({
         address,
         data: request,
         responseSchema: pairResponseSchema,
+      }),
+    }),
+    /** Signs in at a server whose device token is not stored yet. */
+    signInAtAddress: build.mutation<
+      SignInResponse,
+      { address: ServerAddress; deviceToken: string; pin: string }
+    >({
+      query: ({ address, deviceToken, pin }) => ({
+        method: 'POST',
+        url: '/sign-in',
+        address,
+        headers: buildHeaders({ deviceToken }),
+        data: { pin },
+        responseSchema: signInResponseSchema,
       }),
     }),
   }),

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { CancelLink } from '../components/auth/CancelLink';
+import { ManagerPinDialog } from '../components/auth/ManagerPinDialog';
 import { AddressFields } from '../components/pairing/AddressFields';
 import { PairingFailureNotice } from '../components/pairing/PairingFailureNotice';
 import { UnsyncedDataList } from '../components/pairing/UnsyncedDataList';
@@ -11,14 +12,34 @@ import { Button } from '../components/ui/Button';
 import { ConfirmDialog } from '../components/ui/ConfirmDialog';
 import { ControlledTextField } from '../components/ui/ControlledTextField';
 import { Text } from '../components/ui/Text';
+import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { usePairingForm } from '../hooks/setup/usePairingForm';
 import type { ScreenProps } from '../navigation/types';
+import { selectNeedsManagerToClear } from '../store/selectors/unsyncedDataSelectors';
+import { approveServerChange } from '../store/thunks/pairingThunks';
 import type { ErrorCode } from '../utils/errorCodes';
+import { truncateText } from '../utils/truncateText';
 
 const CODE_FAILURES: ErrorCode[] = ['invalid_pairing_code', 'pairing_code_expired'];
 
+const CLEAR_DATA_MESSAGE =
+  'Pairing with it removes the current store’s catalog and printer settings.';
+const UNFINISHED_WORK_MESSAGE =
+  'Finish this work on the current server first. If that server is gone for good, a manager can clear it.';
+
 export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): ReactElement {
-  const { form, submit, submitAndClearData, isBusy, failure, clearFailure } = usePairingForm();
+  const dispatch = useAppDispatch();
+  const {
+    form,
+    submit,
+    submitAndClearData,
+    isBusy,
+    failure,
+    clearFailure,
+    pairingToApprove,
+    cancelApproval,
+  } = usePairingForm();
+  const needsManager = useAppSelector(selectNeedsManagerToClear);
   const isPairingAgain = route.name === 'PairAgain';
   const isDifferentServer = failure?.code === 'different_server';
 
@@ -61,13 +82,21 @@ export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): 
           icon={ServerIcon}
           tone="warning"
           title="Switch to a different server?"
-          message="Pairing with it removes the current store’s catalog and printer settings."
+          message={needsManager ? UNFINISHED_WORK_MESSAGE : CLEAR_DATA_MESSAGE}
           confirmLabel="Clear data and pair"
           onConfirm={submitAndClearData}
           onCancel={clearFailure}
         >
           <UnsyncedDataList />
         </ConfirmDialog>
+      )}
+      {pairingToApprove && (
+        <ManagerPinDialog
+          message={`Enter the PIN of a manager at ${truncateText(pairingToApprove.server.storeName)}.`}
+          detail="Unsent orders and payments will be lost"
+          verifyPin={pin => dispatch(approveServerChange(pairingToApprove, pin))}
+          onCancel={cancelApproval}
+        />
       )}
     </BannerLayout>
   );

@@ -1,16 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { selectServerPairing } from '../../store/slices/pairingSlice';
+import {
+  pairDevice,
+  type AcceptedPairing,
+  type PairingInput,
+} from '../../store/thunks/pairingThunks';
+import type { Failure } from '../../utils/result';
+import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
+import { useAsyncAction } from '../app/useAsyncAction';
 import {
   getPairingFormValues,
   pairingFormSchema,
   type PairingFormValues,
 } from './setupFormSchemas';
-import { selectServerPairing } from '../../store/slices/pairingSlice';
-import { pairDevice, type PairingInput } from '../../store/thunks/pairingThunks';
-import type { Failure } from '../../utils/result';
-import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
-import { useAsyncAction } from '../app/useAsyncAction';
 
 interface PairingForm {
   form: UseFormReturn<PairingFormValues, unknown, PairingInput>;
@@ -20,6 +25,9 @@ interface PairingForm {
   isBusy: boolean;
   failure: Failure | null;
   clearFailure(): void;
+  /** Set while a change of server waits for a manager's PIN. */
+  pairingToApprove: AcceptedPairing | null;
+  cancelApproval(): void;
 }
 
 export function usePairingForm(): PairingForm {
@@ -29,11 +37,15 @@ export function usePairingForm(): PairingForm {
     resolver: zodResolver(pairingFormSchema),
     defaultValues: getPairingFormValues(pairedServer),
   });
-  const { runAction, isBusy, failure, clearFailure } = useAsyncAction((input: PairingInput) => {
-    // The keyboard would cover the failure notice.
-    Keyboard.dismiss();
-    return dispatch(pairDevice(input));
-  });
+  const [pairingToApprove, setPairingToApprove] = useState<AcceptedPairing | null>(null);
+  const { runAction, isBusy, failure, clearFailure } = useAsyncAction(
+    (input: PairingInput) => {
+      // The keyboard would cover the failure notice.
+      Keyboard.dismiss();
+      return dispatch(pairDevice(input));
+    },
+    pairing => setPairingToApprove(pairing ?? null),
+  );
 
   return {
     form,
@@ -42,5 +54,7 @@ export function usePairingForm(): PairingForm {
     isBusy,
     failure,
     clearFailure,
+    pairingToApprove,
+    cancelApproval: () => setPairingToApprove(null),
   };
 }

@@ -1,9 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { hasPayment } from '../../domain/cart/localCart';
 import { formatCount } from '../../utils/formatCount';
+import { selectIsManager } from '../slices/authSlice';
 import { selectCart, selectLocalHolds } from '../slices/cartsSlice';
 import { selectLocale } from '../slices/catalogSlice';
 import { selectPendingMovement, selectUnprintedReports } from '../slices/registerSlice';
+import type { RootState } from '../types';
 import { selectItemCount } from './cartSelectors';
 
 /** Describes the unfinished work that clearing the store's data would remove from this device. */
@@ -30,3 +32,8 @@ export const selectUnsyncedData = createSelector(
     ].filter(description => description !== false);
   },
 );
+
+/** Unfinished work may not be discarded on a cashier's word. */
+export function selectNeedsManagerToClear(state: RootState): boolean {
+  return selectUnsyncedData(state).length > 0 && !selectIsManager(state);
+}

@@ -3,13 +3,20 @@ import { baseApi, UNTRACKED } from '../../api/baseApi';
 import { pairingApi } from '../../api/pairingApi';
 import type { HealthResponse } from '../../api/schemas/pairing';
 import type { ServerAddress } from '../../domain/setup/networkAddress';
-import { createFailure, SUCCESS, type Result } from '../../utils/result';
+import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
 import { sleep } from '../../utils/sleep';
 import { storeDataCleared } from '../actions';
 import { NO_TOKENS } from '../persistence/tokenStorage';
+import { selectNeedsManagerToClear } from '../selectors/unsyncedDataSelectors';
 import { serverResponded } from '../slices/connectionSlice';
-import { devicePaired, selectDeviceId, selectServerPairing } from '../slices/pairingSlice';
+import {
+  devicePaired,
+  selectDeviceId,
+  selectServerPairing,
+  type ServerPairing,
+} from '../slices/pairingSlice';
 import type { AppThunk } from '../types';
+import { verifyCredentials } from './authThunks';
 import { releaseAllClaims } from './claimThunks';
 import { STORAGE_FAILED } from './failures';
 
@@ -23,11 +30,19 @@ const DIFFERENT_SERVER = createFailure(
   'This is not the server that the device is paired with.',
 );
 
+const NOT_A_MANAGER = createFailure('invalid_credentials', 'Wrong PIN.');
+
 export interface PairingInput {
   address: ServerAddress;
   pairingCode: string;
   /** Whether the user agreed to clear the data of a different, previously paired server. */
   canClearData?: boolean;
+}
+
+/** A pairing that the server has accepted, and that this device has not stored yet. */
+export interface AcceptedPairing {
+  server: ServerPairing;
+  deviceToken: string;
 }
 
 function checkHealth(address: ServerAddress): AppThunk<Promise<Result<HealthResponse, ApiError>>> {
@@ -71,20 +86,38 @@ function clearStoreData(): AppThunk {
   };
 }
 
+/** Stores `pairing`, and clears the data of a different, previously paired server. */
+function storePairing({ server, deviceToken }: AcceptedPairing): AppThunk<Promise<Result>> {
+  return async (dispatch, getState, { persistence, tokenStorage }) => {
+    const previousServer = selectServerPairing(getState());
+    if (!(await tokenStorage.update({ ...NO_TOKENS, deviceToken }))) {
+      return STORAGE_FAILED;
+    }
+    if (previousServer !== null && previousServer.serverId !== server.serverId) {
+      dispatch(clearStoreData());
+    }
+    dispatch(devicePaired(server));
+    dispatch(serverResponded(server.pairedAt));
+    await persistence.save();
+    return SUCCESS;
+  };
+}
+
 /**
  * Pairs, or pairs again. Nothing changes unless it succeeds. Besides the server's codes, it fails
- * with `server_not_found`, `not_on_wifi` and `different_server`.
+ * with `server_not_found`, `not_on_wifi` and `different_server`. If clearing the data needs a
+ * manager, it changes nothing and resolves with the argument for `approveServerChange`.
  */
-export function pairDevice(input: PairingInput): AppThunk<Promise<Result>> {
-  return async (dispatch, getState, { adapters, persistence, tokenStorage }) => {
+export function pairDevice(input: PairingInput): AppThunk<Promise<Result<AcceptedPairing | void>>> {
+  return async (dispatch, getState, { adapters, persistence }) => {
     const { address, pairingCode } = input;
     const health = await dispatch(findServer(address));
     if (!health.ok) {
       return health;
     }
     const pairedServerId = selectServerPairing(getState())?.serverId;
-    const isSameServer = pairedServerId === health.value.serverId;
-    if (pairedServerId !== undefined && !isSameServer && !input.canClearData) {
+    const isServerChange = pairedServerId !== undefined && pairedServerId !== health.value.serverId;
+    if (isServerChange && !input.canClearData) {
       return DIFFERENT_SERVER;
     }
     // The deviceId must be stored before a server learns it.
@@ -101,18 +134,33 @@ export function pairDevice(input: PairingInput): AppThunk<Promise<Result>> {
       return paired.error.unreadableFields ? describeUnreadableResponse(paired.error) : paired;
     }
     const { deviceToken, serverId, storeName } = paired.value;
-    if (!(await tokenStorage.update({ ...NO_TOKENS, deviceToken }))) {
-      return STORAGE_FAILED;
-    }
-
-    if (pairedServerId !== undefined && !isSameServer) {
-      dispatch(clearStoreData());
-    }
     const pairedAt = new Date().toISOString();
-    dispatch(devicePaired({ ...address, serverId, storeName, deviceName, pairedAt }));
-    dispatch(serverResponded(pairedAt));
-    await persistence.save();
-    return SUCCESS;
+    const pairing = {
+      server: { ...address, serverId, storeName, deviceName, pairedAt },
+      deviceToken,
+    };
+    return isServerChange && selectNeedsManagerToClear(getState())
+      ? createSuccess(pairing)
+      : dispatch(storePairing(pairing));
+  };
+}
+
+/** Finishes a change of server. The new server checks `pin`, since the old one may be gone for good. */
+export function approveServerChange(
+  pairing: AcceptedPairing,
+  pin: string,
+): AppThunk<Promise<Result>> {
+  return async dispatch => {
+    const options = { address: pairing.server, deviceToken: pairing.deviceToken, pin };
+    const verification = await dispatch(
+      verifyCredentials<unknown>(async () => {
+        const result = await getResult(
+          dispatch(pairingApi.endpoints.signInAtAddress.initiate(options, UNTRACKED)),
+        );
+        return result.ok && !result.value.cashier.isManager ? NOT_A_MANAGER : result;
+      }),
+    );
+    return verification.ok ? dispatch(storePairing(pairing)) : verification;
   };
 }
 
