@@ -1,4 +1,5 @@
 import type { Cents } from '../domain/money/money';
+import type { DifferenceApproval } from '../domain/register/cashDifference';
 import type { RegisterSession, RegisterSummary } from '../domain/register/registerSession';
 import type { ShiftReport } from '../domain/register/shiftReport';
 import { baseApi } from './baseApi';
@@ -22,11 +23,14 @@ export const registerSessionsApi = baseApi.injectEndpoints({
         responseSchema: registerSessionSchema,
       }),
     }),
-    closeRegisterSession: build.mutation<RegisterSession, { id: string; countedCash: Cents }>({
-      query: ({ id, countedCash }) => ({
+    closeRegisterSession: build.mutation<
+      RegisterSession,
+      { id: string; countedCash: Cents } & Partial<DifferenceApproval>
+    >({
+      query: ({ id, ...data }) => ({
         method: 'POST',
         url: `${getRegisterSessionUrl(id)}/close`,
-        data: { countedCash },
+        data,
         responseSchema: registerSessionSchema.refine(session => session.status === 'closed'),
       }),
     }),

@@ -5,6 +5,7 @@ import { CashCountPane } from '../components/register/CashCountPane';
 import { CloseActions } from '../components/register/CloseActions';
 import { CloseBlockerState } from '../components/register/CloseBlockerState';
 import { CountReview } from '../components/register/CountReview';
+import { DifferenceLimitNotice } from '../components/register/DifferenceLimitNotice';
 import { HoldBeforeClosingDialog } from '../components/register/HoldBeforeClosingDialog';
 import { StatusScreen } from '../components/status/StatusScreen';
 import { Button } from '../components/ui/Button';
@@ -20,6 +21,7 @@ function ClosingStep({
   isBusy,
   failure,
   countAgain,
+  exceededLimit,
   closing,
 }: ClosingCount): ReactElement {
   const navigation = useAppNavigation();
@@ -41,10 +43,12 @@ function ClosingStep({
           <CloseActions
             closing={closing}
             isAlreadyClosed={summary.status === 'closed'}
+            needsNote={exceededLimit !== null}
             onCountAgain={countAgain}
           />
         }
       >
+        {exceededLimit !== null && <DifferenceLimitNotice limit={exceededLimit} />}
         <CountReview summary={summary} enteredCash={form.total} />
       </StatusScreen>
     );

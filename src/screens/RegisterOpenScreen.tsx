@@ -18,6 +18,7 @@ import { useAsyncAction } from '../hooks/app/useAsyncAction';
 import { useMoney } from '../hooks/app/useMoney';
 import { useOpenSettings } from '../hooks/auth/useOpenSettings';
 import { useCashCountForm } from '../hooks/register/useCashCountForm';
+import { useQuickFloats } from '../hooks/register/useQuickFloats';
 import { useLayout } from '../hooks/ui/useLayout';
 import {
   selectHasClosingNotice,
@@ -29,8 +30,6 @@ import { signOut } from '../store/thunks/authThunks';
 import { openRegister, resolveInterruptedCount } from '../store/thunks/registerThunks';
 import { getFirstName } from '../utils/getFirstName';
 
-const QUICK_FLOATS: Cents[] = [0, 10_000, 15_000, 20_000];
-
 export function RegisterOpenScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const money = useMoney();
@@ -39,6 +38,7 @@ export function RegisterOpenScreen(): ReactElement {
   const wasClosedDuringSale = useAppSelector(selectWasClosedDuringSale);
   const hasClosingNotice = useAppSelector(selectHasClosingNotice);
   const hasRoomForQuickFloats = !(useLayout().isShort && hasClosingNotice);
+  const quickFloats = useQuickFloats();
   const openSettings = useOpenSettings();
   const opening = useAsyncAction(async (openingFloat: Cents) => {
     const result = await dispatch(openRegister(openingFloat));
@@ -103,7 +103,7 @@ export function RegisterOpenScreen(): ReactElement {
           hasRoomForQuickFloats && (
             <ChoiceButtons
               label="Quick floats"
-              options={QUICK_FLOATS.map(value => ({ value, label: money.formatShort(value) }))}
+              options={quickFloats}
               value={form.total}
               disabled={opening.isBusy}
               onChange={form.setTotal}

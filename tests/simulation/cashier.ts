@@ -1,7 +1,7 @@
 import { CASHIER } from '../../dev/fixtures';
 import { hasPayment } from '../../src/domain/cart/localCart';
 import { selectAppStatus } from '../../src/store/slices/appSlice';
-import { selectCashier } from '../../src/store/slices/authSlice';
+import { selectCashier, selectIsLocked } from '../../src/store/slices/authSlice';
 import {
   selectCart,
   selectLocalHolds,
@@ -55,7 +55,7 @@ async function advanceToSell(context: Context, choices: Choices): Promise<boolea
   if (selectAppStatus(state) !== 'ready') {
     throw new Error(`${register.name} could not load its stored data`);
   }
-  if (selectCashier(state) === null) {
+  if (selectCashier(state) === null || selectIsLocked(state)) {
     await app.dispatchAsync(signIn({ pin: CASHIER.pin }));
     return true;
   }

@@ -9,6 +9,7 @@ import {
 } from '../../../src/api/schemas/registerSessions';
 import type { Cashier } from '../../../src/domain/auth/cashier';
 import { requireApproval } from '../rules/approvals';
+import { addDifferenceApproval } from '../rules/cashDifference';
 import { closeRegister, listMovements, openRegister, requireRegister } from '../rules/registers';
 import { buildShiftBreakdown, listFigureEvents } from '../rules/shiftBreakdown';
 import type { RegisterRecord } from '../state/records';
@@ -59,7 +60,7 @@ export const registerSessionRoutes: RoutePlugin = async (app, { state }) => {
   });
 
   app.post('/register-sessions/:id/close', {
-    config: { access: 'cashier', errorCodes: ['not_found'] },
+    config: { access: 'cashier', errorCodes: ['not_found', 'approval_required'] },
     schema: {
       operationId: 'closeRegisterSession',
       summary: 'Close the register',
@@ -68,7 +69,11 @@ export const registerSessionRoutes: RoutePlugin = async (app, { state }) => {
       response: { 200: registerSummarySchema },
     },
     handler: async ({ params, body, device }) =>
-      closeRegister(state, requireRegister(state, device.id, params.id), body.countedCash),
+      closeRegister(
+        state,
+        addDifferenceApproval(state, requireRegister(state, device.id, params.id), body),
+        body.countedCash,
+      ),
   });
 
   app.get('/register-sessions/:id/report', {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_DIFFERENCE_NOTE_LENGTH } from '../../domain/register/cashDifference';
 import type { RegisterSession, RegisterSummary } from '../../domain/register/registerSession';
 import type { ShiftReport } from '../../domain/register/shiftReport';
 import { cashMovementSchema } from './cashMovements';
@@ -18,6 +19,8 @@ export const registerSessionSchema = z.object({
   closedAt: timestampSchema.nullish(),
   countedCash: withFallback(amountSchema.nullish(), null),
   expectedCash: z.int().nullish(),
+  differenceNote: z.string().nullish(),
+  differenceManagerName: z.string().nullish().describe('Who approved the closing difference.'),
 }) satisfies z.ZodType<RegisterSession>;
 
 export const registerSummarySchema = registerSessionSchema.extend({
@@ -60,7 +63,15 @@ export const shiftReportSchema = withReadingRule(
 
 export const openRegisterRequestSchema = z.object({ openingFloat: amountSchema });
 
-export const closeRegisterRequestSchema = z.object({ countedCash: amountSchema });
+export const closeRegisterRequestSchema = z.object({
+  countedCash: amountSchema,
+  differenceNote: z
+    .string()
+    .max(MAX_DIFFERENCE_NOTE_LENGTH)
+    .optional()
+    .describe('Sent with approvalId when the difference is beyond cashDifferenceLimit.'),
+  approvalId: idSchema.optional(),
+});
 
 export const shiftReportQuerySchema = z.object({
   approvalId: idSchema

@@ -1,12 +1,14 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import type { AsyncAction } from '../../hooks/app/useAsyncAction';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { ErrorText } from '../ui/ErrorText';
+import { DifferenceNoteDialog } from './DifferenceNoteDialog';
 
 interface CloseActionsProps {
-  closing: AsyncAction<[]>;
+  closing: AsyncAction<[note?: string]>;
+  needsNote: boolean;
   /** True when the server has closed the register, so that it takes no other count. */
   isAlreadyClosed: boolean;
   onCountAgain: () => void;
@@ -15,11 +17,18 @@ interface CloseActionsProps {
 /** The footer of the count's review. */
 export function CloseActions({
   closing,
+  needsNote,
   isAlreadyClosed,
   onCountAgain,
 }: CloseActionsProps): ReactElement {
   const { isShort } = useLayout();
   const Buttons = isShort ? ButtonRow : Fragment;
+  const [isNoteOpen, setIsNoteOpen] = useState(false);
+
+  function submitNote(note: string): void {
+    setIsNoteOpen(false);
+    closing.runAction(note);
+  }
 
   return (
     <>
@@ -36,9 +45,14 @@ export function CloseActions({
         <Button
           label={isAlreadyClosed ? 'Finish closing' : 'Close register'}
           busy={closing.isBusy}
-          onPress={closing.runAction}
+          onPress={() => (needsNote ? setIsNoteOpen(true) : closing.runAction())}
         />
       </Buttons>
+      <DifferenceNoteDialog
+        isOpen={isNoteOpen}
+        onSubmit={submitNote}
+        onCancel={() => setIsNoteOpen(false)}
+      />
     </>
   );
 }

@@ -11,6 +11,9 @@ export interface RegisterSession {
   closedAt?: string | null;
   countedCash?: Cents | null;
   expectedCash?: Cents | null;
+  /** Set when the closing count differed by more than the store's `cashDifferenceLimit`. */
+  differenceNote?: string | null;
+  differenceManagerName?: string | null;
 }
 
 export interface RegisterSummary extends RegisterSession {

@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react';
 import type { Cents } from '../../domain/money/money';
+import { exceedsDifferenceLimit } from '../../domain/register/cashDifference';
 import type { RegisterSummary } from '../../domain/register/registerSession';
 import { selectResumableCount } from '../../store/selectors/registerSelectors';
+import { selectStoreProfile } from '../../store/slices/catalogSlice';
 import { countDraftChanged } from '../../store/slices/closingSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
 import { submitClosingCount } from '../../store/thunks/auditThunks';
-import { closeRegister, leaveCount } from '../../store/thunks/registerThunks';
+import { closeRegister, closeWithDifference, leaveCount } from '../../store/thunks/registerThunks';
 import type { Failure } from '../../utils/result';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 import { useAsyncAction, type AsyncAction } from '../app/useAsyncAction';
@@ -18,7 +20,9 @@ export interface ClosingCount {
   isBusy: boolean;
   failure: Failure | null;
   countAgain(): void;
-  closing: AsyncAction<[]>;
+  /** The store's limit if the count is beyond it. `closing` then takes a note. */
+  exceededLimit: Cents | null;
+  closing: AsyncAction<[note?: string]>;
 }
 
 /** The count at Close register. Each submit fetches the server's figures, bypassing the cache. */
@@ -31,7 +35,14 @@ export function useClosingCount(): ClosingCount {
     setSummary,
   );
   const form = useCashCountForm(runAction, useAppSelector(selectResumableCount));
-  const closing = useAsyncAction(() => dispatch(closeRegister(form.total)));
+  const limit = useAppSelector(state => selectStoreProfile(state)?.cashDifferenceLimit ?? null);
+  const isBeyondLimit =
+    summary?.status === 'open' && exceedsDifferenceLimit(form.total - summary.expectedCash, limit);
+  const closing = useAsyncAction((note: string = '') =>
+    dispatch(
+      isBeyondLimit ? closeWithDifference(summary, form.total, note) : closeRegister(form.total),
+    ),
+  );
 
   useEffect(() => {
     if (registerSessionId !== undefined) {
@@ -45,5 +56,6 @@ export function useClosingCount(): ClosingCount {
     setSummary(null);
   }
 
-  return { form, summary, isBusy, failure, countAgain, closing };
+  const exceededLimit = isBeyondLimit ? limit : null;
+  return { form, summary, isBusy, failure, countAgain, exceededLimit, closing };
 }

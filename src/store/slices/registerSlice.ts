@@ -1,5 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { CashMovementRequest } from '../../api/schemas/cashMovements';
+import type { Cents } from '../../domain/money/money';
 import type { RegisterSession } from '../../domain/register/registerSession';
 import type { ShiftReport } from '../../domain/register/shiftReport';
 import { storeDataCleared } from '../actions';
@@ -27,6 +28,8 @@ interface RegisterState {
   pendingSessionId: string | null;
   /** The register session whose close request may have reached the server, or may still. */
   closingSessionId: string | null;
+  /** The float of the last register session that was opened, which Open register offers. */
+  lastOpeningFloat?: Cents;
   /** Newest first. Each is stored before its close is sent, and kept until printed or dismissed. */
   closingReports: ClosingReport[];
   /** A cash movement without a known outcome. */
@@ -54,6 +57,7 @@ const registerSlice = createSlice({
     },
     registerSessionReceived(state, { payload }: PayloadAction<RegisterSession>) {
       state.session = payload.status === 'open' ? payload : null;
+      state.lastOpeningFloat = payload.openingFloat;
       state.pendingSessionId = null;
     },
     closingSessionChanged(state, { payload }: PayloadAction<string | null>) {
@@ -84,11 +88,13 @@ const registerSlice = createSlice({
   extraReducers: builder => {
     builder.addCase(signedIn, (state, { payload }) => {
       state.session = payload.registerSession ?? null;
+      state.lastOpeningFloat = state.session?.openingFloat ?? state.lastOpeningFloat;
     });
     builder.addCase(storeDataCleared, () => initialState);
   },
   selectors: {
     selectRegisterSession: state => state.session,
+    selectLastOpeningFloat: state => state.lastOpeningFloat,
     selectPendingSessionId: state => state.pendingSessionId,
     selectIsCloseUnconfirmed: state => state.session?.id === state.closingSessionId,
     /** The reports of the register sessions that have ended. */
@@ -113,6 +119,7 @@ export const {
 } = registerSlice.actions;
 export const {
   selectRegisterSession,
+  selectLastOpeningFloat,
   selectPendingSessionId,
   selectIsCloseUnconfirmed,
   selectUnprintedReports,

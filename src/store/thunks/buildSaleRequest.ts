@@ -4,6 +4,7 @@ import { MAX_AMOUNT, type Cents } from '../../domain/money/money';
 import { isValidTender, settleTenders, type Tender } from '../../domain/payment/tender';
 import { createId } from '../../utils/createId';
 import { createFailure, createSuccess, type Result } from '../../utils/result';
+import { selectRulesToApprove } from '../selectors/approvalSelectors';
 import {
   selectAppliedRules,
   selectCartTotals,
@@ -47,6 +48,13 @@ export function buildSaleRequest(
 
   const { pricesIncludeTax, cashRoundingIncrement } = selectPricingMode(state);
   const tenders = cart.tenders.concat(finalTender ?? []);
+  if (selectRulesToApprove(state).length > 0) {
+    return createFailure(
+      'approval_required',
+      'A discount or fee needs a new approval. Go back and press Pay.',
+    );
+  }
+
   const settlement = settleTenders(totals.total, tenders, cashRoundingIncrement);
   const isCardTooLarge =
     finalTender?.method === 'card' && finalTender.amount > selectSettlement(state).remaining;

@@ -4,12 +4,13 @@ import { registerSessionsApi } from '../../api/registerSessionsApi';
 import { hasContent } from '../../domain/cart/localCart';
 import type { Cents } from '../../domain/money/money';
 import { getCountedTotal } from '../../domain/register/cashCount';
-import type { RegisterSession } from '../../domain/register/registerSession';
+import type { DifferenceApproval } from '../../domain/register/cashDifference';
+import type { RegisterSession, RegisterSummary } from '../../domain/register/registerSession';
 import { createId } from '../../utils/createId';
 import type { Result } from '../../utils/result';
 import { selectRecalledOrders } from '../selectors/heldOrderSelectors';
 import { selectCloseBlocker } from '../selectors/registerSelectors';
-import { selectHasSessionExpired } from '../slices/authSlice';
+import { selectHasSessionExpired, selectIsLocked } from '../slices/authSlice';
 import { selectCart } from '../slices/cartsSlice';
 import { closingFinished, countDraftChanged, selectCountDraft } from '../slices/closingSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
@@ -23,6 +24,7 @@ import {
   selectRegisterSession,
 } from '../slices/registerSlice';
 import type { AppThunk } from '../types';
+import { requestApproval } from './approvalThunks';
 import { flushAuditEvents } from './auditThunks';
 import { signOut } from './authThunks';
 import { clearCart } from './cartThunks';
@@ -72,13 +74,17 @@ function uploadAllCarts(): AppThunk<Promise<Result<unknown>>> {
 }
 
 /** A close that arrives late releases claims, so it stays pending until its outcome is known. */
-function sendClose(id: string, countedCash: Cents): AppThunk<Promise<Result<RegisterSession>>> {
+function sendClose(
+  id: string,
+  countedCash: Cents,
+  approval?: DifferenceApproval,
+): AppThunk<Promise<Result<RegisterSession>>> {
   return (dispatch, getState) => {
     const isResend = selectIsCloseUnconfirmed(getState());
     return dispatch(
       storeThenSend({
         pendingAction: closingSessionChanged(id),
-        request: closeRegisterSession.initiate({ id, countedCash }, UNTRACKED),
+        request: closeRegisterSession.initiate({ id, countedCash, ...approval }, UNTRACKED),
         isResend,
         rollBack: () => dispatch(closingSessionChanged(isResend ? id : null)),
       }),
@@ -87,7 +93,10 @@ function sendClose(id: string, countedCash: Cents): AppThunk<Promise<Result<Regi
 }
 
 /** Closes the register and signs out. A cart with content is held; the caller has asked about it. */
-export function closeRegister(countedCash: Cents): AppThunk<Promise<Result<RegisterSession>>> {
+export function closeRegister(
+  countedCash: Cents,
+  approval?: DifferenceApproval,
+): AppThunk<Promise<Result<RegisterSession>>> {
   return async (dispatch, getState, { persistence }) => {
     const session = selectRegisterSession(getState());
     const blocker = selectCloseBlocker(getState());
@@ -108,7 +117,7 @@ export function closeRegister(countedCash: Cents): AppThunk<Promise<Result<Regis
       return audit;
     }
     const requested = dispatch(requestClosingReport(session));
-    const closed = await dispatch(sendClose(session.id, countedCash));
+    const closed = await dispatch(sendClose(session.id, countedCash, approval));
     if (!closed.ok) {
       return closed;
     }
@@ -127,10 +136,33 @@ export function closeRegister(countedCash: Cents): AppThunk<Promise<Result<Regis
   };
 }
 
-/** Forgets the count on Close register, unless an expired sign-in has removed that screen. */
+/** Closes with a count that is beyond the store's limit, once a manager has approved `note`. */
+export function closeWithDifference(
+  summary: RegisterSummary,
+  countedCash: Cents,
+  note: string,
+): AppThunk<Promise<Result<RegisterSession>>> {
+  return async dispatch => {
+    const difference = countedCash - summary.expectedCash;
+    const approval = await dispatch(
+      requestApproval({
+        type: 'cash_difference',
+        registerSessionId: summary.id,
+        countedCash,
+        difference,
+        note,
+      }),
+    );
+    return approval.ok
+      ? dispatch(closeRegister(countedCash, { differenceNote: note, approvalId: approval.value }))
+      : approval;
+  };
+}
+
+/** Forgets the count on Close register, unless an expired sign-in or a lock has removed that screen. */
 export function leaveCount(): AppThunk {
   return (dispatch, getState) => {
-    if (!selectHasSessionExpired(getState())) {
+    if (!selectHasSessionExpired(getState()) && !selectIsLocked(getState())) {
       dispatch(countDraftChanged(null));
     }
   };

@@ -6,6 +6,7 @@ import {
   createCashTender,
   type Tender,
 } from '../../../src/domain/payment/tender';
+import { selectRulesToApprove } from '../../../src/store/selectors/approvalSelectors';
 import {
   selectCartTotals,
   selectRedeemedReward,
@@ -17,7 +18,7 @@ import { selectIsOffline } from '../../../src/store/slices/connectionSlice';
 import { selectReceiptJob } from '../../../src/store/slices/printerSlice';
 import { selectRegisterSession } from '../../../src/store/slices/registerSlice';
 import { attachCustomer, redeemReward } from '../../../src/store/thunks/loyaltyThunks';
-import { applyRule } from '../../../src/store/thunks/ruleThunks';
+import { applyRule, removeRule } from '../../../src/store/thunks/ruleThunks';
 import { printSaleReceipt } from '../../../src/store/thunks/saleReceiptThunks';
 import { cancelSale, resendSale, submitSale } from '../../../src/store/thunks/saleThunks';
 import { addTender, removeTender } from '../../../src/store/thunks/tenderThunks';
@@ -97,12 +98,23 @@ async function confirmPayment(context: Context, finalTender: Tender | null): Pro
   readOutcome(context, cart.request.attemptId);
 }
 
+/** Pay asks again for an approval that the cart has outgrown. After a failure, the rule is removed. */
+async function answerRuleApprovals({ app, register }: Context): Promise<void> {
+  for (const rule of selectRulesToApprove(app.getState())) {
+    register.counts.increment('approvals asked again');
+    if (!(await app.dispatchAsync(approveAsManager(applyRule(rule)))).ok) {
+      app.dispatch(removeRule(rule.id));
+    }
+  }
+}
+
 export async function sellOrder(context: Context, command: Command<'sell'>): Promise<void> {
   const { app, register } = context;
   const getSettlement = () => selectSettlement(app.getState());
   await enterOrder(context, command.order);
   await waitUntil(() => !selectIsOffline(app.getState()));
   answerAgeCheck(context);
+  await answerRuleApprovals(context);
   // A rejected or set-aside cart still has its tenders.
   if (getSettlement().cardExcess > 0) {
     removeTenders(context);
