@@ -6,7 +6,7 @@ import { selectLineEntryRequest } from '../../../src/store/slices/cartFeedbackSl
 import { confirmAgeCheck } from '../../../src/store/thunks/ageCheckThunks';
 import { sellProduct } from '../../../src/store/thunks/cartThunks';
 import { completeLineEntry } from '../../../src/store/thunks/lineEntryThunks';
-import { scanBarcode } from '../../support/userActions';
+import { scanBarcode } from '../../../src/store/thunks/scanThunks';
 import type { Order } from '../scenario';
 import type { Context } from './context';
 
