@@ -135,7 +135,15 @@ export function validateSale(
       registerSessionId: register.id,
       cashierName: cashier.name,
       customerName: customer?.name,
-      lines: request.lines,
+      lines: request.lines.map((line, index) => ({
+        ...line,
+        id: line.id ?? `line-${index + 1}`,
+        ...totals.lines[index],
+      })),
+      fees: totals.fees.map(fee => {
+        const { name, taxRate } = requireRow(state.rules.get(fee.id));
+        return { ...fee, name, taxRate: taxRate ?? 0 };
+      }),
       note: request.note,
       checkedAge: request.checkedAge,
       tenders,

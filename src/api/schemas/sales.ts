@@ -20,7 +20,8 @@ import {
   idSchema,
   timestampSchema,
 } from './primitives';
-import { withFallback } from './readingRules';
+import { withFallback, withReadingRule } from './readingRules';
+import { paidFeeSchema, refundSchema } from './refunds';
 
 export const MAX_SALE_QUERY_LENGTH = 64;
 
@@ -60,7 +61,15 @@ export const saleSchema = totalsSchema.extend({
   registerSessionId: idSchema,
   cashierName: z.string(),
   customerName: z.string().nullish(),
-  lines: z.array(lineSchema),
+  lines: z.array(
+    lineSchema.extend({
+      net: amountSchema
+        .nullish()
+        .describe('The amount after discounts. Sent with the refunds feature.'),
+      tax: amountSchema.nullish().describe('Sent with the refunds feature.'),
+    }),
+  ),
+  fees: z.array(paidFeeSchema).nullish().describe('Sent with the refunds feature.'),
   ...orderDetailsSchema.shape,
   adjustments: z.array(adjustmentSchema),
   taxes: z.array(taxByRateSchema),
@@ -74,6 +83,13 @@ export const saleSchema = totalsSchema.extend({
   createdAt: timestampSchema,
 }) satisfies z.ZodType<Sale>;
 
+/** Unreadable refunds make the sale unreadable, since it would look unrefunded without them. */
+export const saleWithRefundsSchema = saleSchema.extend({
+  refunds: withReadingRule(z.array(refundSchema), { isMoney: true })
+    .nullish()
+    .describe('Oldest first.'),
+}) satisfies z.ZodType<Sale>;
+
 /** A row of Recent sales. */
 const saleSummarySchema = z.object({
   id: idSchema,
@@ -84,6 +100,7 @@ const saleSummarySchema = z.object({
   customerName: z.string().nullish(),
   tenderMethods: z.array(recordedMethodSchema).describe('Each method used, once.'),
   total: amountSchema,
+  refundStatus: z.enum(['partial', 'full']).nullish().describe('Absent until the first refund.'),
   createdAt: timestampSchema,
 }) satisfies z.ZodType<SaleSummary>;
 
@@ -95,7 +112,11 @@ export const cancelAttemptResponseSchema = z.object({
 export type CancelAttemptResponse = z.infer<typeof cancelAttemptResponseSchema>;
 
 export const saleListQuerySchema = z.object({
-  query: z.string().max(MAX_SALE_QUERY_LENGTH).optional().describe('Part of a sale number.'),
+  query: z
+    .string()
+    .max(MAX_SALE_QUERY_LENGTH)
+    .optional()
+    .describe('Part of a number. With the refunds feature, also a customer name or an amount.'),
   cursor: z.string().optional().describe('From the previous page.'),
 });
 

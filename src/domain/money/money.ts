@@ -15,7 +15,7 @@ function scaleRate(rate: number): bigint {
 }
 
 /** Returns `amount` × `numerator` / `denominator` of values that are not negative, rounded half-up. */
-function scaleAmount(
+export function scaleAmount(
   amount: Cents,
   numerator: number | bigint,
   denominator: number | bigint,

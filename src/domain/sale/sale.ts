@@ -2,6 +2,11 @@ import type { Line } from '../cart/cart';
 import type { Cents } from '../money/money';
 import type { RecordedTender } from '../payment/tender';
 import type { Adjustment, PricingMode, TaxByRate, Totals } from '../pricing/totals';
+import type { PaidFee, Refund } from '../refund/refund';
+import type { RefundStatus } from '../refund/refundBasis';
+
+/** A server with the refunds feature states `net` and `tax`. */
+export type SaleLine = Line & { net?: Cents | null; tax?: Cents | null };
 
 export interface Sale extends Totals, PricingMode {
   id: string;
@@ -11,7 +16,10 @@ export interface Sale extends Totals, PricingMode {
   registerSessionId: string;
   cashierName: string;
   customerName?: string | null;
-  lines: Line[];
+  lines: SaleLine[];
+  fees?: PaidFee[] | null;
+  /** Oldest first. Only a sale that was read by its id has them. */
+  refunds?: Refund[] | null;
   note?: string | null;
   checkedAge?: number | null;
   adjustments: Adjustment[];
@@ -34,5 +42,6 @@ export interface SaleSummary extends Pick<
 > {
   deviceId: string;
   deviceName: string;
+  refundStatus?: RefundStatus | null;
   tenderMethods: RecordedTender['method'][];
 }
