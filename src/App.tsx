@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { AdaptersContext } from './adapters/AdaptersContext';
 import type { DeviceAdapters } from './adapters/types';
+import { InputTracker } from './components/auth/InputTracker';
 import { HardwareScannerProvider } from './components/scanner/HardwareScannerProvider';
 import { AppearanceProvider } from './components/settings/AppearanceProvider';
 import { OverlayProvider } from './components/ui/OverlayProvider';
@@ -44,9 +45,11 @@ export function App({ adapters, config = DEFAULT_CONFIG }: AppProps): ReactEleme
                   <AppearanceProvider systemAppearance={systemAppearance}>
                     <HardwareScannerProvider>
                       <TapFilterProvider>
-                        <OverlayProvider>
-                          <AppContent onRestart={restartRuntime} />
-                        </OverlayProvider>
+                        <InputTracker>
+                          <OverlayProvider>
+                            <AppContent onRestart={restartRuntime} />
+                          </OverlayProvider>
+                        </InputTracker>
                       </TapFilterProvider>
                     </HardwareScannerProvider>
                   </AppearanceProvider>

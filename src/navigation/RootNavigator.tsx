@@ -24,14 +24,16 @@ import { PriceCheckScreen } from '../screens/PriceCheckScreen';
 import { PriceUpdatesScreen } from '../screens/PriceUpdatesScreen';
 import { RecentSalesScreen } from '../screens/RecentSalesScreen';
 import { RegisterOpenScreen } from '../screens/RegisterOpenScreen';
+import { RuleApprovalsScreen } from '../screens/RuleApprovalsScreen';
 import { SaleDetailScreen } from '../screens/SaleDetailScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
 import { SellScreen } from '../screens/SellScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShiftReportScreen } from '../screens/ShiftReportScreen';
 import { SignInScreen } from '../screens/SignInScreen';
-import { selectStage } from '../store/selectors/selectStage';
+import { selectCanBuildCart, selectStage } from '../store/selectors/selectStage';
 import { selectApprovalSubject } from '../store/slices/approvalSlice';
+import { selectIsLocked } from '../store/slices/authSlice';
 import { selectCart } from '../store/slices/cartsSlice';
 import { selectServerPairing } from '../store/slices/pairingSlice';
 import type { RootStackParamList } from './types';
@@ -48,6 +50,8 @@ const SCANNER_OPTIONS = { gestureEnabled: false } as const;
 /** The Redux state decides which screens exist. A changed `navigationKey` closes its screens. */
 export function RootNavigator(): ReactElement {
   const stage = useAppSelector(selectStage);
+  const isLocked = useAppSelector(selectIsLocked);
+  const canBuildCart = useAppSelector(selectCanBuildCart);
   const cartId = useAppSelector(state => selectCart(state).id);
   const approvalSubject = useAppSelector(selectApprovalSubject);
   const pairedAt = useAppSelector(state => selectServerPairing(state)?.pairedAt);
@@ -64,28 +68,36 @@ export function RootNavigator(): ReactElement {
       onStateChange={hideToastOnPush}
     >
       {stage !== 'unpaired' && <ConnectionAnnouncer />}
-      {stage === 'open' && <CartOverlays />}
+      {canBuildCart && <CartOverlays key={stage} />}
       {approvalSubject && <ManagerApprovalDialog subject={approvalSubject} />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stage === 'unpaired' && <Stack.Screen name="Pairing" component={PairingScreen} />}
         {stage === 'signed_out' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {isLocked && <Stack.Screen name="Lock" component={SignInScreen} />}
         {stage === 'closed' && <Stack.Screen name="RegisterOpen" component={RegisterOpenScreen} />}
+        {canBuildCart && (
+          <>
+            <Stack.Screen name="Sell" component={SellScreen} navigationKey={stage} />
+            <Stack.Group navigationKey={`${stage} ${cartId}`}>
+              <Stack.Screen name="Cart" component={CartScreen} />
+              <Stack.Screen name="NotAdded" component={NotAddedScreen} />
+            </Stack.Group>
+          </>
+        )}
         {stage === 'open' && (
           <>
-            <Stack.Screen name="Sell" component={SellScreen} />
             <Stack.Group navigationKey={cartId}>
-              <Stack.Screen name="Cart" component={CartScreen} />
               <Stack.Screen name="ChangePrice" component={ChangePriceScreen} />
               <Stack.Screen name="Customer" component={CustomerScreen} />
               <Stack.Screen name="NewCustomer" component={NewCustomerScreen} />
               <Stack.Screen name="Discounts" component={DiscountsScreen} />
               <Stack.Screen name="HeldOrders" component={HeldOrdersScreen} />
-              <Stack.Screen name="NotAdded" component={NotAddedScreen} />
               <Stack.Screen name="PriceUpdates" component={PriceUpdatesScreen} />
               <Stack.Screen name="AgeCheck" component={AgeCheckScreen} />
+              <Stack.Screen name="RuleApprovals" component={RuleApprovalsScreen} />
               <Stack.Screen name="Checkout" component={CheckoutScreen} options={CHECKOUT_OPTIONS} />
             </Stack.Group>
-            <Stack.Screen name="SwitchCashier" component={SignInScreen} />
+
             <Stack.Screen name="PriceCheck" component={PriceCheckScreen} />
             <Stack.Screen name="RecentSales" component={RecentSalesScreen} />
             <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />

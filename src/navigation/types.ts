@@ -15,7 +15,7 @@ export type RootStackParamList = {
   Pairing: undefined;
   PairAgain: undefined;
   SignIn: undefined;
-  SwitchCashier: undefined;
+  Lock: undefined;
   RegisterOpen: undefined;
   Settings: undefined;
   Diagnostics: undefined;
@@ -32,6 +32,7 @@ export type RootStackParamList = {
   NotAdded: PayStepParams;
   AgeCheck: PayStepParams;
   PriceUpdates: PayStepParams;
+  RuleApprovals: PayStepParams;
   /** Payment, then Receipt Done. */
   Checkout: undefined;
   RecentSales: undefined;

@@ -1,7 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../hooks/app/reduxHooks';
 import { useScanToCart } from '../components/scanner/useScanToCart';
+import { useAppSelector } from '../hooks/app/reduxHooks';
+import { useIdleLockPause } from '../hooks/auth/useIdleLockPause';
 import type { ScreenProps } from '../navigation/types';
 import { selectCart } from '../store/slices/cartsSlice';
 import { selectSubmission } from '../store/slices/submissionSlice';
@@ -14,6 +15,8 @@ import { ReceiptDoneScreen } from './ReceiptDoneScreen';
 export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>): ReactElement {
   const cart = useAppSelector(selectCart);
   const isSending = useAppSelector(state => selectSubmission(state).activity === 'sending');
+
+  useIdleLockPause(cart.status !== 'completed');
 
   // Only an editable cart has a screen to go back to.
   usePreventRemove(cart.status !== 'active', () => undefined);

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { CancelLink } from '../components/auth/CancelLink';
+import { LockedBadge } from '../components/auth/LockedBadge';
 import { PasswordForm } from '../components/auth/PasswordForm';
 import { PinForm } from '../components/auth/PinForm';
 import { SignInNotice } from '../components/auth/SignInNotice';
@@ -10,10 +10,11 @@ import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { usePasswordEntry } from '../hooks/auth/usePasswordEntry';
 import { usePinEntry } from '../hooks/auth/usePinEntry';
+import { useSignInBanner } from '../hooks/auth/useSignInBanner';
 import type { ScreenProps } from '../navigation/types';
-import { selectStoreName } from '../store/selectors/storeSelectors';
+import { selectCanBuildCart } from '../store/selectors/selectStage';
 import { selectIsOffline } from '../store/slices/connectionSlice';
-import { selectIsRevoked, selectServerPairing } from '../store/slices/pairingSlice';
+import { selectIsRevoked } from '../store/slices/pairingSlice';
 import { signIn } from '../store/thunks/authThunks';
 
 const METHODS = [
@@ -21,39 +22,26 @@ const METHODS = [
   { value: 'password', label: 'Password' },
 ] as const;
 
-export function SignInScreen({
-  route,
-  navigation,
-}: ScreenProps<'SignIn' | 'SwitchCashier'>): ReactElement {
+/** Sign-in, and the lock screen. A success changes the stage, which removes either. */
+export function SignInScreen({ route }: ScreenProps<'SignIn' | 'Lock'>): ReactElement {
   const dispatch = useAppDispatch();
-
-  const storeName = useAppSelector(selectStoreName);
-  const deviceName = useAppSelector(state => selectServerPairing(state)?.deviceName);
+  const isLockScreen = route.name === 'Lock';
+  const banner = useSignInBanner(isLockScreen);
+  const canBuildCart = useAppSelector(selectCanBuildCart);
   const isRevoked = useAppSelector(selectIsRevoked);
   const isOffline = useAppSelector(selectIsOffline);
   const [method, setMethod] = useState<'pin' | 'password'>('pin');
-  const pinEntry = usePinEntry(pin => dispatch(signIn({ pin })), handleSignedIn);
-  const passwordEntry = usePasswordEntry(values => dispatch(signIn(values)), handleSignedIn);
-  const isSwitching = route.name === 'SwitchCashier';
-
-  function handleSignedIn(): void {
-    if (isSwitching && navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
+  const pinEntry = usePinEntry(pin => dispatch(signIn({ pin })));
+  const passwordEntry = usePasswordEntry(values => dispatch(signIn(values)));
 
   const { failure, isBusy, submit } = method === 'pin' ? pinEntry : passwordEntry;
   const { lockoutSeconds } = pinEntry;
   const canSubmit = method === 'pin' ? pinEntry.canSubmit : lockoutSeconds === 0;
   const notice = <SignInNotice failure={failure} lockoutSeconds={lockoutSeconds} />;
-  const banner = {
-    title: isSwitching ? 'Switch cashier' : storeName,
-    subtitle: isSwitching ? storeName : deviceName,
-    bannerAction: isSwitching && !isBusy && <CancelLink />,
-  };
 
   if (isRevoked || isOffline) {
-    return <SignInUnavailable reason={isRevoked ? 'revoked' : 'offline'} {...banner} />;
+    const offlineReason = canBuildCart ? 'locked_offline' : 'offline';
+    return <SignInUnavailable reason={isRevoked ? 'revoked' : offlineReason} {...banner} />;
   }
   return (
     <BannerLayout
@@ -70,7 +58,7 @@ export function SignInScreen({
         onChange={setMethod}
       />
       {method === 'pin' ? (
-        <PinForm entry={pinEntry} notice={notice} />
+        <PinForm entry={pinEntry} notice={notice} badge={isLockScreen && <LockedBadge />} />
       ) : (
         <PasswordForm entry={passwordEntry} notice={notice} />
       )}

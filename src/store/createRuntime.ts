@@ -9,6 +9,7 @@ import { addAuditListeners } from './middleware/auditListeners';
 import { addCartListeners } from './middleware/cartListeners';
 import { addConnectionListeners } from './middleware/connectionListeners';
 import { addErrorLogListeners } from './middleware/errorLogListeners';
+import { addIdleLockListeners } from './middleware/idleLockListeners';
 import { addPrinterListeners } from './middleware/printerListeners';
 import { createAuditStorage } from './persistence/auditStorage';
 import { createGuardedStorage } from './persistence/guardedStorage';
@@ -78,6 +79,7 @@ export function createRuntime(adapters: DeviceAdapters, config: AppConfig): Runt
   addCartListeners(listeners.startListening);
   addConnectionListeners(listeners.startListening);
   addErrorLogListeners(listeners.startListening);
+  addIdleLockListeners(listeners.startListening);
   addPrinterListeners(listeners.startListening);
 
   const store: ReduxStore = configureStore({

@@ -10,10 +10,12 @@ import { Text } from '../ui/Text';
 interface PinFormProps {
   entry: ReturnType<typeof usePinEntry>;
   notice: ReactNode;
+  /** Shown directly above the prompt. */
+  badge?: ReactNode;
 }
 
 /** The prompt and the typed digits. The layout around it shows the keypad. */
-export function PinForm({ entry, notice }: PinFormProps): ReactElement {
+export function PinForm({ entry, notice, badge }: PinFormProps): ReactElement {
   const { isShort } = useLayout();
   const isLockedOut = entry.lockoutSeconds > 0;
   const rejection = entry.failure?.code === 'invalid_credentials' ? entry.failure : null;
@@ -23,6 +25,7 @@ export function PinForm({ entry, notice }: PinFormProps): ReactElement {
       {notice}
       {!isLockedOut && (
         <View style={styles.prompt}>
+          {badge}
           <Text
             variant="subheading"
             weight="regular"

@@ -1,9 +1,13 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ComponentProps, ReactElement } from 'react';
-import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import type { ReactElement } from 'react';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import type { SignInBanner } from '../../hooks/auth/useSignInBanner';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { startNewSale } from '../../store/thunks/saleThunks';
 import { ClosingNotice } from '../register/ClosingNotice';
+import { ActionPair } from '../ui/ActionPair';
 import { BannerLayout } from '../ui/BannerLayout';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -23,28 +27,56 @@ const APPEARANCES = {
     message:
       'Check the Wi-Fi and the admin server. You can sign in as soon as it is back. If its address changed, pair again.',
   },
+  locked_offline: {
+    icon: WifiOff,
+    tone: 'error',
+    title: 'Locked and offline',
+    message: 'Unlocking needs the store server. Until it is back, you can build and hold orders.',
+  },
 } as const;
 
-interface SignInUnavailableProps extends Pick<
-  ComponentProps<typeof BannerLayout>,
-  'title' | 'subtitle' | 'bannerAction'
-> {
+interface SignInUnavailableProps extends SignInBanner {
   reason: keyof typeof APPEARANCES;
+}
+
+function SellOfflineButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+
+  function openSell(): void {
+    // The register may have locked on Receipt Done.
+    dispatch(startNewSale());
+    navigation.navigate('Sell');
+  }
+
+  return <Button label="Build and hold orders" onPress={openSell} />;
 }
 
 export function SignInUnavailable({ reason, ...banner }: SignInUnavailableProps): ReactElement {
   const navigation = useAppNavigation();
   useAnnouncement(APPEARANCES[reason].title);
 
+  const pairAgainButton = (
+    <Button
+      label="Pair again"
+      variant={reason === 'revoked' ? 'primary' : 'outline'}
+      onPress={() => navigation.navigate('PairAgain')}
+    />
+  );
+
   return (
     <BannerLayout
       {...banner}
       footer={
-        <Button
-          label="Pair again"
-          variant={reason === 'revoked' ? 'primary' : 'outline'}
-          onPress={() => navigation.navigate('PairAgain')}
-        />
+        reason === 'locked_offline' ? (
+          <ActionPair
+            isMainFirst
+            mainAction={<SellOfflineButton />}
+            secondaryAction={pairAgainButton}
+          />
+        ) : (
+          pairAgainButton
+        )
       }
     >
       <ClosingNotice />

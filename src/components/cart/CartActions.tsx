@@ -12,6 +12,7 @@ import { useOpenOrderScreen } from '../../hooks/cart/useOpenOrderScreen';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectHeldOrders } from '../../store/selectors/heldOrderSelectors';
+import { selectIsLocked } from '../../store/slices/authSlice';
 import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { radii, sizes, spacing } from '../../theme';
@@ -75,6 +76,7 @@ export const CartActions = memo((): ReactElement => {
   const openScreen = useOpenOrderScreen();
   const hasCustomer = useAppSelector(state => Boolean(selectCart(state).customerId));
   const hasRules = useAppSelector(state => selectCart(state).appliedRuleIds.length > 0);
+  const isLocked = useAppSelector(selectIsLocked);
   const canHold = useAppSelector(state => hasContent(selectCart(state)));
   const heldOrderCount = useAppSelector(state => selectHeldOrders(state).length);
   heldCartsApi.endpoints.listHeldCarts.useQuerySubscription();
@@ -85,6 +87,7 @@ export const CartActions = memo((): ReactElement => {
         label="Customer"
         icon={UserRound}
         isInUse={hasCustomer}
+        disabled={isLocked}
         onPress={() => openScreen('Customer')}
       />
       <ActionButton
@@ -92,6 +95,7 @@ export const CartActions = memo((): ReactElement => {
         shortLabel={width < FULL_LABEL_MIN_WIDTH ? 'Discount' : undefined}
         icon={BadgePercent}
         isInUse={hasRules}
+        disabled={isLocked}
         onPress={() => openScreen('Discounts')}
       />
       <ActionButton
@@ -104,6 +108,7 @@ export const CartActions = memo((): ReactElement => {
         label="Held Orders"
         icon={ListOrdered}
         count={heldOrderCount}
+        disabled={isLocked}
         onPress={() => openScreen('HeldOrders')}
       />
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { hasContent } from '../../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { selectIsLocked } from '../../store/slices/authSlice';
 import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
 import type { RootState } from '../../store/types';
@@ -8,7 +9,7 @@ import { LinkButton } from '../ui/LinkButton';
 
 function selectHasAnythingToClear(state: RootState): boolean {
   const cart = selectCart(state);
-  return hasContent(cart) || Boolean(cart.label);
+  return !selectIsLocked(state) && (hasContent(cart) || Boolean(cart.label));
 }
 
 export function ClearCartButton(): ReactElement | null {

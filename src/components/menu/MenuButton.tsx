@@ -1,11 +1,11 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Menu from 'lucide-react-native/icons/menu';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Tag from 'lucide-react-native/icons/tag';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { hasFeature, type Feature } from '../../domain/setup/storeProfile';
@@ -17,6 +17,7 @@ import { selectIsManager } from '../../store/slices/authSlice';
 import { selectStoreProfile } from '../../store/slices/catalogSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
 import { requestScreenAccess } from '../../store/thunks/approvalThunks';
+import { lockRegister } from '../../store/thunks/lockThunks';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
 import { SideMenu, type MenuItem } from './SideMenu';
@@ -69,9 +70,9 @@ export function MenuButton(): ReactElement {
   const sections: MenuItem[][] = [
     [
       {
-        label: 'Switch cashier',
-        icon: UsersRound,
-        onPress: () => navigation.navigate('SwitchCashier'),
+        label: 'Lock',
+        icon: Lock,
+        onPress: () => dispatch(lockRegister()),
       },
     ],
     [

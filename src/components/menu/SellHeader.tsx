@@ -3,13 +3,14 @@ import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectStoreName } from '../../store/selectors/storeSelectors';
-import { selectCashier } from '../../store/slices/authSlice';
+import { selectIsLocked } from '../../store/slices/authSlice';
 import { ConnectionBadge } from '../status/ConnectionBadge';
 import { PrinterBadge } from '../status/PrinterBadge';
-import { Avatar } from '../ui/Avatar';
 import { Header } from '../ui/Header';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
+import { BackToLockButton } from './BackToLockButton';
+import { LockButton } from './LockButton';
 import { MenuButton } from './MenuButton';
 
 /** Below this width, as in split view, the store and the cashier do not fit. */
@@ -19,32 +20,26 @@ const WIDE_MIN_WIDTH = 700;
 export const SellHeader = memo(({ searchBar }: { searchBar?: ReactNode }): ReactElement => {
   const { isTablet, width } = useLayout();
   const storeName = useAppSelector(selectStoreName);
-  const cashierName = useAppSelector(state => selectCashier(state)?.name ?? '');
+  const isLocked = useAppSelector(selectIsLocked);
 
   const isWide = isTablet && width >= WIDE_MIN_WIDTH && !searchBar;
+  const unlockedTitle = isWide ? storeName : 'Sell';
 
   return (
     <Header
-      leading={<MenuButton />}
+      leading={isLocked ? <BackToLockButton /> : <MenuButton />}
       trailing={
         <>
           <ConnectionBadge />
           <PrinterBadge />
-          {isWide && (
-            <>
-              <Avatar name={cashierName} />
-              <Text weight="medium" numberOfLines={1} style={styles.cashierName}>
-                {cashierName}
-              </Text>
-            </>
-          )}
+          {!isLocked && <LockButton isNameShown={isWide} />}
         </>
       }
     >
       {isWide && <Logo size={32} />}
       {searchBar ?? (
         <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
-          {isWide ? storeName : 'Sell'}
+          {isLocked ? 'Locked' : unlockedTitle}
         </Text>
       )}
     </Header>
@@ -53,5 +48,4 @@ export const SellHeader = memo(({ searchBar }: { searchBar?: ReactNode }): React
 
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
-  cashierName: { maxWidth: 140 },
 });

@@ -18,6 +18,8 @@ const BANNER_HEIGHT_RATIOS = { regular: 0.25, tall: 0.33 };
 interface BannerLayoutProps {
   title: string;
   subtitle?: string;
+  /** Draws `title` large, in place of the logo. */
+  isTitleClock?: boolean;
   bannerSize?: keyof typeof BANNER_HEIGHT_RATIOS;
   /** A control in the banner's top corner, such as Cancel. */
   bannerAction?: ReactNode;
@@ -32,6 +34,7 @@ interface BannerLayoutProps {
 export function BannerLayout({
   title,
   subtitle,
+  isTitleClock = false,
   bannerSize = 'regular',
   bannerAction,
   onKeyPress,
@@ -47,6 +50,10 @@ export function BannerLayout({
   const isCompact = !isLandscape && (isShort || isSoftKeyboardOpen);
   // A low window needs the width for a keypad beside the form.
   const isNarrow = isLandscape && isShort;
+  const isSmall = isCompact || isNarrow;
+  const titleVariant = isSmall ? 'heading' : 'title';
+  const largeClockVariant = isTablet ? 'displayLarge' : 'display';
+  const clockVariant = isSmall ? 'title' : largeClockVariant;
   const bannerFrame = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -80,11 +87,11 @@ export function BannerLayout({
               isLandscape && !isNarrow && styles.landscapeBrand,
             ]}
           >
-            <Logo size={isCompact ? 40 : 48} />
+            {!isTitleClock && <Logo size={isCompact ? 40 : 48} />}
             <View style={isCompact && styles.fill}>
               <Text
                 role="heading"
-                variant={isCompact || isNarrow ? 'heading' : 'title'}
+                variant={isTitleClock ? clockVariant : titleVariant}
                 color="onFill"
                 numberOfLines={2}
               >

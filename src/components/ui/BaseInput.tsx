@@ -4,6 +4,7 @@ import {
   useScannableInput,
   type ScannableInputProps,
 } from '../../hooks/scanning/useScannableInput';
+import { useReportInput } from '../../hooks/ui/useReportInput';
 import { createStyleHook, useColors } from '../../hooks/ui/useTheme';
 import { fonts, MAX_FONT_SCALE } from '../../theme';
 
@@ -18,6 +19,7 @@ export interface BaseInputProps extends ScannableInputProps {
 export function BaseInput({ ref, style, ...props }: BaseInputProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const reportInput = useReportInput();
   const inputRef = useRef<TextInput>(null);
   const inputProps = useScannableInput(inputRef, props);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
@@ -27,6 +29,7 @@ export function BaseInput({ ref, style, ...props }: BaseInputProps): ReactElemen
       autoCapitalize="none"
       autoCorrect={false}
       disableFullscreenUI
+      onChange={reportInput}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       style={[styles.input, style]}

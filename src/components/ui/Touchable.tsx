@@ -10,6 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { HardwareScannerContext } from '../../hooks/scanning/useHardwareScan';
+import { useReportInput } from '../../hooks/ui/useReportInput';
 import { getTap } from './doubleTap';
 import { useTapFilter } from './TapFilterProvider';
 
@@ -43,8 +44,10 @@ export function Touchable({
   const viewRef = useRef<View>(null);
   const scanner = useContext(HardwareScannerContext);
   const acceptTap = useTapFilter();
+  const reportInput = useReportInput();
 
   function handlePress(event?: GestureResponderEvent): void {
+    reportInput();
     viewRef.current?.blur();
     scanner?.restoreFocus();
     const tap = getTap(event, repeatKey);

@@ -14,7 +14,6 @@ export interface PasswordEntry {
 /** The state of the username and password form. A rejected password is cleared. */
 export function usePasswordEntry(
   verifyCredentials: (credentials: PasswordFormValues) => Promise<Result>,
-  onSuccess: () => void,
 ): PasswordEntry {
   const form = useForm({
     resolver: zodResolver(passwordFormSchema),
@@ -28,7 +27,6 @@ export function usePasswordEntry(
       }
       return result;
     },
-    onSuccess,
   );
 
   return {

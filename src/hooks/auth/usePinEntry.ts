@@ -19,10 +19,7 @@ interface PinEntry {
 }
 
 /** The state of a PIN keypad. The PIN is cleared after every try, and is never submitted by itself. */
-export function usePinEntry<Value>(
-  verifyPin: (pin: string) => Promise<Result<Value>>,
-  onSuccess?: (value: Value) => void,
-): PinEntry {
+export function usePinEntry(verifyPin: (pin: string) => Promise<Result<unknown>>): PinEntry {
   const { haptics } = useAdapters();
   const lockoutSeconds = useLockout();
   const [pin, setPin] = useState('');
@@ -35,7 +32,7 @@ export function usePinEntry<Value>(
       setRejectionCount(count => count + 1);
     }
     return result;
-  }, onSuccess);
+  });
 
   return {
     digitCount: pin.length,

@@ -10,6 +10,7 @@ const SIDE_SCREENS = [
   'NotAdded',
   'AgeCheck',
   'PriceUpdates',
+  'RuleApprovals',
 ] as const;
 
 type OrderScreenName = (typeof SIDE_SCREENS)[number] | 'Checkout';

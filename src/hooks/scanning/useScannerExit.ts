@@ -9,8 +9,10 @@ import { useCameraMount, type CameraMount } from './useCameraMount';
 export function useScannerExit(isReady: boolean): CameraMount & { isRunning: boolean } {
   const navigation = useAppNavigation();
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
-  const isRegisterOpen = useAppSelector(state => selectStage(state) === 'open');
-  const isRunning = isReady && isRegisterOpen && exitAction === null;
+  const stage = useAppSelector(selectStage);
+  const [initialStage] = useState(stage);
+  const isSameStage = stage === initialStage;
+  const isRunning = isReady && isSameStage && exitAction === null;
   const mount = useCameraMount(isRunning);
   const { isMounted } = mount;
 
@@ -20,14 +22,14 @@ export function useScannerExit(isReady: boolean): CameraMount & { isRunning: boo
     if (isMounted) {
       return;
     }
-    if (!isRegisterOpen) {
-      // A sign-out has removed every other screen, so this one is replaced by the new first screen.
+    if (!isSameStage) {
+      // A sign-out or a lock has removed every other screen, so this one is replaced by the new first screen.
       const [firstRouteName = 'SignIn'] = navigation.getState().routeNames;
       navigation.dispatch(StackActions.replace(firstRouteName));
     } else if (exitAction) {
       navigation.dispatch(exitAction);
     }
-  }, [exitAction, isMounted, isRegisterOpen, navigation]);
+  }, [exitAction, isMounted, isSameStage, navigation]);
 
   return { ...mount, isRunning };
 }

@@ -130,6 +130,7 @@ export const storedAuthSchema = z.object({
     .nullable(),
   hasExpired: z.boolean(),
   isLocked: z.boolean(),
+  backgroundIdleSinceMs: z.number().optional(),
   failedAttemptTimesMs: z.array(z.number()),
   lockedUntilMs: z.number(),
 });

@@ -1,7 +1,9 @@
+import { selectIsLocked } from '../slices/authSlice';
 import { selectCart } from '../slices/cartsSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../slices/registerSlice';
 import type { RootState } from '../types';
+import { selectRulesToApprove } from './approvalSelectors';
 import { selectPriceUpdates } from './cartSelectors';
 import { selectAgeCheck } from './lineSelectors';
 import { selectFailedScans } from './scanSelectors';
@@ -11,6 +13,11 @@ const PAY_STEPS = [
   { screen: 'NotAdded', isPending: (state: RootState) => selectFailedScans(state).length > 0 },
   { screen: 'PriceUpdates', isPending: (state: RootState) => selectPriceUpdates(state).length > 0 },
   { screen: 'AgeCheck', isPending: (state: RootState) => selectAgeCheck(state) !== null },
+  // Last, because an earlier step can change the subtotal.
+  {
+    screen: 'RuleApprovals',
+    isPending: (state: RootState) => selectRulesToApprove(state).length > 0,
+  },
 ] as const;
 
 export type PayStepScreen = (typeof PAY_STEPS)[number]['screen'];
@@ -28,5 +35,5 @@ export function selectIsPayStepPending(state: RootState, screen: PayStepScreen):
 export function selectCanOpenPayment(state: RootState): boolean {
   const { lines, tenders } = selectCart(state);
   const canSell = !selectIsOffline(state) && !selectIsCloseUnconfirmed(state);
-  return tenders.length > 0 || (lines.length > 0 && canSell);
+  return !selectIsLocked(state) && (tenders.length > 0 || (lines.length > 0 && canSell));
 }

@@ -1,15 +1,27 @@
-import { selectCashier } from '../slices/authSlice';
+import { selectCashier, selectIsLocked } from '../slices/authSlice';
+import { selectIsOffline } from '../slices/connectionSlice';
 import { selectServerPairing } from '../slices/pairingSlice';
 import { selectRegisterSession } from '../slices/registerSlice';
 import type { RootState } from '../types';
 
-/** Decides which screens exist. */
-export function selectStage(state: RootState): 'unpaired' | 'signed_out' | 'closed' | 'open' {
+type Stage = 'unpaired' | 'signed_out' | 'locked' | 'locked_offline' | 'closed' | 'open';
+
+/** Decides which screens exist. No PIN can be checked in `locked_offline`, so carts stay editable. */
+export function selectStage(state: RootState): Stage {
   if (selectServerPairing(state) === null) {
     return 'unpaired';
   }
   if (selectCashier(state) === null) {
     return 'signed_out';
   }
-  return selectRegisterSession(state) === null ? 'closed' : 'open';
+  const isOpen = selectRegisterSession(state) !== null;
+  if (selectIsLocked(state)) {
+    return isOpen && selectIsOffline(state) ? 'locked_offline' : 'locked';
+  }
+  return isOpen ? 'open' : 'closed';
+}
+
+export function selectCanBuildCart(state: RootState): boolean {
+  const stage = selectStage(state);
+  return stage === 'open' || stage === 'locked_offline';
 }

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LoadFailure } from '../persistence/persistence';
 
 interface AppState {
@@ -7,6 +7,7 @@ interface AppState {
   /** False from a failed storage write until every unwritten value has been written. */
   isWriteHealthy: boolean;
   isForeground: boolean;
+  isPaymentShown: boolean;
 }
 
 const initialState: AppState = {
@@ -14,7 +15,11 @@ const initialState: AppState = {
   loadFailures: [],
   isWriteHealthy: true,
   isForeground: true,
+  isPaymentShown: false,
 };
+
+/** A touch, a key or a scan. No reducer handles it, so it causes no render. */
+export const inputReceived = createAction('app/inputReceived');
 
 const appSlice = createSlice({
   name: 'app',
@@ -33,16 +38,31 @@ const appSlice = createSlice({
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
       state.isForeground = payload;
     },
+    paymentVisibilityChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isPaymentShown = payload;
+    },
   },
   selectors: {
     selectAppStatus: state => state.status,
     selectLoadFailures: state => state.loadFailures,
     selectIsWriteHealthy: state => state.isWriteHealthy,
     selectIsForeground: state => state.isForeground,
+    selectIsPaymentShown: state => state.isPaymentShown,
   },
 });
 
 export const appReducer = appSlice.reducer;
-export const { appStarted, loadFailed, writeHealthChanged, foregroundChanged } = appSlice.actions;
-export const { selectAppStatus, selectLoadFailures, selectIsWriteHealthy, selectIsForeground } =
-  appSlice.selectors;
+export const {
+  appStarted,
+  loadFailed,
+  writeHealthChanged,
+  foregroundChanged,
+  paymentVisibilityChanged,
+} = appSlice.actions;
+export const {
+  selectAppStatus,
+  selectLoadFailures,
+  selectIsWriteHealthy,
+  selectIsForeground,
+  selectIsPaymentShown,
+} = appSlice.selectors;

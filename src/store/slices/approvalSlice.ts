@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { ApprovalSubject } from '../../domain/auth/approvalSubject';
 import { deviceRevoked } from '../actions';
-import { sessionExpired } from './authSlice';
+import { registerLocked, sessionExpired } from './authSlice';
 
 /** `subject` is set while the dialog waits for a manager's PIN. */
 const initialState: { subject: ApprovalSubject | null } = { subject: null };
@@ -17,7 +17,7 @@ const approvalSlice = createSlice({
     approvalEnded: (_state, _action: PayloadAction<string | null>) => initialState,
   },
   extraReducers: builder => {
-    builder.addMatcher(isAnyOf(sessionExpired, deviceRevoked), () => initialState);
+    builder.addMatcher(isAnyOf(sessionExpired, registerLocked, deviceRevoked), () => initialState);
   },
   selectors: { selectApprovalSubject: state => state.subject },
 });

@@ -11,6 +11,8 @@ interface AuthState {
   hasExpired: boolean;
   /** A locked register keeps its session, so that it still syncs, until the next sign-in. */
   isLocked: boolean;
+  /** The time of the last input before the app entered the background, where it may be killed. */
+  backgroundIdleSinceMs?: number;
   /** When each wrong PIN or password since the last lockout was entered, in epoch milliseconds. */
   failedAttemptTimesMs: number[];
   /** The end of the last lockout, in epoch milliseconds. */
@@ -36,6 +38,9 @@ const authSlice = createSlice({
       state.hasExpired = false;
       state.isLocked = false;
     },
+    backgroundIdleTimeChanged(state, { payload }: PayloadAction<number | undefined>) {
+      state.backgroundIdleSinceMs = payload;
+    },
     registerLocked(state) {
       state.isLocked = true;
     },
@@ -59,9 +64,10 @@ const authSlice = createSlice({
   },
   selectors: {
     selectCashier: state => state.session?.cashier ?? null,
-    selectIsManager: state => state.session?.cashier.isManager ?? false,
+    selectIsManager: state => !state.isLocked && (state.session?.cashier.isManager ?? false),
     selectSessionExpiresAt: state => state.session?.expiresAt ?? null,
     selectHasSessionExpired: state => state.hasExpired,
+    selectBackgroundIdleSinceMs: state => state.backgroundIdleSinceMs,
     selectIsLocked: state => state.session !== null && state.isLocked,
     selectFailedAttemptCount: state => state.failedAttemptTimesMs.length,
     selectLockedUntilMs: state => state.lockedUntilMs,
@@ -69,14 +75,21 @@ const authSlice = createSlice({
 });
 
 export const authReducer = authSlice.reducer;
-export const { signedIn, sessionExpired, registerLocked, credentialsRejected, lockoutStarted } =
-  authSlice.actions;
+export const {
+  signedIn,
+  sessionExpired,
+  registerLocked,
+  backgroundIdleTimeChanged,
+  credentialsRejected,
+  lockoutStarted,
+} = authSlice.actions;
 export const {
   selectCashier,
   selectIsManager,
   selectSessionExpiresAt,
   selectHasSessionExpired,
   selectIsLocked,
+  selectBackgroundIdleSinceMs,
   selectFailedAttemptCount,
   selectLockedUntilMs,
 } = authSlice.selectors;

@@ -4,6 +4,7 @@ import { isValidGtin, MAX_SCAN_LENGTH, normalizeScan } from '../../domain/scanni
 import type { FailedScan, ScanFailure } from '../../domain/scanning/failedScan';
 import type { ExpectedScan, ScanOutcome } from '../../domain/scanning/scanOutcome';
 import { selectFailedScans } from '../selectors/scanSelectors';
+import { inputReceived } from '../slices/appSlice';
 import {
   cartDialogClosed,
   productChoiceOffered,
@@ -29,9 +30,10 @@ export interface ScanOptions {
   isPaying?: boolean;
 }
 
-/** Plays the sound and the haptic of a successful or a failed scan. */
+/** Plays the sound and the haptic of a successful or a failed scan, which counts as input. */
 export function signalScan(isSuccess: boolean): AppThunk {
-  return (_dispatch, _getState, { adapters }) => {
+  return (dispatch, _getState, { adapters }) => {
+    dispatch(inputReceived());
     adapters.sound.playSound(isSuccess ? 'scan_success' : 'scan_failure');
     adapters.haptics.triggerHaptic(isSuccess ? 'success' : 'failure');
   };

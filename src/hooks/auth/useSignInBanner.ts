@@ -1,0 +1,25 @@
+import { selectStoreName } from '../../store/selectors/storeSelectors';
+import { selectServerPairing } from '../../store/slices/pairingSlice';
+import { useAppSelector } from '../app/reduxHooks';
+import { useClock } from '../app/useClock';
+import { useLayout } from '../ui/useLayout';
+
+export interface SignInBanner {
+  title: string;
+  subtitle?: string;
+  isTitleClock: boolean;
+}
+
+/** The banner shows the clock on the lock screen, and at Sign-in where a tablet has room for it. */
+export function useSignInBanner(isLockScreen: boolean): SignInBanner {
+  const time = useClock();
+  const { isTablet } = useLayout();
+  const storeName = useAppSelector(selectStoreName);
+  const deviceName = useAppSelector(state => selectServerPairing(state)?.deviceName);
+
+  if (!isLockScreen && !isTablet) {
+    return { title: storeName, subtitle: deviceName, isTitleClock: false };
+  }
+  const subtitle = [storeName, deviceName].filter(Boolean).join(' · ');
+  return { title: time, subtitle, isTitleClock: true };
+}
