@@ -10,12 +10,14 @@ import { Notice } from '../components/ui/Notice';
 import { showFailure } from '../components/ui/showFailure';
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../hooks/app/useIsScreenFocused';
+import { useLocale } from '../hooks/app/useLocale';
 import { useNewCustomerForm } from '../hooks/customer/useNewCustomerForm';
 import type { ScreenProps } from '../navigation/types';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { formatCount } from '../utils/formatCount';
 
 export function NewCustomerScreen({ navigation, route }: ScreenProps<'NewCustomer'>): ReactElement {
+  const locale = useLocale();
   const isOffline = useAppSelector(selectIsOffline);
   const isFocused = useIsScreenFocused();
   const form = useNewCustomerForm(route.params.searchQuery ?? '');
@@ -51,7 +53,7 @@ export function NewCustomerScreen({ navigation, route }: ScreenProps<'NewCustome
           tone="warning"
           icon={UserRoundSearch}
           title={`${existing.customer.name} has this ${existing.hasCard ? 'card' : 'number'}`}
-          message={formatCount(existing.customer.loyaltyPoints, 'point')}
+          message={formatCount(existing.customer.loyaltyPoints, 'point', locale)}
           action={{
             label: 'Attach',
             onPress: () => showFailure(form.attachExisting(existing.customer)),

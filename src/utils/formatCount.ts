@@ -1,4 +1,4 @@
-import { DEFAULT_LOCALE, type Locale } from './locale';
+import type { Locale } from './locale';
 
 /**
  * Formats "1 item" or "1,114 items". `noun` must form its plural with "s". A count that stays
@@ -9,7 +9,7 @@ export function formatCount(count: number, noun: string, locale?: Locale): strin
 }
 
 /** Formats 1234567 as "1,234,567". Intl is avoided because Hermes on Android calls Java for it. */
-export function formatInteger(value: number, locale = DEFAULT_LOCALE): string {
+export function formatInteger(value: number, locale: Locale): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, () => locale.groupSeparator);
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectReceivedProductCount } from '../../store/slices/catalogSyncSlice';
 import { radii, sizes } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
@@ -11,11 +12,12 @@ import { GRID_PADDING, TILE_MARGIN, useTileLayout } from './useTileLayout';
 const ROW_COUNT = 5;
 
 export function CatalogSkeleton(): ReactElement {
+  const locale = useLocale();
   const { columnCount, tileHeight } = useTileLayout();
   const receivedCount = useAppSelector(selectReceivedProductCount);
   const label =
     receivedCount > 0
-      ? `Loading the catalog · ${formatCount(receivedCount, 'product')} so far`
+      ? `Loading the catalog · ${formatCount(receivedCount, 'product', locale)} so far`
       : 'Loading the catalog';
 
   return (

@@ -1,5 +1,5 @@
 import { formatTime } from '../../utils/formatTime';
-import { DEFAULT_LOCALE, type Locale } from '../../utils/locale';
+import type { Locale } from '../../utils/locale';
 import { truncateText } from '../../utils/truncateText';
 import { MAX_LABEL_LENGTH, type Cart, type HeldCart } from './cart';
 import { createClaimedCart, type LocalCart, type LocalHold } from './localCart';
@@ -12,7 +12,7 @@ const MAX_LOCAL_HOLD_BYTES = 900_000;
 const COPY_SUFFIX = ' (changed copy)';
 
 /** Only a typed label is kept in the cart, so the automatic title follows its customer. */
-export function getHeldCartTitle(cart: Cart, locale = DEFAULT_LOCALE): string {
+export function getHeldCartTitle(cart: Cart, locale: Locale): string {
   return cart.label || cart.customerName || formatTime(cart.updatedAt, locale);
 }
 

@@ -1,5 +1,5 @@
 import { formatInteger } from '../../utils/formatCount';
-import { DEFAULT_LOCALE } from '../../utils/locale';
+import type { Locale } from '../../utils/locale';
 import type { ErrorLogEntry } from '../diagnostics/errorLog';
 import type { Receipt } from './receipt';
 import {
@@ -10,10 +10,7 @@ import {
   formatReceiptTime,
 } from './receiptRows';
 
-export function buildErrorLogReceipt(
-  entries: readonly ErrorLogEntry[],
-  locale = DEFAULT_LOCALE,
-): Receipt {
+export function buildErrorLogReceipt(entries: readonly ErrorLogEntry[], locale: Locale): Receipt {
   const entryRows = entries.flatMap(({ source, detail, time, count }) => [
     DIVIDER_ROW,
     buildValueRow(source, `${formatInteger(count, locale)}x`),

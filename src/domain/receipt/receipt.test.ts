@@ -118,3 +118,30 @@ test.each([
 
   expect(rows.map(row => row.kind)).not.toContain('barcode');
 });
+
+describe('with tax-inclusive prices', () => {
+  const totals = { subtotal: 3_115, discountTotal: 0, feeTotal: 0, taxTotal: 532, total: 3_115 };
+
+  test('shows the net and the tax at each rate', () => {
+    const taxes = [
+      { rate: 0.1, amount: 11, net: 114 },
+      { rate: 0.22, amount: 521, net: 2_369 },
+    ];
+
+    const rows = buildRows({ ...totals, taxes });
+
+    expect(getValues(rows)).toMatchObject({
+      'Net 0%': '$1.00',
+      'Net 10%': '$1.14',
+      'Tax 10%': '$0.11',
+      'Net 22%': '$23.69',
+      'Tax 22%': '$5.21',
+    });
+  });
+
+  test('shows no net that the server did not state', () => {
+    const rows = buildRows({ ...totals, taxes: [{ rate: 0.22, amount: 532 }] });
+
+    expect(Object.keys(getValues(rows)).filter(label => label.includes('%'))).toEqual(['Tax 22%']);
+  });
+});

@@ -5,9 +5,10 @@ import { getLineTitle } from '../cart/describeLine';
 import { formatPricePerUnit, formatWeight } from '../cart/weight';
 import { formatMoney } from '../money/money';
 import { getReceivedAmount, TENDER_LABELS, type RecordedTender } from '../payment/tender';
-import { getSignedAmount } from '../pricing/totals';
+import { getSignedAmount, isTaxIncluded } from '../pricing/totals';
 import type { Sale } from '../sale/sale';
 import { getLocale, hasFeature, type StoreProfile } from '../setup/storeProfile';
+import { buildIncludedTaxRows } from './includedTaxRows';
 import { buildPriceChangeRows } from './priceChangeRows';
 import {
   buildDetailRow,
@@ -93,6 +94,18 @@ export function buildOrderRows(
   ];
 }
 
+function buildCashRoundingRows(
+  { total, cashRounding }: Sale,
+  buildAmountRow: AmountRowBuilder,
+): ReceiptRow[] {
+  return cashRounding
+    ? [
+        buildAmountRow('Cash rounding', cashRounding),
+        buildAmountRow('Rounded total', total + cashRounding, 'bold'),
+      ]
+    : [];
+}
+
 function buildTotalRows(sale: Sale, storeProfile: StoreProfile): ReceiptRow[] {
   const locale = getLocale(storeProfile);
   const buildAmountRow = createAmountRowBuilder(storeProfile);
@@ -105,8 +118,9 @@ function buildTotalRows(sale: Sale, storeProfile: StoreProfile): ReceiptRow[] {
         getSignedAmount(adjustment),
       ),
     ),
-    ...buildTaxRows(sale.taxes, locale),
+    ...(isTaxIncluded(sale) ? [] : buildTaxRows(sale.taxes, locale)),
     buildAmountRow('TOTAL', sale.total, 'large'),
+    ...buildCashRoundingRows(sale, buildAmountRow),
   ];
 }
 
@@ -152,6 +166,7 @@ export function buildReceipt({ sale, storeProfile, isCopy }: ReceiptInput): Rece
   const buildAmountRow = createAmountRowBuilder(storeProfile);
   const closingSections = [
     buildPaymentRows(sale, buildAmountRow),
+    isTaxIncluded(sale) ? buildIncludedTaxRows(sale, locale) : [],
     buildLoyaltyRows(sale, locale),
     buildParagraphRows(storeProfile.receiptFooter),
     buildBarcodeRows(sale, storeProfile),

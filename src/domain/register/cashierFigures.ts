@@ -43,7 +43,7 @@ export function formatFigure(
   { count, amount }: Figure,
   formatAmount: (amount: Cents) => string,
 ): string {
-  const countText = formatInteger(count);
+  const countText = formatInteger(count, locale);
   return count > 0 && typeof amount === 'number'
     ? `${countText} · ${formatAmount(amount)}`
     : countText;

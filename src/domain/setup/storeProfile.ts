@@ -35,10 +35,6 @@ export interface StoreProfile extends PricingMode, LocaleFields {
   favoriteProductIds?: string[] | null;
 }
 
-export function getCurrencySymbol(storeProfile: StoreProfile | null): string {
-  return storeProfile?.currencySymbol ?? '$';
-}
-
 export function hasFeature(storeProfile: StoreProfile | null, feature: Feature): boolean {
   return storeProfile?.features?.includes(feature) ?? false;
 }

@@ -37,18 +37,14 @@ import {
   type ResolvedScan,
 } from '../slices/cartFeedbackSlice';
 import { cartEdited, cartReplaced, createNewCart, selectCart } from '../slices/cartsSlice';
-import { selectCatalogSyncedAt, selectHasFeature } from '../slices/catalogSlice';
+import { selectCatalogSyncedAt, selectHasFeature, selectLocale } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectProductById } from '../slices/productsSlice';
 import type { AppThunk } from '../types';
 import { resolveFailedScan, takeSearchedScan } from './failedScanThunks';
-import { CART_LOCKED, TOTAL_TOO_LARGE } from './failures';
+import { CART_LOCKED, createTotalTooLargeFailure } from './failures';
 
 const INVALID_QTY = createFailure('invalid_qty', `A line can have 1 to ${MAX_QTY} units.`);
-const TOO_MANY_LINES = createFailure(
-  'too_many_lines',
-  `A cart can have at most ${formatInteger(MAX_LINE_COUNT)} lines.`,
-);
 export const LINE_NOT_FOUND = createFailure(
   'line_not_found',
   'That item is no longer in the cart.',
@@ -72,7 +68,8 @@ export function editCart(changes: CartChanges): AppThunk<Result> {
     }
     const editedCart = { ...cart, ...changes };
     if (editedCart.lines.length > MAX_LINE_COUNT) {
-      return TOO_MANY_LINES;
+      const limit = formatInteger(MAX_LINE_COUNT, selectLocale(state));
+      return createFailure('too_many_lines', `A cart can have at most ${limit} lines.`);
     }
     if (editedCart.lines.some(({ qty }) => !Number.isInteger(qty) || qty < 1 || qty > MAX_QTY)) {
       return INVALID_QTY;
@@ -80,7 +77,7 @@ export function editCart(changes: CartChanges): AppThunk<Result> {
     const previousTotal = selectCartTotals(state).total;
     const { total } = selectTotalsOfCart(state, editedCart);
     if (total > Math.max(MAX_AMOUNT, previousTotal)) {
-      return TOTAL_TOO_LARGE;
+      return createTotalTooLargeFailure(selectLocale(state));
     }
     // An edit that leaves the total alone, such as a tender, acknowledges nothing.
     const acknowledgedTotal = total === previousTotal ? selectAcknowledgedTotal(state) : total;

@@ -1,5 +1,5 @@
 import { formatMaxAmount } from '../../domain/money/money';
-import { DEFAULT_LOCALE, type Locale } from '../../utils/locale';
+import type { Locale } from '../../utils/locale';
 import { createFailure, type Failure, type Result } from '../../utils/result';
 
 export const OFFLINE = createFailure(
@@ -29,5 +29,3 @@ export const CARD_EXCEEDS_REMAINING = createFailure(
   'card_exceeds_remaining',
   'A card cannot pay more than what remains.',
 );
-
-export const TOTAL_TOO_LARGE = createTotalTooLargeFailure(DEFAULT_LOCALE);

@@ -26,12 +26,13 @@ import {
   selectLocalHold,
   selectLocalHolds,
 } from '../slices/cartsSlice';
+import { selectLocale } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../slices/registerSlice';
 import { selectSubmission } from '../slices/submissionSlice';
 import type { AppThunk } from '../types';
 import { claimAsHold } from './claimThunks';
-import { CART_LOCKED, OFFLINE, TOTAL_TOO_LARGE } from './failures';
+import { CART_LOCKED, createTotalTooLargeFailure, OFFLINE } from './failures';
 import { deleteServerCart, syncHolds, uploadHold } from './holdSyncThunks';
 
 const HOLD_NOT_STORED = createFailure(
@@ -76,7 +77,7 @@ function moveCartToHolds({ typedLabel, recalledId }: HoldOptions): AppThunk<Resu
     }
     const { total } = selectCartTotals(state);
     if (total > MAX_AMOUNT) {
-      return TOTAL_TOO_LARGE;
+      return createTotalTooLargeFailure(selectLocale(state));
     }
     const updatedAt = new Date().toISOString();
     const label = (typedLabel ?? cart.label)?.trim() || null;
@@ -91,7 +92,7 @@ function moveCartToHolds({ typedLabel, recalledId }: HoldOptions): AppThunk<Resu
       return TOO_MANY_HOLDS;
     }
     dispatch(cartHeld({ hold, nextCart: createNewCart() }));
-    return createSuccess(getHeldCartTitle(hold.cart));
+    return createSuccess(getHeldCartTitle(hold.cart, selectLocale(state)));
   };
 }
 

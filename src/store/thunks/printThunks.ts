@@ -5,6 +5,7 @@ import { buildShiftReportReceipt } from '../../domain/receipt/shiftReportReceipt
 import type { ShiftReport } from '../../domain/register/shiftReport';
 import type { PrinterSettings } from '../../domain/setup/printerSettings';
 import { countDrawerOpened } from '../actions';
+import { selectLocale } from '../slices/catalogSlice';
 import { selectErrorLog } from '../slices/errorLogSlice';
 import type { PrintOutcome } from '../slices/printerSlice';
 import type { AppThunk } from '../types';
@@ -43,6 +44,9 @@ export function printTestPage(settings: PrinterSettings): AppThunk<Promise<Print
 export function printErrorLog(): AppThunk<Promise<PrintOutcome>> {
   return (dispatch, getState) =>
     dispatch(
-      runPrintJob({ buildDocument: () => buildErrorLogReceipt(selectErrorLog(getState())) }),
+      runPrintJob({
+        buildDocument: () =>
+          buildErrorLogReceipt(selectErrorLog(getState()), selectLocale(getState())),
+      }),
     );
 }
