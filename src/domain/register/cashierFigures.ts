@@ -1,5 +1,6 @@
 import { formatInteger } from '../../utils/formatCount';
-import type { Cents } from '../money/money';
+import type { Locale } from '../../utils/locale';
+import { formatMoney, type Cents } from '../money/money';
 
 /** The columns of the report's table by cashier, in order. */
 export const FIGURE_NAMES = [
@@ -39,12 +40,9 @@ export function listFigureNames(cashiers: readonly CashierFigures[]): FigureName
 }
 
 /** Formats "4 · $11.86", or the count alone when there is no amount to add. */
-export function formatFigure(
-  { count, amount }: Figure,
-  formatAmount: (amount: Cents) => string,
-): string {
+export function formatFigure({ count, amount }: Figure, locale: Locale): string {
   const countText = formatInteger(count, locale);
   return count > 0 && typeof amount === 'number'
-    ? `${countText} · ${formatAmount(amount)}`
+    ? `${countText} · ${formatMoney(amount, locale)}`
     : countText;
 }
