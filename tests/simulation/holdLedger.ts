@@ -17,7 +17,7 @@ function formatLines(cart: Cart): string {
 }
 
 function formatContent(cart: Cart): string {
-  const extras = [cart.customerId, cart.redeemedRewardId, ...cart.appliedRuleIds];
+  const extras = [cart.customerId, cart.redeemedRewardId, cart.note, ...cart.appliedRuleIds];
   return [formatLines(cart), ...extras.filter(Boolean)].join(', ');
 }
 

@@ -32,6 +32,12 @@ const orderArbitrary = fc.record({
   /** What the cashier types for a weight, in thousandths, or for an open price, in cents. */
   typedValue: fc.integer({ min: 1, max: 5_000 }),
   labelCode: createOption(fc.constantFrom(PRICE_LABEL_CODE, WEIGHT_LABEL_CODE), 20),
+  /** The fixture's limit is 20%, so the larger reduction needs a manager. */
+  priceChange: createOption(
+    fc.record({ percent: fc.constantFrom(10, 50), scope: fc.constantFrom('one', 'all') }),
+    25,
+  ),
+  note: createOption(fc.constantFrom('Gift wrap', 'Pickup at 5'), 20),
   rule: createOption(fc.constantFrom(...CATALOG.rules), 25),
   customer: createOption(fc.constantFrom(...CATALOG.customers), 35),
   reward: createOption(fc.constantFrom(...CATALOG.rewards), 60),

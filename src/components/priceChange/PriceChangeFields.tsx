@@ -5,17 +5,14 @@ import type { PriceChangeForm } from '../../hooks/cart/usePriceChangeForm';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing } from '../../theme';
 import { Chip } from '../ui/Chip';
-import type { ChoiceProps } from '../ui/choice';
 import { ChoiceButtons } from '../ui/ChoiceButtons';
-import { Scroller } from '../ui/Scroller';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { NewPriceSummary } from './NewPriceSummary';
 
 const TYPE_PRICE = 'price';
-const ENTRY_OPTIONS: ChoiceProps<number | typeof TYPE_PRICE>['options'] = [
-  ...[10, 20, 50].map(percent => ({ value: percent, label: `${percent}% off` })),
-  { value: TYPE_PRICE, label: 'Type price' },
-];
+const PRESET_OPTIONS = [10, 20, 50].map(percent => ({ value: percent, label: `${percent}% off` }));
+/** In a narrower window, "Type price" fills its button. */
+const LONG_LABEL_MIN_WIDTH = 380;
 const REASONS = ['Damaged', 'Shelf price', 'Short date', 'Other'];
 
 interface PriceChangeFieldsProps {
@@ -24,7 +21,8 @@ interface PriceChangeFieldsProps {
 }
 
 export function PriceChangeFields({ line, form }: PriceChangeFieldsProps): ReactElement {
-  const { isPhoneLandscape } = useLayout();
+  const { isPhoneLandscape, width } = useLayout();
+  const typePriceLabel = width < LONG_LABEL_MIN_WIDTH ? 'Price' : 'Type price';
   const { entry } = form;
 
   return (
@@ -48,9 +46,9 @@ export function PriceChangeFields({ line, form }: PriceChangeFieldsProps): React
           </View>
         )}
       </View>
-      <ChoiceButtons
+      <ChoiceButtons<number | typeof TYPE_PRICE>
         label="Reduction"
-        options={ENTRY_OPTIONS}
+        options={[...PRESET_OPTIONS, { value: TYPE_PRICE, label: typePriceLabel }]}
         value={entry.mode === 'price' ? TYPE_PRICE : entry.value}
         onChange={value =>
           form.setEntry(
@@ -59,18 +57,18 @@ export function PriceChangeFields({ line, form }: PriceChangeFieldsProps): React
         }
         disabled={form.isBusy}
       />
-      <Scroller horizontal showsHorizontalScrollIndicator={false} style={styles.reasonScroller}>
-        <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
-          {REASONS.map(reason => (
-            <Chip
-              key={reason}
-              label={reason}
-              isSelected={reason === form.reason}
-              onPress={() => form.setReason(reason)}
-            />
-          ))}
-        </View>
-      </Scroller>
+
+      <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
+        {REASONS.map(reason => (
+          <Chip
+            key={reason}
+            label={reason}
+            isSelected={reason === form.reason}
+            onPress={() => form.setReason(reason)}
+            style={styles.reason}
+          />
+        ))}
+      </View>
     </>
   );
 }
@@ -81,6 +79,7 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1 },
   summaryInRow: { flex: 1 },
   scopeInRow: { width: 136 },
-  reasonScroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  reasons: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  // The chips share the free width, so that all fit one row of a small phone.
+  reason: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyleHook, useColors } from '../../hooks/ui/useTheme';
 import { radii, sizes, spacing, type ColorPair } from '../../theme';
 import { Icon } from './Icon';
@@ -14,9 +14,17 @@ interface ChipProps {
   dotTone?: ColorPair;
   isSelected: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, icon, dotTone, isSelected, onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  icon,
+  dotTone,
+  isSelected,
+  onPress,
+  style,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const contentColor = isSelected ? 'surface' : 'text';
@@ -26,7 +34,7 @@ export function Chip({ label, icon, dotTone, isSelected, onPress }: ChipProps): 
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon icon={icon} size={16} color={contentColor} />}
       {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}

@@ -1,12 +1,17 @@
 import type { ProductFixture } from '../../../dev/fixtures';
 import { isDepositLine, type Line } from '../../../src/domain/cart/cart';
 import { createOpenPriceEntry, createWeightEntry } from '../../../src/domain/cart/lineEntries';
+import { applyPercentOff, getListPrice } from '../../../src/domain/cart/priceChange';
+import { selectCartLines } from '../../../src/store/selectors/cartSelectors';
 import { selectAgeCheck } from '../../../src/store/selectors/lineSelectors';
 import { selectLineEntryRequest } from '../../../src/store/slices/cartFeedbackSlice';
 import { confirmAgeCheck } from '../../../src/store/thunks/ageCheckThunks';
 import { sellProduct } from '../../../src/store/thunks/cartThunks';
 import { completeLineEntry } from '../../../src/store/thunks/lineEntryThunks';
+import { saveOrderNote } from '../../../src/store/thunks/noteThunks';
+import { changeLinePrice } from '../../../src/store/thunks/priceChangeThunks';
 import { scanBarcode } from '../../../src/store/thunks/scanThunks';
+import { approveAsManager } from '../../support/registerActions';
 import type { Order } from '../scenario';
 import type { Context } from './context';
 
@@ -26,10 +31,29 @@ function pickProduct(
   }
 }
 
+async function changeLastPrice(
+  { app }: Context,
+  { percent, scope }: NonNullable<Order['priceChange']>,
+): Promise<void> {
+  const line = selectCartLines(app.getState()).findLast(candidate => !isDepositLine(candidate));
+  if (line) {
+    const unitPrice = applyPercentOff(getListPrice(line), percent);
+    await app.dispatchAsync(
+      approveAsManager(changeLinePrice({ lineId: line.id, unitPrice, reason: 'Damaged', scope })),
+    );
+  }
+}
+
 export async function enterLines(context: Context, order: Order): Promise<void> {
   order.products.forEach(product => pickProduct(context, product, order.typedValue));
   if (order.labelCode) {
     await context.app.dispatchAsync(scanBarcode(order.labelCode));
+  }
+  if (order.priceChange) {
+    await changeLastPrice(context, order.priceChange);
+  }
+  if (order.note) {
+    context.app.dispatch(saveOrderNote(order.note));
   }
 }
 
@@ -47,6 +71,8 @@ const LINE_KINDS: Record<string, (line: Line) => unknown> = {
   'open-price lines': line => line.details?.openPrice,
   'age-checked lines': line => line.minimumAge,
   'deposit lines': isDepositLine,
+  'changed prices': line => line.details?.priceChange,
+  'approved prices': line => line.details?.priceChange?.approvalId,
 };
 
 export const LINE_KIND_NAMES = Object.keys(LINE_KINDS);
