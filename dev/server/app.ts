@@ -15,6 +15,7 @@ import { customerRoutes } from './routes/customers';
 import { eventRoutes } from './routes/events';
 import { heldCartRoutes } from './routes/heldCarts';
 import { pairingRoutes } from './routes/pairing';
+import { refundRoutes } from './routes/refunds';
 import { registerSessionRoutes } from './routes/registerSessions';
 import { API_PREFIX } from './routes/routePlugin';
 import { saleRoutes } from './routes/sales';
@@ -37,6 +38,7 @@ const ROUTE_PLUGINS = [
   cashMovementRoutes,
   auditEventRoutes,
   saleRoutes,
+  refundRoutes,
 ];
 
 function toHttpError(error: FastifyError | HttpError): HttpError {

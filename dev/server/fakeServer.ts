@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { AuditEvent } from '../../src/domain/audit/auditEvent';
 import type { Product } from '../../src/domain/catalog/product';
 import type { Customer } from '../../src/domain/customer/customer';
+import type { Refund } from '../../src/domain/refund/refund';
 import type { CashMovement } from '../../src/domain/register/cashMovement';
 import type { Sale } from '../../src/domain/sale/sale';
 import type { StoreProfile } from '../../src/domain/setup/storeProfile';
@@ -44,6 +45,8 @@ export interface FakeServer extends AdminActions, Omit<FaultPlan, 'takeFault'> {
   /** Each sale with its device and the request that created it, oldest first. */
   listSaleRecords(): SaleRecord[];
   getAttempt(attemptId: string): AttemptOutcome | undefined;
+  /** Oldest first. */
+  listRefunds(): Refund[];
   listHeldCarts(): HeldCartRecord[];
   listProducts(): Product[];
   getProduct(id: string): Product | undefined;
@@ -112,6 +115,7 @@ export async function startFakeServer(options: FakeServerOptions = {}): Promise<
     start: startServer,
     listSales: () => state.sales.list().map(record => record.sale),
     listSaleRecords: state.sales.list,
+    listRefunds: () => state.refunds.list().map(record => record.refund),
     getAttempt: state.attempts.get,
     listHeldCarts: state.heldCarts.list,
     listProducts: state.catalog.listProducts,

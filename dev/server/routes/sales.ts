@@ -6,8 +6,9 @@ import {
   salePageSchema,
   saleRequestSchema,
   saleSchema,
+  saleWithRefundsSchema,
 } from '../../../src/api/schemas/sales';
-import { requireRow } from '../errors';
+import { requireSaleWithRefunds } from '../rules/refundValidation';
 import { cancelAttempt, submitSale } from '../rules/sales';
 import { searchSales } from '../rules/saleSearch';
 import { idParamsSchema, type RoutePlugin } from './routePlugin';
@@ -73,8 +74,8 @@ export const saleRoutes: RoutePlugin = async (app, { state }) => {
       operationId: 'getSale',
       summary: 'Read a sale',
       params: idParamsSchema,
-      response: { 200: saleSchema },
+      response: { 200: saleWithRefundsSchema },
     },
-    handler: async ({ params }) => requireRow(state.sales.get(params.id)).sale,
+    handler: async ({ params }) => requireSaleWithRefunds(state, params.id),
   });
 };

@@ -1,4 +1,5 @@
 import type { SaleRequest } from '../../../src/api/schemas/sales';
+import type { Line } from '../../../src/domain/cart/cart';
 import type { Product } from '../../../src/domain/catalog/product';
 import type { Customer } from '../../../src/domain/customer/customer';
 import type { Sale } from '../../../src/domain/sale/sale';
@@ -28,12 +29,13 @@ export function saveSale(state: ServerState, record: SaleRecord): void {
   addSaleToRegister(state, sale);
 }
 
-function deductStock(state: ServerState, sale: Sale): void {
-  for (const line of sale.lines) {
+/** Adds the units of `lines` to the stock, or with a `sign` of -1 deducts them. */
+export function adjustStock(state: ServerState, lines: readonly Line[], sign: 1 | -1): void {
+  for (const line of lines) {
     const product = state.catalog.getProduct(line.productId);
     const unitCount = product ? countStockUnits(line, product) : 0;
     if (product && unitCount > 0) {
-      saveStock(state, product, product.stockQty - unitCount);
+      saveStock(state, product, product.stockQty + sign * unitCount);
     }
   }
 }
@@ -52,7 +54,7 @@ function executeAttempt(
   try {
     const { sale, customer } = validateSale(state, device.id, cartId, request);
     saveSale(state, { sale, request, deviceId: device.id, deviceName: device.name });
-    deductStock(state, sale);
+    adjustStock(state, sale.lines, -1);
     removeHeldCart(state, cartId);
     if (customer) {
       saveCustomer(state, customer);

@@ -89,6 +89,10 @@ export function createServerState(options: StateOptions) {
     saleIdsByNumber: createTable<string>('saleIdsByNumber'),
     saleNumbersByCart: createTable<string>('saleNumbersByCart'),
     attempts: createTable<records.AttemptOutcome>('attempts'),
+
+    refunds: createTable<records.RefundRecord>('refunds'),
+    refundIdsBySale: createTable<string[]>('refundIdsBySale'),
+    refundAttempts: createTable<records.RefundOutcome>('refundAttempts'),
   };
 }
 

@@ -69,6 +69,9 @@ export function CountReview({ summary, enteredCash }: CountReviewProps): ReactEl
           {summary.cashOutTotal ? (
             <SummaryRow label="Cash out" value={format(-summary.cashOutTotal)} />
           ) : null}
+          {summary.cashRefunded ? (
+            <SummaryRow label="Cash refunded" value={format(-summary.cashRefunded)} />
+          ) : null}
           <Divider />
           <SummaryRow
             variant="emphasized"
@@ -91,6 +94,12 @@ export function CountReview({ summary, enteredCash }: CountReviewProps): ReactEl
         />
         <SummaryRow label="Sales" value={formatInteger(summary.saleCount, locale)} />
         <SummaryRow label="Card payments" value={format(summary.cardTotal)} />
+        {summary.refundCount ? (
+          <SummaryRow label="Refunds" value={formatInteger(summary.refundCount, locale)} />
+        ) : null}
+        {summary.cardRefunded ? (
+          <SummaryRow label="Refunded to cards" value={format(-summary.cardRefunded)} />
+        ) : null}
       </Card>
     </>
   );
