@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { CASHIER, EXPIRED_PAIRING_CODE, PAIRING_CODE } from '../../dev/fixtures';
+import { CASHIER, EXPIRED_PAIRING_CODE, MANAGER, PAIRING_CODE } from '../../dev/fixtures';
 import { submitPairing } from '../support/pairingSteps';
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
 import { startTestStore } from '../support/testStore';
-import { pressControl, signInWithPin, typeText } from '../support/userActions';
+import { approveWithPin, pressControl, signInWithPin, typeText } from '../support/userActions';
 
 describe('a fresh install', () => {
   test('pairs with a pasted URL and a code that has a dash', async () => {
@@ -114,12 +114,14 @@ describe('a revoked device with a cart', () => {
     expect(otherStore.server.listDevices()).toEqual([]);
   });
 
-  test('clears the cart once a different server is confirmed', async () => {
+  test('clears the cart once a manager of the different server has approved', async () => {
     const otherStore = await startTestStore();
     await renderPairAgain();
     await submitPairing(otherStore.server);
 
     await pressControl('Clear data and pair');
+    await approveWithPin(MANAGER.pin);
+    await screen.findByText('Enter your PIN');
     await signInWithPin(CASHIER.pin);
     await pressControl('Open register');
 

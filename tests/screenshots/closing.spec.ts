@@ -23,10 +23,7 @@ async function startShiftWithCart(page: Page, server: FakeServer, query = ''): P
 
 test('settings', async ({ page, server, printer, capture }) => {
   await startShiftWithCart(page, server);
-  await openMenuItem(page, 'Switch cashier');
-  await capture('sign-in-switch-cashier');
 
-  await pressButton(page, 'Cancel');
   await openMenuItem(page, 'Settings');
   await expect(page.getByText('Receipt printer')).toBeVisible();
   await capture('settings');

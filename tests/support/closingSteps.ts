@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { MANAGER } from '../../dev/fixtures';
 import { renderApp, type AppOptions, type RenderedApp } from './renderApp';
-import { openMenuItem, pressControl, pressDigits } from './userActions';
+import { approveWithPin, openMenuItem, pressControl, pressDigits, typeText } from './userActions';
 
 /** The register has a float of 100.00. */
 export async function renderCloseRegister(options: AppOptions = {}): Promise<RenderedApp> {
@@ -17,5 +18,14 @@ export async function submitCount(digits: string): Promise<void> {
 
 export async function confirmClose(): Promise<void> {
   await pressControl('Close register');
+  await screen.findByText('Enter your PIN');
+}
+
+/** Closes a count that is beyond the store's limit. */
+export async function closeWithNote(note: string): Promise<void> {
+  await pressControl('Close register');
+  await typeText('Note', note);
+  await pressControl('Continue');
+  await approveWithPin(MANAGER.pin);
   await screen.findByText('Enter your PIN');
 }

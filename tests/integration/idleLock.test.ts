@@ -1,0 +1,93 @@
+import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { inputReceived } from '../../src/store/slices/appSlice';
+import { selectIsLocked } from '../../src/store/slices/authSlice';
+import { scanBarcode } from '../../src/store/thunks/scanThunks';
+import { addTender } from '../../src/store/thunks/tenderThunks';
+import {
+  launchRegister,
+  setUpRegister,
+  unwrapResult,
+  type HeadlessRegister,
+} from '../support/headlessRegister';
+import { addTenDollarProduct } from '../support/registerActions';
+import { startTestStore } from '../support/testStore';
+
+const MINUTE_MS = 60_000;
+
+afterEach(() => jest.useRealTimers());
+
+/** An open register on a fake clock. Its server is stopped, since no socket follows that clock. */
+async function setUpIdleRegister(idleLockSeconds?: number): Promise<HeadlessRegister> {
+  const { server } = await startTestStore();
+  server.updateStoreProfile({ idleLockSeconds });
+  const register = await setUpRegister(server);
+  await register.quit();
+  await server.stop();
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    advanceTimers: true,
+  });
+  return launchRegister({
+    adapters: register.adapters,
+    config: { healthIntervalMs: 60 * MINUTE_MS },
+  });
+}
+
+function advanceMinutes(minuteCount: number): Promise<void> {
+  return jest.advanceTimersByTimeAsync(minuteCount * MINUTE_MS);
+}
+
+test.each([
+  { idleLockSeconds: undefined, minuteCount: 9, isLocked: false },
+  { idleLockSeconds: undefined, minuteCount: 10, isLocked: true },
+  { idleLockSeconds: 120, minuteCount: 2, isLocked: true },
+  { idleLockSeconds: 0, minuteCount: 20, isLocked: false },
+])(
+  'with idleLockSeconds $idleLockSeconds, isLocked is $isLocked after $minuteCount minutes',
+  async ({ idleLockSeconds, minuteCount, isLocked }) => {
+    const register = await setUpIdleRegister(idleLockSeconds);
+
+    await advanceMinutes(minuteCount);
+
+    expect(selectIsLocked(register.getState())).toBe(isLocked);
+  },
+);
+
+test('a scan restarts the idle time', async () => {
+  const register = await setUpIdleRegister();
+  await advanceMinutes(9);
+
+  await register.dispatch(scanBarcode(TEN_DOLLAR_PRODUCT.sku));
+  await advanceMinutes(9);
+
+  expect(selectIsLocked(register.getState())).toBe(false);
+});
+
+test('an input changes no state, and so renders nothing', async () => {
+  const register = await setUpIdleRegister();
+  const previousState = register.getState();
+
+  register.dispatch(inputReceived());
+
+  expect(register.getState()).toBe(previousState);
+});
+
+test('does not lock a cart that is partly paid', async () => {
+  const register = await setUpIdleRegister();
+  addTenDollarProduct(register);
+  unwrapResult(register.dispatch(addTender({ method: 'card', amount: 500 })));
+
+  await advanceMinutes(20);
+
+  expect(selectIsLocked(register.getState())).toBe(false);
+});
+
+test('counts the idle time of an app that was killed in the background', async () => {
+  const register = await setUpIdleRegister();
+  await register.quit();
+  await advanceMinutes(10);
+
+  const relaunched = await launchRegister({ adapters: register.adapters });
+
+  expect(selectIsLocked(relaunched.getState())).toBe(true);
+});
