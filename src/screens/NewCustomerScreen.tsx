@@ -1,5 +1,6 @@
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { NewCustomerCard } from '../components/customer/NewCustomerCard';
 import { useCardScan } from '../components/customer/useCardScan';
 import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
@@ -12,6 +13,7 @@ import { useAppSelector } from '../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../hooks/app/useIsScreenFocused';
 import { useLocale } from '../hooks/app/useLocale';
 import { useNewCustomerForm } from '../hooks/customer/useNewCustomerForm';
+import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { formatCount } from '../utils/formatCount';
@@ -19,6 +21,7 @@ import { formatCount } from '../utils/formatCount';
 export function NewCustomerScreen({ navigation, route }: ScreenProps<'NewCustomer'>): ReactElement {
   const locale = useLocale();
   const isOffline = useAppSelector(selectIsOffline);
+  const { isPhoneLandscape } = useLayout();
   const isFocused = useIsScreenFocused();
   const form = useNewCustomerForm(route.params.searchQuery ?? '');
   const { existing } = form;
@@ -35,6 +38,7 @@ export function NewCustomerScreen({ navigation, route }: ScreenProps<'NewCustome
       title="New customer"
       offlineMessage="Adding a customer needs the store server."
       hasTextField
+      contentStyle={isPhoneLandscape && styles.fullWidth}
       footer={
         <>
           <ErrorText message={form.failure?.message} align="center" />
@@ -69,3 +73,5 @@ export function NewCustomerScreen({ navigation, route }: ScreenProps<'NewCustome
     </StatusScreen>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { maxWidth: '100%' } });

@@ -5,7 +5,6 @@ import { SearchOrScanBar } from '../components/scanner/SearchOrScanBar';
 import { StatusScreen } from '../components/status/StatusScreen';
 import { ActionPair } from '../components/ui/ActionPair';
 import { Button } from '../components/ui/Button';
-import { Footer } from '../components/ui/Footer';
 import { showFailure } from '../components/ui/showFailure';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { usePriceCheck } from '../hooks/catalog/usePriceCheck';
@@ -14,7 +13,7 @@ import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
 import { selectProductById } from '../store/slices/productsSlice';
 import { sellPriceMatch, type PriceMatch } from '../store/thunks/priceCheckThunks';
-import { centeredColumn, spacing } from '../theme';
+import { centeredColumn, sizes, spacing } from '../theme';
 
 export function PriceCheckScreen({ navigation }: ScreenProps<'PriceCheck'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -35,7 +34,7 @@ export function PriceCheckScreen({ navigation }: ScreenProps<'PriceCheck'>): Rea
   }
 
   const actions = (
-    <Footer>
+    <View style={[styles.actions, !isPhoneLandscape && styles.centered]}>
       <ActionPair
         secondaryAction={
           <Button
@@ -47,11 +46,16 @@ export function PriceCheckScreen({ navigation }: ScreenProps<'PriceCheck'>): Rea
         }
         mainAction={<Button label="Done" onPress={navigation.goBack} />}
       />
-    </Footer>
+    </View>
   );
 
   return (
-    <StatusScreen layout="full" title="Price check" offlineMessage="Prices may be out of date.">
+    <StatusScreen
+      layout="full"
+      title="Price check"
+      offlineMessage="Prices may be out of date."
+      footer={!isSoftKeyboardOpen && actions}
+    >
       <View style={[styles.content, !isPhoneLandscape && centeredColumn]}>
         <SearchOrScanBar
           scannerParams={{ returnTo: 'PriceCheck' }}
@@ -64,13 +68,14 @@ export function PriceCheckScreen({ navigation }: ScreenProps<'PriceCheck'>): Rea
         />
         <PriceCheckContent view={view} onSelect={selectProduct} />
       </View>
-      {!isSoftKeyboardOpen && actions}
     </StatusScreen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  actions: { gap: 10 },
+  centered: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentMaxWidth },
   search: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg },
   compactSearch: { paddingTop: spacing.sm, paddingBottom: 0 },
 });

@@ -4,17 +4,20 @@ import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
 import { useSearchQuery } from '../../hooks/catalog/useSearchQuery';
 import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { scanSearchEnded, selectSearchedScanId } from '../../store/slices/cartFeedbackSlice';
 import { findProductsByBarcode, searchProducts } from '../../store/thunks/catalogThunks';
 import { CodeKeypadButton } from '../lineEntry/CodeKeypadButton';
 import { SearchOrScanBar } from '../scanner/SearchOrScanBar';
 
+const SEARCH_LABEL = 'Search name, SKU or barcode';
 const NUMERIC_CODE = /^\d{3,}$/;
 
 /** The search field and the camera button. Enter adds a typed code, and keeps typed words. */
 export const ProductSearchBar = memo(({ style }: { style: StyleProp<ViewStyle> }): ReactElement => {
   const dispatch = useAppDispatch();
 
+  const { isTablet, isLandscape } = useLayout();
   const isKeyboardOpen = useIsSoftKeyboardOpen();
   const isScreenFocused = useIsScreenFocused();
   const { query, setQuery, clearQuery } = useSearchQuery();
@@ -40,7 +43,8 @@ export const ProductSearchBar = memo(({ style }: { style: StyleProp<ViewStyle> }
       // A phone ignores focus() during a screen transition, so Not added's Search remounts the field.
       key={searchedScanId}
       autoFocus={searchedScanId !== null}
-      placeholder="Search name, SKU or barcode"
+      aria-label={SEARCH_LABEL}
+      placeholder={isTablet || isLandscape ? SEARCH_LABEL : 'Search or scan'}
       value={query}
       submitBehavior="submit"
       isTypedCode={isTypedCode}

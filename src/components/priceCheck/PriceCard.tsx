@@ -55,7 +55,7 @@ export function PriceCard({ product, entry, style }: PriceCardProps): ReactEleme
 
   return (
     <Card style={[styles.card, isPhoneLandscape && styles.compact, style]}>
-      {product.category && !isPhoneLandscape ? <CategoryBadge category={product.category} /> : null}
+      {product.category && !isShort ? <CategoryBadge category={product.category} /> : null}
       <Text role="heading" variant="heading" align="center">
         {product.name}
       </Text>

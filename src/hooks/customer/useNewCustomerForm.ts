@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { Customer, CustomerEnrollment } from '../../domain/customer/customer';
 import { filterByCardNumber } from '../../domain/customer/customerCard';
@@ -91,6 +92,10 @@ export function useNewCustomerForm(searchQuery: string): NewCustomerForm {
       setIsFinished(result.ok);
       return result;
     },
-    submit: handleSubmit(enrollment => sending.runAction(enrollment)),
+    submit: handleSubmit(enrollment => {
+      // The keyboard would cover the offer of an existing customer.
+      Keyboard.dismiss();
+      return sending.runAction(enrollment);
+    }),
   };
 }
