@@ -45,6 +45,7 @@ const ADAPTIVE_COLORS = {
   accentText: ['#4E1485', '#C9A8F5'],
   accentFill: ['#4E1485', '#6B35AD'],
   accentSurface: ['#F1EBF8', '#2E2145'],
+  chartBar: ['#CDB6E9', '#54407A'],
   stepperIcon: ['#DB0032', '#FF7A96'],
   /** The cart line that changed last. */
   highlight: ['#FFF9E3', '#332C17'],

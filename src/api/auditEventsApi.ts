@@ -18,6 +18,7 @@ export const auditEventsApi = baseApi.injectEndpoints({
         responseSchema: auditBatchResponseSchema,
         noContentBody: { receivedCount: events.length },
       }),
+      invalidatesTags: (_result, error) => (error ? [] : ['RegisterSession']),
     }),
     listShiftEvents: build.query<{ events: ShiftEvent[] }, ShiftEventsQuery & { id: string }>({
       query: ({ id, ...params }) => ({

@@ -1,53 +1,88 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
-import { useGetShiftReportQuery } from '../api/registerSessionsApi';
-import { PrintButton } from '../components/receipt/PrintButton';
-import { ShiftDashboard, ShiftDashboardSkeleton } from '../components/shiftReport/ShiftDashboard';
+import { usePrintAction } from '../components/receipt/usePrintAction';
+import {
+  ShiftDashboard,
+  ShiftDashboardSkeleton,
+  useIsWideReport,
+} from '../components/shiftReport/ShiftDashboard';
 import { RequestErrorState } from '../components/status/RequestErrorState';
 import { StatusScreen } from '../components/status/StatusScreen';
+import { Button } from '../components/ui/Button';
 import { Footer } from '../components/ui/Footer';
+import { Notice } from '../components/ui/Notice';
 import { ScrollArea } from '../components/ui/ScrollArea';
-import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
+import type { ShiftReport } from '../domain/register/shiftReport';
+import { useAppDispatch } from '../hooks/app/reduxHooks';
 import { useLocale } from '../hooks/app/useLocale';
+import { useShiftReport } from '../hooks/register/useShiftReport';
 import type { ScreenProps } from '../navigation/types';
-import { selectRegisterSession } from '../store/slices/registerSlice';
 import { printShiftReport } from '../store/thunks/printThunks';
+import { formatCount } from '../utils/formatCount';
 import { formatDayAndTime } from '../utils/formatTime';
 
-export function ShiftReportScreen({ route }: ScreenProps<'ShiftReport'>): ReactElement {
-  const locale = useLocale();
+export function ShiftReportScreen({ navigation, route }: ScreenProps<'ShiftReport'>): ReactElement {
   const dispatch = useAppDispatch();
-  const id = useAppSelector(state => selectRegisterSession(state)?.id);
-  const query = useGetShiftReportQuery(
-    id ? { id, approvalId: route.params.approvalId } : skipToken,
-    { refetchOnMountOrArgChange: true },
+  const locale = useLocale();
+  const isWide = useIsWideReport();
+  const { approvalId } = route.params;
+  const { report, query, unsentEventCount } = useShiftReport(approvalId);
+  const printing = usePrintAction('Report', (printed: ShiftReport) =>
+    dispatch(printShiftReport(printed)),
   );
-  const { data, error } = query;
-  // Figures that could not be refreshed are hidden, so that stale ones are never printed.
-  const report = error ? undefined : data;
+
+  const printButton = report && (
+    <Button
+      label="Print report"
+      icon={Printer}
+      variant={isWide ? 'tinted' : 'primary'}
+      size={isWide ? 'small' : 'large'}
+      busy={printing.isBusy}
+      onPress={() => printing.print(report)}
+    />
+  );
+  const unsentNotice = unsentEventCount > 0 && (
+    <Notice
+      tone="warning"
+      title={`This report is missing ${formatCount(unsentEventCount, 'event', locale)}`}
+      message="This register keeps trying to send its latest events to the store server."
+    />
+  );
 
   return (
     <StatusScreen
       layout="full"
       title="Shift report"
       subtitle={report && `As of ${formatDayAndTime(report.generatedAt, locale)}`}
+      headerAction={isWide && printButton}
     >
-      {error && (
+      {query.error && (
         <ScrollArea>
           <RequestErrorState subject="The report" query={query} />
         </ScrollArea>
       )}
-      {!error && !report && <ShiftDashboardSkeleton />}
+      {!query.error && !report && <ShiftDashboardSkeleton />}
       {report && (
         <>
-          <ShiftDashboard report={report} />
-          <Footer>
-            <PrintButton
-              label="Print report"
-              subject="Report"
-              onPrint={() => dispatch(printShiftReport(report))}
-            />
-          </Footer>
+          <ShiftDashboard
+            report={report}
+            notices={unsentNotice}
+            onOpenFigure={({ cashierId, cashierName }, figure) =>
+              navigation.navigate('ShiftEvents', {
+                id: report.id,
+                approvalId,
+                cashierId,
+                cashierName,
+                figure,
+              })
+            }
+          />
+          {(!isWide || printing.failureNotice) && (
+            <Footer>
+              {printing.failureNotice}
+              {!isWide && printButton}
+            </Footer>
+          )}
         </>
       )}
     </StatusScreen>

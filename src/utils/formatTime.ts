@@ -9,6 +9,14 @@ export function formatTime(timestamp: string, locale: Locale): string {
   return dayjs(timestamp).format(locale.uses24HourClock ? 'HH:mm' : 'h:mm A');
 }
 
+/** Formats the start of an hour as "2 PM" or "14:00". A server's hour may start at half past. */
+export function formatHour(timestamp: string, locale: Locale): string {
+  const time = dayjs(timestamp);
+  return locale.uses24HourClock || time.minute() !== 0
+    ? formatTime(timestamp, locale)
+    : time.format('h A');
+}
+
 /** Formats `timestamp` as "Jan 4, 2027", "4 Jan 2027" or "2027-01-04". */
 export function formatDate(timestamp: string, locale: Locale): string {
   return dayjs(timestamp).format(DATE_PATTERNS[locale.dateOrder]);

@@ -1,60 +1,59 @@
-import Banknote from 'lucide-react-native/icons/banknote';
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getCashSales } from '../../domain/receipt/shiftReportReceipt';
+import { listIncludedRows, listPaymentRows } from '../../domain/register/shiftFigures';
 import type { ShiftReport } from '../../domain/register/shiftReport';
 import { useMoney } from '../../hooks/app/useMoney';
-import { createStyleHook, useColors } from '../../hooks/ui/useTheme';
+import { createStyleHook } from '../../hooks/ui/useTheme';
 import { radii, spacing } from '../../theme';
-import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
+import { Divider } from '../ui/Divider';
 import { SummaryRow } from '../ui/SummaryRow';
+import { ReportCard, ReportRows } from './ReportCard';
 
-/** The cash and card totals, above a bar that shows their shares. */
+/** The cash and card totals, under a bar that shows their shares. */
 export function PaymentTotals({ report }: { report: ShiftReport }): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const money = useMoney();
+  const [cash, card] = listPaymentRows(report);
   const payments = [
-    {
-      label: 'Cash',
-      icon: Banknote,
-      tone: 'success',
-      color: 'success',
-      total: getCashSales(report),
-    },
-    { label: 'Card', icon: CreditCard, tone: 'info', color: 'accentText', total: report.cardTotal },
-  ] as const;
+    { ...cash, colorStyle: styles.cash },
+    { ...card, colorStyle: styles.card },
+  ];
+  const shares = payments.filter(({ amount }) => amount > 0);
 
   return (
-    <Card style={styles.card}>
-      {payments.map(({ label, icon, tone, total }) => (
+    <ReportCard title="Payments">
+      <View style={[styles.bar, shares.length === 0 && styles.emptyBar]}>
+        {shares.map(({ label, amount, colorStyle }) => (
+          <View key={label} style={[colorStyle, { flexGrow: amount }]} />
+        ))}
+      </View>
+      {payments.map(({ label, amount, colorStyle }) => (
         <View key={label} style={styles.row}>
-          <IconTile icon={icon} tone={tone} />
+          <View style={[styles.dot, colorStyle]} />
           <View style={styles.fill}>
-            <SummaryRow variant="emphasized" label={label} value={money.format(total)} />
+            <SummaryRow label={label} value={money.format(amount)} />
           </View>
         </View>
       ))}
-      <View style={styles.bar}>
-        {payments.map(({ label, color, total }) => (
-          <View key={label} style={{ flexGrow: total, backgroundColor: colors[color] }} />
-        ))}
-      </View>
-    </Card>
+      <Divider />
+      <ReportRows rows={listIncludedRows(report)} />
+    </ReportCard>
   );
 }
 
 const useStyles = createStyleHook(colors => ({
-  card: { gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
   bar: {
     flexDirection: 'row',
+    gap: 2,
     overflow: 'hidden',
-    height: 8,
+    height: 10,
+    marginBottom: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.neutralSurface,
   },
+  emptyBar: { backgroundColor: colors.neutralSurface },
+  cash: { backgroundColor: colors.success },
+  card: { backgroundColor: colors.accentText },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  dot: { width: 8, height: 8, borderRadius: radii.pill },
+  fill: { flex: 1 },
 }));

@@ -1,47 +1,64 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { formatRate } from '../../domain/money/money';
-import { getCashSales } from '../../domain/receipt/shiftReportReceipt';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { EarlierCount } from '../../domain/register/shiftBreakdown';
+import { listDrawerRows, listSalesRows } from '../../domain/register/shiftFigures';
 import type { ShiftReport } from '../../domain/register/shiftReport';
+import { hasFeature } from '../../domain/setup/storeProfile';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
-import { useLayout } from '../../hooks/ui/useLayout';
-import { selectHasFeature } from '../../store/slices/catalogSlice';
-import { radii } from '../../theme';
+import { useBottomInset } from '../../hooks/ui/useBottomInset';
+import { selectReceiptProfile } from '../../store/selectors/storeSelectors';
+import { MAX_FONT_SCALE, radii, spacing } from '../../theme';
+import { formatDayAndTime } from '../../utils/formatTime';
 import { MovementList } from '../cashDrawer/MovementList';
-import { Columns, TWO_COLUMN_MAX_WIDTH } from '../layout/Columns';
 import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 import { ScrollArea } from '../ui/ScrollArea';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Skeleton } from '../ui/Skeleton';
 import { SummaryRow } from '../ui/SummaryRow';
 import { Text } from '../ui/Text';
+import { CashierTable, type OpenFigure } from './CashierTable';
+import { HourlySalesChart } from './HourlySalesChart';
+import { KeyFigures } from './KeyFigures';
 import { PaymentTotals } from './PaymentTotals';
-import { SalesHighlight } from './SalesHighlight';
+import { ReportCard, ReportRows } from './ReportCard';
 
-const TWO_COLUMN_MIN_WIDTH = 720;
+const WIDE_MIN_WIDTH = 720;
+const MAX_WIDTH = 1280;
 
-function useHasTwoColumns(): boolean {
-  return useLayout().width >= TWO_COLUMN_MIN_WIDTH;
+/** Whether the cards fit side by side. Large text needs a wider window. */
+export function useIsWideReport(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width >= WIDE_MIN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 }
 
 export function ShiftDashboardSkeleton(): ReactElement {
-  const hasTwoColumns = useHasTwoColumns();
+  const isWide = useIsWideReport();
   return (
     <View accessible role="progressbar" aria-label="Loading shift report" style={styles.fill}>
-      <ScrollArea contentStyle={hasTwoColumns && styles.wide}>
-        {[146, 220].map(height => (
-          <Columns
-            key={height}
-            isSideBySide={hasTwoColumns}
-            first={<Skeleton height={height} radius={radii.card} />}
-            second={<Skeleton height={height} radius={radii.card} />}
-          />
+      <ScrollArea contentStyle={isWide && styles.wide}>
+        {[122, 270, 180].map(height => (
+          <Skeleton key={height} height={height} radius={radii.card} />
         ))}
       </ScrollArea>
     </View>
+  );
+}
+
+function EarlierCounts({ counts }: { counts: EarlierCount[] }): ReactElement {
+  const locale = useLocale();
+  const money = useMoney();
+  return (
+    <ReportCard title="Earlier counts">
+      {counts.map(({ amount, cashierName, createdAt }) => (
+        <SummaryRow
+          key={createdAt}
+          label={`${formatDayAndTime(createdAt, locale)} · ${cashierName}`}
+          value={money.format(amount)}
+        />
+      ))}
+    </ReportCard>
   );
 }
 
@@ -60,63 +77,67 @@ function MovementSection({ movements }: Pick<ShiftReport, 'movements'>): ReactEl
   );
 }
 
-export function ShiftDashboard({ report }: { report: ShiftReport }): ReactElement {
-  const locale = useLocale();
-  const { format } = useMoney();
-  const hasTwoColumns = useHasTwoColumns();
-  const hasMovements = useAppSelector(state => selectHasFeature(state, 'cash_movements'));
-  const sales = (
-    <>
-      <SectionHeading title="Sales" />
-      <Card>
-        <SummaryRow label="Gross sales" value={format(report.subtotal)} />
-        <SummaryRow label="Discounts" value={format(-report.discountTotal)} />
-        <SummaryRow label="Fees" value={format(report.feeTotal)} />
-        {report.taxes.map(({ rate, amount }) => (
-          <SummaryRow key={rate} label={`Tax ${formatRate(rate, locale)}`} value={format(amount)} />
-        ))}
-        <Divider />
-        <SummaryRow variant="strong" label="Total sales" value={format(report.total)} />
-      </Card>
-    </>
-  );
-  const drawer = (
-    <>
-      <SectionHeading title="Cash drawer" />
-      <Card>
-        <SummaryRow label="Opening float" value={format(report.openingFloat)} />
-        <SummaryRow label="Cash sales" value={format(getCashSales(report))} />
-        {hasMovements && (
-          <>
-            <SummaryRow label="Cash in" value={format(report.cashInTotal ?? 0)} />
-            <SummaryRow label="Cash out" value={format(-(report.cashOutTotal ?? 0))} />
-          </>
-        )}
-        <Divider />
-        <SummaryRow
-          variant="strong"
-          label="Expected cash"
-          value={format(report.expectedCash)}
-          valueColor="accentText"
-        />
-      </Card>
-    </>
-  );
+interface ShiftDashboardProps {
+  report: ShiftReport;
+  /** Shown above the figures. */
+  notices: ReactNode;
+  onOpenFigure: OpenFigure;
+}
+
+export function ShiftDashboard({
+  report,
+  notices,
+  onOpenFigure,
+}: ShiftDashboardProps): ReactElement {
+  const isWide = useIsWideReport();
+  const storeProfile = useAppSelector(selectReceiptProfile);
+  const paddingBottom = useBottomInset();
+  const { salesByHour, cashiers, earlierCounts } = report;
 
   return (
-    <ScrollArea contentStyle={hasTwoColumns && styles.wide}>
-      <Columns
-        isSideBySide={hasTwoColumns}
-        first={<SalesHighlight report={report} />}
-        second={<PaymentTotals report={report} />}
-      />
-      <Columns isSideBySide={hasTwoColumns} first={sales} second={drawer} />
-      {hasMovements && <MovementSection movements={report.movements} />}
+    <ScrollArea contentStyle={isWide && [styles.wide, { paddingBottom }]}>
+      {notices}
+      <KeyFigures report={report} isOneRow={isWide} />
+      <View style={[styles.group, isWide && styles.row]}>
+        {salesByHour && (
+          <View style={isWide && styles.wideShare}>
+            <HourlySalesChart hours={salesByHour} />
+          </View>
+        )}
+        <View style={isWide && styles.narrowShare}>
+          <PaymentTotals report={report} />
+        </View>
+      </View>
+      {cashiers?.length ? (
+        <View>
+          <CashierTable cashiers={cashiers} isWide={isWide} onOpenFigure={onOpenFigure} />
+        </View>
+      ) : null}
+      <View style={[styles.group, isWide && styles.row]}>
+        <View style={isWide && styles.fill}>
+          <ReportCard title="Sales">
+            <ReportRows rows={listSalesRows(report, storeProfile)} />
+          </ReportCard>
+        </View>
+        <View style={[styles.group, isWide && styles.fill]}>
+          <ReportCard title="Cash drawer">
+            <ReportRows rows={listDrawerRows(report)} />
+          </ReportCard>
+          {earlierCounts?.length ? <EarlierCounts counts={earlierCounts} /> : null}
+        </View>
+      </View>
+      {hasFeature(storeProfile, 'cash_movements') && (
+        <MovementSection movements={report.movements} />
+      )}
     </ScrollArea>
   );
 }
 
 const styles = StyleSheet.create({
-  wide: { maxWidth: TWO_COLUMN_MAX_WIDTH },
+  wide: { maxWidth: MAX_WIDTH },
+  group: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  wideShare: { flex: 7 },
+  narrowShare: { flex: 3, minWidth: 230 },
   fill: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
@@ -10,6 +10,8 @@ interface StatusScreenProps extends ComponentProps<typeof Screen> {
   subtitle?: string;
   offlineMessage?: string;
   isBackDisabled?: boolean;
+  /** Shown after the status badges. */
+  headerAction?: ReactNode;
 }
 
 /** A screen with Back, the status badges and the status banner. */
@@ -18,6 +20,7 @@ export function StatusScreen({
   subtitle,
   offlineMessage,
   isBackDisabled,
+  headerAction,
   ...props
 }: StatusScreenProps): ReactElement {
   const { goBack } = useAppNavigation();
@@ -27,7 +30,12 @@ export function StatusScreen({
       subtitle={subtitle}
       onBack={goBack}
       isBackDisabled={isBackDisabled}
-      trailing={<StatusBadges />}
+      trailing={
+        <>
+          <StatusBadges />
+          {headerAction}
+        </>
+      }
     />
   );
   return (

@@ -1,13 +1,26 @@
 import { formatInteger } from '../../utils/formatCount';
+import { formatHour } from '../../utils/formatTime';
 import type { Locale } from '../../utils/locale';
-import type { Cents } from '../money/money';
+import {
+  FIGURE_LABELS,
+  FIGURE_NAMES,
+  formatFigure,
+  type CashierFigures,
+} from '../register/cashierFigures';
 import { CASH_MOVEMENT_LABELS, getCashDelta, type CashMovement } from '../register/cashMovement';
+import {
+  getAverageSale,
+  listDrawerRows,
+  listIncludedRows,
+  listPaymentRows,
+  listSalesRows,
+  type ReportRow,
+} from '../register/shiftFigures';
 import type { ShiftReport } from '../register/shiftReport';
 import { getLocale, type StoreProfile } from '../setup/storeProfile';
 import type { Receipt, ReceiptRow } from './receipt';
 import {
   buildDetailRow,
-  buildTaxRows,
   buildTextRow,
   buildValueRow,
   createAmountRowBuilder,
@@ -40,21 +53,7 @@ function buildSessionRows(report: ShiftReport, locale: Locale): ReceiptRow[] {
       isOpen ? 'As of' : 'Closed',
       formatReceiptTime(report.closedAt ?? report.generatedAt, locale),
     ),
-  ];
-}
-
-function buildSalesRows(
-  report: ShiftReport,
-  buildAmountRow: AmountRowBuilder,
-  locale: Locale,
-): ReceiptRow[] {
-  return [
-    buildValueRow('Number of sales', formatInteger(report.saleCount, locale)),
-    buildAmountRow('Gross sales', report.subtotal),
-    buildAmountRow('Discounts', -report.discountTotal),
-    buildAmountRow('Fees', report.feeTotal),
-    ...buildTaxRows(report.taxes, locale),
-    buildAmountRow('Total sales', report.total, 'bold'),
+    ...(report.closedByName ? [buildValueRow('Closed by', report.closedByName)] : []),
   ];
 }
 
@@ -75,33 +74,12 @@ function buildMovementRows(
   ];
 }
 
-export function getCashSales(report: ShiftReport): Cents {
-  return report.cashReceived - report.changeGiven;
-}
-
-function getDifferenceLabel(difference: Cents): string {
-  if (difference === 0) {
-    return 'Difference';
-  }
-  return difference > 0 ? 'Difference (over)' : 'Difference (short)';
-}
-
-function buildDrawerRows(report: ShiftReport, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
-  const rows = [
-    buildAmountRow('Opening float', report.openingFloat),
-    buildAmountRow('Cash sales', getCashSales(report)),
-    ...(report.cashInTotal ? [buildAmountRow('Cash in', report.cashInTotal)] : []),
-    ...(report.cashOutTotal ? [buildAmountRow('Cash out', -report.cashOutTotal)] : []),
-    buildAmountRow('Expected cash', report.expectedCash, 'bold'),
-  ];
-  if (report.status === 'closed' && typeof report.countedCash === 'number') {
-    const difference = report.countedCash - report.expectedCash;
-    rows.push(
-      buildAmountRow('Counted cash', report.countedCash),
-      buildAmountRow(getDifferenceLabel(difference), difference, 'bold'),
-    );
-  }
-  return rows;
+function buildCashierRows(cashier: CashierFigures, locale: Locale): ReceiptRow[] {
+  const figureRows = FIGURE_NAMES.flatMap(name => {
+    const figure = cashier[name];
+    return figure ? [buildValueRow(FIGURE_LABELS[name], formatFigure(figure, locale))] : [];
+  });
+  return [buildValueRow(cashier.cashierName, '', 'bold'), ...figureRows];
 }
 
 export function buildShiftReportReceipt({
@@ -110,20 +88,50 @@ export function buildShiftReportReceipt({
 }: ShiftReportReceiptInput): Receipt {
   const locale = getLocale(storeProfile);
   const buildAmountRow = createAmountRowBuilder(storeProfile);
+  const buildRows = (rows: ReportRow[]): ReceiptRow[] =>
+    rows.map(({ label, amount, isTotal }) =>
+      buildAmountRow(label, amount, isTotal ? 'bold' : 'normal'),
+    );
+  const { salesByHour, cashiers, earlierCounts, movements, refundCount } = report;
   return {
     rows: [
       buildTextRow(storeProfile.name, 'large'),
       ...buildSessionRows(report, locale),
-      ...buildSection('SALES', buildSalesRows(report, buildAmountRow, locale)),
+      ...buildSection('SALES', [
+        buildValueRow('Number of sales', formatInteger(report.saleCount, locale)),
+        buildAmountRow('Average sale', getAverageSale(report)),
+        ...(refundCount
+          ? [buildValueRow('Number of refunds', formatInteger(refundCount, locale))]
+          : []),
+        ...buildRows(listSalesRows(report, storeProfile)),
+      ]),
       ...buildSection('PAYMENTS', [
-        buildAmountRow('Cash', getCashSales(report)),
-        buildAmountRow('Card', report.cardTotal),
+        ...buildRows(listPaymentRows(report)),
+        SPACER_ROW,
+        ...buildRows(listIncludedRows(report)),
       ]),
       ...buildSection(
-        'CASH MOVEMENTS',
-        report.movements.flatMap(movement => buildMovementRows(movement, buildAmountRow, locale)),
+        'SALES BY HOUR',
+        (salesByHour ?? []).map(({ startsAt, total }) =>
+          buildAmountRow(formatHour(startsAt, locale), total),
+        ),
       ),
-      ...buildSection('CASH DRAWER', buildDrawerRows(report, buildAmountRow)),
+      ...buildSection(
+        'BY CASHIER',
+        (cashiers ?? []).flatMap(cashier => buildCashierRows(cashier, locale)),
+      ),
+      ...buildSection(
+        'CASH MOVEMENTS',
+        movements.flatMap(movement => buildMovementRows(movement, buildAmountRow, locale)),
+      ),
+      ...buildSection(
+        'EARLIER COUNTS',
+        (earlierCounts ?? []).flatMap(({ amount, cashierName, createdAt }) => [
+          buildAmountRow(formatReceiptTime(createdAt, locale), amount),
+          buildDetailRow(`By ${cashierName}`),
+        ]),
+      ),
+      ...buildSection('CASH DRAWER', buildRows(listDrawerRows(report))),
     ],
   };
 }
