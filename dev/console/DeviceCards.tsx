@@ -69,6 +69,16 @@ export function ServerCard({ state, sendCommand }: CardProps): ReactElement {
           Revoke devices
         </button>
       </div>
+      <h3>Sample data</h3>
+      <div className="buttons">
+        <button
+          onClick={() =>
+            sendCommand({ type: 'seed_open_shifts' }, 'Every open shift has a day of sales')
+          }
+        >
+          Fill the open shift
+        </button>
+      </div>
     </section>
   );
 }

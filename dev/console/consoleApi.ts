@@ -65,6 +65,8 @@ export function createConsoleApi(store: FakeStore): FastifyInstance {
         return server.expireSessions();
       case 'revoke_devices':
         return server.revokeDevice();
+      case 'seed_open_shifts':
+        return server.seedOpenShifts();
       case 'update_product':
         return server.updateProduct(command.productId, command.changes);
     }

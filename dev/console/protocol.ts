@@ -41,7 +41,7 @@ export const commandSchema = z.discriminatedUnion('type', [
     isActive: z.boolean(),
   }),
   z.object({ type: z.literal('set_server_fault'), fault: serverFaultNameSchema.nullable() }),
-  z.object({ type: z.enum(['expire_sessions', 'revoke_devices']) }),
+  z.object({ type: z.enum(['expire_sessions', 'revoke_devices', 'seed_open_shifts']) }),
   z.object({
     type: z.literal('update_product'),
     productId: z.string(),

@@ -8,6 +8,7 @@ import { releaseClaims } from './rules/heldCarts';
 import { closeRegister } from './rules/registers';
 import { saveCustomer, saveStock } from './rules/sales';
 import { seedSales } from './seedSales';
+import { seedShift } from './seedShift';
 import type { ServerState } from './state/serverState';
 
 type Changes<Row> = Partial<Omit<Row, 'id'>>;
@@ -29,6 +30,8 @@ export interface AdminActions {
   /** Closes the register session `id` without a count, or every open one. */
   closeRegisterSession(id?: string): void;
   seedSales(saleCount: number): void;
+  /** Gives each open register session a day of sales and audit events. */
+  seedOpenShifts(): void;
 }
 
 function requireId<Row>(id: string, row: Row | undefined): Row {
@@ -107,5 +110,11 @@ export function createAdminActions(state: ServerState): AdminActions {
       }
     }),
     seedSales: withCommit(saleCount => seedSales(state, saleCount)),
+    seedOpenShifts: withCommit(() =>
+      state.registers
+        .list()
+        .filter(({ status }) => status === 'open')
+        .forEach(register => seedShift(state, register)),
+    ),
   };
 }

@@ -17,7 +17,11 @@ const PLAIN_PRODUCTS = PRODUCTS.filter(
     !(unit || isOpenPrice || minimumAge || depositProductId || isExemptFromRules),
 );
 
-function buildRequest(state: ServerState, registerSessionId: string, index: number): SaleRequest {
+export function buildSampleRequest(
+  state: ServerState,
+  registerSessionId: string,
+  index: number,
+): SaleRequest {
   const startIndex = (index * 7) % PLAIN_PRODUCTS.length;
   const lines = PLAIN_PRODUCTS.slice(startIndex, startIndex + 1 + (index % 4)).map(
     (product, offset) => ({
@@ -54,7 +58,7 @@ export function seedSales(state: ServerState, saleCount: number): void {
   });
   const startTimeMs = Date.now() - saleCount * SALE_INTERVAL_MS;
   for (let index = 0; index < saleCount; index += 1) {
-    const request = buildRequest(state, id, index);
+    const request = buildSampleRequest(state, id, index);
     const { sale } = validateSale(state, deviceId, randomUUID(), request);
     const createdAt = new Date(startTimeMs + index * SALE_INTERVAL_MS).toISOString();
     saveSale(state, { ...DEVICE, request, sale: { ...sale, createdAt } });

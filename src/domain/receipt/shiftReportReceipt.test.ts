@@ -71,3 +71,65 @@ test('marks an open session as mid-shift and shows no count', () => {
   expect(lines).toContain('Mid-shift: register still open');
   expect(lines.at(-1)).toBe('Expected cash: $89.80');
 });
+
+test('takes refunds out of the net sales, the payments and the drawer', () => {
+  const lines = buildLines({ refundCount: 1, refundTotal: 990, cashRefunded: 990 });
+
+  expect(lines).toEqual(
+    expect.arrayContaining([
+      'Refunds: -$9.90',
+      'Net sales: $9.90',
+      'Cash: $9.90',
+      'Cash refunds: -$9.90',
+    ]),
+  );
+});
+
+test('lists the average sale, the price changes and the rounding', () => {
+  const lines = buildLines({
+    saleCount: 4,
+    priceChanges: { count: 1, amount: 50 },
+    cashRounding: 2,
+  });
+
+  expect(lines).toEqual(
+    expect.arrayContaining([
+      'Average sale: $4.95',
+      'Price changes: -$0.50',
+      'Cash rounding: $0.02',
+    ]),
+  );
+});
+
+test('lists the sales of each hour', () => {
+  const salesByHour = [{ startsAt: new Date(2027, 0, 4, 14).toISOString(), total: 1980 }];
+
+  expect(buildLines({ salesByHour })).toContain('2 PM: $19.80');
+});
+
+test('lists the figures of each cashier', () => {
+  const cashiers = [
+    { cashierId: 'priya', cashierName: 'Priya Nair', clearedCarts: { count: 1, amount: 2500 } },
+  ];
+
+  expect(buildLines({ cashiers })).toEqual(
+    expect.arrayContaining(['Priya Nair: ', 'Cleared carts: 1 · $25.00']),
+  );
+});
+
+test('lists an earlier count with its cashier', () => {
+  const createdAt = new Date(2027, 0, 4, 16, 55).toISOString();
+
+  const lines = buildLines({
+    earlierCounts: [{ amount: 1, cashierName: 'Priya Nair', createdAt }],
+  });
+
+  expect(lines).toEqual(expect.arrayContaining(['Jan 4, 2027 4:55 PM: $0.01', 'By Priya Nair']));
+});
+
+test.each(['SALES BY HOUR', 'BY CASHIER', 'EARLIER COUNTS'])(
+  'omits %s when the server does not send it',
+  title => {
+    expect(buildLines()).not.toContain(title);
+  },
+);
