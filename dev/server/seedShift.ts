@@ -45,9 +45,12 @@ const EVENTS: (AuditDetails & { cashier: Cashier; wasLocked?: boolean })[] = [
 ];
 
 /** Marks the first line as sold below a higher list price, which leaves the totals as they are. */
-function addPriceChange({ lines: [line, ...otherLines], ...sale }: Sale): Sale {
-  const priceChange = { listPrice: line.unitPrice + PRICE_REDUCTION, reason: 'Damaged' };
-  return { ...sale, lines: [{ ...line, details: { priceChange } }, ...otherLines] };
+function addPriceChange(sale: Sale): Sale {
+  const lines = sale.lines.map((line, index) => {
+    const priceChange = { listPrice: line.unitPrice + PRICE_REDUCTION, reason: 'Damaged' };
+    return index === 0 ? { ...line, details: { priceChange } } : line;
+  });
+  return { ...sale, lines };
 }
 
 /** Backdates the open register session `register`, and gives it a day of sales and audit events. */

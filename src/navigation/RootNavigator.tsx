@@ -29,6 +29,7 @@ import { SaleDetailScreen } from '../screens/SaleDetailScreen';
 import { ScannerScreen } from '../screens/ScannerScreen';
 import { SellScreen } from '../screens/SellScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { ShiftEventsScreen } from '../screens/ShiftEventsScreen';
 import { ShiftReportScreen } from '../screens/ShiftReportScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { selectCanBuildCart, selectStage } from '../store/selectors/selectStage';
@@ -104,6 +105,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="CashDrawer" component={CashDrawerScreen} />
             <Stack.Screen name="CashMovement" component={CashMovementScreen} />
             <Stack.Screen name="ShiftReport" component={ShiftReportScreen} />
+            <Stack.Screen name="ShiftEvents" component={ShiftEventsScreen} />
             <Stack.Screen name="CloseRegister" component={CloseRegisterScreen} />
           </>
         )}

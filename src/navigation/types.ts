@@ -2,6 +2,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { ShiftEventsQuery } from '../api/schemas/auditEvents';
 import type { CashMovementType } from '../domain/register/cashMovement';
 import type { ExpectedScan } from '../domain/scanning/scanOutcome';
 
@@ -41,6 +42,8 @@ export type RootStackParamList = {
   CashMovement: { type: CashMovementType };
   /** A signed-in manager needs no `approvalId`. */
   ShiftReport: { approvalId?: string };
+  /** `id` is the register session's. */
+  ShiftEvents: ShiftEventsQuery & { id: string; cashierName: string };
   CloseRegister: undefined;
 };
 

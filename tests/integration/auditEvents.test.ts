@@ -8,6 +8,7 @@ import { createCashTender } from '../../src/domain/payment/tender';
 import type { ShiftReport } from '../../src/domain/register/shiftReport';
 import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
 import { selectFailedScans } from '../../src/store/selectors/scanSelectors';
+import { selectNeedsManagerToClear } from '../../src/store/selectors/unsyncedDataSelectors';
 import { selectQueuedEvents } from '../../src/store/slices/auditSlice';
 import { registerLocked } from '../../src/store/slices/authSlice';
 import { failedScansSkipped } from '../../src/store/slices/cartsSlice';
@@ -31,6 +32,7 @@ import { openDrawerForCount } from '../../src/store/thunks/printThunks';
 import { closeRegister, openRegister } from '../../src/store/thunks/registerThunks';
 import { printSaleReceipt } from '../../src/store/thunks/saleReceiptThunks';
 import { startNewSale } from '../../src/store/thunks/saleThunks';
+import { scanBarcode } from '../../src/store/thunks/scanThunks';
 import { addTender, removeTender } from '../../src/store/thunks/tenderThunks';
 import { buildProduct } from '../support/builders';
 import {
@@ -49,7 +51,6 @@ import {
 } from '../support/registerActions';
 import { rejectRequests, STALL_FAULT } from '../support/serverFaults';
 import { startTestStore } from '../support/testStore';
-import { scanBarcode } from '../../src/store/thunks/scanThunks';
 
 const PRODUCT = buildProduct({ id: 'lamp', name: 'Desk Lamp', price: 2500, taxRate: 0 });
 
@@ -318,6 +319,15 @@ describe('the closing count', () => {
   });
 });
 
+test('the report names the cashier who closed the register', async () => {
+  const { register } = await setUp();
+  unwrapResult(await register.dispatch(signIn({ pin: SECOND_CASHIER.pin })));
+
+  const report = await closeAndFetchReport(register);
+
+  expect(report).toMatchObject({ cashierName: 'Sam Rivera', closedByName: 'Priya Nair' });
+});
+
 describe('delivery', () => {
   test('a sale completes while events can be neither stored nor sent', async () => {
     const { server, register } = await setUp();
@@ -374,6 +384,15 @@ describe('delivery', () => {
     await register.dispatch(closeRegister(10_000));
 
     expect(server.listRegisterSessions()).toMatchObject([{ status: 'closed' }]);
+  });
+
+  test('discarding unsent events with a change of server needs a manager', async () => {
+    const { server, register } = await setUp();
+    dropBatches(server, 'drop_request');
+
+    ringAndClear(register);
+
+    expect(selectNeedsManagerToClear(register.getState())).toBe(true);
   });
 
   test('queues nothing for a server without the feature', async () => {

@@ -68,12 +68,14 @@ export const registerSessionRoutes: RoutePlugin = async (app, { state }) => {
       body: closeRegisterRequestSchema,
       response: { 200: registerSummarySchema },
     },
-    handler: async ({ params, body, device }) =>
-      closeRegister(
+    handler: async ({ params, body, device, cashier }) => {
+      const register = addDifferenceApproval(
         state,
-        addDifferenceApproval(state, requireRegister(state, device.id, params.id), body),
-        body.countedCash,
-      ),
+        requireRegister(state, device.id, params.id),
+        body,
+      );
+      return closeRegister(state, { closedByName: cashier.name, ...register }, body.countedCash);
+    },
   });
 
   app.get('/register-sessions/:id/report', {

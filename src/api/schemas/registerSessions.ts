@@ -17,6 +17,7 @@ export const registerSessionSchema = z.object({
   openingFloat: amountSchema,
   status: z.enum(['open', 'closed']),
   closedAt: timestampSchema.nullish(),
+  closedByName: z.string().nullish(),
   countedCash: withFallback(amountSchema.nullish(), null),
   expectedCash: z.int().nullish(),
   differenceNote: z.string().nullish(),

@@ -6,7 +6,6 @@ const figureSchema = z.object({ count: z.int().min(0), amount: z.int().nullish()
 
 /** The optional parts of a shift report. The app leaves out each one that is absent. */
 export const shiftBreakdownSchema = z.object({
-  closedByName: z.string().nullish(),
   salesByHour: z
     .array(z.object({ startsAt: timestampSchema, total: centsSchema }))
     .nullish()

@@ -133,3 +133,17 @@ test.each(['SALES BY HOUR', 'BY CASHIER', 'EARLIER COUNTS'])(
     expect(buildLines()).not.toContain(title);
   },
 );
+
+test('names who closed the register', () => {
+  expect(buildLines({ closedByName: 'Priya Nair' })).toContain('Closed by: Priya Nair');
+});
+
+test('follows the difference with its note and its manager', () => {
+  const lines = buildLines({
+    countedCash: 0,
+    differenceNote: 'Bank run',
+    differenceManagerName: 'Lee',
+  });
+
+  expect(lines.slice(-3)).toEqual(['Difference (short): -$89.80', 'Bank run', 'Approved by Lee']);
+});

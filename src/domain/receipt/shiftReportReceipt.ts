@@ -74,6 +74,13 @@ function buildMovementRows(
   ];
 }
 
+function buildDifferenceRows({ differenceNote, differenceManagerName }: ShiftReport): ReceiptRow[] {
+  return [
+    ...(differenceNote ? [buildDetailRow(differenceNote)] : []),
+    ...(differenceManagerName ? [buildDetailRow(`Approved by ${differenceManagerName}`)] : []),
+  ];
+}
+
 function buildCashierRows(cashier: CashierFigures, locale: Locale): ReceiptRow[] {
   const figureRows = FIGURE_NAMES.flatMap(name => {
     const figure = cashier[name];
@@ -131,7 +138,10 @@ export function buildShiftReportReceipt({
           buildDetailRow(`By ${cashierName}`),
         ]),
       ),
-      ...buildSection('CASH DRAWER', buildRows(listDrawerRows(report))),
+      ...buildSection('CASH DRAWER', [
+        ...buildRows(listDrawerRows(report)),
+        ...buildDifferenceRows(report),
+      ]),
     ],
   };
 }

@@ -9,6 +9,7 @@ export interface RegisterSession {
   openingFloat: Cents;
   status: 'open' | 'closed';
   closedAt?: string | null;
+  closedByName?: string | null;
   countedCash?: Cents | null;
   expectedCash?: Cents | null;
   /** Set when the closing count differed by more than the store's `cashDifferenceLimit`. */

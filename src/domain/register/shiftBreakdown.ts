@@ -14,7 +14,6 @@ export interface EarlierCount {
 
 /** The parts of a shift report that a server may leave out. */
 export interface ShiftBreakdown {
-  closedByName?: string | null;
   salesByHour?: HourlySales[] | null;
   priceChanges?: Figure | null;
   cashiers?: CashierFigures[] | null;

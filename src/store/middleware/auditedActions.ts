@@ -2,6 +2,7 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { authApi } from '../../api/authApi';
 import { registerSessionsApi } from '../../api/registerSessionsApi';
 import type { AuditDetails } from '../../domain/audit/auditEvent';
+import { describeApproval } from '../../domain/audit/describeApproval';
 import { listLineChanges } from '../../domain/audit/lineChanges';
 import type { CartLine, Line } from '../../domain/cart/cart';
 import type { LocalCart } from '../../domain/cart/localCart';
@@ -75,7 +76,7 @@ function listFailedApprovals(state: RootState, errorCode: string | undefined): A
   if (subject === null || errorCode !== 'invalid_credentials') {
     return [];
   }
-  return [{ type: 'approval_failed', amount: 0, description: `For ${subject.type}` }];
+  return [{ type: 'approval_failed', ...describeApproval(subject) }];
 }
 
 /** Returns what `action` means for the audit trail. `state` is the one that it was applied to. */

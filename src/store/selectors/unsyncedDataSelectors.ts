@@ -1,12 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { hasPayment } from '../../domain/cart/localCart';
 import { formatCount } from '../../utils/formatCount';
+import { selectQueuedEvents } from '../slices/auditSlice';
 import { selectIsManager } from '../slices/authSlice';
 import { selectCart, selectLocalHolds } from '../slices/cartsSlice';
 import { selectLocale } from '../slices/catalogSlice';
 import { selectPendingMovement, selectUnprintedReports } from '../slices/registerSlice';
 import type { RootState } from '../types';
 import { selectItemCount } from './cartSelectors';
+
+/** The float is on the server with its register session, so that event is no loss. */
+function selectUnsentEventCount(state: RootState): number {
+  return selectQueuedEvents(state).filter(({ type }) => type !== 'float_counted').length;
+}
 
 /** Describes the unfinished work that clearing the store's data would remove from this device. */
 export const selectUnsyncedData = createSelector(
@@ -16,9 +22,10 @@ export const selectUnsyncedData = createSelector(
     selectLocalHolds,
     selectPendingMovement,
     selectUnprintedReports,
+    selectUnsentEventCount,
     selectLocale,
   ],
-  (cart, itemCount, holds, pendingMovement, unprintedReports, locale): string[] => {
+  (cart, itemCount, holds, pendingMovement, unprintedReports, eventCount, locale): string[] => {
     const isCartUnsold = cart.status !== 'completed';
     const setAsideCount = holds.filter(hold => hasPayment(hold.cart)).length;
     const unsentCount = holds.length - setAsideCount;
@@ -29,6 +36,8 @@ export const selectUnsyncedData = createSelector(
       paymentCount > 0 && formatCount(paymentCount, 'unconfirmed payment'),
       pendingMovement !== null && '1 unconfirmed cash movement',
       unprintedReports.length > 0 && formatCount(unprintedReports.length, 'unprinted shift report'),
+      eventCount > 0 &&
+        `${formatCount(eventCount, 'event', locale)} for the shift report, not yet sent`,
     ].filter(description => description !== false);
   },
 );
