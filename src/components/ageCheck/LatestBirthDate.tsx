@@ -1,20 +1,16 @@
 import type { ReactElement } from 'react';
-import { getLatestBirthDate } from '../../domain/cart/ageCheck';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLocale } from '../../hooks/app/useLocale';
 import { createStyleHook } from '../../hooks/ui/useTheme';
-import { selectServerTime } from '../../store/slices/connectionSlice';
+import { selectLatestBirthDate } from '../../store/selectors/lineSelectors';
 import { radii, spacing } from '../../theme';
 import { formatDate } from '../../utils/formatTime';
 import { AmountDisplay } from '../ui/AmountDisplay';
 
-/** Uses the server's date, and the device's only until the server has responded once. */
 export function LatestBirthDate({ age }: { age: number }): ReactElement {
   const styles = useStyles();
   const locale = useLocale();
-  const birthDate = useAppSelector(state =>
-    getLatestBirthDate(age, selectServerTime(state) ?? new Date().toISOString()),
-  );
+  const birthDate = useAppSelector(state => selectLatestBirthDate(state, age));
   return (
     <AmountDisplay
       size="title"

@@ -1,10 +1,11 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { findAgeCheck, type AgeCheck } from '../../domain/cart/ageCheck';
+import { findAgeCheck, getLatestBirthDate, type AgeCheck } from '../../domain/cart/ageCheck';
 import type { CartLine } from '../../domain/cart/cart';
 import { groupLines } from '../../domain/cart/lineGroups';
 import { compareStrings } from '../../utils/compareStrings';
 import type { Shard } from '../products/shards';
 import { selectCart } from '../slices/cartsSlice';
+import { selectServerTime } from '../slices/connectionSlice';
 import { selectProductById, selectShards } from '../slices/productsSlice';
 import type { RootState } from '../types';
 import { selectCartLines } from './cartSelectors';
@@ -33,6 +34,11 @@ export const selectAgeCheck = lruMemoize(findPendingAgeCheck, {
   equalityCheck: (a: RootState, b: RootState) =>
     a.products === b.products && selectCart(a) === selectCart(b),
 });
+
+/** Uses the server's date, and the device's only until the server has responded once. */
+export function selectLatestBirthDate(state: RootState, age: number): string {
+  return getLatestBirthDate(age, selectServerTime(state) ?? new Date().toISOString());
+}
 
 // Memoized by shard, because each stock event replaces one.
 const listOpenPriceProducts = weakMapMemoize((shard: Shard) =>
