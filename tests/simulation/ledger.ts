@@ -13,6 +13,8 @@ export interface Payment {
   pointsCost: number;
   discountedSubtotal: Cents;
   total: Cents;
+  /** 1 in a store that does not round cash. */
+  cashRoundingIncrement: Cents;
   /** The amounts received, before any change. */
   receivedAmounts: { method: Tender['method']; amount: Cents }[];
   /** What the cashier last saw. A killed app can leave an attempt `unknown` that it never sent. */
@@ -87,7 +89,12 @@ export class Ledger {
     for (const payment of this.listCompletedPayments()) {
       if (payment.registerSessionId === registerSessionId) {
         const cards = payment.receivedAmounts.filter(({ method }) => method === 'card');
-        cash += cards.reduce((remaining, { amount }) => remaining - amount, payment.total);
+        const cashShare = cards.reduce(
+          (remaining, { amount }) => remaining - amount,
+          payment.total,
+        );
+        cash +=
+          Math.round(cashShare / payment.cashRoundingIncrement) * payment.cashRoundingIncrement;
       }
     }
     for (const movement of this.movements) {

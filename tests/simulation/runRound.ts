@@ -1,10 +1,11 @@
 import { startFakePrinter, type FakePrinter } from '../../dev/printer/fakePrinter';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { isChangedCopy } from '../../src/domain/cart/localHold';
-import { selectDeviceId } from '../../src/store/slices/pairingSlice';
 import { createPrinterSettings } from '../../src/domain/setup/printerSettings';
+import { selectDeviceId } from '../../src/store/slices/pairingSlice';
 import { savePrinterSettings } from '../../src/store/thunks/printerSettingsThunks';
 import { setUpRegister, unwrapResult } from '../support/headlessRegister';
+import { EUROPEAN_SERVER } from '../support/profiles';
 import { finishShift, listOwnedOrders, runStep } from './cashier';
 import type { Register } from './commands/context';
 import { RETRY_WINDOWS_MS, SIMULATION_CONFIG } from './config';
@@ -65,6 +66,9 @@ async function waitForAll(tasks: Promise<void>[]): Promise<void> {
 function countResults(ledger: Ledger, printers: FakePrinter[], counts: Counts): void {
   for (const payment of ledger.listCompletedPayments()) {
     counts.increment('sales');
+    if (payment.cashRoundingIncrement > 1) {
+      counts.increment('sales with the European profile');
+    }
     if (payment.pointsCost > 0) {
       counts.increment('sales with a reward');
     }
@@ -78,7 +82,8 @@ function countResults(ledger: Ledger, printers: FakePrinter[], counts: Counts): 
 /** Runs `scenario` in a new store, adds to `counts`, and returns the violations. */
 export async function runRound(scenario: Scenario, counts: Counts): Promise<string[]> {
   const ledger = new Ledger();
-  const server = await startSimulatedServer(counts);
+  const storeProfile = scenario.isEuropean ? EUROPEAN_SERVER.storeProfile : undefined;
+  const server = await startSimulatedServer(counts, storeProfile);
   const printers = await Promise.all(scenario.scripts.map(() => startFakePrinter()));
   const devices: SimulatedDevice[] = [];
   const deviceIds: string[] = [];

@@ -95,8 +95,12 @@ const scenarioArbitrary = fc.record({
 export type Order = ValueOf<typeof orderArbitrary>;
 export type Step = ValueOf<typeof stepArbitrary>;
 export type Command<Type = string> = Extract<Step['command'], { type: Type }>;
-export type Scenario = ValueOf<typeof scenarioArbitrary>;
+export type Scenario = ValueOf<typeof scenarioArbitrary> & {
+  /** Whether prices include tax and cash is rounded. */
+  isEuropean: boolean;
+};
 
 export function generateScenario(seed: number): Scenario {
-  return fc.sample(scenarioArbitrary, { seed, numRuns: 1, unbiased: true })[0];
+  const [scenario] = fc.sample(scenarioArbitrary, { seed, numRuns: 1, unbiased: true });
+  return { ...scenario, isEuropean: seed % 2 === 0 };
 }

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startFakeServer, type FakeServer } from '../../dev/server/fakeServer';
 import type { Fault, FaultChooser } from '../../dev/server/faults/fault';
+import type { StoreProfile } from '../../src/domain/setup/storeProfile';
 import { createSerialQueue } from '../../src/utils/createSerialQueue';
 import { CATALOG } from './catalog';
 import type { Counts } from './counts';
@@ -19,7 +20,10 @@ export interface SimulatedServer {
   stop(): Promise<void>;
 }
 
-export async function startSimulatedServer(counts: Counts): Promise<SimulatedServer> {
+export async function startSimulatedServer(
+  counts: Counts,
+  storeProfile?: Partial<StoreProfile>,
+): Promise<SimulatedServer> {
   const stateDirectory = mkdtempSync(join(tmpdir(), 'tillway-simulation-'));
   const enqueue = createSerialQueue();
   let requestFaults: readonly (Fault | null)[] = [];
@@ -41,7 +45,12 @@ export async function startSimulatedServer(counts: Counts): Promise<SimulatedSer
   };
 
   async function launchServer(port?: number): Promise<FakeServer> {
-    const server = await startFakeServer({ ...CATALOG, port, stateFile: getStateFile() });
+    const server = await startFakeServer({
+      ...CATALOG,
+      storeProfile,
+      port,
+      stateFile: getStateFile(),
+    });
     server.setFaultChooser(chooseFault);
     return server;
   }

@@ -29,6 +29,7 @@ test(
       process.stdout.write(counts.formatLines());
     }
     const requiredEvents = [
+      'sales with the European profile',
       'holds',
       'recalls',
       'scans during a recall',

@@ -9,6 +9,7 @@ import {
 import { selectRulesToApprove } from '../../../src/store/selectors/approvalSelectors';
 import {
   selectCartTotals,
+  selectPricingMode,
   selectRedeemedReward,
   selectSettlement,
 } from '../../../src/store/selectors/cartSelectors';
@@ -66,6 +67,7 @@ function readPaymentScreen(state: RootState, finalTender: Tender | null): Paymen
     pointsCost: selectRedeemedReward(state)?.pointsCost ?? 0,
     discountedSubtotal: subtotal - discountTotal,
     total,
+    cashRoundingIncrement: selectPricingMode(state).cashRoundingIncrement ?? 1,
     receivedAmounts: listReceivedAmounts([...cart.tenders, ...(finalTender ? [finalTender] : [])]),
     outcome: 'unknown',
   };
@@ -122,11 +124,11 @@ export async function sellOrder(context: Context, command: Command<'sell'>): Pro
   if (command.method === 'split') {
     app.dispatch(addTender(createCardTender(Math.floor(getSettlement().remaining / 2))));
   }
-  const { remaining } = getSettlement();
+  const { remaining, cashRemaining } = getSettlement();
   const tender =
     command.method === 'card'
       ? createCardTender(remaining)
-      : createCashTender(remaining + command.overpayment);
+      : createCashTender(cashRemaining + command.overpayment);
   register.counts.increment(`command sell by ${command.method}`);
   await confirmPayment(context, remaining > 0 ? tender : null);
 }
