@@ -54,7 +54,7 @@ export async function signIn(page: Page, login: Login = CASHIER): Promise<void> 
 
 /** Opens the register with a float of 100.00. */
 export async function openRegister(page: Page): Promise<void> {
-  await selectRadio(page, '$100');
+  await selectRadio(page, /^\D?100\b/);
   await pressButton(page, 'Open register');
   await expect(page.getByRole('button', { name: /^Pay/ })).toBeVisible();
 }
