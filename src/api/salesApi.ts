@@ -1,10 +1,11 @@
 import type { Sale } from '../domain/sale/sale';
 import { baseApi, TAG_TYPES } from './baseApi';
 import { createReceivedSaleSchema, type SaleAttempt } from './receivedSale';
+import { createRecordListEndpoint } from './recordList';
 import {
   cancelAttemptResponseSchema,
   salePageSchema,
-  saleSchema,
+  saleWithRefundsSchema,
   type CancelAttemptResponse,
   type SalePage,
 } from './schemas/sales';
@@ -32,30 +33,20 @@ export const salesApi = baseApi.injectEndpoints({
       }),
       invalidatesTags: TAG_TYPES,
     }),
-    /** The argument is the search text, and the page parameter is the cursor. */
-    listSales: build.infiniteQuery<SalePage, string, string | null>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: lastPage => lastPage.cursor,
-        refetchCachedPages: false,
-      },
-      query: ({ queryArg, pageParam }) => ({
-        url: '/sales',
-        params: { query: queryArg || undefined, cursor: pageParam ?? undefined },
-        responseSchema: salePageSchema,
-      }),
-      // A poll must not move a list that the cashier has scrolled past its first page.
-      providesTags: data => (data && data.pages.length > 1 ? [] : ['Sales']),
-      keepUnusedDataFor: 0,
-    }),
+    listSales: build.infiniteQuery<SalePage, string, string | null>(
+      createRecordListEndpoint('/sales', salePageSchema),
+    ),
     /** The first page of the sales whose number contains the argument. */
     searchSales: build.query<SalePage, string>({
       query: query => ({ url: '/sales', params: { query }, responseSchema: salePageSchema }),
     }),
     getSale: build.query<Sale, string>({
-      query: id => ({ url: `/sales/${encodeURIComponent(id)}`, responseSchema: saleSchema }),
-      // A sale never changes, so only a failed request is repeated.
-      providesTags: sale => (sale ? [] : ['Sales']),
+      query: id => ({
+        url: `/sales/${encodeURIComponent(id)}`,
+        responseSchema: saleWithRefundsSchema,
+      }),
+      // Any register may refund from a sale.
+      providesTags: ['Sales'],
     }),
   }),
 });

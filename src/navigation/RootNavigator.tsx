@@ -23,6 +23,8 @@ import { PairingScreen } from '../screens/PairingScreen';
 import { PriceCheckScreen } from '../screens/PriceCheckScreen';
 import { PriceUpdatesScreen } from '../screens/PriceUpdatesScreen';
 import { RecentSalesScreen } from '../screens/RecentSalesScreen';
+import { RefundDetailScreen } from '../screens/RefundDetailScreen';
+import { RefundScreen } from '../screens/RefundScreen';
 import { RegisterOpenScreen } from '../screens/RegisterOpenScreen';
 import { RuleApprovalsScreen } from '../screens/RuleApprovalsScreen';
 import { SaleDetailScreen } from '../screens/SaleDetailScreen';
@@ -102,6 +104,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="PriceCheck" component={PriceCheckScreen} />
             <Stack.Screen name="RecentSales" component={RecentSalesScreen} />
             <Stack.Screen name="SaleDetail" component={SaleDetailScreen} />
+            <Stack.Screen name="Refund" component={RefundScreen} />
+            <Stack.Screen name="RefundDetail" component={RefundDetailScreen} />
             <Stack.Screen name="CashDrawer" component={CashDrawerScreen} />
             <Stack.Screen name="CashMovement" component={CashMovementScreen} />
             <Stack.Screen name="ShiftReport" component={ShiftReportScreen} />

@@ -38,6 +38,9 @@ export type RootStackParamList = {
   Checkout: undefined;
   RecentSales: undefined;
   SaleDetail: { saleId: string };
+  /** Without `saleId`, a return of the cart. Without parameters, the current refund. */
+  Refund: { saleId?: string } | undefined;
+  RefundDetail: { refundId: string };
   CashDrawer: undefined;
   CashMovement: { type: CashMovementType };
   /** A signed-in manager needs no `approvalId`. */

@@ -2,33 +2,43 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { MAX_SALE_QUERY_LENGTH } from '../api/schemas/sales';
 import { ReceiptSkeleton } from '../components/receipt/ReceiptSkeleton';
+import { RecordList } from '../components/sales/RecordList';
+import { RefundDetailPane } from '../components/sales/RefundDetailPane';
 import { SaleDetailPane } from '../components/sales/SaleDetailPane';
-import { SaleList } from '../components/sales/SaleList';
 import { useReceiptLookup } from '../components/sales/useReceiptLookup';
 import { SearchOrScanBar } from '../components/scanner/SearchOrScanBar';
 import { StatusScreen } from '../components/status/StatusScreen';
+import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { Text } from '../components/ui/Text';
-import { useSaleList } from '../hooks/sales/useSaleList';
+import { useAppSelector } from '../hooks/app/reduxHooks';
+import { useRecordList, type RecordKind } from '../hooks/sales/useRecordList';
 import { useLayout } from '../hooks/ui/useLayout';
 import { createStyleHook } from '../hooks/ui/useTheme';
 import type { ScreenProps } from '../navigation/types';
+import { selectHasFeature } from '../store/slices/catalogSlice';
 import { sizes, spacing } from '../theme';
 
-interface ReceiptPreviewProps {
-  saleId: string | null;
+const KIND_OPTIONS = [
+  { value: 'sale', label: 'Sales' },
+  { value: 'refund', label: 'Refunds' },
+] as const;
+
+interface RecordPreviewProps {
+  kind: RecordKind;
+  id: string | null;
   isLoading: boolean;
 }
 
-function ReceiptPreview({ saleId, isLoading }: ReceiptPreviewProps): ReactElement {
+function RecordPreview({ kind, id, isLoading }: RecordPreviewProps): ReactElement {
   const styles = useStyles();
-  if (saleId !== null) {
-    return <SaleDetailPane saleId={saleId} />;
+  if (id !== null) {
+    return kind === 'sale' ? <SaleDetailPane saleId={id} /> : <RefundDetailPane refundId={id} />;
   }
   return isLoading ? (
     <ReceiptSkeleton />
   ) : (
     <View style={styles.placeholder}>
-      <Text color="textSecondary">The receipt of the selected sale appears here.</Text>
+      <Text color="textSecondary">The receipt of the selected {kind} appears here.</Text>
     </View>
   );
 }
@@ -37,33 +47,47 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
   const styles = useStyles();
   const { isTwoPane } = useLayout();
   const [searchText, setSearchText] = useState('');
-  const [selectedSaleId, setSelectedSaleId] = useState<string | null>(null);
-  const list = useSaleList(searchText);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [kind, setKind] = useState<RecordKind>('sale');
+  const hasRefunds = useAppSelector(state => selectHasFeature(state, 'refunds'));
+  const list = useRecordList(kind, searchText);
 
   // Selected once for each search, so that neither a new sale nor an earlier result takes its place.
-  const firstSaleId = list.isStale ? undefined : list.sales?.[0]?.id;
-  if (selectedSaleId === null && firstSaleId !== undefined) {
-    setSelectedSaleId(firstSaleId);
+  const firstId = list.isStale ? undefined : list.records?.[0]?.id;
+  if (selectedId === null && firstId !== undefined) {
+    setSelectedId(firstId);
   }
 
   function changeSearchText(text: string): void {
     setSearchText(text);
-    setSelectedSaleId(null);
+    setSelectedId(null);
   }
 
-  const openSale = useCallback(
-    (saleId: string) => {
+  function changeKind(nextKind: RecordKind): void {
+    setKind(nextKind);
+    setSelectedId(null);
+  }
+
+  const openRecord = useCallback(
+    (recordKind: RecordKind, id: string) => {
       Keyboard.dismiss();
-      setSelectedSaleId(saleId);
-      if (!isTwoPane) {
-        navigation.navigate('SaleDetail', { saleId });
+      setKind(recordKind);
+      setSelectedId(id);
+      if (isTwoPane) {
+        return;
+      }
+      if (recordKind === 'sale') {
+        navigation.navigate('SaleDetail', { saleId: id });
+      } else {
+        navigation.navigate('RefundDetail', { refundId: id });
       }
     },
     [isTwoPane, navigation],
   );
+  const openRow = useCallback((id: string) => openRecord(kind, id), [kind, openRecord]);
   const submitSearch = useReceiptLookup(saleId => {
     setSearchText('');
-    openSale(saleId);
+    openRecord('sale', saleId);
   });
 
   return (
@@ -71,7 +95,7 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
       <View style={styles.listPane}>
         <SearchOrScanBar
           scannerParams={{ expected: 'receipt' }}
-          placeholder="Search or scan a receipt number"
+          placeholder={hasRefunds ? 'Number, name or amount' : 'Search or scan a receipt number'}
           value={searchText}
           maxLength={MAX_SALE_QUERY_LENGTH}
           onChangeText={changeSearchText}
@@ -79,16 +103,26 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
           onSubmitEditing={event => submitSearch(event.nativeEvent.text)}
           containerStyle={styles.search}
         />
-        <SaleList
+        {hasRefunds && (
+          <View style={styles.kinds}>
+            <SegmentedControl
+              label="Show"
+              options={KIND_OPTIONS}
+              value={kind}
+              onChange={changeKind}
+            />
+          </View>
+        )}
+        <RecordList
           list={list}
-          selectedSaleId={isTwoPane ? selectedSaleId : null}
-          onOpen={openSale}
+          selectedId={isTwoPane ? selectedId : null}
+          onOpen={openRow}
           onClearSearch={() => setSearchText('')}
         />
       </View>
       {isTwoPane && (
         <View style={styles.receiptPane}>
-          <ReceiptPreview saleId={selectedSaleId} isLoading={list.isStale} />
+          <RecordPreview kind={kind} id={selectedId} isLoading={list.isStale} />
         </View>
       )}
     </StatusScreen>
@@ -99,6 +133,7 @@ const useStyles = createStyleHook(colors => ({
   panes: { flexDirection: 'row', justifyContent: 'center' },
   listPane: { flex: 1, maxWidth: sizes.contentMaxWidth + 2 * spacing.lg },
   search: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
+  kinds: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
   receiptPane: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.inputBorder },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -9,6 +9,7 @@ import { useScanToCart } from '../components/scanner/useScanToCart';
 import { Screen } from '../components/ui/Screen';
 import { useSearchQuery } from '../hooks/catalog/useSearchQuery';
 import { useCheckoutRedirect } from '../hooks/payment/useCheckoutRedirect';
+import { useRefundRedirect } from '../hooks/refund/useRefundRedirect';
 import { useCountRedirect } from '../hooks/register/useCountRedirect';
 import { useLayout } from '../hooks/ui/useLayout';
 import { spacing } from '../theme';
@@ -20,6 +21,7 @@ export function SellScreen(): ReactElement {
   useScanToCart();
   useCheckoutRedirect();
   useCountRedirect();
+  useRefundRedirect();
 
   const searchBar = (
     <ProductSearchBar style={isPhoneLandscape ? styles.headerSearch : styles.search} />

@@ -22,6 +22,7 @@ const DATA_LABELS: Record<LoadFailure['name'], string> = {
   displaySettings: 'Appearance',
   pairing: 'Server pairing',
   printerSettings: 'Printer settings',
+  refund: 'Unfinished refund',
   register: 'Register session',
   tokens: 'Pairing key',
 };

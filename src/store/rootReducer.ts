@@ -8,6 +8,7 @@ import {
   storedDisplaySettingsSchema,
   storedPairingSchema,
   storedPrinterSettingsSchema,
+  storedRefundSchema,
   storedRegisterSchema,
 } from './persistence/storedSchemas';
 import { approvalReducer } from './slices/approvalSlice';
@@ -26,6 +27,8 @@ import { pairingReducer } from './slices/pairingSlice';
 import { printerSettingsReducer } from './slices/printerSettingsSlice';
 import { printerReducer } from './slices/printerSlice';
 import { productsReducer } from './slices/productsSlice';
+import { refundActivityReducer } from './slices/refundActivitySlice';
+import { refundReducer } from './slices/refundSlice';
 import { registerReducer } from './slices/registerSlice';
 import { submissionReducer } from './slices/submissionSlice';
 
@@ -41,6 +44,7 @@ const PLAIN_REDUCERS = {
   connection: connectionReducer,
   errorLog: errorLogReducer,
   printer: printerReducer,
+  refundActivity: refundActivityReducer,
   submission: submissionReducer,
   // The product cache stores this slice, in shards.
   products: productsReducer,
@@ -53,6 +57,7 @@ const STORED_REDUCERS = {
   displaySettings: displaySettingsReducer,
   pairing: pairingReducer,
   printerSettings: printerSettingsReducer,
+  refund: refundReducer,
   register: registerReducer,
 };
 
@@ -62,7 +67,7 @@ type State = { [Key in keyof Reducers]: ReturnType<Reducers[Key]> };
 export type StoredSliceName = keyof typeof STORED_REDUCERS;
 
 export function createRootReducer({ persistSlice }: Persistence): Reducer<State> {
-  const { auth, carts, catalog, displaySettings, pairing, printerSettings, register } =
+  const { auth, carts, catalog, displaySettings, pairing, printerSettings, refund, register } =
     STORED_REDUCERS;
   return combineReducers({
     ...PLAIN_REDUCERS,
@@ -72,6 +77,7 @@ export function createRootReducer({ persistSlice }: Persistence): Reducer<State>
     displaySettings: persistSlice('displaySettings', displaySettings, storedDisplaySettingsSchema),
     pairing: persistSlice('pairing', pairing, storedPairingSchema),
     printerSettings: persistSlice('printerSettings', printerSettings, storedPrinterSettingsSchema),
+    refund: persistSlice('refund', refund, storedRefundSchema),
     register: persistSlice('register', register, storedRegisterSchema),
   });
 }

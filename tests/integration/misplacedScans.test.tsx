@@ -80,7 +80,7 @@ describe('a text field', () => {
     server.seedSales(3);
     await openMenuItem('Recent sales');
 
-    await scanAfterText('Search or scan a receipt number', '10', '1002');
+    await scanAfterText('Number, name or amount', '10', '1002');
 
     expect(await screen.findByLabelText('Sale: #1002')).toBeOnTheScreen();
   });

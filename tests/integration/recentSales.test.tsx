@@ -15,7 +15,7 @@ import {
 } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
-const SEARCH_LABEL = 'Search or scan a receipt number';
+const SEARCH_LABEL = 'Number, name or amount';
 
 /** The seeded sales are numbered from 1001, and were made on the register "Front counter". */
 async function renderSeededSales(saleCount, options = {}) {

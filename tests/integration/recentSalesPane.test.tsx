@@ -26,7 +26,7 @@ test('no receipt can be printed while a search is pending', async () => {
   const { server } = await renderReceiptPane();
   server.addFault({ method: 'GET', path: '/sales', fault: STALL_FAULT, count: Infinity });
 
-  await typeText('Search or scan a receipt number', '1001');
+  await typeText('Number, name or amount', '1001');
   await waitUntil(() => server.listRequests().some(({ query }) => query?.query === '1001'));
 
   expect(screen.queryByRole('button', { name: 'Print copy' })).toBeNull();
@@ -35,7 +35,7 @@ test('no receipt can be printed while a search is pending', async () => {
 test('a search shows the receipt of its first result', async () => {
   await renderReceiptPane();
 
-  await typeText('Search or scan a receipt number', '1001');
+  await typeText('Number, name or amount', '1001');
 
   expect(await screen.findByLabelText('Sale: #1001')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import Menu from 'lucide-react-native/icons/menu';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Tag from 'lucide-react-native/icons/tag';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { hasFeature, type Feature } from '../../domain/setup/storeProfile';
@@ -52,6 +53,12 @@ export function MenuButton(): ReactElement {
       label: 'Recent sales',
       icon: ReceiptText,
       onPress: () => navigation.navigate('RecentSales'),
+    },
+    {
+      feature: 'refunds',
+      label: 'Return without receipt',
+      icon: Undo2,
+      onPress: () => navigation.navigate('Refund', {}),
     },
     {
       feature: 'cash_movements',

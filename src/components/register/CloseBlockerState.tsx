@@ -1,6 +1,7 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
@@ -21,6 +22,12 @@ const APPEARANCES = {
     title: 'A payment is waiting',
     actionLabel: 'Go to Held Orders',
     route: 'HeldOrders',
+  },
+  unfinished_refund: {
+    icon: Undo2,
+    title: 'A refund is not finished',
+    actionLabel: 'Go to refund',
+    route: 'Refund',
   },
   unconfirmed_movement: {
     icon: Banknote,

@@ -26,6 +26,7 @@ import { Icon } from '../ui/Icon';
 import { LinkButton } from '../ui/LinkButton';
 import { Text } from '../ui/Text';
 import { UnconfirmedMovementStrip } from './UnconfirmedMovementStrip';
+import { UnconfirmedRefundStrip } from './UnconfirmedRefundStrip';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -100,7 +101,12 @@ export function StatusBanner({
     return <UnconfirmedCloseBanner />;
   }
   if (!isOffline) {
-    return routeName === 'Sell' ? <UnconfirmedMovementStrip /> : null;
+    return routeName === 'Sell' ? (
+      <>
+        <UnconfirmedRefundStrip />
+        <UnconfirmedMovementStrip />
+      </>
+    ) : null;
   }
   return (
     <Banner

@@ -24,6 +24,7 @@ import {
   type AmountRowBuilder,
   type ReceiptTextStyle,
 } from './receiptRows';
+import { buildRefundHistoryRows } from './refundSlip';
 
 export type ReceiptRow =
   /** Centered text. */
@@ -168,6 +169,7 @@ export function buildReceipt({ sale, storeProfile, isCopy }: ReceiptInput): Rece
     buildPaymentRows(sale, buildAmountRow),
     isTaxIncluded(sale) ? buildIncludedTaxRows(sale, locale) : [],
     buildLoyaltyRows(sale, locale),
+    buildRefundHistoryRows(sale.refunds ?? [], storeProfile),
     buildParagraphRows(storeProfile.receiptFooter),
     buildBarcodeRows(sale, storeProfile),
   ];

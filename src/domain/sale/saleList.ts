@@ -10,6 +10,11 @@ export function normalizeSaleNumber(text: string): string {
   return normalizeTypedCode(normalizeScan(text)).replace(/^#+/, '');
 }
 
+/** Normalizes like `normalizeSaleNumber`, unless `text` looks like a name or an amount. */
+export function normalizeSearchText(text: string): string {
+  return /\p{L}{2}|[.,]/u.test(text) ? text.trim().replace(/\s+/g, ' ') : normalizeSaleNumber(text);
+}
+
 export function getPaymentKind(tenderMethods: SaleSummary['tenderMethods']): PaymentKind {
   return tenderMethods.length > 1 ? 'split' : (tenderMethods[0] ?? 'none');
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { CashMovementRequest } from '../../api/schemas/cashMovements';
+import type { RefundRequest } from '../../api/schemas/refunds';
 import type { SaleRequest } from '../../api/schemas/sales';
 import type { Cashier } from '../../domain/auth/cashier';
 import type { LineDetails } from '../../domain/cart/lineDetails';
@@ -7,6 +8,7 @@ import type { LoyaltyReward } from '../../domain/customer/customer';
 import type { Tender } from '../../domain/payment/tender';
 import type { PricingRule } from '../../domain/pricing/pricingRule';
 import { DELIVERIES } from '../../domain/receipt/delivery';
+import type { Refund, RefundContent } from '../../domain/refund/refund';
 import type { RegisterSession } from '../../domain/register/registerSession';
 import type { ShiftReport } from '../../domain/register/shiftReport';
 import type { Sale } from '../../domain/sale/sale';
@@ -187,6 +189,27 @@ export const storedRegisterSchema = z.object({
   ),
   pendingMovement: z
     .object({ id: z.string(), request: createOpaqueSchema<CashMovementRequest>('type') })
+    .nullable(),
+});
+
+const refundFieldsSchema = z.object({ ruleIds: z.array(z.string()) });
+
+export const storedRefundSchema = z.object({
+  current: z
+    .discriminatedUnion('status', [
+      refundFieldsSchema.extend({
+        status: z.literal('submitting'),
+        request: createOpaqueSchema<RefundRequest>('attemptId'),
+        content: createOpaqueSchema<RefundContent>('total'),
+        saleNumber: z.string().nullable(),
+      }),
+      refundFieldsSchema.extend({
+        status: z.literal('recorded'),
+        refund: createOpaqueSchema<Refund>('number'),
+        slip: z.enum(DELIVERIES),
+        drawerPulse: z.enum(DELIVERIES),
+      }),
+    ])
     .nullable(),
 });
 

@@ -4,6 +4,7 @@ import type { Failure } from '../../utils/result';
 import { selectCart, selectLocalHolds } from '../slices/cartsSlice';
 import { selectClosingResult, selectCountDraft } from '../slices/closingSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
+import { selectLocalRefund } from '../slices/refundSlice';
 import {
   selectPendingMovement,
   selectRegisterSession,
@@ -24,6 +25,10 @@ const CLOSE_BLOCKERS = {
     code: 'set_aside_payment',
     message: 'A payment is set aside in Held Orders. Finish or cancel it first.',
   },
+  refund: {
+    code: 'unfinished_refund',
+    message: 'A refund is not confirmed. Try it again or cancel it first.',
+  },
   movement: {
     code: 'unconfirmed_movement',
     message: 'A cash movement is not confirmed. Try it again in Cash drawer first.',
@@ -39,6 +44,9 @@ export function selectCloseBlocker(state: RootState): CloseBlocker | null {
   }
   if (selectLocalHolds(state).some(hold => hasPayment(hold.cart))) {
     return CLOSE_BLOCKERS.setAside;
+  }
+  if (selectLocalRefund(state) !== null) {
+    return CLOSE_BLOCKERS.refund;
   }
   if (selectPendingMovement(state) !== null) {
     return CLOSE_BLOCKERS.movement;

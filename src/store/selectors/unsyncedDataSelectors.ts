@@ -5,6 +5,7 @@ import { selectQueuedEvents } from '../slices/auditSlice';
 import { selectIsManager } from '../slices/authSlice';
 import { selectCart, selectLocalHolds } from '../slices/cartsSlice';
 import { selectLocale } from '../slices/catalogSlice';
+import { selectLocalRefund } from '../slices/refundSlice';
 import { selectPendingMovement, selectUnprintedReports } from '../slices/registerSlice';
 import type { RootState } from '../types';
 import { selectItemCount } from './cartSelectors';
@@ -20,12 +21,22 @@ export const selectUnsyncedData = createSelector(
     selectCart,
     selectItemCount,
     selectLocalHolds,
+    selectLocalRefund,
     selectPendingMovement,
     selectUnprintedReports,
     selectUnsentEventCount,
     selectLocale,
   ],
-  (cart, itemCount, holds, pendingMovement, unprintedReports, eventCount, locale): string[] => {
+  (
+    cart,
+    itemCount,
+    holds,
+    localRefund,
+    pendingMovement,
+    unprintedReports,
+    eventCount,
+    locale,
+  ): string[] => {
     const isCartUnsold = cart.status !== 'completed';
     const setAsideCount = holds.filter(hold => hasPayment(hold.cart)).length;
     const unsentCount = holds.length - setAsideCount;
@@ -34,6 +45,7 @@ export const selectUnsyncedData = createSelector(
       isCartUnsold && itemCount > 0 && `The cart, with ${formatCount(itemCount, 'item', locale)}`,
       unsentCount > 0 && `${formatCount(unsentCount, 'held order')} not yet sent`,
       paymentCount > 0 && formatCount(paymentCount, 'unconfirmed payment'),
+      localRefund !== null && '1 unfinished refund',
       pendingMovement !== null && '1 unconfirmed cash movement',
       unprintedReports.length > 0 && formatCount(unprintedReports.length, 'unprinted shift report'),
       eventCount > 0 &&

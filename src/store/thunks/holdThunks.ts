@@ -108,7 +108,7 @@ export function holdCart(typedLabel?: string): AppThunk<Promise<Result<string>>>
 }
 
 /** Makes `cart` current. A current cart with content is held, so that nothing is lost. */
-function switchToCart(cart: LocalCart): AppThunk<Result> {
+export function switchToCart(cart: LocalCart): AppThunk<Result> {
   return (dispatch, getState) => {
     if (hasContent(selectCart(getState()))) {
       const result = dispatch(moveCartToHolds({ recalledId: cart.id }));

@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { areOnSameDay } from '../../domain/sale/saleList';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import type { RecordListState } from '../../hooks/sales/useRecordList';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
-import type { SaleListState } from '../../hooks/sales/useSaleList';
 import { spacing } from '../../theme';
 import { RequestErrorState } from '../status/RequestErrorState';
 import { Button } from '../ui/Button';
@@ -14,44 +14,46 @@ import { ErrorText } from '../ui/ErrorText';
 import { ScrollArea } from '../ui/ScrollArea';
 import { SkeletonList } from '../ui/Skeleton';
 import { VirtualList } from '../ui/VirtualList';
+import { RefundRow } from './RefundRow';
 import { SaleRow } from './SaleRow';
 
-interface SaleListProps {
-  list: SaleListState;
-  selectedSaleId: string | null;
-  onOpen: (saleId: string) => void;
+interface RecordListProps {
+  list: RecordListState;
+  selectedId: string | null;
+  onOpen: (id: string) => void;
   onClearSearch: () => void;
 }
 
-function SaleListPlaceholder({
+function RecordListPlaceholder({
   list,
   onClearSearch,
-}: Pick<SaleListProps, 'list' | 'onClearSearch'>): ReactElement {
+}: Pick<RecordListProps, 'list' | 'onClearSearch'>): ReactElement {
   const navigation = useAppNavigation();
+  const { kind } = list;
   if (list.error) {
     return <RequestErrorState subject="Recent sales" query={list} />;
   }
-  if (list.sales === null) {
-    return <SkeletonList label="Loading sales" rowCount={6} />;
+  if (list.records === null) {
+    return <SkeletonList label={`Loading ${kind}s`} rowCount={6} />;
   }
   return list.query ? (
     <EmptyState
       icon={SearchX}
-      title="No sale has that number"
+      title={`No ${kind} matches`}
       message="Check the number on the receipt, or scan its barcode."
-      action={{ label: 'Show all sales', onPress: onClearSearch }}
+      action={{ label: `Show all ${kind}s`, onPress: onClearSearch }}
     />
   ) : (
     <EmptyState
       icon={ReceiptText}
-      title="No sales yet"
-      message="Finished sales from every register appear here."
+      title={`No ${kind}s yet`}
+      message={`Finished ${kind}s from every register appear here.`}
       action={{ label: 'Back to selling', onPress: navigation.goBack }}
     />
   );
 }
 
-function SaleListFooter({ list }: Pick<SaleListProps, 'list'>): ReactElement {
+function RecordListFooter({ list }: Pick<RecordListProps, 'list'>): ReactElement {
   return (
     <View style={styles.footer}>
       <ErrorText message={list.error?.message} align="center" />
@@ -59,7 +61,7 @@ function SaleListFooter({ list }: Pick<SaleListProps, 'list'>): ReactElement {
         <Button
           variant="tinted"
           size="medium"
-          label="Show older sales"
+          label={`Show older ${list.kind}s`}
           busy={list.isFetching}
           onPress={list.loadMore}
         />
@@ -68,15 +70,15 @@ function SaleListFooter({ list }: Pick<SaleListProps, 'list'>): ReactElement {
   );
 }
 
-export function SaleList({
+export function RecordList({
   list,
-  selectedSaleId,
+  selectedId,
   onOpen,
   onClearSearch,
-}: SaleListProps): ReactElement {
+}: RecordListProps): ReactElement {
   const paddingBottom = useBottomInset();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { sales } = list;
+  const { records } = list;
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -84,29 +86,33 @@ export function SaleList({
     setIsRefreshing(false);
   }
 
-  if (sales === null || sales.length === 0) {
+  if (records === null || records.length === 0) {
     return (
       <ScrollArea>
-        <SaleListPlaceholder list={list} onClearSearch={onClearSearch} />
+        <RecordListPlaceholder list={list} onClearSearch={onClearSearch} />
       </ScrollArea>
     );
   }
   return (
     <VirtualList
       // A new search starts at the top.
-      key={list.query}
-      data={sales}
-      keyExtractor={sale => sale.id}
-      renderItem={({ item, index }) => (
-        <SaleRow
-          sale={item}
-          isFirstOfDay={!areOnSameDay(sales[index - 1], item)}
-          isLastOfDay={!areOnSameDay(item, sales[index + 1])}
-          isSelected={item.id === selectedSaleId}
-          onOpen={onOpen}
-        />
-      )}
-      ListFooterComponent={<SaleListFooter list={list} />}
+      key={`${list.kind} ${list.query}`}
+      data={records}
+      keyExtractor={record => record.id}
+      renderItem={({ item, index }) => {
+        const placement = {
+          isFirstOfDay: !areOnSameDay(records[index - 1], item),
+          isLastOfDay: !areOnSameDay(item, records[index + 1]),
+          isSelected: item.id === selectedId,
+          onOpen,
+        };
+        return 'reason' in item ? (
+          <RefundRow refund={item} {...placement} />
+        ) : (
+          <SaleRow sale={item} {...placement} />
+        );
+      }}
+      ListFooterComponent={<RecordListFooter list={list} />}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
       refreshing={isRefreshing}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { sumAmounts } from '../../domain/money/money';
+import { getPaidOutAmount } from '../../domain/refund/calculateRefund';
+import type { RefundAmounts, RefundContent } from '../../domain/refund/refund';
+import { useMoney } from '../../hooks/app/useMoney';
+import { SummaryRow } from '../ui/SummaryRow';
+
+/** What goes back by each method. */
+export function RefundMethodRows({ amounts }: { amounts: RefundAmounts }): ReactElement {
+  const { format } = useMoney();
+  const { card, cash } = amounts;
+  const cashLabel = getPaidOutAmount(amounts) === amounts.total ? 'In cash' : 'In cash, rounded';
+  return (
+    <>
+      {card > 0 && <SummaryRow label="To card" value={format(card)} />}
+      {(cash > 0 || card === 0) && <SummaryRow label={cashLabel} value={format(cash)} />}
+    </>
+  );
+}
+
+/** What a refund is made of, and its methods. */
+export function RefundAmountRows({ content }: { content: RefundContent }): ReactElement {
+  const { format } = useMoney();
+  const feeTotal = sumAmounts(content.fees.map(fee => fee.amount));
+  return (
+    <>
+      <SummaryRow
+        label="Items, after discounts"
+        value={format(sumAmounts(content.lines.map(line => line.net)))}
+      />
+      {feeTotal > 0 && <SummaryRow label="Fees" value={format(feeTotal)} />}
+      <SummaryRow
+        label={content.pricesIncludeTax ? 'Includes tax' : 'Tax'}
+        value={format(content.taxTotal)}
+      />
+      <RefundMethodRows amounts={content} />
+    </>
+  );
+}

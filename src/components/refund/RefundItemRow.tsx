@@ -1,0 +1,108 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Cents } from '../../domain/money/money';
+import { useMoney } from '../../hooks/app/useMoney';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { createStyleHook } from '../../hooks/ui/useTheme';
+import { spacing } from '../../theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** In a narrower window, the stepper would leave the name too little room. */
+const INLINE_STEPPER_MIN_WIDTH = 380;
+
+interface RefundItemRowProps {
+  name: string;
+  detail: string;
+  /** Absent once nothing is left to refund. */
+  amount?: Cents;
+  isSelected: boolean;
+  onToggle: () => void;
+  stepper?: ReactNode;
+}
+
+/** A line or a fee that the cashier can choose. */
+export function RefundItemRow({
+  name,
+  detail,
+  amount,
+  isSelected,
+  onToggle,
+  stepper,
+}: RefundItemRowProps): ReactElement {
+  const styles = useStyles();
+  const money = useMoney();
+  const { width, isPhoneLandscape } = useLayout();
+  const isStepperInline = width >= INLINE_STEPPER_MIN_WIDTH && !isPhoneLandscape;
+  const amountText = amount !== undefined && (
+    <Text weight="semibold" align="right" style={styles.amount}>
+      {money.format(amount)}
+    </Text>
+  );
+  const hasInlineStepper = Boolean(stepper) && isStepperInline;
+
+  return (
+    <View style={hasInlineStepper && styles.inline}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        aria-label={`${name}, ${detail}`}
+        disabled={amount === undefined}
+        onPress={onToggle}
+        style={[styles.choice, hasInlineStepper && styles.besideStepper]}
+      >
+        <View
+          style={[styles.box, isSelected && styles.checkedBox, !amountText && styles.disabledBox]}
+        >
+          {isSelected && <Icon icon={Check} size={16} color="onFill" />}
+        </View>
+        <View style={styles.text}>
+          <Text weight="medium" color={amountText ? 'text' : 'textSecondary'} numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        </View>
+        {!hasInlineStepper && amountText}
+      </Touchable>
+      {stepper ? <View style={!isStepperInline && styles.lowerStepper}>{stepper}</View> : null}
+      {hasInlineStepper && amountText}
+    </View>
+  );
+}
+
+const BOX_SIZE = 24;
+
+const useStyles = createStyleHook(colors => ({
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.lg },
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 64,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  besideStepper: { flex: 1, paddingRight: 0 },
+  box: {
+    width: BOX_SIZE,
+    height: BOX_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.textSecondary,
+    borderRadius: 6,
+  },
+  checkedBox: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
+  disabledBox: { borderColor: colors.inputBorder },
+  text: { flex: 1 },
+  amount: { minWidth: 52 },
+  lowerStepper: {
+    alignSelf: 'flex-start',
+    marginLeft: spacing.lg + BOX_SIZE + spacing.md,
+    marginBottom: spacing.md,
+  },
+}));

@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { selectLocalRefund } from '../../store/slices/refundSlice';
+import { useAppSelector } from '../app/reduxHooks';
+import { useAppNavigation } from '../app/useAppNavigation';
+import { useIsScreenFocused } from '../app/useIsScreenFocused';
+
+/** Opens the recorded refund whenever the screen is focused before Done, as after a restart. */
+export function useRefundRedirect(): void {
+  const navigation = useAppNavigation();
+  const isScreenFocused = useIsScreenFocused();
+  const isRecorded = useAppSelector(state => selectLocalRefund(state)?.status === 'recorded');
+  useEffect(() => {
+    if (isScreenFocused && isRecorded) {
+      navigation.navigate('Refund');
+    }
+  }, [isRecorded, isScreenFocused, navigation]);
+}

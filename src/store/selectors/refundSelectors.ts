@@ -1,0 +1,25 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { CartLine } from '../../domain/cart/cart';
+import { acceptPrice } from '../../domain/cart/cartLines';
+import { needsEntry } from '../../domain/catalog/product';
+import type { RecordedRefund } from '../../domain/refund/localRefund';
+import { selectProductById } from '../slices/productsSlice';
+import type { RootState } from '../types';
+import { selectCartLines } from './cartSelectors';
+import { selectPrinterConfig } from './printerSelectors';
+
+/** The cart as a return without a receipt: no line keeps an earlier price. */
+export const selectReturnLines = createSelector(
+  [selectCartLines, (state: RootState) => state.products],
+  (cartLines, products): CartLine[] =>
+    cartLines.map(line => {
+      const product = selectProductById({ products }, line.productId);
+      return product && !line.details && !needsEntry(product) ? acceptPrice(line, product) : line;
+    }),
+);
+
+/** Whether the drawer should open for `recorded`, and no pulse can have reached the printer. */
+export function selectIsRefundPulseDue(state: RootState, recorded: RecordedRefund): boolean {
+  const isAutoOpenOn = selectPrinterConfig(state)?.autoOpenDrawer ?? false;
+  return isAutoOpenOn && recorded.drawerPulse === 'not_sent' && recorded.refund.cash > 0;
+}

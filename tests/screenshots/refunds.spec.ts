@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+import { MANAGER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import {
+  openMenuItem,
+  pressButton,
+  pressDigits,
+  selectRadio,
+  startShift,
+  waitForText,
+} from '../e2e/support/flows';
+import { scanBarcode } from '../e2e/support/scanBarcode';
+import { tapLocator } from '../e2e/support/taps';
+import { test } from './support/fixtures';
+
+const QUERY = '?retryWindowMs=300';
+
+async function approveRefund(page: Page): Promise<void> {
+  await waitForText(page, 'Manager approval');
+  await pressDigits(page, MANAGER.pin);
+  await pressButton(page, 'Approve');
+}
+
+test('a refund from a sale', async ({ page, server, allowNetworkFailures, capture }) => {
+  allowNetworkFailures();
+  // Sale 1004 has four lines, and was paid by card.
+  server.seedSales(4);
+  await startShift(page, server, { query: QUERY });
+  await openMenuItem(page, 'Recent sales');
+  await pressButton(page, /^Sale 1004,/);
+  await pressButton(page, 'Refund');
+  await tapLocator(page.getByRole('checkbox').nth(1));
+  await selectRadio(page, 'Changed mind');
+  await capture('refund');
+
+  server.addFault({
+    method: 'POST',
+    path: '/refunds',
+    fault: { type: 'drop_response' },
+    count: Infinity,
+  });
+  await pressButton(page, /^Refund \$/);
+  await approveRefund(page);
+  await waitForText(page, 'Refund not confirmed');
+  await capture('refund-not-confirmed');
+  server.clearFaults();
+  await pressButton(page, 'Try again');
+  await waitForText(page, 'Refund slip printed');
+  await capture('refund-recorded');
+
+  await pressButton(page, 'Done');
+  await openMenuItem(page, 'Recent sales');
+  await waitForText(page, 'Partly refunded');
+  await capture('refund-marked-sales');
+  await pressButton(page, /^Sale 1004,/);
+  await waitForText(page, 'REFUND #R1001');
+  await capture('refund-receipt-copy');
+  await pressButton(page, 'Refund');
+  await pressButton(page, 'Select all');
+  await pressButton(page, /^Refund \$/);
+  await capture('refund-reason-missing');
+});
+
+test('a return without a receipt', async ({ page, server, printer, capture }) => {
+  server.updateProduct(TEN_DOLLAR_PRODUCT.id, { price: 12_000 });
+  printer.setFault('paper_out', true);
+  await startShift(page, server);
+  await openMenuItem(page, 'Return without receipt');
+  await capture('return-empty');
+  await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0] ?? '');
+  await selectRadio(page, 'Damaged');
+  await capture('return');
+  await pressButton(page, /^Refund \$/);
+  await waitForText(page, 'Is there enough cash?');
+  await capture('return-cash-warning');
+  await pressButton(page, 'Refund anyway');
+  await approveRefund(page);
+  await waitForText(page, 'Refund slip not printed');
+  await capture('return-not-printed');
+
+  await pressButton(page, 'Done');
+  await openMenuItem(page, 'Recent sales');
+  await selectRadio(page, 'Refunds');
+  await waitForText(page, '#R1001');
+  await capture('refund-list');
+  await pressButton(page, /^Refund R1001,/);
+  await waitForText(page, 'Approved by');
+  await capture('refund-slip');
+});
