@@ -16,16 +16,16 @@
   display: flex;
   flex-wrap: wrap;
   justify-content: center;
-  gap: 6px;
-  padding: 0 16px;
+  gap: 4px;
+  padding: 0 4px;
   overflow: auto;
   pointer-events: none;
 }
 .camera-samples button {
-  flex: 0 1 104px;
+  flex: 0 0 66px;
   min-width: 0;
   height: 44px;
-  padding: 18px 4px 2px;
+  padding: 18px 0 2px;
   border: 0;
   border-radius: 8px;
   background: repeating-linear-gradient(
@@ -55,6 +55,6 @@
   .camera-samples {
     right: auto;
     display: grid;
-    grid-template-columns: repeat(2, 72px);
+    grid-template-columns: repeat(3, 64px);
   }
 }

@@ -62,7 +62,7 @@ export function CartLineRow({ line, isCompact = false, onPress }: CartLineRowPro
         )}
         {!isCompact && deposit && (
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            + {deposit.nameSnapshot} {money.format(deposit.unitPrice)} each
+            + {deposit.nameSnapshot} {money.format(deposit.unitPrice)}
           </Text>
         )}
         {!isCompact && priceChange && <PriceChangeReason reason={priceChange.reason} />}

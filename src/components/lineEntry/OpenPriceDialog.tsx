@@ -107,5 +107,5 @@ export function OpenPriceDialog({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  chips: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
 });

@@ -48,6 +48,7 @@ export function FailedScanCard({ scan }: { scan: FailedScan }): ReactElement {
         label={label}
         aria-label={`${label}: ${title}`}
         onPress={onPress}
+        style={styles.button}
       />
     );
   }
@@ -82,4 +83,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, marginTop: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  // Three labels share the row of a small phone.
+  button: { paddingHorizontal: spacing.xs },
 });

@@ -98,8 +98,10 @@ export function acknowledgeCartChanges(total: Cents): AppThunk {
 export function saveLines(lines: CartLine[]): AppThunk<Result> {
   return (dispatch, getState) => {
     const previousLines = selectCartLines(getState());
-    const repeatedLine = lines.length > previousLines.length && findRepeatedLine(lines);
-    if (repeatedLine && !selectHasFeature(getState(), 'sale_details')) {
+    const canRepeatProducts = selectHasFeature(getState(), 'sale_details');
+    const repeatedLine =
+      !canRepeatProducts && lines.length > previousLines.length && findRepeatedLine(lines);
+    if (repeatedLine) {
       return createFailure(
         'repeated_product',
         `${repeatedLine.nameSnapshot} is already in the cart. Sell this one in a separate sale.`,
