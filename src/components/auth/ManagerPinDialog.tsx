@@ -71,7 +71,7 @@ export function ManagerPinDialog({
         </View>
       ) : null}
       {isLockedOut ? (
-        <LockoutNotice seconds={entry.lockoutSeconds} />
+        <LockoutNotice seconds={entry.lockoutSeconds} failure={entry.failure} />
       ) : (
         <View style={styles.status}>
           <PinDots length={entry.digitCount} rejectionCount={entry.rejectionCount} />

@@ -27,7 +27,7 @@ export function SignInNotice({ failure, lockoutSeconds }: SignInNoticeProps): Re
   const hasCart = useAppSelector(state => selectItemCount(state) > 0);
 
   if (lockoutSeconds > 0) {
-    return <LockoutNotice seconds={lockoutSeconds} />;
+    return <LockoutNotice seconds={lockoutSeconds} failure={failure} />;
   }
   if (failure?.code === NO_RESPONSE_ERROR.code) {
     return (

@@ -1,12 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLocale } from '../../hooks/app/useLocale';
 import {
   useAttachedCustomer,
   type AttachedCustomer,
 } from '../../hooks/customer/useAttachedCustomer';
 import { createStyleHook } from '../../hooks/ui/useTheme';
+import { selectIsLocked } from '../../store/slices/authSlice';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import type { Locale } from '../../utils/locale';
@@ -40,6 +42,7 @@ function describeLoyalty(
 export function CustomerStrip({ trailing, onPress }: CustomerStripProps): ReactElement | null {
   const styles = useStyles();
   const locale = useLocale();
+  const isLocked = useAppSelector(selectIsLocked);
   const attachedCustomer = useAttachedCustomer();
   if (attachedCustomer === null) {
     return null;
@@ -55,10 +58,10 @@ export function CustomerStrip({ trailing, onPress }: CustomerStripProps): ReactE
           {describeLoyalty(attachedCustomer, locale)}
         </Text>
       </View>
-      {trailing ?? (onPress && <Icon icon={ChevronRight} color="accentText" />)}
+      {trailing ?? (onPress && !isLocked && <Icon icon={ChevronRight} color="accentText" />)}
     </>
   );
-  return onPress ? (
+  return onPress && !isLocked ? (
     <Touchable onPress={onPress} style={styles.strip}>
       {content}
     </Touchable>

@@ -8,7 +8,7 @@ import type { RootState } from '../types';
 const DEFAULT_IDLE_LOCK_SECONDS = 600;
 
 /** Whether the cart has money or a sale attempt that a cashier must still finish. */
-export function selectHasUnfinishedPayment(state: RootState): boolean {
+function selectHasUnfinishedPayment(state: RootState): boolean {
   const cart = selectCart(state);
   return cart.status !== 'completed' && hasPayment(cart);
 }

@@ -1,4 +1,5 @@
 import { isDepositLine, type CartLine } from '../../domain/cart/cart';
+import { selectIsLocked } from '../slices/authSlice';
 import { selectHasFeature } from '../slices/catalogSlice';
 import type { RootState } from '../types';
 
@@ -6,6 +7,7 @@ import type { RootState } from '../types';
 export function selectCanChangePrice(state: RootState, line: CartLine | undefined): boolean {
   return (
     line !== undefined &&
+    !selectIsLocked(state) &&
     !isDepositLine(line) &&
     selectHasFeature(state, 'sale_details') &&
     selectHasFeature(state, 'price_changes')
