@@ -84,6 +84,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Group navigationKey={`${stage} ${cartId}`}>
               <Stack.Screen name="Cart" component={CartScreen} />
               <Stack.Screen name="NotAdded" component={NotAddedScreen} />
+              <Stack.Screen name="PriceUpdates" component={PriceUpdatesScreen} />
             </Stack.Group>
           </>
         )}
@@ -95,7 +96,6 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="NewCustomer" component={NewCustomerScreen} />
               <Stack.Screen name="Discounts" component={DiscountsScreen} />
               <Stack.Screen name="HeldOrders" component={HeldOrdersScreen} />
-              <Stack.Screen name="PriceUpdates" component={PriceUpdatesScreen} />
               <Stack.Screen name="AgeCheck" component={AgeCheckScreen} />
               <Stack.Screen name="RuleApprovals" component={RuleApprovalsScreen} />
               <Stack.Screen name="Checkout" component={CheckoutScreen} options={CHECKOUT_OPTIONS} />

@@ -96,7 +96,7 @@ describe('closing', () => {
     const { server } = await renderCloseRegister();
     const fault = { type: 'reject', status: 409, code: 'audit', message: 'An audit is running.' };
     server.addFault({ path: '/register-sessions/:id/close', fault });
-    await submitCount('0');
+    await submitCount('10000');
 
     await pressControl('Close register');
 
@@ -105,7 +105,7 @@ describe('closing', () => {
 
   test('ignores a press on Close register right after Continue', async () => {
     await renderCloseRegister();
-    await pressDigits('0');
+    await pressDigits('10000');
 
     await tapControl('Continue', 0);
     await tapControl('Close register', 550);
@@ -117,7 +117,7 @@ describe('closing', () => {
   test('closes despite a printer fault', async () => {
     const { server, printer } = await renderCloseRegister();
     printer.setFault('paper_out', true);
-    await submitCount('0');
+    await submitCount('10000');
 
     await confirmClose();
 
@@ -128,7 +128,7 @@ describe('closing', () => {
   test('prints an unprinted report on request', async () => {
     const { printer } = await renderCloseRegister();
     printer.setFault('paper_out', true);
-    await submitCount('0');
+    await submitCount('10000');
     await confirmClose();
     await screen.findByText(/^Shift report not printed/);
     printer.setFault('paper_out', false);
@@ -142,7 +142,7 @@ describe('closing', () => {
   test('drops an unprinted report that the cashier dismisses', async () => {
     const { printer } = await renderCloseRegister();
     printer.setFault('paper_out', true);
-    await submitCount('0');
+    await submitCount('10000');
     await confirmClose();
 
     await pressControl('Dismiss');
@@ -154,7 +154,7 @@ describe('closing', () => {
     const { server } = await renderCloseRegister();
     const fault = { type: 'drop_request' };
     server.addFault({ path: '/register-sessions/:id/report', fault, count: Infinity });
-    await submitCount('0');
+    await submitCount('10000');
 
     await confirmClose();
 
@@ -163,7 +163,7 @@ describe('closing', () => {
 
   test('mentions no report when the server has no such feature', async () => {
     await renderCloseRegister({ serverOptions: { storeProfile: { features: [] } } });
-    await submitCount('0');
+    await submitCount('10000');
 
     await confirmClose();
 

@@ -21,7 +21,7 @@ describe('a cart with items', () => {
     const { server } = await renderCloseRegister({ arrange: addTenDollarProduct });
 
     await pressControl('Hold and continue');
-    await submitCount('0');
+    await submitCount('10000');
     await confirmClose();
 
     expect(server.listHeldCarts()).toHaveLength(1);

@@ -38,13 +38,13 @@ describe('a register that is already closed', () => {
 
   test('says on Sign-in that the count was not used when it closed during the review', async () => {
     const { server } = await renderCloseRegister();
-    await submitCount('5');
+    await submitCount('9995');
     server.closeRegisterSession();
 
     await confirmClose();
 
     expect(
-      screen.getByText('The store server has no count. Your count of $0.05 was not used.'),
+      screen.getByText('The store server has no count. Your count of $99.95 was not used.'),
     ).toBeOnTheScreen();
   });
 });
@@ -52,7 +52,7 @@ describe('a register that is already closed', () => {
 describe('a sign-in that expires on Close register', () => {
   async function expireWhileClosing() {
     const { server } = await renderCloseRegister();
-    await submitCount('5');
+    await submitCount('9995');
     server.expireSessions();
     await confirmClose();
     return server;
@@ -63,7 +63,7 @@ describe('a sign-in that expires on Close register', () => {
 
     await signInWithPin(CASHIER.pin);
 
-    expect(await screen.findByLabelText('Counted cash $0.05')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Counted cash $99.95')).toBeOnTheScreen();
   });
 
   test('leaves no unconfirmed close', async () => {
@@ -82,7 +82,7 @@ describe('a sign-in that expires on Close register', () => {
 
     await signInWithPin(CASHIER.pin);
 
-    expect(await screen.findByText(/Your count of \$0\.05 was not used/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Your count of \$99\.95 was not used/)).toBeOnTheScreen();
   });
 });
 
@@ -99,7 +99,7 @@ test('Back asks before it discards a count of notes and coins', async () => {
 test('Back is disabled while closing', async () => {
   const { server } = await renderCloseRegister();
   server.addFault({ path: CLOSE_PATH, fault: STALL_FAULT });
-  await submitCount('5');
+  await submitCount('9995');
 
   await pressControl('Close register');
 

@@ -82,6 +82,8 @@ test('closing', async ({ page, server, printer, capture, allowNetworkFailures })
   await server.start();
   printer.setFault('paper_out', true);
   await pressButton(page, 'Close register');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Counted twice');
+  await pressButton(page, 'Continue');
   await expect(page.getByRole('button', { name: 'Print again' })).toBeVisible();
   await capture('close-report-not-printed');
 

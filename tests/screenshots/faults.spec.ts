@@ -4,6 +4,7 @@ import {
   launchApp,
   openMenuItem,
   pressButton,
+  pressDigits,
   startShift,
   waitForText,
 } from '../e2e/support/flows';
@@ -102,6 +103,7 @@ test('a close without a response', async ({ page, server, allowNetworkFailures, 
   const fault = { type: 'drop_response' } as const;
   server.addFault({ path: '/register-sessions/:id/close', fault, count: Infinity });
   await openMenuItem(page, 'Close register');
+  await pressDigits(page, '10000');
   await pressButton(page, 'Continue');
   await waitForText(page, 'Difference');
   await pressButton(page, 'Close register');
