@@ -2,18 +2,25 @@ import dayjs from 'dayjs';
 import { randomUUID } from 'node:crypto';
 import type { AuditDetails } from '../../src/domain/audit/auditEvent';
 import type { Cashier } from '../../src/domain/auth/cashier';
+import { calculateRefund, getPaidOutAmount } from '../../src/domain/refund/calculateRefund';
+import { getRefundBasis, getUnrefunded } from '../../src/domain/refund/refundBasis';
 import type { Sale } from '../../src/domain/sale/sale';
-import { CASHIER, SECOND_CASHIER, UNKNOWN_BARCODE } from '../fixtures';
+import { CASHIER, MANAGER, SECOND_CASHIER, UNKNOWN_BARCODE } from '../fixtures';
+import { requireRow } from './errors';
+import { grantApproval } from './rules/approvals';
+import { recordRefund } from './rules/refunds';
 import { saveSale } from './rules/sales';
 import { validateSale } from './rules/saleValidation';
 import { buildSampleRequest } from './seedSales';
-import type { RegisterRecord } from './state/records';
+import type { RegisterRecord, SaleRecord } from './state/records';
 import type { ServerState } from './state/serverState';
 
 /** The last is the hour before the current one. */
 const SALE_COUNTS_BY_HOUR = [3, 6, 9, 7, 11, 17, 15, 9, 8, 11];
 const PRICE_CHANGE_INTERVAL = 31;
 const PRICE_REDUCTION = 50;
+/** These sample sales have no customer, so their refunds move no points. */
+const REFUNDED_SALE_INDEXES = [10, 44, 73];
 
 const EVENTS: (AuditDetails & { cashier: Cashier; wasLocked?: boolean })[] = [
   { cashier: CASHIER, type: 'line_removed', amount: 1000, description: 'Canvas Tote Bag' },
@@ -53,6 +60,24 @@ function addPriceChange(sale: Sale): Sale {
   return { ...sale, lines };
 }
 
+function refundSale(state: ServerState, { sale, request, deviceId }: SaleRecord): void {
+  const basis = requireRow(getRefundBasis(sale) ?? undefined);
+  const selection = getUnrefunded(basis);
+  const amounts = calculateRefund(basis, selection);
+  const attemptId = randomUUID();
+  const subject = { approvalType: 'refund', attemptId, amount: getPaidOutAmount(amounts) } as const;
+  recordRefund(state, deviceId, {
+    attemptId,
+    cashierId: request.cashierId,
+    registerSessionId: sale.registerSessionId,
+    approvalId: grantApproval(state, subject, MANAGER),
+    reason: 'Changed mind',
+    isRestocked: false,
+    source: { type: 'sale', saleId: sale.id, previousRefundCount: 0, ...selection },
+    amounts,
+  });
+}
+
 /** Backdates the open register session `register`, and gives it a day of sales and audit events. */
 export function seedShift(state: ServerState, register: RegisterRecord): void {
   const { id: registerSessionId, deviceId } = register;
@@ -68,12 +93,16 @@ export function seedShift(state: ServerState, register: RegisterRecord): void {
     const request = buildSampleRequest(state, registerSessionId, index);
     const sale = { ...validateSale(state, deviceId, randomUUID(), request).sale, createdAt };
     const hasPriceChange = index % PRICE_CHANGE_INTERVAL === 2;
-    saveSale(state, {
+    const record = {
       deviceId,
       deviceName,
       request,
       sale: hasPriceChange ? addPriceChange(sale) : sale,
-    });
+    };
+    saveSale(state, record);
+    if (REFUNDED_SALE_INDEXES.includes(index)) {
+      refundSale(state, record);
+    }
   });
 
   EVENTS.forEach(({ cashier, wasLocked = false, ...details }, index) => {

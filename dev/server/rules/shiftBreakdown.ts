@@ -14,7 +14,7 @@ import type {
   ShiftBreakdown,
 } from '../../../src/domain/register/shiftBreakdown';
 import { hasFeature, type Feature } from '../../../src/domain/setup/storeProfile';
-import type { RegisterRecord, SaleRecord } from '../state/records';
+import type { RefundRecord, RegisterRecord, SaleRecord } from '../state/records';
 import type { ServerState } from '../state/serverState';
 
 type CashierEvent = ShiftEvent & { cashierId: string; cashierName: string };
@@ -58,6 +58,20 @@ function listSaleEvents({ sale, request }: SaleRecord): CashierEvent[] {
   ];
 }
 
+function toRefundEvent({ refund, request }: RefundRecord): CashierEvent {
+  const { id, number, reason, total, cashierName, createdAt } = refund;
+  const description = `${number} · ${reason}`;
+  return {
+    id,
+    type: 'refund',
+    amount: total,
+    description,
+    cashierId: request.cashierId,
+    cashierName,
+    createdAt,
+  };
+}
+
 /** Oldest first. */
 function listEvents(state: ServerState, registerId: string): CashierEvent[] {
   const isInRegister = ({ registerSessionId }: { registerSessionId: string }): boolean =>
@@ -67,6 +81,10 @@ function listEvents(state: ServerState, registerId: string): CashierEvent[] {
       .list()
       .filter(({ sale }) => isInRegister(sale))
       .flatMap(listSaleEvents),
+    ...state.refunds
+      .list()
+      .filter(({ refund }) => isInRegister(refund))
+      .map(toRefundEvent),
     ...state.auditEvents.list().filter(isInRegister),
   ].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
 }
