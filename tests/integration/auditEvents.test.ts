@@ -12,7 +12,7 @@ import { selectNeedsManagerToClear } from '../../src/store/selectors/unsyncedDat
 import { selectQueuedEvents } from '../../src/store/slices/auditSlice';
 import { registerLocked } from '../../src/store/slices/authSlice';
 import { failedScansSkipped } from '../../src/store/slices/cartsSlice';
-import { offlineTimerElapsed } from '../../src/store/slices/connectionSlice';
+import { offlineTimerElapsed, selectConnectionValue } from '../../src/store/slices/connectionSlice';
 import { requestApproval, submitApprovalPin } from '../../src/store/thunks/approvalThunks';
 import {
   flushAuditEvents,
@@ -51,6 +51,7 @@ import {
 } from '../support/registerActions';
 import { rejectRequests, STALL_FAULT } from '../support/serverFaults';
 import { startTestStore } from '../support/testStore';
+import { waitUntil } from '../support/waitUntil';
 
 const PRODUCT = buildProduct({ id: 'lamp', name: 'Desk Lamp', price: 2500, taxRate: 0 });
 
@@ -115,6 +116,7 @@ describe('ringing 25.00, taking cash and clearing the cart appears once under th
     await server.start();
 
     const restarted = await launchRegister({ adapters: register.adapters });
+    await waitUntil(() => selectConnectionValue(restarted.getState()) === 'online');
     unwrapResult(await restarted.dispatch(signIn({ pin: SECOND_CASHIER.pin })));
 
     expect((await closeAndFetchReport(restarted)).cashiers).toMatchObject(EXPECTED_CASHIERS);
