@@ -2,9 +2,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 import { useListCashMovementsQuery } from '../../api/cashMovementsApi';
-import { formatCount } from '../../utils/formatCount';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
+import { formatCount } from '../../utils/formatCount';
 import { RequestErrorState } from '../status/RequestErrorState';
 import { EmptyState } from '../ui/EmptyState';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -14,6 +15,7 @@ import { MovementList } from './MovementList';
 
 /** The cash movements of the open register session, newest first. */
 export function SessionMovements(): ReactElement {
+  const locale = useLocale();
   const sessionId = useAppSelector(state => selectRegisterSession(state)?.id);
   const query = useListCashMovementsQuery(sessionId ?? skipToken);
   const { data, error } = query;
@@ -39,7 +41,7 @@ export function SessionMovements(): ReactElement {
         title="This session"
         trailing={
           <Text variant="caption" color="textSecondary">
-            {formatCount(data.movements.length, 'movement')}
+            {formatCount(data.movements.length, 'movement', locale)}
           </Text>
         }
       />

@@ -7,10 +7,7 @@ import {
   appearanceSelected,
   selectAppearanceSetting,
 } from '../../store/slices/displaySettingsSlice';
-import { Card } from '../ui/Card';
-import { SectionHeading } from '../ui/SectionHeading';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { Text } from '../ui/Text';
+import { ChoiceSection } from './ChoiceSection';
 
 const OPTIONS = [
   { value: 'system', label: 'Auto', icon: SunMoon },
@@ -22,19 +19,12 @@ export function AppearanceSection(): ReactElement {
   const dispatch = useAppDispatch();
   const setting = useAppSelector(selectAppearanceSetting);
   return (
-    <>
-      <SectionHeading title="Appearance" />
-      <Card>
-        <SegmentedControl
-          label="Appearance"
-          options={OPTIONS}
-          value={setting}
-          onChange={value => dispatch(appearanceSelected(value))}
-        />
-        <Text variant="caption" color="textSecondary">
-          Applies at once. Auto follows this device’s dark mode.
-        </Text>
-      </Card>
-    </>
+    <ChoiceSection
+      label="Appearance"
+      options={OPTIONS}
+      value={setting}
+      onChange={value => dispatch(appearanceSelected(value))}
+      caption="Applies at once. Auto follows this device’s dark mode."
+    />
   );
 }
