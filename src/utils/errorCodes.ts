@@ -73,7 +73,7 @@ type RegisterErrorCode =
   | 'no_pending_movement'
   | 'unconfirmed_close';
 
-type RefundErrorCode = 'unfinished_refund' | 'no_pending_refund' | 'cash_exceeds_expected';
+type RefundErrorCode = 'unfinished_refund' | 'no_pending_refund';
 
 export type ErrorCode =
   | ServerErrorCode

@@ -57,6 +57,7 @@ describe('a Cash out above the expected cash', () => {
     await pressDigits('10001');
     await pressControl('Supplier', 'radio');
     await pressControl('Record cash out');
+    await screen.findByText('Manager approval');
     return app;
   }
 

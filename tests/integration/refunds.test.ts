@@ -14,6 +14,7 @@ import { selectCartLines, selectCartTotals } from '../../src/store/selectors/car
 import { selectReturnLines } from '../../src/store/selectors/refundSelectors';
 import { selectProductById } from '../../src/store/slices/productsSlice';
 import { selectLocalRefund } from '../../src/store/slices/refundSlice';
+import { checkExceedsExpectedCash } from '../../src/store/thunks/expectedCashThunks';
 import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
 import { finishRefund, ringRefundAgain } from '../../src/store/thunks/recordedRefundThunks';
 import { startNewSale } from '../../src/store/thunks/saleThunks';
@@ -138,9 +139,11 @@ test('more cash than expected is refunded only after a warning', async () => {
   const second = await setUpRegister(server, { openingFloat: 989 });
   const draft = draftRefund(await fetchSale(second), 1);
 
-  const result = await submitDraft(second, draft, { isCashWarningAccepted: false });
+  const result = await submitDraft(second, draft, {
+    confirmPayout: async cash => !(await second.dispatch(checkExceedsExpectedCash(cash))),
+  });
 
-  expect(result).toMatchObject({ ok: false, error: { code: 'cash_exceeds_expected' } });
+  expect(result).toMatchObject({ ok: false, error: { code: 'cancelled' } });
 });
 
 describe('a return without a receipt', () => {

@@ -38,7 +38,7 @@ export function submitDraft(
   draft: RefundDraft,
   overrides: Partial<RefundInput> = {},
 ): ReturnType<ReturnType<typeof submitRefund>> {
-  const input = { draft, reason: 'Changed mind', isRestocked: true, isCashWarningAccepted: true };
+  const input = { draft, reason: 'Changed mind', isRestocked: true };
   return dispatch(approveAsManager(submitRefund({ ...input, ...overrides })));
 }
 

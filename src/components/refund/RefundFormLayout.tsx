@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { getPaidOutAmount } from '../../domain/refund/calculateRefund';
@@ -11,9 +10,9 @@ import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { sizes, spacing } from '../../theme';
+import { useExcessCashWarning } from '../cashDrawer/useExcessCashWarning';
 import { StatusBanner } from '../status/StatusBanner';
 import { Button } from '../ui/Button';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ErrorText } from '../ui/ErrorText';
 import { Footer } from '../ui/Footer';
 import { Header } from '../ui/Header';
@@ -49,8 +48,7 @@ export function RefundFormLayout({
   const scrollRef = useRef<ScrollView>(null);
   const { content } = draft;
   const isSideBySide = isPhoneLandscape || isTwoPane;
-  const isCashWarningShown = form.failure?.code === 'cash_exceeds_expected';
-  const failureMessage = isCashWarningShown ? null : form.failure?.message;
+  const excessCashWarning = useExcessCashWarning();
   const options = <RefundOptions form={form} hasSale={draft.source.type === 'sale'} />;
 
   useEffect(() => {
@@ -86,7 +84,7 @@ export function RefundFormLayout({
             <RefundAmountRows content={content} />
           </View>
           <ErrorText
-            message={form.isReasonMissing ? 'Choose a reason.' : failureMessage}
+            message={form.isReasonMissing ? 'Choose a reason.' : form.failure?.message}
             align="center"
           />
           <Button
@@ -94,21 +92,11 @@ export function RefundFormLayout({
             amount={money.format(getPaidOutAmount(content))}
             disabled={isOffline || content.lines.length + content.fees.length === 0}
             busy={form.isBusy}
-            onPress={() => form.submitDraft(draft)}
+            onPress={() => form.submitDraft(draft, excessCashWarning.confirmPayout)}
           />
         </Footer>
       </View>
-      {isCashWarningShown && (
-        <ConfirmDialog
-          icon={TriangleAlert}
-          tone="warning"
-          title="Is there enough cash?"
-          message={`${money.format(content.cash)} is more than this drawer should hold. Check it before you refund.`}
-          confirmLabel="Refund anyway"
-          onConfirm={() => form.submitDraft(draft, true)}
-          onCancel={form.clearFailure}
-        />
-      )}
+      {excessCashWarning.dialog}
     </Screen>
   );
 }

@@ -26,7 +26,7 @@ export interface RefundForm {
   isRestocked: boolean;
   changeRestocked(isRestocked: boolean): void;
   /** Without a reason, it only sets `isReasonMissing`. */
-  submitDraft(draft: RefundDraft, isCashWarningAccepted?: boolean): void;
+  submitDraft(draft: RefundDraft, confirmPayout: RefundInput['confirmPayout']): void;
   isReasonMissing: boolean;
   isBusy: boolean;
   failure: Failure | null;
@@ -50,10 +50,10 @@ export function useRefundForm(): RefundForm {
     isRestocked,
     changeRestocked: setRestockChoice,
     isReasonMissing: wasSubmitted && reason === null,
-    submitDraft(draft, isCashWarningAccepted) {
+    submitDraft(draft, confirmPayout) {
       setWasSubmitted(true);
       if (reason !== null) {
-        runAction({ draft, reason, isRestocked, isCashWarningAccepted });
+        runAction({ draft, reason, isRestocked, confirmPayout });
       }
     },
   };

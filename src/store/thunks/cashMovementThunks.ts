@@ -22,6 +22,7 @@ import {
 } from '../slices/registerSlice';
 import type { AppThunk } from '../types';
 import { requestApproval } from './approvalThunks';
+import { PAYOUT_DECLINED } from './expectedCashThunks';
 import { OFFLINE, REGISTER_NOT_OPEN } from './failures';
 import { pulseDrawer } from './printThunks';
 import { sendWrite, storeThenSend, type Write, type WriteResult } from './storeThenSend';
@@ -34,8 +35,6 @@ const NO_PENDING_MOVEMENT = createFailure(
   'no_pending_movement',
   'That movement is already recorded.',
 );
-
-const PAYOUT_DECLINED = createFailure('cancelled', 'The cash out was not recorded.');
 
 export interface RecordedMovement {
   movement: CashMovement;

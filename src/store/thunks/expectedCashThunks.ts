@@ -2,6 +2,7 @@ import { getResult } from '../../api/apiError';
 import { UNCACHED } from '../../api/baseApi';
 import { registerSessionsApi } from '../../api/registerSessionsApi';
 import type { Cents } from '../../domain/money/money';
+import { createFailure } from '../../utils/result';
 import { selectRegisterSession } from '../slices/registerSlice';
 import type { AppThunk } from '../types';
 
@@ -21,3 +22,5 @@ export function checkExceedsExpectedCash(amount: Cents): AppThunk<Promise<boolea
     return summary.ok && amount > summary.value.expectedCash;
   };
 }
+
+export const PAYOUT_DECLINED = createFailure('cancelled', 'No cash was paid out.');

@@ -1,7 +1,5 @@
-import { getResult } from '../../api/apiError';
-import { UNCACHED, UNTRACKED } from '../../api/baseApi';
+import { UNTRACKED } from '../../api/baseApi';
 import { refundsApi } from '../../api/refundsApi';
-import { registerSessionsApi } from '../../api/registerSessionsApi';
 import type { RefundRequest } from '../../api/schemas/refunds';
 import type { Line } from '../../domain/cart/cart';
 import type { Cents } from '../../domain/money/money';
@@ -10,7 +8,7 @@ import type { SubmittingRefund } from '../../domain/refund/localRefund';
 import type { Refund } from '../../domain/refund/refund';
 import type { RefundDraft } from '../../domain/refund/refundDraft';
 import { createId } from '../../utils/createId';
-import { createFailure, createSuccess, SUCCESS, type Result } from '../../utils/result';
+import { createFailure, createSuccess, type Result } from '../../utils/result';
 import { selectCartLines } from '../selectors/cartSelectors';
 import { selectCashier } from '../slices/authSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
@@ -20,6 +18,7 @@ import { registerClosed, selectRegisterSession } from '../slices/registerSlice';
 import type { AppThunk, RootState } from '../types';
 import { requestApproval } from './approvalThunks';
 import { clearCart } from './cartThunks';
+import { PAYOUT_DECLINED } from './expectedCashThunks';
 import { OFFLINE, REGISTER_NOT_OPEN } from './failures';
 import { printRecordedRefund } from './recordedRefundThunks';
 import { sendWrite, storeThenSend, type Write, type WriteResult } from './storeThenSend';
@@ -27,15 +26,11 @@ import { sendWrite, storeThenSend, type Write, type WriteResult } from './storeT
 const REFUND_IN_PROGRESS = createFailure('unfinished_refund', 'Finish the last refund first.');
 const NO_PENDING_REFUND = createFailure('no_pending_refund', 'That refund is already decided.');
 const NOTHING_SELECTED = createFailure('not_refundable', 'Choose what to refund.');
-const CASH_EXCEEDS_EXPECTED = createFailure(
-  'cash_exceeds_expected',
-  'This is more cash than the drawer should hold.',
-);
 
 export interface RefundInput extends Pick<RefundRequest, 'reason' | 'isRestocked'> {
   draft: RefundDraft;
-  /** Set once the cashier has seen that the cash exceeds the expected cash. */
-  isCashWarningAccepted?: boolean;
+  /** Asked after the approval of a refund that pays out cash. False cancels the refund. */
+  confirmPayout?: (amount: Cents) => Promise<boolean>;
 }
 
 /** Empties the cart that a return without a receipt was made from, unless it has changed since. */
@@ -97,25 +92,12 @@ function sendRefund(
   };
 }
 
-function checkExpectedCash(registerSessionId: string, cash: Cents): AppThunk<Promise<Result>> {
-  return async dispatch => {
-    const { getRegisterSummary } = registerSessionsApi.endpoints;
-    const summary = await getResult(
-      dispatch(getRegisterSummary.initiate(registerSessionId, UNCACHED)),
-    );
-    if (!summary.ok) {
-      return summary;
-    }
-    return cash > summary.value.expectedCash ? CASH_EXCEEDS_EXPECTED : SUCCESS;
-  };
-}
-
 /** Records the refund of `input.draft`, once a manager has approved its amount. */
 export function submitRefund(
   input: RefundInput,
 ): AppThunk<Promise<Result<never> | WriteResult<Refund>>> {
   return async (dispatch, getState) => {
-    const { reason, isRestocked, isCashWarningAccepted } = input;
+    const { reason, isRestocked, confirmPayout } = input;
     const { source, ...draft } = input.draft;
     const { total, taxTotal, card, cash, lines, fees } = draft.content;
     const cashierId = selectCashier(getState())?.id;
@@ -129,13 +111,7 @@ export function submitRefund(
     if (lines.length + fees.length === 0) {
       return NOTHING_SELECTED;
     }
-    const cashCheck =
-      cash > 0 && !isCashWarningAccepted
-        ? await dispatch(checkExpectedCash(registerSessionId, cash))
-        : SUCCESS;
-    if (!cashCheck.ok) {
-      return cashCheck;
-    }
+
     const attemptId = createId();
     const amounts = { total, taxTotal, card, cash };
     const approval = await dispatch(
@@ -143,6 +119,9 @@ export function submitRefund(
     );
     if (!approval.ok) {
       return approval;
+    }
+    if (cash > 0 && confirmPayout && !(await confirmPayout(cash))) {
+      return PAYOUT_DECLINED;
     }
     const ids = { attemptId, cashierId, registerSessionId, approvalId: approval.value };
     const request = { ...ids, reason, isRestocked, source, amounts };
