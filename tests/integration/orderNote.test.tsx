@@ -14,7 +14,7 @@ async function holdOrderWithNote(register: HeadlessRegister): Promise<void> {
 }
 
 test('a typed note is shown in the cart, without its extra spaces', async () => {
-  await renderApp({ device: 'tablet' });
+  await renderApp({ device: 'tablet', arrange: addTenDollarProduct });
   await pressControl('Note');
 
   await typeText('Note', '  Gift   wrap ');
