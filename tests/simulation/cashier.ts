@@ -30,6 +30,7 @@ import {
   recallOrder,
 } from './commands/holdCommands';
 import { moveCash, resolveMovement } from './commands/movementCommands';
+import { advanceRefund, refundSale, returnProduct } from './commands/refundCommands';
 import {
   enterOrder,
   removeTenders,
@@ -65,6 +66,9 @@ async function advanceToSell(context: Context, choices: Choices): Promise<boolea
   }
   register.ledger.floatsBySessionId.set(session.id, session.openingFloat);
 
+  if (await advanceRefund(context, choices.resolution)) {
+    return true;
+  }
   switch (cart.status) {
     case 'active':
       return false;
@@ -78,6 +82,7 @@ async function advanceToSell(context: Context, choices: Choices): Promise<boolea
       return true;
     case 'completed':
       register.ledger.recordOutcome(cart.sale.attemptId, 'completed');
+      register.ledger.refunds.saleIds.add(cart.sale.id);
       if (choices.shouldReprint) {
         await reprintReceipt(context, cart.sale.id);
       }
@@ -128,6 +133,10 @@ async function prepareCommand(context: Context, step: Step): Promise<boolean> {
   if (step.command.type === 'close') {
     return advanceToClose(context, step);
   }
+  const isRefund = step.command.type === 'refund' || step.command.type === 'return';
+  if (isRefund && step.resolution === 'set_aside') {
+    return advanceToSell(context, { ...step, resolution: 'try_again' });
+  }
   const needsMovementResolved = step.command.type === 'move_cash';
   return (
     (await advanceToSell(context, step)) || (needsMovementResolved && resolveMovement(context))
@@ -153,6 +162,10 @@ async function runCommand(context: Context, command: Command): Promise<unknown> 
       return clearCurrentCart(context);
     case 'switch_cashier':
       return context.app.dispatchAsync(signIn({ pin: command.login.pin }));
+    case 'refund':
+      return refundSale(context, command);
+    case 'return':
+      return returnProduct(context, command);
     case 'move_cash':
       return moveCash(context, command);
     case 'close':

@@ -58,7 +58,7 @@ export const stepFaultArbitrary: fc.Arbitrary<StepFault> = fc.oneof(
     arbitrary: fc.record({
       type: fc.constant('fail_writes'),
       writeCount: fc.integer({ min: 1, max: 20 }),
-      keyPattern: fc.constantFrom(/./, /carts/, /register|auth|catalog|tokens/),
+      keyPattern: fc.constantFrom(/./, /carts|refund/, /register|auth|catalog|tokens/),
     }),
   },
   {

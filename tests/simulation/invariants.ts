@@ -4,16 +4,11 @@ import type { FakeServer } from '../../dev/server/fakeServer';
 import type { Sale } from '../../src/domain/sale/sale';
 import { CATALOG } from './catalog';
 import { listLineKinds } from './commands/lineCommands';
+import { compareValues } from './compareValues';
 import { listReceivedAmounts, type Ledger, type Payment } from './ledger';
+import { findRefundViolations } from './refundInvariants';
 
 /* Each check returns its violations. */
-
-function compareValues(subject: string, actual: unknown, expected: unknown): string[] {
-  const [actualText, expectedText] = [actual, expected].map(value => JSON.stringify(value));
-  return actualText === expectedText
-    ? []
-    : [`${subject} is ${actualText}, expected ${expectedText}`];
-}
 
 function checkSaleCounts(ledger: Ledger, server: FakeServer): string[] {
   const sales = server.listSales();
@@ -72,19 +67,23 @@ function checkBalances(ledger: Ledger, server: FakeServer): string[] {
       compareValues(
         `stock of ${id}`,
         server.getProduct(id)?.stockQty,
-        stockQty - (trackStock && !unit ? ledger.countSoldUnits(id) : 0),
+        trackStock && !unit
+          ? stockQty - ledger.countSoldUnits(id) + ledger.refunds.countRestockedUnits(id)
+          : stockQty,
       ),
     ),
-    ...CATALOG.customers.flatMap(({ id, loyaltyPoints }) =>
-      compareValues(
+    ...CATALOG.customers.flatMap(({ id, loyaltyPoints }) => {
+      const { revoked, returned } = ledger.sumRefundPoints(id);
+      return compareValues(
         `points balance of ${id}`,
         server.getCustomer(id)?.loyaltyPoints,
-        loyaltyPoints + ledger.calculatePointsDelta(id),
-      ),
-    ),
+        loyaltyPoints + ledger.calculatePointsDelta(id) - revoked + returned,
+      );
+    }),
     ...server
       .listCustomers()
-      .filter(customer => customer.loyaltyPoints < 0)
+      // Only a refund of points that were already spent may leave a negative balance.
+      .filter(({ id, loyaltyPoints }) => loyaltyPoints + ledger.sumRefundPoints(id).revoked < 0)
       .map(({ id }) => `points of ${id} were spent twice`),
     ...server
       .listRegisterSessions()
@@ -129,7 +128,7 @@ function checkMovements(ledger: Ledger, server: FakeServer): string[] {
   );
 }
 
-/** Returns, for each pulse, the sale number of the receipt that follows it in its job, or null. */
+/** Returns, for each pulse, the number of the receipt or refund slip that follows it in its job, or null. */
 export function listDrawerPulses(printer: FakePrinter): (string | null)[] {
   const pulses: (string | null)[] = [];
   let jobPulseIndex = 0;
@@ -138,6 +137,11 @@ export function listDrawerPulses(printer: FakePrinter): (string | null)[] {
       pulses.push(null);
     } else if (event.type === 'line' && event.line.kind === 'barcode') {
       pulses.fill(event.line.value, jobPulseIndex);
+    } else if (event.type === 'line' && event.line.kind === 'text') {
+      const [, refundNumber] = /^Refund +#(R\d+)$/.exec(event.line.text) ?? [];
+      if (refundNumber) {
+        pulses.fill(refundNumber, jobPulseIndex);
+      }
     } else if (event.type === 'status_query') {
       // Every job starts and ends with a status query.
       jobPulseIndex = pulses.length;
@@ -149,10 +153,21 @@ export function listDrawerPulses(printer: FakePrinter): (string | null)[] {
 
 function checkDrawerPulses(server: FakeServer, printers: readonly FakePrinter[]): string[] {
   const pulses = printers.flatMap(listDrawerPulses);
-  const violations = server.listSales().flatMap(({ number, tenders }) => {
-    const pulseCount = pulses.filter(saleNumber => saleNumber === number).length;
-    const maxCount = tenders.some(tender => tender.method === 'cash') ? 1 : 0;
-    return pulseCount > maxCount ? [`sale ${number} pulsed a drawer ${pulseCount} times`] : [];
+  const records = [
+    ...server.listSales().map(({ number, tenders }) => ({
+      name: 'sale',
+      number,
+      hasCash: tenders.some(tender => tender.method === 'cash'),
+    })),
+    ...server
+      .listRefunds()
+      .map(({ number, cash }) => ({ name: 'refund', number, hasCash: cash > 0 })),
+  ];
+  const violations = records.flatMap(({ name, number, hasCash }) => {
+    const pulseCount = pulses.filter(pulseNumber => pulseNumber === number).length;
+    return pulseCount > Number(hasCash)
+      ? [`${name} ${number} pulsed a drawer ${pulseCount} times`]
+      : [];
   });
   const otherCount = pulses.filter(saleNumber => saleNumber === null).length;
   const movementCount = server.listCashMovements().length;
@@ -174,6 +189,7 @@ export function findViolations(
     ...checkSaleContents(ledger, server),
     ...checkOrdersSoldOnce(server),
     ...checkAges(server),
+    ...findRefundViolations(ledger, server),
     ...checkBalances(ledger, server),
     ...checkCounts(ledger, server),
     ...checkMovements(ledger, server),

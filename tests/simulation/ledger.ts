@@ -1,7 +1,8 @@
 import type { CartLine } from '../../src/domain/cart/cart';
-import type { Cents } from '../../src/domain/money/money';
+import { sumAmounts, type Cents } from '../../src/domain/money/money';
 import type { Tender } from '../../src/domain/payment/tender';
 import { HoldLedger } from './holdLedger';
+import { RefundLedger } from './refundLedger';
 
 /** What Payment showed when the cashier pressed Confirm payment. */
 export interface Payment {
@@ -42,6 +43,7 @@ export class Ledger {
   /** The count that Sign-in gave as the server's, after each close. Null stands for "no count". */
   readonly shownCountsBySessionId = new Map<string, Cents | null | undefined>();
   readonly holds = new HoldLedger(this.violations);
+  readonly refunds = new RefundLedger(this.violations);
 
   getPayment(attemptId: string): Payment {
     const payment = this.paymentsByAttemptId.get(attemptId);
@@ -83,7 +85,18 @@ export class Ledger {
       .reduce((sum, paid) => sum + Math.floor(paid.discountedSubtotal / 100) - paid.pointsCost, 0);
   }
 
-  /** The float, what the cards did not pay of each sale, and the movements. */
+  /** The points that refunds took from `customerId`, and gave back. */
+  sumRefundPoints(customerId: string): { revoked: number; returned: number } {
+    const points = Array.from(this.paymentsByAttemptId)
+      .filter(([, payment]) => payment.customerId === customerId)
+      .map(([attemptId, payment]) => this.refunds.calculatePoints(attemptId, payment));
+    return {
+      revoked: sumAmounts(points.map(({ revoked }) => revoked)),
+      returned: sumAmounts(points.map(({ returned }) => returned)),
+    };
+  }
+
+  /** The float, what the cards did not pay of each sale, the movements and the refunds. */
   calculateExpectedCash(registerSessionId: string): number {
     let cash = this.floatsBySessionId.get(registerSessionId) ?? NaN;
     for (const payment of this.listCompletedPayments()) {
@@ -102,6 +115,6 @@ export class Ledger {
         cash += movement.cashDelta;
       }
     }
-    return cash;
+    return cash - this.refunds.sumCash(registerSessionId);
   }
 }

@@ -74,8 +74,10 @@ function countResults(ledger: Ledger, printers: FakePrinter[], counts: Counts): 
     }
   }
   ledger.movements.forEach(({ outcome }) => counts.increment(`movements ${outcome}`));
-  for (const saleNumber of printers.flatMap(listDrawerPulses)) {
-    counts.increment(saleNumber ? 'drawer pulses for sales' : 'drawer pulses for movements');
+  ledger.refunds.entries.forEach(({ outcome }) => counts.increment(`refunds ${outcome}`));
+  for (const number of printers.flatMap(listDrawerPulses)) {
+    const cause = number?.startsWith('R') ? 'refunds' : 'sales';
+    counts.increment(`drawer pulses for ${number ? cause : 'movements'}`);
   }
 }
 

@@ -43,7 +43,7 @@ const orderArbitrary = fc.record({
   reward: createOption(fc.constantFrom(...CATALOG.rewards), 60),
 });
 
-/** The newest rows of Held Orders, so that two registers often choose the same one. */
+/** The newest rows of Held Orders or Recent sales, so that two registers often choose the same one. */
 const rowIndex = fc.nat(2);
 const amount = fc.integer({ min: 1, max: 20_000 });
 
@@ -66,12 +66,22 @@ const commandArbitrary = fc.oneof(
   createCommand('clear', 5, {}),
   createCommand('switch_cashier', 3, { login: fc.constantFrom(...LOGINS) }),
   createCommand('move_cash', 6, { direction: fc.constantFrom('cash_in', 'cash_out'), amount }),
+  createCommand('refund', 18, {
+    rowIndex,
+    shouldSelectAll: fc.boolean(),
+    isRestocked: fc.boolean(),
+    choiceDelayMs: fc.nat(300),
+  }),
+  createCommand('return', 2, {
+    product: fc.constantFrom(...PICKED_PRODUCTS.plain),
+    isRestocked: fc.boolean(),
+  }),
   createCommand('close', 3, { countedCash: amount, hasServerClose }),
 );
 
 const stepArbitrary = fc.record({
   fault: createOption(stepFaultArbitrary, 20),
-  /** What the cashier does if the step starts on "Payment not confirmed". */
+  /** What the cashier does if the step starts on "Payment not confirmed" or "Refund not confirmed". */
   resolution: fc.constantFrom('try_again', 'cancel', 'set_aside'),
   /** Whether the cashier reprints if the step starts on Receipt Done. */
   shouldReprint: createOption(fc.constant(true), 15).map(Boolean),

@@ -15,7 +15,7 @@ const { SIMULATION_SALES: saleCount, SIMULATION_SEED: firstSeed } = z
   .parse(process.env);
 
 test(
-  'three registers under faults neither lose nor repeat a sale, a hold or a cash movement',
+  'three registers under faults neither lose nor repeat a sale, a refund, a hold or a cash movement',
   async () => {
     const counts = new Counts();
 
@@ -39,6 +39,8 @@ test(
       'kills',
       'failed writes',
       'movements recorded',
+      'refunds recorded',
+      'drawer pulses for refunds',
       'drawer pulses for sales',
       ...LINE_KIND_NAMES,
     ];
