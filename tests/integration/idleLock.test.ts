@@ -13,23 +13,36 @@ import { addTenDollarProduct } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
 
 const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+/** No socket follows the fake clock, so no poll, retry or network timeout may elapse on it. */
+const QUIET_CONFIG = {
+  healthIntervalMs: HOUR_MS,
+  healthTimeoutMs: HOUR_MS,
+  offlineAfterMs: HOUR_MS,
+  catalogPollIntervalMs: HOUR_MS,
+  eventStreamIdleTimeoutMs: HOUR_MS,
+  requestTimeoutMs: HOUR_MS,
+  retryInitialDelayMs: HOUR_MS,
+  retryMaxDelayMs: HOUR_MS,
+};
 
 afterEach(() => jest.useRealTimers());
 
-/** An open register on a fake clock. Its server is stopped, since no socket follows that clock. */
+/** An open register on a fake clock. */
 async function setUpIdleRegister(idleLockSeconds?: number): Promise<HeadlessRegister> {
   const { server } = await startTestStore();
   server.updateStoreProfile({ idleLockSeconds });
   const register = await setUpRegister(server);
   await register.quit();
-  await server.stop();
+
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
     advanceTimers: true,
   });
   return launchRegister({
     adapters: register.adapters,
-    config: { healthIntervalMs: 60 * MINUTE_MS },
+    config: QUIET_CONFIG,
   });
 }
 
@@ -87,7 +100,7 @@ test('counts the idle time of an app that was killed in the background', async (
   await register.quit();
   await advanceMinutes(10);
 
-  const relaunched = await launchRegister({ adapters: register.adapters });
+  const relaunched = await launchRegister({ adapters: register.adapters, config: QUIET_CONFIG });
 
   expect(selectIsLocked(relaunched.getState())).toBe(true);
 });
