@@ -11,8 +11,10 @@ import {
 import { selectClosingResult } from '../../src/store/slices/closingSlice';
 import {
   selectIsCloseUnconfirmed,
+  selectPendingSessionId,
   selectRegisterSession,
 } from '../../src/store/slices/registerSlice';
+import { submitClosingCount } from '../../src/store/thunks/auditThunks';
 import { signIn } from '../../src/store/thunks/authThunks';
 import { syncHolds } from '../../src/store/thunks/holdSyncThunks';
 import { probePrinter } from '../../src/store/thunks/printThunks';
@@ -47,6 +49,15 @@ type Choices = Omit<Step, 'fault' | 'command'>;
 
 const FINAL_CHOICES: Choices = { resolution: 'try_again', shouldReprint: true, openingFloat: 0 };
 
+async function countFloat({ app, register }: Context, openingFloat: number): Promise<void> {
+  const isRetry = selectPendingSessionId(app.getState()) !== null;
+  const endAction = register.ledger.audit.beginAction(app, 'float_counted', openingFloat);
+  // A retry reuses its session's id, which may already have an event.
+  if ((await app.dispatchAsync(openRegister(openingFloat))).ok && !isRetry) {
+    endAction(true);
+  }
+}
+
 /** Takes one action toward an editable cart, and returns whether one was needed. */
 async function advanceToSell(context: Context, choices: Choices): Promise<boolean> {
   const { app, register } = context;
@@ -61,7 +72,7 @@ async function advanceToSell(context: Context, choices: Choices): Promise<boolea
     return true;
   }
   if (session === null) {
-    await app.dispatchAsync(openRegister(choices.openingFloat));
+    await countFloat(context, choices.openingFloat);
     return true;
   }
   register.ledger.floatsBySessionId.set(session.id, session.openingFloat);
@@ -84,7 +95,7 @@ async function advanceToSell(context: Context, choices: Choices): Promise<boolea
       register.ledger.recordOutcome(cart.sale.attemptId, 'completed');
       register.ledger.refunds.saleIds.add(cart.sale.id);
       if (choices.shouldReprint) {
-        await reprintReceipt(context, cart.sale.id);
+        await reprintReceipt(context, cart.sale);
       }
       break;
     case 'already_sold':
@@ -109,6 +120,11 @@ async function advanceToClose(context: Context, choices: Choices): Promise<boole
     await recallOrder(context, setAside.cart);
   }
   return setAside !== undefined;
+}
+
+async function countCash({ app, register }: Context, countedCash: number): Promise<void> {
+  register.ledger.audit.beginAction(app, 'cash_counted', countedCash)(true);
+  await app.dispatchAsync(submitClosingCount(countedCash));
 }
 
 async function closeOnce(context: Context, countedCash: number): Promise<boolean> {
@@ -169,6 +185,7 @@ async function runCommand(context: Context, command: Command): Promise<unknown> 
     case 'move_cash':
       return moveCash(context, command);
     case 'close':
+      await countCash(context, command.countedCash);
       return closeOnce(context, command.countedCash);
   }
 }
@@ -181,7 +198,10 @@ async function repeatAction(
   const deadline = Date.now() + STEP_TIMEOUT_MS;
   while (Date.now() < deadline) {
     try {
-      if (!(await takeAction({ register, app: await register.device.launchApp() }))) {
+      const app = await register.device.launchApp();
+      const shouldRepeat = await takeAction({ register, app });
+      await register.ledger.audit.confirmActions(app);
+      if (!shouldRepeat) {
         return;
       }
     } catch (error) {

@@ -10,6 +10,8 @@ export const SIMULATION_CONFIG: AppConfig = {
   healthTimeoutMs: 2_500,
   offlineAfterMs: 1_000,
   catalogWriteDelayMs: 1_000,
+  // No cashier undoes a removal, and a product that is added again must not count as one.
+  auditUndoWindowMs: 0,
   printerConnectTimeoutMs: 200,
   printerRetryDelayMs: 50,
   printerStatusTimeoutMs: 3_000,

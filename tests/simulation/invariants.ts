@@ -193,6 +193,7 @@ export function findViolations(
     ...checkBalances(ledger, server),
     ...checkCounts(ledger, server),
     ...checkMovements(ledger, server),
+    ...ledger.audit.findViolations(server.listAuditEvents()),
     ...checkDrawerPulses(server, printers),
   ];
 }

@@ -1,6 +1,7 @@
 import type { CartLine } from '../../src/domain/cart/cart';
 import { sumAmounts, type Cents } from '../../src/domain/money/money';
 import type { Tender } from '../../src/domain/payment/tender';
+import { AuditLedger } from './auditLedger';
 import { HoldLedger } from './holdLedger';
 import { RefundLedger } from './refundLedger';
 
@@ -43,6 +44,7 @@ export class Ledger {
   /** The count that Sign-in gave as the server's, after each close. Null stands for "no count". */
   readonly shownCountsBySessionId = new Map<string, Cents | null | undefined>();
   readonly holds = new HoldLedger(this.violations);
+  readonly audit = new AuditLedger();
   readonly refunds = new RefundLedger(this.violations);
 
   getPayment(attemptId: string): Payment {

@@ -119,6 +119,9 @@ export async function runRound(scenario: Scenario, counts: Counts): Promise<stri
 
     countResults(ledger, printers, counts);
     server.current
+      .listAuditEvents()
+      .forEach(({ type }) => counts.increment(`audit events ${type}`));
+    server.current
       .listHeldCarts()
       .filter(({ cart }) => isChangedCopy(cart))
       .forEach(() => counts.increment('changed copies left in Held Orders'));

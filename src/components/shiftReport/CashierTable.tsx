@@ -112,7 +112,7 @@ export function CashierTable({ cashiers, ...cellProps }: CashierTableProps): Rea
 
 const useStyles = createStyleHook(colors => ({
   section: { borderTopWidth: 1, borderTopColor: colors.border },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   nameCell: { flex: 1 },
   cell: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   listTitle: { paddingTop: spacing.md },

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   narrowShare: { flex: 3 },
-  wideShare: { flex: 7 },
+  wideShare: { flex: 7, flexWrap: 'nowrap' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, flexBasis: 140, justifyContent: 'center', gap: 0 },
+  tile: { flexGrow: 1, flexShrink: 1, flexBasis: 140, justifyContent: 'center', gap: 0 },
 });

@@ -1,10 +1,16 @@
 import { UNCACHED } from '../../../src/api/baseApi';
 import { heldCartsApi } from '../../../src/api/heldCartsApi';
-import type { CartRevision } from '../../../src/domain/cart/cart';
+import {
+  getLineTotal,
+  isDepositLine,
+  type CartRevision,
+  type HeldCart,
+} from '../../../src/domain/cart/cart';
 import { hasContent } from '../../../src/domain/cart/localCart';
+import { selectCartTotals } from '../../../src/store/selectors/cartSelectors';
 import { selectHeldOrders } from '../../../src/store/selectors/heldOrderSelectors';
 import { selectCart, selectLocalHolds } from '../../../src/store/slices/cartsSlice';
-import { addProduct, clearCart } from '../../../src/store/thunks/cartThunks';
+import { addProduct, clearCart, removeCartLine } from '../../../src/store/thunks/cartThunks';
 import { deleteHeldOrder, holdCart, recallHeldOrder } from '../../../src/store/thunks/holdThunks';
 import type { RootState } from '../../../src/store/types';
 import type { Context } from './context';
@@ -31,7 +37,7 @@ export function beginImplicitHold({ app, register }: Context): void {
 }
 
 /** Opens Held Orders and returns a row, which is stale if the list failed to load. */
-export async function chooseRow({ app }: Context, rowIndex: number): Promise<CartRevision | null> {
+export async function chooseRow({ app }: Context, rowIndex: number): Promise<HeldCart | null> {
   const query = heldCartsApi.endpoints.listHeldCarts.initiate(undefined, UNCACHED);
   await app.dispatchAsync(async dispatch => dispatch(query));
   const rows = selectHeldOrders(app.getState());
@@ -76,9 +82,15 @@ export async function recallOrder(
   }
 }
 
-export async function deleteOrder({ app, register }: Context, row: CartRevision): Promise<void> {
+export async function deleteOrder({ app, register }: Context, row: HeldCart): Promise<void> {
   const deletion = register.ledger.holds.beginDeletion(row.id);
+  const identity = `deletion ${row.id} ${row.revision}`;
+  const endAction = register.ledger.audit.beginAction(app, 'hold_deleted', row.total, identity);
   const result = await app.dispatchAsync(deleteHeldOrder(row));
+  // After a failed write the order is gone from the list too, so that result stays open.
+  if (result.ok || result.error.code !== 'storage_failed') {
+    endAction(result.ok);
+  }
   if (result.ok) {
     deletion.confirm();
     register.counts.increment('deletions');
@@ -87,11 +99,32 @@ export async function deleteOrder({ app, register }: Context, row: CartRevision)
   }
 }
 
+/** Removes a line that no deposit follows. */
+function removePlainLine({ app, register }: Context): void {
+  const { lines } = selectCart(app.getState());
+  const line = lines.at(-1);
+  if (line && lines.length > 1 && !isDepositLine(line)) {
+    const endAction = register.ledger.audit.beginAction(app, 'line_removed', getLineTotal(line));
+    endAction(app.dispatch(removeCartLine(line.id)).ok);
+  }
+}
+
 export async function clearCurrentCart(context: Context): Promise<void> {
   const { app, register } = context;
   removeTenders(context);
-  const deletion = register.ledger.holds.beginDeletion(selectCart(app.getState()).id);
-  if (!app.dispatch(clearCart()).ok) {
+  removePlainLine(context);
+  const { id, lines, updatedAt } = selectCart(app.getState());
+  const { total } = selectCartTotals(app.getState());
+  const deletion = register.ledger.holds.beginDeletion(id);
+  const endAction = register.ledger.audit.beginAction(
+    app,
+    'cart_cleared',
+    total,
+    `${id} ${updatedAt}`,
+  );
+  const { ok } = app.dispatch(clearCart());
+  endAction(ok && lines.length > 0);
+  if (!ok) {
     deletion.reject();
     return;
   }

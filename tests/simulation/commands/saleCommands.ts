@@ -4,8 +4,10 @@ import { customersApi } from '../../../src/api/customersApi';
 import {
   createCardTender,
   createCashTender,
+  getReceivedAmount,
   type Tender,
 } from '../../../src/domain/payment/tender';
+import type { Sale } from '../../../src/domain/sale/sale';
 import { selectRulesToApprove } from '../../../src/store/selectors/approvalSelectors';
 import {
   selectCartTotals,
@@ -14,7 +16,7 @@ import {
   selectSettlement,
 } from '../../../src/store/selectors/cartSelectors';
 import { selectCashier } from '../../../src/store/slices/authSlice';
-import { selectCart } from '../../../src/store/slices/cartsSlice';
+import { selectCart, selectIsSaleUnprinted } from '../../../src/store/slices/cartsSlice';
 import { selectIsOffline } from '../../../src/store/slices/connectionSlice';
 import { selectReceiptJob } from '../../../src/store/slices/printerSlice';
 import { selectRegisterSession } from '../../../src/store/slices/registerSlice';
@@ -51,8 +53,15 @@ export async function enterOrder(context: Context, order: Order): Promise<void> 
   }
 }
 
-export function removeTenders({ app }: Context): void {
-  selectCart(app.getState()).tenders.forEach(() => app.dispatch(removeTender(0)));
+export function removeTenders({ app, register }: Context): void {
+  for (const tender of selectCart(app.getState()).tenders) {
+    const endAction = register.ledger.audit.beginAction(
+      app,
+      'tender_removed',
+      getReceivedAmount(tender),
+    );
+    endAction(app.dispatch(removeTender(0)).ok);
+  }
 }
 
 function readPaymentScreen(state: RootState, finalTender: Tender | null): Payment {
@@ -149,8 +158,14 @@ export async function resolvePayment(
   readOutcome(context, attemptId);
 }
 
-export async function reprintReceipt({ app, register }: Context, saleId: string): Promise<void> {
+export async function reprintReceipt(
+  { app, register }: Context,
+  { id: saleId, total }: Sale,
+): Promise<void> {
   await waitUntil(() => selectReceiptJob(app.getState(), saleId)?.outcome !== null);
   register.counts.increment('command reprint');
+  const isCopy = !selectIsSaleUnprinted(app.getState(), saleId);
+  const endAction = register.ledger.audit.beginAction(app, 'receipt_reprinted', total);
   await app.dispatchAsync(printSaleReceipt());
+  endAction(isCopy && selectReceiptJob(app.getState(), saleId)?.outcome?.document !== 'not_sent');
 }
