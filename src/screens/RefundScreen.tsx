@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useScanToCart } from '../components/scanner/useScanToCart';
+import { hideToast } from '../components/ui/showToast';
 import { getRefundedSaleId, type RecordedRefund } from '../domain/refund/localRefund';
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import type { ScreenProps } from '../navigation/types';
@@ -29,7 +30,9 @@ export function RefundScreen({ navigation, route }: ScreenProps<'Refund'>): Reac
   );
 
   usePreventRemove(isSending || localRefund?.status === 'recorded', () => undefined);
-  useScanToCart({ isCartShown: false });
+  // A return shows the cart, but not the scans that failed.
+  const isReturnShown = !saleId && localRefund === null;
+  useScanToCart({ isCartShown: false, onProduct: isReturnShown ? hideToast : undefined });
   useEffect(() => {
     if (isFinished) {
       navigation.popTo('Sell');

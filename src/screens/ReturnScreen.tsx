@@ -5,6 +5,7 @@ import { StatusScreen } from '../components/status/StatusScreen';
 import { Card } from '../components/ui/Card';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ListRow } from '../components/ui/ListRow';
+import { showFailure } from '../components/ui/showFailure';
 import { Text } from '../components/ui/Text';
 import { hasPayment } from '../domain/cart/localCart';
 import { createReturnDraft } from '../domain/refund/refundDraft';
@@ -22,7 +23,7 @@ const TITLE = 'Return without receipt';
 export function ReturnScreen(): ReactElement {
   const navigation = useAppNavigation();
   const money = useMoney();
-  const form = useRefundForm();
+  const form = useRefundForm(showFailure);
   const lines = useAppSelector(selectReturnLines);
   const isPaying = useAppSelector(state => hasPayment(selectCart(state)));
   const storeProfile = useAppSelector(selectReceiptProfile);

@@ -8,6 +8,7 @@ import { StatusScreen } from '../components/status/StatusScreen';
 import { EmptyState } from '../components/ui/EmptyState';
 import { LinkButton } from '../components/ui/LinkButton';
 import { Notice } from '../components/ui/Notice';
+import { showFailure } from '../components/ui/showFailure';
 import { SkeletonList } from '../components/ui/Skeleton';
 import { Text } from '../components/ui/Text';
 import type { RefundSelection } from '../domain/refund/refund';
@@ -26,7 +27,7 @@ import { formatDayAndTime } from '../utils/formatTime';
 
 function SaleRefundForm({ sale, basis }: { sale: Sale; basis: RefundBasis }): ReactElement {
   const locale = useLocale();
-  const form = useRefundForm();
+  const form = useRefundForm(showFailure);
   const { selection, changeSelection, wasRefundedMeanwhile } = useRefundSelection(basis);
   const unrefunded = getUnrefunded(basis);
   const isNothingLeft = isSelectionEmpty(unrefunded);

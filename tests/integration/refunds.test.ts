@@ -14,6 +14,7 @@ import { selectCartLines, selectCartTotals } from '../../src/store/selectors/car
 import { selectReturnLines } from '../../src/store/selectors/refundSelectors';
 import { selectProductById } from '../../src/store/slices/productsSlice';
 import { selectLocalRefund } from '../../src/store/slices/refundSlice';
+import { flushAuditEvents } from '../../src/store/thunks/auditThunks';
 import { checkExceedsExpectedCash } from '../../src/store/thunks/expectedCashThunks';
 import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
 import { finishRefund, ringRefundAgain } from '../../src/store/thunks/recordedRefundThunks';
@@ -161,6 +162,16 @@ describe('a return without a receipt', () => {
     );
 
     expect(await returnCart(register)).toMatchObject({ total: 880, card: 0, cash: 880 });
+  });
+
+  test('is not audited as a cleared cart', async () => {
+    const { server, register } = await setUpSale();
+    addTenDollarProduct(register);
+
+    await returnCart(register);
+    unwrapResult(await register.dispatch(flushAuditEvents()));
+
+    expect(server.listAuditEvents().map(event => event.type)).toEqual(['float_counted']);
   });
 
   test('empties the cart', async () => {

@@ -1,5 +1,6 @@
 import { sumAmounts } from '../../src/domain/money/money';
 import type { RefundContent } from '../../src/domain/refund/refund';
+import type { Sale } from '../../src/domain/sale/sale';
 import type { Payment } from './ledger';
 
 /** What the Refund screen showed when the cashier pressed Refund. */
@@ -22,6 +23,9 @@ export class RefundLedger {
   readonly entries: RefundEntry[] = [];
   /** The sales whose receipts customers have, oldest first. */
   readonly saleIds = new Set<string>();
+
+  /** The sale that Refund last showed on any register, as it was then. */
+  lastOpenedSale: Sale | null = null;
 
   constructor(private readonly violations: string[]) {}
 

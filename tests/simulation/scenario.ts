@@ -70,7 +70,8 @@ const commandArbitrary = fc.oneof(
     rowIndex,
     shouldSelectAll: fc.boolean(),
     isRestocked: fc.boolean(),
-    choiceDelayMs: fc.nat(300),
+    /** Whether the cashier opened the sale at the same time as the last cashier who refunded. */
+    isConcurrent: createOption(fc.constant(true), 35).map(Boolean),
   }),
   createCommand('return', 2, {
     product: fc.constantFrom(...PICKED_PRODUCTS.plain),

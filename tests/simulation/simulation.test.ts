@@ -40,6 +40,7 @@ test(
       'failed writes',
       'movements recorded',
       'refunds recorded',
+      'refunds ended by refund_conflict',
       'drawer pulses for refunds',
       'drawer pulses for sales',
       ...LINE_KIND_NAMES,

@@ -59,7 +59,7 @@ export function RefundItemRow({
           {isSelected && <Icon icon={Check} size={16} color="onFill" />}
         </View>
         <View style={styles.text}>
-          <Text weight="medium" color={amountText ? 'text' : 'textSecondary'} numberOfLines={2}>
+          <Text weight="medium" color={amountText ? 'text' : 'textSecondary'} numberOfLines={3}>
             {name}
           </Text>
           <Text variant="caption" color="textSecondary">

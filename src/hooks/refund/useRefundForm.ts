@@ -6,13 +6,7 @@ import type { Failure, Result } from '../../utils/result';
 import { useAppDispatch } from '../app/reduxHooks';
 import { useAsyncAction } from '../app/useAsyncAction';
 
-export const SALE_REFUND_REASONS = [
-  'Changed mind',
-  'Damaged',
-  'Rung up wrong',
-  'Wrong payment',
-  'Other',
-] as const;
+export const SALE_REFUND_REASONS = ['Changed mind', 'Damaged', 'Rung up wrong', 'Other'] as const;
 export const RETURN_REASONS = ['Empty bottles', 'Changed mind', 'Damaged', 'Other'] as const;
 
 type RefundReason = (typeof SALE_REFUND_REASONS | typeof RETURN_REASONS)[number];
@@ -33,14 +27,21 @@ export interface RefundForm {
   clearFailure(): void;
 }
 
-export function useRefundForm(): RefundForm {
+/** `onRegisterClosed` gets the one failure that removes the form before it can show it. */
+export function useRefundForm(onRegisterClosed: (result: Result<unknown>) => void): RefundForm {
   const dispatch = useAppDispatch();
   const [reason, setReason] = useState<RefundReason | null>(null);
   const [restockChoice, setRestockChoice] = useState<boolean | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isRestocked = restockChoice ?? !(reason && UNSELLABLE_REASONS.includes(reason));
   const { runAction, ...submission } = useAsyncAction(
-    (input: RefundInput): Promise<Result<Refund>> => dispatch(submitRefund(input)),
+    async (input: RefundInput): Promise<Result<Refund>> => {
+      const result = await dispatch(submitRefund(input));
+      if (!result.ok && result.error.code === 'register_closed') {
+        onRegisterClosed(result);
+      }
+      return result;
+    },
   );
 
   return {

@@ -17,6 +17,7 @@ import {
   selectAllFailedScans,
   selectCart,
 } from '../slices/cartsSlice';
+import { selectLocalRefund } from '../slices/refundSlice';
 import type { RootState } from '../types';
 
 /** `id` is set when a restart can make the cashier repeat the action, which is still one event. */
@@ -55,10 +56,11 @@ function listRemovedTenders(cart: LocalCart, tenders: readonly Tender[]): Audite
     }));
 }
 
-/** A recall holds the current cart first, so only Clear replaces an active cart that has lines. */
+/** A recall holds the current cart first, so only Clear and a return replace one that has lines. */
 function listClearedCarts(state: RootState): AuditedAction[] {
   const { id, status, lines, updatedAt } = selectCart(state);
-  if (status !== 'active' || lines.length === 0) {
+  const isReturned = selectLocalRefund(state)?.status === 'recorded';
+  if (status !== 'active' || lines.length === 0 || isReturned) {
     return [];
   }
   return [

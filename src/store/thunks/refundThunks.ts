@@ -56,10 +56,11 @@ function endRefundAttempt(pending: SubmittingRefund, refund: Refund | null): App
       return;
     }
     const deliveries = { slip: 'not_sent', drawerPulse: 'not_sent' } as const;
-    dispatch(clearReturnedCart(pending.request));
+
     dispatch(
       refundChanged({ status: 'recorded', refund, ruleIds: pending.ruleIds, ...deliveries }),
     );
+    dispatch(clearReturnedCart(pending.request));
     // Not awaited: the screen shows what to pay out while the slip prints.
     dispatch(printRecordedRefund());
   };

@@ -1,7 +1,11 @@
 import { getResult } from '../../../src/api/apiError';
 import { UNCACHED } from '../../../src/api/baseApi';
 import { salesApi } from '../../../src/api/salesApi';
-import { getRefundBasis, getUnrefunded } from '../../../src/domain/refund/refundBasis';
+import {
+  getRefundBasis,
+  getRefundStatus,
+  getUnrefunded,
+} from '../../../src/domain/refund/refundBasis';
 import {
   createReturnDraft,
   createSaleDraft,
@@ -9,10 +13,10 @@ import {
 } from '../../../src/domain/refund/refundDraft';
 import {
   EMPTY_SELECTION,
-  isSelectionEmpty,
   isSelectionWithin,
   setSelectedQty,
 } from '../../../src/domain/refund/refundSelection';
+import type { Sale } from '../../../src/domain/sale/sale';
 import { selectPricingMode } from '../../../src/store/selectors/cartSelectors';
 import { selectIsOffline } from '../../../src/store/slices/connectionSlice';
 import { selectLocalRefund } from '../../../src/store/slices/refundSlice';
@@ -20,7 +24,6 @@ import { selectRegisterSession } from '../../../src/store/slices/registerSlice';
 import { finishRefund, printRecordedRefund } from '../../../src/store/thunks/recordedRefundThunks';
 import { cancelRefund, resendRefund, submitRefund } from '../../../src/store/thunks/refundThunks';
 import type { Result } from '../../../src/utils/result';
-import { sleep } from '../../../src/utils/sleep';
 import { approveAsManager } from '../../support/registerActions';
 import { waitUntil } from '../../support/waitUntil';
 import type { RefundEntry } from '../refundLedger';
@@ -57,31 +60,39 @@ async function confirmRefund(
   readRejection(context, reason, await app.dispatchAsync(approveAsManager(submitRefund(input))));
 }
 
-/** Refunds one unit, or all that is left, of one of the newest sales of any register. */
-export async function refundSale(context: Context, command: Command<'refund'>): Promise<void> {
-  const { app, register } = context;
-  const saleId = Array.from(register.ledger.refunds.saleIds).at(-1 - command.rowIndex);
-  if (saleId === undefined) {
-    return;
+async function openSale(
+  { app, register }: Context,
+  command: Command<'refund'>,
+): Promise<Sale | null> {
+  const { refunds } = register.ledger;
+  const saleId = Array.from(refunds.saleIds).at(-1 - command.rowIndex);
+  if (command.isConcurrent || saleId === undefined) {
+    return refunds.lastOpenedSale;
   }
   const query = salesApi.endpoints.getSale.initiate(saleId, UNCACHED);
   const sale = await app.dispatchAsync(dispatch => getResult(dispatch(query)));
-  const basis = sale.ok && sale.value && getRefundBasis(sale.value);
-  if (!sale.ok || !basis) {
+  if (!sale.ok || !sale.value) {
+    return null;
+  }
+  refunds.lastOpenedSale = sale.value;
+  return sale.value;
+}
+
+/** Refunds one unit, or all that is left, of one of the newest sales of any register. */
+export async function refundSale(context: Context, command: Command<'refund'>): Promise<void> {
+  const sale = await openSale(context, command);
+  const basis = sale && getRefundBasis(sale);
+  if (!sale || !basis || getRefundStatus(basis) === 'full') {
     return;
   }
   const unrefunded = getUnrefunded(basis);
-  const firstLineId = unrefunded.lines[0]?.lineId ?? '';
-  const selection = command.shouldSelectAll
-    ? unrefunded
-    : setSelectedQty(EMPTY_SELECTION, basis.lines, firstLineId, 1);
-  if (isSelectionEmpty(selection)) {
-    return;
-  }
-  // While the cashier chooses, another register may refund from the same sale.
-  await sleep(command.choiceDelayMs);
-  await confirmRefund(context, createSaleDraft(sale.value, basis, selection), {
-    saleAttemptId: sale.value.attemptId,
+  const [firstLine] = unrefunded.lines;
+  const selection =
+    command.shouldSelectAll || !firstLine
+      ? unrefunded
+      : setSelectedQty(EMPTY_SELECTION, basis.lines, firstLine.lineId, 1);
+  await confirmRefund(context, createSaleDraft(sale, basis, selection), {
+    saleAttemptId: sale.attemptId,
     isRestocked: command.isRestocked,
     isLast: isSelectionWithin(unrefunded, selection),
   });
