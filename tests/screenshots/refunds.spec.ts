@@ -86,3 +86,32 @@ test('a return without a receipt', async ({ page, server, printer, capture }) =>
   await waitForText(page, 'Approved by');
   await capture('refund-slip');
 });
+
+test('a refund that is left unconfirmed', async ({
+  page,
+  server,
+  allowNetworkFailures,
+  capture,
+}) => {
+  allowNetworkFailures();
+  await startShift(page, server, { login: MANAGER, query: QUERY });
+  server.addFault({
+    method: 'POST',
+    path: '/refunds',
+    fault: { type: 'drop_request' },
+    count: Infinity,
+  });
+  await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0] ?? '');
+  await openMenuItem(page, 'Return without receipt');
+  await selectRadio(page, 'Damaged');
+  await pressButton(page, /^Refund \$/);
+  await waitForText(page, 'Refund not confirmed');
+  await pressButton(page, 'Back');
+  await waitForText(page, 'A refund is not confirmed');
+  await capture('refund-strip');
+  await openMenuItem(page, 'Close register');
+  await capture('refund-blocks-closing');
+  await pressButton(page, 'Go to refund');
+  await pressButton(page, 'Cancel refund');
+  await capture('refund-cancel');
+});

@@ -97,7 +97,9 @@ export const adjustmentSchema = z.object({
 export const taxByRateSchema = z.object({
   rate: taxRateSchema,
   amount: centsSchema,
-  net: centsSchema
+  // A refund's net and tax are rounded separately, so a share of a cent or two can be negative.
+  net: z
+    .int()
     .nullish()
     .describe('With pricesIncludeTax: what was sold at this rate, without its tax.'),
 }) satisfies z.ZodType<TaxByRate>;

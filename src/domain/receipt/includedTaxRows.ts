@@ -5,8 +5,10 @@ import type { Sale } from '../sale/sale';
 import type { ReceiptRow } from './receipt';
 import { buildTextRow, buildValueRow } from './receiptRows';
 
+type TaxedDocument = Pick<Sale, 'taxes' | 'total'>;
+
 /** Adds what was sold at 0%, which `taxes` leaves out, if the server stated every other net. */
-function addUntaxedNet({ taxes, total }: Sale): TaxByRate[] {
+function addUntaxedNet({ taxes, total }: TaxedDocument): TaxByRate[] {
   const untaxedNet = total - sumAmounts(taxes.map(({ net, amount }) => (net ?? 0) + amount));
   const hasEveryNet = taxes.every(({ net }) => typeof net === 'number');
   return hasEveryNet && untaxedNet > 0
@@ -14,9 +16,9 @@ function addUntaxedNet({ taxes, total }: Sale): TaxByRate[] {
     : taxes;
 }
 
-/** The net and the tax at each rate, of a sale whose prices include tax. */
-export function buildIncludedTaxRows(sale: Sale, locale: Locale): ReceiptRow[] {
-  const rows = addUntaxedNet(sale).flatMap(({ rate, net, amount }) => {
+/** The net and the tax at each rate, of a sale or a refund whose prices include tax. */
+export function buildIncludedTaxRows(document: TaxedDocument, locale: Locale): ReceiptRow[] {
+  const rows = addUntaxedNet(document).flatMap(({ rate, net, amount }) => {
     const buildRow = (label: string, value: Cents): ReceiptRow =>
       buildValueRow(`${label} ${formatRate(rate, locale)}`, formatMoney(value, locale));
     return [

@@ -4,6 +4,7 @@ import { formatMoney } from '../money/money';
 import { getPaidOutAmount } from '../refund/calculateRefund';
 import type { Refund } from '../refund/refund';
 import { getLocale, type StoreProfile } from '../setup/storeProfile';
+import { buildIncludedTaxRows } from './includedTaxRows';
 import type { Receipt, ReceiptRow } from './receipt';
 import {
   buildDetailRow,
@@ -54,17 +55,16 @@ function buildRefundDetailRows(refund: Refund, locale: Locale): ReceiptRow[] {
 }
 
 function buildRefundTotalRows(refund: Refund, storeProfile: StoreProfile): ReceiptRow[] {
+  const locale = getLocale(storeProfile);
   const buildAmountRow = createAmountRowBuilder(storeProfile);
-  const taxRows = buildTaxRows(refund.taxes, getLocale(storeProfile));
-  const totalRow = buildAmountRow('TOTAL', refund.total, 'large');
   const cashRounding = getPaidOutAmount(refund) - refund.total;
-  const includedTaxRows =
-    taxRows.length > 0 ? [buildDetailRow('The total includes:'), ...taxRows] : [];
   return [
-    ...(refund.pricesIncludeTax ? [totalRow, ...includedTaxRows] : [...taxRows, totalRow]),
-    SPACER_ROW,
+    ...(refund.pricesIncludeTax ? [] : buildTaxRows(refund.taxes, locale)),
+    buildAmountRow('TOTAL', refund.total, 'large'),
     ...(cashRounding === 0 ? [] : [buildAmountRow('Cash rounding', cashRounding)]),
+    SPACER_ROW,
     ...buildMethodRows(refund, buildAmountRow),
+    ...(refund.pricesIncludeTax ? [SPACER_ROW, ...buildIncludedTaxRows(refund, locale)] : []),
   ];
 }
 

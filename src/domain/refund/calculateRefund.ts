@@ -43,7 +43,13 @@ export function calculateRefund(basis: RefundBasis, selection: RefundSelection):
     return qty ? calculateLineRefund(line, refundedQtyByLineId.get(line.id) ?? 0, qty) : [];
   });
   const fees = basis.fees.filter(fee => selection.feeIds.includes(fee.id));
-  const taxes = [...lines, ...fees].map(({ taxRate, tax }) => ({ rate: taxRate, amount: tax }));
+  const taxes = [...lines, ...fees.map(fee => ({ ...fee, net: fee.amount }))].map(
+    ({ taxRate, tax, net }) => ({
+      rate: taxRate,
+      amount: tax,
+      ...(basis.pricesIncludeTax ? { net: net - tax } : {}),
+    }),
+  );
 
   const total = sumPaidAmounts({ lines, fees }, basis);
   const previousTotal = sumAmounts(basis.refunds.map(refund => sumPaidAmounts(refund, basis)));
