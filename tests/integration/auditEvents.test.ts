@@ -29,6 +29,7 @@ import {
 } from '../../src/store/thunks/cartThunks';
 import { deleteHeldOrder } from '../../src/store/thunks/holdThunks';
 import { openDrawerForCount } from '../../src/store/thunks/printThunks';
+import { printRefundCopy } from '../../src/store/thunks/recordedRefundThunks';
 import { closeRegister, openRegister } from '../../src/store/thunks/registerThunks';
 import { printSaleReceipt } from '../../src/store/thunks/saleReceiptThunks';
 import { startNewSale } from '../../src/store/thunks/saleThunks';
@@ -43,6 +44,7 @@ import {
   type HeadlessRegister,
   type RegisterOptions,
 } from '../support/headlessRegister';
+import { refundFirstSale } from '../support/refundSteps';
 import {
   getFirstLineId,
   holdOnServer,
@@ -248,6 +250,20 @@ describe('other events', () => {
 
     await register.dispatch(printSaleReceipt());
     register.dispatch(startNewSale());
+
+    expect(await sendEvents(register, server)).toMatchObject([
+      { type: 'receipt_reprinted', amount: 2500 },
+    ]);
+  });
+
+  test('records a copy of a refund slip', async () => {
+    const { server, register } = await setUp({ login: MANAGER });
+    addLamp(register);
+    await payExactCash(register);
+    register.dispatch(startNewSale());
+    const refund = unwrapResult(await refundFirstSale(register));
+
+    await register.dispatch(printRefundCopy(refund));
 
     expect(await sendEvents(register, server)).toMatchObject([
       { type: 'receipt_reprinted', amount: 2500 },

@@ -9,6 +9,7 @@ import {
   selectPendingDeletions,
 } from '../../src/store/slices/cartsSlice';
 import { selectClosingResult } from '../../src/store/slices/closingSlice';
+import { selectLocalRefund } from '../../src/store/slices/refundSlice';
 import {
   selectIsCloseUnconfirmed,
   selectPendingSessionId,
@@ -49,6 +50,14 @@ type Choices = Omit<Step, 'fault' | 'command'>;
 
 const FINAL_CHOICES: Choices = { resolution: 'try_again', shouldReprint: true, openingFloat: 0 };
 
+/** `advanceRefund` is about to print the slip again, which is an event only if a copy is sent. */
+function beginSlipCopy({ app, register }: Context, { resolution }: Choices): void {
+  const localRefund = selectLocalRefund(app.getState());
+  if (localRefund?.status === 'recorded' && resolution === 'try_again') {
+    register.ledger.audit.beginAction(app, 'receipt_reprinted', localRefund.refund.total);
+  }
+}
+
 async function countFloat({ app, register }: Context, openingFloat: number): Promise<void> {
   const isRetry = selectPendingSessionId(app.getState()) !== null;
   const endAction = register.ledger.audit.beginAction(app, 'float_counted', openingFloat);
@@ -77,6 +86,7 @@ async function advanceToSell(context: Context, choices: Choices): Promise<boolea
   }
   register.ledger.floatsBySessionId.set(session.id, session.openingFloat);
 
+  beginSlipCopy(context, choices);
   if (await advanceRefund(context, choices.resolution)) {
     return true;
   }

@@ -1,7 +1,7 @@
 import type { AuditEvent } from './auditEvent';
 
 /** Bounds the stored size of a register that stays offline. */
-export const MAX_QUEUED_EVENT_COUNT = 1_000;
+const MAX_QUEUED_EVENT_COUNT = 1_000;
 
 /** An event that the server has not acknowledged. */
 export interface QueuedEvent extends Omit<AuditEvent, 'registerSessionId'> {

@@ -4,6 +4,7 @@ import { buildRefundSlip } from '../../domain/receipt/refundSlip';
 import type { PaidLine, Refund } from '../../domain/refund/refund';
 import { NOTHING_SENT } from '../../printing/printJob';
 import { SUCCESS, type Result } from '../../utils/result';
+import { receiptCopySent } from '../actions';
 import { selectIsRefundPulseDue } from '../selectors/refundSelectors';
 import { createNewCart } from '../slices/cartsSlice';
 import { selectPricingRules } from '../slices/catalogSlice';
@@ -20,7 +21,7 @@ function runSlipJob(
   isCopy: boolean,
   shouldPulseDrawer: boolean,
 ): AppThunk<Promise<PrintOutcome>> {
-  return runPrintJob({
+  const job = runPrintJob({
     buildDocument: ({ storeProfile, labelLine }) =>
       buildRefundSlip({
         refund: { ...refund, lines: refund.lines.map(labelLine) },
@@ -29,6 +30,13 @@ function runSlipJob(
       }),
     shouldPulseDrawer,
   });
+  return async dispatch => {
+    const outcome = await dispatch(job);
+    if (isCopy && outcome.document !== 'not_sent') {
+      dispatch(receiptCopySent(refund));
+    }
+    return outcome;
+  };
 }
 
 /** Prints a copy of the slip of any refund, without a drawer pulse. */
