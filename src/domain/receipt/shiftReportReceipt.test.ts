@@ -101,6 +101,12 @@ test('lists the average sale, the price changes and the rounding', () => {
   );
 });
 
+test('lists the rounding of refunds, so that the payments add up to the net sales', () => {
+  const lines = buildLines({ refundTotal: 982, cashRefunded: 980, cardRefunded: 0 });
+
+  expect(lines).toContain('Refund rounding: $0.02');
+});
+
 test('lists the sales of each hour', () => {
   const salesByHour = [{ startsAt: new Date(2027, 0, 4, 14).toISOString(), total: 1980 }];
 

@@ -57,6 +57,13 @@ export function listPaymentRows(report: ShiftReport): [cash: ReportRow, card: Re
   ];
 }
 
+/** What rounding the refunds left in the drawer. Negative when they paid out more than their total. */
+function getRefundRounding({ refundTotal, cashRefunded, cardRefunded }: ShiftReport): Cents {
+  return refundTotal && typeof cashRefunded === 'number' && typeof cardRefunded === 'number'
+    ? refundTotal - cashRefunded - cardRefunded
+    : 0;
+}
+
 /** Amounts that the payments already reflect. */
 export function listIncludedRows(report: ShiftReport): ReportRow[] {
   return [
@@ -64,6 +71,7 @@ export function listIncludedRows(report: ShiftReport): ReportRow[] {
     ...listOptionalRow('Tax refunded', report.refundTaxTotal, -1),
     ...listOptionalRow('Price changes', report.priceChanges?.amount, -1),
     ...listOptionalRow('Cash rounding', report.cashRounding),
+    ...listOptionalRow('Refund rounding', getRefundRounding(report)),
   ];
 }
 
