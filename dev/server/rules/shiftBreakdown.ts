@@ -25,6 +25,7 @@ const FIGURE_BY_EVENT_TYPE: Partial<Record<ShiftEventType, FigureName>> = {
   price_change: 'priceChanges',
   line_removed: 'removedItems',
   qty_reduced: 'removedItems',
+  amount_reduced: 'removedItems',
   cart_cleared: 'clearedCarts',
   hold_deleted: 'clearedCarts',
 };

@@ -21,7 +21,9 @@ export const shiftBreakdownSchema = z.object({
         sales: figureSchema.nullish(),
         refunds: figureSchema.nullish(),
         priceChanges: figureSchema.nullish(),
-        removedItems: figureSchema.nullish().describe('line_removed and qty_reduced.'),
+        removedItems: figureSchema
+          .nullish()
+          .describe('line_removed, qty_reduced and amount_reduced.'),
         clearedCarts: figureSchema.nullish().describe('cart_cleared and hold_deleted.'),
         otherEvents: figureSchema.nullish().describe('The other audit events. It has no amount.'),
       }),

@@ -3,6 +3,7 @@ import type { Cents } from '../money/money';
 export const AUDIT_EVENT_TYPES = [
   'line_removed',
   'qty_reduced',
+  'amount_reduced',
   'cart_cleared',
   'tender_removed',
   'hold_deleted',

@@ -20,6 +20,7 @@ export const SHIFT_EVENT_LABELS: Record<ShiftEventType, string> = {
   price_change: 'Price changed',
   line_removed: 'Item removed',
   qty_reduced: 'Quantity reduced',
+  amount_reduced: 'Weight or price lowered',
   cart_cleared: 'Cart cleared',
   tender_removed: 'Payment removed',
   hold_deleted: 'Held order deleted',

@@ -3,7 +3,7 @@ import { authApi } from '../../api/authApi';
 import { registerSessionsApi } from '../../api/registerSessionsApi';
 import type { AuditDetails } from '../../domain/audit/auditEvent';
 import { describeApproval } from '../../domain/audit/describeApproval';
-import { listLineChanges } from '../../domain/audit/lineChanges';
+import { findAmountReduction, listLineChanges } from '../../domain/audit/lineChanges';
 import type { CartLine, Line } from '../../domain/cart/cart';
 import type { LocalCart } from '../../domain/cart/localCart';
 import { getReceivedAmount, TENDER_LABELS, type Tender } from '../../domain/payment/tender';
@@ -46,6 +46,13 @@ function listRemovals(cart: LocalCart, lines: readonly CartLine[]): AuditedActio
   }));
 }
 
+function listAmountReductions(cart: LocalCart, lines: readonly CartLine[]): AuditedAction[] {
+  const reduction = findAmountReduction(cart.lines, lines);
+  return reduction
+    ? [{ type: 'amount_reduced', amount: reduction.amount, description: reduction.name }]
+    : [];
+}
+
 function listRemovedTenders(cart: LocalCart, tenders: readonly Tender[]): AuditedAction[] {
   return cart.tenders
     .filter(tender => tenders.length < cart.tenders.length && !tenders.includes(tender))
@@ -86,7 +93,10 @@ export function listAuditedActions(action: UnknownAction, state: RootState): Aud
   if (cartEdited.match(action)) {
     const cart = selectCart(state);
     const { lines, tenders = cart.tenders } = action.payload;
-    return [...(lines ? listRemovals(cart, lines) : []), ...listRemovedTenders(cart, tenders)];
+    const lineActions = lines
+      ? [...listRemovals(cart, lines), ...listAmountReductions(cart, lines)]
+      : [];
+    return [...lineActions, ...listRemovedTenders(cart, tenders)];
   }
   if (cartReplaced.match(action)) {
     return listClearedCarts(state);
