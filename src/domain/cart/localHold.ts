@@ -3,6 +3,7 @@ import type { Locale } from '../../utils/locale';
 import { truncateText } from '../../utils/truncateText';
 import { MAX_LABEL_LENGTH, type Cart, type HeldCart } from './cart';
 import { createClaimedCart, type LocalCart, type LocalHold } from './localCart';
+import { omitPriceApproval } from './priceChange';
 
 /** What fits in the storage value that the holds share with a current cart of the largest size. */
 export const MAX_LOCAL_HOLD_COUNT = 100;
@@ -52,6 +53,7 @@ export function createChangedCopy(hold: LocalHold, id: string, locale: Locale): 
   const label = isChangedCopy(hold.cart)
     ? title
     : truncateText(title, MAX_LABEL_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
-  const cart = { ...hold.cart, id, label, approvals: [], revision: 1, claimedRevision: null };
+  const unapprovedFields = { approvals: [], lines: hold.cart.lines.map(omitPriceApproval) };
+  const cart = { ...hold.cart, ...unapprovedFields, id, label, revision: 1, claimedRevision: null };
   return { ...hold, cart };
 }

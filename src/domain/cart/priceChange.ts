@@ -56,7 +56,24 @@ export function insertChangedLine(
   );
 }
 
-function restoreListPrice(line: CartLine): CartLine {
+/** Whether `line` has a reduction that needs an approval, and no approval. */
+export function isPriceUnapproved(line: Line, storeProfile: StoreProfile | null): boolean {
+  const priceChange = line.details?.priceChange;
+  return (
+    !priceChange?.approvalId && needsPriceApproval(getListPrice(line), line.unitPrice, storeProfile)
+  );
+}
+
+/** Returns `line` for a cart with another id, which the approval of its price does not cover. */
+export function omitPriceApproval(line: CartLine): CartLine {
+  const priceChange = line.details?.priceChange;
+  return priceChange
+    ? setPriceChange(line, { listPrice: priceChange.listPrice, reason: priceChange.reason })
+    : line;
+}
+
+/** Returns `line` without its price change. Its other details stay. */
+export function restoreListPrice(line: CartLine): CartLine {
   const { priceChange, ...details } = line.details ?? {};
   const hasDetails = Object.values(details).some(Boolean);
   return { ...line, unitPrice: getListPrice(line), details: hasDetails ? details : undefined };

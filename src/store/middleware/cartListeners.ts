@@ -16,6 +16,7 @@ import {
 } from '../slices/catalogSlice';
 import { syncHolds } from '../thunks/holdSyncThunks';
 import { removeUnaffordableReward, removeWithdrawnReward } from '../thunks/loyaltyThunks';
+import { removeUnapprovedPrices } from '../thunks/priceChangeThunks';
 import { removeWithdrawnRules, reportPricingChanges } from '../thunks/ruleThunks';
 import type { StartAppListening } from '../types';
 
@@ -29,6 +30,7 @@ export function addCartListeners(startListening: StartAppListening): void {
       if (selectCart(getState()).status === 'active' && selectStoreProfile(getState()) !== null) {
         dispatch(removeWithdrawnRules(selectPricingRules(getOriginalState())));
         dispatch(removeWithdrawnReward());
+        dispatch(removeUnapprovedPrices());
         if (catalogMetadataReceived.match(action)) {
           dispatch(reportPricingChanges(getOriginalState()));
         }

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { CartLine } from '../../domain/cart/cart';
 import { acceptPrice } from '../../domain/cart/cartLines';
+import { restoreListPrice } from '../../domain/cart/priceChange';
 import { needsEntry } from '../../domain/catalog/product';
 import type { RecordedRefund } from '../../domain/refund/localRefund';
 import { selectProductById } from '../slices/productsSlice';
@@ -8,11 +9,11 @@ import type { RootState } from '../types';
 import { selectCartLines } from './cartSelectors';
 import { selectPrinterConfig } from './printerSelectors';
 
-/** The cart as a return without a receipt: no line keeps an earlier price. */
+/** The cart as a return without a receipt: no line keeps an earlier or a changed price. */
 export const selectReturnLines = createSelector(
   [selectCartLines, (state: RootState) => state.products],
   (cartLines, products): CartLine[] =>
-    cartLines.map(line => {
+    cartLines.map(restoreListPrice).map(line => {
       const product = selectProductById({ products }, line.productId);
       return product && !line.details && !needsEntry(product) ? acceptPrice(line, product) : line;
     }),

@@ -4,6 +4,7 @@ import { PRICE_LIMIT_MESSAGE } from '../../domain/cart/lineEntries';
 import {
   getListPrice,
   insertChangedLine,
+  isPriceUnapproved,
   needsPriceApproval,
   removePriceChange,
   setPriceChange,
@@ -13,8 +14,8 @@ import { createId } from '../../utils/createId';
 import { createFailure, SUCCESS, type Result } from '../../utils/result';
 import { selectCartLine, selectCartLines } from '../selectors/cartSelectors';
 import { selectCanChangePrice } from '../selectors/priceChangeSelectors';
-import { lineChanged } from '../slices/cartFeedbackSlice';
-import { selectCart } from '../slices/cartsSlice';
+import { cartMessageAdded, lineChanged } from '../slices/cartFeedbackSlice';
+import { cartEdited, selectCart } from '../slices/cartsSlice';
 import { selectStoreProfile } from '../slices/catalogSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
 import type { AppThunk, RootState } from '../types';
@@ -100,5 +101,24 @@ export function undoPriceChange(lineId: string): AppThunk<Result> {
     return line
       ? dispatch(saveLines(removePriceChange(selectCartLines(getState()), line)))
       : LINE_NOT_FOUND;
+  };
+}
+
+/** Undoes the price changes of the active cart that a server would reject for lack of an approval. */
+export function removeUnapprovedPrices(): AppThunk {
+  return (dispatch, getState) => {
+    const storeProfile = selectStoreProfile(getState());
+    const { lines, updatedAt } = selectCart(getState());
+    for (const line of lines.filter(candidate => isPriceUnapproved(candidate, storeProfile))) {
+      // Not editCart: the new total must stay unacknowledged.
+      dispatch(
+        cartEdited({ lines: removePriceChange(selectCartLines(getState()), line), updatedAt }),
+      );
+      dispatch(
+        cartMessageAdded(
+          `The price change of ${line.nameSnapshot} needs a manager and was undone.`,
+        ),
+      );
+    }
   };
 }

@@ -1,4 +1,5 @@
 import type { CartLine } from '../../domain/cart/cart';
+import { omitPriceApproval } from '../../domain/cart/priceChange';
 import { isDelivered, type Delivery } from '../../domain/receipt/delivery';
 import { buildRefundSlip } from '../../domain/receipt/refundSlip';
 import type { PaidLine, Refund } from '../../domain/refund/refund';
@@ -7,7 +8,6 @@ import { SUCCESS, type Result } from '../../utils/result';
 import { receiptCopySent } from '../actions';
 import { selectIsRefundPulseDue } from '../selectors/refundSelectors';
 import { createNewCart } from '../slices/cartsSlice';
-import { selectPricingRules } from '../slices/catalogSlice';
 import type { PrintOutcome } from '../slices/printerSlice';
 import { selectSlipJob, slipJobChanged } from '../slices/refundActivitySlice';
 import { refundChanged, refundDeliveriesChanged, selectLocalRefund } from '../slices/refundSlice';
@@ -90,14 +90,8 @@ export function finishRefund(): AppThunk<Promise<void>> {
   };
 }
 
-/** A changed price goes back to the list price, because its approval was for the first sale. */
-function toCartLine({ net, tax, details, ...line }: PaidLine): CartLine {
-  const { priceChange, ...otherDetails } = details ?? {};
-  return {
-    ...line,
-    unitPrice: priceChange?.listPrice ?? line.unitPrice,
-    details: Object.values(otherDetails).some(Boolean) ? otherDetails : undefined,
-  };
+function toCartLine({ net, tax, ...line }: PaidLine): CartLine {
+  return omitPriceApproval(line);
 }
 
 /** Finishes the recorded refund, and starts a cart with its lines. A cart with content is held. */
@@ -108,10 +102,13 @@ export function ringRefundAgain(): AppThunk<Promise<Result>> {
       return SUCCESS;
     }
     const { lines, customerId, customerName } = recorded.refund;
-    const appliedRuleIds = selectPricingRules(getState())
-      .filter(rule => rule.active && !rule.managerOnly && recorded.ruleIds.includes(rule.id))
-      .map(rule => rule.id);
-    const content = { lines: lines.map(toCartLine), customerId, customerName, appliedRuleIds };
+    // A listener removes, with a message, each discount and price that needs a new approval.
+    const content = {
+      lines: lines.map(toCartLine),
+      customerId,
+      customerName,
+      appliedRuleIds: recorded.ruleIds,
+    };
     dispatch(startNewSale());
     const result = dispatch(switchToCart({ ...createNewCart(), ...content }));
     if (result.ok) {
