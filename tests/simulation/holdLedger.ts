@@ -1,5 +1,6 @@
 import type { Cart } from '../../src/domain/cart/cart';
 import { isChangedCopy } from '../../src/domain/cart/localHold';
+import { getListPrice } from '../../src/domain/cart/priceChange';
 
 interface OrderEntry {
   /** The last stored content, followed by that of each later hold without a confirmation. */
@@ -14,6 +15,14 @@ interface OrderEntry {
 
 function formatLines(cart: Cart): string {
   return cart.lines.map(line => `${line.qty} x ${line.productId} at ${line.unitPrice}`).join(', ');
+}
+
+/** Ignores price changes, because recalling a changed copy undoes those that a manager approved. */
+function formatUnits(cart: Cart): string {
+  return cart.lines
+    .flatMap(line => Array<string>(line.qty).fill(`${line.productId} at ${getListPrice(line)}`))
+    .sort()
+    .join(', ');
 }
 
 function formatContent(cart: Cart): string {
@@ -33,7 +42,7 @@ export class HoldLedger {
   /** Call `confirm` once the register has said that the hold is stored. */
   beginHold(cart: Cart): { confirm(): void } {
     const entry = this.getEntry(cart.id);
-    const content = { text: formatContent(cart), lines: formatLines(cart) };
+    const content = { text: formatContent(cart), lines: formatUnits(cart) };
     entry.contents.push(content);
     if (entry.hasLostClaim) {
       this.copyableLines.add(content.lines);
@@ -102,7 +111,7 @@ export class HoldLedger {
     if (hasLostClaim) {
       return;
     }
-    const isExpectedCopy = isChangedCopy(cart) && this.copyableLines.has(formatLines(cart));
+    const isExpectedCopy = isChangedCopy(cart) && this.copyableLines.has(formatUnits(cart));
     const content = formatContent(cart);
     if (status === 'sold' || status === 'deleted') {
       this.violations.push(`order ${cart.id} was ${status}, and is held again`);
