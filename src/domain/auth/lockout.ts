@@ -1,5 +1,5 @@
 export const MAX_FAILED_ATTEMPTS = 5;
-export const FAILED_ATTEMPT_LIFETIME_MS = 10 * 60_000;
+const FAILED_ATTEMPT_LIFETIME_MS = 10 * 60_000;
 
 /** Appends `nowMs` to the times of the failed attempts, and drops those that have expired. */
 export function addFailedAttempt(attemptTimesMs: readonly number[], nowMs: number): number[] {

@@ -30,7 +30,7 @@ export interface CartLine extends Line {
   declinedPrice?: Price;
 }
 
-export interface RuleApproval {
+interface RuleApproval {
   ruleId: string;
   approvalId: string;
   /** The subtotal that the manager saw. Absent after a recall from a server that drops it. */
