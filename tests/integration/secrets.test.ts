@@ -1,5 +1,11 @@
 import { createFakeAdapters } from '../../dev/adapters/fakeAdapters';
-import { CASHIER, MANAGER, MANAGER_ONLY_RULE, PAIRING_CODE } from '../../dev/fixtures';
+import {
+  CASHIER,
+  MANAGER,
+  MANAGER_ONLY_RULE,
+  PAIRING_CODE,
+  TEN_DOLLAR_PRODUCT,
+} from '../../dev/fixtures';
 import { signIn } from '../../src/store/thunks/authThunks';
 import { pairDevice, unpairDevice } from '../../src/store/thunks/pairingThunks';
 import { applyRule } from '../../src/store/thunks/ruleThunks';
@@ -13,7 +19,8 @@ function readTokens(adapters) {
 
 /** Uses every kind of secret, through a failed request too, and returns a pattern for them all. */
 async function runShiftWithSecrets(adapters) {
-  const { server } = await startTestStore();
+  // Another fixture product has a PLU that equals a test PIN.
+  const { server } = await startTestStore({ products: [TEN_DOLLAR_PRODUCT] });
   const register = await setUpRegister(server, { adapters });
   const firstSessionToken = readTokens(adapters).sessionToken;
   const { username, password } = CASHIER;
