@@ -69,7 +69,7 @@ test.describe('on a tablet', () => {
 
     await expect(page.getByLabel('Cart, 1 item')).toBeAttached();
     await expect(page.getByRole('textbox', { name: 'Label (optional)' })).toHaveValue('Table 4');
-    await expect(getSearchField(page)).toHaveValue('milk');
+    await expect(page.getByLabel('Search name, SKU or barcode')).toHaveValue('milk');
   });
 });
 

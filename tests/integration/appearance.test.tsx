@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { MANAGER } from '../../dev/fixtures';
 import { renderApp } from '../support/renderApp';
 import { pressControl } from '../support/userActions';
+import { waitUntil } from '../support/waitUntil';
 
 async function renderSettings() {
   const app = await renderApp({ stage: 'signed_in', login: MANAGER });
@@ -33,8 +34,9 @@ test('applies the setting to the native views', async () => {
 });
 
 test('keeps the setting through a restart', async () => {
-  const { restart } = await renderSettings();
+  const { adapters, restart } = await renderSettings();
   await pressControl('Dark', 'radio');
+  await waitUntil(() => adapters.storage.entries.get('persist:displaySettings')?.includes('dark'));
 
   await restart();
 

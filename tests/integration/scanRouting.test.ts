@@ -1,9 +1,15 @@
-import { CUSTOMER_WITH_140_POINTS, TEN_DOLLAR_PRODUCT, UNKNOWN_BARCODE } from '../../dev/fixtures';
+import {
+  CUSTOMER_WITH_140_POINTS,
+  MANAGER,
+  TEN_DOLLAR_PRODUCT,
+  UNKNOWN_BARCODE,
+} from '../../dev/fixtures';
 import { createCashTender } from '../../src/domain/payment/tender';
 import { selectItemCount } from '../../src/store/selectors/cartSelectors';
 import { selectNextPayStep } from '../../src/store/selectors/payStepSelectors';
 import { selectFailedScans } from '../../src/store/selectors/scanSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
+import { requestApproval } from '../../src/store/thunks/approvalThunks';
 import { clearCart, editCart } from '../../src/store/thunks/cartThunks';
 import { recallHeldOrder } from '../../src/store/thunks/holdThunks';
 import { retryFailedScan, scanBarcode } from '../../src/store/thunks/scanThunks';
@@ -146,4 +152,13 @@ test.each([
   const outcome = await register.dispatch(scanBarcode('1002', { expected }));
 
   expect(outcome.type).toBe(type);
+});
+
+test('a PIN typed during a manager approval is not kept as a failed scan', async () => {
+  const { dispatch, getState } = await setUpRegister((await startTestStore()).server);
+  dispatch(requestApproval({ type: 'settings' }));
+
+  await dispatch(scanBarcode(MANAGER.pin));
+
+  expect(selectFailedScans(getState())).toEqual([]);
 });

@@ -1,6 +1,12 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const { JSDOM } = require('jsdom');
 
+// Jest kills a worker that is still alive 500 ms after its last file, and Node can take longer to
+// free a large heap. `beforeExit` needs an empty event loop, so a leaked handle is still reported.
+if (process.send) {
+  process.once('beforeExit', () => process.exit());
+}
+
 /** Adds XMLHttpRequest, the transport on the phone. Without it axios would use fetch. */
 module.exports = class extends ReactNativeEnvironment {
   async setup() {

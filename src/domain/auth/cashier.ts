@@ -8,3 +8,7 @@ export interface Cashier {
   name: string;
   isManager: boolean;
 }
+
+export function isPin(text: string): boolean {
+  return /^\d+$/.test(text) && text.length >= MIN_PIN_LENGTH && text.length <= MAX_PIN_LENGTH;
+}

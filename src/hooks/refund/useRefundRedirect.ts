@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { selectIsLocked } from '../../store/slices/authSlice';
 import { selectLocalRefund } from '../../store/slices/refundSlice';
 import { useAppSelector } from '../app/reduxHooks';
 import { useAppNavigation } from '../app/useAppNavigation';
@@ -9,9 +10,11 @@ export function useRefundRedirect(): void {
   const navigation = useAppNavigation();
   const isScreenFocused = useIsScreenFocused();
   const isRecorded = useAppSelector(state => selectLocalRefund(state)?.status === 'recorded');
+  // A locked register has no Refund screen.
+  const isLocked = useAppSelector(selectIsLocked);
   useEffect(() => {
-    if (isScreenFocused && isRecorded) {
+    if (isScreenFocused && isRecorded && !isLocked) {
       navigation.navigate('Refund');
     }
-  }, [isRecorded, isScreenFocused, navigation]);
+  }, [isLocked, isRecorded, isScreenFocused, navigation]);
 }

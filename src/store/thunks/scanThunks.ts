@@ -1,9 +1,11 @@
+import { isPin } from '../../domain/auth/cashier';
 import type { LineEntry } from '../../domain/cart/lineDetails';
 import { needsEntry, type Product } from '../../domain/catalog/product';
 import { isValidGtin, MAX_SCAN_LENGTH, normalizeScan } from '../../domain/scanning/barcode';
 import type { FailedScan, ScanFailure } from '../../domain/scanning/failedScan';
 import type { ExpectedScan, ScanOutcome } from '../../domain/scanning/scanOutcome';
 import { selectFailedScans } from '../selectors/scanSelectors';
+import { selectApprovalSubject } from '../slices/approvalSlice';
 import { inputReceived } from '../slices/appSlice';
 import {
   cartDialogClosed,
@@ -143,6 +145,10 @@ function routeScan(scan: string, options: ScanOptions): AppThunk<Promise<ScanOut
       return dispatch(rejectScan(barcode, { kind: 'unknown', message }));
     }
     const [product, ...otherProducts] = dispatch(findProductsByBarcode(scan));
+    // A PIN typed on a hardware keyboard arrives like a scan, and must not be listed or looked up.
+    if (!product && selectApprovalSubject(getState()) !== null && isPin(barcode)) {
+      return { type: 'not_added', message: 'Enter the PIN on the keypad' };
+    }
     const label = product ? null : dispatch(findLabeledProduct(barcode));
     if (label?.ok) {
       return dispatch(routeProducts(barcode, [label.value.product], options, label.value.entry));
