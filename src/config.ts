@@ -1,4 +1,4 @@
-/** Every timeout, interval and backoff. Tests pass shorter values to `App`. */
+/** The timeouts and intervals that tests and the preview override through `App`. */
 export const DEFAULT_CONFIG = {
   requestTimeoutMs: 5_000,
   /** How long a write is retried after a timeout, a 5xx or an unreadable response. */

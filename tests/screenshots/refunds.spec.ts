@@ -11,6 +11,7 @@ import {
 import { scanBarcode } from '../e2e/support/scanBarcode';
 import { tapLocator } from '../e2e/support/taps';
 import { test } from './support/fixtures';
+import { rewriteResponses } from './support/serverResponses';
 
 const QUERY = '?retryWindowMs=300';
 
@@ -18,6 +19,14 @@ async function approveRefund(page: Page): Promise<void> {
   await waitForText(page, 'Manager approval');
   await pressDigits(page, MANAGER.pin);
   await pressButton(page, 'Approve');
+}
+
+async function selectWholeSale(page: Page): Promise<void> {
+  await openMenuItem(page, 'Recent sales');
+  await pressButton(page, /^Sale 1001,/);
+  await pressButton(page, 'Refund');
+  await pressButton(page, 'Select all');
+  await selectRadio(page, 'Damaged');
 }
 
 test('a refund from a sale', async ({ page, server, allowNetworkFailures, capture }) => {
@@ -114,4 +123,67 @@ test('a refund that is left unconfirmed', async ({
   await pressButton(page, 'Go to refund');
   await pressButton(page, 'Cancel refund');
   await capture('refund-cancel');
+});
+
+test('a refund of a split sale', async ({ page, server, capture }) => {
+  await startShift(page, server, { login: MANAGER });
+  await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0] ?? '');
+  await pressButton(page, /^Pay /);
+  await tapLocator(page.getByRole('checkbox', { name: 'Split' }));
+  await selectRadio(page, 'Card');
+  await pressDigits(page, '500');
+  await pressButton(page, /^Add \$5/);
+  await waitForText(page, /^Remaining/);
+  await pressButton(page, 'Back');
+  await openMenuItem(page, 'Return without receipt');
+  await capture('return-cart-has-payment');
+
+  await pressButton(page, 'Back to selling');
+  await pressButton(page, /^Pay/);
+  await pressButton(page, 'Confirm payment');
+  await pressButton(page, 'New sale');
+  await selectWholeSale(page);
+  await capture('refund-split');
+  await pressButton(page, /^Refund \$/);
+  await waitForText(page, 'Refund slip printed');
+  await capture('refund-split-recorded');
+
+  await pressButton(page, 'Done');
+  await openMenuItem(page, 'Close register');
+  await pressDigits(page, '10000');
+  await pressButton(page, 'Continue');
+  await waitForText(page, 'Difference');
+  await capture('refund-closing-count');
+});
+
+test('a sale that another register refunds meanwhile', async ({
+  page,
+  browser,
+  baseURL,
+  server,
+  capture,
+}) => {
+  server.seedSales(1);
+  await startShift(page, server, { login: MANAGER });
+  await selectWholeSale(page);
+  const otherPage = await browser.newPage({ baseURL });
+  await startShift(otherPage, server, { login: MANAGER });
+  await selectWholeSale(otherPage);
+  await pressButton(otherPage, /^Refund \$/);
+  await waitForText(otherPage, 'Refund recorded');
+  await otherPage.close();
+  server.cutEventStreams();
+  await waitForText(page, 'This sale has a new refund');
+  await capture('refund-conflict');
+});
+
+test('a sale without stored line amounts', async ({ page, server, capture }) => {
+  server.seedSales(1);
+  await rewriteResponses(page, server, body => body.replaceAll('"net":', '"omitted":'));
+  await startShift(page, server);
+  await openMenuItem(page, 'Recent sales');
+  await pressButton(page, /^Sale 1001,/);
+  await pressButton(page, 'Refund');
+  await waitForText(page, 'This sale cannot be refunded here');
+  await capture('refund-unavailable');
 });
