@@ -56,6 +56,7 @@ async function confirmRefund(
     content: draft.content,
     outcome: 'unknown',
   });
+  const input = { draft, reason, isRestocked: choices.isRestocked };
   readRejection(context, reason, await app.dispatchAsync(approveAsManager(submitRefund(input))));
 }
 
