@@ -21,7 +21,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** In a narrower window, "Discount/Fees" is wider than a quarter of the row. */
+/** In a narrower window or a side column, "Discount/Fees" is wider than a quarter of the row. */
 const FULL_LABEL_MIN_WIDTH = 390;
 
 interface ActionButtonProps {
@@ -72,7 +72,7 @@ function ActionButton({
 export const CartActions = memo((): ReactElement => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { width } = useLayout();
+  const { width, isPhoneLandscape } = useLayout();
   const openScreen = useOpenOrderScreen();
   const hasCustomer = useAppSelector(state => Boolean(selectCart(state).customerId));
   const hasRules = useAppSelector(state => selectCart(state).appliedRuleIds.length > 0);
@@ -92,7 +92,7 @@ export const CartActions = memo((): ReactElement => {
       />
       <ActionButton
         label="Discount/Fees"
-        shortLabel={width < FULL_LABEL_MIN_WIDTH ? 'Discount' : undefined}
+        shortLabel={isPhoneLandscape || width < FULL_LABEL_MIN_WIDTH ? 'Discount' : undefined}
         icon={BadgePercent}
         isInUse={hasRules}
         disabled={isLocked}
