@@ -3,10 +3,12 @@ import { createMemoryStorage } from '../../dev/adapters/memoryStorage';
 import { selectSettlement } from '../../src/store/selectors/cartSelectors';
 import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
 import { selectPrinterConfig } from '../../src/store/selectors/printerSelectors';
+import { selectFailedScans } from '../../src/store/selectors/scanSelectors';
 import { selectCashier } from '../../src/store/slices/authSlice';
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
 import { selectPricingRules } from '../../src/store/slices/catalogSlice';
 import { selectServerPairing } from '../../src/store/slices/pairingSlice';
+import { selectLocalRefund } from '../../src/store/slices/refundSlice';
 import {
   selectIsCloseUnconfirmed,
   selectPendingMovement,
@@ -18,6 +20,7 @@ import { resendSale } from '../../src/store/thunks/saleThunks';
 import storageFormat1 from '../fixtures/storageFormat1.json';
 import storageFormat1Closing from '../fixtures/storageFormat1Closing.json';
 import storageFormat1Pending from '../fixtures/storageFormat1Pending.json';
+import storageFormat2 from '../fixtures/storageFormat2.json';
 import { launchRegister, relaunchRegister } from '../support/headlessRegister';
 import { startTestStore } from '../support/testStore';
 
@@ -39,23 +42,23 @@ async function launchOnFixture(fixture) {
   return { ...(await launchRegister({ adapters })), server };
 }
 
-describe.each([[1, storageFormat1]])('stored format %d', (_version, fixture) => {
+describe('stored format 1', () => {
   test('opens paired and signed in', async () => {
-    const state = (await launchOnFixture(fixture)).getState();
+    const state = (await launchOnFixture(storageFormat1)).getState();
 
     expect(selectServerPairing(state).storeName).toBe('Harbor Street Market');
     expect(selectCashier(state).name).toBe('Sam Rivera');
   });
 
   test('opens the register session with its unconfirmed cash movement', async () => {
-    const state = (await launchOnFixture(fixture)).getState();
+    const state = (await launchOnFixture(storageFormat1)).getState();
 
     expect(selectRegisterSession(state).openingFloat).toBe(10_000);
     expect(selectPendingMovement(state).request).toMatchObject({ type: 'cash_in', amount: 2000 });
   });
 
   test('opens the completed sale', async () => {
-    const state = (await launchOnFixture(fixture)).getState();
+    const state = (await launchOnFixture(storageFormat1)).getState();
 
     expect(selectCart(state)).toMatchObject({
       status: 'completed',
@@ -65,7 +68,7 @@ describe.each([[1, storageFormat1]])('stored format %d', (_version, fixture) => 
   });
 
   test('opens the unsent and set-aside orders', async () => {
-    const state = (await launchOnFixture(fixture)).getState();
+    const state = (await launchOnFixture(storageFormat1)).getState();
 
     const orders = selectHeldOrders(state).map(order => [order.cart.label, order.state]);
     expect(orders.sort()).toEqual([
@@ -76,7 +79,7 @@ describe.each([[1, storageFormat1]])('stored format %d', (_version, fixture) => 
   });
 
   test('opens the printer settings', async () => {
-    const state = (await launchOnFixture(fixture)).getState();
+    const state = (await launchOnFixture(storageFormat1)).getState();
 
     expect(selectPrinterConfig(state)).toMatchObject({
       paperWidthMm: 58,
@@ -87,7 +90,7 @@ describe.each([[1, storageFormat1]])('stored format %d', (_version, fixture) => 
   });
 
   test('opens the catalog', async () => {
-    const { dispatch, getState } = await launchOnFixture(fixture);
+    const { dispatch, getState } = await launchOnFixture(storageFormat1);
 
     expect(dispatch(findProductsByBarcode('412700113001'))[0].name).toBe('Crème Brûlée');
     expect(selectPricingRules(getState())[0].name).toBe('Member 10%');
@@ -166,5 +169,44 @@ describe('unfinished work in stored format 1', () => {
     const state = (await launchOnFixture(storageFormat1Closing)).getState();
 
     expect(selectIsCloseUnconfirmed(state)).toBe(true);
+  });
+});
+
+describe('stored format 2', () => {
+  test('opens a cart with every kind of line, its note and its age check', async () => {
+    const state = (await launchOnFixture(storageFormat2)).getState();
+
+    expect(selectCart(state)).toMatchObject({ note: 'Pickup at 5', checkedAge: 21 });
+    expect(
+      selectCart(state)
+        .lines.flatMap(line => Object.keys(line.details ?? {}))
+        .sort(),
+    ).toEqual([
+      'depositForLineId',
+      'labelCode',
+      'labelCode',
+      'openPrice',
+      'priceChange',
+      'weight',
+      'weight',
+    ]);
+  });
+
+  test('opens a scan that was not added', async () => {
+    const state = (await launchOnFixture(storageFormat2)).getState();
+
+    expect(selectFailedScans(state)).toMatchObject([{ barcode: '036000291452' }]);
+  });
+
+  test('opens an unconfirmed refund', async () => {
+    const state = (await launchOnFixture(storageFormat2)).getState();
+
+    expect(selectLocalRefund(state).status).toBe('submitting');
+  });
+
+  test('opens the catalog', async () => {
+    const { dispatch } = await launchOnFixture(storageFormat2);
+
+    expect(dispatch(findProductsByBarcode('412700112097'))[0].name).toBe('Canvas Tote Bag');
   });
 });

@@ -135,6 +135,8 @@ export const selectSettlement = createSelector(
     state => selectPricingMode(state).cashRoundingIncrement,
   ],
   settleTenders,
+  // The default would keep a result for every total that it has seen.
+  { memoize: lruMemoize },
 );
 
 function findPriceUpdates(state: RootState): PriceUpdate[] {
