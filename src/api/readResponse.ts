@@ -50,7 +50,6 @@ function readOptional(schema: z.ZodOptional, value: unknown, context: Context): 
   return result === UNREADABLE && !isMoney(schema) ? undefined : result;
 }
 
-
 function readList(schema: z.ZodArray, value: unknown, context: Context): unknown {
   const list = value ?? [];
   if (!Array.isArray(list)) {
@@ -132,8 +131,8 @@ function readRejectedValue(schema: Schema, value: unknown, context: Context): un
     return readUnion(schema, value, context);
   }
   // JSON.parse has already rounded a larger number, which would name another id.
-const isNumericText = schema instanceof z.ZodString && Number.isSafeInteger(value);
-return readStrictly(schema, isNumericText ? String(value) : value, context);
+  const isNumericText = schema instanceof z.ZodString && Number.isSafeInteger(value);
+  return readStrictly(schema, isNumericText ? String(value) : value, context);
 }
 
 function readValue(schema: Schema, value: unknown, context: Context): unknown {
