@@ -33,3 +33,24 @@ test('a European store', async ({ page, server, capture }) => {
   await page.getByRole('radio', { name: 'Card' }).scrollIntoViewIfNeeded();
   await capture('settings-payment-method');
 });
+
+test('a refund with rounded cash', async ({ page, server, capture }) => {
+  await startShift(page, server, { login: MANAGER });
+  await scanBarcode(page, getProductByName('Hass Avocado').barcode[0]);
+  await pressButton(page, /^Pay /);
+  await pressButton(page, 'Confirm payment');
+  await waitForText(page, 'Receipt printed');
+  await pressButton(page, 'New sale');
+  await openMenuItem(page, 'Recent sales');
+  await pressButton(page, /^Sale 1001,/);
+  await pressButton(page, 'Refund');
+  await pressButton(page, 'Select all');
+  await selectRadio(page, 'Damaged');
+  await pressButton(page, /^Refund \d/);
+  await waitForText(page, 'Refund slip printed');
+  await capture('european-refund-recorded');
+  await pressButton(page, 'Done');
+  await openMenuItem(page, 'Shift report');
+  await page.getByText('Refund rounding').scrollIntoViewIfNeeded();
+  await capture('european-refund-report');
+});
