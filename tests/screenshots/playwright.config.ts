@@ -2,14 +2,12 @@ import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
 import { DEVICES } from '../e2e/support/devices';
 
-const colorScheme = process.env.APPEARANCE === 'dark' ? 'dark' : 'light';
-
 export default defineConfig(baseConfig, {
   testDir: __dirname,
   // One test captures and audits many states.
   timeout: 180_000,
   projects: Object.entries(DEVICES).map(([name, { viewport }]) => ({
     name,
-    use: { viewport, colorScheme },
+    use: { viewport },
   })),
 });

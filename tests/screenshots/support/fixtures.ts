@@ -7,6 +7,7 @@ import { test as baseTest } from '../../e2e/support/fixtures';
 export { expect } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../build/screenshots');
+const COLOR_SCHEMES = ['dark', 'light'] as const;
 const IDLE_PERIOD_MS = 150;
 /** Skeletons and the scan line animate forever, so the wait for an idle DOM is bounded. */
 const MAX_WAIT_MS = 1_000;
@@ -32,23 +33,22 @@ function waitForIdleDom(page: Page): Promise<void> {
 }
 
 export const test = baseTest.extend<{
-  /** Writes the page to build/screenshots/<layout>/<name>[-dark].png, and audits its accessibility. */
+  /** Writes the page to build/screenshots/<layout>/<name>-<appearance>.png, and audits it. */
   capture: (name: string) => Promise<void>;
 }>({
-  capture: async ({ page, colorScheme }, provide, { project }) => {
+  capture: async ({ page }, provide, { project }) => {
     await emulateSafeArea(page, DEVICES[project.name]);
     await provide(async name => {
       await page.evaluate(() => document.fonts.ready);
-      await waitForIdleDom(page);
-      await page.screenshot({
-        path: path.join(
-          OUTPUT_DIRECTORY,
-          project.name,
-          `${name}${colorScheme === 'dark' ? '-dark' : ''}.png`,
-        ),
-        animations: 'disabled',
-      });
-      await auditAccessibility(page, name);
+      for (const colorScheme of COLOR_SCHEMES) {
+        await page.emulateMedia({ colorScheme });
+        await waitForIdleDom(page);
+        await page.screenshot({
+          path: path.join(OUTPUT_DIRECTORY, project.name, `${name}-${colorScheme}.png`),
+          animations: 'disabled',
+        });
+        await auditAccessibility(page, `${name}-${colorScheme}`);
+      }
     });
   },
 });
