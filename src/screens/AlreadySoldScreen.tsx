@@ -14,7 +14,7 @@ import { sumReceived, type Tender } from '../domain/payment/tender';
 import { useAppDispatch } from '../hooks/app/reduxHooks';
 import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { useMoney } from '../hooks/app/useMoney';
-import { startNewSale } from '../store/thunks/saleThunks';
+import { startNewSale } from '../store/thunks/sale/saleThunks';
 
 const TITLE = 'Already paid on another register';
 

@@ -13,7 +13,7 @@ import { useIsScreenFocused } from '../hooks/app/useIsScreenFocused';
 import { usePriceChangeForm } from '../hooks/cart/usePriceChangeForm';
 import type { ScreenProps } from '../navigation/types';
 import { selectCartLine } from '../store/selectors/cartSelectors';
-import { undoPriceChange } from '../store/thunks/priceChangeThunks';
+import { undoPriceChange } from '../store/thunks/cart/priceChangeThunks';
 
 function ChangePriceForm({
   line,

@@ -15,7 +15,7 @@ import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
 import { selectCart } from '../store/slices/cartsSlice';
 import { selectHasFeature } from '../store/slices/catalogSlice';
-import { detachCustomer } from '../store/thunks/loyaltyThunks';
+import { detachCustomer } from '../store/thunks/customer/loyaltyThunks';
 
 export function CustomerScreen({ navigation }: ScreenProps<'Customer'>): ReactElement {
   const dispatch = useAppDispatch();

@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useLocale } from '../hooks/app/useLocale';
 import type { ScreenProps } from '../navigation/types';
 import { selectErrorLog } from '../store/slices/errorLogSlice';
-import { printErrorLog } from '../store/thunks/printThunks';
+import { printErrorLog } from '../store/thunks/printing/printThunks';
 import { spacing } from '../theme';
 import { formatCount } from '../utils/formatCount';
 import { formatDayAndTime } from '../utils/formatTime';

@@ -16,7 +16,7 @@ import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { usePairingForm } from '../hooks/setup/usePairingForm';
 import type { ScreenProps } from '../navigation/types';
 import { selectNeedsManagerToClear } from '../store/selectors/unsyncedDataSelectors';
-import { approveServerChange } from '../store/thunks/pairingThunks';
+import { approveServerChange } from '../store/thunks/app/pairingThunks';
 import type { ErrorCode } from '../utils/errorCodes';
 import { truncateText } from '../utils/truncateText';
 

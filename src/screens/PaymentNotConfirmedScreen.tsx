@@ -30,8 +30,8 @@ import {
 } from '../store/selectors/cartSelectors';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { selectSubmission } from '../store/slices/submissionSlice';
-import { holdCart } from '../store/thunks/holdThunks';
-import { cancelSale, resendSale } from '../store/thunks/saleThunks';
+import { holdCart } from '../store/thunks/heldOrders/holdThunks';
+import { cancelSale, resendSale } from '../store/thunks/sale/saleThunks';
 import { formatCount } from '../utils/formatCount';
 
 const TITLE = 'Payment not confirmed';

@@ -12,7 +12,7 @@ import { useIsSoftKeyboardOpen } from '../hooks/ui/useIsSoftKeyboardOpen';
 import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
 import { selectProductById } from '../store/slices/productsSlice';
-import { sellPriceMatch, type PriceMatch } from '../store/thunks/priceCheckThunks';
+import { sellPriceMatch, type PriceMatch } from '../store/thunks/catalog/priceCheckThunks';
 import { centeredColumn, sizes, spacing } from '../theme';
 
 export function PriceCheckScreen({ navigation }: ScreenProps<'PriceCheck'>): ReactElement {

@@ -14,7 +14,7 @@ import type { CompletedCart } from '../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useMoney } from '../hooks/app/useMoney';
 import { selectPrinterConfig } from '../store/selectors/printerSelectors';
-import { startNewSale } from '../store/thunks/saleThunks';
+import { startNewSale } from '../store/thunks/sale/saleThunks';
 
 export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactElement {
   const { sale } = cart;

@@ -17,7 +17,7 @@ import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { useLayout } from '../hooks/ui/useLayout';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { selectRefundRequest } from '../store/slices/refundActivitySlice';
-import { cancelRefund, resendRefund } from '../store/thunks/refundThunks';
+import { cancelRefund, resendRefund } from '../store/thunks/refund/refundThunks';
 
 const TITLE = 'Refund not confirmed';
 

@@ -28,7 +28,7 @@ import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { useLayout } from '../hooks/ui/useLayout';
 import { createStyleHook } from '../hooks/ui/useTheme';
 import { selectCart } from '../store/slices/cartsSlice';
-import { finishRefund, ringRefundAgain } from '../store/thunks/recordedRefundThunks';
+import { finishRefund, ringRefundAgain } from '../store/thunks/refund/recordedRefundThunks';
 import { spacing } from '../theme';
 
 const TITLE = 'Refund recorded';

@@ -26,8 +26,8 @@ import {
 } from '../store/selectors/registerSelectors';
 import { selectCashier } from '../store/slices/authSlice';
 import { selectIsOffline } from '../store/slices/connectionSlice';
-import { signOut } from '../store/thunks/authThunks';
-import { openRegister, resolveInterruptedCount } from '../store/thunks/registerThunks';
+import { signOut } from '../store/thunks/auth/authThunks';
+import { openRegister, resolveInterruptedCount } from '../store/thunks/register/registerThunks';
 import { getFirstName } from '../utils/getFirstName';
 
 export function RegisterOpenScreen(): ReactElement {

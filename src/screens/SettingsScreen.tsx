@@ -31,7 +31,7 @@ import { useBottomInset } from '../hooks/ui/useBottomInset';
 import { useEdgeToEdgeStyle } from '../hooks/ui/useEdgeToEdgeStyle';
 import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
-import { savePrinterSettings } from '../store/thunks/printerSettingsThunks';
+import { savePrinterSettings } from '../store/thunks/printing/printerSettingsThunks';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();

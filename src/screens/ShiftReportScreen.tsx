@@ -17,7 +17,7 @@ import { useAppDispatch } from '../hooks/app/reduxHooks';
 import { useLocale } from '../hooks/app/useLocale';
 import { useShiftReport } from '../hooks/register/useShiftReport';
 import type { ScreenProps } from '../navigation/types';
-import { printShiftReport } from '../store/thunks/printThunks';
+import { printShiftReport } from '../store/thunks/printing/printThunks';
 import { formatCount } from '../utils/formatCount';
 import { formatDayAndTime } from '../utils/formatTime';
 

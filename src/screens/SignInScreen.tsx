@@ -15,7 +15,7 @@ import type { ScreenProps } from '../navigation/types';
 import { selectCanBuildCart } from '../store/selectors/selectStage';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { selectIsRevoked } from '../store/slices/pairingSlice';
-import { signIn } from '../store/thunks/authThunks';
+import { signIn } from '../store/thunks/auth/authThunks';
 
 const METHODS = [
   { value: 'pin', label: 'PIN' },

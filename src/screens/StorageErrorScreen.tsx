@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useAsyncAction } from '../hooks/app/useAsyncAction';
 import type { LoadFailure } from '../store/persistence/persistence';
 import { selectLoadFailures } from '../store/slices/appSlice';
-import { discardUnreadableData } from '../store/thunks/lifecycleThunks';
+import { discardUnreadableData } from '../store/thunks/app/lifecycleThunks';
 
 const DATA_LABELS: Record<LoadFailure['name'], string> = {
   auth: 'Sign-in',

@@ -22,8 +22,8 @@ import { writeHealthChanged } from './slices/appSlice';
 import { auditEventsLoaded, selectQueuedEvents } from './slices/auditSlice';
 import { errorLogged } from './slices/errorLogSlice';
 import { selectServerPairing } from './slices/pairingSlice';
-import { handleUnauthorized } from './thunks/authThunks';
-import { startApp } from './thunks/lifecycleThunks';
+import { handleUnauthorized } from './thunks/auth/authThunks';
+import { startApp } from './thunks/app/lifecycleThunks';
 import type { AppDispatch, ReduxStore, RootState, ThunkExtra } from './types';
 
 export interface Runtime {

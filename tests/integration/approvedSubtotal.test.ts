@@ -4,8 +4,8 @@ import { connectClient } from '../../dev/server/tests/testClient';
 import type { WireHeldCart } from '../../src/api/schemas/heldCarts';
 import { selectNextPayStep } from '../../src/store/selectors/payStepSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
-import { recallHeldOrder } from '../../src/store/thunks/holdThunks';
-import { applyRule } from '../../src/store/thunks/ruleThunks';
+import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import {
   addTenDollarProduct,

@@ -13,28 +13,28 @@ import { selectQueuedEvents } from '../../src/store/slices/auditSlice';
 import { registerLocked } from '../../src/store/slices/authSlice';
 import { failedScansSkipped } from '../../src/store/slices/cartsSlice';
 import { offlineTimerElapsed, selectConnectionValue } from '../../src/store/slices/connectionSlice';
-import { requestApproval, submitApprovalPin } from '../../src/store/thunks/approvalThunks';
+import { requestApproval, submitApprovalPin } from '../../src/store/thunks/auth/approvalThunks';
 import {
   flushAuditEvents,
   sendAuditEvents,
   submitClosingCount,
-} from '../../src/store/thunks/auditThunks';
-import { signIn } from '../../src/store/thunks/authThunks';
+} from '../../src/store/thunks/register/auditThunks';
+import { signIn } from '../../src/store/thunks/auth/authThunks';
 import {
   addProduct,
   changeCartLineQty,
   clearCart,
   removeCartLine,
   restoreCartLine,
-} from '../../src/store/thunks/cartThunks';
-import { deleteHeldOrder } from '../../src/store/thunks/holdThunks';
-import { openDrawerForCount } from '../../src/store/thunks/printThunks';
-import { printRefundCopy } from '../../src/store/thunks/recordedRefundThunks';
-import { closeRegister, openRegister } from '../../src/store/thunks/registerThunks';
-import { printSaleReceipt } from '../../src/store/thunks/saleReceiptThunks';
-import { startNewSale } from '../../src/store/thunks/saleThunks';
-import { scanBarcode } from '../../src/store/thunks/scanThunks';
-import { addTender, removeTender } from '../../src/store/thunks/tenderThunks';
+} from '../../src/store/thunks/cart/cartThunks';
+import { deleteHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { openDrawerForCount } from '../../src/store/thunks/printing/printThunks';
+import { printRefundCopy } from '../../src/store/thunks/refund/recordedRefundThunks';
+import { closeRegister, openRegister } from '../../src/store/thunks/register/registerThunks';
+import { printSaleReceipt } from '../../src/store/thunks/sale/saleReceiptThunks';
+import { startNewSale } from '../../src/store/thunks/sale/saleThunks';
+import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
+import { addTender, removeTender } from '../../src/store/thunks/sale/tenderThunks';
 import { buildProduct } from '../support/builders';
 import {
   launchRegister,

@@ -3,7 +3,7 @@ import { saleSchema } from '../../src/api/schemas/sales';
 import { selectFailedAttemptCount } from '../../src/store/slices/authSlice';
 import { selectCart } from '../../src/store/slices/cartsSlice';
 import { selectSubmission } from '../../src/store/slices/submissionSlice';
-import { signIn } from '../../src/store/thunks/authThunks';
+import { signIn } from '../../src/store/thunks/auth/authThunks';
 import { buildSale } from '../support/builders';
 import { relaunchRegister, setUpRegister } from '../support/headlessRegister';
 import { addTenDollarProduct, payExactCash } from '../support/registerActions';

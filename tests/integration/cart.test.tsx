@@ -1,9 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEN_DOLLAR_PRODUCT, TEN_PERCENT_RULE } from '../../dev/fixtures';
 import { createCardTender } from '../../src/domain/payment/tender';
-import { changeCartLineQty, editCart, removeCartLine } from '../../src/store/thunks/cartThunks';
-import { applyRule } from '../../src/store/thunks/ruleThunks';
-import { addTender } from '../../src/store/thunks/tenderThunks';
+import {
+  changeCartLineQty,
+  editCart,
+  removeCartLine,
+} from '../../src/store/thunks/cart/cartThunks';
+import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
+import { addTender } from '../../src/store/thunks/sale/tenderThunks';
 import { buildCartLine, buildProduct } from '../support/builders';
 import { getFirstLineId } from '../support/registerActions';
 import { renderSell } from '../support/sellSteps';

@@ -1,5 +1,5 @@
 import { selectPendingMovement } from '../../src/store/slices/registerSlice';
-import { recordCashMovement } from '../../src/store/thunks/cashMovementThunks';
+import { recordCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
 import { launchRegister, setUpRegister } from '../support/headlessRegister';
 import { addTenDollarProduct } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';

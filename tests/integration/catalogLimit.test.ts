@@ -1,7 +1,7 @@
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { selectCatalogFailureMessage } from '../../src/store/slices/catalogSyncSlice';
 import { productsChanged, selectProductCount } from '../../src/store/slices/productsSlice';
-import { syncCatalog } from '../../src/store/thunks/catalogThunks';
+import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
 import { generateProducts, pairRegister, startCatalogServer } from '../support/catalogSteps';
 
 test('a catalog of 200,000 products takes no other, and says so', async () => {

@@ -5,10 +5,10 @@ import {
   selectIsIndexing,
 } from '../../src/store/slices/catalogSyncSlice';
 import { selectProductCount } from '../../src/store/slices/productsSlice';
-import { searchProducts, syncCatalog } from '../../src/store/thunks/catalogThunks';
-import { holdCart } from '../../src/store/thunks/holdThunks';
-import { unpairDevice } from '../../src/store/thunks/pairingThunks';
-import { scanBarcode } from '../../src/store/thunks/scanThunks';
+import { searchProducts, syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
+import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
+import { unpairDevice } from '../../src/store/thunks/app/pairingThunks';
+import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
 import {
   findProductIds,
   pairRegister,

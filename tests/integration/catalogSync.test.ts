@@ -6,9 +6,9 @@ import {
   selectSkippedProductCount,
 } from '../../src/store/slices/catalogSyncSlice';
 import { selectProductById, selectProductCount } from '../../src/store/slices/productsSlice';
-import { searchProducts, syncCatalog } from '../../src/store/thunks/catalogThunks';
-import { pairDevice } from '../../src/store/thunks/pairingThunks';
-import { scanBarcode } from '../../src/store/thunks/scanThunks';
+import { searchProducts, syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
+import { pairDevice } from '../../src/store/thunks/app/pairingThunks';
+import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
 import { buildPricingRule } from '../support/builders';
 import { startServerProxy } from '../support/serverProxy';
 import {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MANAGER } from '../../dev/fixtures';
-import { recordCashMovement } from '../../src/store/thunks/cashMovementThunks';
+import { recordCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
 import { confirmClose, renderCloseRegister, submitCount } from '../support/closingSteps';
 import { sellDiscountedOrder } from '../support/registerActions';
 import { pressControl, pressDigits, tapControl } from '../support/userActions';

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { addProduct } from '../../src/store/thunks/cartThunks';
-import { recordCashMovement } from '../../src/store/thunks/cashMovementThunks';
-import { holdCart } from '../../src/store/thunks/holdThunks';
-import { closeRegister } from '../../src/store/thunks/registerThunks';
-import { addTender } from '../../src/store/thunks/tenderThunks';
+import { addProduct } from '../../src/store/thunks/cart/cartThunks';
+import { recordCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
+import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
+import { closeRegister } from '../../src/store/thunks/register/registerThunks';
+import { addTender } from '../../src/store/thunks/sale/tenderThunks';
 import { confirmClose, renderCloseRegister, submitCount } from '../support/closingSteps';
 import { goOffline } from '../support/goOffline';
 import { addTenDollarProduct } from '../support/registerActions';

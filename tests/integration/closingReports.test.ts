@@ -3,9 +3,9 @@ import type { FakePrinter } from '../../dev/printer/fakePrinter';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { selectIsReportPrinting } from '../../src/store/slices/closingSlice';
 import { selectUnprintedReports } from '../../src/store/slices/registerSlice';
-import { signIn } from '../../src/store/thunks/authThunks';
-import { printClosingReport } from '../../src/store/thunks/closingReportThunks';
-import { closeRegister, openRegister } from '../../src/store/thunks/registerThunks';
+import { signIn } from '../../src/store/thunks/auth/authThunks';
+import { printClosingReport } from '../../src/store/thunks/register/closingReportThunks';
+import { closeRegister, openRegister } from '../../src/store/thunks/register/registerThunks';
 import type { Result } from '../../src/utils/result';
 import {
   relaunchRegister,

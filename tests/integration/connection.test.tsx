@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { selectCashier } from '../../src/store/slices/authSlice';
 import { selectConnectionValue } from '../../src/store/slices/connectionSlice';
-import { setForeground } from '../../src/store/thunks/lifecycleThunks';
+import { setForeground } from '../../src/store/thunks/app/lifecycleThunks';
 import { goOffline } from '../support/goOffline';
 import { relaunchRegister, setUpRegister } from '../support/headlessRegister';
 import { addTenDollarProduct, payExactCash } from '../support/registerActions';

@@ -4,7 +4,7 @@ import {
   CUSTOMER_WITH_60_POINTS,
   FIFTY_POINT_REWARD,
 } from '../../dev/fixtures';
-import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
+import { attachCustomer, redeemReward } from '../../src/store/thunks/customer/loyaltyThunks';
 import { goOffline } from '../support/goOffline';
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';

@@ -4,7 +4,7 @@ import { UNCACHED } from '../../src/api/baseApi';
 import { customersApi } from '../../src/api/customersApi';
 import { selectPrinterState } from '../../src/store/selectors/printerSelectors';
 import { selectErrorLog } from '../../src/store/slices/errorLogSlice';
-import { printSale } from '../../src/store/thunks/saleReceiptThunks';
+import { printSale } from '../../src/store/thunks/sale/saleReceiptThunks';
 import { buildSale } from '../support/builders';
 import { setUpRegister } from '../support/headlessRegister';
 import { renderApp } from '../support/renderApp';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { CASHIER, MANAGER, TEN_DOLLAR_PRODUCT, TEN_PERCENT_RULE } from '../../dev/fixtures';
-import { signIn } from '../../src/store/thunks/authThunks';
+import { signIn } from '../../src/store/thunks/auth/authThunks';
 import { goOffline } from '../support/goOffline';
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';

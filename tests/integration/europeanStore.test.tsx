@@ -4,7 +4,7 @@ import { createCashTender } from '../../src/domain/payment/tender';
 import { selectCartTotals, selectSettlement } from '../../src/store/selectors/cartSelectors';
 import { selectCartMessages } from '../../src/store/slices/cartFeedbackSlice';
 import { selectStoreProfile } from '../../src/store/slices/catalogSlice';
-import { submitSale } from '../../src/store/thunks/saleThunks';
+import { submitSale } from '../../src/store/thunks/sale/saleThunks';
 import { setUpRegister, unwrapResult } from '../support/headlessRegister';
 import { EUROPEAN_SERVER } from '../support/profiles';
 import { addTenDollarProduct, holdOnServer } from '../support/registerActions';

@@ -5,12 +5,12 @@ import type { FakeServer } from '../../dev/server/fakeServer';
 import { getLineTitle } from '../../src/domain/cart/describeLine';
 import { createOpenPriceEntry, createWeightEntry } from '../../src/domain/cart/lineEntries';
 import { offlineTimerElapsed } from '../../src/store/slices/connectionSlice';
-import { confirmAgeCheck } from '../../src/store/thunks/ageCheckThunks';
-import { addProduct } from '../../src/store/thunks/cartThunks';
-import { holdCart } from '../../src/store/thunks/holdThunks';
-import { saveOrderNote } from '../../src/store/thunks/noteThunks';
-import { changeLinePrice } from '../../src/store/thunks/priceChangeThunks';
-import { scanBarcode } from '../../src/store/thunks/scanThunks';
+import { confirmAgeCheck } from '../../src/store/thunks/cart/ageCheckThunks';
+import { addProduct } from '../../src/store/thunks/cart/cartThunks';
+import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
+import { saveOrderNote } from '../../src/store/thunks/cart/noteThunks';
+import { changeLinePrice } from '../../src/store/thunks/cart/priceChangeThunks';
+import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
 import {
   launchRegister,
   setUpRegister,

@@ -2,10 +2,10 @@ import { CUSTOMER_WITH_140_POINTS, TEN_PERCENT_RULE } from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import type { CartRevision } from '../../src/domain/cart/cart';
 import { selectCart, selectPendingClaims } from '../../src/store/slices/cartsSlice';
-import { holdCart, recallHeldOrder } from '../../src/store/thunks/holdThunks';
-import { attachCustomer, detachCustomer } from '../../src/store/thunks/loyaltyThunks';
-import { unpairDevice } from '../../src/store/thunks/pairingThunks';
-import { applyRule } from '../../src/store/thunks/ruleThunks';
+import { holdCart, recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { attachCustomer, detachCustomer } from '../../src/store/thunks/customer/loyaltyThunks';
+import { unpairDevice } from '../../src/store/thunks/app/pairingThunks';
+import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
 import {
   launchRegister,
   setUpRegister,

@@ -2,8 +2,12 @@ import { createFakeAdapters } from '../../dev/adapters/fakeAdapters';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
 import { offlineTimerElapsed } from '../../src/store/slices/connectionSlice';
-import { deleteHeldOrder, holdCart, recallHeldOrder } from '../../src/store/thunks/holdThunks';
-import { closeRegister } from '../../src/store/thunks/registerThunks';
+import {
+  deleteHeldOrder,
+  holdCart,
+  recallHeldOrder,
+} from '../../src/store/thunks/heldOrders/holdThunks';
+import { closeRegister } from '../../src/store/thunks/register/registerThunks';
 import {
   launchRegister,
   setUpRegister,

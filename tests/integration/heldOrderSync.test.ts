@@ -1,10 +1,10 @@
 import { CUSTOMER_WITH_140_POINTS } from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
-import { clearCart } from '../../src/store/thunks/cartThunks';
-import { holdCart, recallHeldOrder } from '../../src/store/thunks/holdThunks';
-import { attachCustomer } from '../../src/store/thunks/loyaltyThunks';
-import { closeRegister } from '../../src/store/thunks/registerThunks';
+import { clearCart } from '../../src/store/thunks/cart/cartThunks';
+import { holdCart, recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { attachCustomer } from '../../src/store/thunks/customer/loyaltyThunks';
+import { closeRegister } from '../../src/store/thunks/register/registerThunks';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import { addTenDollarProduct, holdOnServer } from '../support/registerActions';
 import { rejectRequests } from '../support/serverFaults';

@@ -6,10 +6,10 @@ import {
   TEN_PERCENT_RULE,
 } from '../../dev/fixtures';
 import { createCardTender } from '../../src/domain/payment/tender';
-import { holdCart, recallHeldOrder } from '../../src/store/thunks/holdThunks';
-import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
-import { applyRule } from '../../src/store/thunks/ruleThunks';
-import { addTender } from '../../src/store/thunks/tenderThunks';
+import { holdCart, recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { attachCustomer, redeemReward } from '../../src/store/thunks/customer/loyaltyThunks';
+import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
+import { addTender } from '../../src/store/thunks/sale/tenderThunks';
 import { goOffline } from '../support/goOffline';
 import { setUpRegister, unwrapResult } from '../support/headlessRegister';
 import {

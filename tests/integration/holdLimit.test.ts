@@ -1,6 +1,6 @@
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
 import { offlineTimerElapsed } from '../../src/store/slices/connectionSlice';
-import { holdCart, recallHeldOrder } from '../../src/store/thunks/holdThunks';
+import { holdCart, recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import { addTenDollarProduct } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';

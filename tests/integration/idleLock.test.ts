@@ -1,8 +1,8 @@
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { inputReceived } from '../../src/store/slices/appSlice';
 import { selectIsLocked } from '../../src/store/slices/authSlice';
-import { scanBarcode } from '../../src/store/thunks/scanThunks';
-import { addTender } from '../../src/store/thunks/tenderThunks';
+import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
+import { addTender } from '../../src/store/thunks/sale/tenderThunks';
 import {
   launchRegister,
   setUpRegister,

@@ -2,8 +2,8 @@ import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { declinePrice } from '../../src/domain/cart/cartLines';
 import { selectCartLines, selectPriceUpdates } from '../../src/store/selectors/cartSelectors';
-import { answerPriceUpdates } from '../../src/store/thunks/cartThunks';
-import { recallHeldOrder } from '../../src/store/thunks/holdThunks';
+import { answerPriceUpdates } from '../../src/store/thunks/cart/cartThunks';
+import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import {
   relaunchRegister,
   setUpRegister,

@@ -28,20 +28,20 @@ import { selectFailedScans } from '../../src/store/selectors/scanSelectors';
 import { selectLineEntryRequest } from '../../src/store/slices/cartFeedbackSlice';
 import { selectServerTime } from '../../src/store/slices/connectionSlice';
 import { selectProductById } from '../../src/store/slices/productsSlice';
-import { confirmAgeCheck, declineAgeCheck } from '../../src/store/thunks/ageCheckThunks';
+import { confirmAgeCheck, declineAgeCheck } from '../../src/store/thunks/cart/ageCheckThunks';
 import {
   changeCartLineQty,
   removeCartLine,
   restoreCartLine,
   sellProduct,
-} from '../../src/store/thunks/cartThunks';
-import { recallHeldOrder } from '../../src/store/thunks/holdThunks';
-import { completeLineEntry } from '../../src/store/thunks/lineEntryThunks';
-import { applyRule } from '../../src/store/thunks/ruleThunks';
-import { submitSale } from '../../src/store/thunks/saleThunks';
-import { scanBarcode } from '../../src/store/thunks/scanThunks';
-import { addTender } from '../../src/store/thunks/tenderThunks';
-import { enterTypedCode } from '../../src/store/thunks/typedCodeThunks';
+} from '../../src/store/thunks/cart/cartThunks';
+import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { completeLineEntry } from '../../src/store/thunks/cart/lineEntryThunks';
+import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
+import { submitSale } from '../../src/store/thunks/sale/saleThunks';
+import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
+import { addTender } from '../../src/store/thunks/sale/tenderThunks';
+import { enterTypedCode } from '../../src/store/thunks/scanning/typedCodeThunks';
 import { DEFAULT_LOCALE } from '../../src/utils/locale';
 import type { Result } from '../../src/utils/result';
 import { buildProduct } from '../support/builders';

@@ -1,7 +1,7 @@
 import { CUSTOMER_WITH_140_POINTS, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { customersApi } from '../../src/api/customersApi';
 import { selectProductById } from '../../src/store/slices/productsSlice';
-import { attachCustomer } from '../../src/store/thunks/loyaltyThunks';
+import { attachCustomer } from '../../src/store/thunks/customer/loyaltyThunks';
 import { setUpRegister } from '../support/headlessRegister';
 import { addTenDollarProduct, payExactCash } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';

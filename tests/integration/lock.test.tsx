@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { CASHIER, SECOND_CASHIER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { setForeground } from '../../src/store/thunks/lifecycleThunks';
+import { setForeground } from '../../src/store/thunks/app/lifecycleThunks';
 import type { ReduxStore } from '../../src/store/types';
 import { goOffline } from '../support/goOffline';
 import { addTenDollarProduct } from '../support/registerActions';

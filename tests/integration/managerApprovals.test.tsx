@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CASHIER, MANAGER, MANAGER_ONLY_RULE } from '../../dev/fixtures';
-import { closeRegister } from '../../src/store/thunks/registerThunks';
-import { applyRule } from '../../src/store/thunks/ruleThunks';
+import { closeRegister } from '../../src/store/thunks/register/registerThunks';
+import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
 import {
   closeWithNote,
   confirmClose,

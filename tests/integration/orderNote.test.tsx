@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { saveOrderNote } from '../../src/store/thunks/noteThunks';
+import { saveOrderNote } from '../../src/store/thunks/cart/noteThunks';
 import { setUpRegister, type HeadlessRegister } from '../support/headlessRegister';
 import { addTenDollarProduct, holdOnServer, payExactCash } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';

@@ -9,14 +9,14 @@ import {
   selectProductCount,
   stockChanged,
 } from '../../src/store/slices/productsSlice';
-import { signIn } from '../../src/store/thunks/authThunks';
-import { changeCartLineQty } from '../../src/store/thunks/cartThunks';
-import { recordCashMovement } from '../../src/store/thunks/cashMovementThunks';
-import { syncCatalog } from '../../src/store/thunks/catalogThunks';
-import { syncHolds } from '../../src/store/thunks/holdSyncThunks';
-import { holdCart } from '../../src/store/thunks/holdThunks';
-import { pairDevice } from '../../src/store/thunks/pairingThunks';
-import { cancelSale, submitSale } from '../../src/store/thunks/saleThunks';
+import { signIn } from '../../src/store/thunks/auth/authThunks';
+import { changeCartLineQty } from '../../src/store/thunks/cart/cartThunks';
+import { recordCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
+import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
+import { syncHolds } from '../../src/store/thunks/heldOrders/holdSyncThunks';
+import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
+import { pairDevice } from '../../src/store/thunks/app/pairingThunks';
+import { cancelSale, submitSale } from '../../src/store/thunks/sale/saleThunks';
 import { pairRegister, startCatalogServer } from '../support/catalogSteps';
 import {
   addDiscountedOrder,
@@ -27,7 +27,7 @@ import {
 } from '../support/registerActions';
 import { dropSales } from '../support/serverFaults';
 import { setUpProxiedRegister, startServerProxy } from '../support/serverProxy';
-import { scanBarcode } from '../../src/store/thunks/scanThunks';
+import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
 
 const PRINTER = { ip: '127.0.0.1', port: 9, paperWidthMm: 76, autoOpenDrawer: false };
 

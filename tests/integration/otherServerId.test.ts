@@ -1,6 +1,6 @@
 import { selectConnectionValue, selectIsOtherServer } from '../../src/store/slices/connectionSlice';
 import { selectIsRevoked } from '../../src/store/slices/pairingSlice';
-import { syncCatalog } from '../../src/store/thunks/catalogThunks';
+import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
 import { addTenDollarProduct, payExactCash } from '../support/registerActions';
 import { setUpProxiedRegister } from '../support/serverProxy';
 import { startTestStore } from '../support/testStore';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createCardTender } from '../../src/domain/payment/tender';
-import { addTender } from '../../src/store/thunks/tenderThunks';
+import { addTender } from '../../src/store/thunks/sale/tenderThunks';
 import { renderPayment } from '../support/checkoutSteps';
 import { pressControl } from '../support/userActions';
 

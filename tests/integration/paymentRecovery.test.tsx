@@ -6,7 +6,7 @@ import {
   TEN_DOLLAR_PRODUCT,
 } from '../../dev/fixtures';
 import { cartReplaced, selectCart } from '../../src/store/slices/cartsSlice';
-import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
+import { attachCustomer, redeemReward } from '../../src/store/thunks/customer/loyaltyThunks';
 import {
   observeHardwareBack,
   openPayment,

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { CUSTOMER_WITH_140_POINTS, FIFTY_POINT_REWARD, LOYALTY_REWARDS } from '../../dev/fixtures';
-import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
+import { attachCustomer, redeemReward } from '../../src/store/thunks/customer/loyaltyThunks';
 import { openPayment, renderPayment } from '../support/checkoutSteps';
 import { unwrapResult } from '../support/headlessRegister';
 import { addProductsByName } from '../support/registerActions';

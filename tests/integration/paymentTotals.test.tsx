@@ -5,9 +5,9 @@ import {
   LOYALTY_REWARDS,
   TEN_PERCENT_RULE,
 } from '../../dev/fixtures';
-import { addProduct, editCart } from '../../src/store/thunks/cartThunks';
-import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
-import { applyRule } from '../../src/store/thunks/ruleThunks';
+import { addProduct, editCart } from '../../src/store/thunks/cart/cartThunks';
+import { attachCustomer, redeemReward } from '../../src/store/thunks/customer/loyaltyThunks';
+import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
 import { buildCartLine, buildProduct } from '../support/builders';
 import { openPayment, renderPayment } from '../support/checkoutSteps';
 import { renderApp } from '../support/renderApp';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { CASHIER } from '../../dev/fixtures';
 import { createCardTender, createCashTender } from '../../src/domain/payment/tender';
-import { removeCartLine } from '../../src/store/thunks/cartThunks';
-import { addTender } from '../../src/store/thunks/tenderThunks';
+import { removeCartLine } from '../../src/store/thunks/cart/cartThunks';
+import { addTender } from '../../src/store/thunks/sale/tenderThunks';
 import { getConfirmButton, renderPayment, renderWithOrder } from '../support/checkoutSteps';
 import { getFirstLineId } from '../support/registerActions';
 import { dropSales, REJECTION_MESSAGE, rejectRequests, STALL_FAULT } from '../support/serverFaults';

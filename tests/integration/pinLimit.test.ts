@@ -1,5 +1,5 @@
 import { CASHIER, MANAGER } from '../../dev/fixtures';
-import { signIn } from '../../src/store/thunks/authThunks';
+import { signIn } from '../../src/store/thunks/auth/authThunks';
 import { setUpRegister } from '../support/headlessRegister';
 import { startTestStore } from '../support/testStore';
 

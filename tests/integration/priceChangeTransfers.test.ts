@@ -4,11 +4,11 @@ import { createReturnDraft } from '../../src/domain/refund/refundDraft';
 import { selectCartLines, selectCartTotals } from '../../src/store/selectors/cartSelectors';
 import { selectReturnLines } from '../../src/store/selectors/refundSelectors';
 import { selectCartMessages } from '../../src/store/slices/cartFeedbackSlice';
-import { syncCatalog } from '../../src/store/thunks/catalogThunks';
-import { recallHeldOrder } from '../../src/store/thunks/holdThunks';
-import { changeLinePrice } from '../../src/store/thunks/priceChangeThunks';
-import { ringRefundAgain } from '../../src/store/thunks/recordedRefundThunks';
-import { applyRule } from '../../src/store/thunks/ruleThunks';
+import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
+import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { changeLinePrice } from '../../src/store/thunks/cart/priceChangeThunks';
+import { ringRefundAgain } from '../../src/store/thunks/refund/recordedRefundThunks';
+import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import { refundFirstSale } from '../support/refundSteps';
 import {

@@ -5,12 +5,12 @@ import type { CartLine } from '../../src/domain/cart/cart';
 import { createWeightEntry } from '../../src/domain/cart/lineEntries';
 import { selectCartLines } from '../../src/store/selectors/cartSelectors';
 import { approvalEnded, selectApprovalSubject } from '../../src/store/slices/approvalSlice';
-import { addProduct, changeCartLineQty } from '../../src/store/thunks/cartThunks';
+import { addProduct, changeCartLineQty } from '../../src/store/thunks/cart/cartThunks';
 import {
   changeLinePrice,
   undoPriceChange,
   type PriceChangeInput,
-} from '../../src/store/thunks/priceChangeThunks';
+} from '../../src/store/thunks/cart/priceChangeThunks';
 import {
   relaunchRegister,
   setUpRegister,

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MANAGER } from '../../dev/fixtures';
 import { selectPrinterConfig } from '../../src/store/selectors/printerSelectors';
-import { savePrinterSettings } from '../../src/store/thunks/printerSettingsThunks';
+import { savePrinterSettings } from '../../src/store/thunks/printing/printerSettingsThunks';
 import { renderPayment } from '../support/checkoutSteps';
 import { renderCloseRegister } from '../support/closingSteps';
 import { disableTcp } from '../support/headlessRegister';

@@ -9,10 +9,17 @@ import {
   selectUnresolvedReceiptFailure,
 } from '../../src/store/selectors/receiptSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
-import { removePrinter, savePrinterSettings } from '../../src/store/thunks/printerSettingsThunks';
-import { printErrorLog, probePrinter, pulseDrawer } from '../../src/store/thunks/printThunks';
-import { printSale, printSaleReceipt } from '../../src/store/thunks/saleReceiptThunks';
-import { startNewSale } from '../../src/store/thunks/saleThunks';
+import {
+  removePrinter,
+  savePrinterSettings,
+} from '../../src/store/thunks/printing/printerSettingsThunks';
+import {
+  printErrorLog,
+  probePrinter,
+  pulseDrawer,
+} from '../../src/store/thunks/printing/printThunks';
+import { printSale, printSaleReceipt } from '../../src/store/thunks/sale/saleReceiptThunks';
+import { startNewSale } from '../../src/store/thunks/sale/saleThunks';
 import {
   launchRegister,
   relaunchRegister,

@@ -6,7 +6,7 @@ import { useProductSearch } from '../../src/hooks/catalog/useProductSearch';
 import { ProductCacheContext } from '../../src/hooks/catalog/useProductSearcher';
 import { createRuntime } from '../../src/store/createRuntime';
 import { productsChanged, stockChanged } from '../../src/store/slices/productsSlice';
-import { scanBarcode } from '../../src/store/thunks/scanThunks';
+import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
 import { generateProducts } from '../support/catalogSteps';
 import { addCleanup, TEST_CONFIG } from '../support/testStore';
 

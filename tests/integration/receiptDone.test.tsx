@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { CUSTOMER_WITH_40_POINTS, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { attachCustomer } from '../../src/store/thunks/loyaltyThunks';
+import { attachCustomer } from '../../src/store/thunks/customer/loyaltyThunks';
 import { renderPayment, renderWithOrder } from '../support/checkoutSteps';
 import { disableTcp, unwrapResult } from '../support/headlessRegister';
 import { payExactCash, waitForReceiptJob } from '../support/registerActions';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { STORE_PROFILE } from '../../dev/fixtures';
-import { startNewSale } from '../../src/store/thunks/saleThunks';
+import { startNewSale } from '../../src/store/thunks/sale/saleThunks';
 import { goOffline } from '../support/goOffline';
 import { unwrapResult } from '../support/headlessRegister';
 import { addTenDollarProduct, payExactCash, waitForReceiptJob } from '../support/registerActions';

@@ -1,9 +1,9 @@
 import type { Tender } from '../../src/domain/payment/tender';
 import { selectLocalRefund } from '../../src/store/slices/refundSlice';
-import { printRecordedRefund } from '../../src/store/thunks/recordedRefundThunks';
-import { cancelRefund, resendRefund } from '../../src/store/thunks/refundThunks';
-import { closeRegister } from '../../src/store/thunks/registerThunks';
-import { startNewSale, submitSale } from '../../src/store/thunks/saleThunks';
+import { printRecordedRefund } from '../../src/store/thunks/refund/recordedRefundThunks';
+import { cancelRefund, resendRefund } from '../../src/store/thunks/refund/refundThunks';
+import { closeRegister } from '../../src/store/thunks/register/registerThunks';
+import { startNewSale, submitSale } from '../../src/store/thunks/sale/saleThunks';
 import {
   launchRegister,
   setUpRegister,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { MANAGER } from '../../dev/fixtures';
 import { selectHasFeature } from '../../src/store/slices/catalogSlice';
-import { finishRefund } from '../../src/store/thunks/recordedRefundThunks';
+import { finishRefund } from '../../src/store/thunks/refund/recordedRefundThunks';
 import { setUpRegister } from '../support/headlessRegister';
 import { dropRefunds, refundFirstSale } from '../support/refundSteps';
 import { sellDiscountedOrder } from '../support/registerActions';

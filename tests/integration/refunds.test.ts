@@ -14,11 +14,11 @@ import { selectCartLines, selectCartTotals } from '../../src/store/selectors/car
 import { selectReturnLines } from '../../src/store/selectors/refundSelectors';
 import { selectProductById } from '../../src/store/slices/productsSlice';
 import { selectLocalRefund } from '../../src/store/slices/refundSlice';
-import { flushAuditEvents } from '../../src/store/thunks/auditThunks';
-import { checkExceedsExpectedCash } from '../../src/store/thunks/expectedCashThunks';
-import { attachCustomer, redeemReward } from '../../src/store/thunks/loyaltyThunks';
-import { finishRefund, ringRefundAgain } from '../../src/store/thunks/recordedRefundThunks';
-import { startNewSale } from '../../src/store/thunks/saleThunks';
+import { flushAuditEvents } from '../../src/store/thunks/register/auditThunks';
+import { checkExceedsExpectedCash } from '../../src/store/thunks/register/expectedCashThunks';
+import { attachCustomer, redeemReward } from '../../src/store/thunks/customer/loyaltyThunks';
+import { finishRefund, ringRefundAgain } from '../../src/store/thunks/refund/recordedRefundThunks';
+import { startNewSale } from '../../src/store/thunks/sale/saleThunks';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import { draftRefund, fetchSale, refundFirstSale, submitDraft } from '../support/refundSteps';
 import {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { MANAGER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { addProduct } from '../../src/store/thunks/cartThunks';
-import { openRegister } from '../../src/store/thunks/registerThunks';
-import { submitSale } from '../../src/store/thunks/saleThunks';
+import { addProduct } from '../../src/store/thunks/cart/cartThunks';
+import { openRegister } from '../../src/store/thunks/register/registerThunks';
+import { submitSale } from '../../src/store/thunks/sale/saleThunks';
 import { goOffline } from '../support/goOffline';
 import { renderApp } from '../support/renderApp';
 import { approveWithPin, pressControl, pressDigits } from '../support/userActions';

@@ -1,6 +1,6 @@
 import { readRetryAfterMs } from '../../src/api/retryAfter';
 import { selectCart } from '../../src/store/slices/cartsSlice';
-import { syncCatalog } from '../../src/store/thunks/catalogThunks';
+import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
 import { addTenDollarProduct, payExactCash } from '../support/registerActions';
 import { setUpProxiedRegister } from '../support/serverProxy';
 import { waitUntil } from '../support/waitUntil';

@@ -9,10 +9,10 @@ import { selectItemCount } from '../../src/store/selectors/cartSelectors';
 import { selectNextPayStep } from '../../src/store/selectors/payStepSelectors';
 import { selectFailedScans } from '../../src/store/selectors/scanSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
-import { requestApproval } from '../../src/store/thunks/approvalThunks';
-import { clearCart, editCart } from '../../src/store/thunks/cartThunks';
-import { recallHeldOrder } from '../../src/store/thunks/holdThunks';
-import { retryFailedScan, scanBarcode } from '../../src/store/thunks/scanThunks';
+import { requestApproval } from '../../src/store/thunks/auth/approvalThunks';
+import { clearCart, editCart } from '../../src/store/thunks/cart/cartThunks';
+import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { retryFailedScan, scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
 import { buildProduct } from '../support/builders';
 import {
   relaunchRegister,

@@ -6,9 +6,9 @@ import {
   PAIRING_CODE,
   TEN_DOLLAR_PRODUCT,
 } from '../../dev/fixtures';
-import { signIn } from '../../src/store/thunks/authThunks';
-import { pairDevice, unpairDevice } from '../../src/store/thunks/pairingThunks';
-import { applyRule } from '../../src/store/thunks/ruleThunks';
+import { signIn } from '../../src/store/thunks/auth/authThunks';
+import { pairDevice, unpairDevice } from '../../src/store/thunks/app/pairingThunks';
+import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
 import { launchRegister, setUpRegister, unwrapResult } from '../support/headlessRegister';
 import { addTenDollarProduct, approveAsManager, payExactCash } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { MANAGER, PAIRING_CODE, PRODUCTS } from '../../dev/fixtures';
-import { signIn } from '../../src/store/thunks/authThunks';
-import { pairDevice } from '../../src/store/thunks/pairingThunks';
+import { signIn } from '../../src/store/thunks/auth/authThunks';
+import { pairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { startServerProxy } from '../support/serverProxy';
 import { renderApp } from '../support/renderApp';
 import { startTestStore } from '../support/testStore';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MANAGER } from '../../dev/fixtures';
-import { recordCashMovement } from '../../src/store/thunks/cashMovementThunks';
+import { recordCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
 import { unwrapResult } from '../support/headlessRegister';
 import { sellDiscountedOrder } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MANAGER } from '../../dev/fixtures';
-import { clearCart } from '../../src/store/thunks/cartThunks';
+import { clearCart } from '../../src/store/thunks/cart/cartThunks';
 import { renderCloseRegister, submitCount } from '../support/closingSteps';
 import type { HeadlessRegister } from '../support/headlessRegister';
 import { addTenDollarProduct } from '../support/registerActions';

@@ -1,5 +1,5 @@
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
-import { recallHeldOrder } from '../../src/store/thunks/holdThunks';
+import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import { setUpRegister } from '../support/headlessRegister';
 import { addTenDollarProduct, holdOnServer } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';

@@ -4,7 +4,7 @@ import {
   selectLoadFailures,
 } from '../../src/store/slices/appSlice';
 import { selectCart } from '../../src/store/slices/cartsSlice';
-import { discardUnreadableData } from '../../src/store/thunks/lifecycleThunks';
+import { discardUnreadableData } from '../../src/store/thunks/app/lifecycleThunks';
 import { launchRegister, setUpRegister } from '../support/headlessRegister';
 import { addTenDollarProduct, payExactCash } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';

@@ -14,9 +14,9 @@ import {
   selectPendingMovement,
   selectRegisterSession,
 } from '../../src/store/slices/registerSlice';
-import { sendPendingMovement } from '../../src/store/thunks/cashMovementThunks';
-import { findProductsByBarcode } from '../../src/store/thunks/catalogThunks';
-import { resendSale } from '../../src/store/thunks/saleThunks';
+import { sendPendingMovement } from '../../src/store/thunks/register/cashMovementThunks';
+import { findProductsByBarcode } from '../../src/store/thunks/catalog/catalogThunks';
+import { resendSale } from '../../src/store/thunks/sale/saleThunks';
 import storageFormat1 from '../fixtures/storageFormat1.json';
 import storageFormat1Closing from '../fixtures/storageFormat1Closing.json';
 import storageFormat1Pending from '../fixtures/storageFormat1Pending.json';

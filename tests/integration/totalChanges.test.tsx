@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { TEN_PERCENT_RULE } from '../../dev/fixtures';
 import { selectPricingRules } from '../../src/store/slices/catalogSlice';
-import { recallHeldOrder } from '../../src/store/thunks/holdThunks';
+import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import { renderPayment, renderWithOrder } from '../support/checkoutSteps';
 import { unwrapResult } from '../support/headlessRegister';
 import { holdOnServer } from '../support/registerActions';

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MANAGER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { addProduct } from '../../src/store/thunks/cartThunks';
-import { holdCart } from '../../src/store/thunks/holdThunks';
-import { addTender } from '../../src/store/thunks/tenderThunks';
+import { addProduct } from '../../src/store/thunks/cart/cartThunks';
+import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
+import { addTender } from '../../src/store/thunks/sale/tenderThunks';
 import { renderApp } from '../support/renderApp';
 import { openMenuItem, pressControl } from '../support/userActions';
 

@@ -10,11 +10,11 @@ import {
 import {
   discardPendingMovement,
   recordCashMovement,
-} from '../../src/store/thunks/cashMovementThunks';
-import { deleteHeldOrder } from '../../src/store/thunks/holdThunks';
-import { discardUnreadableData } from '../../src/store/thunks/lifecycleThunks';
-import { savePrinterSettings } from '../../src/store/thunks/printerSettingsThunks';
-import { closeRegister, openRegister } from '../../src/store/thunks/registerThunks';
+} from '../../src/store/thunks/register/cashMovementThunks';
+import { deleteHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { discardUnreadableData } from '../../src/store/thunks/app/lifecycleThunks';
+import { savePrinterSettings } from '../../src/store/thunks/printing/printerSettingsThunks';
+import { closeRegister, openRegister } from '../../src/store/thunks/register/registerThunks';
 import {
   launchRegister,
   setUpRegister,

@@ -15,12 +15,12 @@ import {
   selectPendingSessionId,
   selectRegisterSession,
 } from '../../src/store/slices/registerSlice';
-import { submitClosingCount } from '../../src/store/thunks/auditThunks';
-import { signIn } from '../../src/store/thunks/authThunks';
-import { syncHolds } from '../../src/store/thunks/holdSyncThunks';
-import { probePrinter } from '../../src/store/thunks/printThunks';
-import { closeRegister, openRegister } from '../../src/store/thunks/registerThunks';
-import { startNewSale } from '../../src/store/thunks/saleThunks';
+import { submitClosingCount } from '../../src/store/thunks/register/auditThunks';
+import { signIn } from '../../src/store/thunks/auth/authThunks';
+import { syncHolds } from '../../src/store/thunks/heldOrders/holdSyncThunks';
+import { probePrinter } from '../../src/store/thunks/printing/printThunks';
+import { closeRegister, openRegister } from '../../src/store/thunks/register/registerThunks';
+import { startNewSale } from '../../src/store/thunks/sale/saleThunks';
 import { sleep } from '../../src/utils/sleep';
 import { ProcessKilledError } from './appProcess';
 import type { Context, Register } from './commands/context';

@@ -3,7 +3,7 @@ import type { FakeServer } from '../../dev/server/fakeServer';
 import { isChangedCopy } from '../../src/domain/cart/localHold';
 import { createPrinterSettings } from '../../src/domain/setup/printerSettings';
 import { selectDeviceId } from '../../src/store/slices/pairingSlice';
-import { savePrinterSettings } from '../../src/store/thunks/printerSettingsThunks';
+import { savePrinterSettings } from '../../src/store/thunks/printing/printerSettingsThunks';
 import { setUpRegister, unwrapResult } from '../support/headlessRegister';
 import { EUROPEAN_SERVER } from '../support/profiles';
 import { finishShift, listOwnedOrders, runStep } from './cashier';

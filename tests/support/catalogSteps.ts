@@ -1,6 +1,6 @@
 import type { FakeServer } from '../../dev/server/fakeServer';
 import type { Product } from '../../src/domain/catalog/product';
-import { findProductsByBarcode, syncCatalog } from '../../src/store/thunks/catalogThunks';
+import { findProductsByBarcode, syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
 import { buildProduct } from './builders';
 import { launchRegister, setUpRegister, type HeadlessRegister } from './headlessRegister';
 import { startTestStore } from './testStore';

@@ -6,8 +6,8 @@ import { getRefundBasis, getUnrefunded } from '../../src/domain/refund/refundBas
 import { createSaleDraft, type RefundDraft } from '../../src/domain/refund/refundDraft';
 import { EMPTY_SELECTION, setSelectedQty } from '../../src/domain/refund/refundSelection';
 import type { Sale } from '../../src/domain/sale/sale';
-import { submitRefund, type RefundInput } from '../../src/store/thunks/refundThunks';
-import { findSaleByNumber } from '../../src/store/thunks/saleLookupThunks';
+import { submitRefund, type RefundInput } from '../../src/store/thunks/refund/refundThunks';
+import { findSaleByNumber } from '../../src/store/thunks/sale/saleLookupThunks';
 import { unwrapResult, type HeadlessRegister } from './headlessRegister';
 import { approveAsManager } from './registerActions';
 

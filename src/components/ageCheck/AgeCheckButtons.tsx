@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { AgeCheck } from '../../domain/cart/ageCheck';
 import { countItems } from '../../domain/cart/cart';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import { confirmAgeCheck, declineAgeCheck } from '../../store/thunks/ageCheckThunks';
+import { confirmAgeCheck, declineAgeCheck } from '../../store/thunks/cart/ageCheckThunks';
 import { ActionPair } from '../ui/ActionPair';
 import { Button } from '../ui/Button';
 import { showFailure } from '../ui/showFailure';

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney, type MoneyFormatter } from '../../hooks/app/useMoney';
 import { approvalEnded } from '../../store/slices/approvalSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
-import { submitApprovalPin } from '../../store/thunks/approvalThunks';
+import { submitApprovalPin } from '../../store/thunks/auth/approvalThunks';
 import { truncateText } from '../../utils/truncateText';
 import { ManagerPinDialog } from './ManagerPinDialog';
 

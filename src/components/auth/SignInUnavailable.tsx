@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import type { SignInBanner } from '../../hooks/auth/useSignInBanner';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { startNewSale } from '../../store/thunks/saleThunks';
+import { startNewSale } from '../../store/thunks/sale/saleThunks';
 import { ClosingNotice } from '../register/ClosingNotice';
 import { ActionPair } from '../ui/ActionPair';
 import { BannerLayout } from '../ui/BannerLayout';

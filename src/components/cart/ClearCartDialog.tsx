@@ -2,7 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCart } from '../../store/slices/cartsSlice';
-import { clearCart } from '../../store/thunks/cartThunks';
+import { clearCart } from '../../store/thunks/cart/cartThunks';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ErrorText } from '../ui/ErrorText';
 

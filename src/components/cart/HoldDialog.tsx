@@ -5,7 +5,7 @@ import { MAX_LABEL_LENGTH } from '../../domain/cart/cart';
 import { hasPayment } from '../../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCart } from '../../store/slices/cartsSlice';
-import { holdCart } from '../../store/thunks/holdThunks';
+import { holdCart } from '../../store/thunks/heldOrders/holdThunks';
 import { truncateText } from '../../utils/truncateText';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ControlledTextField } from '../ui/ControlledTextField';

@@ -2,7 +2,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { productChoiceClosed, type ProductChoice } from '../../store/slices/cartFeedbackSlice';
-import { sellProduct } from '../../store/thunks/cartThunks';
+import { sellProduct } from '../../store/thunks/cart/cartThunks';
 import { ProductRow } from '../catalog/ProductRow';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

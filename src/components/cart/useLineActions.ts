@@ -1,5 +1,9 @@
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import { changeCartLineQty, removeCartLine, restoreCartLine } from '../../store/thunks/cartThunks';
+import {
+  changeCartLineQty,
+  removeCartLine,
+  restoreCartLine,
+} from '../../store/thunks/cart/cartThunks';
 import { showFailure } from '../ui/showFailure';
 import { showToast } from '../ui/showToast';
 

@@ -7,7 +7,10 @@ import { CASH_MOVEMENT_LABELS, hasAmount } from '../../domain/register/cashMovem
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { discardPendingMovement, sendPendingMovement } from '../../store/thunks/cashMovementThunks';
+import {
+  discardPendingMovement,
+  sendPendingMovement,
+} from '../../store/thunks/register/cashMovementThunks';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

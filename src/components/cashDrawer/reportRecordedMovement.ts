@@ -1,5 +1,5 @@
 import { isDelivered } from '../../domain/receipt/delivery';
-import type { RecordedMovement } from '../../store/thunks/cashMovementThunks';
+import type { RecordedMovement } from '../../store/thunks/register/cashMovementThunks';
 import { showToast } from '../ui/showToast';
 import { MOVEMENT_APPEARANCES } from './movementAppearances';
 

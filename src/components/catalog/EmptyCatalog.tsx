@@ -6,7 +6,7 @@ import {
   selectCatalogFailureMessage,
   selectCatalogSyncStatus,
 } from '../../store/slices/catalogSyncSlice';
-import { syncCatalog } from '../../store/thunks/catalogThunks';
+import { syncCatalog } from '../../store/thunks/catalog/catalogThunks';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollArea } from '../ui/ScrollArea';
 

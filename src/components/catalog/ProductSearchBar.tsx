@@ -6,7 +6,7 @@ import { useSearchQuery } from '../../hooks/catalog/useSearchQuery';
 import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { scanSearchEnded, selectSearchedScanId } from '../../store/slices/cartFeedbackSlice';
-import { findProductsByBarcode, searchProducts } from '../../store/thunks/catalogThunks';
+import { findProductsByBarcode, searchProducts } from '../../store/thunks/catalog/catalogThunks';
 import { CodeKeypadButton } from '../lineEntry/CodeKeypadButton';
 import { SearchOrScanBar } from '../scanner/SearchOrScanBar';
 

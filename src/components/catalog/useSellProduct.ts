@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useAdapters } from '../../adapters/AdaptersContext';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import { sellProduct } from '../../store/thunks/cartThunks';
-import { resolveSearchedScan } from '../../store/thunks/failedScanThunks';
+import { sellProduct } from '../../store/thunks/cart/cartThunks';
+import { resolveSearchedScan } from '../../store/thunks/scanning/failedScanThunks';
 import { showFailure } from '../ui/showFailure';
 
 /** Returns what a tap on a tile, or on a search result with `isSearching`, does on Sell. */

@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { selectUnusedRewardAmount } from '../../store/selectors/cartSelectors';
-import { redeemReward, removeReward } from '../../store/thunks/loyaltyThunks';
+import { redeemReward, removeReward } from '../../store/thunks/customer/loyaltyThunks';
 import { spacing } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/formatCount';
 import { Button } from '../ui/Button';

@@ -1,8 +1,8 @@
 import { normalizeScan } from '../../domain/scanning/barcode';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useCodeScan } from '../../hooks/scanning/useCodeScan';
-import { findPriceMatches } from '../../store/thunks/priceCheckThunks';
-import { MAX_AMBIGUOUS_LENGTH, signalScan } from '../../store/thunks/scanThunks';
+import { findPriceMatches } from '../../store/thunks/catalog/priceCheckThunks';
+import { MAX_AMBIGUOUS_LENGTH, signalScan } from '../../store/thunks/scanning/scanThunks';
 import { useScanToCart } from '../scanner/useScanToCart';
 
 /** Passes each scanned card to `onCard`. A product's barcode or label still goes to the cart. */

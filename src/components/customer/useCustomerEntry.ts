@@ -4,8 +4,8 @@ import type { Customer } from '../../domain/customer/customer';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useScanBesideCart } from '../scanner/useScanBesideCart';
 import { selectPendingBarcodes } from '../../store/slices/cartFeedbackSlice';
-import { attachCustomerByCard } from '../../store/thunks/customerCardThunks';
-import { attachCustomer } from '../../store/thunks/loyaltyThunks';
+import { attachCustomerByCard } from '../../store/thunks/customer/customerCardThunks';
+import { attachCustomer } from '../../store/thunks/customer/loyaltyThunks';
 import { showFailure } from '../ui/showFailure';
 
 interface CustomerEntry {

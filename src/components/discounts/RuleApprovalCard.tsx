@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import { selectApprovedSubtotal, selectRuleSubject } from '../../store/selectors/approvalSelectors';
 import { selectIsManager } from '../../store/slices/authSlice';
-import { applyRule, removeRule } from '../../store/thunks/ruleThunks';
+import { applyRule, removeRule } from '../../store/thunks/cart/ruleThunks';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';

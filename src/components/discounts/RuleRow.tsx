@@ -11,7 +11,7 @@ import { selectCartTotals, selectPricingMode } from '../../store/selectors/cartS
 import { selectIsManager } from '../../store/slices/authSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
-import { applyRule, removeRule } from '../../store/thunks/ruleThunks';
+import { applyRule, removeRule } from '../../store/thunks/cart/ruleThunks';
 import { showFailure } from '../ui/showFailure';
 import { StatusBadge } from '../ui/StatusBadge';
 import { Text } from '../ui/Text';

@@ -6,7 +6,7 @@ import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { HeldOrder } from '../../store/selectors/heldOrderSelectors';
 import { selectCart } from '../../store/slices/cartsSlice';
-import { deleteHeldOrder, recallHeldOrder } from '../../store/thunks/holdThunks';
+import { deleteHeldOrder, recallHeldOrder } from '../../store/thunks/heldOrders/holdThunks';
 import { showFailure } from '../ui/showFailure';
 import { showToast } from '../ui/showToast';
 import { quoteHeldCartTitle } from './heldCartSummary';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { CartLine } from '../../domain/cart/cart';
 import type { Weight } from '../../domain/cart/lineDetails';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
-import { changeLineWeight } from '../../store/thunks/lineEntryThunks';
+import { changeLineWeight } from '../../store/thunks/cart/lineEntryThunks';
 import { SUCCESS, type Result } from '../../utils/result';
 import { useLineActions } from '../cart/useLineActions';
 import { WeightDialog } from './WeightDialog';

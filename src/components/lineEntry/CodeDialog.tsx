@@ -5,7 +5,10 @@ import type { Product } from '../../domain/catalog/product';
 import { applyDigitKey, type KeypadKey } from '../../domain/money/amountEntry';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { enterTypedCode, findProductsByTypedCode } from '../../store/thunks/typedCodeThunks';
+import {
+  enterTypedCode,
+  findProductsByTypedCode,
+} from '../../store/thunks/scanning/typedCodeThunks';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';

@@ -3,7 +3,7 @@ import { createWeightEntry } from '../../domain/cart/lineEntries';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { lineEntryClosed, type LineEntryRequest } from '../../store/slices/cartFeedbackSlice';
 import { selectProductById } from '../../store/slices/productsSlice';
-import { completeLineEntry } from '../../store/thunks/lineEntryThunks';
+import { completeLineEntry } from '../../store/thunks/cart/lineEntryThunks';
 import { OpenPriceDialog } from './OpenPriceDialog';
 import { WeightDialog } from './WeightDialog';
 

@@ -11,7 +11,7 @@ import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectOpenPriceProducts } from '../../store/selectors/lineSelectors';
 import type { LineEntryRequest } from '../../store/slices/cartFeedbackSlice';
-import { completeLineEntry } from '../../store/thunks/lineEntryThunks';
+import { completeLineEntry } from '../../store/thunks/cart/lineEntryThunks';
 import { spacing } from '../../theme';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { Chip } from '../ui/Chip';

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { MAX_NOTE_LENGTH } from '../../domain/cart/cart';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCart } from '../../store/slices/cartsSlice';
-import { saveOrderNote } from '../../store/thunks/noteThunks';
+import { saveOrderNote } from '../../store/thunks/cart/noteThunks';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ControlledTextField } from '../ui/ControlledTextField';
 import { showFailure } from '../ui/showFailure';

@@ -3,7 +3,7 @@ import { getReceivedAmount } from '../../domain/payment/tender';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { PendingExit } from '../../hooks/payment/usePaymentExit';
-import { addTender } from '../../store/thunks/tenderThunks';
+import { addTender } from '../../store/thunks/sale/tenderThunks';
 import { ActionPair } from '../ui/ActionPair';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCart } from '../../store/slices/cartsSlice';
-import { dismissRejection } from '../../store/thunks/tenderThunks';
+import { dismissRejection } from '../../store/thunks/sale/tenderThunks';
 import type { ErrorCode } from '../../utils/errorCodes';
 import { CartChangedNotice } from '../cart/CartChangedNotice';
 import { Notice } from '../ui/Notice';

@@ -9,7 +9,7 @@ import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { Payment } from '../../hooks/payment/usePayment';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { removeTender } from '../../store/thunks/tenderThunks';
+import { removeTender } from '../../store/thunks/sale/tenderThunks';
 import { sizes, spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { Card } from '../ui/Card';

@@ -7,7 +7,7 @@ import {
   selectRedeemedReward,
   selectUnusedRewardAmount,
 } from '../../store/selectors/cartSelectors';
-import { removeReward } from '../../store/thunks/loyaltyThunks';
+import { removeReward } from '../../store/thunks/customer/loyaltyThunks';
 import { formatCount } from '../../utils/formatCount';
 import { Notice } from '../ui/Notice';
 import { showFailure } from '../ui/showFailure';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectProductById } from '../../store/slices/productsSlice';
-import type { PriceMatch } from '../../store/thunks/priceCheckThunks';
+import type { PriceMatch } from '../../store/thunks/catalog/priceCheckThunks';
 import { spacing } from '../../theme';
 import { ScrollArea } from '../ui/ScrollArea';
 import { PriceCard } from './PriceCard';

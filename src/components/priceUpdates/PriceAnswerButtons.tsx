@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { acceptPrice, declinePrice } from '../../domain/cart/cartLines';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import type { PriceUpdate } from '../../store/selectors/cartSelectors';
-import { answerPriceUpdates } from '../../store/thunks/cartThunks';
+import { answerPriceUpdates } from '../../store/thunks/cart/cartThunks';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { showFailure } from '../ui/showFailure';

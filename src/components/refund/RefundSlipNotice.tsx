@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectPrinterConfig } from '../../store/selectors/printerSelectors';
 import { selectIsRefundPulseDue } from '../../store/selectors/refundSelectors';
 import { selectSlipJob } from '../../store/slices/refundActivitySlice';
-import { printRecordedRefund } from '../../store/thunks/recordedRefundThunks';
+import { printRecordedRefund } from '../../store/thunks/refund/recordedRefundThunks';
 import { PrintFailureNotice } from '../status/PrintFailureNotice';
 import {
   DRAWER_FAILURE_TEXT,

@@ -5,7 +5,7 @@ import { hasContent } from '../../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectCart } from '../../store/slices/cartsSlice';
-import { holdCart } from '../../store/thunks/holdThunks';
+import { holdCart } from '../../store/thunks/heldOrders/holdThunks';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { showFailure } from '../ui/showFailure';
 

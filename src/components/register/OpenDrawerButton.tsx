@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import { selectPrinterConfig } from '../../store/selectors/printerSelectors';
-import { openDrawerForCount } from '../../store/thunks/printThunks';
+import { openDrawerForCount } from '../../store/thunks/printing/printThunks';
 import { SUCCESS } from '../../utils/result';
 import { isDelivered } from '../../domain/receipt/delivery';
 import { DRAWER_FAILURE_TEXT } from '../status/printFailureText';

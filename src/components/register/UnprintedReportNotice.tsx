@@ -6,7 +6,7 @@ import { useLocale } from '../../hooks/app/useLocale';
 import { selectPrinterState, type PrinterState } from '../../store/selectors/printerSelectors';
 import { selectCashier } from '../../store/slices/authSlice';
 import { closingReportRemoved, type ClosingReport } from '../../store/slices/registerSlice';
-import { printClosingReport } from '../../store/thunks/closingReportThunks';
+import { printClosingReport } from '../../store/thunks/register/closingReportThunks';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { LinkButton } from '../ui/LinkButton';

@@ -4,7 +4,7 @@ import { getPaidOutAmount } from '../../domain/refund/calculateRefund';
 import type { Refund } from '../../domain/refund/refund';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useRefundSlip } from '../../hooks/refund/useRefundSlip';
-import { printRefundCopy } from '../../store/thunks/recordedRefundThunks';
+import { printRefundCopy } from '../../store/thunks/refund/recordedRefundThunks';
 import { PrintButton } from '../receipt/PrintButton';
 import { DocumentPane, DocumentPlaceholder } from './DocumentPane';
 

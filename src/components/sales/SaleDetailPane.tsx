@@ -9,7 +9,7 @@ import { useSaleReceipt } from '../../hooks/sales/useSaleReceipt';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectIsSaleUnprinted } from '../../store/slices/cartsSlice';
 import { selectHasFeature } from '../../store/slices/catalogSlice';
-import { printSale } from '../../store/thunks/saleReceiptThunks';
+import { printSale } from '../../store/thunks/sale/saleReceiptThunks';
 import { PrintButton } from '../receipt/PrintButton';
 import { Button } from '../ui/Button';
 import { DocumentPane, DocumentPlaceholder } from './DocumentPane';

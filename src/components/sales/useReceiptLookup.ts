@@ -1,7 +1,7 @@
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useScanToCart } from '../scanner/useScanToCart';
-import { findSaleByNumber } from '../../store/thunks/saleLookupThunks';
+import { findSaleByNumber } from '../../store/thunks/sale/saleLookupThunks';
 
 /**
  * Calls `onFound` when a hardware scanner reads a receipt. Returns the handler for Enter in the

@@ -14,9 +14,9 @@ import {
   type ScanHandler,
 } from '../../hooks/scanning/useHardwareScan';
 import { selectIsForeground } from '../../store/slices/appSlice';
-import { findProductsByBarcode } from '../../store/thunks/catalogThunks';
-import { findLabeledProduct } from '../../store/thunks/labelThunks';
-import { signalScan } from '../../store/thunks/scanThunks';
+import { findProductsByBarcode } from '../../store/thunks/catalog/catalogThunks';
+import { findLabeledProduct } from '../../store/thunks/scanning/labelThunks';
+import { signalScan } from '../../store/thunks/scanning/scanThunks';
 import type { AppDispatch } from '../../store/types';
 import { removeItem } from '../../utils/removeItem';
 import { HiddenScannerInput } from './HiddenScannerInput';

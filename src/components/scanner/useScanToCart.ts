@@ -1,7 +1,7 @@
 import { showToast } from '../ui/showToast';
 import { shortenMessage } from '../../domain/scanning/failedScan';
 import type { ScanOutcome } from '../../domain/scanning/scanOutcome';
-import { scanBarcode, type ScanOptions } from '../../store/thunks/scanThunks';
+import { scanBarcode, type ScanOptions } from '../../store/thunks/scanning/scanThunks';
 import { truncateText } from '../../utils/truncateText';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';

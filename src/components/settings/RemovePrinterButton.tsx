@@ -2,7 +2,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectPrinterConfig } from '../../store/selectors/printerSelectors';
-import { removePrinter } from '../../store/thunks/printerSettingsThunks';
+import { removePrinter } from '../../store/thunks/printing/printerSettingsThunks';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { LinkButton } from '../ui/LinkButton';
 import { showToast } from '../ui/showToast';

@@ -5,7 +5,7 @@ import { selectRecalledOrders } from '../../store/selectors/heldOrderSelectors';
 import { selectPendingClaims } from '../../store/slices/cartsSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
-import { unpairDevice } from '../../store/thunks/pairingThunks';
+import { unpairDevice } from '../../store/thunks/app/pairingThunks';
 import type { RootState } from '../../store/types';
 import { UnsyncedDataList } from '../pairing/UnsyncedDataList';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

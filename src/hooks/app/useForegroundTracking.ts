@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { setForeground } from '../../store/thunks/lifecycleThunks';
+import { setForeground } from '../../store/thunks/app/lifecycleThunks';
 import { useAppDispatch } from './reduxHooks';
 
 /** Records when the app enters or leaves the background. */

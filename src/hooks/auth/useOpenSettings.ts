@@ -1,4 +1,4 @@
-import { requestScreenAccess } from '../../store/thunks/approvalThunks';
+import { requestScreenAccess } from '../../store/thunks/auth/approvalThunks';
 import { useAppDispatch } from '../app/reduxHooks';
 import { useAppNavigation } from '../app/useAppNavigation';
 

@@ -6,7 +6,7 @@ import type { KeypadKey } from '../../domain/money/amountEntry';
 import { MAX_AMOUNT, type Cents } from '../../domain/money/money';
 import { selectIsManager } from '../../store/slices/authSlice';
 import { selectStoreProfile } from '../../store/slices/catalogSlice';
-import { changeLinePrice, type PriceChangeInput } from '../../store/thunks/priceChangeThunks';
+import { changeLinePrice, type PriceChangeInput } from '../../store/thunks/cart/priceChangeThunks';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 import { useAsyncAction } from '../app/useAsyncAction';
 import { useMoney } from '../app/useMoney';

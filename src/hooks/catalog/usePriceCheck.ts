@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { findPriceMatches, type PriceMatch } from '../../store/thunks/priceCheckThunks';
-import { signalScan } from '../../store/thunks/scanThunks';
+import { findPriceMatches, type PriceMatch } from '../../store/thunks/catalog/priceCheckThunks';
+import { signalScan } from '../../store/thunks/scanning/scanThunks';
 import type { Result } from '../../utils/result';
 import { useAppDispatch } from '../app/reduxHooks';
 import { useCodeScan } from '../scanning/useCodeScan';

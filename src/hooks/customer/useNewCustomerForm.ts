@@ -5,8 +5,11 @@ import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { Customer, CustomerEnrollment } from '../../domain/customer/customer';
 import { filterByCardNumber } from '../../domain/customer/customerCard';
-import { enrollCustomer, type EnrollmentOutcome } from '../../store/thunks/enrollmentThunks';
-import { attachCustomer } from '../../store/thunks/loyaltyThunks';
+import {
+  enrollCustomer,
+  type EnrollmentOutcome,
+} from '../../store/thunks/customer/enrollmentThunks';
+import { attachCustomer } from '../../store/thunks/customer/loyaltyThunks';
 import { createId } from '../../utils/createId';
 import type { Failure, Result } from '../../utils/result';
 import { useAppDispatch } from '../app/reduxHooks';

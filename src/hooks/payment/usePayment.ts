@@ -23,8 +23,8 @@ import {
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { selectDefaultPaymentMethod } from '../../store/slices/displaySettingsSlice';
-import { submitSale } from '../../store/thunks/saleThunks';
-import { addTender } from '../../store/thunks/tenderThunks';
+import { submitSale } from '../../store/thunks/sale/saleThunks';
+import { addTender } from '../../store/thunks/sale/tenderThunks';
 import { SUCCESS, type Result } from '../../utils/result';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 

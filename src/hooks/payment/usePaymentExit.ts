@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Tender } from '../../domain/payment/tender';
 import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
-import { dismissRejection } from '../../store/thunks/tenderThunks';
+import { dismissRejection } from '../../store/thunks/sale/tenderThunks';
 import { useAppDispatch } from '../app/reduxHooks';
 import { useAppNavigation } from '../app/useAppNavigation';
 import type { Payment } from './usePayment';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Refund } from '../../domain/refund/refund';
 import type { RefundDraft } from '../../domain/refund/refundDraft';
-import { submitRefund, type RefundInput } from '../../store/thunks/refundThunks';
+import { submitRefund, type RefundInput } from '../../store/thunks/refund/refundThunks';
 import type { Failure, Result } from '../../utils/result';
 import { useAppDispatch } from '../app/reduxHooks';
 import { useAsyncAction } from '../app/useAsyncAction';

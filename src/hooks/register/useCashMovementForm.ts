@@ -4,7 +4,10 @@ import { useForm, type Control } from 'react-hook-form';
 import { applyAmountKey, type KeypadKey } from '../../domain/money/amountEntry';
 import type { Cents } from '../../domain/money/money';
 import type { CashMovementType } from '../../domain/register/cashMovement';
-import { recordCashMovement, type RecordedMovement } from '../../store/thunks/cashMovementThunks';
+import {
+  recordCashMovement,
+  type RecordedMovement,
+} from '../../store/thunks/register/cashMovementThunks';
 import { createSuccess, type Failure, type Result } from '../../utils/result';
 import { useAppDispatch } from '../app/reduxHooks';
 import { useAsyncAction } from '../app/useAsyncAction';

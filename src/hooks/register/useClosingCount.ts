@@ -6,8 +6,12 @@ import { selectResumableCount } from '../../store/selectors/registerSelectors';
 import { selectStoreProfile } from '../../store/slices/catalogSlice';
 import { countDraftChanged } from '../../store/slices/closingSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
-import { submitClosingCount } from '../../store/thunks/auditThunks';
-import { closeRegister, closeWithDifference, leaveCount } from '../../store/thunks/registerThunks';
+import { submitClosingCount } from '../../store/thunks/register/auditThunks';
+import {
+  closeRegister,
+  closeWithDifference,
+  leaveCount,
+} from '../../store/thunks/register/registerThunks';
 import type { Failure } from '../../utils/result';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 import { useAsyncAction, type AsyncAction } from '../app/useAsyncAction';

@@ -5,7 +5,7 @@ import { useGetShiftReportQuery } from '../../api/registerSessionsApi';
 import type { ShiftReport } from '../../domain/register/shiftReport';
 import { selectQueuedEvents } from '../../store/slices/auditSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
-import { flushAuditEvents } from '../../store/thunks/auditThunks';
+import { flushAuditEvents } from '../../store/thunks/register/auditThunks';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 
 interface ShiftReportState {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { createCameraFilter, type CameraFilter } from '../../domain/scanning/cameraFilter';
-import { findProductsByBarcode } from '../../store/thunks/catalogThunks';
+import { findProductsByBarcode } from '../../store/thunks/catalog/catalogThunks';
 import { useAppDispatch } from '../app/reduxHooks';
 import { useConfig } from '../app/useConfig';
 

@@ -7,7 +7,7 @@ import {
   pairDevice,
   type AcceptedPairing,
   type PairingInput,
-} from '../../store/thunks/pairingThunks';
+} from '../../store/thunks/app/pairingThunks';
 import type { Failure } from '../../utils/result';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 import { useAsyncAction } from '../app/useAsyncAction';

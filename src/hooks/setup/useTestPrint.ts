@@ -8,7 +8,7 @@ import {
   type PrinterState,
 } from '../../store/selectors/printerSelectors';
 import type { PrintOutcome } from '../../store/slices/printerSlice';
-import { printTestPage } from '../../store/thunks/printThunks';
+import { printTestPage } from '../../store/thunks/printing/printThunks';
 import { isDelivered, type Delivery, type FailedDelivery } from '../../domain/receipt/delivery';
 import { createSuccess } from '../../utils/result';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';

@@ -14,10 +14,10 @@ import {
   selectPricingRules,
   selectStoreProfile,
 } from '../slices/catalogSlice';
-import { syncHolds } from '../thunks/holdSyncThunks';
-import { removeUnaffordableReward, removeWithdrawnReward } from '../thunks/loyaltyThunks';
-import { removeUnapprovedPrices } from '../thunks/priceChangeThunks';
-import { removeWithdrawnRules, reportPricingChanges } from '../thunks/ruleThunks';
+import { syncHolds } from '../thunks/heldOrders/holdSyncThunks';
+import { removeUnaffordableReward, removeWithdrawnReward } from '../thunks/customer/loyaltyThunks';
+import { removeUnapprovedPrices } from '../thunks/cart/priceChangeThunks';
+import { removeWithdrawnRules, reportPricingChanges } from '../thunks/cart/ruleThunks';
 import type { StartAppListening } from '../types';
 
 const { getCustomer } = customersApi.endpoints;

@@ -6,10 +6,10 @@ import { catalogSynced } from '../slices/catalogSyncSlice';
 import { selectConnectionValue } from '../slices/connectionSlice';
 import { selectServerPairing, type ServerPairing } from '../slices/pairingSlice';
 import { registerSessionReceived } from '../slices/registerSlice';
-import { syncFullCatalog } from '../thunks/catalogThunks';
-import { followEvents, monitorHealth, pollStoreData } from '../thunks/connectionLoops';
-import { refreshStoreData } from '../thunks/connectionThunks';
-import { syncHolds } from '../thunks/holdSyncThunks';
+import { syncFullCatalog } from '../thunks/catalog/catalogThunks';
+import { followEvents, monitorHealth, pollStoreData } from '../thunks/app/connectionLoops';
+import { refreshStoreData } from '../thunks/app/connectionThunks';
+import { syncHolds } from '../thunks/heldOrders/holdSyncThunks';
 import type { RootState, StartAppListening } from '../types';
 
 /** The server to stay in contact with. None in the background, where timers stop. */

@@ -2,7 +2,7 @@ import type { PrinterConfig } from '../../domain/setup/printerConfig';
 import { selectPrinterConfig } from '../selectors/printerSelectors';
 import { selectAppStatus } from '../slices/appSlice';
 import { printerStatusChanged } from '../slices/printerSlice';
-import { probePrinter } from '../thunks/printThunks';
+import { probePrinter } from '../thunks/printing/printThunks';
 import type { RootState, StartAppListening } from '../types';
 
 function selectActivePrinter(state: RootState): PrinterConfig | null {

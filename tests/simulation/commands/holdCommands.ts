@@ -10,8 +10,12 @@ import { hasContent } from '../../../src/domain/cart/localCart';
 import { selectCartTotals } from '../../../src/store/selectors/cartSelectors';
 import { selectHeldOrders } from '../../../src/store/selectors/heldOrderSelectors';
 import { selectCart, selectLocalHolds } from '../../../src/store/slices/cartsSlice';
-import { addProduct, clearCart, removeCartLine } from '../../../src/store/thunks/cartThunks';
-import { deleteHeldOrder, holdCart, recallHeldOrder } from '../../../src/store/thunks/holdThunks';
+import { addProduct, clearCart, removeCartLine } from '../../../src/store/thunks/cart/cartThunks';
+import {
+  deleteHeldOrder,
+  holdCart,
+  recallHeldOrder,
+} from '../../../src/store/thunks/heldOrders/holdThunks';
 import type { RootState } from '../../../src/store/types';
 import type { Context } from './context';
 import { isRejectedWrite } from './isRejectedWrite';

@@ -5,12 +5,12 @@ import { applyPercentOff, getListPrice } from '../../../src/domain/cart/priceCha
 import { selectCartLines } from '../../../src/store/selectors/cartSelectors';
 import { selectAgeCheck } from '../../../src/store/selectors/lineSelectors';
 import { selectLineEntryRequest } from '../../../src/store/slices/cartFeedbackSlice';
-import { confirmAgeCheck } from '../../../src/store/thunks/ageCheckThunks';
-import { sellProduct } from '../../../src/store/thunks/cartThunks';
-import { completeLineEntry } from '../../../src/store/thunks/lineEntryThunks';
-import { saveOrderNote } from '../../../src/store/thunks/noteThunks';
-import { changeLinePrice } from '../../../src/store/thunks/priceChangeThunks';
-import { scanBarcode } from '../../../src/store/thunks/scanThunks';
+import { confirmAgeCheck } from '../../../src/store/thunks/cart/ageCheckThunks';
+import { sellProduct } from '../../../src/store/thunks/cart/cartThunks';
+import { completeLineEntry } from '../../../src/store/thunks/cart/lineEntryThunks';
+import { saveOrderNote } from '../../../src/store/thunks/cart/noteThunks';
+import { changeLinePrice } from '../../../src/store/thunks/cart/priceChangeThunks';
+import { scanBarcode } from '../../../src/store/thunks/scanning/scanThunks';
 import { approveAsManager } from '../../support/registerActions';
 import type { Order } from '../scenario';
 import type { Context } from './context';

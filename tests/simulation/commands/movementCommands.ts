@@ -8,7 +8,7 @@ import {
 import {
   recordCashMovement,
   sendPendingMovement,
-} from '../../../src/store/thunks/cashMovementThunks';
+} from '../../../src/store/thunks/register/cashMovementThunks';
 import type { Result } from '../../../src/utils/result';
 import { approveAsManager } from '../../support/registerActions';
 import type { Movement } from '../ledger';

@@ -21,8 +21,15 @@ import { selectPricingMode } from '../../../src/store/selectors/cartSelectors';
 import { selectIsOffline } from '../../../src/store/slices/connectionSlice';
 import { selectLocalRefund } from '../../../src/store/slices/refundSlice';
 import { selectRegisterSession } from '../../../src/store/slices/registerSlice';
-import { finishRefund, printRecordedRefund } from '../../../src/store/thunks/recordedRefundThunks';
-import { cancelRefund, resendRefund, submitRefund } from '../../../src/store/thunks/refundThunks';
+import {
+  finishRefund,
+  printRecordedRefund,
+} from '../../../src/store/thunks/refund/recordedRefundThunks';
+import {
+  cancelRefund,
+  resendRefund,
+  submitRefund,
+} from '../../../src/store/thunks/refund/refundThunks';
 import type { Result } from '../../../src/utils/result';
 import { approveAsManager } from '../../support/registerActions';
 import { waitUntil } from '../../support/waitUntil';

@@ -20,11 +20,11 @@ import { selectCart, selectIsSaleUnprinted } from '../../../src/store/slices/car
 import { selectIsOffline } from '../../../src/store/slices/connectionSlice';
 import { selectReceiptJob } from '../../../src/store/slices/printerSlice';
 import { selectRegisterSession } from '../../../src/store/slices/registerSlice';
-import { attachCustomer, redeemReward } from '../../../src/store/thunks/loyaltyThunks';
-import { applyRule, removeRule } from '../../../src/store/thunks/ruleThunks';
-import { printSaleReceipt } from '../../../src/store/thunks/saleReceiptThunks';
-import { cancelSale, resendSale, submitSale } from '../../../src/store/thunks/saleThunks';
-import { addTender, removeTender } from '../../../src/store/thunks/tenderThunks';
+import { attachCustomer, redeemReward } from '../../../src/store/thunks/customer/loyaltyThunks';
+import { applyRule, removeRule } from '../../../src/store/thunks/cart/ruleThunks';
+import { printSaleReceipt } from '../../../src/store/thunks/sale/saleReceiptThunks';
+import { cancelSale, resendSale, submitSale } from '../../../src/store/thunks/sale/saleThunks';
+import { addTender, removeTender } from '../../../src/store/thunks/sale/tenderThunks';
 import type { RootState } from '../../../src/store/types';
 import { approveAsManager } from '../../support/registerActions';
 import { waitUntil } from '../../support/waitUntil';

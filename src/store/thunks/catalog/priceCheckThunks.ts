@@ -1,0 +1,47 @@
+import type { LineEntry } from '../../../domain/cart/lineDetails';
+import { MAX_SCAN_LENGTH, normalizeScan } from '../../../domain/scanning/barcode';
+import { createFailure, createSuccess, type Result } from '../../../utils/result';
+import { selectCatalogSyncedAt } from '../../slices/catalogSlice';
+import type { AppThunk } from '../../types';
+import { addProduct, sellProduct } from '../cart/cartThunks';
+import { findProductsByBarcode, findProductsByPlu } from './catalogThunks';
+import { findLabeledProduct } from '../scanning/labelThunks';
+
+export interface PriceMatch {
+  productId: string;
+  /** What a scale label states. */
+  entry?: LineEntry;
+}
+
+/** Finds the products of a barcode, a scale label or a PLU, in that order. It changes nothing. */
+export function findPriceMatches(scan: string): AppThunk<Result<PriceMatch[]>> {
+  return (dispatch, getState) => {
+    if (scan.length > MAX_SCAN_LENGTH) {
+      return createFailure(
+        'scan_too_long',
+        `That code is longer than ${MAX_SCAN_LENGTH} characters`,
+      );
+    }
+    const code = normalizeScan(scan);
+    const barcodeProducts = dispatch(findProductsByBarcode(scan));
+    const label = barcodeProducts.length > 0 ? null : dispatch(findLabeledProduct(code));
+    if (label?.ok) {
+      return createSuccess([{ productId: label.value.product.id, entry: label.value.entry }]);
+    }
+    const products =
+      barcodeProducts.length > 0 ? barcodeProducts : dispatch(findProductsByPlu(code));
+    if (products.length > 0) {
+      const activeProducts = products.filter(product => product.active);
+      const shownProducts = activeProducts.length > 0 ? activeProducts : products.slice(0, 1);
+      return createSuccess(shownProducts.map(({ id }) => ({ productId: id })));
+    }
+    return selectCatalogSyncedAt(getState()) === null
+      ? createFailure('not_found', 'The products have not loaded yet')
+      : (label ?? createFailure('not_found', `No product for barcode ${code}`));
+  };
+}
+
+/** Adds a checked product to the cart, at the price of its label if it has one. */
+export function sellPriceMatch({ productId, entry }: PriceMatch): AppThunk<Result> {
+  return entry ? addProduct(productId, entry) : sellProduct(productId);
+}

@@ -1,0 +1,99 @@
+import type { Line } from '../../../domain/cart/cart';
+import type { Receipt } from '../../../domain/receipt/receipt';
+import { formatPrinterAddress, type PrinterSettings } from '../../../domain/setup/printerSettings';
+import type { StoreProfile } from '../../../domain/setup/storeProfile';
+import { getCharacterSet } from '../../../printing/codePages';
+import { isTextPrintable } from '../../../printing/printableText';
+import { NOTHING_SENT, sendPrintJob } from '../../../printing/printJob';
+import { selectIsPrinterInUse, selectPrinterConfig } from '../../selectors/printerSelectors';
+import { selectReceiptProfile } from '../../selectors/storeSelectors';
+import {
+  printerAnswered,
+  printerStatusChanged,
+  selectHasPrinterAnswered,
+  selectLastPrinterStatus,
+  type PrintOutcome,
+} from '../../slices/printerSlice';
+import { selectProductById } from '../../slices/productsSlice';
+import type { AppThunk, RootState } from '../../types';
+
+interface DocumentContext {
+  storeProfile: StoreProfile;
+  /** Appends the SKU to a name that this printer cannot print. */
+  labelLine<Value extends Line>(line: Value): Value;
+}
+
+/** A document, optionally with one drawer pulse. With neither, the job only reads the status. */
+interface PrintJobOptions {
+  buildDocument?(context: DocumentContext): Receipt;
+  shouldPulseDrawer?: boolean;
+  /** Replaces the printer in use. */
+  settings?: PrinterSettings;
+}
+
+function createDocumentContext(state: RootState, { make }: PrinterSettings): DocumentContext {
+  return {
+    storeProfile: selectReceiptProfile(state),
+    labelLine(line) {
+      const sku = selectProductById(state, line.productId)?.sku;
+      return sku && !isTextPrintable(line.nameSnapshot, getCharacterSet(make))
+        ? { ...line, nameSnapshot: `${line.nameSnapshot} (${sku})` }
+        : line;
+    },
+  };
+}
+
+function executeJob(
+  job: PrintJobOptions,
+  pulseExpiresAtMs: number | undefined,
+): AppThunk<Promise<PrintOutcome>> {
+  return async (dispatch, getState, { adapters, config, logError, stopSignal }) => {
+    const settings = job.settings ?? selectPrinterConfig(getState());
+    if (settings === null || stopSignal.aborted) {
+      return { printerStatus: 'not_set_up', ...NOTHING_SENT };
+    }
+    const address = formatPrinterAddress(settings);
+    const previousStatus = selectLastPrinterStatus(getState());
+    const reportStatus = (status: typeof previousStatus) => {
+      if (selectIsPrinterInUse(getState(), address)) {
+        dispatch(printerStatusChanged(status));
+      }
+    };
+    try {
+      const document = job.buildDocument?.(createDocumentContext(getState(), settings));
+      if (document) {
+        reportStatus('printing');
+      }
+      const isStatusExpected = selectHasPrinterAnswered(getState(), address);
+      const { hasAnswered, ...result } = await sendPrintJob({
+        tcp: adapters.tcp,
+        settings,
+        config,
+        document,
+        pulseExpiresAtMs,
+        isStatusExpected,
+        logError,
+      });
+      if (hasAnswered && !isStatusExpected) {
+        dispatch(printerAnswered({ address }));
+      }
+      reportStatus(result.printerStatus);
+      return result;
+    } catch (error) {
+      logError('Receipt encoding', error);
+      reportStatus(previousStatus);
+      return { printerStatus: 'encoding_failed', ...NOTHING_SENT };
+    }
+  };
+}
+
+/** Runs `job` after every earlier job, and tracks the status of the printer in use. */
+export function runPrintJob(job: PrintJobOptions): AppThunk<Promise<PrintOutcome>> {
+  return (dispatch, _getState, { config, enqueuePrintJob }) => {
+    // A late pulse would open a drawer that nobody is attending.
+    const pulseExpiresAtMs = job.shouldPulseDrawer
+      ? Date.now() + config.drawerPulseExpiryMs
+      : undefined;
+    return enqueuePrintJob(() => dispatch(executeJob(job, pulseExpiresAtMs)));
+  };
+}

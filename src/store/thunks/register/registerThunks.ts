@@ -1,0 +1,186 @@
+import { getResult, isRejection } from '../../../api/apiError';
+import { UNCACHED, UNTRACKED } from '../../../api/baseApi';
+import { registerSessionsApi } from '../../../api/registerSessionsApi';
+import { hasContent } from '../../../domain/cart/localCart';
+import type { Cents } from '../../../domain/money/money';
+import { getCountedTotal } from '../../../domain/register/cashCount';
+import type { DifferenceApproval } from '../../../domain/register/cashDifference';
+import type { RegisterSession, RegisterSummary } from '../../../domain/register/registerSession';
+import { createId } from '../../../utils/createId';
+import type { Result } from '../../../utils/result';
+import { selectRecalledOrders } from '../../selectors/heldOrderSelectors';
+import { selectCloseBlocker } from '../../selectors/registerSelectors';
+import { selectHasSessionExpired, selectIsLocked } from '../../slices/authSlice';
+import { selectCart } from '../../slices/cartsSlice';
+import { closingFinished, countDraftChanged, selectCountDraft } from '../../slices/closingSlice';
+import { selectIsOffline } from '../../slices/connectionSlice';
+import {
+  closingSessionChanged,
+  pendingSessionChanged,
+  registerClosed,
+  registerSessionReceived,
+  selectIsCloseUnconfirmed,
+  selectPendingSessionId,
+  selectRegisterSession,
+} from '../../slices/registerSlice';
+import type { AppThunk } from '../../types';
+import { requestApproval } from '../auth/approvalThunks';
+import { flushAuditEvents } from './auditThunks';
+import { signOut } from '../auth/authThunks';
+import { clearCart } from '../cart/cartThunks';
+import { fetchClosingReport, printAfterClosing, requestClosingReport } from './closingReportThunks';
+import { OFFLINE, REGISTER_NOT_OPEN } from '../failures';
+import { syncHolds } from '../heldOrders/holdSyncThunks';
+import { holdCart } from '../heldOrders/holdThunks';
+import { storeThenSend } from '../storeThenSend';
+
+const { openRegisterSession, closeRegisterSession, getRegisterSummary } =
+  registerSessionsApi.endpoints;
+
+/** Opens the register. If an earlier request had opened it, the result has that request's float. */
+export function openRegister(openingFloat: Cents): AppThunk<Promise<Result<RegisterSession>>> {
+  return async (dispatch, getState) => {
+    if (selectIsOffline(getState())) {
+      return OFFLINE;
+    }
+    const pendingId = selectPendingSessionId(getState());
+    const id = pendingId ?? createId();
+    const result = await dispatch(
+      storeThenSend({
+        pendingAction: pendingSessionChanged(id),
+        request: openRegisterSession.initiate({ id, openingFloat }, UNTRACKED),
+        isResend: pendingId !== null,
+        rollBack: () => dispatch(pendingSessionChanged(pendingId)),
+      }),
+    );
+    if (!result.ok) {
+      return result;
+    }
+    dispatch(registerSessionReceived(result.value));
+    // The reused id named a register session that has since been closed.
+    const isStaleId = pendingId !== null && result.value.status === 'closed';
+    return isStaleId ? dispatch(openRegister(openingFloat)) : result;
+  };
+}
+
+/** Sends the current cart and every hold to the server, because closing releases all claims. */
+function uploadAllCarts(): AppThunk<Promise<Result<unknown>>> {
+  return async (dispatch, getState) => {
+    const result = hasContent(selectCart(getState()))
+      ? await dispatch(holdCart())
+      : dispatch(clearCart());
+    return result.ok ? dispatch(syncHolds()) : result;
+  };
+}
+
+/** A close that arrives late releases claims, so it stays pending until its outcome is known. */
+function sendClose(
+  id: string,
+  countedCash: Cents,
+  approval?: DifferenceApproval,
+): AppThunk<Promise<Result<RegisterSession>>> {
+  return (dispatch, getState) => {
+    const isResend = selectIsCloseUnconfirmed(getState());
+    return dispatch(
+      storeThenSend({
+        pendingAction: closingSessionChanged(id),
+        request: closeRegisterSession.initiate({ id, countedCash, ...approval }, UNTRACKED),
+        isResend,
+        rollBack: () => dispatch(closingSessionChanged(isResend ? id : null)),
+      }),
+    );
+  };
+}
+
+/** Closes the register and signs out. A cart with content is held; the caller has asked about it. */
+export function closeRegister(
+  countedCash: Cents,
+  approval?: DifferenceApproval,
+): AppThunk<Promise<Result<RegisterSession>>> {
+  return async (dispatch, getState, { persistence }) => {
+    const session = selectRegisterSession(getState());
+    const blocker = selectCloseBlocker(getState());
+    if (session === null) {
+      return REGISTER_NOT_OPEN;
+    }
+    if (blocker !== null) {
+      return { ok: false, error: blocker };
+    }
+    const upload = await dispatch(uploadAllCarts());
+    // A new hold that the server rejects stays on this device, and must not keep the register open.
+    if (!upload.ok && (!isRejection(upload.error) || selectRecalledOrders(getState()).length > 0)) {
+      return upload;
+    }
+    const audit = await dispatch(flushAuditEvents());
+    // Rejected events stay queued, and must not keep the register open either.
+    if (!audit.ok && !isRejection(audit.error)) {
+      return audit;
+    }
+    const requested = dispatch(requestClosingReport(session));
+    const closed = await dispatch(sendClose(session.id, countedCash, approval));
+    if (!closed.ok) {
+      return closed;
+    }
+    // Fetched now, because it needs the sign-in that closing ends.
+    const report = requested && (await dispatch(fetchClosingReport(requested)));
+    const signingOut = dispatch(signOut());
+    dispatch(registerClosed({ registerSessionId: session.id }));
+    dispatch(
+      closingFinished({ enteredCash: countedCash, recordedCash: closed.value.countedCash ?? null }),
+    );
+    if (requested && report?.ok) {
+      dispatch(printAfterClosing({ ...requested, report: report.value }));
+    }
+    await Promise.all([signingOut, persistence.save()]);
+    return closed;
+  };
+}
+
+/** Closes with a count that is beyond the store's limit, once a manager has approved `note`. */
+export function closeWithDifference(
+  summary: RegisterSummary,
+  countedCash: Cents,
+  note: string,
+): AppThunk<Promise<Result<RegisterSession>>> {
+  return async dispatch => {
+    const difference = countedCash - summary.expectedCash;
+    const approval = await dispatch(
+      requestApproval({
+        type: 'cash_difference',
+        registerSessionId: summary.id,
+        countedCash,
+        difference,
+        note,
+      }),
+    );
+    return approval.ok
+      ? dispatch(closeRegister(countedCash, { differenceNote: note, approvalId: approval.value }))
+      : approval;
+  };
+}
+
+/** Forgets the count on Close register, unless an expired sign-in or a lock has removed that screen. */
+export function leaveCount(): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectHasSessionExpired(getState()) && !selectIsLocked(getState())) {
+      dispatch(countDraftChanged(null));
+    }
+  };
+}
+
+/** Reports what the server has for a count whose register session ended while nobody was signed in. */
+export function resolveInterruptedCount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const draft = selectCountDraft(getState());
+    if (draft === null) {
+      return;
+    }
+    const summary = await getResult(
+      dispatch(getRegisterSummary.initiate(draft.registerSessionId, UNCACHED)),
+    );
+    if (summary.ok && selectCountDraft(getState()) === draft) {
+      const recordedCash = summary.value.countedCash ?? null;
+      dispatch(closingFinished({ enteredCash: getCountedTotal(draft.count), recordedCash }));
+    }
+  };
+}
