@@ -4,9 +4,24 @@ import type { ZodType } from 'zod';
 import type { KeyValueStorage } from '../../adapters/types';
 import type { LogError } from '../../domain/diagnostics/errorLog';
 import type { StoredSliceName } from '../rootReducer';
+import type { RootState } from '../types';
 import { FORMAT_VERSION } from './migrations';
-import { discardStoredSlice, readStoredSlice, type ReadFailureReason } from './storedSlice';
+import { createSplitStorage } from './splitStorage';
+import {
+  discardStoredSlice,
+  getStorageKey,
+  readStoredSlice,
+  type ReadFailureReason,
+} from './storedSlice';
 import { createWriteBuffer } from './writeBuffer';
+
+/** The lists that grow with a register's history, which a change to the cart must not rewrite. */
+const CARTS_PART_NAMES = [
+  'holds',
+  'receiptDeliveries',
+  'keptPrices',
+  'failedScans',
+] satisfies (keyof RootState['carts'])[];
 
 export interface LoadFailure {
   /** `tokens` is the secure storage. */
@@ -28,10 +43,11 @@ export interface Persistence {
 }
 
 export function createPersistence(
-  storage: KeyValueStorage,
+  deviceStorage: KeyValueStorage,
   logError: LogError,
   onWriteHealthChange: (isHealthy: boolean) => void,
 ): Persistence {
+  const storage = createSplitStorage(deviceStorage, getStorageKey('carts'), CARTS_PART_NAMES);
   const writeBuffer = createWriteBuffer(storage, onWriteHealthChange);
   const loadFailures: LoadFailure[] = [];
   let persistor: Persistor | undefined;

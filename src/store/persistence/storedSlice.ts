@@ -11,7 +11,7 @@ type StoredSlice<State> = { state: State | null } | { failureReason: ReadFailure
 
 const envelopeSchema = z.object({ _persist: z.object({ version: z.int().min(1) }) });
 
-function getStorageKey(sliceName: string): string {
+export function getStorageKey(sliceName: string): string {
   return `persist:${sliceName}`;
 }
 
