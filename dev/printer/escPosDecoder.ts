@@ -1,6 +1,6 @@
 import CodepageEncoder from '@point-of-sale/codepage-encoder';
-import { CODE_PAGE_NUMBERS } from '../../src/printing/codePages';
 import type { PrinterMake } from '../../src/domain/setup/printerSettings';
+import { CODE_PAGE_NUMBERS, STAR_CODE_PAGE_NUMBERS } from '../../src/printing/codePages';
 
 type Alignment = 'left' | 'center' | 'right';
 
@@ -42,6 +42,7 @@ const DEFAULT_STYLE: TextStyle = { isBold: false, widthScale: 1, heightScale: 1 
 const PARAMETER_COUNTS: Record<string, number> = {
   'DLE \x04': 1,
   'DLE \x14': 3,
+  'ESC \x1d': 2,
   'ESC @': 0,
   'ESC E': 1,
   'ESC M': 1,
@@ -87,9 +88,11 @@ export class EscPosDecoder {
     }
   }
 
-  private selectCodePage(codePageNumber: number): void {
-    const [codePage] =
-      CODE_PAGE_NUMBERS[this.model.make].find(([, number]) => number === codePageNumber) ?? [];
+  private selectCodePage(
+    codePageNumber: number | undefined,
+    pages = CODE_PAGE_NUMBERS[this.model.make],
+  ): void {
+    const [codePage] = pages.find(([, number]) => number === codePageNumber) ?? [];
     this.codePoints = codePage ? CodepageEncoder.getCodepoints(codePage, true) : [];
   }
 
@@ -161,6 +164,13 @@ export class EscPosDecoder {
         break;
       case 'ESC t':
         this.selectCodePage(value);
+        break;
+      // ESC GS t is the only ESC GS command that the app sends.
+      case 'ESC \x1d':
+        this.selectCodePage(
+          parameters[1],
+          this.model.make === 'star' ? STAR_CODE_PAGE_NUMBERS : [],
+        );
         break;
       case 'GS !':
         this.style = { ...this.style, widthScale: (value >> 4) + 1, heightScale: (value & 7) + 1 };

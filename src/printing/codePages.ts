@@ -1,5 +1,6 @@
 import CodepageEncoder, { type Codepage } from '@point-of-sale/codepage-encoder';
 import type { PrinterMake } from '../domain/setup/printerSettings';
+import { encodeCodePage, encodeStarCodePage } from './escPosCommands';
 
 /**
  * The `ESC t` number of each code page in use, in order of preference: older models of a make have
@@ -59,22 +60,42 @@ export const CODE_PAGE_NUMBERS: Record<PrinterMake, readonly [Codepage, number][
   ],
 };
 
+/** The `ESC GS t` numbers of the pages that a Star printer has, but not under `ESC t`. */
+export const STAR_CODE_PAGE_NUMBERS: readonly [Codepage, number][] = [
+  ['cp737', 15],
+  ['windows1251', 34],
+];
+
 /** The lower half of a code page is ASCII, and maps some symbols, such as "←", to control bytes. */
 const FIRST_EXTENDED_BYTE = 0x80;
 
-/** The code page and byte of each non-ASCII character that a printer has. */
-export type CharacterSet = ReadonlyMap<string, { codePageNumber: number; byte: number }>;
+interface ExtendedCharacter {
+  /** The command that selects its code page. The characters of one page share the array. */
+  pageCommand: readonly number[];
+  byte: number;
+}
+
+/** Each non-ASCII character that a printer has. */
+export type CharacterSet = ReadonlyMap<string, ExtendedCharacter>;
 
 const characterSets = new Map<PrinterMake, CharacterSet>();
 
+function listPageCommands(make: PrinterMake): (readonly [Codepage, number[]])[] {
+  const starPages = make === 'star' ? STAR_CODE_PAGE_NUMBERS : [];
+  return [
+    ...CODE_PAGE_NUMBERS[make].map(([page, number]) => [page, encodeCodePage(number)] as const),
+    ...starPages.map(([page, number]) => [page, encodeStarCodePage(number)] as const),
+  ];
+}
+
 function buildCharacterSet(make: PrinterMake): CharacterSet {
-  const characterSet = new Map<string, { codePageNumber: number; byte: number }>();
-  for (const [codePage, codePageNumber] of CODE_PAGE_NUMBERS[make]) {
+  const characterSet = new Map<string, ExtendedCharacter>();
+  for (const [codePage, pageCommand] of listPageCommands(make)) {
     // `encode` would clone and scan this table on every call.
     CodepageEncoder.getCodepoints(codePage, true).forEach((codePoint, byte) => {
       const character = String.fromCodePoint(codePoint);
       if (byte >= FIRST_EXTENDED_BYTE && !characterSet.has(character)) {
-        characterSet.set(character, { codePageNumber, byte });
+        characterSet.set(character, { pageCommand, byte });
       }
     });
   }

@@ -122,6 +122,12 @@ test.each(['epson', 'bixolon', 'generic'])('prints four scripts on one line for 
   expect(decodeReceipt(receipt, { make }).text).toBe('Żółć Ağaç Φέτα Хлеб       zł3.50');
 });
 
+test('prints Greek, Ukrainian and Polish on one line for star', () => {
+  const receipt = { rows: [buildValueRow('Φέτα Ґудзик Хліб', 'zł3.50')] };
+
+  expect(decodeReceipt(receipt, { make: 'star' }).text).toBe('Φέτα Ґудзик Хліб          zł3.50');
+});
+
 test('keeps an amount aligned when its currency sign becomes letters', () => {
   expect(decodeReceipt({ rows: [buildValueRow('Tea', '₹3.50')] }).text).toBe(
     'Tea                       Rs3.50',
@@ -216,6 +222,7 @@ test.each(PRINTER_MAKES)('turns no character of Unicode into a command for %s', 
   const getControlBytes = (receipt: Receipt) =>
     Buffer.from(encodeReceipt(receipt, settings))
       .toString('latin1')
+      .replaceAll('\x1b\x1dt', '\x1bt')
       // The byte after a code page number is 0x80 or more, so "ESC t 16" starts no DLE command.
       .replace(/\p{Cc}t[^][\x80-\xff]/gu, '')
       .replace(/[\n -~\x80-\xff]+/g, '');

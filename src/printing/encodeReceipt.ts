@@ -5,7 +5,6 @@ import { getCharacterSet, type CharacterSet } from './codePages';
 import {
   ALIGN_CENTER,
   encodeBarcode,
-  encodeCodePage,
   encodeTextStyle,
   FEED_AND_CUT,
   INITIALIZE,
@@ -19,12 +18,12 @@ const DETAIL_INDENT = '  ';
 /** Encodes `line`, which comes from `toPrintableText`, selecting code pages as it needs them. */
 function encodeLine(line: string, characterSet: CharacterSet): number[] {
   const bytes: number[] = [];
-  let codePageNumber: number | undefined;
+  let pageCommand: readonly number[] | undefined;
   for (const character of line) {
     const extended = characterSet.get(character);
-    if (extended && extended.codePageNumber !== codePageNumber) {
-      codePageNumber = extended.codePageNumber;
-      bytes.push(...encodeCodePage(codePageNumber));
+    if (extended && extended.pageCommand !== pageCommand) {
+      pageCommand = extended.pageCommand;
+      bytes.push(...pageCommand);
     }
     bytes.push(extended?.byte ?? character.charCodeAt(0));
   }

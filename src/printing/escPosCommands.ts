@@ -29,6 +29,11 @@ export function encodeCodePage(codePageNumber: number): number[] {
   return [ESC, 0x74, codePageNumber];
 }
 
+/** ESC GS t, which only Star printers have. */
+export function encodeStarCodePage(codePageNumber: number): number[] {
+  return [ESC, GS, 0x74, codePageNumber];
+}
+
 export function encodeTextStyle(isBold: boolean, widthScale: 1 | 2, heightScale: 1 | 2): number[] {
   return [ESC, 0x45, Number(isBold), GS, 0x21, (widthScale - 1) * 16 + (heightScale - 1)];
 }

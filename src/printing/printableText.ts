@@ -35,6 +35,9 @@ const CURRENCY_LETTERS: Record<string, string> = {
   '؋': 'AFN',
 };
 
+/** The Cyrillic letters that code page 866 lacks, and that have the shape of a Latin one. */
+const LATIN_HOMOGLYPHS: Record<string, string> = { і: 'i', І: 'I', ј: 'j', Ј: 'J', ѕ: 's', Ѕ: 'S' };
+
 const UNPRINTABLE_MARK = '?';
 
 function isInCharacterSet(text: string, characterSet: CharacterSet): boolean {
@@ -49,7 +52,9 @@ function substituteCharacter(character: string, characterSet: CharacterSet): str
     return character;
   }
   const substitute =
-    CURRENCY_LETTERS[character] ?? character.normalize('NFKD').replace(ZERO_WIDTH_CHARACTER, '');
+    CURRENCY_LETTERS[character] ??
+    LATIN_HOMOGLYPHS[character] ??
+    character.normalize('NFKD').replace(ZERO_WIDTH_CHARACTER, '');
   return isInCharacterSet(substitute, characterSet) ? substitute : UNPRINTABLE_MARK;
 }
 
