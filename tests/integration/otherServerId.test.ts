@@ -1,5 +1,6 @@
 import { selectConnectionValue, selectIsOtherServer } from '../../src/store/slices/connectionSlice';
 import { selectIsRevoked } from '../../src/store/slices/pairingSlice';
+import { setForeground } from '../../src/store/thunks/app/lifecycleThunks';
 import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
 import { addTenDollarProduct, payExactCash } from '../support/registerActions';
 import { setUpProxiedRegister } from '../support/serverProxy';
@@ -50,4 +51,25 @@ test('a 401 from a server that took the address between health checks revokes no
   await register.dispatch(syncCatalog());
 
   expect(selectIsRevoked(register.getState())).toBe(false);
+});
+
+test('a server that took the address while the app was in the background gets no token', async () => {
+  const config = {
+    healthIntervalMs: 600_000,
+    retryInitialDelayMs: 600_000,
+    retryMaxDelayMs: 600_000,
+  };
+  const { server, proxy, register } = await setUpProxiedRegister({ config });
+  const { server: otherServer } = await startTestStore();
+  // An open event stream would end the verification by closing.
+  server.cutEventStreams();
+  await register.dispatch(syncCatalog());
+  await register.dispatch(syncCatalog());
+  await register.dispatch(setForeground(false));
+  proxy.upstream = otherServer;
+
+  await register.dispatch(setForeground(true));
+  await register.dispatch(syncCatalog());
+
+  expect(otherServer.listRequests().filter(({ headers }) => headers.authorization)).toEqual([]);
 });

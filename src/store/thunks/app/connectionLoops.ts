@@ -35,6 +35,8 @@ export function monitorHealth(server: PairedServer, signal: AbortSignal): AppThu
       setTimeout(() => dispatch(offlineTimerElapsed()), config.offlineAfterMs);
     let offlineTimer = startOfflineTimer();
     signal.addEventListener('abort', () => clearTimeout(offlineTimer));
+    // No check ran in the background, where the device may have joined another network.
+    apiClient.expireVerification(server);
 
     while (!signal.aborted) {
       const interval = sleep(config.healthIntervalMs, signal);
