@@ -21,7 +21,7 @@ export const heldCartsApi = baseApi.injectEndpoints({
       providesTags: ['HeldCarts'],
     }),
     // A mutation, because it must not share the response of a query that is already in flight.
-    listHeldRevisions: build.mutation<CartRevision[], void>({
+    listHeldVersions: build.mutation<Pick<HeldCart, 'id' | 'updatedAt'>[], void>({
       query: () => ({ url: '/held-carts', responseSchema: heldCartListSchema }),
       transformResponse: ({ carts }: HeldCartList) => carts,
     }),

@@ -11,7 +11,9 @@ export const deviceRevoked = createAction('deviceRevoked');
 
 /* These change no state. They report what a cashier did, for the audit trail. */
 
-export const heldOrderDeleted = createAction<HeldCart>('heldOrderDeleted');
+export const heldOrderDeleted = createAction<{ cart: HeldCart; isConfirmed: boolean }>(
+  'heldOrderDeleted',
+);
 export const receiptCopySent = createAction<Pick<Sale, 'number' | 'total'>>('receiptCopySent');
 export const cashCounted = createAction<Cents>('cashCounted');
 export const countDrawerOpened = createAction('countDrawerOpened');

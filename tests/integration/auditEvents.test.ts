@@ -231,6 +231,32 @@ describe('other events', () => {
     ]);
   });
 
+  test('records a deletion with an unknown outcome as not confirmed', async () => {
+    const { server, register } = await setUp({ config: { retryWindowMs: 0 } });
+    addLamp(register);
+    await holdOnServer(register, 'Lamp');
+    await register.dispatch(heldCartsApi.endpoints.listHeldCarts.initiate());
+    server.addFault({ method: 'DELETE', fault: { type: 'drop_response' } });
+
+    await register.dispatch(deleteHeldOrder(selectHeldOrders(register.getState())[0].cart));
+
+    expect(await sendEvents(register, server)).toMatchObject([
+      { type: 'hold_deleted', amount: 2500, description: 'Not confirmed: Desk Lamp' },
+    ]);
+  });
+
+  test('records a skipped scan of a loyalty card without its number', async () => {
+    const { server, register } = await setUp();
+    rejectRequests(server, 'GET', '/customers');
+    await register.dispatch(scanBarcode('20041'));
+
+    register.dispatch(failedScansSkipped([selectFailedScans(register.getState())[0].id]));
+
+    expect(await sendEvents(register, server)).toMatchObject([
+      { type: 'scan_skipped', description: '' },
+    ]);
+  });
+
   test('records a skipped scan', async () => {
     const { server, register } = await setUp();
     await register.dispatch(scanBarcode(UNKNOWN_BARCODE));
@@ -238,7 +264,7 @@ describe('other events', () => {
     register.dispatch(failedScansSkipped([selectFailedScans(register.getState())[0].id]));
 
     expect(await sendEvents(register, server)).toMatchObject([
-      { type: 'scan_skipped', description: '036000291452' },
+      { type: 'scan_skipped', description: 'Code ending in 1452' },
     ]);
   });
 

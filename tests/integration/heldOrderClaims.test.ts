@@ -1,11 +1,19 @@
-import { CUSTOMER_WITH_140_POINTS, TEN_PERCENT_RULE } from '../../dev/fixtures';
+import {
+  CASHIER,
+  CUSTOMER_WITH_140_POINTS,
+  PAIRING_CODE,
+  TEN_PERCENT_RULE,
+} from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import type { CartRevision } from '../../src/domain/cart/cart';
 import { selectCart, selectPendingClaims } from '../../src/store/slices/cartsSlice';
-import { holdCart, recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
-import { attachCustomer, detachCustomer } from '../../src/store/thunks/customer/loyaltyThunks';
-import { unpairDevice } from '../../src/store/thunks/app/pairingThunks';
+import { selectIsRevoked } from '../../src/store/slices/pairingSlice';
+import { pairDevice, unpairDevice } from '../../src/store/thunks/app/pairingThunks';
+import { signIn } from '../../src/store/thunks/auth/authThunks';
 import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
+import { attachCustomer, detachCustomer } from '../../src/store/thunks/customer/loyaltyThunks';
+import { syncHolds } from '../../src/store/thunks/heldOrders/holdSyncThunks';
+import { holdCart, recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import {
   launchRegister,
   setUpRegister,
@@ -114,6 +122,62 @@ describe('holding an order after a close on the server released its claim', () =
     await holdOnServer(register, 'Table 4');
 
     expect(server.listHeldCarts()).toMatchObject([{ cart: { label: 'Table 4', total: 2_200 } }]);
+  });
+});
+
+describe('between two tries of the upload of a changed order', () => {
+  async function holdWithFault(type: 'drop_request' | 'drop_response'): Promise<void> {
+    await recallFirstOrder();
+    addTenDollarProduct(register);
+    server.addFault({ method: 'PUT', path: '/held-carts/:id', fault: { type }, count: Infinity });
+    unwrapResult(await register.dispatch(holdCart()));
+    await register.dispatch(syncHolds());
+  }
+
+  async function retryUpload(): Promise<[string | null | undefined, number][]> {
+    server.clearFaults();
+    unwrapResult(await register.dispatch(syncHolds()));
+    return server.listHeldCarts().map(({ cart }) => [cart.label, cart.total]);
+  }
+
+  test('a claim that a close gave to another register leaves a marked copy', async () => {
+    await holdWithFault('drop_request');
+    server.closeRegisterSession();
+    await recallFirstOrder(await setUpRegister(server));
+
+    expect(await retryUpload()).toEqual([
+      ['Table 4', 1_100],
+      ['Table 4 (changed copy)', 2_200],
+    ]);
+  });
+
+  test('a claim that a revocation gave to another register leaves a marked copy', async () => {
+    await holdWithFault('drop_request');
+    server.revokeDevice();
+    await waitUntil(() => selectIsRevoked(register.getState()));
+    await recallFirstOrder(await setUpRegister(server));
+    const address = { protocol: 'http', host: server.host, port: server.port } as const;
+    unwrapResult(await register.dispatch(pairDevice({ address, pairingCode: PAIRING_CODE })));
+    unwrapResult(await register.dispatch(signIn({ pin: CASHIER.pin })));
+
+    expect(await retryUpload()).toEqual([
+      ['Table 4', 1_100],
+      ['Table 4 (changed copy)', 2_200],
+    ]);
+  });
+
+  test('a recall of what the first try uploaded leaves no copy', async () => {
+    await holdWithFault('drop_response');
+    await recallFirstOrder(await setUpRegister(server));
+
+    expect(await retryUpload()).toEqual([['Table 4', 2_200]]);
+  });
+
+  test('a close after the first try took effect leaves no copy', async () => {
+    await holdWithFault('drop_response');
+    server.closeRegisterSession();
+
+    expect(await retryUpload()).toEqual([['Table 4', 2_200]]);
   });
 });
 

@@ -83,6 +83,7 @@ function closeOnServer({ deviceId, ledger, counts }: Register, server: FakeServe
     .find(candidate => candidate.deviceId === deviceId && candidate.status === 'open');
   if (session && ledger.floatsBySessionId.has(session.id)) {
     listClaimedIds(server, deviceId).forEach(cartId => ledger.holds.recordLostClaim(cartId));
+    ledger.holds.recordCloseOnServer(session.id);
     server.closeRegisterSession(session.id);
     counts.increment('closes on the server');
   }

@@ -1,4 +1,5 @@
 import type { Cart } from '../../src/domain/cart/cart';
+import type { LocalCart } from '../../src/domain/cart/localCart';
 import { isChangedCopy } from '../../src/domain/cart/localHold';
 import { getListPrice } from '../../src/domain/cart/priceChange';
 
@@ -37,15 +38,23 @@ export class HoldLedger {
   /** The lines that were held under a lost claim, which a changed copy may have. */
   private readonly copyableLines = new Set<string>();
 
+  /** The holds of recalled orders. One may be copied once the session of its claim is closed. */
+  private readonly recalledHolds: { claimSessionId: string; lines: string }[] = [];
+
+  private readonly closedSessionIds = new Set<string>();
+
   constructor(private readonly violations: string[]) {}
 
   /** Call `confirm` once the register has said that the hold is stored. */
-  beginHold(cart: Cart): { confirm(): void } {
+  beginHold(cart: LocalCart): { confirm(): void } {
     const entry = this.getEntry(cart.id);
     const content = { text: formatContent(cart), lines: formatUnits(cart) };
     entry.contents.push(content);
     if (entry.hasLostClaim) {
       this.copyableLines.add(content.lines);
+    }
+    if (cart.claimSessionId !== undefined) {
+      this.recalledHolds.push({ claimSessionId: cart.claimSessionId, lines: content.lines });
     }
     return {
       confirm() {
@@ -73,6 +82,10 @@ export class HoldLedger {
     const entry = this.getEntry(cartId);
     entry.hasLostClaim = true;
     entry.contents.forEach(({ lines }) => this.copyableLines.add(lines));
+  }
+
+  recordCloseOnServer(registerSessionId: string): void {
+    this.closedSessionIds.add(registerSessionId);
   }
 
   recordSecondOwner(cartId: string, description: string): void {
@@ -106,12 +119,21 @@ export class HoldLedger {
     }
   }
 
+  private isCopyable(lines: string): boolean {
+    return (
+      this.copyableLines.has(lines) ||
+      this.recalledHolds.some(
+        hold => hold.lines === lines && this.closedSessionIds.has(hold.claimSessionId),
+      )
+    );
+  }
+
   private checkHeldOrder(cart: Cart): void {
     const { status, contents, hasLostClaim } = this.getEntry(cart.id);
     if (hasLostClaim) {
       return;
     }
-    const isExpectedCopy = isChangedCopy(cart) && this.copyableLines.has(formatUnits(cart));
+    const isExpectedCopy = isChangedCopy(cart) && this.isCopyable(formatUnits(cart));
     const content = formatContent(cart);
     if (status === 'sold' || status === 'deleted') {
       this.violations.push(`order ${cart.id} was ${status}, and is held again`);

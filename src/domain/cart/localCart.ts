@@ -11,6 +11,8 @@ interface LocalCartFields extends Cart {
   tenders: Tender[];
   /** The server's revision of this cart, if it was recalled from the server. */
   claimedRevision: number | null;
+  /** The register session whose close releases the claim. Absent once the device was revoked. */
+  claimSessionId?: string;
   /** The total that the cashier last produced or acknowledged. Absent until the first edit. */
   acknowledgedTotal?: Cents;
 }
@@ -49,6 +51,8 @@ export interface LocalHold {
   total: Cents;
   /** Once true, the server may have the cart, so only a claim can recall it. */
   uploadStarted: boolean;
+  /** Its upload only releases a claim, so it has no changes to lose. */
+  isUnchanged?: boolean;
 }
 
 /** The fields of an active cart that the cashier can change. */
@@ -65,8 +69,11 @@ export function createEmptyCart(id: string, createdAt: string): ActiveCart {
   return createActiveCart({ id, ...content, revision: 0, createdAt, updatedAt: createdAt }, null);
 }
 
-export function createClaimedCart({ cashierName, total, ...cart }: HeldCart): ActiveCart {
-  return { ...createActiveCart(cart, cart.revision), acknowledgedTotal: total };
+export function createClaimedCart(
+  { cashierName, total, ...cart }: HeldCart,
+  claimSessionId: string | undefined,
+): ActiveCart {
+  return { ...createActiveCart(cart, cart.revision), claimSessionId, acknowledgedTotal: total };
 }
 
 export function toHeldCart({ cart, cashierName, total }: LocalHold): HeldCart {

@@ -32,14 +32,18 @@ export function getHoldRevision(cart: LocalCart): number {
 }
 
 /** The hold whose upload releases the claim on `heldCart`, and changes nothing else. */
-export function createReleasingHold(heldCart: HeldCart): LocalHold {
-  const cart = createClaimedCart(heldCart);
+export function createReleasingHold(
+  heldCart: HeldCart,
+  claimSessionId: string | undefined,
+): LocalHold {
+  const cart = createClaimedCart(heldCart, claimSessionId);
   const { cashierName, total } = heldCart;
   return {
     cart: { ...cart, revision: getHoldRevision(cart) },
     cashierName,
     total,
     uploadStarted: false,
+    isUnchanged: true,
   };
 }
 
@@ -55,5 +59,5 @@ export function createChangedCopy(hold: LocalHold, id: string, locale: Locale): 
     : truncateText(title, MAX_LABEL_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
   const unapprovedFields = { approvals: [], lines: hold.cart.lines.map(omitPriceApproval) };
   const cart = { ...hold.cart, ...unapprovedFields, id, label, revision: 1, claimedRevision: null };
-  return { ...hold, cart };
+  return { ...hold, cart, uploadStarted: false };
 }

@@ -28,6 +28,8 @@ const { openRegisterSession } = registerSessionsApi.endpoints;
 
 /** A description is cut to a few names anyway, and a cart can have thousands. */
 const MAX_LISTED_LINE_COUNT = 10;
+/** Four characters would reveal too much of a shorter code. */
+const MIN_MASKABLE_LENGTH = 12;
 
 function describeLines(lines: readonly Line[]): string {
   return lines
@@ -80,6 +82,11 @@ function listClearedCarts(state: RootState): AuditedAction[] {
   ];
 }
 
+/** A skipped scan can be a loyalty card, a payment card or an ID, so it is masked like a card number. */
+function maskBarcode(barcode: string): string {
+  return barcode.length < MIN_MASKABLE_LENGTH ? '' : `Code ending in ${barcode.slice(-4)}`;
+}
+
 function listFailedApprovals(state: RootState, errorCode: string | undefined): AuditedAction[] {
   const subject = selectApprovalSubject(state);
   if (subject === null || errorCode !== 'invalid_credentials') {
@@ -102,8 +109,8 @@ export function listAuditedActions(action: UnknownAction, state: RootState): Aud
     return listClearedCarts(state);
   }
   if (heldOrderDeleted.match(action)) {
-    const { id, revision, total, lines } = action.payload;
-    const description = describeLines(lines);
+    const { id, revision, total, lines } = action.payload.cart;
+    const description = `${action.payload.isConfirmed ? '' : 'Not confirmed: '}${describeLines(lines)}`;
     return [{ id: `${id}-${revision}`, type: 'hold_deleted', amount: total, description }];
   }
   if (failedScansSkipped.match(action)) {
@@ -113,7 +120,7 @@ export function listAuditedActions(action: UnknownAction, state: RootState): Aud
         id,
         type: 'scan_skipped',
         amount: 0,
-        description: barcode,
+        description: maskBarcode(barcode),
       }));
   }
   if (receiptCopySent.match(action)) {

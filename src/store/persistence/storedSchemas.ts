@@ -61,6 +61,7 @@ const cartFieldsSchema = z.object({
   updatedAt: z.string(),
   tenders: z.array(createOpaqueSchema<Tender>('method')),
   claimedRevision: z.int().nullable(),
+  claimSessionId: z.string().optional(),
   acknowledgedTotal: z.int().optional(),
 });
 
@@ -100,6 +101,7 @@ export const storedCartsSchema = z.object({
       cashierName: z.string(),
       total: z.int(),
       uploadStarted: z.boolean(),
+      isUnchanged: z.boolean().optional(),
     }),
   ),
   pendingDeletions: z.array(cartRevisionSchema),
@@ -185,6 +187,7 @@ export const storedRegisterSchema = z.object({
       registerSessionId: z.string(),
       openedAt: z.string(),
       report: createOpaqueSchema<ShiftReport>('id').nullable(),
+      mayHavePrinted: z.boolean().optional(),
     }),
   ),
   pendingMovement: z

@@ -15,7 +15,7 @@ import {
   type FailedScan,
 } from '../../domain/scanning/failedScan';
 import { createId } from '../../utils/createId';
-import { storeDataCleared } from '../actions';
+import { deviceRevoked, storeDataCleared } from '../actions';
 
 /** Bounds the stored size on a register that has no printer. */
 const MAX_UNPRINTED_SALE_COUNT = 200;
@@ -153,6 +153,12 @@ const cartsSlice = createSlice({
   },
   extraReducers: builder => {
     builder.addCase(storeDataCleared, createInitialState);
+    // Revoking a device releases its claims, although its register session stays open.
+    builder.addCase(deviceRevoked, state => {
+      for (const cart of [state.current, ...state.holds.map(hold => hold.cart)]) {
+        delete cart.claimSessionId;
+      }
+    });
   },
   selectors: {
     selectCart: state => state.current,

@@ -91,8 +91,9 @@ export async function deleteOrder({ app, register }: Context, row: HeldCart): Pr
   const identity = `deletion ${row.id} ${row.revision}`;
   const endAction = register.ledger.audit.beginAction(app, 'hold_deleted', row.total, identity);
   const result = await app.dispatchAsync(deleteHeldOrder(row));
-  // After a failed write the order is gone from the list too, so that result stays open.
-  if (result.ok || result.error.code !== 'storage_failed') {
+  // After a failed write or an unknown outcome the order may be gone too, so those results stay open.
+  const isUnknown = 'status' in result && result.status === 'unknown';
+  if (result.ok || (result.error.code !== 'storage_failed' && !isUnknown)) {
     endAction(result.ok);
   }
   if (result.ok) {

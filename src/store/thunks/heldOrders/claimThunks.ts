@@ -1,7 +1,9 @@
 import { getResult } from '../../../api/apiError';
-import { UNTRACKED } from '../../../api/baseApi';
+import { UNCACHED, UNTRACKED } from '../../../api/baseApi';
 import { heldCartsApi } from '../../../api/heldCartsApi';
+import { registerSessionsApi } from '../../../api/registerSessionsApi';
 import type { CartRevision, HeldCart } from '../../../domain/cart/cart';
+import type { LocalHold } from '../../../domain/cart/localCart';
 import { createReleasingHold } from '../../../domain/cart/localHold';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../../utils/result';
 import { selectRecalledOrders } from '../../selectors/heldOrderSelectors';
@@ -12,10 +14,11 @@ import {
   selectPendingClaims,
 } from '../../slices/cartsSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
+import { selectRegisterSession } from '../../slices/registerSlice';
 import type { AppThunk } from '../../types';
 import { sendWrite, storeThenSend, type Write, type WriteResult } from '../storeThenSend';
 
-const { claimHeldCart, listHeldRevisions, saveHeldCart } = heldCartsApi.endpoints;
+const { claimHeldCart, listHeldVersions, saveHeldCart } = heldCartsApi.endpoints;
 
 const CLAIM_NOT_RELEASED = createFailure(
   'no_response',
@@ -36,27 +39,49 @@ export function claimAsHold(order: CartRevision): AppThunk<Promise<WriteResult<H
         : storeThenSend({ ...write, pendingAction: claimStarted(order) }),
     );
     if (result.ok) {
-      dispatch(claimEnded({ ...order, hold: createReleasingHold(result.value) }));
+      const hold = createReleasingHold(result.value, selectRegisterSession(getState())?.id);
+      dispatch(claimEnded({ ...order, hold }));
     }
     return result;
   };
 }
 
-/**
- * Resolves with whether the server still has `cartId` as this device recalled it. Closing the
- * register on the server releases a claim, and the response to an upload does not reveal that.
- */
-export function checkClaim(
-  cartId: string,
-  claimedRevision: number,
-): AppThunk<Promise<Result<boolean>>> {
+/** Resolves with whether the server still has the register session `id` open. */
+function checkSessionOpen(id: string): AppThunk<Promise<Result<boolean>>> {
   return async dispatch => {
-    const list = await getResult(dispatch(listHeldRevisions.initiate(undefined, UNTRACKED)));
-    return list.ok
-      ? createSuccess(
-          list.value.some(({ id, revision }) => id === cartId && revision === claimedRevision),
-        )
-      : list;
+    const { getRegisterSummary } = registerSessionsApi.endpoints;
+    const summary = await getResult(dispatch(getRegisterSummary.initiate(id, UNCACHED)));
+    if (summary.ok) {
+      return createSuccess(summary.value.status === 'open');
+    }
+    return summary.error.code === 'not_found' ? createSuccess(false) : summary;
+  };
+}
+
+/**
+ * Resolves with whether the acknowledged upload of `hold` is known to have taken effect. A server
+ * also acknowledges one that it ignores, because another register took the order after a lost claim.
+ */
+export function checkUploadApplied({
+  cart,
+  isUnchanged,
+}: LocalHold): AppThunk<Promise<Result<boolean>>> {
+  return async dispatch => {
+    if (cart.claimedRevision === null || isUnchanged) {
+      return createSuccess(true);
+    }
+    if (cart.claimSessionId !== undefined) {
+      const wasClaimKept = await dispatch(checkSessionOpen(cart.claimSessionId));
+      if (!wasClaimKept.ok || wasClaimKept.value) {
+        return wasClaimKept;
+      }
+    }
+    const list = await getResult(dispatch(listHeldVersions.initiate(undefined, UNTRACKED)));
+    if (!list.ok) {
+      return list;
+    }
+    const listed = list.value.find(({ id }) => id === cart.id);
+    return createSuccess(Date.parse(listed?.updatedAt ?? '') === Date.parse(cart.updatedAt));
   };
 }
 

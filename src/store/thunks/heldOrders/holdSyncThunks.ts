@@ -21,9 +21,9 @@ import { selectLocale } from '../../slices/catalogSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../../slices/registerSlice';
 import type { AppThunk } from '../../types';
-import { checkClaim, claimAsHold } from './claimThunks';
 import { OFFLINE } from '../failures';
 import { storeThenSend, type WriteResult } from '../storeThenSend';
+import { checkUploadApplied, claimAsHold } from './claimThunks';
 
 /**
  * Replaces the row of `cartId` in the cached server list, or with null removes it. Otherwise Held
@@ -59,7 +59,6 @@ function sendHold(hold: LocalHold): AppThunk<Promise<Result>> {
       return result;
     }
     dispatch(updateCachedRow(cartId, heldCart));
-    dispatch(holdRemoved(cartRevision));
     return SUCCESS;
   };
 }
@@ -74,24 +73,18 @@ export function uploadHold(cartId: string): AppThunk<Promise<Result>> {
     if (selectIsOffline(getState())) {
       return OFFLINE;
     }
-    // Once an upload has started, the server's revision may be that upload's.
-    if (hold.cart.claimedRevision === null || hold.uploadStarted) {
-      return dispatch(sendHold(hold));
+    const upload = await dispatch(sendHold(hold));
+    const wasApplied = upload.ok ? await dispatch(checkUploadApplied(hold)) : upload;
+    if (!wasApplied.ok) {
+      return wasApplied;
     }
-    const isUnchanged = await dispatch(checkClaim(cartId, hold.cart.claimedRevision));
-    if (!isUnchanged.ok) {
-      return isUnchanged;
-    }
-    // The cashier can recall the hold, and hold it again, during the check.
-    if (selectLocalHold(getState(), cartId) !== hold) {
-      return dispatch(uploadHold(cartId));
-    }
-    if (isUnchanged.value) {
-      return dispatch(sendHold(hold));
+    if (wasApplied.value) {
+      dispatch(holdRemoved({ id: cartId, revision: hold.cart.revision }));
+      return SUCCESS;
     }
     const copy = createChangedCopy(hold, createId(), selectLocale(getState()));
     dispatch(holdCopied({ cartId, copy }));
-    return dispatch(sendHold(copy));
+    return dispatch(uploadHold(copy.cart.id));
   };
 }
 

@@ -28,11 +28,11 @@ import {
 } from '../../slices/cartsSlice';
 import { selectLocale } from '../../slices/catalogSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
-import { selectIsCloseUnconfirmed } from '../../slices/registerSlice';
+import { selectIsCloseUnconfirmed, selectRegisterSession } from '../../slices/registerSlice';
 import { selectSubmission } from '../../slices/submissionSlice';
 import type { AppThunk } from '../../types';
-import { claimAsHold } from './claimThunks';
 import { CART_LOCKED, createTotalTooLargeFailure, OFFLINE } from '../failures';
+import { claimAsHold } from './claimThunks';
 import { deleteServerCart, syncHolds, uploadHold } from './holdSyncThunks';
 
 const HOLD_NOT_STORED = createFailure(
@@ -144,7 +144,9 @@ function claimAndRecall(
     }
     // A slow claim must not swap out a sale that has been rung up since.
     return cart.lines === linesAtRequest
-      ? dispatch(switchToCart(createClaimedCart(claim.value)))
+      ? dispatch(
+          switchToCart(createClaimedCart(claim.value, selectRegisterSession(getState())?.id)),
+        )
       : CART_CHANGED_DURING_RECALL;
   };
 }
@@ -169,8 +171,12 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
   };
 }
 
-function removeHeldOrder({ id, revision }: CartRevision): AppThunk<Promise<Result>> {
+/** Deletes the listed order. The caller has asked for confirmation. */
+export function deleteHeldOrder({ id, revision }: CartRevision): AppThunk<Promise<Result>> {
   return async (dispatch, getState, { enqueueHoldSync, persistence }) => {
+    const listed = selectHeldOrders(getState()).find(({ cart }) => cart.id === id);
+    const reportDeletion = (isConfirmed: boolean) =>
+      listed && dispatch(heldOrderDeleted({ cart: listed.cart, isConfirmed }));
     const hold = selectLocalHold(getState(), id);
     if (hold && hasPayment(hold.cart)) {
       return createFailure(
@@ -180,6 +186,7 @@ function removeHeldOrder({ id, revision }: CartRevision): AppThunk<Promise<Resul
     }
     if (hold && !hold.uploadStarted && hold.cart.claimedRevision === null) {
       dispatch(holdRemoved({ id, revision }));
+      reportDeletion(true);
       return (await persistence.save()) ? SUCCESS : DELETION_NOT_STORED;
     }
     const serverCopy = await enqueueHoldSync(() => dispatch(requireServerCopy(id)));
@@ -187,18 +194,9 @@ function removeHeldOrder({ id, revision }: CartRevision): AppThunk<Promise<Resul
       return serverCopy;
     }
     const result = await dispatch(deleteServerCart({ id, revision }));
-    return result.ok ? SUCCESS : result;
-  };
-}
-
-/** Deletes the listed order. The caller has asked for confirmation. */
-export function deleteHeldOrder(order: CartRevision): AppThunk<Promise<Result>> {
-  return async (dispatch, getState) => {
-    const listed = selectHeldOrders(getState()).find(({ cart }) => cart.id === order.id);
-    const result = await dispatch(removeHeldOrder(order));
-    if (listed && (result.ok || result === DELETION_NOT_STORED)) {
-      dispatch(heldOrderDeleted(listed.cart));
+    if (result.status === 'accepted' || result.status === 'unknown') {
+      reportDeletion(result.ok);
     }
-    return result;
+    return result.ok ? SUCCESS : result;
   };
 }
