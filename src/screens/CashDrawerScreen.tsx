@@ -24,7 +24,7 @@ export function CashDrawerScreen({ navigation }: ScreenProps<'CashDrawer'>): Rea
   const isOffline = useAppSelector(selectIsOffline);
   const pendingMovement = useAppSelector(selectPendingMovement);
   // A movement is also pending while the form above this screen sends it for the first time.
-  const isFocused = useIsScreenFocused();
+  const isScreenFocused = useIsScreenFocused();
 
   function openForm(type: CashMovementType): void {
     hideToast();
@@ -32,7 +32,7 @@ export function CashDrawerScreen({ navigation }: ScreenProps<'CashDrawer'>): Rea
   }
 
   const actions =
-    pendingMovement && isFocused ? (
+    pendingMovement && isScreenFocused ? (
       <PendingMovementCard request={pendingMovement.request} isOffline={isOffline} />
     ) : (
       <MovementActions disabled={isOffline} onSelect={openForm} />

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { MOVEMENT_APPEARANCES } from '../components/cashDrawer/movementAppearances';
 import { MovementFields } from '../components/cashDrawer/MovementFields';
 import { reportRecordedMovement } from '../components/cashDrawer/reportRecordedMovement';
@@ -11,19 +11,15 @@ import { KeypadLayout } from '../components/ui/KeypadLayout';
 import { showFailure } from '../components/ui/showFailure';
 import { CASH_MOVEMENT_LABELS, hasAmount } from '../domain/register/cashMovement';
 import { useAppSelector } from '../hooks/app/reduxHooks';
-import { useIsScreenFocused } from '../hooks/app/useIsScreenFocused';
+import { useGoBackWhen } from '../hooks/app/useGoBackWhen';
 import { useCashMovementForm } from '../hooks/register/useCashMovementForm';
 import type { ScreenProps } from '../navigation/types';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 
-export function CashMovementScreen({
-  navigation,
-  route,
-}: ScreenProps<'CashMovement'>): ReactElement {
+export function CashMovementScreen({ route }: ScreenProps<'CashMovement'>): ReactElement {
   const { type } = route.params;
   const title = CASH_MOVEMENT_LABELS[type];
   const isOffline = useAppSelector(selectIsOffline);
-  const isFocused = useIsScreenFocused();
   const excessCashWarning = useExcessCashWarning();
   const form = useCashMovementForm(type, {
     confirmPayout: excessCashWarning.confirmPayout,
@@ -31,11 +27,7 @@ export function CashMovementScreen({
     onRegisterClosed: showFailure,
   });
 
-  useEffect(() => {
-    if (form.isFinished && isFocused) {
-      navigation.goBack();
-    }
-  }, [form.isFinished, isFocused, navigation]);
+  useGoBackWhen(form.isFinished);
 
   return (
     <StatusScreen layout="full" title={title} offlineMessage="Recording needs the store server.">

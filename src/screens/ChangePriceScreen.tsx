@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { PriceChangeFields } from '../components/priceChange/PriceChangeFields';
 import { Button } from '../components/ui/Button';
 import { Header } from '../components/ui/Header';
@@ -9,7 +9,7 @@ import { showFailure } from '../components/ui/showFailure';
 import type { CartLine } from '../domain/cart/cart';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useAppNavigation } from '../hooks/app/useAppNavigation';
-import { useIsScreenFocused } from '../hooks/app/useIsScreenFocused';
+import { useGoBackWhen } from '../hooks/app/useGoBackWhen';
 import { usePriceChangeForm } from '../hooks/cart/usePriceChangeForm';
 import type { ScreenProps } from '../navigation/types';
 import { selectCartLine } from '../store/selectors/cartSelectors';
@@ -80,20 +80,11 @@ function ChangePriceForm({
   );
 }
 
-export function ChangePriceScreen({
-  navigation,
-  route,
-}: ScreenProps<'ChangePrice'>): ReactElement | null {
+export function ChangePriceScreen({ route }: ScreenProps<'ChangePrice'>): ReactElement | null {
   const line = useAppSelector(state => selectCartLine(state, route.params.lineId));
-  const isScreenFocused = useIsScreenFocused();
   const [isFinished, setIsFinished] = useState(false);
-  const shouldClose = isFinished || !line;
 
-  useEffect(() => {
-    if (shouldClose && isScreenFocused) {
-      navigation.goBack();
-    }
-  }, [isScreenFocused, navigation, shouldClose]);
+  useGoBackWhen(isFinished || !line);
 
   return line ? <ChangePriceForm line={line} onFinished={() => setIsFinished(true)} /> : null;
 }

@@ -1,5 +1,5 @@
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { NewCustomerCard } from '../components/customer/NewCustomerCard';
 import { useCardScan } from '../components/customer/useCardScan';
@@ -10,7 +10,7 @@ import { ErrorText } from '../components/ui/ErrorText';
 import { Notice } from '../components/ui/Notice';
 import { showFailure } from '../components/ui/showFailure';
 import { useAppSelector } from '../hooks/app/reduxHooks';
-import { useIsScreenFocused } from '../hooks/app/useIsScreenFocused';
+import { useGoBackWhen } from '../hooks/app/useGoBackWhen';
 import { useLocale } from '../hooks/app/useLocale';
 import { useNewCustomerForm } from '../hooks/customer/useNewCustomerForm';
 import { useLayout } from '../hooks/ui/useLayout';
@@ -18,20 +18,15 @@ import type { ScreenProps } from '../navigation/types';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { formatCount } from '../utils/formatCount';
 
-export function NewCustomerScreen({ navigation, route }: ScreenProps<'NewCustomer'>): ReactElement {
+export function NewCustomerScreen({ route }: ScreenProps<'NewCustomer'>): ReactElement {
   const locale = useLocale();
   const isOffline = useAppSelector(selectIsOffline);
   const { isPhoneLandscape } = useLayout();
-  const isFocused = useIsScreenFocused();
   const form = useNewCustomerForm(route.params.searchQuery ?? '');
   const { existing } = form;
   useCardScan(form.setCardNumber);
 
-  useEffect(() => {
-    if (form.isFinished && isFocused) {
-      navigation.goBack();
-    }
-  }, [form.isFinished, isFocused, navigation]);
+  useGoBackWhen(form.isFinished);
 
   return (
     <StatusScreen

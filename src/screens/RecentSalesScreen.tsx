@@ -12,6 +12,7 @@ import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { Text } from '../components/ui/Text';
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import { useRecordList, type RecordKind } from '../hooks/sales/useRecordList';
+import { useSelectedRecord } from '../hooks/sales/useSelectedRecord';
 import { useLayout } from '../hooks/ui/useLayout';
 import { createStyleHook } from '../hooks/ui/useTheme';
 import type { ScreenProps } from '../navigation/types';
@@ -47,16 +48,12 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
   const styles = useStyles();
   const { isTwoPane } = useLayout();
   const [searchText, setSearchText] = useState('');
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+
   const [kind, setKind] = useState<RecordKind>('sale');
   const hasRefunds = useAppSelector(state => selectHasFeature(state, 'refunds'));
   const list = useRecordList(kind, searchText);
 
-  // Selected once for each search, so that neither a new sale nor an earlier result takes its place.
-  const firstId = list.isStale ? undefined : list.records?.[0]?.id;
-  if (selectedId === null && firstId !== undefined) {
-    setSelectedId(firstId);
-  }
+  const [selectedId, setSelectedId] = useSelectedRecord(list);
 
   function changeSearchText(text: string): void {
     setSearchText(text);
@@ -82,7 +79,7 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
         navigation.navigate('RefundDetail', { refundId: id });
       }
     },
-    [isTwoPane, navigation],
+    [isTwoPane, navigation, setSelectedId],
   );
   const openRow = useCallback((id: string) => openRecord(kind, id), [kind, openRecord]);
   const submitSearch = useReceiptLookup(saleId => {

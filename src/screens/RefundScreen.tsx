@@ -18,10 +18,9 @@ export function RefundScreen({ navigation, route }: ScreenProps<'Refund'>): Reac
   const isSending = useAppSelector(state => selectRefundRequest(state) === 'sending');
 
   // Kept after Done, so that no form appears while the screen closes.
-  const [recorded, setRecorded] = useState<RecordedRefund | null>(null);
-  if (localRefund?.status === 'recorded' && localRefund !== recorded) {
-    setRecorded(localRefund);
-  }
+  const [lastRecorded, setLastRecorded] = useState<RecordedRefund | null>(null);
+  const recorded = localRefund?.status === 'recorded' ? localRefund : lastRecorded;
+  useEffect(() => setLastRecorded(recorded), [recorded]);
   const isFinished = recorded !== null && localRefund === null;
 
   // Opened for a pending refund, the screen returns to that refund's form if it is not recorded.

@@ -7,10 +7,8 @@ import { ProductSearchBar } from '../components/catalog/ProductSearchBar';
 import { SellHeader } from '../components/menu/SellHeader';
 import { useScanToCart } from '../components/scanner/useScanToCart';
 import { Screen } from '../components/ui/Screen';
+import { useUnfinishedWorkRedirects } from '../hooks/app/useUnfinishedWorkRedirects';
 import { useSearchQuery } from '../hooks/catalog/useSearchQuery';
-import { useCheckoutRedirect } from '../hooks/payment/useCheckoutRedirect';
-import { useRefundRedirect } from '../hooks/refund/useRefundRedirect';
-import { useCountRedirect } from '../hooks/register/useCountRedirect';
 import { useLayout } from '../hooks/ui/useLayout';
 import { spacing } from '../theme';
 
@@ -19,9 +17,7 @@ export function SellScreen(): ReactElement {
   const { query, clearQuery } = useSearchQuery();
 
   useScanToCart();
-  useCheckoutRedirect();
-  useCountRedirect();
-  useRefundRedirect();
+  useUnfinishedWorkRedirects();
 
   const searchBar = (
     <ProductSearchBar style={isPhoneLandscape ? styles.headerSearch : styles.search} />

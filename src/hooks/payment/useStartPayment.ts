@@ -7,15 +7,15 @@ import { useOpenOrderScreen } from '../cart/useOpenOrderScreen';
 /** Returns what Pay does: it opens the first pending step, or Payment if there is none. */
 export function useStartPayment(): () => void {
   // Read at the press, because a subscription would check every line after each stock event.
-  const store = useStore<RootState>();
+  const reduxStore = useStore<RootState>();
   const openScreen = useOpenOrderScreen();
 
   return useCallback(() => {
-    const step = selectNextPayStep(store.getState());
+    const step = selectNextPayStep(reduxStore.getState());
     if (step === null) {
       openScreen('Checkout');
     } else {
       openScreen(step, { isPaying: true });
     }
-  }, [openScreen, store]);
+  }, [openScreen, reduxStore]);
 }

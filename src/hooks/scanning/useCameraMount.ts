@@ -12,18 +12,16 @@ export interface CameraMount {
  */
 export function useCameraMount(isNeeded: boolean): CameraMount {
   const { cameraStopTimeoutMs } = useConfig();
-  const [isMounted, setIsMounted] = useState(isNeeded);
-  if (isNeeded && !isMounted) {
-    setIsMounted(true);
-  }
+  const [isStopped, setIsStopped] = useState(true);
 
   useEffect(() => {
     if (isNeeded) {
+      setIsStopped(false);
       return undefined;
     }
-    const timer = setTimeout(() => setIsMounted(false), cameraStopTimeoutMs);
+    const timer = setTimeout(() => setIsStopped(true), cameraStopTimeoutMs);
     return () => clearTimeout(timer);
   }, [isNeeded, cameraStopTimeoutMs]);
 
-  return { isMounted, handleStopped: () => setIsMounted(isNeeded) };
+  return { isMounted: isNeeded || !isStopped, handleStopped: () => setIsStopped(!isNeeded) };
 }
