@@ -10,7 +10,7 @@ import {
   unwrapResult,
   type HeadlessRegister,
 } from '../support/headlessRegister';
-import { addTenDollarProduct, payExactCash } from '../support/registerActions';
+import { addTenDollarProduct, payExactCash, waitForReceiptJob } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
 
 function saveSlices({ dispatch }: HeadlessRegister): Promise<boolean> {
@@ -22,7 +22,7 @@ async function recordLineWrites(register: HeadlessRegister): Promise<string> {
   await saveSlices(register);
   let writtenText = '';
   register.adapters.storage.onWrite((key, value) => {
-    writtenText += key.startsWith('persist:carts') ? value : '';
+    writtenText += key.startsWith('persist:carts') ? (value ?? '') : '';
   });
   addTenDollarProduct(register);
   await saveSlices(register);
@@ -37,6 +37,7 @@ describe('with 5 unprinted sales', () => {
     for (let saleCount = 0; saleCount < 5; saleCount++) {
       addTenDollarProduct(register);
       await payExactCash(register);
+      await waitForReceiptJob(register);
       register.dispatch(startNewSale());
     }
     return { register, firstSaleId: server.listSales()[0].id };
