@@ -12,7 +12,13 @@ import {
 import { scanBarcode } from '../e2e/support/scanBarcode';
 import { tapLocator } from '../e2e/support/taps';
 import { expect, test } from './support/fixtures';
-import { lengthenStaffNames, LONG_NAME, rewriteResponses } from './support/serverResponses';
+import {
+  DROPPED_REQUEST,
+  failRequests,
+  lengthenStaffNames,
+  LONG_NAME,
+  rewriteResponses,
+} from './support/serverResponses';
 
 async function startShiftWithCart(page: Page, server: FakeServer, query = ''): Promise<void> {
   await startShift(page, server, { login: MANAGER, query });
@@ -96,11 +102,7 @@ test('closing', async ({ page, server, printer, capture, allowNetworkFailures })
 test('closing blockers', async ({ page, server, capture, allowNetworkFailures }) => {
   allowNetworkFailures();
   await startShiftWithCart(page, server, '?retryWindowMs=0');
-  server.addFault({
-    path: '/cash-movements/:id',
-    fault: { type: 'drop_request' },
-    count: Infinity,
-  });
+  failRequests(server, { path: '/cash-movements/:id' }, DROPPED_REQUEST);
   await openMenuItem(page, 'Cash drawer');
   await pressButton(page, 'Cash in');
   await pressDigits(page, '5');

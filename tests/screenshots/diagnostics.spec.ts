@@ -1,6 +1,7 @@
 import { MANAGER } from '../../dev/fixtures';
 import { openMenuItem, pressButton, startShift, waitForText } from '../e2e/support/flows';
 import { test } from './support/fixtures';
+import { failRequests, SERVER_ERROR } from './support/serverResponses';
 
 test('Diagnostics', async ({ page, server, capture, allowNetworkFailures }) => {
   allowNetworkFailures();
@@ -10,8 +11,8 @@ test('Diagnostics', async ({ page, server, capture, allowNetworkFailures }) => {
   await waitForText(page, 'No errors recorded');
   await capture('diagnostics-empty');
 
-  server.addFault({ path: '/catalog', fault: { type: 'error_before_commit' }, count: Infinity });
-  server.addFault({ path: '/held-carts', fault: { type: 'html_body' }, count: Infinity });
+  failRequests(server, { path: '/catalog' }, SERVER_ERROR);
+  failRequests(server, { path: '/held-carts' }, { type: 'html_body' });
   server.cutEventStreams();
   await waitForText(page, 'GET /held-carts');
   await waitForText(page, 'GET /catalog');

@@ -10,6 +10,7 @@ import {
 } from '../e2e/support/flows';
 import { scanBarcode } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
+import { DROPPED_RESPONSE, failRequests } from './support/serverResponses';
 
 /** Replaces the stored carts, in the database of dev/preview/browserAdapters.ts. */
 function overwriteStoredCarts(page: Page, value: string): Promise<unknown> {
@@ -93,15 +94,14 @@ test('a receipt that fails after New sale', async ({ page, server, printer, capt
   await pressButton(page, /^Pay /);
   await pressButton(page, 'Confirm payment');
   await pressButton(page, 'New sale');
-  await waitForText(page, 'Sale 1001 is saved');
+  await waitForText(page, 'Receipt not printed');
   await capture('sell-receipt-not-printed');
 });
 
 test('a close without a response', async ({ page, server, allowNetworkFailures, capture }) => {
   allowNetworkFailures();
   await startShift(page, server, { query: '?retryWindowMs=0' });
-  const fault = { type: 'drop_response' } as const;
-  server.addFault({ path: '/register-sessions/:id/close', fault, count: Infinity });
+  failRequests(server, { path: '/register-sessions/:id/close' }, DROPPED_RESPONSE);
   await openMenuItem(page, 'Close register');
   await pressDigits(page, '10000');
   await pressButton(page, 'Continue');

@@ -6,11 +6,11 @@ import {
   TEN_DOLLAR_PRODUCT,
   TEN_PERCENT_RULE,
 } from '../../dev/fixtures';
-import type { FakeServer } from '../../dev/server/fakeServer';
 import { pressButton, pressDigits, startShift, waitForText } from '../e2e/support/flows';
 import { scanProducts } from '../e2e/support/scanBarcode';
 import { tapLocator } from '../e2e/support/taps';
 import { expect, test } from './support/fixtures';
+import { DELAY, DROPPED_REQUEST, failRequests, SERVER_ERROR } from './support/serverResponses';
 
 const QUERY = '?offlineAfterMs=3000&healthIntervalMs=300';
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff '.repeat(10).trim();
@@ -33,10 +33,6 @@ function searchCustomers(page: Page, text: string): Promise<void> {
   return page.getByRole('searchbox', { name: 'Name, phone or card number' }).fill(text);
 }
 
-function failRequests(server: FakeServer, path: string): void {
-  server.addFault({ method: 'GET', path, count: Infinity, fault: { type: 'error_before_commit' } });
-}
-
 test('customer and discounts', async ({ page, server, allowNetworkFailures, capture }) => {
   allowNetworkFailures();
   await startShift(page, server, { query: QUERY });
@@ -44,12 +40,12 @@ test('customer and discounts', async ({ page, server, allowNetworkFailures, capt
 
   await pressButton(page, /^Customer/);
   await capture('customer-empty');
-  server.addFault({ path: '/customers', fault: { type: 'delay', delayMs: 3_000 } });
+  server.addFault({ path: '/customers', fault: DELAY });
   await searchCustomers(page, 'zed');
   await capture('customer-loading');
   await waitForText(page, 'No customer found');
   await capture('customer-no-results');
-  failRequests(server, '/customers');
+  failRequests(server, { method: 'GET', path: '/customers' }, SERVER_ERROR);
   await searchCustomers(page, 'luis');
   await waitForText(page, 'Customers did not load');
   await capture('customer-error');
@@ -102,7 +98,7 @@ test('held orders', async ({ page, server, allowNetworkFailures, capture }) => {
   await holdOrder(page, 'Table 4', PRODUCT_NAMES);
   await expect.poll(() => server.listHeldCarts().length).toBe(2);
   const fault = { type: 'reject', status: 429, code: 'busy', message: 'Busy.' } as const;
-  server.addFault({ method: 'PUT', path: '/held-carts/:id', count: Infinity, fault });
+  failRequests(server, { method: 'PUT', path: '/held-carts/:id' }, fault);
   await holdOrder(page, 'Back for wallet (changed copy)', ['Dark Chocolate 70%']);
   await scanProducts(page, PRODUCT_NAMES);
   await pressButton(page, /^Held Orders/);
@@ -118,7 +114,7 @@ test('held orders', async ({ page, server, allowNetworkFailures, capture }) => {
   await capture('held-orders-offline');
 
   server.addFault({ path: '/held-carts', fault: { type: 'delay', delayMs: 60_000 } });
-  failRequests(server, '/held-carts');
+  failRequests(server, { method: 'GET', path: '/held-carts' }, SERVER_ERROR);
   await server.start();
   await page.reload();
   await pressButton(page, /^Held Orders/);
@@ -145,7 +141,7 @@ test('redeeming on Payment, and orders set aside', async ({
   await pressButton(page, 'Redeem $5 off');
   await capture('customer-redeem-dialog');
   await pressButton(page, 'Done');
-  server.addFault({ path: '/sales', count: Infinity, fault: { type: 'drop_request' } });
+  failRequests(server, { path: '/sales' }, DROPPED_REQUEST);
   await pressButton(page, /^Confirm payment/);
   await pressButton(page, 'Set aside');
   await pressButton(page, /^Held Orders/);

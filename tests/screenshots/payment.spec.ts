@@ -16,6 +16,7 @@ import {
 import { scanBarcode } from '../e2e/support/scanBarcode';
 import { tapLocator } from '../e2e/support/taps';
 import { expect, test } from './support/fixtures';
+import { DROPPED_REQUEST, failRequests } from './support/serverResponses';
 
 const QUERY = '?retryWindowMs=300&printerConnectTimeoutMs=800&healthIntervalMs=300';
 const SALES_ROUTE = { method: 'POST', path: '/sales' };
@@ -77,7 +78,7 @@ test('payment and receipt', async ({ page, server, printer, capture, allowNetwor
   await waitForText(page, 'Sale not recorded');
   await capture('payment-rejected');
 
-  server.addFault({ ...SALES_ROUTE, fault: { type: 'drop_request' }, count: Infinity });
+  failRequests(server, SALES_ROUTE, DROPPED_REQUEST);
   await pressButton(page, 'Confirm payment');
   await waitForText(page, 'Payment not confirmed');
   await capture('payment-not-confirmed');

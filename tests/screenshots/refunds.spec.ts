@@ -11,7 +11,12 @@ import {
 import { scanBarcode } from '../e2e/support/scanBarcode';
 import { tapLocator } from '../e2e/support/taps';
 import { test } from './support/fixtures';
-import { rewriteResponses } from './support/serverResponses';
+import {
+  DROPPED_REQUEST,
+  DROPPED_RESPONSE,
+  failRequests,
+  rewriteResponses,
+} from './support/serverResponses';
 
 const QUERY = '?retryWindowMs=300';
 
@@ -41,12 +46,7 @@ test('a refund from a sale', async ({ page, server, allowNetworkFailures, captur
   await selectRadio(page, 'Changed mind');
   await capture('refund');
 
-  server.addFault({
-    method: 'POST',
-    path: '/refunds',
-    fault: { type: 'drop_response' },
-    count: Infinity,
-  });
+  failRequests(server, { method: 'POST', path: '/refunds' }, DROPPED_RESPONSE);
   await pressButton(page, /^Refund \$/);
   await approveRefund(page);
   await waitForText(page, 'Refund not confirmed');
@@ -104,12 +104,7 @@ test('a refund that is left unconfirmed', async ({
 }) => {
   allowNetworkFailures();
   await startShift(page, server, { login: MANAGER, query: QUERY });
-  server.addFault({
-    method: 'POST',
-    path: '/refunds',
-    fault: { type: 'drop_request' },
-    count: Infinity,
-  });
+  failRequests(server, { method: 'POST', path: '/refunds' }, DROPPED_REQUEST);
   await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0] ?? '');
   await openMenuItem(page, 'Return without receipt');
   await selectRadio(page, 'Damaged');

@@ -6,10 +6,12 @@ import {
   launchApp,
   pressButton,
   pressDigits,
+  selectRadio,
   startShift,
 } from '../e2e/support/flows';
 import { scanBarcode, scanProducts } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
+import { failRequests } from './support/serverResponses';
 
 const LONG_NAME_PRODUCT = {
   ...TEN_DOLLAR_PRODUCT,
@@ -82,6 +84,7 @@ test.describe(() => {
     capture,
   }) => {
     await startShift(page, server, { query: '?offlineAfterMs=3000&healthIntervalMs=300' });
+    await selectRadio(page, 'All');
     await expect(page.getByRole('button', { name: /^A hand-finished/ })).toBeVisible();
     await scanProducts(page, ['Whole Milk 1 gal']);
     await scanBarcode(page, 'LONG-BARCODE');
@@ -115,7 +118,7 @@ test.describe(() => {
       code: 'busy',
       message: 'The server is being updated.',
     };
-    server.addFault({ path: '/catalog', fault, count: Infinity });
+    failRequests(server, { path: '/catalog' }, fault);
     await startShift(page, server);
     await expect(page.getByText('The catalog did not load')).toBeVisible();
     await capture('sell-catalog-failed');

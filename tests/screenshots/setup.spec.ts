@@ -1,4 +1,4 @@
-import { CASHIER, EXPIRED_PAIRING_CODE } from '../../dev/fixtures';
+import { CASHIER, EXPIRED_PAIRING_CODE, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { startFakeServer } from '../../dev/server/fakeServer';
 import {
   launchApp,
@@ -10,6 +10,7 @@ import {
   startShift,
   waitForText,
 } from '../e2e/support/flows';
+import { scanProducts } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
 import { lengthenStaffNames, rewriteResponses } from './support/serverResponses';
 
@@ -44,14 +45,19 @@ test('pairing', async ({ page, server, capture, allowNetworkFailures }) => {
 test('pairing with another server', async ({ page, server, capture, allowNetworkFailures }) => {
   allowNetworkFailures();
   await startShift(page, server, { query: '?healthIntervalMs=300' });
+  await scanProducts(page, [TEN_DOLLAR_PRODUCT.name]);
   await server.stop();
   const otherServer = await startFakeServer({ port: server.port });
   try {
-    await waitForText(page, 'This device is no longer paired');
+    await waitForText(page, 'Another server is at');
+    await capture('sell-other-server');
     await pressButton(page, 'Pair again');
     await pairDevice(page, otherServer);
     await waitForText(page, 'Switch to a different server?');
     await capture('pairing-different-server');
+    await pressButton(page, 'Clear data and pair');
+    await waitForText(page, 'Unsent orders and payments will be lost');
+    await capture('pairing-manager-pin');
   } finally {
     await otherServer.stop();
   }

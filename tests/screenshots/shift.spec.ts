@@ -12,6 +12,8 @@ import { scanBarcode } from '../e2e/support/scanBarcode';
 import { test } from './support/fixtures';
 import {
   DELAY,
+  DROPPED_RESPONSE,
+  failRequests,
   lengthenStaffNames,
   LONG_NAME,
   REJECTION,
@@ -71,7 +73,7 @@ test('a sale that does not load', async ({ page, server, allowNetworkFailures, c
   allowNetworkFailures();
   server.seedSales(3);
   await startShift(page, server, { query: QUERY });
-  server.addFault({ path: '/sales/:id', fault: REJECTION, count: Infinity });
+  failRequests(server, { path: '/sales/:id' }, REJECTION);
   await openMenuItem(page, 'Recent sales');
   await pressButton(page, /^Sale 1002,/);
   await waitForText(page, REJECTION.message);
@@ -113,7 +115,7 @@ test('cash drawer and shift report', async ({ page, server, allowNetworkFailures
   await pressButton(page, 'Back');
   await capture('cash-in-discard');
   await pressButton(page, 'Keep editing');
-  server.addFault({ method: 'PUT', fault: { type: 'drop_response' }, count: Infinity });
+  failRequests(server, { method: 'PUT' }, DROPPED_RESPONSE);
   await pressButton(page, 'Record cash in');
   await waitForText(page, 'Cash in not confirmed');
   await capture('cash-drawer-not-confirmed');

@@ -32,6 +32,11 @@ function waitForIdleDom(page: Page): Promise<void> {
   );
 }
 
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  await waitForIdleDom(page);
+}
+
 export const test = baseTest.extend<{
   /** Writes the page to build/screenshots/<layout>/<name>-<appearance>.png, and audits it. */
   capture: (name: string) => Promise<void>;
@@ -40,13 +45,16 @@ export const test = baseTest.extend<{
     await emulateSafeArea(page, DEVICES[project.name]);
     await provide(async name => {
       await page.evaluate(() => document.fonts.ready);
+      // Both images come first, since a loading state or a toast may not outlast an audit.
       for (const colorScheme of COLOR_SCHEMES) {
-        await page.emulateMedia({ colorScheme });
-        await waitForIdleDom(page);
+        await setColorScheme(page, colorScheme);
         await page.screenshot({
           path: path.join(OUTPUT_DIRECTORY, project.name, `${name}-${colorScheme}.png`),
           animations: 'disabled',
         });
+      }
+      for (const colorScheme of COLOR_SCHEMES) {
+        await setColorScheme(page, colorScheme);
         await auditAccessibility(page, `${name}-${colorScheme}`);
       }
     });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { CASHIER, MANAGER } from '../../../dev/fixtures';
 import type { FakeServer } from '../../../dev/server/fakeServer';
+import type { Fault, FaultRule } from '../../../dev/server/faults/fault';
 
 export const LONG_NAME = 'Maximiliana-Wolfeschlegelsteinhausen Bergerdorff '.repeat(4).trim();
 
@@ -11,8 +12,21 @@ export const REJECTION = {
   message: 'The server is making a backup. Try again in a minute.',
 } as const;
 
-/** Long enough to capture a loading state. */
-export const DELAY = { type: 'delay', delayMs: 3_000 } as const;
+export const SERVER_ERROR = { type: 'error_before_commit' } as const;
+export const DROPPED_REQUEST = { type: 'drop_request' } as const;
+export const DROPPED_RESPONSE = { type: 'drop_response' } as const;
+
+/** Long enough to capture a loading state, and shorter than the app's request timeout. */
+export const DELAY = { type: 'delay', delayMs: 4_500 } as const;
+
+/** Applies `fault` to every request of `route`, until `server.clearFaults()`. */
+export function failRequests(
+  server: FakeServer,
+  route: Pick<FaultRule, 'method' | 'path'>,
+  fault: Fault,
+): void {
+  server.addFault({ ...route, fault, count: Infinity });
+}
 
 /** Passes the body of every response of `server`, except its event stream, through `rewriteBody`. */
 export async function rewriteResponses(
