@@ -6,6 +6,15 @@ import { scanBarcode, scanProducts } from './support/scanBarcode';
 
 const TOTE = TEN_DOLLAR_PRODUCT.name;
 const FIRST_TILE = /^Aged Cheddar 8 oz, \$/;
+const SEVEN_PRODUCTS = [
+  'Sourdough Loaf',
+  'Aged Cheddar 8 oz',
+  'Whole Milk 1 gal',
+  'Baby Spinach 5 oz',
+  'Lemon Dish Soap',
+  'Hass Avocado',
+  TOTE,
+];
 const VIEWPORTS = {
   'a phone': { width: 390, height: 844 },
   'a small phone': { width: 360, height: 640 },
@@ -98,15 +107,7 @@ for (const deviceName of ['a small phone', 'a phone in landscape'] as const) {
     test.use({ viewport: VIEWPORTS[deviceName] });
 
     test('Undo covers no button on Cart', async ({ page }) => {
-      await scanProducts(page, [
-        'Sourdough Loaf',
-        'Aged Cheddar 8 oz',
-        'Whole Milk 1 gal',
-        'Baby Spinach 5 oz',
-        'Lemon Dish Soap',
-        'Hass Avocado',
-        TOTE,
-      ]);
+      await scanProducts(page, SEVEN_PRODUCTS);
       await pressButton(page, 'Cart, 7 items');
 
       await pressButton(page, `Decrease ${TOTE}`);
@@ -139,5 +140,28 @@ test.describe('on a phone in landscape', () => {
     await expect(getButton(page, /^No product/)).toBeVisible();
     await expect(getButton(page, /^Price changed/)).toBeVisible();
     expect(await getButtonsByPoint(page)).toMatchObject(buttonsBefore);
+  });
+});
+
+test.describe('on a tablet in landscape', () => {
+  test.use({ viewport: VIEWPORTS['a tablet in landscape'] });
+
+  test('a notice does not cover the last line of a full cart', async ({ page }) => {
+    await scanProducts(page, [...SEVEN_PRODUCTS, 'Butter Croissant']);
+
+    await scanBarcode(page, UNKNOWN_BARCODE);
+
+    await expect(getButton(page, /^No product/)).toBeVisible();
+    await expect(getButton(page, 'Increase Butter Croissant')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('attaching a customer moves no line', async ({ page }) => {
+    await scanProducts(page, [TOTE]);
+    const boxBefore = await getButton(page, `Increase ${TOTE}`).boundingBox();
+
+    await scanBarcode(page, '20041');
+
+    await expect(getButton(page, /Maya Okafor/)).toBeVisible();
+    expect(await getButton(page, `Increase ${TOTE}`).boundingBox()).toEqual(boxBefore);
   });
 });

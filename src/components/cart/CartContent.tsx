@@ -41,11 +41,12 @@ export function CartContent(): ReactElement {
           isTablet && !isTwoPane && styles.card,
         ]}
       >
-        <CustomerStrip onPress={() => openScreen('Customer')} />
-        <NoteStrip />
         <View style={styles.fill}>
           <CartLineList />
         </View>
+        {/* Every strip is under the lines, which it would otherwise push down. */}
+        <NoteStrip />
+        <CustomerStrip onPress={() => openScreen('Customer')} />
         {!isPhoneLandscape && <CatalogNote />}
         <StatusBanner />
         <CartNotices />

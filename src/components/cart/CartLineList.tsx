@@ -10,7 +10,11 @@ import { selectLineGroups } from '../../store/selectors/lineSelectors';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollArea } from '../ui/ScrollArea';
 import { VirtualList } from '../ui/VirtualList';
+import { CUSTOMER_STRIP_HEIGHT } from './CustomerStrip';
 import { SwipeableCartLine } from './SwipeableCartLine';
+
+/** The free space under the last line, so that the tallest strip can appear without covering it. */
+const CONTENT_STYLE = { paddingBottom: CUSTOMER_STRIP_HEIGHT };
 
 const selectLineIds = createSelector([selectLineGroups], groups =>
   groups.map(({ line }) => line.id),
@@ -24,22 +28,33 @@ function getLineKey(lineId: string): string {
   return lineId;
 }
 
+/** Scrolls no further than needed, since a finger may be on the row's stepper. */
+function revealRow(list: FlashListRef<string>, index: number): void {
+  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+  const top = y - list.getAbsoluteLastScrollOffset();
+  if (top < 0 || top + height > list.getWindowSize().height) {
+    list.scrollToIndex({ index, viewPosition: top < 0 ? 0 : 1, animated: false });
+  }
+}
+
 /** The lines of the cart. The one that changed last is highlighted and scrolled into view. */
 export function CartLineList(): ReactElement {
   const lineIds = useAppSelector(selectLineIds, shallowEqual);
   const lastChangedLine = useAppSelector(selectLastChangedLine, shallowEqual);
   const isScreenFocused = useIsScreenFocused();
   const listRef = useRef<FlashListRef<string>>(null);
+  const previousEndLineIdRef = useRef<string>(null);
   const [loadCount, setLoadCount] = useState(0);
   const countLoad = useCallback(() => setLoadCount(count => count + 1), []);
 
   const scrollIntoView = useEffectEvent((lineId: string) => {
-    const list = listRef.current;
-    const index = lineIds.indexOf(lineId);
-    const { startIndex = 0, endIndex = 0 } = list?.computeVisibleIndices() ?? {};
-    // The rows at both ends of the range may be partly hidden.
-    if (index <= startIndex || index >= endIndex) {
-      list?.scrollToIndex({ index, viewPosition: index <= startIndex ? 0 : 1, animated: false });
+    const endLineId = lineIds.at(-1) ?? null;
+    const isNewLine = lineId === endLineId && lineId !== previousEndLineIdRef.current;
+    previousEndLineIdRef.current = endLineId;
+    if (isNewLine) {
+      listRef.current?.scrollToEnd({ animated: false });
+    } else if (listRef.current) {
+      revealRow(listRef.current, lineIds.indexOf(lineId));
     }
   });
 
@@ -67,6 +82,7 @@ export function CartLineList(): ReactElement {
       keyExtractor={getLineKey}
       renderItem={renderLine}
       onLoad={countLoad}
+      contentContainerStyle={CONTENT_STYLE}
     />
   );
 }

@@ -29,8 +29,8 @@ const useStyles = createStyleHook(colors => ({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     backgroundColor: colors.controlSurface,
   },
 }));
