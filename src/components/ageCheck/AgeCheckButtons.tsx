@@ -7,11 +7,17 @@ import { ActionPair } from '../ui/ActionPair';
 import { Button } from '../ui/Button';
 import { showFailure } from '../ui/showFailure';
 
-export function AgeCheckButtons({ check }: { check: AgeCheck }): ReactElement {
+interface AgeCheckButtonsProps {
+  check: AgeCheck;
+  /** True in a dialog. A footer has its main action last. */
+  isMainFirst?: boolean;
+}
+
+export function AgeCheckButtons({ check, isMainFirst }: AgeCheckButtonsProps): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <ActionPair
-      isMainFirst
+      isMainFirst={isMainFirst}
       mainAction={
         <Button label="ID checked" onPress={() => showFailure(dispatch(confirmAgeCheck(check)))} />
       }

@@ -23,7 +23,7 @@ export function AgeCheckDialog(): ReactElement | null {
       {...describeAgeCheck(check)}
       dismissOnBackdropPress
       onDismiss={() => dispatch(ageCheckPostponed(check.age))}
-      actions={<AgeCheckButtons check={check} />}
+      actions={<AgeCheckButtons isMainFirst check={check} />}
     >
       <LatestBirthDate age={check.age} />
     </Dialog>

@@ -69,11 +69,7 @@ export function SignInUnavailable({ reason, ...banner }: SignInUnavailableProps)
       {...banner}
       footer={
         reason === 'locked_offline' ? (
-          <ActionPair
-            isMainFirst
-            mainAction={<SellOfflineButton />}
-            secondaryAction={pairAgainButton}
-          />
+          <ActionPair mainAction={<SellOfflineButton />} secondaryAction={pairAgainButton} />
         ) : (
           pairAgainButton
         )

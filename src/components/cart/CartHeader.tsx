@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useCartHeading } from '../../hooks/cart/useCartHeading';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { NoteButton } from '../note/NoteButton';
 import { StatusBadges } from '../status/StatusBadges';
 import { Header } from '../ui/Header';
 import { ClearCartButton } from './ClearCartButton';
 
+/** A phone in portrait has no room for the badges. The banner still reports a lost connection. */
 export function CartHeader(): ReactElement {
   const navigation = useAppNavigation();
+  const { isLandscape, isTablet } = useLayout();
   const heading = useCartHeading();
   return (
     <Header
@@ -15,7 +18,7 @@ export function CartHeader(): ReactElement {
       onBack={navigation.goBack}
       trailing={
         <>
-          <StatusBadges />
+          {(isTablet || isLandscape) && <StatusBadges />}
           <NoteButton />
           <ClearCartButton />
         </>

@@ -26,6 +26,8 @@ export const ProductTile = memo(
       return null;
     }
     const { product, tone, price, cartQty, lowStockQty, accessibleName } = item;
+    // A phone's tile has room for one status beside the price.
+    const isLowStockShown = lowStockQty !== null && (isTablet || cartQty === 0);
     const colorStyle = {
       backgroundColor: colors[tone.background],
       borderColor: cartQty > 0 ? colors.accentText : colors.transparent,
@@ -52,7 +54,7 @@ export const ProductTile = memo(
             {price}
           </Text>
           <View style={styles.status}>
-            {lowStockQty !== null && (
+            {isLowStockShown && (
               <Text
                 variant="small"
                 color={lowStockQty === 0 ? 'error' : 'warning'}

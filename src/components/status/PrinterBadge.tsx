@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectPrinterState, type PrinterState } from '../../store/selectors/printerSelectors';
+import { selectConnectionValue } from '../../store/slices/connectionSlice';
 import type { Tone } from '../../theme';
 import { StatusBadge } from '../ui/StatusBadge';
 
@@ -20,12 +21,15 @@ export const PRINTER_APPEARANCES: Record<
 };
 
 export function PrinterBadge(): ReactElement {
-  const { isTablet } = useLayout();
+  const { isLandscape, isTablet } = useLayout();
+  const isReconnecting = useAppSelector(state => selectConnectionValue(state) === 'reconnecting');
   const { label, longLabel, tone } = PRINTER_APPEARANCES[useAppSelector(selectPrinterState)];
+  // Beside "Reconnecting", a second label would cut off the title of a phone in portrait.
+  const phoneLabel = isReconnecting && !isLandscape ? undefined : label;
   return (
     <StatusBadge
       icon={Printer}
-      label={isTablet ? longLabel : label}
+      label={isTablet ? longLabel : phoneLabel}
       tone={tone}
       aria-label={longLabel}
     />

@@ -7,7 +7,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 interface StatusBadgeProps {
-  label: string;
+  /** Without it the badge is its icon, and needs `aria-label`. */
+  label?: string;
   tone?: Tone;
   icon?: LucideIcon;
   hasDot?: boolean;
@@ -34,15 +35,17 @@ export function StatusBadge({
     >
       {hasDot && <View style={[styles.dot, { backgroundColor: colors[foreground] }]} />}
       {icon && <Icon icon={icon} size={14} color={foreground} />}
-      <Text
-        variant="caption"
-        weight="medium"
-        color={foreground}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {label !== undefined && (
+        <Text
+          variant="caption"
+          weight="medium"
+          color={foreground}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </View>
   );
 }
@@ -55,7 +58,7 @@ const styles = StyleSheet.create({
     gap: 6,
     borderRadius: radii.pill,
   },
-  regular: { paddingHorizontal: 10, paddingVertical: 5 },
+  regular: { minHeight: 28, paddingHorizontal: 10, paddingVertical: 5 },
   small: { paddingHorizontal: spacing.sm, paddingVertical: 2 },
   label: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: radii.pill },
