@@ -29,11 +29,23 @@ test('counts as unused what exceeds the discounted lines, whatever the fees and 
   ];
   const reward = buildReward({ value: 500 });
 
-  expect(getUnusedRewardAmount(reward, calculateTotals({ lines, rules, reward }))).toBe(200);
+  expect(getUnusedRewardAmount(reward, lines, calculateTotals({ lines, rules, reward }))).toBe(200);
 });
 
 test('counts nothing as unused when the order covers the reward', () => {
-  const totals = calculateTotals({ lines: [buildCartLine({ unitPrice: 501 })], rules: [] });
+  const lines = [buildCartLine({ unitPrice: 501 })];
+  const totals = calculateTotals({ lines, rules: [] });
 
-  expect(getUnusedRewardAmount(buildReward({ value: 500 }), totals)).toBe(0);
+  expect(getUnusedRewardAmount(buildReward({ value: 500 }), lines, totals)).toBe(0);
+});
+
+test('counts as unused what only an exempt line could take', () => {
+  const lines = [
+    buildCartLine({ unitPrice: 100 }),
+    buildCartLine({ id: 'exempt', unitPrice: 2_000, isExemptFromRules: true }),
+  ];
+  const reward = buildReward({ value: 500 });
+  const totals = calculateTotals({ lines, rules: [], reward });
+
+  expect(getUnusedRewardAmount(reward, lines, totals)).toBe(400);
 });

@@ -1,6 +1,7 @@
-import { canAffordReward, type Customer, type LoyaltyReward } from './customer';
+import { getLineTotal, type Line } from '../cart/cart';
 import { sumAmounts, type Cents } from '../money/money';
 import type { CartTotals } from '../pricing/pricing';
+import { canAffordReward, type Customer, type LoyaltyReward } from './customer';
 
 export interface RewardProgress {
   nextReward: LoyaltyReward;
@@ -33,9 +34,13 @@ export function getRewardProgress(
   };
 }
 
-/** Returns the part of `reward` that exceeds what the discounts leave of the subtotal. */
-export function getUnusedRewardAmount(reward: LoyaltyReward, totals: CartTotals): Cents {
-  const discounts = totals.adjustments.filter(({ kind }) => kind === 'discount');
-  const netTotal = totals.subtotal - sumAmounts(discounts.map(({ amount }) => amount));
-  return Math.max(0, reward.value - netTotal);
+/** Returns the part of `reward` that exceeds what the discounts leave of the lines that it applies to. */
+export function getUnusedRewardAmount(
+  reward: LoyaltyReward,
+  lines: readonly Line[],
+  { adjustments }: CartTotals,
+): Cents {
+  const lineTotal = sumAmounts(lines.filter(line => !line.isExemptFromRules).map(getLineTotal));
+  const discounts = adjustments.filter(({ kind }) => kind === 'discount');
+  return Math.max(0, reward.value - lineTotal + sumAmounts(discounts.map(({ amount }) => amount)));
 }

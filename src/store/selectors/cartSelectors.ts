@@ -94,8 +94,8 @@ export function selectAcknowledgedTotal(state: RootState): Cents {
 
 /** The part of `reward` that the cart is too small for. An empty cart gives 0. */
 export function selectUnusedRewardAmount(state: RootState, reward: LoyaltyReward): Cents {
-  const totals = selectCartTotals(state);
-  return totals.lines.length > 0 ? getUnusedRewardAmount(reward, totals) : 0;
+  const lines = selectCartLines(state);
+  return lines.length > 0 ? getUnusedRewardAmount(reward, lines, selectCartTotals(state)) : 0;
 }
 
 export function selectCartLines(state: RootState): CartLine[] {
