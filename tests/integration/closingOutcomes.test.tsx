@@ -5,7 +5,7 @@ import { closeRegister, openRegister } from '../../src/store/thunks/register/reg
 import { confirmClose, renderCloseRegister, submitCount } from '../support/closingSteps';
 import { addTenDollarProduct, holdOnServer, payExactCash } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
-import { STALL_FAULT } from '../support/serverFaults';
+import { rejectRequests, STALL_FAULT } from '../support/serverFaults';
 import { pressControl, pressDigits, signInWithPin } from '../support/userActions';
 
 const CLOSE_PATH = '/register-sessions/:id/close';
@@ -137,4 +137,17 @@ test('Held Orders asks before a recall replaces a cart that has only a customer'
   expect(
     await screen.findByText('It has a customer. Hold it to recall “Table 4”.'),
   ).toBeOnTheScreen();
+});
+
+test('Keep register open returns to Sell after a close that the server keeps refusing', async () => {
+  const { server } = await renderCloseRegister();
+  server.addFault({ path: CLOSE_PATH, fault: { type: 'drop_request' } });
+  rejectRequests(server, 'POST', CLOSE_PATH);
+  await submitCount('10000');
+  await pressControl('Close register');
+
+  await pressControl('Keep register open');
+
+  await screen.findByRole('button', { name: 'Menu' });
+  expect(screen.queryByText('Closing is not confirmed')).toBeNull();
 });

@@ -1,4 +1,5 @@
 import type { FakeServer } from '../../dev/server/fakeServer';
+import { selectCanOpenPayment } from '../../src/store/selectors/payStepSelectors';
 import { selectPrinterConfig } from '../../src/store/selectors/printerSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
 import {
@@ -7,14 +8,18 @@ import {
   selectPendingSessionId,
   selectRegisterSession,
 } from '../../src/store/slices/registerSlice';
+import { discardUnreadableData } from '../../src/store/thunks/app/lifecycleThunks';
+import { deleteHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { savePrinterSettings } from '../../src/store/thunks/printing/printerSettingsThunks';
 import {
   discardPendingMovement,
   recordCashMovement,
 } from '../../src/store/thunks/register/cashMovementThunks';
-import { deleteHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
-import { discardUnreadableData } from '../../src/store/thunks/app/lifecycleThunks';
-import { savePrinterSettings } from '../../src/store/thunks/printing/printerSettingsThunks';
-import { closeRegister, openRegister } from '../../src/store/thunks/register/registerThunks';
+import {
+  cancelClose,
+  closeRegister,
+  openRegister,
+} from '../../src/store/thunks/register/registerThunks';
 import {
   launchRegister,
   setUpRegister,
@@ -26,6 +31,7 @@ import { rejectRequests } from '../support/serverFaults';
 import { startTestStore } from '../support/testStore';
 
 const CASH_IN = { type: 'cash_in', amount: 5_000, reason: 'Change' } as const;
+const CLOSE_PATH = '/register-sessions/:id/close';
 const MOVEMENT_PATH = '/cash-movements/:id';
 const MOVEMENT_LIST_PATH = '/register-sessions/:id/cash-movements';
 
@@ -113,7 +119,8 @@ describe('a foreign 404 after a lost response', () => {
   });
 
   test('leaves a close unconfirmed', async () => {
-    loseThenRefuse('/register-sessions/:id/close', 'drop_response');
+    loseThenRefuse(CLOSE_PATH, 'drop_response');
+    rejectRequests(server, 'GET', '/register-sessions/:id');
 
     await register.dispatch(closeRegister(10_000));
 
@@ -141,6 +148,37 @@ describe('a foreign 404 after a lost response', () => {
     expect(result).toMatchObject({
       error: { message: expect.stringMatching(/^This is not confirmed/) },
     });
+  });
+});
+
+describe('a close whose retries are refused', () => {
+  test('is finished when the server shows the register as closed', async () => {
+    loseThenRefuse(CLOSE_PATH, 'drop_response');
+
+    const result = await register.dispatch(closeRegister(10_000));
+
+    expect(result).toMatchObject({ ok: true, value: { countedCash: 10_000 } });
+  });
+
+  test('can be cancelled, which enables Pay', async () => {
+    loseThenRefuse(CLOSE_PATH, 'drop_request');
+    await register.dispatch(closeRegister(10_000));
+    addTenDollarProduct(register);
+
+    await register.dispatch(cancelClose());
+
+    expect(selectCanOpenPayment(register.getState())).toBe(true);
+  });
+
+  test('is not cancelled when it arrived late', async () => {
+    server.addFault({ path: CLOSE_PATH, fault: { type: 'deliver_late' } });
+    rejectRequests(server, 'POST', CLOSE_PATH);
+    await register.dispatch(closeRegister(10_000));
+    await server.deliverLateRequests();
+
+    await register.dispatch(cancelClose());
+
+    expect(selectIsCloseUnconfirmed(register.getState())).toBe(true);
   });
 });
 

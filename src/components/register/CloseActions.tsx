@@ -1,10 +1,13 @@
 import { Fragment, useState, type ReactElement } from 'react';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import type { AsyncAction } from '../../hooks/app/useAsyncAction';
 import { useLayout } from '../../hooks/ui/useLayout';
+import { selectIsCloseUnconfirmed } from '../../store/slices/registerSlice';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { ErrorText } from '../ui/ErrorText';
 import { DifferenceNoteDialog } from './DifferenceNoteDialog';
+import { KeepOpenButton } from './KeepOpenButton';
 
 interface CloseActionsProps {
   closing: AsyncAction<[note?: string]>;
@@ -24,6 +27,7 @@ export function CloseActions({
   const { isShort } = useLayout();
   const Buttons = isShort ? ButtonRow : Fragment;
   const [isNoteOpen, setIsNoteOpen] = useState(false);
+  const isCloseUnconfirmed = useAppSelector(selectIsCloseUnconfirmed);
 
   function submitNote(note: string): void {
     setIsNoteOpen(false);
@@ -34,6 +38,7 @@ export function CloseActions({
     <>
       <ErrorText message={closing.failure?.message} align="center" />
       <Buttons>
+        {!isAlreadyClosed && isCloseUnconfirmed && closing.failure && <KeepOpenButton />}
         {!isAlreadyClosed && (
           <Button
             variant="outline"

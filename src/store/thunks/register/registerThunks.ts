@@ -7,7 +7,7 @@ import { getCountedTotal } from '../../../domain/register/cashCount';
 import type { DifferenceApproval } from '../../../domain/register/cashDifference';
 import type { RegisterSession, RegisterSummary } from '../../../domain/register/registerSession';
 import { createId } from '../../../utils/createId';
-import type { Result } from '../../../utils/result';
+import { createFailure, createSuccess, SUCCESS, type Result } from '../../../utils/result';
 import { selectRecalledOrders } from '../../selectors/heldOrderSelectors';
 import { selectCloseBlocker } from '../../selectors/registerSelectors';
 import { selectHasSessionExpired, selectIsLocked } from '../../slices/authSlice';
@@ -25,17 +25,22 @@ import {
 } from '../../slices/registerSlice';
 import type { AppThunk } from '../../types';
 import { requestApproval } from '../auth/approvalThunks';
-import { flushAuditEvents } from './auditThunks';
 import { signOut } from '../auth/authThunks';
 import { clearCart } from '../cart/cartThunks';
-import { fetchClosingReport, printAfterClosing, requestClosingReport } from './closingReportThunks';
 import { OFFLINE, REGISTER_NOT_OPEN } from '../failures';
 import { syncHolds } from '../heldOrders/holdSyncThunks';
 import { holdCart } from '../heldOrders/holdThunks';
 import { storeThenSend } from '../storeThenSend';
+import { flushAuditEvents } from './auditThunks';
+import { fetchClosingReport, printAfterClosing, requestClosingReport } from './closingReportThunks';
 
 const { openRegisterSession, closeRegisterSession, getRegisterSummary } =
   registerSessionsApi.endpoints;
+
+const ALREADY_CLOSED = createFailure(
+  'register_closed',
+  'The store server has closed this register. Finish closing it.',
+);
 
 /** Opens the register. If an earlier request had opened it, the result has that request's float. */
 export function openRegister(openingFloat: Cents): AppThunk<Promise<Result<RegisterSession>>> {
@@ -73,6 +78,16 @@ function uploadAllCarts(): AppThunk<Promise<Result<unknown>>> {
   };
 }
 
+/** Resolves with the server's record of the register session `id`, if that is closed. */
+function findClosedSession(id: string): AppThunk<Promise<Result<RegisterSession | undefined>>> {
+  return async dispatch => {
+    const summary = await getResult(dispatch(getRegisterSummary.initiate(id, UNCACHED)));
+    return summary.ok
+      ? createSuccess(summary.value.status === 'closed' ? summary.value : undefined)
+      : summary;
+  };
+}
+
 /** A close that arrives late releases claims, so it stays pending until its outcome is known. */
 function sendClose(
   id: string,
@@ -86,6 +101,7 @@ function sendClose(
         pendingAction: closingSessionChanged(id),
         request: closeRegisterSession.initiate({ id, countedCash, ...approval }, UNTRACKED),
         isResend,
+        findRecord: findClosedSession(id),
         rollBack: () => dispatch(closingSessionChanged(isResend ? id : null)),
       }),
     );
@@ -156,6 +172,29 @@ export function closeWithDifference(
     return approval.ok
       ? dispatch(closeRegister(countedCash, { differenceNote: note, approvalId: approval.value }))
       : approval;
+  };
+}
+
+/**
+ * Abandons an unconfirmed close, unless the server shows that it took effect. Only the cashier decides
+ * this, because a delayed request could still close the register, as a close on the server does.
+ */
+export function cancelClose(): AppThunk<Promise<Result>> {
+  return async (dispatch, getState, { persistence }) => {
+    const session = selectRegisterSession(getState());
+    if (session === null) {
+      return REGISTER_NOT_OPEN;
+    }
+    const closed = await dispatch(findClosedSession(session.id));
+    if (closed.ok && closed.value) {
+      return ALREADY_CLOSED;
+    }
+    if (!closed.ok && !isRejection(closed.error)) {
+      return closed;
+    }
+    dispatch(closingSessionChanged(null));
+    await persistence.save();
+    return SUCCESS;
   };
 }
 

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { cancelClose } from '../../store/thunks/register/registerThunks';
+import { Button } from '../ui/Button';
+import { useToastAction } from '../ui/useToastAction';
+
+/** Returns to selling after a close that the server does not confirm. */
+export function KeepOpenButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { runAction, isBusy } = useToastAction(
+    () => dispatch(cancelClose()),
+    () => navigation.popTo('Sell'),
+  );
+
+  return <Button variant="outline" label="Keep register open" busy={isBusy} onPress={runAction} />;
+}
