@@ -51,6 +51,23 @@ test('an unprinted report survives a restart', async () => {
   ]);
 });
 
+test('a report that the printer did not receive is known as not printed', async () => {
+  printer.setFault('paper_out', true);
+
+  await closeAndWaitForPrinter();
+
+  expect(selectUnprintedReports(register.getState())[0].mayHavePrinted).toBeUndefined();
+});
+
+test('a report that a printer reset interrupts may have printed, also after a restart', async () => {
+  printer.setFault('resets_mid_job', true);
+  await closeAndWaitForPrinter();
+
+  const restarted = await relaunchRegister(register, {});
+
+  expect(selectUnprintedReports(restarted.getState())).toMatchObject([{ mayHavePrinted: true }]);
+});
+
 test('an unprinted report survives the next close', async () => {
   printer.setFault('paper_out', true);
   await closeAndWaitForPrinter();

@@ -9,6 +9,7 @@ import { closingReportRemoved, type ClosingReport } from '../../store/slices/reg
 import { printClosingReport } from '../../store/thunks/register/closingReportThunks';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
+import { formatDeliveryTitle } from '../status/printFailureText';
 import { LinkButton } from '../ui/LinkButton';
 import { Notice } from '../ui/Notice';
 import { useToastAction } from '../ui/useToastAction';
@@ -40,13 +41,13 @@ export function UnprintedReportNotice({
 
   const canPrint = isSignedIn || newest.report !== null;
   const remedy = canPrint ? printerRemedy : 'Sign in to print it.';
+  const subject = reportCount > 1 ? `${reportCount} shift reports` : 'Shift report';
+  const delivery = newest.mayHavePrinted ? 'unconfirmed' : 'not_sent';
   return (
     <Notice
       tone="warning"
       icon={Printer}
-      title={
-        reportCount > 1 ? `${reportCount} shift reports not printed` : 'Shift report not printed'
-      }
+      title={printing.isBusy ? subject : formatDeliveryTitle(subject, delivery)}
       message={`Opened ${formatDayAndTime(newest.openedAt, locale)}. ${remedy}`.trim()}
     >
       <View style={styles.actions}>

@@ -19,6 +19,8 @@ export interface ClosingReport {
   openedAt: string;
   /** Null until the server has delivered it. */
   report: ShiftReport | null;
+  /** Stored before a print job starts, and withdrawn if none of the report was sent. */
+  mayHavePrinted?: boolean;
 }
 
 interface RegisterState {
@@ -73,6 +75,17 @@ const registerSlice = createSlice({
       const others = omitReport(state.closingReports, payload.registerSessionId);
       state.closingReports = [payload, ...others].slice(0, MAX_CLOSING_REPORT_COUNT);
     },
+    closingReportPrintChanged(
+      state,
+      { payload }: PayloadAction<Pick<ClosingReport, 'registerSessionId' | 'mayHavePrinted'>>,
+    ) {
+      const report = state.closingReports.find(
+        ({ registerSessionId }) => registerSessionId === payload.registerSessionId,
+      );
+      if (report) {
+        report.mayHavePrinted = payload.mayHavePrinted;
+      }
+    },
     closingReportRemoved(state, { payload }: PayloadAction<{ registerSessionId: string }>) {
       state.closingReports = omitReport(state.closingReports, payload.registerSessionId);
     },
@@ -113,6 +126,7 @@ export const {
   closingSessionChanged,
   registerClosed,
   closingReportSaved,
+  closingReportPrintChanged,
   closingReportRemoved,
   movementSubmitted,
   pendingMovementCleared,

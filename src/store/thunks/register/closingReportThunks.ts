@@ -9,6 +9,7 @@ import { selectPrinterConfig } from '../../selectors/printerSelectors';
 import { selectHasFeature } from '../../slices/catalogSlice';
 import { reportPrintingChanged } from '../../slices/closingSlice';
 import {
+  closingReportPrintChanged,
   closingReportRemoved,
   closingReportSaved,
   type ClosingReport,
@@ -48,14 +49,20 @@ export function fetchClosingReport(
 
 /** Fetches the report if need be, and forgets it once it has printed. */
 export function printClosingReport(closingReport: ClosingReport): AppThunk<Promise<Result>> {
-  return async dispatch => {
+  return async (dispatch, _getState, { persistence }) => {
     const report = await dispatch(fetchClosingReport(closingReport));
     if (!report.ok) {
       return report;
     }
+    const { registerSessionId, mayHavePrinted } = closingReport;
+    dispatch(closingReportPrintChanged({ registerSessionId, mayHavePrinted: true }));
+    // A failed write does not stop the job: a repeated report does no harm.
+    await persistence.save();
     const { document } = await dispatch(printShiftReport(report.value));
     if (isDelivered(document)) {
       dispatch(closingReportRemoved(closingReport));
+    } else if (document === 'not_sent') {
+      dispatch(closingReportPrintChanged({ registerSessionId, mayHavePrinted }));
     }
     return SUCCESS;
   };
