@@ -1,8 +1,9 @@
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { inputReceived } from '../../src/store/slices/appSlice';
 import { selectIsLocked } from '../../src/store/slices/authSlice';
-import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
+import { selectCart } from '../../src/store/slices/cartsSlice';
 import { addTender } from '../../src/store/thunks/sale/tenderThunks';
+import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
 import {
   launchRegister,
   setUpRegister,
@@ -85,14 +86,15 @@ test('an input changes no state, and so renders nothing', async () => {
   expect(register.getState()).toBe(previousState);
 });
 
-test('does not lock a cart that is partly paid', async () => {
+test('locks a partly paid cart that was left on Sell, and keeps its tender', async () => {
   const register = await setUpIdleRegister();
   addTenDollarProduct(register);
   unwrapResult(register.dispatch(addTender({ method: 'card', amount: 500 })));
 
-  await advanceMinutes(20);
+  await advanceMinutes(10);
 
-  expect(selectIsLocked(register.getState())).toBe(false);
+  expect(selectIsLocked(register.getState())).toBe(true);
+  expect(selectCart(register.getState()).tenders).toMatchObject([{ amount: 500 }]);
 });
 
 test('counts the idle time of an app that was killed in the background', async () => {
