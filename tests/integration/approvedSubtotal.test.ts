@@ -4,12 +4,15 @@ import { connectClient } from '../../dev/server/tests/testClient';
 import type { WireHeldCart } from '../../src/api/schemas/heldCarts';
 import { selectNextPayStep } from '../../src/store/selectors/payStepSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
-import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { addProduct, removeCartLine } from '../../src/store/thunks/cart/cartThunks';
 import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
+import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { buildProduct } from '../support/builders';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import {
   addTenDollarProduct,
   approveAsManager,
+  getFirstLineId,
   holdOnServer,
   payExactCash,
 } from '../support/registerActions';
@@ -46,6 +49,41 @@ test('Pay asks again once a recalled order has grown', async () => {
   addTenDollarProduct(register);
 
   expect(selectNextPayStep(register.getState())).toBe('RuleApprovals');
+});
+
+describe('a line that is exempt from rules', () => {
+  const GIFT_CARD = buildProduct({
+    id: 'gift-card',
+    price: 5_000,
+    taxRate: 0,
+    isExemptFromRules: true,
+  });
+
+  async function setUp() {
+    const { server } = await startTestStore({ extraProducts: [GIFT_CARD] });
+    return { server, register: await setUpRegister(server) };
+  }
+
+  test('does not raise what an approval covers', async () => {
+    const { register } = await setUp();
+    register.dispatch(addProduct(GIFT_CARD.id));
+    await addApprovedOrder(register);
+    register.dispatch(removeCartLine(getFirstLineId(register)));
+
+    addTenDollarProduct(register);
+
+    expect(selectNextPayStep(register.getState())).toBe('RuleApprovals');
+  });
+
+  test('needs no new approval', async () => {
+    const { server, register } = await setUp();
+    await addApprovedOrder(register);
+    register.dispatch(addProduct(GIFT_CARD.id));
+
+    await payExactCash(register);
+
+    expect(server.listSales()).toMatchObject([{ subtotal: 6_000, discountTotal: 250 }]);
+  });
 });
 
 test('no sale is sent above the approved subtotal', async () => {

@@ -12,6 +12,7 @@ import {
   settleTenders,
   type Settlement,
 } from '../../../src/domain/payment/tender';
+import { getRuleSubtotal } from '../../../src/domain/pricing/getRuleSubtotal';
 import { calculateTotals } from '../../../src/domain/pricing/pricing';
 import type { PricingRule } from '../../../src/domain/pricing/pricingRule';
 import type { Sale } from '../../../src/domain/sale/sale';
@@ -42,7 +43,7 @@ function requireRules(state: ServerState, cartId: string, request: SaleRequest):
     }
     if (rule.managerOnly) {
       const approvalId = request.approvals.findLast(({ ruleId }) => ruleId === id)?.approvalId;
-      const { subtotal } = request.totals;
+      const subtotal = getRuleSubtotal(request.lines);
       requireApproval(
         state,
         approvalId,

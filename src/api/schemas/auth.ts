@@ -47,7 +47,11 @@ export const approvalRequestSchema = z.discriminatedUnion('approvalType', [
     approvalType: z.literal('rule'),
     ruleId: idSchema,
     cartId: idSchema,
-    subtotal: centsSchema.optional().describe('The largest subtotal that the approval covers.'),
+    subtotal: centsSchema
+      .optional()
+      .describe(
+        'The largest subtotal that the approval covers, without lines that are exempt from rules.',
+      ),
   }),
   managerPinSchema.extend({
     approvalType: z.literal('cash_difference'),
