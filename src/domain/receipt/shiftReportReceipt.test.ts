@@ -29,6 +29,20 @@ test('lists the sales and payment totals', () => {
   );
 });
 
+test('labels the tax of tax-inclusive sales as included, although the store now adds tax', () => {
+  expect(buildLines({ total: 1800 })).toContain('Included tax 10%: $1.80');
+});
+
+test('deducts the included tax of a shift with both tax modes, so that the rows add up', () => {
+  expect(buildLines({ total: 1900 })).toEqual(
+    expect.arrayContaining([
+      'Tax 10%: $1.80',
+      'Tax already in prices: -$0.80',
+      'Total sales: $19.00',
+    ]),
+  );
+});
+
 test('ends with the reconciliation of the drawer', () => {
   expect(buildLines().slice(-7)).toEqual([
     'Opening float: $100.00',

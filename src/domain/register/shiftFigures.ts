@@ -1,3 +1,4 @@
+import type { Locale } from '../../utils/locale';
 import { formatRate, type Cents } from '../money/money';
 import { getLocale, type StoreProfile } from '../setup/storeProfile';
 import type { ShiftReport } from './shiftReport';
@@ -27,9 +28,21 @@ export function getAverageSale({ total, saleCount }: ShiftReport): Cents {
   return saleCount > 0 ? Math.round(total / saleCount) : 0;
 }
 
+/** The tax follows the mode of the sales, which the store can have changed during or after the shift. */
+function listTaxRows(report: ShiftReport, locale: Locale): ReportRow[] {
+  const { subtotal, discountTotal, feeTotal, taxTotal, total } = report;
+  const includedTax = subtotal - discountTotal + feeTotal + taxTotal - total;
+  const isAllIncluded = taxTotal > 0 && includedTax === taxTotal;
+  const rows = report.taxes.map(({ rate, amount }) => ({
+    label: `${isAllIncluded ? 'Included tax' : 'Tax'} ${formatRate(rate, locale)}`,
+    amount,
+  }));
+  return isAllIncluded
+    ? rows
+    : [...rows, ...listOptionalRow('Tax already in prices', includedTax, -1)];
+}
+
 export function listSalesRows(report: ShiftReport, storeProfile: StoreProfile): ReportRow[] {
-  const locale = getLocale(storeProfile);
-  const taxLabel = storeProfile.pricesIncludeTax ? 'Included tax' : 'Tax';
   const refundRows = report.refundTotal
     ? [
         { label: 'Refunds', amount: -report.refundTotal },
@@ -40,10 +53,7 @@ export function listSalesRows(report: ShiftReport, storeProfile: StoreProfile): 
     { label: 'Gross sales', amount: report.subtotal },
     { label: 'Discounts', amount: -report.discountTotal },
     { label: 'Fees', amount: report.feeTotal },
-    ...report.taxes.map(({ rate, amount }) => ({
-      label: `${taxLabel} ${formatRate(rate, locale)}`,
-      amount,
-    })),
+    ...listTaxRows(report, getLocale(storeProfile)),
     { label: 'Total sales', amount: report.total, isTotal: true },
     ...refundRows,
   ];
