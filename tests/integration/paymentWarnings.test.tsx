@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { CASHIER } from '../../dev/fixtures';
+import { CASHIER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { createCardTender, createCashTender } from '../../src/domain/payment/tender';
 import { removeCartLine } from '../../src/store/thunks/cart/cartThunks';
 import { addTender } from '../../src/store/thunks/sale/tenderThunks';
@@ -100,4 +100,18 @@ test('a sale that got no response says that the server did not answer', async ()
   await pressControl('Confirm payment');
 
   expect(await screen.findByText(/^The store server did not answer, so/)).toBeOnTheScreen();
+});
+
+describe('a product that the store deletes during payment', () => {
+  const MESSAGE = `${TEN_DOLLAR_PRODUCT.name} is not for sale: it was removed from the catalog.`;
+
+  test('is named with the cause, and Remove takes it out of the order', async () => {
+    const { server } = await renderPayment();
+    server.deleteProduct(TEN_DOLLAR_PRODUCT.id);
+    await screen.findByText(MESSAGE);
+
+    await pressControl('Remove');
+
+    expect(await screen.findByText('This order has no items')).toBeOnTheScreen();
+  });
 });

@@ -8,14 +8,13 @@ import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { selectDeposit } from '../../store/selectors/lineSelectors';
-import { selectProductById } from '../../store/slices/productsSlice';
 import { spacing } from '../../theme';
 import { ListPrice } from '../priceChange/ListPrice';
 import { PriceChangeReason } from '../priceChange/PriceChangeReason';
 import { Text } from '../ui/Text';
 import { WarningText } from '../ui/WarningText';
 import { describeLinePrice } from './describeLinePrice';
-import { getLineWarning } from './getLineWarning';
+import { selectLineWarning } from './getLineWarning';
 import { LineQuantityControl } from './LineQuantityControl';
 import { LineTextArea } from './LineTextArea';
 import { useLineActions } from './useLineActions';
@@ -35,9 +34,7 @@ export function CartLineRow({ line, isCompact = false, onPress }: CartLineRowPro
   const money = useMoney();
   const locale = useLocale();
   const { removeWithUndo } = useLineActions(line.id);
-  const warning = useAppSelector(state =>
-    getLineWarning(line, selectProductById(state, line.productId)),
-  );
+  const warning = useAppSelector(state => selectLineWarning(state, line));
   const deposit = useAppSelector(state => selectDeposit(state, line.id));
   const priceChange = line.details?.priceChange;
   const total = money.format(getGroupTotal({ line, deposit }));

@@ -11,7 +11,6 @@ import {
 } from '../../store/slices/cartFeedbackSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectLocale } from '../../store/slices/catalogSlice';
-import { selectProductById } from '../../store/slices/productsSlice';
 import type { RootState } from '../../store/types';
 import { AgeCheckDialog } from '../ageCheck/AgeCheckDialog';
 import { ChangeWeightDialog } from '../lineEntry/ChangeWeightDialog';
@@ -20,7 +19,7 @@ import { LineEntryDialog } from '../lineEntry/LineEntryDialog';
 import { NoteDialog } from '../note/NoteDialog';
 import { useScanToCart } from '../scanner/useScanToCart';
 import { ClearCartDialog } from './ClearCartDialog';
-import { getLineWarning } from './getLineWarning';
+import { selectLineWarning } from './getLineWarning';
 import { HoldDialog } from './HoldDialog';
 import { ProductChoiceDialog } from './ProductChoiceDialog';
 import { QuantityDialog } from './QuantityDialog';
@@ -30,7 +29,7 @@ function selectLineAnnouncement(state: RootState): string | null {
   if (!line || selectCart(state).status !== 'active') {
     return null;
   }
-  const warning = getLineWarning(line, selectProductById(state, line.productId));
+  const warning = selectLineWarning(state, line);
   const weight = line.details?.weight;
   const amount = weight ? formatWeight(weight, selectLocale(state)) : `quantity ${line.qty}`;
   return `${line.nameSnapshot}, ${amount}${warning ? `. ${warning}` : ''}`;

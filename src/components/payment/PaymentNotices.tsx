@@ -6,6 +6,7 @@ import type { ErrorCode } from '../../utils/errorCodes';
 import { CartChangedNotice } from '../cart/CartChangedNotice';
 import { Notice } from '../ui/Notice';
 import { UnusedRewardNotice } from './UnusedRewardNotice';
+import { WithdrawnLineNotice } from './WithdrawnLineNotice';
 
 /** Replaces a message that is untrue by now: Payment exists only while the register is open. */
 const REJECTION_MESSAGES: Partial<Record<ErrorCode, string>> = {
@@ -32,6 +33,7 @@ export function PaymentNotices(): ReactElement {
           action={{ label: 'Dismiss', onPress: () => dispatch(dismissRejection()) }}
         />
       )}
+      <WithdrawnLineNotice />
       <CartChangedNotice />
       <UnusedRewardNotice />
     </>

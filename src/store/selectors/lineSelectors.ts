@@ -1,10 +1,11 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { findAgeCheck, getLatestBirthDate, type AgeCheck } from '../../domain/cart/ageCheck';
-import type { CartLine } from '../../domain/cart/cart';
+import { isDepositLine, type CartLine } from '../../domain/cart/cart';
 import { groupLines } from '../../domain/cart/lineGroups';
 import { compareStrings } from '../../utils/compareStrings';
 import type { Shard } from '../products/shards';
 import { selectCart } from '../slices/cartsSlice';
+import { selectCatalogSyncedAt } from '../slices/catalogSlice';
 import { selectServerTime } from '../slices/connectionSlice';
 import { selectProductById, selectShards } from '../slices/productsSlice';
 import type { RootState } from '../types';
@@ -19,6 +20,18 @@ const selectDepositsByLineId = createSelector(
 
 export function selectDeposit(state: RootState, lineId: string): CartLine | undefined {
   return selectDepositsByLineId(state).get(lineId);
+}
+
+export function selectIsForSale(state: RootState, productId: string): boolean {
+  // Before the first sync ends, a missing product may still arrive.
+  return selectProductById(state, productId)?.active ?? selectCatalogSyncedAt(state) === null;
+}
+
+/** The first line whose product the store has withdrawn. A deposit's product may be inactive. */
+export function selectWithdrawnLine(state: RootState): CartLine | undefined {
+  return selectCartLines(state).find(
+    line => !isDepositLine(line) && !selectIsForSale(state, line.productId),
+  );
 }
 
 function findPendingAgeCheck(state: RootState): AgeCheck | null {

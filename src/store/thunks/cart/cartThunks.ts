@@ -30,6 +30,7 @@ import {
   selectTotalsOfCart,
   type PriceUpdate,
 } from '../../selectors/cartSelectors';
+import { selectIsForSale } from '../../selectors/lineSelectors';
 import {
   cartMessagesDismissed,
   lineChanged,
@@ -37,12 +38,12 @@ import {
   type ResolvedScan,
 } from '../../slices/cartFeedbackSlice';
 import { cartEdited, cartReplaced, createNewCart, selectCart } from '../../slices/cartsSlice';
-import { selectCatalogSyncedAt, selectHasFeature, selectLocale } from '../../slices/catalogSlice';
+import { selectHasFeature, selectLocale } from '../../slices/catalogSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import { selectProductById } from '../../slices/productsSlice';
 import type { AppThunk } from '../../types';
-import { resolveFailedScan, takeSearchedScan } from '../scanning/failedScanThunks';
 import { CART_LOCKED, createTotalTooLargeFailure } from '../failures';
+import { resolveFailedScan, takeSearchedScan } from '../scanning/failedScanThunks';
 
 const INVALID_QTY = createFailure('invalid_qty', `A line can have 1 to ${MAX_QTY} units.`);
 export const LINE_NOT_FOUND = createFailure(
@@ -174,10 +175,8 @@ export function changeCartLineQty(lineId: string, qty: number): AppThunk<Result>
     if (isPackageLine(line) && qty !== line.qty) {
       return createFailure('invalid_qty', 'Weigh or scan each package separately.');
     }
-    const product = selectProductById(getState(), line.productId);
-    // Before the first sync ends, a missing product may still arrive.
-    const isForSale = product?.active ?? selectCatalogSyncedAt(getState()) === null;
-    if (qty > line.qty && !isForSale) {
+    if (qty > line.qty && !selectIsForSale(getState(), line.productId)) {
+      const product = selectProductById(getState(), line.productId);
       return createFailure('not_for_sale', describeUnavailability(line.nameSnapshot, product));
     }
     if (qty > getApprovedQty(line)) {
