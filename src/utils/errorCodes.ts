@@ -34,7 +34,7 @@ export type ServerErrorCode = (typeof SERVER_ERROR_CODES)[number];
 type RequestErrorCode =
   'unrecognized' | 'no_response' | 'invalid_response' | 'offline' | 'sync_stalled';
 
-type DeviceErrorCode = 'storage_failed' | 'not_printed' | 'cancelled';
+type DeviceErrorCode = 'storage_failed' | 'cancelled';
 
 type PairingErrorCode =
   'invalid_address' | 'invalid_port' | 'not_on_wifi' | 'server_not_found' | 'different_server';

@@ -22,23 +22,24 @@ export function formatDate(timestamp: string, locale: Locale): string {
   return dayjs(timestamp).format(DATE_PATTERNS[locale.dateOrder]);
 }
 
+function getRelativeDay(timestamp: string): 'Today' | 'Yesterday' | null {
+  if (dayjs().isSame(timestamp, 'day')) {
+    return 'Today';
+  }
+  return dayjs().subtract(1, 'day').isSame(timestamp, 'day') ? 'Yesterday' : null;
+}
+
 /** Formats like `formatTime`, with the day first unless it is today: "Yesterday, 5:52 PM". */
 export function formatDayAndTime(timestamp: string, locale: Locale): string {
-  const time = dayjs(timestamp);
-  if (time.isSame(dayjs(), 'day')) {
-    return formatTime(timestamp, locale);
-  }
-  const isYesterday = time.isSame(dayjs().subtract(1, 'day'), 'day');
-  const day = isYesterday ? 'Yesterday' : time.format(DAY_PATTERNS[locale.dateOrder]);
-  return `${day}, ${formatTime(timestamp, locale)}`;
+  const day = getRelativeDay(timestamp) ?? dayjs(timestamp).format(DAY_PATTERNS[locale.dateOrder]);
+  const time = formatTime(timestamp, locale);
+  return day === 'Today' ? time : `${day}, ${time}`;
 }
 
 /** Formats `timestamp` as "Today", "Yesterday" or "Monday, Jan 4, 2027". */
 export function formatDayHeading(timestamp: string, locale: Locale): string {
-  const time = dayjs(timestamp);
-  if (time.isSame(dayjs(), 'day')) {
-    return 'Today';
-  }
-  const isYesterday = time.isSame(dayjs().subtract(1, 'day'), 'day');
-  return isYesterday ? 'Yesterday' : `${time.format('dddd')}, ${formatDate(timestamp, locale)}`;
+  return (
+    getRelativeDay(timestamp) ??
+    `${dayjs(timestamp).format('dddd')}, ${formatDate(timestamp, locale)}`
+  );
 }

@@ -2,12 +2,12 @@ import { CASHIER, MANAGER, PAIRING_CODE } from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { selectCart } from '../../src/store/slices/cartsSlice';
 import { selectServerPairing } from '../../src/store/slices/pairingSlice';
-import { lockRegister } from '../../src/store/thunks/auth/lockThunks';
 import {
   approveServerChange,
   pairDevice,
   type AcceptedPairing,
 } from '../../src/store/thunks/app/pairingThunks';
+import { lockRegister } from '../../src/store/thunks/auth/authThunks';
 import { addTender } from '../../src/store/thunks/sale/tenderThunks';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import { addTenDollarProduct } from '../support/registerActions';

@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useCatalogFilter } from '../../hooks/catalog/useCatalogFilter';
 import { useProductSearch } from '../../hooks/catalog/useProductSearch';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { selectFavoriteProductIds } from '../../store/selectors/favoriteSelectors';
+import { selectFavoriteProductIds } from '../../store/selectors/storeSelectors';
 import { selectCatalogSyncedAt } from '../../store/slices/catalogSlice';
 import { selectCatalogFailureMessage } from '../../store/slices/catalogSyncSlice';
 import { selectCategories } from '../../store/slices/productsSlice';

@@ -5,7 +5,7 @@ import { isDelivered } from '../../domain/receipt/delivery';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAsyncAction } from '../../hooks/app/useAsyncAction';
 import { selectPrinterConfig } from '../../store/selectors/printerSelectors';
-import { printHeldOrderSlip } from '../../store/thunks/printing/slipThunks';
+import { printHeldOrderSlip } from '../../store/thunks/printing/printThunks';
 import { sizes } from '../../theme';
 import { SUCCESS } from '../../utils/result';
 import { formatDeliveryTitle, PRINT_FAILURE_TEXT } from '../status/printFailureText';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCashier } from '../../store/slices/authSlice';
-import { lockRegister } from '../../store/thunks/auth/lockThunks';
+import { lockRegister } from '../../store/thunks/auth/authThunks';
 import { sizes } from '../../theme';
 import { Avatar } from '../ui/Avatar';
 import { Text } from '../ui/Text';

@@ -18,7 +18,7 @@ import { selectIsManager } from '../../store/slices/authSlice';
 import { selectStoreProfile } from '../../store/slices/catalogSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
 import { requestScreenAccess } from '../../store/thunks/auth/approvalThunks';
-import { lockRegister } from '../../store/thunks/auth/lockThunks';
+import { lockRegister } from '../../store/thunks/auth/authThunks';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from '../ui/Overlay';
 import { SideMenu, type MenuItem } from './SideMenu';

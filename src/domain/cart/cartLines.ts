@@ -1,6 +1,6 @@
 import { needsEntry, type Product } from '../catalog/product';
 import type { CartLine, Price } from './cart';
-import { findDeposit, linkDeposit } from './lineGroups';
+import { findDeposit, isInGroup, linkDeposit } from './lineGroups';
 
 /* Pure edits of a cart's lines. Each returns a new array and leaves its input unchanged. */
 
@@ -52,10 +52,6 @@ function mergeLine(lines: readonly CartLine[], target: CartLine, addedLine: Cart
   return setLineQty(lines, target.id, target.qty + addedLine.qty).map(line =>
     minimumAge && line.id === target.id ? { ...line, minimumAge } : line,
   );
-}
-
-function isInGroup(line: CartLine, lineId: string): boolean {
-  return line.id === lineId || line.details?.depositForLineId === lineId;
 }
 
 /** A deposit follows the quantity of its line. */

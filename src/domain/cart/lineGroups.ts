@@ -32,3 +32,8 @@ export function linkDeposit(deposit: CartLine, parent: CartLine): CartLine {
 export function getGroupTotal({ line, deposit }: LineGroup<Line>): Cents {
   return getLineTotal(line) + (deposit ? getLineTotal(deposit) : 0);
 }
+
+/** Whether `line` is the line `lineId` or its deposit. */
+export function isInGroup(line: Line, lineId: string): boolean {
+  return line.id === lineId || line.details?.depositForLineId === lineId;
+}

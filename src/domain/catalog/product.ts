@@ -45,3 +45,9 @@ export type IndexedProduct = Pick<Product, (typeof INDEXED_FIELDS)[number]>;
 export function needsEntry(product: Product): boolean {
   return Boolean(product.unit || product.isOpenPrice);
 }
+
+/** Returns those of `products` that are for sale, or else the first, which explains the refusal. */
+export function preferActiveProducts(products: Product[]): Product[] {
+  const activeProducts = products.filter(product => product.active);
+  return activeProducts.length > 0 ? activeProducts : products.slice(0, 1);
+}

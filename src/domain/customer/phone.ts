@@ -1,4 +1,4 @@
-import { removeInvisibleCharacters } from '../../utils/removeInvisibleCharacters';
+import { normalizeTypedText } from '../../utils/normalizeTypedText';
 
 export const MAX_PHONE_LENGTH = 40;
 
@@ -17,12 +17,10 @@ const EASTERN_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
 
 /** Converts a typed or pasted number to ASCII, and keeps its grouping. */
 export function normalizePhone(text: string): string {
-  return removeInvisibleCharacters(text.normalize('NFKC'))
-    .replace(/^\s*tel:/i, '')
+  return normalizeTypedText(text.normalize('NFKC'))
+    .replace(/^tel: ?/i, '')
     .replace(DASHES, '-')
-    .replace(EASTERN_DIGITS, digit => String(digit.charCodeAt(0) % 16))
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(EASTERN_DIGITS, digit => String(digit.charCodeAt(0) % 16));
 }
 
 /** Drops punctuation and dialing zeros: "+44 (0)20" and "0044 20" are both "4420". */

@@ -3,14 +3,18 @@ import { getLineTotal, type Line } from '../cart/cart';
 import type { LoyaltyReward } from '../customer/customer';
 import { allocateAmount, applyRate, extractTax, sumAmounts, type Cents } from '../money/money';
 import type { PricingRule } from './pricingRule';
-import { groupTaxesByRate, type Adjustment, type TaxByRate, type Totals } from './totals';
+import {
+  groupTaxesByRate,
+  type Adjustment,
+  type PricingMode,
+  type TaxByRate,
+  type Totals,
+} from './totals';
 
-export interface PricingInput {
+export interface PricingInput extends Pick<PricingMode, 'pricesIncludeTax'> {
   lines: readonly Line[];
   rules: readonly PricingRule[];
   reward?: LoyaltyReward | null;
-  /** Whether prices, fixed discounts and fees contain their tax. */
-  pricesIncludeTax?: boolean | null;
 }
 
 export interface CartTotals extends Totals {

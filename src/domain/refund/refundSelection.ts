@@ -1,3 +1,4 @@
+import { isInGroup } from '../cart/lineGroups';
 import type { PaidLine, RefundSelection } from './refund';
 
 export const EMPTY_SELECTION: RefundSelection = { lines: [], feeIds: [] };
@@ -28,9 +29,7 @@ export function setSelectedQty(
   lineId: string,
   qty: number,
 ): RefundSelection {
-  const lineIds = saleLines
-    .filter(line => line.id === lineId || line.details?.depositForLineId === lineId)
-    .map(line => line.id);
+  const lineIds = saleLines.filter(line => isInGroup(line, lineId)).map(line => line.id);
   const otherLines = selection.lines.filter(line => !lineIds.includes(line.lineId));
   const changedLines = qty > 0 ? lineIds.map(id => ({ lineId: id, qty })) : [];
   return { ...selection, lines: [...otherLines, ...changedLines] };

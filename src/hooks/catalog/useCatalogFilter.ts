@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { resolveCatalogFilter, type CatalogFilter } from '../../domain/catalog/catalogFilter';
-import { selectFavoriteProductIds } from '../../store/selectors/favoriteSelectors';
+import { selectFavoriteProductIds } from '../../store/selectors/storeSelectors';
 import { selectCart } from '../../store/slices/cartsSlice';
 import { selectCategories } from '../../store/slices/productsSlice';
 import { useAppSelector } from '../app/reduxHooks';

@@ -3,18 +3,15 @@ import { MAX_CARD_NUMBER_LENGTH, MAX_CUSTOMER_NAME_LENGTH } from '../../api/sche
 import type { CustomerEnrollment } from '../../domain/customer/customer';
 import { isValidPhone, normalizePhone } from '../../domain/customer/phone';
 import { normalizeTypedCode } from '../../utils/normalizeTypedCode';
-import { removeInvisibleCharacters } from '../../utils/removeInvisibleCharacters';
+import { normalizeTypedText } from '../../utils/normalizeTypedText';
 
 const LETTER = /\p{L}/u;
-
-function normalizeName(text: string): string {
-  return removeInvisibleCharacters(text).normalize('NFC').replace(/\s+/g, ' ').trim();
-}
 
 export const newCustomerFormSchema = z.object({
   name: z
     .string()
-    .overwrite(normalizeName)
+    .overwrite(normalizeTypedText)
+    .normalize('NFC')
     .regex(LETTER, 'Enter the customer’s name.')
     .max(MAX_CUSTOMER_NAME_LENGTH, `Use at most ${MAX_CUSTOMER_NAME_LENGTH} characters.`),
   phone: z

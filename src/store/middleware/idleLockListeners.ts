@@ -7,7 +7,7 @@ import {
   selectBackgroundIdleSinceMs,
   signedIn,
 } from '../slices/authSlice';
-import { lockRegister } from '../thunks/auth/lockThunks';
+import { lockRegister } from '../thunks/auth/authThunks';
 import type { StartAppListening } from '../types';
 
 /** Locks the register after the store's idle time, including time spent in the background. */

@@ -139,16 +139,14 @@ export const selectSettlement = createSelector(
   { memoize: lruMemoize },
 );
 
-function findPriceUpdates(state: RootState): PriceUpdate[] {
-  const updates = selectCartLines(state).flatMap(line => {
-    const product = selectProductById(state, line.productId);
-    return product && hasPriceUpdate(line, product) ? [{ line, product }] : [];
-  });
-  return updates.length > 0 ? updates : NO_PRICE_UPDATES;
-}
-
 /** The price updates that wait for the cashier's Update or Keep. */
-export const selectPriceUpdates = lruMemoize(findPriceUpdates, {
-  equalityCheck: (a: RootState, b: RootState) =>
-    a.products === b.products && selectCart(a) === selectCart(b),
-});
+export const selectPriceUpdates = createSelector(
+  [selectCartLines, (state: RootState) => state.products],
+  (lines, products): PriceUpdate[] => {
+    const updates = lines.flatMap(line => {
+      const product = selectProductById({ products }, line.productId);
+      return product && hasPriceUpdate(line, product) ? [{ line, product }] : [];
+    });
+    return updates.length > 0 ? updates : NO_PRICE_UPDATES;
+  },
+);

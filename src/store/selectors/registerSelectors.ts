@@ -1,6 +1,7 @@
 import { hasPayment } from '../../domain/cart/localCart';
 import type { CashCount } from '../../domain/register/cashCount';
 import type { Failure } from '../../utils/result';
+import { selectCashier } from '../slices/authSlice';
 import { selectCart, selectLocalHolds } from '../slices/cartsSlice';
 import { selectClosingResult, selectCountDraft } from '../slices/closingSlice';
 import { selectIsOffline } from '../slices/connectionSlice';
@@ -67,4 +68,13 @@ export function selectResumableCount(state: RootState): CashCount | undefined {
 
 export function selectHasClosingNotice(state: RootState): boolean {
   return selectClosingResult(state) !== null || selectUnprintedReports(state).length > 0;
+}
+
+/** Who records a sale, a refund or a cash movement, and in which register session. */
+export function selectWriteOrigin(
+  state: RootState,
+): { cashierId: string; registerSessionId: string } | null {
+  const cashier = selectCashier(state);
+  const session = selectRegisterSession(state);
+  return cashier && session && { cashierId: cashier.id, registerSessionId: session.id };
 }

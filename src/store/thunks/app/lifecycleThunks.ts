@@ -13,7 +13,6 @@ import { selectCashier, signedOut } from '../../slices/authSlice';
 import { deviceIdRestored, selectServerPairing } from '../../slices/pairingSlice';
 import { selectRegisterSession } from '../../slices/registerSlice';
 import type { AppThunk } from '../../types';
-import { loadProducts } from '../catalog/catalogThunks';
 import { STORAGE_FAILED } from '../failures';
 
 /** Tokens and slices are written separately, so a crash or reinstall can leave them inconsistent. */
@@ -44,7 +43,7 @@ function restoreDeviceId(): AppThunk {
 }
 
 export function startApp(sliceFailures: LoadFailure[]): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokenStorage }) => {
+  return async (dispatch, _getState, { productCache, tokenStorage }) => {
     const failures = [...sliceFailures];
     if (!(await tokenStorage.load())) {
       failures.push({ name: 'tokens', reason: 'unreadable' });
@@ -55,7 +54,7 @@ export function startApp(sliceFailures: LoadFailure[]): AppThunk<Promise<void>> 
     }
     dispatch(restoreDeviceId());
     await dispatch(reconcileTokens());
-    await dispatch(loadProducts());
+    await productCache.load();
     dispatch(appStarted());
   };
 }

@@ -8,12 +8,14 @@ import { deviceRevoked } from '../../actions';
 import {
   credentialsRejected,
   lockoutStarted,
+  registerLocked,
   selectFailedAttemptCount,
   selectLockedUntilMs,
   sessionExpired,
   signedIn,
   signedOut,
 } from '../../slices/authSlice';
+import { cartDialogClosed } from '../../slices/cartFeedbackSlice';
 import type { AppThunk } from '../../types';
 import { STORAGE_FAILED } from '../failures';
 
@@ -79,5 +81,14 @@ export function signOut(): AppThunk<Promise<void>> {
 export function handleUnauthorized(error: ApiError): AppThunk {
   return dispatch => {
     dispatch(error.code === 'device_revoked' ? deviceRevoked() : sessionExpired());
+  };
+}
+
+/** Locks at once and keeps the cart. Any cashier's sign-in unlocks. */
+export function lockRegister(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { persistence }) => {
+    dispatch(cartDialogClosed());
+    dispatch(registerLocked());
+    await persistence.save();
   };
 }

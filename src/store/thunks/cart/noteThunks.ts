@@ -1,14 +1,11 @@
 import { MAX_NOTE_LENGTH } from '../../../domain/cart/cart';
-import { removeInvisibleCharacters } from '../../../utils/removeInvisibleCharacters';
+import { normalizeTypedText } from '../../../utils/normalizeTypedText';
 import type { Result } from '../../../utils/result';
 import type { AppThunk } from '../../types';
 import { editCart } from './cartThunks';
 
 /** Sets the order note. A blank `text` removes it. */
 export function saveOrderNote(text: string): AppThunk<Result> {
-  const note = removeInvisibleCharacters(text)
-    .replace(/\s+/g, ' ')
-    .trim()
-    .slice(0, MAX_NOTE_LENGTH);
+  const note = normalizeTypedText(text).slice(0, MAX_NOTE_LENGTH);
   return editCart({ note: note || undefined });
 }

@@ -1,7 +1,11 @@
 import { getResult } from '../../../api/apiError';
 import { UNTRACKED } from '../../../api/baseApi';
 import { catalogApi } from '../../../api/catalogApi';
-import { MAX_PRODUCT_COUNT, type Product } from '../../../domain/catalog/product';
+import {
+  MAX_PRODUCT_COUNT,
+  preferActiveProducts,
+  type Product,
+} from '../../../domain/catalog/product';
 import type { SearchOptions } from '../../../domain/search/SearchIndex';
 import { createFailure, SUCCESS, type Result } from '../../../utils/result';
 import { applyCatalogPage } from '../../products/applyCatalogPage';
@@ -22,11 +26,6 @@ const SYNC_STALLED = createFailure(
   'sync_stalled',
   'The store server did not finish sending the catalog. The register will try again.',
 );
-
-/** Reads the cached catalog. Resolves as soon as scanning works. */
-export function loadProducts(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { productCache }) => productCache.load();
-}
 
 function syncPages(session: CatalogSession): AppThunk<Promise<Result>> {
   return async (dispatch, _getState, { productCache }) => {
@@ -115,19 +114,15 @@ export function findProductsByBarcode(code: string): AppThunk<Product[]> {
       .flatMap(id => selectProductById(getState(), id) ?? []);
 }
 
-/** Returns the products for sale that have `plu`, or else those not for sale. */
+/** Returns the products for sale that have `plu`, or else one that is not for sale. */
 export function findProductsByPlu(plu: string): AppThunk<Product[]> {
   return (_dispatch, getState, { productCache }) => {
-    const products = productCache
-      .getSession()
-      .barcodeIndex.findProductIdsByPlu(plu)
-      .flatMap(id => selectProductById(getState(), id) ?? []);
-    const activeProducts = products.filter(product => product.active);
-    return activeProducts.length > 0 ? activeProducts : products;
+    const ids = productCache.getSession().barcodeIndex.findProductIdsByPlu(plu);
+    return preferActiveProducts(ids.flatMap(id => selectProductById(getState(), id) ?? []));
   };
 }
 
-/** Returns ranked product ids.  */
+/** Returns ranked product ids. */
 export function searchProducts(options: SearchOptions): AppThunk<string[]> {
   return (_dispatch, _getState, { productCache }) => productCache.getSearcher().search(options);
 }

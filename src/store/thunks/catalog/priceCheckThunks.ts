@@ -1,11 +1,12 @@
 import type { LineEntry } from '../../../domain/cart/lineDetails';
+import { preferActiveProducts } from '../../../domain/catalog/product';
 import { MAX_SCAN_LENGTH, normalizeScan } from '../../../domain/scanning/barcode';
 import { createFailure, createSuccess, type Result } from '../../../utils/result';
 import { selectCatalogSyncedAt } from '../../slices/catalogSlice';
 import type { AppThunk } from '../../types';
 import { addProduct, sellProduct } from '../cart/cartThunks';
-import { findProductsByBarcode, findProductsByPlu } from './catalogThunks';
 import { findLabeledProduct } from '../scanning/labelThunks';
+import { findProductsByBarcode, findProductsByPlu } from './catalogThunks';
 
 export interface PriceMatch {
   productId: string;
@@ -31,9 +32,7 @@ export function findPriceMatches(scan: string): AppThunk<Result<PriceMatch[]>> {
     const products =
       barcodeProducts.length > 0 ? barcodeProducts : dispatch(findProductsByPlu(code));
     if (products.length > 0) {
-      const activeProducts = products.filter(product => product.active);
-      const shownProducts = activeProducts.length > 0 ? activeProducts : products.slice(0, 1);
-      return createSuccess(shownProducts.map(({ id }) => ({ productId: id })));
+      return createSuccess(preferActiveProducts(products).map(({ id }) => ({ productId: id })));
     }
     return selectCatalogSyncedAt(getState()) === null
       ? createFailure('not_found', 'The products have not loaded yet')

@@ -1,5 +1,7 @@
+import type { HeldCart } from '../../../domain/cart/cart';
 import type { Delivery } from '../../../domain/receipt/delivery';
 import { buildErrorLogReceipt } from '../../../domain/receipt/errorLogReceipt';
+import { buildHeldOrderSlip } from '../../../domain/receipt/heldOrderSlip';
 import { buildTestReceipt } from '../../../domain/receipt/receiptTestPage';
 import { buildShiftReportReceipt } from '../../../domain/receipt/shiftReportReceipt';
 import type { ShiftReport } from '../../../domain/register/shiftReport';
@@ -49,4 +51,11 @@ export function printErrorLog(): AppThunk<Promise<PrintOutcome>> {
           buildErrorLogReceipt(selectErrorLog(getState()), selectLocale(getState())),
       }),
     );
+}
+
+export function printHeldOrderSlip(cart: HeldCart): AppThunk<Promise<PrintOutcome>> {
+  return runPrintJob({
+    buildDocument: ({ storeProfile, makeNamesPrintable }) =>
+      buildHeldOrderSlip(makeNamesPrintable(cart), storeProfile),
+  });
 }

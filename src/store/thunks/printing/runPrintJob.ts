@@ -19,12 +19,12 @@ import type { AppThunk, RootState } from '../../types';
 
 interface DocumentContext {
   storeProfile: StoreProfile;
-  /** Appends the SKU to a name that this printer cannot print. */
-  labelLine<Value extends Line>(line: Value): Value;
+  /** Appends the SKU to the name of each line that this printer cannot print. */
+  makeNamesPrintable<Order extends { lines: Line[] }>(order: Order): Order;
 }
 
 /** A document, optionally with one drawer pulse. With neither, the job only reads the status. */
-interface PrintJobOptions {
+export interface PrintJobOptions {
   buildDocument?(context: DocumentContext): Receipt;
   shouldPulseDrawer?: boolean;
   /** Replaces the printer in use. */
@@ -32,14 +32,16 @@ interface PrintJobOptions {
 }
 
 function createDocumentContext(state: RootState, { make }: PrinterSettings): DocumentContext {
+  function makeNamePrintable(line: Line): Line {
+    const sku = selectProductById(state, line.productId)?.sku;
+    return sku && !isTextPrintable(line.nameSnapshot, getCharacterSet(make))
+      ? { ...line, nameSnapshot: `${line.nameSnapshot} (${sku})` }
+      : line;
+  }
+
   return {
     storeProfile: selectReceiptProfile(state),
-    labelLine(line) {
-      const sku = selectProductById(state, line.productId)?.sku;
-      return sku && !isTextPrintable(line.nameSnapshot, getCharacterSet(make))
-        ? { ...line, nameSnapshot: `${line.nameSnapshot} (${sku})` }
-        : line;
-    },
+    makeNamesPrintable: order => ({ ...order, lines: order.lines.map(makeNamePrintable) }),
   };
 }
 
@@ -96,4 +98,12 @@ export function runPrintJob(job: PrintJobOptions): AppThunk<Promise<PrintOutcome
       : undefined;
     return enqueuePrintJob(() => dispatch(executeJob(job, pulseExpiresAtMs)));
   };
+}
+
+/** Runs `job` only once the state is in storage, where the caller has marked it `unconfirmed`. */
+export function storeThenPrint(job: PrintJobOptions): AppThunk<Promise<PrintOutcome>> {
+  return async (dispatch, _getState, { persistence }) =>
+    (await persistence.save())
+      ? dispatch(runPrintJob(job))
+      : { printerStatus: 'storage_failed', ...NOTHING_SENT };
 }

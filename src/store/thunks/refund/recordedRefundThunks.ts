@@ -3,7 +3,6 @@ import { omitPriceApproval } from '../../../domain/cart/priceChange';
 import { isDelivered, type Delivery } from '../../../domain/receipt/delivery';
 import { buildRefundSlip } from '../../../domain/receipt/refundSlip';
 import type { PaidLine, Refund } from '../../../domain/refund/refund';
-import { NOTHING_SENT } from '../../../printing/printJob';
 import { SUCCESS, type Result } from '../../../utils/result';
 import { receiptCopySent } from '../../actions';
 import { selectIsRefundPulseDue } from '../../selectors/refundSelectors';
@@ -17,35 +16,25 @@ import {
 } from '../../slices/refundSlice';
 import type { AppThunk } from '../../types';
 import { switchToCart } from '../heldOrders/holdThunks';
-import { runPrintJob } from '../printing/runPrintJob';
+import { runPrintJob, storeThenPrint, type PrintJobOptions } from '../printing/runPrintJob';
 import { startNewSale } from '../sale/saleThunks';
 
-function runSlipJob(
-  refund: Refund,
-  isCopy: boolean,
-  shouldPulseDrawer: boolean,
-): AppThunk<Promise<PrintOutcome>> {
-  const job = runPrintJob({
-    buildDocument: ({ storeProfile, labelLine }) =>
-      buildRefundSlip({
-        refund: { ...refund, lines: refund.lines.map(labelLine) },
-        storeProfile,
-        isCopy,
-      }),
-    shouldPulseDrawer,
-  });
-  return async dispatch => {
-    const outcome = await dispatch(job);
-    if (isCopy && outcome.document !== 'not_sent') {
-      dispatch(receiptCopySent(refund));
-    }
-    return outcome;
+function createSlipJob(refund: Refund, isCopy: boolean): PrintJobOptions {
+  return {
+    buildDocument: ({ storeProfile, makeNamesPrintable }) =>
+      buildRefundSlip({ refund: makeNamesPrintable(refund), storeProfile, isCopy }),
   };
 }
 
 /** Prints a copy of the slip of any refund, without a drawer pulse. */
 export function printRefundCopy(refund: Refund): AppThunk<Promise<PrintOutcome>> {
-  return runSlipJob(refund, true, false);
+  return async dispatch => {
+    const outcome = await dispatch(runPrintJob(createSlipJob(refund, true)));
+    if (outcome.document !== 'not_sent') {
+      dispatch(receiptCopySent(refund));
+    }
+    return outcome;
+  };
 }
 
 /**
@@ -53,7 +42,7 @@ export function printRefundCopy(refund: Refund): AppThunk<Promise<PrintOutcome>>
  * Both are stored as unconfirmed first, so that a crash repeats neither the pulse nor the original.
  */
 export function printRecordedRefund(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState) => {
     const recorded = selectLocalRefund(getState());
     if (
       recorded?.status !== 'recorded' ||
@@ -74,9 +63,11 @@ export function printRecordedRefund(): AppThunk<Promise<void>> {
 
     dispatch(slipJobChanged({ refundId, outcome: null }));
     setDeliveries('unconfirmed', 'unconfirmed');
-    const outcome: PrintOutcome = (await persistence.save())
-      ? await dispatch(runSlipJob(recorded.refund, isCopy, hasPulse))
-      : { printerStatus: 'storage_failed', ...NOTHING_SENT };
+    const job = { ...createSlipJob(recorded.refund, isCopy), shouldPulseDrawer: hasPulse };
+    const outcome = await dispatch(storeThenPrint(job));
+    if (isCopy && outcome.document !== 'not_sent') {
+      dispatch(receiptCopySent(recorded.refund));
+    }
     setDeliveries(outcome.document, outcome.drawerPulse);
     if (selectSlipJob(getState(), refundId)) {
       dispatch(slipJobChanged({ refundId, outcome }));

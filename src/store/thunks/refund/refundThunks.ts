@@ -10,18 +10,18 @@ import type { RefundDraft } from '../../../domain/refund/refundDraft';
 import { createId } from '../../../utils/createId';
 import { createFailure, createSuccess, type Result } from '../../../utils/result';
 import { selectCartLines } from '../../selectors/cartSelectors';
-import { selectCashier } from '../../slices/authSlice';
+import { selectWriteOrigin } from '../../selectors/registerSelectors';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import { refundRequestChanged, selectRefundRequest } from '../../slices/refundActivitySlice';
 import { refundChanged, selectLocalRefund } from '../../slices/refundSlice';
-import { registerClosed, selectRegisterSession } from '../../slices/registerSlice';
+import { registerClosed } from '../../slices/registerSlice';
 import type { AppThunk, RootState } from '../../types';
 import { requestApproval } from '../auth/approvalThunks';
 import { clearCart } from '../cart/cartThunks';
-import { PAYOUT_DECLINED } from '../register/expectedCashThunks';
 import { OFFLINE, REGISTER_NOT_OPEN } from '../failures';
-import { printRecordedRefund } from './recordedRefundThunks';
+import { PAYOUT_DECLINED } from '../register/expectedCashThunks';
 import { sendWrite, storeThenSend, type Write, type WriteResult } from '../storeThenSend';
+import { printRecordedRefund } from './recordedRefundThunks';
 
 const REFUND_IN_PROGRESS = createFailure('unfinished_refund', 'Finish the last refund first.');
 const NO_PENDING_REFUND = createFailure('no_pending_refund', 'That refund is already decided.');
@@ -101,9 +101,8 @@ export function submitRefund(
     const { reason, isRestocked, confirmPayout } = input;
     const { source, ...draft } = input.draft;
     const { total, taxTotal, card, cash, lines, fees } = draft.content;
-    const cashierId = selectCashier(getState())?.id;
-    const registerSessionId = selectRegisterSession(getState())?.id;
-    if (cashierId === undefined || registerSessionId === undefined) {
+    const origin = selectWriteOrigin(getState());
+    if (origin === null) {
       return REGISTER_NOT_OPEN;
     }
     if (selectIsOffline(getState())) {
@@ -124,7 +123,7 @@ export function submitRefund(
     if (cash > 0 && confirmPayout && !(await confirmPayout(cash))) {
       return PAYOUT_DECLINED;
     }
-    const ids = { attemptId, cashierId, registerSessionId, approvalId: approval.value };
+    const ids = { attemptId, ...origin, approvalId: approval.value };
     const request = { ...ids, reason, isRestocked, source, amounts };
     return selectLocalRefund(getState()) === null
       ? dispatch(sendRefund({ status: 'submitting', request, ...draft }, 'sending'))

@@ -10,22 +10,21 @@ import {
 } from '../../../domain/register/cashMovement';
 import { createId } from '../../../utils/createId';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../../utils/result';
-import { selectCashier } from '../../slices/authSlice';
+import { selectWriteOrigin } from '../../selectors/registerSelectors';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import {
   movementSubmitted,
   pendingMovementCleared,
   registerClosed,
   selectPendingMovement,
-  selectRegisterSession,
   type PendingMovement,
 } from '../../slices/registerSlice';
 import type { AppThunk } from '../../types';
 import { requestApproval } from '../auth/approvalThunks';
-import { PAYOUT_DECLINED } from './expectedCashThunks';
 import { OFFLINE, REGISTER_NOT_OPEN } from '../failures';
 import { pulseDrawer } from '../printing/printThunks';
 import { sendWrite, storeThenSend, type Write, type WriteResult } from '../storeThenSend';
+import { PAYOUT_DECLINED } from './expectedCashThunks';
 
 const MOVEMENT_PENDING = createFailure(
   'unconfirmed_movement',
@@ -129,9 +128,8 @@ export function recordCashMovement(
   confirmPayout?: (amount: Cents) => Promise<boolean>,
 ): ReturnType<typeof sendMovement> {
   return async (dispatch, getState) => {
-    const cashierId = selectCashier(getState())?.id;
-    const registerSessionId = selectRegisterSession(getState())?.id;
-    if (cashierId === undefined || registerSessionId === undefined) {
+    const origin = selectWriteOrigin(getState());
+    if (origin === null) {
       return REGISTER_NOT_OPEN;
     }
     if (selectIsOffline(getState())) {
@@ -147,7 +145,7 @@ export function recordCashMovement(
     if (input.type === 'cash_out' && confirmPayout && !(await confirmPayout(input.amount))) {
       return PAYOUT_DECLINED;
     }
-    const request = { ...input, cashierId, registerSessionId, approvalId: approval.value };
+    const request = { ...input, ...origin, approvalId: approval.value };
     return selectPendingMovement(getState()) === null
       ? dispatch(sendMovement({ id, request }, false))
       : MOVEMENT_PENDING;

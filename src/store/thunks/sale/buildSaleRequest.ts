@@ -13,10 +13,9 @@ import {
   selectSettlement,
 } from '../../selectors/cartSelectors';
 import { selectAgeCheck } from '../../selectors/lineSelectors';
-import { selectCashier } from '../../slices/authSlice';
+import { selectWriteOrigin } from '../../selectors/registerSelectors';
 import { selectCart } from '../../slices/cartsSlice';
 import { selectHasFeature, selectLocale } from '../../slices/catalogSlice';
-import { selectRegisterSession } from '../../slices/registerSlice';
 import type { RootState } from '../../types';
 import { CARD_EXCEEDS_REMAINING, createTotalTooLargeFailure, REGISTER_NOT_OPEN } from '../failures';
 
@@ -26,11 +25,10 @@ export function buildSaleRequest(
   confirmedTotal: Cents,
   finalTender: Tender | null,
 ): Result<SaleRequest> {
-  const cashier = selectCashier(state);
-  const registerSession = selectRegisterSession(state);
+  const origin = selectWriteOrigin(state);
   const cart = selectCart(state);
   const totals = selectCartTotals(state);
-  if (cashier === null || registerSession === null) {
+  if (origin === null) {
     return REGISTER_NOT_OPEN;
   }
   if (cart.lines.length === 0) {
@@ -69,8 +67,7 @@ export function buildSaleRequest(
     selectHasFeature(state, 'sale_details') || selectHasFeature(state, 'refunds');
   const request: SaleRequest = {
     attemptId: createId(),
-    cashierId: cashier.id,
-    registerSessionId: registerSession.id,
+    ...origin,
     lines: cart.lines.map(line => toWireLine(line, shouldSendLineIds)),
     note: cart.note,
     checkedAge: cart.checkedAge,

@@ -19,7 +19,7 @@ import {
   type PrintOutcome,
 } from '../../slices/printerSlice';
 import type { AppThunk } from '../../types';
-import { runPrintJob } from '../printing/runPrintJob';
+import { runPrintJob, storeThenPrint, type PrintJobOptions } from '../printing/runPrintJob';
 
 interface SaleJob {
   hasReceipt: boolean;
@@ -34,7 +34,7 @@ function runSaleJob(
   sale: Sale,
   { hasReceipt, hasPulse }: SaleJob,
 ): AppThunk<Promise<PrintOutcome>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState) => {
     const saleId = sale.id;
     const isOriginal = hasReceipt && selectIsSaleUnprinted(getState(), saleId);
     if (isOriginal) {
@@ -44,21 +44,18 @@ function runSaleJob(
       dispatch(drawerPulseChanged({ saleId, delivery: 'unconfirmed' }));
     }
 
-    const job = runPrintJob({
+    const job: PrintJobOptions = {
       buildDocument: hasReceipt
-        ? ({ storeProfile, labelLine }) =>
+        ? ({ storeProfile, makeNamesPrintable }) =>
             buildReceipt({
-              sale: { ...sale, lines: sale.lines.map(labelLine) },
+              sale: makeNamesPrintable(sale),
               storeProfile,
               isCopy: !isOriginal,
             })
         : undefined,
       shouldPulseDrawer: hasPulse,
-    });
-    const canSend = !(isOriginal || hasPulse) || (await persistence.save());
-    const outcome: PrintOutcome = canSend
-      ? await dispatch(job)
-      : { printerStatus: 'storage_failed', ...NOTHING_SENT };
+    };
+    const outcome = await dispatch(isOriginal || hasPulse ? storeThenPrint(job) : runPrintJob(job));
 
     if (!isOriginal && outcome.document !== 'not_sent') {
       dispatch(receiptCopySent(sale));
