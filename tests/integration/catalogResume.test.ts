@@ -1,8 +1,13 @@
 import { createFakeAdapters } from '../../dev/adapters/fakeAdapters';
 import { createMemoryStorage } from '../../dev/adapters/memoryStorage';
-import { CASHIER } from '../../dev/fixtures';
-import { selectSkippedProductCount } from '../../src/store/slices/catalogSyncSlice';
+import { CASHIER, PAIRING_CODE } from '../../dev/fixtures';
+import {
+  selectCatalogFailureMessage,
+  selectSkippedProductCount,
+} from '../../src/store/slices/catalogSyncSlice';
+import { offlineTimerElapsed } from '../../src/store/slices/connectionSlice';
 import { selectShards } from '../../src/store/slices/productsSlice';
+import { pairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { signIn } from '../../src/store/thunks/auth/authThunks';
 import { addProduct } from '../../src/store/thunks/cart/cartThunks';
 import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
@@ -110,6 +115,34 @@ test('an unreadable product is still counted and not for sale after a relaunch',
 
   expect(selectSkippedProductCount(getState())).toBe(1);
   expect(dispatch(addProduct('p1')).error.code).toBe('not_for_sale');
+});
+
+test('a kill as soon as the first sync is shown as complete loses no product', async () => {
+  const server = await startCatalogServer(3);
+  const config = { catalogWriteDelayMs: 60_000 };
+  const { adapters, kill } = await setUpRegister(server, { stage: 'paired', config });
+  kill();
+  await server.stop();
+
+  const restarted = await launchRegister({ adapters });
+
+  expect(listCachedPrices(restarted)).toEqual({ p1: 1_000, p2: 1_000, p3: 1_000 });
+});
+
+test('a relaunch offline after a kill in the first sync says why it has no products', async () => {
+  const server = await startCatalogServer(3);
+  const register = await launchRegister();
+  const address = { protocol: 'http', host: server.host, port: server.port } as const;
+  await register.dispatch(pairDevice({ address, pairingCode: PAIRING_CODE }));
+  register.kill();
+  await server.stop();
+  const { dispatch, getState } = await launchRegister({ adapters: register.adapters });
+
+  dispatch(offlineTimerElapsed());
+
+  expect(selectCatalogFailureMessage(getState())).toBe(
+    'The register is offline. Products load when the store server is back.',
+  );
 });
 
 test('a sale writes no shard', async () => {

@@ -1,14 +1,14 @@
 import { baseApi, TAG_TYPES } from '../../api/baseApi';
 import { selectAppStatus, selectIsForeground } from '../slices/appSlice';
 import { signedIn } from '../slices/authSlice';
-import { syncTimeRecorded } from '../slices/catalogSlice';
+import { selectCatalogSyncedAt, syncTimeRecorded } from '../slices/catalogSlice';
 import { catalogSynced } from '../slices/catalogSyncSlice';
 import { selectConnectionValue } from '../slices/connectionSlice';
 import { selectServerPairing, type ServerPairing } from '../slices/pairingSlice';
 import { registerSessionReceived } from '../slices/registerSlice';
-import { syncFullCatalog } from '../thunks/catalog/catalogThunks';
 import { followEvents, monitorHealth, pollStoreData } from '../thunks/app/connectionLoops';
 import { refreshStoreData } from '../thunks/app/connectionThunks';
+import { syncFullCatalog } from '../thunks/catalog/catalogThunks';
 import { syncHolds } from '../thunks/heldOrders/holdSyncThunks';
 import type { RootState, StartAppListening } from '../types';
 
@@ -59,8 +59,16 @@ export function addConnectionListeners(startListening: StartAppListening): void 
 
   startListening({
     actionCreator: catalogSynced,
-    effect: (_action, { dispatch }) => {
-      dispatch(syncTimeRecorded(new Date().toISOString()));
+    effect: async (_action, { dispatch, getState, extra: { productCache } }) => {
+      const { signal } = productCache.getSession();
+      const syncedAt = new Date().toISOString();
+      // A launch takes a stored `syncedAt` to mean that the stored catalog is complete.
+      if (selectCatalogSyncedAt(getState()) === null) {
+        await productCache.flush();
+      }
+      if (!signal.aborted) {
+        dispatch(syncTimeRecorded(syncedAt));
+      }
     },
   });
 }

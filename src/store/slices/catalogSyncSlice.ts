@@ -4,10 +4,13 @@ import { formatInteger } from '../../utils/formatCount';
 import type { Locale } from '../../utils/locale';
 import { storeDataCleared } from '../actions';
 import type { RootState } from '../types';
-import { selectLocale } from './catalogSlice';
+import { selectCatalogSyncedAt, selectLocale } from './catalogSlice';
+import { selectIsOffline } from './connectionSlice';
 
 const WRITE_FAILURE_MESSAGE =
   'The catalog could not be saved on this device, so it may be incomplete offline. Free some storage space.';
+
+const OFFLINE_MESSAGE = 'The register is offline. Products load when the store server is back.';
 
 type CatalogSyncStatus = 'idle' | 'syncing' | 'synced' | 'failed';
 
@@ -104,5 +107,10 @@ export const {
 } = catalogSyncSlice.selectors;
 
 export function selectCatalogFailureMessage(state: RootState): string | null {
-  return catalogSyncSlice.selectors.selectSyncProblem(state, selectLocale(state));
+  // No sync starts while offline, so none fails either.
+  const isFirstSyncBlocked = selectIsOffline(state) && selectCatalogSyncedAt(state) === null;
+  return (
+    catalogSyncSlice.selectors.selectSyncProblem(state, selectLocale(state)) ??
+    (isFirstSyncBlocked ? OFFLINE_MESSAGE : null)
+  );
 }
