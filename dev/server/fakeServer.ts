@@ -11,6 +11,7 @@ import { addRoutes, createApp } from './app';
 import { createFaultPlan, type FaultPlan } from './faults/fault';
 import { addFaultHooks, type LoggedRequest } from './faults/faultHooks';
 import { createLateRequests } from './faults/lateRequests';
+import type { Catalog } from './state/catalog';
 import type {
   AttemptOutcome,
   Device,
@@ -50,6 +51,8 @@ export interface FakeServer extends AdminActions, Omit<FaultPlan, 'takeFault'> {
   listHeldCarts(): HeldCartRecord[];
   listProducts(): Product[];
   getProduct(id: string): Product | undefined;
+  /** Like `GET /catalog`, but with no fault and no entry in `listRequests`. */
+  readCatalogPage: Catalog['readPage'];
   listCustomers(): Customer[];
   getCustomer(id: string): Customer | undefined;
   listRegisterSessions(): RegisterRecord[];
@@ -120,6 +123,7 @@ export async function startFakeServer(options: FakeServerOptions = {}): Promise<
     listHeldCarts: state.heldCarts.list,
     listProducts: state.catalog.listProducts,
     getProduct: state.catalog.getProduct,
+    readCatalogPage: state.catalog.readPage,
     listCustomers: state.customers.list,
     getCustomer: state.customers.get,
     listRegisterSessions: state.registers.list,

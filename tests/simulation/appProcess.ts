@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { DeviceAdapters, KeyValueStorage, TcpSocket } from '../../src/adapters/types';
 import type { AppConfig } from '../../src/config';
 import { createRuntime, type Runtime } from '../../src/store/createRuntime';
@@ -6,7 +7,7 @@ import type { AppThunk, RootState } from '../../src/store/types';
 /** Ends a cashier's step: a killed app shows no result. */
 export class ProcessKilledError extends Error {}
 
-/** Performs one storage write. It may delay it, fail it, or kill the process around it. */
+/** Performs one storage write. It may fail it, or kill the process around it. */
 type WriteInterceptor = (key: string, applyWrite: () => Promise<void>) => Promise<void>;
 
 /** One launch of the app. After `kill`, it cannot write, print, send or show anything. */
@@ -72,11 +73,15 @@ export class AppProcess {
   }
 
   private guardStorage(storage: KeyValueStorage): KeyValueStorage {
-    const writeIfAlive = (key: string, write: () => Promise<void>): Promise<void> =>
-      this.interceptWrite(key, async () => {
+    const writeIfAlive = async (key: string, write: () => Promise<void>): Promise<void> => {
+      // A phone's write crosses to native code, so requests, timers and a kill can overtake it.
+      await yieldToEventLoop();
+      this.assertAlive();
+      await this.interceptWrite(key, async () => {
         this.assertAlive();
         await write();
       });
+    };
     return {
       getItem: key => storage.getItem(key),
       setItem: (key, value) => writeIfAlive(key, () => storage.setItem(key, value)),

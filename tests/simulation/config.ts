@@ -9,7 +9,7 @@ export const SIMULATION_CONFIG: AppConfig = {
   healthIntervalMs: 400,
   healthTimeoutMs: 2_500,
   offlineAfterMs: 1_000,
-  catalogWriteDelayMs: 1_000,
+  catalogWriteDelayMs: 300,
   // No cashier undoes a removal, and a product that is added again must not count as one.
   auditUndoWindowMs: 0,
   printerConnectTimeoutMs: 200,

@@ -4,7 +4,7 @@ import type { Fault } from '../../dev/server/faults/fault';
 import type { Register } from './commands/context';
 import { SIMULATION_CONFIG } from './config';
 import { listClaimedIds } from './invariants';
-import type { SimulatedServer } from './simulatedServer';
+import type { WriteKill } from './simulatedDevice';
 
 const IMMEDIATE_FAULTS: Fault[] = [
   { type: 'drop_request' },
@@ -34,7 +34,7 @@ export const requestFaultArbitrary: fc.Arbitrary<Fault> = fc.oneof(
 
 /** A fault that starts before a cashier's step. */
 type StepFault =
-  | { type: 'kill_at_write'; writeCount: number; timing: 'before' | 'after' }
+  | ({ type: 'kill_at_write' } & WriteKill)
   | { type: 'kill_after_delay'; delayMs: number }
   | { type: 'fail_writes'; writeCount: number; keyPattern: RegExp }
   | { type: 'printer_off'; connectionCount: number }
@@ -45,6 +45,7 @@ export const stepFaultArbitrary: fc.Arbitrary<StepFault> = fc.oneof(
     weight: 7,
     arbitrary: fc.record({
       type: fc.constant('kill_at_write'),
+      keyPattern: fc.constant(/./),
       writeCount: fc.integer({ min: 1, max: 6 }),
       timing: fc.constantFrom('before', 'after'),
     }),
@@ -58,7 +59,7 @@ export const stepFaultArbitrary: fc.Arbitrary<StepFault> = fc.oneof(
     arbitrary: fc.record({
       type: fc.constant('fail_writes'),
       writeCount: fc.integer({ min: 1, max: 20 }),
-      keyPattern: fc.constantFrom(/./, /carts|refund/, /register|auth|catalog|tokens/),
+      keyPattern: fc.constantFrom(/./, /carts|refund/, /register|auth|catalog|tokens/, /product/),
     }),
   },
   {
@@ -89,15 +90,11 @@ function closeOnServer({ deviceId, ledger, counts }: Register, server: FakeServe
   }
 }
 
-export async function injectFault(
-  fault: StepFault,
-  register: Register,
-  server: SimulatedServer,
-): Promise<void> {
-  const { device } = register;
+export async function injectFault(fault: StepFault, register: Register): Promise<void> {
+  const { device, server } = register;
   switch (fault.type) {
     case 'kill_at_write':
-      return device.killAtWrite(fault.writeCount, fault.timing);
+      return device.killAtWrite(fault);
     case 'kill_after_delay':
       return device.killAfterDelay(fault.delayMs);
     case 'fail_writes':

@@ -151,7 +151,11 @@ export function listDrawerPulses(printer: FakePrinter): (string | null)[] {
   return pulses;
 }
 
-function checkDrawerPulses(server: FakeServer, printers: readonly FakePrinter[]): string[] {
+function checkDrawerPulses(
+  ledger: Ledger,
+  server: FakeServer,
+  printers: readonly FakePrinter[],
+): string[] {
   const pulses = printers.flatMap(listDrawerPulses);
   const records = [
     ...server.listSales().map(({ number, tenders }) => ({
@@ -170,9 +174,9 @@ function checkDrawerPulses(server: FakeServer, printers: readonly FakePrinter[])
       : [];
   });
   const otherCount = pulses.filter(saleNumber => saleNumber === null).length;
-  const movementCount = server.listCashMovements().length;
-  return otherCount > movementCount
-    ? [...violations, `${movementCount} movements pulsed a drawer ${otherCount} times`]
+  const openingCount = server.listCashMovements().length + ledger.drawerOpeningCount;
+  return otherCount > openingCount
+    ? [...violations, `${openingCount} movements and counts pulsed a drawer ${otherCount} times`]
     : violations;
 }
 
@@ -194,6 +198,6 @@ export function findViolations(
     ...checkCounts(ledger, server),
     ...checkMovements(ledger, server),
     ...ledger.audit.findViolations(server.listAuditEvents()),
-    ...checkDrawerPulses(server, printers),
+    ...checkDrawerPulses(ledger, server, printers),
   ];
 }

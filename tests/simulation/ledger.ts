@@ -43,6 +43,8 @@ export class Ledger {
   readonly floatsBySessionId = new Map<string, Cents>();
   /** The count that Sign-in gave as the server's, after each close. Null stands for "no count". */
   readonly shownCountsBySessionId = new Map<string, Cents | null | undefined>();
+  /** How often a cashier pressed Open drawer for a count. */
+  drawerOpeningCount = 0;
   readonly holds = new HoldLedger(this.violations);
   readonly audit = new AuditLedger();
   readonly refunds = new RefundLedger(this.violations);

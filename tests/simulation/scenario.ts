@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 import { LOGINS } from '../../dev/fixtures';
 import { PRICE_LABEL_CODE, WEIGHT_LABEL_CODE } from '../../dev/sampleBarcodes';
+import { CATALOG_PAGE_SIZE } from '../../src/api/schemas/catalog';
 import { CATALOG, PICKED_PRODUCTS } from './catalog';
+import { catalogChangeArbitrary, compactionKillArbitrary } from './catalogChanges';
 import { requestFaultArbitrary, stepFaultArbitrary } from './faults';
 
 const STEP_COUNT = 60;
 const REQUEST_FAULT_COUNT = 1_000;
+const UNKNOWN_CODE = '036000291452';
 
 type ValueOf<Generator> = Generator extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -31,7 +34,8 @@ const orderArbitrary = fc.record({
   }),
   /** What the cashier types for a weight, in thousandths, or for an open price, in cents. */
   typedValue: fc.integer({ min: 1, max: 5_000 }),
-  labelCode: createOption(fc.constantFrom(PRICE_LABEL_CODE, WEIGHT_LABEL_CODE), 20),
+  doubledProduct: createOption(fc.constantFrom(...PICKED_PRODUCTS.plain), 10),
+  scannedCode: createOption(fc.constantFrom(PRICE_LABEL_CODE, WEIGHT_LABEL_CODE, UNKNOWN_CODE), 30),
   /** The fixture's limit is 20%, so the larger reduction needs a manager. */
   priceChange: createOption(
     fc.record({ percent: fc.constantFrom(10, 50), scope: fc.constantFrom('one', 'all') }),
@@ -77,11 +81,16 @@ const commandArbitrary = fc.oneof(
     product: fc.constantFrom(...PICKED_PRODUCTS.plain),
     isRestocked: fc.boolean(),
   }),
-  createCommand('close', 3, { countedCash: amount, hasServerClose }),
+  createCommand('close', 3, {
+    countedCash: amount,
+    shouldOpenDrawer: fc.boolean(),
+    hasServerClose,
+  }),
 );
 
 const stepArbitrary = fc.record({
   fault: createOption(stepFaultArbitrary, 20),
+  catalogChange: createOption(catalogChangeArbitrary, 8),
   /** What the cashier does if the step starts on "Payment not confirmed" or "Refund not confirmed". */
   resolution: fc.constantFrom('try_again', 'cancel', 'set_aside'),
   /** Whether the cashier reprints if the step starts on Receipt Done. */
@@ -96,6 +105,12 @@ const scriptArbitrary = fc.array(stepArbitrary, { minLength: STEP_COUNT, maxLeng
 const scenarioArbitrary = fc.record({
   /** One script for each register. */
   scripts: fc.tuple(scriptArbitrary, scriptArbitrary, scriptArbitrary),
+  /** One for each register. */
+  firstSyncKills: fc.tuple(
+    compactionKillArbitrary,
+    compactionKillArbitrary,
+    compactionKillArbitrary,
+  ),
   /** One entry for each request, in order of arrival. The list repeats. */
   requestFaults: fc.array(createOption(requestFaultArbitrary, 33), {
     minLength: REQUEST_FAULT_COUNT,
@@ -109,9 +124,16 @@ export type Command<Type = string> = Extract<Step['command'], { type: Type }>;
 export type Scenario = ValueOf<typeof scenarioArbitrary> & {
   /** Whether prices include tax and cash is rounded. */
   isEuropean: boolean;
+  /** The number of products that no cashier sells, and that the catalog changes affect. */
+  changingProductCount: number;
 };
 
 export function generateScenario(seed: number): Scenario {
   const [scenario] = fc.sample(scenarioArbitrary, { seed, numRuns: 1, unbiased: true });
-  return { ...scenario, isEuropean: seed % 2 === 0 };
+  return {
+    ...scenario,
+    isEuropean: seed % 2 === 0,
+    // Repricing 170 products three times fills the journal. Every fifth catalog has two pages.
+    changingProductCount: seed % 5 === 0 ? CATALOG_PAGE_SIZE + 100 : 170,
+  };
 }

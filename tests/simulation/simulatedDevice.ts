@@ -1,13 +1,25 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { DeviceAdapters, TcpAdapter } from '../../src/adapters/types';
 import type { AppConfig } from '../../src/config';
 import { AppProcess } from './appProcess';
 import type { Counts } from './counts';
 
+export const CATALOG_KEY_PATTERNS = {
+  segment: /productJournal-/,
+  shard: /products-/,
+  manifest: /productManifest/,
+};
+
+/** A kill just before or after write number `writeCount` from now to a matching key of either storage. */
+export interface WriteKill {
+  keyPattern: RegExp;
+  writeCount: number;
+  timing: 'before' | 'after';
+}
+
 /** A phone whose storage outlives each app process, and the faults that it can have. */
 export class SimulatedDevice {
   private app: AppProcess | null = null;
-  private pendingKill: { writeCount: number; timing: 'before' | 'after' } | null = null;
+  private readonly pendingKillsByPattern = new Map<string, WriteKill>();
   private killTimer: ReturnType<typeof setTimeout> | undefined;
   private writeFailure = { writeCount: 0, keyPattern: /./ };
   private refusedConnectionCount = 0;
@@ -34,9 +46,9 @@ export class SimulatedDevice {
     return app;
   }
 
-  /** Kills the app just before or after write number `writeCount` from now, to either storage. */
-  killAtWrite(writeCount: number, timing: 'before' | 'after'): void {
-    this.pendingKill = { writeCount, timing };
+  /** Replaces a pending kill with the same `keyPattern`. */
+  killAtWrite(kill: WriteKill): void {
+    this.pendingKillsByPattern.set(kill.keyPattern.source, { ...kill });
   }
 
   killAfterDelay(delayMs: number): void {
@@ -54,11 +66,12 @@ export class SimulatedDevice {
 
   clearFaults(): void {
     clearTimeout(this.killTimer);
-    this.pendingKill = null;
+    this.pendingKillsByPattern.clear();
     this.writeFailure.writeCount = 0;
     this.refusedConnectionCount = 0;
   }
 
+  /** Ends the faults and the app process. */
   shutDown(): void {
     this.clearFaults();
     this.runningApp?.kill();
@@ -71,20 +84,22 @@ export class SimulatedDevice {
     }
   }
 
-  /** Returns when to kill the app, if the current write is the chosen one. */
-  private takeKillTiming(): 'before' | 'after' | null {
-    if (this.pendingKill === null || --this.pendingKill.writeCount > 0) {
-      return null;
+  /** Returns when to kill the app, if the current write of `key` is a chosen one. */
+  private takeKillTiming(key: string): WriteKill['timing'] | null {
+    for (const [source, kill] of this.pendingKillsByPattern) {
+      if (kill.keyPattern.test(key) && --kill.writeCount === 0) {
+        this.pendingKillsByPattern.delete(source);
+        Object.entries(CATALOG_KEY_PATTERNS)
+          .filter(([, keyPattern]) => keyPattern.test(key))
+          .forEach(([name]) => this.counts.increment(`kills at a ${name} write`));
+        return kill.timing;
+      }
     }
-    const { timing } = this.pendingKill;
-    this.pendingKill = null;
-    return timing;
+    return null;
   }
 
   private readonly interceptWrite = async (key: string, applyWrite: () => Promise<void>) => {
-    // A phone's write crosses to native code, so requests and timers can overtake it.
-    await yieldToEventLoop();
-    const killTiming = this.takeKillTiming();
+    const killTiming = this.takeKillTiming(key);
     if (killTiming === 'before') {
       this.killApp();
     }

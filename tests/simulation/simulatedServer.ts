@@ -3,10 +3,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startFakeServer, type FakeServer } from '../../dev/server/fakeServer';
 import type { Fault, FaultChooser } from '../../dev/server/faults/fault';
-import type { StoreProfile } from '../../src/domain/setup/storeProfile';
 import { createSerialQueue } from '../../src/utils/createSerialQueue';
+import { generateProducts } from '../support/catalogSteps';
+import { EUROPEAN_SERVER } from '../support/profiles';
 import { CATALOG } from './catalog';
 import type { Counts } from './counts';
+import type { Scenario } from './scenario';
 
 /** The fake server, with a fault for each request and restarts that keep only its state file. */
 export interface SimulatedServer {
@@ -21,8 +23,8 @@ export interface SimulatedServer {
 }
 
 export async function startSimulatedServer(
+  { isEuropean, changingProductCount }: Scenario,
   counts: Counts,
-  storeProfile?: Partial<StoreProfile>,
 ): Promise<SimulatedServer> {
   const stateDirectory = mkdtempSync(join(tmpdir(), 'tillway-simulation-'));
   const enqueue = createSerialQueue();
@@ -47,7 +49,8 @@ export async function startSimulatedServer(
   async function launchServer(port?: number): Promise<FakeServer> {
     const server = await startFakeServer({
       ...CATALOG,
-      storeProfile,
+      extraProducts: generateProducts(changingProductCount),
+      storeProfile: isEuropean ? EUROPEAN_SERVER.storeProfile : undefined,
       port,
       stateFile: getStateFile(),
     });

@@ -2,6 +2,7 @@ import type { AppProcess } from '../appProcess';
 import type { Counts } from '../counts';
 import type { Ledger, Movement } from '../ledger';
 import type { SimulatedDevice } from '../simulatedDevice';
+import type { SimulatedServer } from '../simulatedServer';
 
 /** One register, and what outlives its app process. */
 export interface Register {
@@ -9,6 +10,7 @@ export interface Register {
   deviceId: string;
   device: SimulatedDevice;
   otherDevices: SimulatedDevice[];
+  server: SimulatedServer;
   ledger: Ledger;
   counts: Counts;
   /** The cashier's last cash movement. */

@@ -4,9 +4,15 @@ import { createOpenPriceEntry, createWeightEntry } from '../../../src/domain/car
 import { applyPercentOff, getListPrice } from '../../../src/domain/cart/priceChange';
 import { selectCartLines } from '../../../src/store/selectors/cartSelectors';
 import { selectAgeCheck } from '../../../src/store/selectors/lineSelectors';
+import { selectFailedScans } from '../../../src/store/selectors/scanSelectors';
 import { selectLineEntryRequest } from '../../../src/store/slices/cartFeedbackSlice';
+import { failedScansSkipped } from '../../../src/store/slices/cartsSlice';
 import { confirmAgeCheck } from '../../../src/store/thunks/cart/ageCheckThunks';
-import { sellProduct } from '../../../src/store/thunks/cart/cartThunks';
+import {
+  addProduct,
+  changeCartLineQty,
+  sellProduct,
+} from '../../../src/store/thunks/cart/cartThunks';
 import { completeLineEntry } from '../../../src/store/thunks/cart/lineEntryThunks';
 import { saveOrderNote } from '../../../src/store/thunks/cart/noteThunks';
 import { changeLinePrice } from '../../../src/store/thunks/cart/priceChangeThunks';
@@ -44,16 +50,40 @@ async function changeLastPrice(
   }
 }
 
+/** Adds one unit too many, and takes it off with the stepper. */
+function correctQty({ app, register }: Context, productId: string): void {
+  app.dispatch(addProduct(productId));
+  app.dispatch(addProduct(productId));
+  const line = selectCartLines(app.getState()).find(
+    candidate => candidate.productId === productId && candidate.qty > 1 && !candidate.details,
+  );
+  if (line) {
+    const endAction = register.ledger.audit.beginAction(app, 'qty_reduced', line.unitPrice);
+    endAction(app.dispatch(changeCartLineQty(line.id, line.qty - 1)).ok);
+  }
+}
+
 export async function enterLines(context: Context, order: Order): Promise<void> {
   order.products.forEach(product => pickProduct(context, product, order.typedValue));
-  if (order.labelCode) {
-    await context.app.dispatchAsync(scanBarcode(order.labelCode));
+  if (order.doubledProduct) {
+    correctQty(context, order.doubledProduct.id);
+  }
+  if (order.scannedCode) {
+    await context.app.dispatchAsync(scanBarcode(order.scannedCode));
   }
   if (order.priceChange) {
     await changeLastPrice(context, order.priceChange);
   }
   if (order.note) {
     context.app.dispatch(saveOrderNote(order.note));
+  }
+}
+
+/** Skips every entry of Not added. A restart can bring one back, and skipping it again is one event. */
+export function skipFailedScans({ app, register }: Context): void {
+  for (const { id } of selectFailedScans(app.getState())) {
+    register.ledger.audit.beginAction(app, 'scan_skipped', 0, id)(true);
+    app.dispatch(failedScansSkipped([id]));
   }
 }
 

@@ -20,8 +20,8 @@ import { selectCart, selectIsSaleUnprinted } from '../../../src/store/slices/car
 import { selectIsOffline } from '../../../src/store/slices/connectionSlice';
 import { selectReceiptJob } from '../../../src/store/slices/printerSlice';
 import { selectRegisterSession } from '../../../src/store/slices/registerSlice';
-import { attachCustomer, redeemReward } from '../../../src/store/thunks/customer/loyaltyThunks';
 import { applyRule, removeRule } from '../../../src/store/thunks/cart/ruleThunks';
+import { attachCustomer, redeemReward } from '../../../src/store/thunks/customer/loyaltyThunks';
 import { printSaleReceipt } from '../../../src/store/thunks/sale/saleReceiptThunks';
 import { cancelSale, resendSale, submitSale } from '../../../src/store/thunks/sale/saleThunks';
 import { addTender, removeTender } from '../../../src/store/thunks/sale/tenderThunks';
@@ -31,7 +31,7 @@ import { waitUntil } from '../../support/waitUntil';
 import { listReceivedAmounts, type Payment } from '../ledger';
 import type { Command, Order } from '../scenario';
 import type { Context } from './context';
-import { answerAgeCheck, enterLines, listLineKinds } from './lineCommands';
+import { answerAgeCheck, enterLines, listLineKinds, skipFailedScans } from './lineCommands';
 
 /** Adds `order` to whatever the cart has. The cashier goes on without a part that fails. */
 export async function enterOrder(context: Context, order: Order): Promise<void> {
@@ -124,6 +124,7 @@ export async function sellOrder(context: Context, command: Command<'sell'>): Pro
   const getSettlement = () => selectSettlement(app.getState());
   await enterOrder(context, command.order);
   await waitUntil(() => !selectIsOffline(app.getState()));
+  skipFailedScans(context);
   answerAgeCheck(context);
   await answerRuleApprovals(context);
   // A rejected or set-aside cart still has its tenders.
