@@ -18,7 +18,7 @@ import { createId } from '../../utils/createId';
 import { deviceRevoked, storeDataCleared } from '../actions';
 
 /** Bounds the stored size on a register that has no printer. */
-const MAX_UNPRINTED_SALE_COUNT = 200;
+export const MAX_UNPRINTED_SALE_COUNT = 200;
 /** Bounds the entries of orders that were recalled or deleted on another register. */
 const MAX_KEPT_PRICE_COUNT = 500;
 
@@ -27,7 +27,7 @@ interface ReceiptDelivery {
   delivery: Delivery;
 }
 
-/** One storage key, so that a hold, a recall or a completed sale is one write. */
+/** One slice, so that a hold, a recall or a completed sale is stored whole or not at all. */
 interface CartsState {
   current: LocalCart;
   holds: LocalHold[];
