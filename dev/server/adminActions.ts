@@ -110,11 +110,12 @@ export function createAdminActions(state: ServerState): AdminActions {
       }
     }),
     seedSales: withCommit(saleCount => seedSales(state, saleCount)),
-    seedOpenShifts: withCommit(() =>
-      state.registers
-        .list()
-        .filter(({ status }) => status === 'open')
-        .forEach(register => seedShift(state, register)),
-    ),
+    seedOpenShifts: withCommit(() => {
+      const registers = state.registers.list().filter(({ status }) => status === 'open');
+      if (registers.length === 0) {
+        throw new RangeError('No register is open. Open one in the app first.');
+      }
+      registers.forEach(register => seedShift(state, register));
+    }),
   };
 }

@@ -1,10 +1,11 @@
 import type { RefundPage } from '../../../src/api/schemas/refunds';
 import type { Cents } from '../../../src/domain/money/money';
 import { getPaidOutAmount } from '../../../src/domain/refund/calculateRefund';
+import { compareStrings } from '../../../src/utils/compareStrings';
 import { ApiError } from '../errors';
 import type { ServerState } from '../state/serverState';
 
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
 interface SearchFields {
   numbers: (string | null | undefined)[];
@@ -39,7 +40,24 @@ export function createRecordMatcher(query: string): (fields: SearchFields) => bo
     words.every(word => normalizeName(fields.customerName ?? '').includes(word));
 }
 
-/** A cursor is the id of the next page's first refund, so new refunds do not shift the pages. */
+/** Sorts by time, because sample records are backdated. `records` is in the order of recording. */
+export function sortNewestFirst<Row extends { createdAt: string }>(records: readonly Row[]): Row[] {
+  return [...records].sort((a, b) => compareStrings(a.createdAt, b.createdAt)).reverse();
+}
+
+/** A cursor is the number of the next page's first record, so new records do not shift the pages. */
+export function getPage<Row extends { number: string }>(
+  records: readonly Row[],
+  cursor?: string,
+): { records: Row[]; cursor?: string } {
+  const startIndex = cursor ? records.findIndex(record => record.number === cursor) : 0;
+  if (startIndex < 0) {
+    throw new ApiError('invalid_request', { message: 'This list is out of date. Reload it.' });
+  }
+  const endIndex = startIndex + PAGE_SIZE;
+  return { records: records.slice(startIndex, endIndex), cursor: records[endIndex]?.number };
+}
+
 export function searchRefunds(state: ServerState, query: string, cursor?: string): RefundPage {
   const isMatch = createRecordMatcher(query);
   const refunds = state.refunds
@@ -51,12 +69,7 @@ export function searchRefunds(state: ServerState, query: string, cursor?: string
         numbers: [refund.number, refund.saleNumber],
         amount: getPaidOutAmount(refund),
       }),
-    )
-    .reverse();
-  const startIndex = cursor ? refunds.findIndex(refund => refund.id === cursor) : 0;
-  if (startIndex < 0) {
-    throw new ApiError('invalid_request', { message: 'This list is out of date. Reload it.' });
-  }
-  const endIndex = startIndex + PAGE_SIZE;
-  return { refunds: refunds.slice(startIndex, endIndex), cursor: refunds[endIndex]?.id };
+    );
+  const page = getPage(sortNewestFirst(refunds), cursor);
+  return { refunds: page.records, cursor: page.cursor };
 }

@@ -1,5 +1,6 @@
-import { CUSTOMER_WITH_60_POINTS, FIFTY_POINT_REWARD } from '../../fixtures';
 import { buildCartLine } from '../../../tests/support/builders';
+import { startTestStore } from '../../../tests/support/testStore';
+import { CUSTOMER_WITH_60_POINTS, FIFTY_POINT_REWARD } from '../../fixtures';
 import { startTestServer } from './testServer';
 
 const REDEMPTION = { customerId: CUSTOMER_WITH_60_POINTS.id, reward: FIFTY_POINT_REWARD };
@@ -28,4 +29,20 @@ test('ranks the exact sale number before newer partial matches', async () => {
   const { body } = await client.sendRequest('GET', '/sales?query=%231001');
 
   expect(body.sales.map(sale => sale.number)).toEqual(['1001', '10011', '10010']);
+});
+
+test('lists a sale before the backdated samples that were recorded after it', async () => {
+  const { server, client } = await startTestServer();
+  await client.submitSale();
+  server.seedOpenShifts();
+
+  const { body } = await client.sendRequest('GET', '/sales');
+
+  expect(body.sales.slice(0, 2).map(sale => sale.number)).toEqual(['1001', '1097']);
+});
+
+test('refuses to fill a shift while no register is open', async () => {
+  const { server } = await startTestStore();
+
+  expect(() => server.seedOpenShifts()).toThrow('No register is open');
 });
