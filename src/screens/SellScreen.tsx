@@ -16,7 +16,7 @@ export function SellScreen(): ReactElement {
   const { isTwoPane, isPhoneLandscape } = useLayout();
   const { query, clearQuery } = useSearchQuery();
 
-  useScanToCart();
+  useScanToCart({ canOpenReceipt: true });
   useUnfinishedWorkRedirects();
 
   const searchBar = (

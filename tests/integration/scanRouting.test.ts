@@ -9,6 +9,7 @@ import { selectItemCount } from '../../src/store/selectors/cartSelectors';
 import { selectNextPayStep } from '../../src/store/selectors/payStepSelectors';
 import { selectFailedScans } from '../../src/store/selectors/scanSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
+import { offlineTimerElapsed } from '../../src/store/slices/connectionSlice';
 import { requestApproval } from '../../src/store/thunks/auth/approvalThunks';
 import { clearCart, editCart } from '../../src/store/thunks/cart/cartThunks';
 import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
@@ -161,4 +162,33 @@ test('a PIN typed during a manager approval is not kept as a failed scan', async
   await dispatch(scanBarcode(MANAGER.pin));
 
   expect(selectFailedScans(getState())).toEqual([]);
+});
+
+test('a scanned PLU is listed with its product', async () => {
+  const { register } = await startRegister();
+
+  await register.dispatch(scanBarcode('4048'));
+
+  expect(listMessages(register)).toEqual(['4048 is the PLU of Limes']);
+});
+
+test('adding the entry of a scanned PLU sells its product', async () => {
+  const { register } = await startRegister();
+  await register.dispatch(scanBarcode('4048'));
+
+  await register.dispatch(retryFailedScan(selectFailedScans(register.getState())[0]));
+
+  expect(selectCart(register.getState()).lines).toMatchObject([{ nameSnapshot: 'Limes' }]);
+  expect(listMessages(register)).toEqual([]);
+});
+
+test('a card scanned offline is listed to be tried again', async () => {
+  const { register } = await startRegister();
+  register.dispatch(offlineTimerElapsed());
+
+  await register.dispatch(scanBarcode(CARD_NUMBER));
+
+  expect(selectFailedScans(register.getState())).toMatchObject([
+    { kind: 'deferred', message: '20041 was scanned while offline' },
+  ]);
 });

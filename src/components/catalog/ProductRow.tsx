@@ -23,7 +23,7 @@ export const ProductRow = memo(({ productId, onPress }: ProductRowProps): ReactE
     <ListRow
       aria-label={accessibleName}
       title={product.name}
-      subtitle={product.sku && `SKU ${product.sku}`}
+      subtitle={product.plu ? `PLU ${product.plu}` : product.sku && `SKU ${product.sku}`}
       leading={
         <View>
           <InitialsTile name={product.name} tone={tone} />

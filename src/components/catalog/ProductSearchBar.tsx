@@ -6,14 +6,19 @@ import { useSearchQuery } from '../../hooks/catalog/useSearchQuery';
 import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { scanSearchEnded, selectSearchedScanId } from '../../store/slices/cartFeedbackSlice';
-import { findProductsByBarcode, searchProducts } from '../../store/thunks/catalog/catalogThunks';
+import {
+  findProductsByBarcode,
+  findProductsByPlu,
+  searchProducts,
+} from '../../store/thunks/catalog/catalogThunks';
 import { CodeKeypadButton } from '../lineEntry/CodeKeypadButton';
 import { SearchOrScanBar } from '../scanner/SearchOrScanBar';
+import { useSellProduct } from './useSellProduct';
 
 const SEARCH_LABEL = 'Search name, SKU or barcode';
 const NUMERIC_CODE = /^\d{3,}$/;
 
-/** The search field and the camera button. Enter adds a typed code, and keeps typed words. */
+/** The search field and the camera button. Enter adds a typed code or PLU, and keeps typed words. */
 export const ProductSearchBar = memo(({ style }: { style: StyleProp<ViewStyle> }): ReactElement => {
   const dispatch = useAppDispatch();
 
@@ -21,6 +26,7 @@ export const ProductSearchBar = memo(({ style }: { style: StyleProp<ViewStyle> }
   const isKeyboardOpen = useIsSoftKeyboardOpen();
   const isScreenFocused = useIsScreenFocused();
   const { query, setQuery, clearQuery } = useSearchQuery();
+  const sellProduct = useSellProduct(true);
   const searchedScanId = useAppSelector(state =>
     isScreenFocused ? selectSearchedScanId(state) : null,
   );
@@ -38,6 +44,17 @@ export const ProductSearchBar = memo(({ style }: { style: StyleProp<ViewStyle> }
     );
   }
 
+  function submitQuery(): void {
+    const [product, ...otherProducts] = dispatch(findProductsByPlu(query));
+    if (product && otherProducts.length === 0) {
+      sellProduct(product.id);
+      clearQuery();
+    }
+    if (isKeyboardOpen && query !== '') {
+      Keyboard.dismiss();
+    }
+  }
+
   return (
     <SearchOrScanBar
       // A phone ignores focus() during a screen transition, so Not added's Search remounts the field.
@@ -49,7 +66,7 @@ export const ProductSearchBar = memo(({ style }: { style: StyleProp<ViewStyle> }
       submitBehavior="submit"
       isTypedCode={isTypedCode}
       onChangeText={setQuery}
-      onSubmitEditing={isKeyboardOpen && query !== '' ? Keyboard.dismiss : undefined}
+      onSubmitEditing={submitQuery}
       onScan={endSearch}
       onBlur={query === '' ? endSearch : undefined}
       onClear={clearQuery}

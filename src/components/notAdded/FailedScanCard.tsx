@@ -72,7 +72,9 @@ export function FailedScanCard({ scan }: { scan: FailedScan }): ReactElement {
             showFailure(dispatch(sellProduct(departmentId, scan))),
           )}
         {scan.kind === 'deferred' &&
-          renderButton('Add', 'tinted', () => dispatch(retryFailedScan(scan)))}
+          renderButton('Add', 'tinted', async () =>
+            showFailure(await dispatch(retryFailedScan(scan))),
+          )}
         {renderButton('Skip', 'outline', () => dispatch(failedScansSkipped([scan.id])))}
       </ButtonRow>
     </Card>

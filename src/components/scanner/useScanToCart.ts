@@ -1,15 +1,20 @@
-import { showToast } from '../ui/showToast';
+import { useStore } from 'react-redux';
 import { shortenMessage } from '../../domain/scanning/failedScan';
 import type { ScanOutcome } from '../../domain/scanning/scanOutcome';
-import { scanBarcode, type ScanOptions } from '../../store/thunks/scanning/scanThunks';
-import { truncateText } from '../../utils/truncateText';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useHardwareScan, type ScanHandler } from '../../hooks/scanning/useHardwareScan';
+import { selectItemCount } from '../../store/selectors/cartSelectors';
+import { scanBarcode, type ScanOptions } from '../../store/thunks/scanning/scanThunks';
+import type { RootState } from '../../store/types';
+import { truncateText } from '../../utils/truncateText';
+import { showToast } from '../ui/showToast';
 
 export interface ScanToCartOptions extends ScanOptions {
   /** Where the cart is not shown, a toast reports each added or failed scan. Defaults to true. */
   isCartShown?: boolean;
+  /** While the cart is empty, a receipt opens its sale instead of offering to. */
+  canOpenReceipt?: boolean;
   /** Each of these replaces the toast for its outcome. */
   onProduct?: () => void;
   onCustomer?: () => void;
@@ -19,12 +24,14 @@ export interface ScanToCartOptions extends ScanOptions {
 /** Routes hardware scans while the screen is focused. Returns the same handler, for the camera. */
 export function useScanToCart({
   isCartShown = true,
+  canOpenReceipt = false,
   onProduct,
   onCustomer,
   onReceipt,
   ...options
 }: ScanToCartOptions = {}): ScanHandler {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const navigation = useAppNavigation();
 
   function reportOutcome(outcome: ScanOutcome): void {
@@ -41,6 +48,9 @@ export function useScanToCart({
         label: 'Open',
         onPress: () => navigation.navigate('SaleDetail', { saleId }),
       };
+      if (canOpenReceipt && isFocused && selectItemCount(store.getState()) === 0) {
+        return action.onPress();
+      }
       return onReceipt && isFocused
         ? onReceipt(saleId)
         : showToast({ tone: 'info', message: `Receipt of sale #${number}`, action });

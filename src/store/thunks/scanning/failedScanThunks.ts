@@ -1,3 +1,4 @@
+import { getLineTitle } from '../../../domain/cart/describeLine';
 import type { FailedScan, ScanFailure } from '../../../domain/scanning/failedScan';
 import { createId } from '../../../utils/createId';
 import { selectLastChangedLine } from '../../selectors/cartSelectors';
@@ -15,7 +16,8 @@ export function recordFailedScan(barcode: string, failure: ScanFailure): AppThun
   return (dispatch, getState) => {
     const { id: cartId, status, lines } = selectCart(getState());
     const previousLine = selectLastChangedLine(getState()) ?? lines.at(-1);
-    const previousItemName = status === 'completed' ? null : (previousLine?.nameSnapshot ?? null);
+    const previousItemName =
+      previousLine && status !== 'completed' ? getLineTitle(previousLine) : null;
     dispatch(
       scanFailed({ ...failure, id: createId(), cartId, barcode, previousItemName, scanCount: 1 }),
     );

@@ -4,6 +4,7 @@ import { needsEntry, type Product } from '../../../domain/catalog/product';
 import { isValidGtin, MAX_SCAN_LENGTH, normalizeScan } from '../../../domain/scanning/barcode';
 import type { FailedScan, ScanFailure } from '../../../domain/scanning/failedScan';
 import type { ExpectedScan, ScanOutcome } from '../../../domain/scanning/scanOutcome';
+import { SUCCESS, type Result } from '../../../utils/result';
 import { selectFailedScans } from '../../selectors/scanSelectors';
 import { selectApprovalSubject } from '../../slices/approvalSlice';
 import { inputReceived } from '../../slices/appSlice';
@@ -15,12 +16,12 @@ import {
 import { failedScansRemoved, selectCart } from '../../slices/cartsSlice';
 import { selectCatalogSyncedAt } from '../../slices/catalogSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
-import type { AppThunk, RootState } from '../../types';
+import type { AppThunk } from '../../types';
 import { addProduct, changeCartLineQty, sellProduct } from '../cart/cartThunks';
-import { findProductsByBarcode } from '../catalog/catalogThunks';
+import { findProductsByBarcode, findProductsByPlu } from '../catalog/catalogThunks';
+import { startNewSale } from '../sale/saleThunks';
 import { recordFailedScan, resolveFailedScan } from './failedScanThunks';
 import { findLabeledProduct } from './labelThunks';
-import { startNewSale } from '../sale/saleThunks';
 import { lookUpScan } from './scanLookupThunks';
 
 /** Card and sale numbers are short enough to equal a SKU. From EAN-8 on, a product always wins. */
@@ -118,22 +119,30 @@ function routeProducts(
   };
 }
 
-function selectUnknownScanFailure(
-  state: RootState,
+/** The entry of Not added for a scan that names no product, unless the server knows the code. */
+function describeUnknownScan(
   barcode: string,
   expected?: ExpectedScan,
   message = `No product for barcode ${barcode}`,
-): ScanFailure {
-  if (expected && !isValidGtin(barcode)) {
-    const notFound =
-      expected === 'customer' ? `No customer for card ${barcode}` : `No sale #${barcode}`;
-    return selectIsOffline(state)
-      ? { kind: 'deferred', message: `${barcode} was scanned while offline` }
-      : { kind: 'unknown', message: notFound };
-  }
-  return selectCatalogSyncedAt(state) === null
-    ? { kind: 'deferred', message: `${barcode} was scanned before the products loaded` }
-    : { kind: 'unknown', message };
+): AppThunk<ScanFailure> {
+  return (dispatch, getState) => {
+    const [pluProduct] = dispatch(findProductsByPlu(barcode));
+    if (pluProduct?.active && !expected) {
+      return { kind: 'deferred', message: `${barcode} is the PLU of ${pluProduct.name}` };
+    }
+    // Any code but a GTIN may be a card or a receipt.
+    if (!isValidGtin(barcode) && selectIsOffline(getState())) {
+      return { kind: 'deferred', message: `${barcode} was scanned while offline` };
+    }
+    if (!isValidGtin(barcode) && expected) {
+      const notFound =
+        expected === 'customer' ? `No customer for card ${barcode}` : `No sale #${barcode}`;
+      return { kind: 'unknown', message: notFound };
+    }
+    return selectCatalogSyncedAt(getState()) === null
+      ? { kind: 'deferred', message: `${barcode} was scanned before the products loaded` }
+      : { kind: 'unknown', message };
+  };
 }
 
 /** Decides what a scan is. A product is added before the first `await`, so scans keep their order. */
@@ -154,12 +163,7 @@ function routeScan(scan: string, options: ScanOptions): AppThunk<Promise<ScanOut
       return dispatch(routeProducts(barcode, [label.value.product], options, label.value.entry));
     }
     // An unusable label is still looked up, because loyalty cards share the prefixes of labels.
-    const failure = selectUnknownScanFailure(
-      getState(),
-      barcode,
-      options.expected,
-      label?.error.message,
-    );
+    const failure = dispatch(describeUnknownScan(barcode, options.expected, label?.error.message));
     const cartId = selectCart(getState()).id;
     const needsLookup = !product || (options.expected && barcode.length <= MAX_AMBIGUOUS_LENGTH);
     const outcome = needsLookup && (await dispatch(lookUpScan(barcode, failure, options.expected)));
@@ -185,14 +189,22 @@ export function scanBarcode(
   };
 }
 
-/** Scans a deferred entry of Not added again. A success resolves it, and a new entry replaces it. */
-export function retryFailedScan({ id, barcode }: FailedScan): AppThunk<Promise<void>> {
+/**
+ * Scans a deferred entry of Not added again, or sells the product whose PLU it is. A success
+ * resolves it, and a new entry replaces it.
+ */
+export function retryFailedScan(scan: FailedScan): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
+    const [pluProduct] = dispatch(findProductsByPlu(scan.barcode));
+    if (pluProduct?.active && dispatch(findProductsByBarcode(scan.barcode)).length === 0) {
+      return dispatch(sellProduct(pluProduct.id, scan));
+    }
     const previousScans = selectFailedScans(getState());
-    const outcome = dispatch(scanBarcode(barcode));
-    if (selectFailedScans(getState()).some(scan => !previousScans.includes(scan))) {
-      dispatch(failedScansRemoved([id]));
+    const outcome = dispatch(scanBarcode(scan.barcode));
+    if (selectFailedScans(getState()).some(entry => !previousScans.includes(entry))) {
+      dispatch(failedScansRemoved([scan.id]));
     }
     await outcome;
+    return SUCCESS;
   };
 }
