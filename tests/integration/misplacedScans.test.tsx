@@ -86,6 +86,15 @@ describe('a text field', () => {
   });
 });
 
+test('Enter after a typed label holds the order', async () => {
+  await renderSell({ cart: ['Canvas Tote Bag'] });
+  await pressControl('Hold');
+
+  await typeAndSubmit('Label (optional)', 'Table 4');
+
+  expect(await screen.findByText('Order held as “Table 4”')).toBeOnTheScreen();
+});
+
 test('a scan cancels the Hold dialog and adds its product', async () => {
   await renderSell({ cart: ['Canvas Tote Bag'] });
   await pressControl('Hold');
@@ -130,8 +139,17 @@ test('a card scanned on Sell attaches its customer', async () => {
   expect(await screen.findByText('Customer: Maya Okafor')).toBeOnTheScreen();
 });
 
-test('a receipt scanned on Sell offers its sale', async () => {
+test('a receipt scanned on Sell opens its sale while the cart is empty', async () => {
   const { server } = await renderApp();
+  server.seedSales(3);
+
+  scanBarcode('1002');
+
+  expect(await screen.findByLabelText('Sale: #1002')).toBeOnTheScreen();
+});
+
+test('a receipt scanned during a sale only offers its sale', async () => {
+  const { server } = await renderApp({ arrange: addTenDollarProduct });
   server.seedSales(3);
   scanBarcode('1002');
 

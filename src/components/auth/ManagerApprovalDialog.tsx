@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import type { ApprovalSubject } from '../../domain/auth/approvalSubject';
+import { getLineTitle } from '../../domain/cart/describeLine';
 import { CASH_MOVEMENT_LABELS, hasAmount } from '../../domain/register/cashMovement';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney, type MoneyFormatter } from '../../hooks/app/useMoney';
 import { approvalEnded } from '../../store/slices/approvalSlice';
 import { selectCart } from '../../store/slices/cartsSlice';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { submitApprovalPin } from '../../store/thunks/auth/approvalThunks';
 import { truncateText } from '../../utils/truncateText';
 import { ManagerPinDialog } from './ManagerPinDialog';
@@ -19,8 +21,8 @@ function describeSubject(subject: ApprovalSubject, money: MoneyFormatter): strin
     case 'rule':
       return truncateText(subject.rule.name);
     case 'price_change': {
-      const { qty, nameSnapshot, unitPrice } = subject.line;
-      return `${qty} × ${truncateText(nameSnapshot)} at ${money.format(unitPrice)} instead of ${money.format(subject.listPrice)}`;
+      const { qty, unitPrice } = subject.line;
+      return `${qty} × ${truncateText(getLineTitle(subject.line))} at ${money.format(unitPrice)} instead of ${money.format(subject.listPrice)}`;
     }
     case 'refund':
       return `a refund of ${money.format(subject.amount)}`;
@@ -52,6 +54,7 @@ function describeAmount(subject: ApprovalSubject, money: MoneyFormatter): string
 export function ManagerApprovalDialog({ subject }: { subject: ApprovalSubject }): ReactElement {
   const dispatch = useAppDispatch();
   const money = useMoney();
+  const isOffline = useAppSelector(selectIsOffline);
   const ruleId = subject.type === 'rule' ? subject.rule.id : null;
   const isRuleOn = useAppSelector(state =>
     selectCart(state).appliedRuleIds.some(id => id === ruleId),
@@ -65,6 +68,7 @@ export function ManagerApprovalDialog({ subject }: { subject: ApprovalSubject })
     <ManagerPinDialog
       message={`Enter a manager PIN for ${describeSubject(subject, money)}.`}
       detail={describeAmount(subject, money)}
+      warning={isOffline ? 'Offline. Checking a PIN needs the store server.' : undefined}
       wrongPinMessage={wrongPinMessage}
       verifyPin={pin => dispatch(submitApprovalPin(subject, pin))}
       onCancel={() => dispatch(approvalEnded(null))}

@@ -18,6 +18,8 @@ interface ManagerPinDialogProps {
   message: string;
   /** What the manager must see before approving, such as an amount. */
   detail?: string;
+  /** Shown while there is no failure. */
+  warning?: string;
   wrongPinMessage?: string;
   verifyPin: (pin: string) => Promise<Result<unknown>>;
   onCancel: () => void;
@@ -27,6 +29,7 @@ interface ManagerPinDialogProps {
 export function ManagerPinDialog({
   message,
   detail,
+  warning,
   wrongPinMessage = 'Wrong PIN. Try again.',
   verifyPin,
   onCancel,
@@ -75,7 +78,7 @@ export function ManagerPinDialog({
       ) : (
         <View style={styles.status}>
           <PinDots length={entry.digitCount} rejectionCount={entry.rejectionCount} />
-          <ErrorText message={failureMessage ?? null} align="center" />
+          <ErrorText message={failureMessage ?? warning ?? null} align="center" />
         </View>
       )}
     </Dialog>

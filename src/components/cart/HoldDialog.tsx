@@ -55,6 +55,7 @@ export function HoldDialog({ onClose }: { onClose: () => void }): ReactElement {
         autoCapitalize="sentences"
         maxLength={MAX_LABEL_LENGTH}
         returnKeyType="done"
+        onSubmitEditing={holdOrder}
       />
     </ConfirmDialog>
   );

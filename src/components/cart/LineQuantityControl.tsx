@@ -2,6 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import WeightIcon from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
 import type { CartLine } from '../../domain/cart/cart';
+import { getLineTitle } from '../../domain/cart/describeLine';
 import { formatWeight } from '../../domain/cart/weight';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useLocale } from '../../hooks/app/useLocale';
@@ -17,7 +18,8 @@ import { useLineActions } from './useLineActions';
 
 /** The stepper of a line, or the weight of a weighed one. A scale label can only be removed. */
 export function LineQuantityControl({ line }: { line: CartLine }): ReactElement {
-  const { id: lineId, nameSnapshot, qty, details } = line;
+  const { id: lineId, qty, details } = line;
+  const title = getLineTitle(line);
   const styles = useStyles();
   const locale = useLocale();
   const dispatch = useAppDispatch();
@@ -29,7 +31,7 @@ export function LineQuantityControl({ line }: { line: CartLine }): ReactElement 
         icon={Trash2}
         iconSize={sizes.iconSmall}
         color="textSecondary"
-        label={`Remove ${nameSnapshot}`}
+        label={`Remove ${title}`}
         onPress={removeWithUndo}
       />
     );
@@ -38,7 +40,7 @@ export function LineQuantityControl({ line }: { line: CartLine }): ReactElement 
     const weightText = formatWeight(details.weight, locale);
     return (
       <Touchable
-        aria-label={`Weight of ${nameSnapshot}, ${weightText}`}
+        aria-label={`Weight of ${title}, ${weightText}`}
         onPress={() => dispatch(cartDialogOpened({ type: 'weight', lineId }))}
         style={styles.weight}
       >
@@ -50,7 +52,7 @@ export function LineQuantityControl({ line }: { line: CartLine }): ReactElement 
   return (
     <QuantityStepper
       itemId={lineId}
-      itemName={nameSnapshot}
+      itemName={title}
       value={qty}
       onDecrement={() => setQty(qty - 1)}
       onIncrement={() => setQty(qty + 1)}

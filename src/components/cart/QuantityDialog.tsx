@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_QTY, type CartLine } from '../../domain/cart/cart';
+import { getLineTitle } from '../../domain/cart/describeLine';
 import { applyAmountKey, type KeypadKey } from '../../domain/money/amountEntry';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
@@ -55,7 +56,7 @@ export function QuantityDialog({ line, typedQty, onClose }: QuantityDialogProps)
     >
       <View style={styles.summary}>
         <Text color="textSecondary" align="center" numberOfLines={1}>
-          {line.nameSnapshot}
+          {getLineTitle(line)}
         </Text>
         <Text
           variant="display"

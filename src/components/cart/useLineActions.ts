@@ -1,3 +1,4 @@
+import { getLineTitle } from '../../domain/cart/describeLine';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import {
   changeCartLineQty,
@@ -25,9 +26,9 @@ export function useLineActions(lineId: string): LineActions {
       showFailure(result);
       return;
     }
-    const { nameSnapshot } = result.value.line;
+    const title = getLineTitle(result.value.line);
     showToast({
-      message: `Removed ${nameSnapshot.length > MAX_TOAST_NAME_LENGTH ? 'the item' : nameSnapshot}`,
+      message: `Removed ${title.length > MAX_TOAST_NAME_LENGTH ? 'the item' : title}`,
       action: {
         label: 'Undo',
         onPress: () => showFailure(dispatch(restoreCartLine(result.value))),

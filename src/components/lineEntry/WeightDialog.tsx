@@ -9,6 +9,7 @@ import {
   formatPricePerUnit,
   formatTypedWeight,
   formatWeight,
+  isUnusualWeight,
   MAX_WEIGHT_THOUSANDTHS,
   parseWeight,
 } from '../../domain/cart/weight';
@@ -50,6 +51,8 @@ export function WeightDialog({
   const { isShort } = useLayout();
   const [text, setText] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
+  const [questionedText, setQuestionedText] = useState<string | null>(null);
+  const confirmLabel = onRemove ? 'Done' : 'Add';
 
   const weight =
     text === null ? initialWeight : { ...initialWeight, thousandths: parseWeight(text) };
@@ -68,6 +71,11 @@ export function WeightDialog({
   }
 
   function confirmWeight(): void {
+    if (text !== questionedText && isUnusualWeight(weight)) {
+      setQuestionedText(text);
+      setError(`Really ${weightText}? Tap ${confirmLabel} again.`);
+      return;
+    }
     const result = onConfirm(weight);
     setError(result.ok ? null : result.error.message);
   }
@@ -84,7 +92,7 @@ export function WeightDialog({
       }}
       error={error}
       note={note}
-      confirmLabel={onRemove ? 'Done' : 'Add'}
+      confirmLabel={confirmLabel}
       secondaryAction={
         onRemove && text === null ? (
           <Button variant="outline" label="Remove" onPress={onRemove} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { getLineTotal } from '../../domain/cart/cart';
 import { sumAmounts } from '../../domain/money/money';
 import { getPaidOutAmount } from '../../domain/refund/calculateRefund';
 import type { RefundAmounts, RefundContent } from '../../domain/refund/refund';
@@ -21,12 +22,14 @@ export function RefundMethodRows({ amounts }: { amounts: RefundAmounts }): React
 /** What a refund is made of, and its methods. */
 export function RefundAmountRows({ content }: { content: RefundContent }): ReactElement {
   const { format } = useMoney();
+  const itemTotal = sumAmounts(content.lines.map(line => line.net));
+  const isDiscounted = itemTotal < sumAmounts(content.lines.map(getLineTotal));
   const feeTotal = sumAmounts(content.fees.map(fee => fee.amount));
   return (
     <>
       <SummaryRow
-        label="Items, after discounts"
-        value={format(sumAmounts(content.lines.map(line => line.net)))}
+        label={isDiscounted ? 'Items, after discounts' : 'Items'}
+        value={format(itemTotal)}
       />
       {feeTotal > 0 && <SummaryRow label="Fees" value={format(feeTotal)} />}
       <SummaryRow

@@ -26,6 +26,8 @@ export function DifferenceNoteDialog({
     defaultValues: { note: '' },
   });
 
+  const submitNote = handleSubmit(({ note }) => onSubmit(note));
+
   return isOpen ? (
     <ConfirmDialog
       icon={NotebookPen}
@@ -33,16 +35,18 @@ export function DifferenceNoteDialog({
       title="Explain the difference"
       message="The note is kept with this shift. A manager approves it next."
       confirmLabel="Continue"
-      onConfirm={handleSubmit(({ note }) => onSubmit(note))}
+      onConfirm={submitNote}
       onCancel={onCancel}
     >
       <ControlledTextField
         control={control}
         name="note"
         label="Note"
+        autoFocus
         autoCapitalize="sentences"
         maxLength={MAX_DIFFERENCE_NOTE_LENGTH}
         returnKeyType="done"
+        onSubmitEditing={() => submitNote()}
       />
     </ConfirmDialog>
   ) : null;

@@ -7,6 +7,11 @@ export function getLineTitle({ nameSnapshot, details }: Line): string {
   return details?.openPrice?.description || nameSnapshot;
 }
 
+/** "2.34 lb" for a weighed line, and otherwise its number of units. */
+export function formatLineQuantity({ qty, details }: Line, locale: Locale): string {
+  return details?.weight ? formatWeight(details.weight, locale) : String(qty);
+}
+
 /** "2.34 lb Bananas", "2 × Cold Brew Coffee" or "Sourdough Loaf". */
 export function summarizeLine(line: Line, locale: Locale): string {
   const weight = line.details?.weight;

@@ -7,6 +7,8 @@ export const MAX_WEIGHT_THOUSANDTHS = 999_999;
 
 const THOUSANDTHS_PER_UNIT = 1_000;
 const MAX_DECIMAL_COUNT = 3;
+/** The capacity of a checkout scale. */
+const MAX_USUAL_THOUSANDTHS: Record<WeightUnit, number> = { kg: 15_000, lb: 30_000 };
 
 /** Returns the typed weight after a key press. Its decimal separator is always ".". */
 export function applyWeightKey(text: string, key: KeypadKey): string {
@@ -21,6 +23,11 @@ export function applyWeightKey(text: string, key: KeypadKey): string {
 /** Converts "2.34" to 2340. */
 export function parseWeight(text: string): number {
   return Math.round(Number(text) * THOUSANDTHS_PER_UNIT);
+}
+
+/** Amounts shift in from the right and weights do not, so 2.34 is easily typed as 234. */
+export function isUnusualWeight({ thousandths, unit }: Weight): boolean {
+  return thousandths > MAX_USUAL_THOUSANDTHS[unit];
 }
 
 /** Returns `pricePerUnit` × the weight, rounded half-up. */

@@ -1,5 +1,7 @@
 import { formatInteger } from '../../utils/formatCount';
 import type { Locale } from '../../utils/locale';
+import type { Line } from '../cart/cart';
+import { formatLineQuantity, getLineTitle } from '../cart/describeLine';
 import { formatMoney } from '../money/money';
 import { getPaidOutAmount } from '../refund/calculateRefund';
 import type { Refund } from '../refund/refund';
@@ -25,12 +27,15 @@ interface RefundSlipInput {
   isCopy: boolean;
 }
 
-function buildRefundedItemRows(
-  { lines, fees }: Refund,
-  buildAmountRow: AmountRowBuilder,
-): ReceiptRow[] {
+function describeRefundedLine(line: Line, locale: Locale): string {
+  return `${formatLineQuantity(line, locale)} x ${getLineTitle(line)}`;
+}
+
+function buildRefundedItemRows({ lines, fees }: Refund, storeProfile: StoreProfile): ReceiptRow[] {
+  const locale = getLocale(storeProfile);
+  const buildAmountRow = createAmountRowBuilder(storeProfile);
   return [
-    ...lines.map(line => buildAmountRow(`${line.qty} x ${line.nameSnapshot}`, line.net)),
+    ...lines.map(line => buildAmountRow(describeRefundedLine(line, locale), line.net)),
     ...fees.map(fee => buildAmountRow(fee.name, fee.amount)),
   ];
 }
@@ -89,7 +94,7 @@ export function buildRefundSlip({ refund, storeProfile, isCopy }: RefundSlipInpu
       SPACER_ROW,
       ...buildRefundDetailRows(refund, locale),
       DIVIDER_ROW,
-      ...buildRefundedItemRows(refund, createAmountRowBuilder(storeProfile)),
+      ...buildRefundedItemRows(refund, storeProfile),
       DIVIDER_ROW,
       ...buildRefundTotalRows(refund, storeProfile),
       ...buildPointsRows(refund, locale),
@@ -111,7 +116,7 @@ export function buildRefundHistoryRows(
       'bold',
     ),
     buildDetailRow(formatReceiptTime(refund.createdAt, locale)),
-    ...refund.lines.map(line => buildDetailRow(`${line.qty} x ${line.nameSnapshot}`)),
+    ...refund.lines.map(line => buildDetailRow(describeRefundedLine(line, locale))),
     ...refund.fees.map(fee => buildDetailRow(fee.name)),
   ]);
 }
