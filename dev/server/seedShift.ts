@@ -5,7 +5,7 @@ import type { Cashier } from '../../src/domain/auth/cashier';
 import { calculateRefund, getPaidOutAmount } from '../../src/domain/refund/calculateRefund';
 import { getRefundBasis, getUnrefunded } from '../../src/domain/refund/refundBasis';
 import type { Sale } from '../../src/domain/sale/sale';
-import { CASHIER, MANAGER, SECOND_CASHIER, UNKNOWN_BARCODE } from '../fixtures';
+import { CASHIER, MANAGER, SECOND_CASHIER } from '../fixtures';
 import { requireRow } from './errors';
 import { grantApproval } from './rules/approvals';
 import { recordRefund } from './rules/refunds';
@@ -39,7 +39,7 @@ const EVENTS: (AuditDetails & { cashier: Cashier; wasLocked?: boolean })[] = [
     amount: 2500,
     description: '2 × Canvas Tote Bag, Lemon Dish Soap',
   },
-  { cashier: CASHIER, type: 'scan_skipped', amount: 0, description: UNKNOWN_BARCODE },
+  { cashier: CASHIER, type: 'scan_skipped', amount: 0, description: 'Code ending in 1452' },
   { cashier: SECOND_CASHIER, type: 'hold_deleted', amount: 1275, description: 'Pumpkin Pie' },
   {
     cashier: SECOND_CASHIER,

@@ -9,6 +9,8 @@ import {
   type HeldCartList,
 } from './schemas/heldCarts';
 
+export type CartVersion = Pick<HeldCart, 'id' | 'revision' | 'updatedAt'>;
+
 function getCartUrl(id: string): string {
   return `/held-carts/${encodeURIComponent(id)}`;
 }
@@ -21,7 +23,7 @@ export const heldCartsApi = baseApi.injectEndpoints({
       providesTags: ['HeldCarts'],
     }),
     // A mutation, because it must not share the response of a query that is already in flight.
-    listHeldVersions: build.mutation<Pick<HeldCart, 'id' | 'updatedAt'>[], void>({
+    listHeldVersions: build.mutation<CartVersion[], void>({
       query: () => ({ url: '/held-carts', responseSchema: heldCartListSchema }),
       transformResponse: ({ carts }: HeldCartList) => carts,
     }),

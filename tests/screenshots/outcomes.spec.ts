@@ -1,4 +1,4 @@
-import { CASHIER } from '../../dev/fixtures';
+import { CASHIER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import {
   openMenuItem,
   pressButton,
@@ -8,6 +8,7 @@ import {
   startShift,
   waitForText,
 } from '../e2e/support/flows';
+import { scanBarcode } from '../e2e/support/scanBarcode';
 import { test } from './support/fixtures';
 
 test('a count after the register closed', async ({
@@ -64,4 +65,25 @@ test('a refused movement', async ({ page, server, capture, allowNetworkFailures 
   await pressButton(page, 'Back');
   await waitForText(page, 'Cash in is not confirmed');
   await capture('sell-movement-not-confirmed');
+});
+
+test('a refused close', async ({ page, server, capture, allowNetworkFailures }) => {
+  allowNetworkFailures();
+  await startShift(page, server, { query: '?retryWindowMs=0' });
+  server.addFault({ path: '/register-sessions/:id/close', fault: { type: 'error_before_commit' } });
+  await openMenuItem(page, 'Close register');
+  await pressDigits(page, '10000');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Close register');
+  await waitForText(page, 'Keep register open');
+  await capture('close-not-confirmed');
+});
+
+test('a withdrawn product', async ({ page, server, capture }) => {
+  await startShift(page, server);
+  await scanBarcode(page, TEN_DOLLAR_PRODUCT.barcode[0]);
+  await pressButton(page, /^Pay /);
+  server.deleteProduct(TEN_DOLLAR_PRODUCT.id);
+  await waitForText(page, 'An item is no longer for sale');
+  await capture('payment-withdrawn-product');
 });

@@ -1,6 +1,6 @@
 import { getResult } from '../../../api/apiError';
 import { UNCACHED, UNTRACKED } from '../../../api/baseApi';
-import { heldCartsApi } from '../../../api/heldCartsApi';
+import { heldCartsApi, type CartVersion } from '../../../api/heldCartsApi';
 import { registerSessionsApi } from '../../../api/registerSessionsApi';
 import type { CartRevision, HeldCart } from '../../../domain/cart/cart';
 import type { LocalHold } from '../../../domain/cart/localCart';
@@ -46,9 +46,18 @@ export function claimAsHold(order: CartRevision): AppThunk<Promise<WriteResult<H
   };
 }
 
-/** Resolves with whether the server still has the register session `id` open. */
-function checkSessionOpen(id: string): AppThunk<Promise<Result<boolean>>> {
-  return async dispatch => {
+/** Another register's claim has the same revision, so the time decides. A server may round it to seconds. */
+function isSameVersion(a: CartVersion, b: CartVersion): boolean {
+  const differenceMs = Math.abs(Date.parse(a.updatedAt) - Date.parse(b.updatedAt));
+  return a.id === b.id && a.revision === b.revision && differenceMs < 1_000;
+}
+
+/** Resolves with whether `id` is this device's register session, and the server still has it open. */
+function checkSessionOpen(id: string | undefined): AppThunk<Promise<Result<boolean>>> {
+  return async (dispatch, getState) => {
+    if (id === undefined || id !== selectRegisterSession(getState())?.id) {
+      return createSuccess(false);
+    }
     const { getRegisterSummary } = registerSessionsApi.endpoints;
     const summary = await getResult(dispatch(getRegisterSummary.initiate(id, UNCACHED)));
     if (summary.ok) {
@@ -70,18 +79,12 @@ export function checkUploadApplied({
     if (cart.claimedRevision === null || isUnchanged) {
       return createSuccess(true);
     }
-    if (cart.claimSessionId !== undefined) {
-      const wasClaimKept = await dispatch(checkSessionOpen(cart.claimSessionId));
-      if (!wasClaimKept.ok || wasClaimKept.value) {
-        return wasClaimKept;
-      }
+    const wasClaimKept = await dispatch(checkSessionOpen(cart.claimSessionId));
+    if (!wasClaimKept.ok || wasClaimKept.value) {
+      return wasClaimKept;
     }
     const list = await getResult(dispatch(listHeldVersions.initiate(undefined, UNTRACKED)));
-    if (!list.ok) {
-      return list;
-    }
-    const listed = list.value.find(({ id }) => id === cart.id);
-    return createSuccess(Date.parse(listed?.updatedAt ?? '') === Date.parse(cart.updatedAt));
+    return list.ok ? createSuccess(list.value.some(listed => isSameVersion(listed, cart))) : list;
   };
 }
 
