@@ -20,7 +20,7 @@ export function WithdrawnLineNotice(): ReactElement | null {
     <Notice
       tone="warning"
       icon={Ban}
-      title="An item is no longer for sale"
+      title="No longer for sale"
       message={describeUnavailability(line.nameSnapshot, product)}
       action={{ label: 'Remove', onPress: () => showFailure(dispatch(removeCartLine(line.id))) }}
     />

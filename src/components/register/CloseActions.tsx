@@ -37,8 +37,8 @@ export function CloseActions({
   return (
     <>
       <ErrorText message={closing.failure?.message} align="center" />
+      {!isAlreadyClosed && isCloseUnconfirmed && closing.failure && <KeepOpenButton />}
       <Buttons>
-        {!isAlreadyClosed && isCloseUnconfirmed && closing.failure && <KeepOpenButton />}
         {!isAlreadyClosed && (
           <Button
             variant="outline"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { cancelClose } from '../../store/thunks/register/registerThunks';
-import { Button } from '../ui/Button';
+import { LinkButton } from '../ui/LinkButton';
 import { useToastAction } from '../ui/useToastAction';
 
 /** Returns to selling after a close that the server does not confirm. */
@@ -14,5 +14,12 @@ export function KeepOpenButton(): ReactElement {
     () => navigation.popTo('Sell'),
   );
 
-  return <Button variant="outline" label="Keep register open" busy={isBusy} onPress={runAction} />;
+  return (
+    <LinkButton
+      label="Keep register open"
+      weight="semibold"
+      disabled={isBusy}
+      onPress={runAction}
+    />
+  );
 }
