@@ -5,6 +5,22 @@ import { findChromium } from './tests/e2e/support/findChromium';
 // Workers inherit the value. A directory per run keeps concurrent runs from deleting each other's.
 process.env.TEST_RUN_ID ??= String(process.pid);
 
+const DISABLED_FEATURES = [
+  // The address bar's popups, which take over a second of CPU time to load for each test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The switch replaces Playwright's own, so these repeat its entries that matter here.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: path.join(__dirname, 'tests/e2e'),
   testMatch: '*.spec.ts',
@@ -27,6 +43,7 @@ export default defineConfig({
         '--disable-background-networking',
         '--disable-component-update',
         '--disable-domain-reliability',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
         '--no-pings',
         '--no-proxy-server',
         // No name resolves and no address but loopback connects, for the page or the browser.

@@ -14,6 +14,7 @@ import {
   startShift,
   waitForText,
 } from './support/flows';
+import { goOffline } from './support/goOffline';
 import { scanBarcode } from './support/scanBarcode';
 
 const KEY_NAME = /^(\d|00|Clear|Backspace)$/;
@@ -123,11 +124,12 @@ for (const [name, device] of Object.entries(LOW_DEVICES)) {
       allowNetworkFailures,
     }) => {
       allowNetworkFailures();
-      await startShift(page, server, { query: '?healthIntervalMs=300&offlineAfterMs=2000' });
+      await page.clock.install();
+      await startShift(page, server);
       await scanProduct(page);
       await pressButton(page, /^Pay /);
 
-      await server.stop();
+      await goOffline(page, server);
 
       await waitForText(page, 'Confirming needs the store server.');
       await expectAllKeysInView(page, device);

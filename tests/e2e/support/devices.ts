@@ -38,3 +38,11 @@ export function hasCartPane(page: Page): boolean {
   const { width = 0, height = 0 } = page.viewportSize() ?? {};
   return width > height && height >= 600;
 }
+
+export const VIEWPORTS = {
+  'a phone': { width: 390, height: 844 },
+  'a small phone': { width: 360, height: 640 },
+  'a phone in landscape': { width: 844, height: 390 },
+  'a tablet in portrait': { width: 820, height: 1180 },
+  'a tablet in landscape': { width: 1180, height: 820 },
+};

@@ -1,0 +1,23 @@
+import { VIEWPORTS } from './support/devices';
+import { expect, test } from './support/fixtures';
+import { getButton, startShift, waitForText } from './support/flows';
+import { goOffline } from './support/goOffline';
+
+for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
+  test.describe(`on ${deviceName}`, () => {
+    test.use({ viewport });
+
+    test('going offline moves no tile', async ({ page, server, allowNetworkFailures }) => {
+      allowNetworkFailures();
+      await page.clock.install();
+      await startShift(page, server);
+      const tile = getButton(page, /^Aged Cheddar 8 oz, \$/);
+      const boxBefore = await tile.boundingBox();
+
+      await goOffline(page, server);
+
+      await waitForText(page, /^Offline since/);
+      expect(await tile.boundingBox()).toEqual(boxBefore);
+    });
+  });
+}
