@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { fillEmptyHours, type HourlySales } from '../../domain/register/shiftBreakdown';
+import { fillEmptyHours, padHours, type HourlySales } from '../../domain/register/shiftBreakdown';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { createStyleHook } from '../../hooks/ui/useTheme';
@@ -11,6 +11,7 @@ import { ReportCard } from './ReportCard';
 
 /** A generous average width of a caption's character. */
 const CHARACTER_WIDTH = 7.5;
+const MIN_BAR_COUNT = 6;
 const MAX_COLUMN_HEIGHT = 150;
 /** An hour without sales keeps a visible baseline. */
 const MIN_BAR_LENGTH = 3;
@@ -29,7 +30,7 @@ function useBars(hours: HourlySales[]): Bar[] {
   const locale = useLocale();
   const money = useMoney();
   const maxTotal = Math.max(1, ...hours.map(({ total }) => total));
-  return fillEmptyHours(hours).map(({ startsAt, total }) => ({
+  return padHours(fillEmptyHours(hours), MIN_BAR_COUNT).map(({ startsAt, total }) => ({
     key: startsAt,
     hour: formatHour(startsAt, locale),
     amount: total > 0 ? money.formatShort(Math.round(total / 100) * 100) : '',
@@ -119,7 +120,7 @@ export function HourlySalesChart({ hours }: { hours: HourlySales[] }): ReactElem
 
 const useStyles = createStyleHook(colors => ({
   columns: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end' },
-  column: { flex: 1, alignItems: 'center', gap: spacing.xs, maxWidth: 96 },
+  column: { flex: 1, alignItems: 'center', gap: spacing.xs },
   columnBar: {
     alignSelf: 'stretch',
     marginHorizontal: spacing.xs,

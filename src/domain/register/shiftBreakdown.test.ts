@@ -1,4 +1,4 @@
-import { fillEmptyHours } from './shiftBreakdown';
+import { fillEmptyHours, padHours } from './shiftBreakdown';
 
 function listFilledTotals(secondStart: string): number[] {
   const hours = [
@@ -14,4 +14,15 @@ test('inserts the hours without sales', () => {
 
 test('leaves out a night without sales', () => {
   expect(listFilledTotals('2027-01-05T08:00:00Z')).toEqual([100, 200]);
+});
+
+test('pads a short shift with the hours that follow it', () => {
+  expect(padHours([{ startsAt: '2027-01-04T09:00:00Z', total: 100 }], 2)).toEqual([
+    { startsAt: '2027-01-04T09:00:00Z', total: 100 },
+    { startsAt: '2027-01-04T10:00:00.000Z', total: 0 },
+  ]);
+});
+
+test('does not pad a shift without sales', () => {
+  expect(padHours([], 2)).toEqual([]);
 });
