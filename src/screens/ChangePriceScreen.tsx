@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { PriceChangeFields } from '../components/priceChange/PriceChangeFields';
 import { Button } from '../components/ui/Button';
 import { Header } from '../components/ui/Header';
@@ -14,6 +15,7 @@ import { usePriceChangeForm } from '../hooks/cart/usePriceChangeForm';
 import type { ScreenProps } from '../navigation/types';
 import { selectCartLine } from '../store/selectors/cartSelectors';
 import { undoPriceChange } from '../store/thunks/cart/priceChangeThunks';
+import { spacing } from '../theme';
 
 function ChangePriceForm({
   line,
@@ -32,7 +34,7 @@ function ChangePriceForm({
   }
 
   const links = (
-    <>
+    <View style={styles.links}>
       <LinkButton
         label="Type %"
         aria-label="Type a percentage"
@@ -47,7 +49,7 @@ function ChangePriceForm({
           onPress={undoChange}
         />
       )}
-    </>
+    </View>
   );
 
   return (
@@ -88,3 +90,5 @@ export function ChangePriceScreen({ route }: ScreenProps<'ChangePrice'>): ReactE
 
   return line ? <ChangePriceForm line={line} onFinished={() => setIsFinished(true)} /> : null;
 }
+
+const styles = StyleSheet.create({ links: { flexDirection: 'row', gap: spacing.lg } });

@@ -1,6 +1,7 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
 import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
+import { TWO_COLUMN_MAX_WIDTH } from '../components/layout/Columns';
 import { CashCountPane } from '../components/register/CashCountPane';
 import { CloseActions } from '../components/register/CloseActions';
 import { CloseBlockerState } from '../components/register/CloseBlockerState';
@@ -13,6 +14,7 @@ import { hasQuantities } from '../domain/register/cashCount';
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import { useAppNavigation } from '../hooks/app/useAppNavigation';
 import { useClosingCount, type ClosingCount } from '../hooks/register/useClosingCount';
+import { useLayout } from '../hooks/ui/useLayout';
 import { selectCloseBlocker } from '../store/selectors/registerSelectors';
 
 function ClosingStep({
@@ -25,6 +27,7 @@ function ClosingStep({
   closing,
 }: ClosingCount): ReactElement {
   const navigation = useAppNavigation();
+  const { isTwoPane } = useLayout();
   const blocker = useAppSelector(selectCloseBlocker);
 
   if (blocker !== null && !closing.isBusy) {
@@ -39,6 +42,7 @@ function ClosingStep({
       <StatusScreen
         title="Close register"
         isBackDisabled={closing.isBusy}
+        contentStyle={isTwoPane && { maxWidth: TWO_COLUMN_MAX_WIDTH }}
         footer={
           <CloseActions
             closing={closing}

@@ -34,7 +34,12 @@ export function MovementActions({ disabled, onSelect }: MovementActionsProps): R
           aria-label={CASH_MOVEMENT_LABELS[type]}
           disabled={disabled}
           onPress={() => onSelect(type)}
-          style={[styles.tile, isPhoneLandscape && styles.lowTile, isTablet && styles.tabletTile]}
+          style={[
+            styles.tile,
+            isPhoneLandscape && styles.lowTile,
+            isTablet && styles.tabletTile,
+            isTwoPane && styles.paneTile,
+          ]}
         >
           <IconTile
             icon={MOVEMENT_APPEARANCES[type].icon}
@@ -77,5 +82,6 @@ const useStyles = createStyleHook(colors => ({
     backgroundColor: colors.surface,
   },
   tabletTile: { justifyContent: 'center', minHeight: 136 },
+  paneTile: { backgroundColor: colors.controlSurface },
   lowTile: { flexDirection: 'row', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 }));

@@ -83,7 +83,7 @@ export const OrderSummaryPane = memo(function OrderSummaryPaneContent({
         keyExtractor={getLineKey}
         contentContainerStyle={styles.list}
       />
-      <Footer style={styles.totals}>
+      <Footer>
         <TotalsSummary />
       </Footer>
     </>
@@ -91,15 +91,14 @@ export const OrderSummaryPane = memo(function OrderSummaryPaneContent({
 });
 
 const styles = StyleSheet.create({
-  heading: { padding: spacing.xl },
+  heading: { padding: spacing.lg },
   list: { paddingVertical: spacing.lg },
   line: {
     flexDirection: 'row',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: 6,
   },
   qty: { minWidth: 26 },
   name: { flex: 1 },
-  totals: { paddingHorizontal: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Layers from 'lucide-react-native/icons/layers';
 import X from 'lucide-react-native/icons/x';
-import { Fragment, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { sumAmounts } from '../../domain/money/money';
 import { getReceivedAmount, type Tender } from '../../domain/payment/tender';
@@ -14,7 +14,6 @@ import { sizes, spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { Card } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
@@ -128,14 +127,12 @@ export function TenderList({ payment }: { payment: Payment }): ReactElement | nu
       {tenders.map(
         (tender, index) =>
           index >= collapsedTenders.length && (
-            <Fragment key={index}>
-              {index > 0 && <Divider />}
-              <TenderRow
-                tender={tender}
-                isDisabled={payment.isSending}
-                onRemove={() => showFailure(dispatch(removeTender(index)))}
-              />
-            </Fragment>
+            <TenderRow
+              key={index}
+              tender={tender}
+              isDisabled={payment.isSending}
+              onRemove={() => showFailure(dispatch(removeTender(index)))}
+            />
           ),
       )}
     </Card>

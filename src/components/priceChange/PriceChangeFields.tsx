@@ -4,7 +4,7 @@ import type { CartLine } from '../../domain/cart/cart';
 import type { PriceChangeForm } from '../../hooks/cart/usePriceChangeForm';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing } from '../../theme';
-import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { ChoiceButtons } from '../ui/ChoiceButtons';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { NewPriceSummary } from './NewPriceSummary';
@@ -13,7 +13,10 @@ const TYPE_PRICE = 'price';
 const PRESET_OPTIONS = [10, 20, 50].map(percent => ({ value: percent, label: `${percent}% off` }));
 /** In a narrower window, "Type price" fills its button. */
 const LONG_LABEL_MIN_WIDTH = 380;
-const REASONS = ['Damaged', 'Shelf price', 'Short date', 'Other'];
+const REASON_OPTIONS = ['Damaged', 'Shelf price', 'Short date', 'Other'].map(reason => ({
+  value: reason,
+  label: reason,
+}));
 
 interface PriceChangeFieldsProps {
   line: CartLine;
@@ -58,17 +61,12 @@ export function PriceChangeFields({ line, form }: PriceChangeFieldsProps): React
         disabled={form.isBusy}
       />
 
-      <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
-        {REASONS.map(reason => (
-          <Chip
-            key={reason}
-            label={reason}
-            isSelected={reason === form.reason}
-            onPress={() => form.setReason(reason)}
-            style={styles.reason}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label="Reason"
+        options={REASON_OPTIONS}
+        value={form.reason}
+        onChange={form.setReason}
+      />
     </>
   );
 }
@@ -79,7 +77,4 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1 },
   summaryInRow: { flex: 1 },
   scopeInRow: { width: 136 },
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  // The chips share the free width, so that all fit one row of a small phone.
-  reason: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

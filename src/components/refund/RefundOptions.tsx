@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   RETURN_REASONS,
   SALE_REFUND_REASONS,
   type RefundForm,
 } from '../../hooks/refund/useRefundForm';
-import { spacing } from '../../theme';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { Card } from '../ui/Card';
-import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
+import { SectionHeading } from '../ui/SectionHeading';
 import { ToggleRow } from '../ui/ToggleRow';
 
 interface RefundOptionsProps {
@@ -17,18 +17,18 @@ interface RefundOptionsProps {
 
 /** The reason, and whether the goods go back in stock. */
 export function RefundOptions({ form, hasSale }: RefundOptionsProps): ReactElement {
+  const { isTablet } = useLayout();
+  const reasons = hasSale ? SALE_REFUND_REASONS : RETURN_REASONS;
   return (
     <>
-      <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
-        {(hasSale ? SALE_REFUND_REASONS : RETURN_REASONS).map(reason => (
-          <Chip
-            key={reason}
-            label={reason}
-            isSelected={reason === form.reason}
-            onPress={() => form.changeReason(reason)}
-          />
-        ))}
-      </View>
+      {isTablet && <SectionHeading title="Reason" />}
+      <ChipGroup
+        label="Reason"
+        columnCount={2}
+        options={reasons.map(reason => ({ value: reason, label: reason }))}
+        value={form.reason}
+        onChange={form.changeReason}
+      />
       <Card variant="list">
         <ToggleRow
           title="Put back in stock"
@@ -39,7 +39,3 @@ export function RefundOptions({ form, hasSale }: RefundOptionsProps): ReactEleme
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

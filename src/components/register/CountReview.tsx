@@ -40,7 +40,8 @@ interface CountReviewProps {
 export function CountReview({ summary, enteredCash }: CountReviewProps): ReactElement {
   const locale = useLocale();
   const { format } = useMoney();
-  const { isPhoneLandscape } = useLayout();
+  const { isPhoneLandscape, isTwoPane } = useLayout();
+  const isSideBySide = isPhoneLandscape || isTwoPane;
   const countedCash = summary.status === 'closed' ? (summary.countedCash ?? null) : enteredCash;
   const difference = countedCash === null ? null : countedCash - summary.expectedCash;
 
@@ -49,9 +50,9 @@ export function CountReview({ summary, enteredCash }: CountReviewProps): ReactEl
       {countedCash !== enteredCash && (
         <UnusedCountNotice enteredCash={enteredCash} recordedCash={countedCash} />
       )}
-      <View style={[styles.cards, isPhoneLandscape && styles.row]}>
+      <View style={[styles.cards, isSideBySide && styles.row]}>
         {difference !== null && (
-          <Card style={[styles.difference, isPhoneLandscape && styles.fill]}>
+          <Card style={[styles.difference, isSideBySide && styles.fill]}>
             <AmountDisplay
               label="Difference"
               amount={`${difference > 0 ? '+' : ''}${format(difference)}`}
@@ -59,7 +60,7 @@ export function CountReview({ summary, enteredCash }: CountReviewProps): ReactEl
             <DifferenceBadge difference={difference} />
           </Card>
         )}
-        <Card style={isPhoneLandscape && styles.fill}>
+        <Card style={isSideBySide && styles.fill}>
           <SummaryRow label="Opening float" value={format(summary.openingFloat)} />
           <SummaryRow label="Cash received" value={format(summary.cashReceived)} />
           <SummaryRow label="Change given" value={format(-summary.changeGiven)} />

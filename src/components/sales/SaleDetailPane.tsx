@@ -6,7 +6,6 @@ import type { Sale } from '../../domain/sale/sale';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useSaleReceipt } from '../../hooks/sales/useSaleReceipt';
-import { useLayout } from '../../hooks/ui/useLayout';
 import { selectIsSaleUnprinted } from '../../store/slices/cartsSlice';
 import { selectHasFeature } from '../../store/slices/catalogSlice';
 import { printSale } from '../../store/thunks/sale/saleReceiptThunks';
@@ -18,27 +17,29 @@ function SaleReceipt({ sale }: { sale: Sale }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const receipt = useSaleReceipt(sale);
-  const size = useLayout().isShort ? 'medium' : 'large';
+
   const isUnprinted = useAppSelector(state => selectIsSaleUnprinted(state, sale.id));
   const hasRefunds = useAppSelector(state => selectHasFeature(state, 'refunds'));
   const basis = getRefundBasis(sale);
   const isRefunded = basis !== null && getRefundStatus(basis) === 'full';
 
+  const refundButton = hasRefunds && (
+    <Button
+      variant="outline"
+
+      icon={Undo2}
+      label={isRefunded ? 'Refunded' : 'Refund'}
+      disabled={isRefunded}
+      onPress={() => navigation.navigate('Refund', { saleId: sale.id })}
+    />
+  );
+
   return (
     <DocumentPane document={receipt} total={sale.total}>
-      {hasRefunds && (
-        <Button
-          variant="outline"
-          size={size}
-          icon={Undo2}
-          label={isRefunded ? 'Refunded' : 'Refund'}
-          disabled={isRefunded}
-          onPress={() => navigation.navigate('Refund', { saleId: sale.id })}
-        />
-      )}
       <PrintButton
         label={isUnprinted ? 'Print receipt' : 'Print copy'}
         subject="Receipt"
+        secondaryAction={refundButton}
         onPrint={() => dispatch(printSale(sale))}
       />
     </DocumentPane>

@@ -82,5 +82,5 @@ const useStyles = createStyleHook(colors => ({
     paddingVertical: spacing.sm,
   },
   torch: { width: sizes.control },
-  content: { flex: 1, paddingBottom: spacing.sm },
+  content: { flex: 1 },
 }));

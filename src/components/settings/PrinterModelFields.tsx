@@ -8,11 +8,13 @@ import {
   PRINTER_MAKES,
 } from '../../domain/setup/printerSettings';
 import type { PrinterForm } from '../../hooks/setup/usePrinterForm';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing } from '../../theme';
-import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { Text } from '../ui/Text';
 import { SegmentedField } from './SegmentedField';
 
+const MAKE_OPTIONS = PRINTER_MAKES.map(make => ({ value: make, label: PRINTER_MAKE_LABELS[make] }));
 const PAPER_WIDTHS = [
   { value: 58, label: '58 mm' },
   { value: 80, label: '80 mm' },
@@ -20,6 +22,7 @@ const PAPER_WIDTHS = [
 
 /** The make and the line width, which decide how a receipt is encoded. */
 export function PrinterModelFields({ form: { control } }: { form: PrinterForm }): ReactElement {
+  const { isTwoPane } = useLayout();
   const make = useController({ control, name: 'make' }).field;
   const paperWidth = useController({ control, name: 'paperWidthMm' }).field;
   const columnCount = useController({ control, name: 'columnCount' }).field;
@@ -37,16 +40,13 @@ export function PrinterModelFields({ form: { control } }: { form: PrinterForm })
         <Text variant="caption" color="textSecondary">
           Make
         </Text>
-        <View role="radiogroup" aria-label="Make" style={styles.chips}>
-          {PRINTER_MAKES.map(option => (
-            <Chip
-              key={option}
-              label={PRINTER_MAKE_LABELS[option]}
-              isSelected={option === make.value}
-              onPress={() => make.onChange(option)}
-            />
-          ))}
-        </View>
+        <ChipGroup
+          label="Make"
+          columnCount={isTwoPane ? undefined : 3}
+          options={MAKE_OPTIONS}
+          value={make.value}
+          onChange={make.onChange}
+        />
       </View>
       <SegmentedField
         label="Paper width"
@@ -67,5 +67,4 @@ export function PrinterModelFields({ form: { control } }: { form: PrinterForm })
 const styles = StyleSheet.create({
   fields: { gap: spacing.md, marginVertical: spacing.sm },
   make: { gap: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

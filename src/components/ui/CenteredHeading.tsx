@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing } from '../../theme';
 import { Text } from './Text';
 
@@ -14,13 +15,14 @@ export function CenteredHeading({
   message,
   variant = 'heading',
 }: CenteredHeadingProps): ReactElement {
+  const { isPhoneLandscape } = useLayout();
   return (
     <View style={styles.container}>
       <Text role="heading" variant={variant} align="center" numberOfLines={3}>
         {title}
       </Text>
       {message ? (
-        <Text color="textSecondary" align="center">
+        <Text color="textSecondary" align="center" style={!isPhoneLandscape && styles.message}>
           {message}
         </Text>
       ) : null}
@@ -30,4 +32,6 @@ export function CenteredHeading({
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'center', width: '100%', maxWidth: 400, gap: spacing.xs },
+  // A narrower measure than the heading's keeps the lines of a short message even.
+  message: { alignSelf: 'center', maxWidth: 312 },
 });

@@ -125,6 +125,8 @@ const useStyles = createStyleHook(colors => ({
     maxHeight: '100%',
     padding: spacing.xl,
     borderRadius: radii.card,
+    // In the dark appearance the scrim alone leaves no visible edge.
+    boxShadow: `0 0 0 1px ${colors.border}`,
     backgroundColor: colors.surface,
   },
   compactPanel: { padding: spacing.lg },

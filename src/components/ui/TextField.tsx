@@ -34,16 +34,12 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, focusHandlers] = useInputFocus(inputProps);
   const [isRevealed, setIsRevealed] = useState(false);
+  const hasError = isInvalid || Boolean(error);
+  const validLabelColor = isFocused ? 'accentText' : 'textSecondary';
 
   return (
     <View style={[styles.container, containerStyle]}>
-      <View
-        style={[
-          styles.frame,
-          isFocused && styles.focused,
-          (isInvalid || Boolean(error)) && styles.invalid,
-        ]}
-      >
+      <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
         <BaseInput
           aria-label={label}
           secureTextEntry={secureTextEntry && !isRevealed}
@@ -63,11 +59,7 @@ export function TextField({
         )}
       </View>
       <View aria-hidden style={styles.label}>
-        <Text
-          variant="caption"
-          color={isFocused ? 'accentText' : 'textSecondary'}
-          numberOfLines={1}
-        >
+        <Text variant="caption" color={hasError ? 'error' : validLabelColor} numberOfLines={1}>
           {label}
         </Text>
       </View>
