@@ -14,7 +14,7 @@ export const DEFAULT_CONFIG = {
   catalogPollIntervalMs: 30_000,
   /** Three heartbeats. */
   eventStreamIdleTimeoutMs: 45_000,
-  /** How long catalog changes are collected before their shards are written. */
+  /** How long catalog changes are collected before they are stored. */
   catalogWriteDelayMs: 1_000,
 
   lockoutDurationMs: 60_000,
@@ -40,7 +40,7 @@ export const DEFAULT_CONFIG = {
   /** The pause between keys that separates typed text from a scan. */
   scanPauseMs: 300,
   /** How long the hidden scanner input keeps characters that no Enter follows. */
-  strayTextExpiryMs: 2_000,
+  unterminatedScanExpiryMs: 2_000,
 };
 
 export type AppConfig = typeof DEFAULT_CONFIG;

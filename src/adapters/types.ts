@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 import type { DetectedCode } from '../domain/scanning/cameraFilter';
 import type { AppearanceSetting } from '../domain/setup/appearanceSetting';
 
-/** String values by key. Every method rejects when the underlying store fails. */
+/** String values by key. Every method rejects when the device's storage fails. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

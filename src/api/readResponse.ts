@@ -39,15 +39,15 @@ function applyChecks(schema: Schema, value: unknown, context: Context): unknown 
   return checks.length > 0 ? readStrictly(z.unknown().check(...checks), value, context) : value;
 }
 
-function isMoney(schema: Schema): boolean {
+function isEssential(schema: Schema): boolean {
   return schema instanceof z.ZodOptional || schema instanceof z.ZodNullable
-    ? isMoney(schema.unwrap())
-    : (readingRules.get(schema)?.isMoney ?? false);
+    ? isEssential(schema.unwrap())
+    : (readingRules.get(schema)?.isEssential ?? false);
 }
 
 function readOptional(schema: z.ZodOptional, value: unknown, context: Context): unknown {
   const result = value === null ? undefined : readValue(schema.unwrap(), value, context);
-  return result === UNREADABLE && !isMoney(schema) ? undefined : result;
+  return result === UNREADABLE && !isEssential(schema) ? undefined : result;
 }
 
 function readList(schema: z.ZodArray, value: unknown, context: Context): unknown {

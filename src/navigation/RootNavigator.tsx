@@ -34,7 +34,7 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShiftEventsScreen } from '../screens/ShiftEventsScreen';
 import { ShiftReportScreen } from '../screens/ShiftReportScreen';
 import { SignInScreen } from '../screens/SignInScreen';
-import { selectCanBuildCart, selectStage } from '../store/selectors/selectStage';
+import { selectCanBuildCart, selectStage } from '../store/selectors/stageSelectors';
 import { selectApprovalSubject } from '../store/slices/approvalSlice';
 import { selectIsLocked } from '../store/slices/authSlice';
 import { selectCart } from '../store/slices/cartsSlice';

@@ -1,18 +1,13 @@
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { NO_RESPONSE_ERROR } from '../api/apiError';
 import { CheckoutLayout } from '../components/payment/CheckoutLayout';
 import { OrderSummaryPane } from '../components/payment/OrderSummaryPane';
-import { OutcomePane } from '../components/payment/OutcomePane';
 import { TenderSummaryRows } from '../components/payment/TenderSummaryRows';
+import { UnconfirmedPane } from '../components/payment/UnconfirmedPane';
 import { StatusBadges } from '../components/status/StatusBadges';
 import { StatusBanner } from '../components/status/StatusBanner';
 import { Button } from '../components/ui/Button';
-import { ButtonRow } from '../components/ui/ButtonRow';
 import { Card } from '../components/ui/Card';
-import { ConfirmDialog } from '../components/ui/ConfirmDialog';
-import { EmptyState } from '../components/ui/EmptyState';
-import { ErrorText } from '../components/ui/ErrorText';
 import { Header } from '../components/ui/Header';
 import { Notice } from '../components/ui/Notice';
 import { showFailure } from '../components/ui/showFailure';
@@ -21,7 +16,6 @@ import { SummaryRow } from '../components/ui/SummaryRow';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useLocale } from '../hooks/app/useLocale';
 import { useMoney } from '../hooks/app/useMoney';
-import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { useLayout } from '../hooks/ui/useLayout';
 import {
   selectCartTotals,
@@ -33,8 +27,6 @@ import { selectSubmission } from '../store/slices/submissionSlice';
 import { holdCart } from '../store/thunks/heldOrders/holdThunks';
 import { cancelSale, resendSale } from '../store/thunks/sale/saleThunks';
 import { formatCount } from '../utils/formatCount';
-
-const TITLE = 'Payment not confirmed';
 
 function getAdvice(isBusy: boolean, isOffline: boolean): string {
   if (isBusy) {
@@ -69,8 +61,6 @@ export function PaymentNotConfirmedScreen(): ReactElement {
   const size = useLayout().isShort ? 'medium' : 'large';
   const isOffline = useAppSelector(selectIsOffline);
   const submission = useAppSelector(selectSubmission);
-  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  useAnnouncement(TITLE);
 
   const isBusy = submission.activity !== 'idle';
   const failure = submission.activity === 'idle' ? submission.failure : null;
@@ -85,29 +75,17 @@ export function PaymentNotConfirmedScreen(): ReactElement {
     }
   }
 
-  function confirmCancel(): void {
-    setIsConfirmingCancel(false);
-    dispatch(cancelSale());
-  }
-
   return (
     <CheckoutLayout
       header={<Header title="Payment" trailing={<StatusBadges />} />}
       banner={<StatusBanner />}
       sidePane={<OrderSummaryPane />}
     >
-      <OutcomePane
-        headline={
-          <EmptyState
-            icon={CircleQuestionMark}
-            tone="warning"
-            titleVariant="title"
-            title={TITLE}
-            message={`The store server ${isUnanswered ? 'did not answer' : 'has not confirmed it'}, so this sale may or may not be saved.`}
-          >
-            <ErrorText message={serverMessage} align="center" />
-          </EmptyState>
-        }
+      <UnconfirmedPane
+        subject="sale"
+        title="Payment not confirmed"
+        message={`The store server ${isUnanswered ? 'did not answer' : 'has not confirmed it'}, so this sale may or may not be saved.`}
+        errorMessage={serverMessage}
         details={<PaymentFigures />}
         notice={
           <Notice
@@ -116,47 +94,20 @@ export function PaymentNotConfirmedScreen(): ReactElement {
             message={getAdvice(isBusy, isOffline)}
           />
         }
-        secondaryAction={
-          <ButtonRow>
-            <Button
-              variant="outline"
-              size={size}
-              label="Set aside"
-              disabled={isBusy}
-              onPress={setAside}
-            />
-            <Button
-              variant="destructive"
-              size={size}
-              label="Cancel sale"
-              busy={submission.activity === 'cancelling'}
-              disabled={isBusy || isOffline}
-              onPress={() => setIsConfirmingCancel(true)}
-            />
-          </ButtonRow>
-        }
-        mainAction={
+        cancelMessage="If the store server already saved it, you will see its receipt. If not, the order reopens with its payments."
+        activity={submission.activity}
+        extraAction={
           <Button
+            variant="outline"
             size={size}
-            label="Try again"
-            busy={submission.activity === 'resending'}
-            disabled={isBusy || isOffline}
-            onPress={() => dispatch(resendSale())}
+            label="Set aside"
+            disabled={isBusy}
+            onPress={setAside}
           />
         }
+        onResend={() => dispatch(resendSale())}
+        onCancel={() => dispatch(cancelSale())}
       />
-      {isConfirmingCancel && (
-        <ConfirmDialog
-          icon={CircleQuestionMark}
-          tone="error"
-          title="Cancel this sale?"
-          message="If the store server already saved it, you will see its receipt. If not, the order reopens with its payments."
-          confirmLabel="Cancel sale"
-          cancelLabel="Keep sale"
-          onConfirm={confirmCancel}
-          onCancel={() => setIsConfirmingCancel(false)}
-        />
-      )}
     </CheckoutLayout>
   );
 }

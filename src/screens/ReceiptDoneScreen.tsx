@@ -5,25 +5,27 @@ import { PointsRows } from '../components/payment/PointsRows';
 import { ReceiptButton } from '../components/payment/ReceiptButton';
 import { ReceiptNotice } from '../components/payment/ReceiptNotice';
 import { SaleCompleteHeadline } from '../components/payment/SaleCompleteHeadline';
-import { SaleReceiptPane } from '../components/payment/SaleReceiptPane';
 import { TenderSummaryRows } from '../components/payment/TenderSummaryRows';
+import { ReceiptPane } from '../components/receipt/ReceiptPane';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { SummaryRow } from '../components/ui/SummaryRow';
 import type { CompletedCart } from '../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useMoney } from '../hooks/app/useMoney';
-import { selectPrinterConfig } from '../store/selectors/printerSelectors';
+import { useSaleReceipt } from '../hooks/sales/useSaleReceipt';
+import { selectHasPrinter } from '../store/selectors/printerSelectors';
 import { startNewSale } from '../store/thunks/sale/saleThunks';
 
 export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactElement {
   const { sale } = cart;
   const dispatch = useAppDispatch();
   const money = useMoney();
-  const hasPrinter = useAppSelector(state => selectPrinterConfig(state) !== null);
+  const receipt = useSaleReceipt(sale);
+  const hasPrinter = useAppSelector(selectHasPrinter);
 
   return (
-    <CheckoutLayout sidePane={<SaleReceiptPane sale={sale} />}>
+    <CheckoutLayout sidePane={<ReceiptPane receipt={receipt} />}>
       <OutcomePane
         headline={<SaleCompleteHeadline sale={sale} />}
         details={

@@ -2,10 +2,10 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CheckoutLayout } from '../components/payment/CheckoutLayout';
 import { OutcomePane } from '../components/payment/OutcomePane';
-import { ReceiptView } from '../components/receipt/ReceiptView';
+import { ReceiptPane } from '../components/receipt/ReceiptPane';
 import { RefundSlipNotice } from '../components/refund/RefundSlipNotice';
 import { AmountDisplay } from '../components/ui/AmountDisplay';
 import { Button } from '../components/ui/Button';
@@ -26,15 +26,13 @@ import { useMoney } from '../hooks/app/useMoney';
 import { useRefundSlip } from '../hooks/refund/useRefundSlip';
 import { useAnnouncement } from '../hooks/ui/useAnnouncement';
 import { useLayout } from '../hooks/ui/useLayout';
-import { createStyleHook } from '../hooks/ui/useTheme';
 import { selectCart } from '../store/slices/cartsSlice';
-import { finishRefund, ringRefundAgain } from '../store/thunks/refund/recordedRefundThunks';
+import { finishRefund, startCartFromRefund } from '../store/thunks/refund/recordedRefundThunks';
 import { spacing } from '../theme';
 
 const TITLE = 'Refund recorded';
 
 function Headline({ refund }: { refund: Refund }): ReactElement {
-  const styles = useStyles();
   const { isShort } = useLayout();
   const amount = useMoney().format(getPaidOutAmount(refund));
   const source = refund.saleNumber ? `Sale ${refund.saleNumber}` : 'No receipt';
@@ -86,14 +84,13 @@ function Payouts({ refund }: { refund: Refund }): ReactElement {
 /** Stays until the cashier has paid the refund out. */
 export function RefundRecordedScreen({ recorded }: { recorded: RecordedRefund }): ReactElement {
   const { refund } = recorded;
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const slip = useRefundSlip(refund);
   const willHoldCart = useAppSelector(state => hasContent(selectCart(state)));
   const size = useLayout().isShort ? 'medium' : 'large';
 
-  async function ringAgain(): Promise<void> {
-    const result = await dispatch(ringRefundAgain());
+  async function sellAgain(): Promise<void> {
+    const result = await dispatch(startCartFromRefund());
     showFailure(result);
     if (result.ok && willHoldCart) {
       showToast({ message: 'The previous cart is in Held Orders.' });
@@ -101,13 +98,7 @@ export function RefundRecordedScreen({ recorded }: { recorded: RecordedRefund })
   }
 
   return (
-    <CheckoutLayout
-      sidePane={
-        <View style={styles.slipPane}>
-          <ReceiptView receipt={slip} />
-        </View>
-      }
-    >
+    <CheckoutLayout sidePane={<ReceiptPane receipt={slip} />}>
       <OutcomePane
         headline={<Headline refund={refund} />}
         details={
@@ -124,7 +115,7 @@ export function RefundRecordedScreen({ recorded }: { recorded: RecordedRefund })
               variant="outline"
               size={size}
               label="Ring these items again"
-              onPress={ringAgain}
+              onPress={sellAgain}
             />
           )
         }
@@ -134,8 +125,7 @@ export function RefundRecordedScreen({ recorded }: { recorded: RecordedRefund })
   );
 }
 
-const useStyles = createStyleHook(colors => ({
+const styles = StyleSheet.create({
   headline: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
   compact: { gap: spacing.sm },
-  slipPane: { flex: 1, backgroundColor: colors.background },
-}));
+});

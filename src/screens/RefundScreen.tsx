@@ -5,7 +5,7 @@ import { hideToast } from '../components/ui/showToast';
 import { getRefundedSaleId, type RecordedRefund } from '../domain/refund/localRefund';
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import type { ScreenProps } from '../navigation/types';
-import { selectRefundRequest } from '../store/slices/refundActivitySlice';
+import { selectRefundActivity } from '../store/slices/refundActivitySlice';
 import { selectLocalRefund } from '../store/slices/refundSlice';
 import { RefundNotConfirmedScreen } from './RefundNotConfirmedScreen';
 import { RefundRecordedScreen } from './RefundRecordedScreen';
@@ -15,7 +15,7 @@ import { SaleRefundScreen } from './SaleRefundScreen';
 /** Shows the screen for the status of the current refund, or with none, the form for a new one. */
 export function RefundScreen({ navigation, route }: ScreenProps<'Refund'>): ReactElement {
   const localRefund = useAppSelector(selectLocalRefund);
-  const isSending = useAppSelector(state => selectRefundRequest(state) === 'sending');
+  const isSending = useAppSelector(state => selectRefundActivity(state) === 'sending');
 
   // Kept after Done, so that no form appears while the screen closes.
   const [lastRecorded, setLastRecorded] = useState<RecordedRefund | null>(null);

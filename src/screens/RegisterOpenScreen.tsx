@@ -27,7 +27,8 @@ import {
 import { selectCashier } from '../store/slices/authSlice';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { signOut } from '../store/thunks/auth/authThunks';
-import { openRegister, resolveInterruptedCount } from '../store/thunks/register/registerThunks';
+import { resolveInterruptedCount } from '../store/thunks/register/closingCountThunks';
+import { openRegister } from '../store/thunks/register/registerThunks';
 import { getFirstName } from '../utils/getFirstName';
 
 export function RegisterOpenScreen(): ReactElement {

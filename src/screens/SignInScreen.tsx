@@ -12,7 +12,7 @@ import { usePasswordEntry } from '../hooks/auth/usePasswordEntry';
 import { usePinEntry } from '../hooks/auth/usePinEntry';
 import { useSignInBanner } from '../hooks/auth/useSignInBanner';
 import type { ScreenProps } from '../navigation/types';
-import { selectCanBuildCart } from '../store/selectors/selectStage';
+import { selectCanBuildCart } from '../store/selectors/stageSelectors';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { selectIsRevoked } from '../store/slices/pairingSlice';
 import { signIn } from '../store/thunks/auth/authThunks';

@@ -46,7 +46,7 @@ const PLAIN_REDUCERS = {
   printer: printerReducer,
   refundActivity: refundActivityReducer,
   submission: submissionReducer,
-  // The product cache stores this slice, in shards.
+  // The product cache stores this slice.
   products: productsReducer,
 };
 

@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEN_DOLLAR_PRODUCT, TEN_PERCENT_RULE } from '../../dev/fixtures';
 import { createCardTender } from '../../src/domain/payment/tender';
-import {
-  changeCartLineQty,
-  editCart,
-  removeCartLine,
-} from '../../src/store/thunks/cart/cartThunks';
+import { changeCartLineQty, removeCartLine } from '../../src/store/thunks/cart/cartThunks';
+import { editCart } from '../../src/store/thunks/cart/editCart';
 import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
 import { addTender } from '../../src/store/thunks/sale/tenderThunks';
 import { buildCartLine, buildProduct } from '../support/builders';

@@ -1,5 +1,5 @@
 import { selectPendingMovement } from '../../src/store/slices/registerSlice';
-import { recordCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
+import { submitCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
 import { launchRegister, setUpRegister } from '../support/headlessRegister';
 import { addTenDollarProduct } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
@@ -11,7 +11,7 @@ test('a cash movement reported as not saved is not pending after a kill', async 
   addTenDollarProduct(register);
 
   const result = await register.dispatch(
-    recordCashMovement({ type: 'cash_in', amount: 500, reason: 'Change' }),
+    submitCashMovement({ type: 'cash_in', amount: 500, reason: 'Change' }),
   );
   register.kill();
   const { getState } = await launchRegister({ adapters: register.adapters });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MANAGER } from '../../dev/fixtures';
-import { recordCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
+import { submitCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
 import { confirmClose, renderCloseRegister, submitCount } from '../support/closingSteps';
 import { sellDiscountedOrder } from '../support/registerActions';
 import { pressControl, pressDigits, tapControl } from '../support/userActions';
@@ -25,8 +25,8 @@ describe('the count', () => {
       async arrange(register) {
         const { dispatch } = register;
         await sellDiscountedOrder(register);
-        await dispatch(recordCashMovement({ type: 'cash_in', amount: 2_000, reason: 'Coins' }));
-        await dispatch(recordCashMovement({ type: 'cash_out', amount: 5_000, reason: 'Safe' }));
+        await dispatch(submitCashMovement({ type: 'cash_in', amount: 2_000, reason: 'Coins' }));
+        await dispatch(submitCashMovement({ type: 'cash_out', amount: 5_000, reason: 'Safe' }));
       },
     });
   }

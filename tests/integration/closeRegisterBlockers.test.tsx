@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { addProduct } from '../../src/store/thunks/cart/cartThunks';
-import { recordCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
+import { submitCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
 import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
 import { closeRegister } from '../../src/store/thunks/register/registerThunks';
 import { addTender } from '../../src/store/thunks/sale/tenderThunks';
@@ -63,7 +63,7 @@ describe('blockers', () => {
       config: { retryWindowMs: 0 },
       arrange({ dispatch }, { server }) {
         server.addFault({ path: '/cash-movements/:id', fault: { type: 'drop_request' } });
-        return dispatch(recordCashMovement({ type: 'cash_in', amount: 2_000, reason: 'Coins' }));
+        return dispatch(submitCashMovement({ type: 'cash_in', amount: 2_000, reason: 'Coins' }));
       },
     });
 

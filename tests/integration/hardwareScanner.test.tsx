@@ -117,7 +117,7 @@ test('stray characters do not spoil the next scan', async () => {
 });
 
 test('stray characters expire', async () => {
-  await renderSell({ config: { strayTextExpiryMs: 0 } });
+  await renderSell({ config: { unterminatedScanExpiryMs: 0 } });
 
   await typeAndSubmit(SCANNER_LABEL, '10277');
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { createCashTender } from '../../src/domain/payment/tender';
-import { editCart } from '../../src/store/thunks/cart/cartThunks';
+import { editCart } from '../../src/store/thunks/cart/editCart';
 import {
   getConfirmButton,
   observeHardwareBack,

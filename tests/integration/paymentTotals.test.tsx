@@ -5,9 +5,10 @@ import {
   LOYALTY_REWARDS,
   TEN_PERCENT_RULE,
 } from '../../dev/fixtures';
-import { addProduct, editCart } from '../../src/store/thunks/cart/cartThunks';
-import { attachCustomer, redeemReward } from '../../src/store/thunks/customer/loyaltyThunks';
+import { addProduct } from '../../src/store/thunks/cart/cartThunks';
+import { editCart } from '../../src/store/thunks/cart/editCart';
 import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
+import { attachCustomer, redeemReward } from '../../src/store/thunks/customer/loyaltyThunks';
 import { buildCartLine, buildProduct } from '../support/builders';
 import { openPayment, renderPayment } from '../support/checkoutSteps';
 import { renderApp } from '../support/renderApp';

@@ -7,7 +7,7 @@ import { selectCartMessages } from '../../src/store/slices/cartFeedbackSlice';
 import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
 import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import { changeLinePrice } from '../../src/store/thunks/cart/priceChangeThunks';
-import { ringRefundAgain } from '../../src/store/thunks/refund/recordedRefundThunks';
+import { startCartFromRefund } from '../../src/store/thunks/refund/recordedRefundThunks';
 import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import { refundFirstSale } from '../support/refundSteps';
@@ -38,7 +38,7 @@ async function recallOrder(recaller: HeadlessRegister, index: number): Promise<v
 async function sellRefundAndRingAgain(): Promise<void> {
   unwrapResult(await payExactCash(register));
   unwrapResult(await refundFirstSale(register));
-  unwrapResult(await register.dispatch(ringRefundAgain()));
+  unwrapResult(await register.dispatch(startCartFromRefund()));
 }
 
 // The fixture's limit is 20%.

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MANAGER } from '../../dev/fixtures';
-import { selectPrinterConfig } from '../../src/store/selectors/printerSelectors';
+import { selectPrinterSettings } from '../../src/store/selectors/printerSelectors';
 import { savePrinterSettings } from '../../src/store/thunks/printing/printerSettingsThunks';
 import { renderPayment } from '../support/checkoutSteps';
 import { renderCloseRegister } from '../support/closingSteps';
@@ -67,7 +67,7 @@ describe('Receipt Done', () => {
       arrange: ({ dispatch, getState }) =>
         dispatch(
           savePrinterSettings({
-            ...selectPrinterConfig(getState()),
+            ...selectPrinterSettings(getState()),
             receiptPrinting: 'on_request',
           }),
         ),

@@ -1,6 +1,6 @@
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import {
-  selectPrinterConfig,
+  selectPrinterSettings,
   selectPrinterState,
 } from '../../src/store/selectors/printerSelectors';
 import {
@@ -18,7 +18,7 @@ import {
   probePrinter,
   pulseDrawer,
 } from '../../src/store/thunks/printing/printThunks';
-import { printSale, printSaleReceipt } from '../../src/store/thunks/sale/saleReceiptThunks';
+import { printSale, printCompletedSale } from '../../src/store/thunks/sale/saleReceiptThunks';
 import { startNewSale } from '../../src/store/thunks/sale/saleThunks';
 import {
   launchRegister,
@@ -46,7 +46,7 @@ async function sellForCash(register: HeadlessRegister): Promise<void> {
 }
 
 function changeSettings({ dispatch, getState }: HeadlessRegister, changes: object) {
-  return dispatch(savePrinterSettings({ ...selectPrinterConfig(getState()), ...changes }));
+  return dispatch(savePrinterSettings({ ...selectPrinterSettings(getState()), ...changes }));
 }
 
 function getOutcome({ getState }: HeadlessRegister) {
@@ -64,7 +64,7 @@ describe('the drawer', () => {
     await sellForCash(register);
     printer.setFault('resets_mid_job', false);
 
-    await register.dispatch(printSaleReceipt());
+    await register.dispatch(printCompletedSale());
 
     expect(printer.drawerPulseCount).toBe(1);
   });
@@ -108,7 +108,7 @@ describe('the receipt', () => {
     expect(getOutcome(register)).toEqual({ receipt: 'not_sent', failedPulse: 'not_sent' });
     printer.setFault('frozen', false);
 
-    await register.dispatch(printSaleReceipt());
+    await register.dispatch(printCompletedSale());
 
     expect(printer.receipts.map(({ text }) => text.includes('COPY'))).toEqual([false]);
     expect(printer.drawerPulseCount).toBe(1);
@@ -121,7 +121,7 @@ describe('the receipt', () => {
     expect(getOutcome(register)).toEqual({ receipt: 'unconfirmed', failedPulse: null });
     printer.setFault('paper_out', false);
 
-    await register.dispatch(printSaleReceipt());
+    await register.dispatch(printCompletedSale());
 
     expect(printer.receipts.map(({ text }) => text.includes('COPY'))).toEqual([false, true]);
   });
@@ -131,7 +131,7 @@ describe('the receipt', () => {
     printer.setFault('runs_out_mid_job', true);
     await sellForCash(register);
 
-    await register.dispatch(printSaleReceipt());
+    await register.dispatch(printCompletedSale());
 
     expect(getOutcome(register).receipt).toBe('unconfirmed');
   });

@@ -17,7 +17,10 @@ import { selectLocalRefund } from '../../src/store/slices/refundSlice';
 import { flushAuditEvents } from '../../src/store/thunks/register/auditThunks';
 import { checkExceedsExpectedCash } from '../../src/store/thunks/register/expectedCashThunks';
 import { attachCustomer, redeemReward } from '../../src/store/thunks/customer/loyaltyThunks';
-import { finishRefund, ringRefundAgain } from '../../src/store/thunks/refund/recordedRefundThunks';
+import {
+  finishRefund,
+  startCartFromRefund,
+} from '../../src/store/thunks/refund/recordedRefundThunks';
 import { startNewSale } from '../../src/store/thunks/sale/saleThunks';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import { draftRefund, fetchSale, refundFirstSale, submitDraft } from '../support/refundSteps';
@@ -189,7 +192,7 @@ describe('ringing the items again', () => {
     const { register } = await setUpSale();
     await refundFirstSale(register);
 
-    unwrapResult(await register.dispatch(ringRefundAgain()));
+    unwrapResult(await register.dispatch(startCartFromRefund()));
 
     expect(selectCartTotals(register.getState()).total).toBe(1_980);
     expect(selectLocalRefund(register.getState())).toBeNull();
@@ -200,7 +203,7 @@ describe('ringing the items again', () => {
     addProductsByName(register, ['Sourdough Loaf']);
     await refundFirstSale(register, 1);
 
-    unwrapResult(await register.dispatch(ringRefundAgain()));
+    unwrapResult(await register.dispatch(startCartFromRefund()));
     await waitUntil(() => server.listHeldCarts().length === 1);
 
     expect(selectCartLines(register.getState())).toMatchObject([

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MANAGER } from '../../dev/fixtures';
-import { recordCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
+import { submitCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
 import { unwrapResult } from '../support/headlessRegister';
 import { sellDiscountedOrder } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
@@ -15,7 +15,7 @@ async function arrangeShift(register) {
     { type: 'cash_in', amount: 2000, reason: 'Change' },
     { type: 'cash_out', amount: 5000, reason: 'Safe drop' },
   ]) {
-    await unwrapResult(await register.dispatch(recordCashMovement(movement))).drawerOutcome;
+    await unwrapResult(await register.dispatch(submitCashMovement(movement))).drawerPulse;
   }
 }
 

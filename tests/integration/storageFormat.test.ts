@@ -2,7 +2,7 @@ import { createFakeAdapters } from '../../dev/adapters/fakeAdapters';
 import { createMemoryStorage } from '../../dev/adapters/memoryStorage';
 import { selectSettlement } from '../../src/store/selectors/cartSelectors';
 import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
-import { selectPrinterConfig } from '../../src/store/selectors/printerSelectors';
+import { selectPrinterSettings } from '../../src/store/selectors/printerSelectors';
 import { selectFailedScans } from '../../src/store/selectors/scanSelectors';
 import { selectCashier } from '../../src/store/slices/authSlice';
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
@@ -14,7 +14,7 @@ import {
   selectPendingMovement,
   selectRegisterSession,
 } from '../../src/store/slices/registerSlice';
-import { sendPendingMovement } from '../../src/store/thunks/register/cashMovementThunks';
+import { resendMovement } from '../../src/store/thunks/register/cashMovementThunks';
 import { findProductsByBarcode } from '../../src/store/thunks/catalog/catalogThunks';
 import { resendSale } from '../../src/store/thunks/sale/saleThunks';
 import storageFormat1 from '../fixtures/storageFormat1.json';
@@ -81,7 +81,7 @@ describe('stored format 1', () => {
   test('opens the printer settings', async () => {
     const state = (await launchOnFixture(storageFormat1)).getState();
 
-    expect(selectPrinterConfig(state)).toMatchObject({
+    expect(selectPrinterSettings(state)).toMatchObject({
       paperWidthMm: 58,
       columnCount: 32,
       make: 'epson',
@@ -140,7 +140,7 @@ describe('unfinished work in stored format 1', () => {
     const { dispatch, server } = await launchOnFixture(storageFormat1Pending);
     answerOnlyHealthChecks(server);
 
-    await dispatch(sendPendingMovement());
+    await dispatch(resendMovement());
 
     expect(JSON.stringify(findRequestBody(server, '/cash-movements/:id'))).toBe(
       JSON.stringify(readStoredField('register', 'pendingMovement').request),

@@ -1,6 +1,6 @@
 import type { FakeServer } from '../../dev/server/fakeServer';
 import { selectCanOpenPayment } from '../../src/store/selectors/payStepSelectors';
-import { selectPrinterConfig } from '../../src/store/selectors/printerSelectors';
+import { selectPrinterSettings } from '../../src/store/selectors/printerSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
 import {
   selectIsCloseUnconfirmed,
@@ -13,7 +13,7 @@ import { deleteHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import { savePrinterSettings } from '../../src/store/thunks/printing/printerSettingsThunks';
 import {
   discardPendingMovement,
-  recordCashMovement,
+  submitCashMovement,
 } from '../../src/store/thunks/register/cashMovementThunks';
 import {
   cancelClose,
@@ -55,7 +55,7 @@ describe('a cash movement', () => {
     loseThenRefuse(MOVEMENT_PATH, 'drop_response', status);
     rejectRequests(server, 'GET', MOVEMENT_LIST_PATH);
 
-    await register.dispatch(recordCashMovement(CASH_IN));
+    await register.dispatch(submitCashMovement(CASH_IN));
 
     expect(selectPendingMovement(register.getState())?.request.amount).toBe(5_000);
   });
@@ -63,7 +63,7 @@ describe('a cash movement', () => {
   test('is recorded when its retry is refused and the server lists it', async () => {
     loseThenRefuse(MOVEMENT_PATH, 'drop_response');
 
-    const result = await register.dispatch(recordCashMovement(CASH_IN));
+    const result = await register.dispatch(submitCashMovement(CASH_IN));
 
     expect(result).toMatchObject({ ok: true, value: { movement: { amount: 5_000 } } });
   });
@@ -72,7 +72,7 @@ describe('a cash movement', () => {
     const fault = { type: 'proxy_error', status: 408, isForwarded: true } as const;
     server.addFault({ path: MOVEMENT_PATH, fault });
 
-    const result = await register.dispatch(recordCashMovement(CASH_IN));
+    const result = await register.dispatch(submitCashMovement(CASH_IN));
 
     expect(result.ok).toBe(true);
     expect(server.listCashMovements()).toHaveLength(1);
@@ -81,7 +81,7 @@ describe('a cash movement', () => {
   test('is dropped after a first try that is answered 401', async () => {
     server.expireSessions();
 
-    await register.dispatch(recordCashMovement(CASH_IN));
+    await register.dispatch(submitCashMovement(CASH_IN));
 
     expect(selectPendingMovement(register.getState())).toBeNull();
   });
@@ -89,7 +89,7 @@ describe('a cash movement', () => {
   test('is reported as recorded, not removed, when it arrived late', async () => {
     server.addFault({ path: MOVEMENT_PATH, fault: { type: 'deliver_late' } });
     rejectRequests(server, 'PUT', MOVEMENT_PATH);
-    await register.dispatch(recordCashMovement(CASH_IN));
+    await register.dispatch(submitCashMovement(CASH_IN));
     await server.deliverLateRequests();
 
     const result = await register.dispatch(discardPendingMovement());
@@ -99,7 +99,7 @@ describe('a cash movement', () => {
 
   test('is not removed while the server does not give its list', async () => {
     loseThenRefuse(MOVEMENT_PATH, 'drop_request');
-    await register.dispatch(recordCashMovement(CASH_IN));
+    await register.dispatch(submitCashMovement(CASH_IN));
     rejectRequests(server, 'GET', MOVEMENT_LIST_PATH);
 
     await register.dispatch(discardPendingMovement());
@@ -186,10 +186,10 @@ test('printer settings that cannot be stored are not applied', async () => {
   register.adapters.storage.failWrites();
 
   await register.dispatch(
-    savePrinterSettings({ ...selectPrinterConfig(register.getState()), paperWidthMm: 58 }),
+    savePrinterSettings({ ...selectPrinterSettings(register.getState()), paperWidthMm: 58 }),
   );
 
-  expect(selectPrinterConfig(register.getState())?.paperWidthMm).toBe(80);
+  expect(selectPrinterSettings(register.getState())?.paperWidthMm).toBe(80);
 });
 
 test('the open register survives discarding a corrupt pairing', async () => {

@@ -25,7 +25,7 @@ function normalizeUnit(value: unknown): unknown {
 
 /** A product is not sold without an unreadable field that decides its price or its age check. */
 function createSellingFieldSchema<Schema extends z.ZodType>(schema: Schema) {
-  return withReadingRule(schema, { isMoney: true }).nullish();
+  return withReadingRule(schema, { isEssential: true }).nullish();
 }
 
 export const productSchema = z.object({

@@ -74,7 +74,7 @@ export const totalsSchema = z.object({
 
 /** An unreadable mode makes its record unreadable, since the default mode has other totals. */
 export const pricingModeSchema = z.object({
-  pricesIncludeTax: withReadingRule(z.boolean(), { isMoney: true })
+  pricesIncludeTax: withReadingRule(z.boolean(), { isEssential: true })
     .nullish()
     .describe('Whether prices, fixed discounts and fees contain their tax. Defaults to false.'),
   cashRoundingIncrement: amountSchema
@@ -82,7 +82,7 @@ export const pricingModeSchema = z.object({
     .describe('What is due in cash is rounded half-up to a multiple of this. 0 means no rounding.'),
 }) satisfies z.ZodType<PricingMode>;
 
-export const cashRoundingSchema = withReadingRule(z.int(), { isMoney: true })
+export const cashRoundingSchema = withReadingRule(z.int(), { isEssential: true })
   .nullish()
   .describe('What the tenders paid less the total. Negative when cash was rounded down.');
 

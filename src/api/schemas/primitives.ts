@@ -25,12 +25,12 @@ export const portSchema = z.int().min(1).max(MAX_PORT);
 export const revisionSchema = z.int().min(0);
 
 /** A single price, tender or total. */
-export const amountSchema = withReadingRule(z.int().min(0).max(MAX_AMOUNT), { isMoney: true });
+export const amountSchema = withReadingRule(z.int().min(0).max(MAX_AMOUNT), { isEssential: true });
 
 /** A sum of amounts, which can exceed `MAX_AMOUNT`. */
 export const centsSchema = z.int().min(0);
 
-export const taxRateSchema = withReadingRule(z.number().min(0).max(1), { isMoney: true });
+export const taxRateSchema = withReadingRule(z.number().min(0).max(1), { isEssential: true });
 
 /** The kinds of something that is only displayed. A kind that the app does not know reads as `other`. */
 export function createOpenEnumSchema<const Kind extends string>(

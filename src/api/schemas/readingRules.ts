@@ -9,7 +9,7 @@ interface ReadingRule {
   /** Replaces the unreadable fields of an object, given that object as it was received. */
   getFallbacks?(received: Record<string, unknown>): Record<string, unknown>;
   /** An unreadable value makes its object unreadable, even in an optional field. */
-  isMoney?: boolean;
+  isEssential?: boolean;
   /** The lists of this record skip their unreadable items. By default, a record's lists are whole. */
   canSkipItems?: boolean;
 }

@@ -85,7 +85,7 @@ export const saleSchema = totalsSchema.extend({
 
 /** Unreadable refunds make the sale unreadable, since it would look unrefunded without them. */
 export const saleWithRefundsSchema = saleSchema.extend({
-  refunds: withReadingRule(z.array(refundSchema), { isMoney: true })
+  refunds: withReadingRule(z.array(refundSchema), { isEssential: true })
     .nullish()
     .describe('Oldest first.'),
 }) satisfies z.ZodType<Sale>;

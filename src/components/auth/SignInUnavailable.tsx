@@ -12,7 +12,7 @@ import { BannerLayout } from '../ui/BannerLayout';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
-const APPEARANCES = {
+const PRESENTATIONS = {
   revoked: {
     icon: Unlink,
     tone: 'warning',
@@ -36,7 +36,7 @@ const APPEARANCES = {
 } as const;
 
 interface SignInUnavailableProps extends SignInBanner {
-  reason: keyof typeof APPEARANCES;
+  reason: keyof typeof PRESENTATIONS;
 }
 
 function SellOfflineButton(): ReactElement {
@@ -54,7 +54,7 @@ function SellOfflineButton(): ReactElement {
 
 export function SignInUnavailable({ reason, ...banner }: SignInUnavailableProps): ReactElement {
   const navigation = useAppNavigation();
-  useAnnouncement(APPEARANCES[reason].title);
+  useAnnouncement(PRESENTATIONS[reason].title);
 
   const pairAgainButton = (
     <Button
@@ -76,7 +76,7 @@ export function SignInUnavailable({ reason, ...banner }: SignInUnavailableProps)
       }
     >
       <ClosingNotice />
-      <EmptyState {...APPEARANCES[reason]} />
+      <EmptyState {...PRESENTATIONS[reason]} />
     </BannerLayout>
   );
 }

@@ -9,7 +9,7 @@ import { useMoney } from '../../hooks/app/useMoney';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import {
   discardPendingMovement,
-  sendPendingMovement,
+  resendMovement,
 } from '../../store/thunks/register/cashMovementThunks';
 import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
@@ -37,7 +37,7 @@ export function PendingMovementCard({
   useAnnouncement(title);
   const [wasRefused, setWasRefused] = useState(false);
   const resend = useToastAction(async () => {
-    const result = await dispatch(sendPendingMovement());
+    const result = await dispatch(resendMovement());
     if (!result.ok && isRejection(result.error)) {
       setWasRefused(true);
     }

@@ -7,7 +7,7 @@ import { MOVEMENT_APPEARANCES } from './movementAppearances';
 export async function reportRecordedMovement(recorded: RecordedMovement): Promise<void> {
   const { recordedMessage } = MOVEMENT_APPEARANCES[recorded.movement.type];
   showToast({ message: recordedMessage });
-  const drawerPulse = await recorded.drawerOutcome;
+  const drawerPulse = await recorded.drawerPulse;
   if (!isDelivered(drawerPulse)) {
     const problem = drawerPulse === 'not_sent' ? 'did not open' : 'may not have opened';
     showToast({

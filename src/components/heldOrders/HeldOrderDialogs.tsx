@@ -2,7 +2,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { countItems, type HeldCart } from '../../domain/cart/cart';
-import { describeCartContent } from '../../domain/cart/describeCartContent';
+import { describeCartContent } from '../cart/describeCartContent';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';

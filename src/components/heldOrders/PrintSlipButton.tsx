@@ -4,7 +4,7 @@ import type { HeldCart } from '../../domain/cart/cart';
 import { isDelivered } from '../../domain/receipt/delivery';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAsyncAction } from '../../hooks/app/useAsyncAction';
-import { selectPrinterConfig } from '../../store/selectors/printerSelectors';
+import { selectHasPrinter } from '../../store/selectors/printerSelectors';
 import { printHeldOrderSlip } from '../../store/thunks/printing/printThunks';
 import { sizes } from '../../theme';
 import { SUCCESS } from '../../utils/result';
@@ -26,7 +26,7 @@ export function PrintSlipButton({
   disabled,
 }: PrintSlipButtonProps): ReactElement | null {
   const dispatch = useAppDispatch();
-  const hasPrinter = useAppSelector(state => selectPrinterConfig(state) !== null);
+  const hasPrinter = useAppSelector(selectHasPrinter);
   const job = useAsyncAction(async () => {
     const { document, printerStatus } = await dispatch(printHeldOrderSlip(cart));
     if (isDelivered(document)) {

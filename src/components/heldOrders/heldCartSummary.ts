@@ -1,6 +1,7 @@
-import { isDepositLine, type HeldCart } from '../../domain/cart/cart';
-import { summarizeLine } from '../../domain/cart/describeLine';
+import { isDepositLine, type HeldCart, type Line } from '../../domain/cart/cart';
+import { getLineTitle } from '../../domain/cart/describeLine';
 import { getHeldCartTitle } from '../../domain/cart/localHold';
+import { formatWeight } from '../../domain/cart/weight';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { getFirstName } from '../../utils/getFirstName';
 import type { Locale } from '../../utils/locale';
@@ -15,6 +16,15 @@ interface HeldCartSummary {
   unnamedLineCount: number;
   /** "2:38 PM · Sam · Maya Okafor" */
   details: string;
+}
+
+/** "2.34 lb Bananas", "2 × Cold Brew Coffee" or "Sourdough Loaf". */
+function summarizeLine(line: Line, locale: Locale): string {
+  const weight = line.details?.weight;
+  if (weight) {
+    return `${formatWeight(weight, locale)} ${line.nameSnapshot}`;
+  }
+  return line.qty > 1 ? `${line.qty} × ${getLineTitle(line)}` : getLineTitle(line);
 }
 
 export function quoteHeldCartTitle(cart: HeldCart, locale: Locale): string {

@@ -22,7 +22,7 @@ interface OrderScreenProps {
   children: ReactNode;
 }
 
-/** The frame of Customer, Discount/Fees and Held Orders, which keeps the cart in view in two panes. */
+/** The frame of a screen about the current order. With two panes, it keeps the cart in view. */
 export function OrderScreen({
   title,
   headerAction,

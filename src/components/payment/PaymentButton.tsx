@@ -17,19 +17,19 @@ const SLOW_TEXT = { label: 'Waiting for the store server', caption: 'Do not take
 export function PaymentButton({ payment }: { payment: Payment }): ReactElement {
   const money = useMoney();
   const size = useLayout().isPhoneLandscape ? 'medium' : 'large';
-  const { step, changeDue, performStep, isSending, isOffline } = payment;
+  const { mainAction, changeDue, performAction, isSending, isOffline } = payment;
   const [isCheckingChange, setIsCheckingChange] = useState(false);
   const isSlow = useDebouncedValue(isSending, useConfig().slowSaleAfterMs) && isSending;
   useAnnouncement(isSlow ? `${SLOW_TEXT.label}. ${SLOW_TEXT.caption}` : null);
 
-  function submitStep(): void {
+  function submitAction(): void {
     setIsCheckingChange(false);
-    performStep().then(showFailure);
+    performAction().then(showFailure);
   }
 
-  if (step.type === 'add') {
-    const label = `Add ${money.format(step.tender.amount)} ${step.tender.method} payment`;
-    return <Button variant="secondary" size={size} label={label} onPress={submitStep} />;
+  if (mainAction.type === 'add') {
+    const label = `Add ${money.format(mainAction.tender.amount)} ${mainAction.tender.method} payment`;
+    return <Button variant="secondary" size={size} label={label} onPress={submitAction} />;
   }
   return (
     <>
@@ -38,13 +38,13 @@ export function PaymentButton({ payment }: { payment: Payment }): ReactElement {
         {...(isSlow ? SLOW_TEXT : { label: CONFIRM_LABEL })}
         aria-label={CONFIRM_LABEL}
         busy={isSending}
-        disabled={step.type === 'blocked' || isOffline}
-        onPress={changeDue > MAX_USUAL_CHANGE ? () => setIsCheckingChange(true) : submitStep}
+        disabled={mainAction.type === 'blocked' || isOffline}
+        onPress={changeDue > MAX_USUAL_CHANGE ? () => setIsCheckingChange(true) : submitAction}
       />
       {isCheckingChange && (
         <LargeChangeDialog
           payment={payment}
-          onConfirm={submitStep}
+          onConfirm={submitAction}
           onCancel={() => setIsCheckingChange(false)}
         />
       )}

@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectIsPrintingOnRequest } from '../../store/selectors/printerSelectors';
 import { selectIsSaleUnprinted } from '../../store/slices/cartsSlice';
 import { selectReceiptJob } from '../../store/slices/printerSlice';
-import { printSaleReceipt } from '../../store/thunks/sale/saleReceiptThunks';
+import { printCompletedSale } from '../../store/thunks/sale/saleReceiptThunks';
 import { Button } from '../ui/Button';
 
 export function ReceiptButton({ saleId }: { saleId: string }): ReactElement {
@@ -20,7 +20,7 @@ export function ReceiptButton({ saleId }: { saleId: string }): ReactElement {
       icon={Printer}
       label={isFirstPrint ? 'Print receipt' : 'Reprint'}
       busy={isBusy}
-      onPress={() => dispatch(printSaleReceipt())}
+      onPress={() => dispatch(printCompletedSale())}
     />
   );
 }

@@ -15,7 +15,7 @@ import {
 } from '../status/printFailureText';
 import { Notice } from '../ui/Notice';
 
-const DELIVERED_APPEARANCES = {
+const DELIVERED_PRESENTATIONS = {
   confirmed: { tone: 'success', icon: PrinterCheck },
   assumed: { tone: 'neutral', icon: Printer },
 } as const;
@@ -38,7 +38,7 @@ export function ReceiptNotice({ cart }: { cart: CompletedCart }): ReactElement {
       return <Notice tone="info" icon={Printer} title="Printing the receipt" />;
     case 'confirmed':
     case 'assumed': {
-      const { tone, icon } = DELIVERED_APPEARANCES[status];
+      const { tone, icon } = DELIVERED_PRESENTATIONS[status];
       return (
         <Notice
           tone={failedPulse ? 'warning' : tone}

@@ -8,9 +8,7 @@ import { CardReferenceField } from './CardReferenceField';
 import { EntryAmounts } from './EntryAmounts';
 import { QuickAmounts } from './QuickAmounts';
 import { SplitToggle } from './SplitToggle';
-import { TENDER_METHODS } from './tenderMethods';
-
-const METHOD_OPTIONS = [TENDER_METHODS.cash, TENDER_METHODS.card];
+import { TENDER_METHOD_OPTIONS } from './tenderMethods';
 
 function MethodFields({ payment }: { payment: Payment }): ReactElement {
   const { method, isSplit } = payment.entry;
@@ -42,7 +40,7 @@ export function TenderForm({ payment }: { payment: Payment }): ReactElement {
         <View style={styles.methods}>
           <SegmentedControl
             label="Payment method"
-            options={METHOD_OPTIONS}
+            options={TENDER_METHOD_OPTIONS}
             value={entry.method}
             disabled={isSending}
             onChange={method => updateEntry({ type: 'methodSelected', method })}

@@ -5,7 +5,7 @@ import { useMoney } from '../../hooks/app/useMoney';
 import type { Payment } from '../../hooks/payment/usePayment';
 import { selectAcknowledgedTotal } from '../../store/selectors/cartSelectors';
 import { selectCartMessages } from '../../store/slices/cartFeedbackSlice';
-import { acknowledgeCartChanges } from '../../store/thunks/cart/cartThunks';
+import { acknowledgeCartChanges } from '../../store/thunks/cart/editCart';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Dialog } from '../ui/Dialog';

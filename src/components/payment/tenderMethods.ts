@@ -5,3 +5,5 @@ export const TENDER_METHODS = {
   cash: { value: 'cash', label: 'Cash', icon: Banknote },
   card: { value: 'card', label: 'Card', icon: CreditCard },
 } as const;
+
+export const TENDER_METHOD_OPTIONS = [TENDER_METHODS.cash, TENDER_METHODS.card];

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { LineEntry } from '../../domain/cart/lineDetails';
 import { formatWeight } from '../../domain/cart/weight';
-import { formatProductPrice } from '../../domain/catalog/formatProductPrice';
+import { formatProductPrice } from '../../hooks/catalog/formatProductPrice';
 import type { Product } from '../../domain/catalog/product';
 import { formatRate } from '../../domain/money/money';
 import { useAppSelector } from '../../hooks/app/reduxHooks';

@@ -7,7 +7,7 @@ import { spacing } from '../../theme';
 import { Text } from '../ui/Text';
 import { ReceiptBarcode } from './ReceiptBarcode';
 
-const TEXT_APPEARANCES = {
+const TEXT_PROPS = {
   normal: { variant: 'body', weight: 'regular' },
   bold: { variant: 'body', weight: 'semibold' },
   large: { variant: 'heading', weight: 'semibold' },
@@ -18,22 +18,17 @@ export function ReceiptRowView({ row }: { row: ReceiptRow }): ReactElement {
   switch (row.kind) {
     case 'text':
       return (
-        <Text {...TEXT_APPEARANCES[row.style]} align="center">
+        <Text {...TEXT_PROPS[row.style]} align="center">
           {row.text}
         </Text>
       );
     case 'value':
       return (
         <View accessible role="group" aria-label={`${row.label}: ${row.value}`} style={styles.pair}>
-          <Text {...TEXT_APPEARANCES[row.style]} style={styles.label}>
+          <Text {...TEXT_PROPS[row.style]} style={styles.label}>
             {row.label}
           </Text>
-          <Text
-            {...TEXT_APPEARANCES[row.style]}
-            align="right"
-            numberOfLines={3}
-            style={styles.value}
-          >
+          <Text {...TEXT_PROPS[row.style]} align="right" numberOfLines={3} style={styles.value}>
             {row.value}
           </Text>
         </View>

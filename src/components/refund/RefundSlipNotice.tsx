@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { isDelivered } from '../../domain/receipt/delivery';
 import type { RecordedRefund } from '../../domain/refund/localRefund';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
-import { selectPrinterConfig } from '../../store/selectors/printerSelectors';
+import { selectHasPrinter } from '../../store/selectors/printerSelectors';
 import { selectIsRefundPulseDue } from '../../store/selectors/refundSelectors';
 import { selectSlipJob } from '../../store/slices/refundActivitySlice';
 import { printRecordedRefund } from '../../store/thunks/refund/recordedRefundThunks';
@@ -22,7 +22,7 @@ const SUBJECT = 'Refund slip';
 /** What became of the slip and the drawer pulse of `recorded`, with a way to send them again. */
 export function RefundSlipNotice({ recorded }: { recorded: RecordedRefund }): ReactElement {
   const dispatch = useAppDispatch();
-  const hasPrinter = useAppSelector(state => selectPrinterConfig(state) !== null);
+  const hasPrinter = useAppSelector(selectHasPrinter);
   const job = useAppSelector(state => selectSlipJob(state, recorded.refund.id));
   const isPulseDue = useAppSelector(state => selectIsRefundPulseDue(state, recorded));
   const { slip, drawerPulse } = recorded;

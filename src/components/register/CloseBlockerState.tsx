@@ -10,7 +10,7 @@ import type { CloseBlocker } from '../../store/selectors/registerSelectors';
 import { EmptyState } from '../ui/EmptyState';
 
 /** `route` is where the cashier can resolve the blocker. */
-const APPEARANCES = {
+const PRESENTATIONS = {
   unfinished_payment: {
     icon: CreditCard,
     title: 'A payment is not finished',
@@ -45,7 +45,7 @@ const APPEARANCES = {
 
 export function CloseBlockerState({ blocker }: { blocker: CloseBlocker }): ReactElement {
   const navigation = useAppNavigation();
-  const { icon, title, actionLabel, route } = APPEARANCES[blocker.code];
+  const { icon, title, actionLabel, route } = PRESENTATIONS[blocker.code];
   useAnnouncement(title);
 
   return (

@@ -1,6 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
-import { describeCartContent } from '../../domain/cart/describeCartContent';
+import { describeCartContent } from '../cart/describeCartContent';
 import { hasContent } from '../../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLocale } from '../../hooks/app/useLocale';

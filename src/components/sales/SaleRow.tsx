@@ -13,7 +13,7 @@ import { selectIsSaleUnprinted } from '../../store/slices/cartsSlice';
 import { selectDeviceId } from '../../store/slices/pairingSlice';
 import { RecordRow, type RowPlacement } from './RecordRow';
 
-const PAYMENT_APPEARANCES: Record<PaymentKind, { label: string; icon: LucideIcon }> = {
+const PAYMENT_PRESENTATIONS: Record<PaymentKind, { label: string; icon: LucideIcon }> = {
   cash: { label: 'Cash', icon: Banknote },
   card: { label: 'Card', icon: CreditCard },
   other: { label: 'Other', icon: Wallet },
@@ -36,7 +36,7 @@ export const SaleRow = memo(function SaleRowView({
     state => !selectIsPrintingOnRequest(state) && selectIsSaleUnprinted(state, sale.id),
   );
   const isFromOtherDevice = useAppSelector(selectDeviceId) !== sale.deviceId;
-  const payment = PAYMENT_APPEARANCES[getPaymentKind(sale.tenderMethods)];
+  const payment = PAYMENT_PRESENTATIONS[getPaymentKind(sale.tenderMethods)];
 
   return (
     <RecordRow

@@ -15,7 +15,7 @@ import {
 } from '../../hooks/scanning/useHardwareScan';
 import { selectIsForeground } from '../../store/slices/appSlice';
 import { findProductsByBarcode } from '../../store/thunks/catalog/catalogThunks';
-import { findLabeledProduct } from '../../store/thunks/scanning/labelThunks';
+import { findLabeledProduct } from '../../store/thunks/scanning/scaleLabelThunks';
 import { signalScan } from '../../store/thunks/scanning/scanThunks';
 import type { AppDispatch } from '../../store/types';
 import { removeItem } from '../../utils/removeItem';

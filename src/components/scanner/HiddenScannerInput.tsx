@@ -18,7 +18,7 @@ export function HiddenScannerInput({ ref, onScan, onBlur }: HiddenScannerInputPr
   const lastChangeRef = useRef({ inputText: '', text: '' });
   const restartExpiryTimer = useRestartableTimer(
     () => discardText(lastChangeRef.current.inputText),
-    useConfig().strayTextExpiryMs,
+    useConfig().unterminatedScanExpiryMs,
   );
 
   function discardText(inputText: string): void {

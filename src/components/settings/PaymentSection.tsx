@@ -4,10 +4,8 @@ import {
   defaultPaymentMethodSelected,
   selectDefaultPaymentMethod,
 } from '../../store/slices/displaySettingsSlice';
-import { TENDER_METHODS } from '../payment/tenderMethods';
+import { TENDER_METHOD_OPTIONS } from '../payment/tenderMethods';
 import { ChoiceSection } from './ChoiceSection';
-
-const OPTIONS = [TENDER_METHODS.cash, TENDER_METHODS.card];
 
 export function PaymentSection(): ReactElement {
   const dispatch = useAppDispatch();
@@ -15,7 +13,7 @@ export function PaymentSection(): ReactElement {
   return (
     <ChoiceSection
       label="Payment opens on"
-      options={OPTIONS}
+      options={TENDER_METHOD_OPTIONS}
       value={method}
       onChange={value => dispatch(defaultPaymentMethodSelected(value))}
       caption="Applies at once. A sale paid this way takes two taps."

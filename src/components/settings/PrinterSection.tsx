@@ -6,7 +6,7 @@ import { getPrinterFormValues } from '../../hooks/setup/setupFormSchemas';
 import type { PrinterForm } from '../../hooks/setup/usePrinterForm';
 import { useTestPrint } from '../../hooks/setup/useTestPrint';
 import { AddressFields } from '../pairing/AddressFields';
-import { PRINTER_APPEARANCES } from '../status/PrinterBadge';
+import { PRINTER_PRESENTATIONS } from '../status/PrinterBadge';
 import { formatDeliveryTitle, PRINT_FAILURE_TEXT } from '../status/printFailureText';
 import { showDeliveryToast } from '../status/showDeliveryToast';
 import { Button } from '../ui/Button';
@@ -21,7 +21,7 @@ import { RemovePrinterButton } from './RemovePrinterButton';
 
 const UNREACHABLE_MESSAGE = 'Check the IP and port, and that the printer is on.';
 
-const UNTESTED_APPEARANCE = {
+const UNTESTED_PRESENTATION = {
   label: 'Not tested',
   longLabel: 'Printer not tested',
   tone: 'neutral',
@@ -31,7 +31,7 @@ export function PrinterSection({ form }: { form: PrinterForm }): ReactElement {
   const testPrint = useTestPrint(form, delivery => showDeliveryToast('Test page', delivery));
   const { printerState, failure } = testPrint;
   const { label, longLabel, tone } =
-    printerState === 'untested' ? UNTESTED_APPEARANCE : PRINTER_APPEARANCES[printerState];
+    printerState === 'untested' ? UNTESTED_PRESENTATION : PRINTER_PRESENTATIONS[printerState];
 
   return (
     <>

@@ -1,7 +1,7 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
-import { selectPrinterConfig } from '../../store/selectors/printerSelectors';
+import { selectHasPrinter } from '../../store/selectors/printerSelectors';
 import { removePrinter } from '../../store/thunks/printing/printerSettingsThunks';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { LinkButton } from '../ui/LinkButton';
@@ -10,7 +10,7 @@ import { useToastAction } from '../ui/useToastAction';
 
 export function RemovePrinterButton({ onRemoved }: { onRemoved: () => void }): ReactElement {
   const dispatch = useAppDispatch();
-  const hasPrinter = useAppSelector(state => selectPrinterConfig(state) !== null);
+  const hasPrinter = useAppSelector(selectHasPrinter);
   const [isConfirming, setIsConfirming] = useState(false);
   const removal = useToastAction(
     () => dispatch(removePrinter()).finally(() => setIsConfirming(false)),

@@ -1,12 +1,31 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SHIFT_EVENT_LABELS, type ShiftEvent } from '../../domain/audit/shiftEvent';
+import type { ShiftEvent, ShiftEventType } from '../../domain/audit/shiftEvent';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+
+const SHIFT_EVENT_LABELS: Record<ShiftEventType, string> = {
+  sale: 'Sale',
+  refund: 'Refund',
+  price_change: 'Price changed',
+  line_removed: 'Item removed',
+  qty_reduced: 'Quantity reduced',
+  amount_reduced: 'Weight or price lowered',
+  cart_cleared: 'Cart cleared',
+  tender_removed: 'Payment removed',
+  hold_deleted: 'Held order deleted',
+  scan_skipped: 'Scan skipped',
+  receipt_reprinted: 'Receipt reprinted',
+  approval_failed: 'Wrong manager PIN',
+  float_counted: 'Float counted',
+  cash_counted: 'Cash counted',
+  count_drawer_opened: 'Drawer opened to count',
+  other: 'Other',
+};
 
 export function ShiftEventRow({ event }: { event: ShiftEvent }): ReactElement {
   const locale = useLocale();

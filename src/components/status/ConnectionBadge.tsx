@@ -4,7 +4,7 @@ import { selectConnectionValue, type ConnectionState } from '../../store/slices/
 import type { Tone } from '../../theme';
 import { StatusBadge } from '../ui/StatusBadge';
 
-export const CONNECTION_APPEARANCES: Record<
+export const CONNECTION_PRESENTATIONS: Record<
   ConnectionState['value'],
   { label: string; tone: Tone }
 > = {
@@ -14,6 +14,6 @@ export const CONNECTION_APPEARANCES: Record<
 };
 
 export function ConnectionBadge(): ReactElement {
-  const { label, tone } = CONNECTION_APPEARANCES[useAppSelector(selectConnectionValue)];
+  const { label, tone } = CONNECTION_PRESENTATIONS[useAppSelector(selectConnectionValue)];
   return <StatusBadge hasDot label={label} tone={tone} aria-label={`Connection: ${label}`} />;
 }

@@ -7,7 +7,7 @@ import { selectConnectionValue } from '../../store/slices/connectionSlice';
 import type { Tone } from '../../theme';
 import { StatusBadge } from '../ui/StatusBadge';
 
-export const PRINTER_APPEARANCES: Record<
+export const PRINTER_PRESENTATIONS: Record<
   PrinterState,
   { label: string; longLabel: string; tone: Tone }
 > = {
@@ -23,7 +23,7 @@ export const PRINTER_APPEARANCES: Record<
 export function PrinterBadge(): ReactElement {
   const { isLandscape, isTablet } = useLayout();
   const isReconnecting = useAppSelector(state => selectConnectionValue(state) === 'reconnecting');
-  const { label, longLabel, tone } = PRINTER_APPEARANCES[useAppSelector(selectPrinterState)];
+  const { label, longLabel, tone } = PRINTER_PRESENTATIONS[useAppSelector(selectPrinterState)];
   // Beside "Reconnecting", a second label would cut off the title of a phone in portrait.
   const phoneLabel = isReconnecting && !isLandscape ? undefined : label;
   return (

@@ -25,8 +25,7 @@ import { formatDayAndTime } from '../../utils/formatTime';
 import { Icon } from '../ui/Icon';
 import { LinkButton } from '../ui/LinkButton';
 import { Text } from '../ui/Text';
-import { UnconfirmedMovementStrip } from './UnconfirmedMovementStrip';
-import { UnconfirmedRefundStrip } from './UnconfirmedRefundStrip';
+import { UnconfirmedStrips } from './UnconfirmedStrips';
 
 interface BannerProps {
   icon: LucideIcon;
@@ -101,12 +100,7 @@ export function StatusBanner({
     return <UnconfirmedCloseBanner />;
   }
   if (!isOffline) {
-    return routeName === 'Sell' ? (
-      <>
-        <UnconfirmedRefundStrip />
-        <UnconfirmedMovementStrip />
-      </>
-    ) : null;
+    return routeName === 'Sell' ? <UnconfirmedStrips /> : null;
   }
   return (
     <Banner

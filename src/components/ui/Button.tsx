@@ -62,12 +62,12 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const isGreyedOut = disabled && !busy;
-  const { foreground, background, border }: ButtonColors = isGreyedOut
+  const hasDisabledColors = disabled && !busy;
+  const { foreground, background, border }: ButtonColors = hasDisabledColors
     ? DISABLED_COLORS
     : VARIANTS[variant];
   const textAlign = amount ? undefined : 'center';
-  const appearance = {
+  const variantStyle = {
     minHeight: size === 'large' ? sizes.button : sizes.control,
     paddingHorizontal: amount ? 20 : 14,
     backgroundColor: colors[background],
@@ -80,9 +80,11 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      style={[styles.button, appearance, style]}
+      style={[styles.button, variantStyle, style]}
     >
-      {variant === 'primary' && !isGreyedOut && <GradientFill from="action" to="actionDark" />}
+      {variant === 'primary' && !hasDisabledColors && (
+        <GradientFill from="action" to="actionDark" />
+      )}
       {busy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !busy && <Icon icon={icon} color={foreground} />}
       <View style={amount ? styles.leadingText : styles.centeredText}>

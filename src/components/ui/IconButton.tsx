@@ -39,7 +39,7 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   const { foreground, background, size } = VARIANTS[variant];
-  const appearance = {
+  const variantStyle = {
     width: size,
     height: size,
     borderRadius: variant === 'camera' ? radii.pill : radii.control,
@@ -52,7 +52,7 @@ export function IconButton({
       onPress={onPress}
       repeatKey={repeatKey}
       pressedStyle={styles.dimmed}
-      style={[styles.button, appearance, disabled && styles.dimmed, style]}
+      style={[styles.button, variantStyle, disabled && styles.dimmed, style]}
     >
       <Icon icon={icon} size={iconSize} color={color ?? foreground} />
     </Touchable>

@@ -23,14 +23,14 @@ export function IconTile({ icon, tone = 'info', size = 'row' }: IconTileProps): 
   const colors = useColors();
   const { side, iconSize, borderRadius } = DIMENSIONS[size];
   const { foreground, background } = tones[tone];
-  const appearance = {
+  const variantStyle = {
     width: side,
     height: side,
     borderRadius,
     backgroundColor: colors[background],
   };
   return (
-    <View style={[styles.tile, appearance]}>
+    <View style={[styles.tile, variantStyle]}>
       <Icon icon={icon} size={iconSize} color={foreground} />
     </View>
   );

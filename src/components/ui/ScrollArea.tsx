@@ -9,7 +9,7 @@ import { sizes, spacing } from '../../theme';
 import { Scroller } from './Scroller';
 
 /** Keeps a focused field clear of a footer that sits on the keyboard. */
-const FOOTER_CLEARANCE = 110;
+const FOOTER_OFFSET = 110;
 
 interface ScrollAreaProps {
   children: ReactNode;
@@ -48,7 +48,7 @@ export function ScrollArea({
       keyboardShouldPersistTaps="always"
       alwaysBounceVertical={false}
       // On a phone in landscape, Footer is hidden while the keyboard is open.
-      bottomOffset={isPhoneLandscape ? spacing.xl : FOOTER_CLEARANCE}
+      bottomOffset={isPhoneLandscape ? spacing.xl : FOOTER_OFFSET}
       {...scrollProps}
     />
   );

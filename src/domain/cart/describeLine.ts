@@ -11,12 +11,3 @@ export function getLineTitle({ nameSnapshot, details }: Line): string {
 export function formatLineQuantity({ qty, details }: Line, locale: Locale): string {
   return details?.weight ? formatWeight(details.weight, locale) : String(qty);
 }
-
-/** "2.34 lb Bananas", "2 × Cold Brew Coffee" or "Sourdough Loaf". */
-export function summarizeLine(line: Line, locale: Locale): string {
-  const weight = line.details?.weight;
-  if (weight) {
-    return `${formatWeight(weight, locale)} ${line.nameSnapshot}`;
-  }
-  return line.qty > 1 ? `${line.qty} × ${getLineTitle(line)}` : getLineTitle(line);
-}

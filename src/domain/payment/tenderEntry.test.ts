@@ -1,7 +1,7 @@
 import { createCardTender, createCashTender, settleTenders } from './tender';
 import {
   getEntryAmount,
-  getPaymentStep,
+  getPaymentAction,
   INITIAL_TENDER_ENTRY,
   reduceTenderEntry,
   type TenderEntry,
@@ -61,20 +61,20 @@ describe('the entered amount', () => {
 
 describe('the payment step', () => {
   test('confirms cash above the remaining amount', () => {
-    expect(getPaymentStep(buildEntry(2_000), UNPAID)).toEqual({
+    expect(getPaymentAction(buildEntry(2_000), UNPAID)).toEqual({
       type: 'confirm',
       tender: { method: 'cash', amount: 2_000, tendered: 2_000 },
     });
   });
 
   test('blocks cash that is short outside a split', () => {
-    expect(getPaymentStep(buildEntry(1_979), UNPAID)).toEqual({ type: 'blocked' });
+    expect(getPaymentAction(buildEntry(1_979), UNPAID)).toEqual({ type: 'blocked' });
   });
 
   test('adds a partial card tender with its trimmed reference', () => {
     const entry = buildEntry(1_000, { method: 'card', isSplit: true, reference: ' 004417 ' });
 
-    expect(getPaymentStep(entry, UNPAID)).toEqual({
+    expect(getPaymentAction(entry, UNPAID)).toEqual({
       type: 'add',
       tender: { method: 'card', amount: 1_000, reference: '004417' },
     });
@@ -83,22 +83,25 @@ describe('the payment step', () => {
   test('blocks a card above the remaining amount', () => {
     const entry = buildEntry(1_981, { method: 'card', isSplit: true });
 
-    expect(getPaymentStep(entry, UNPAID)).toEqual({ type: 'blocked' });
+    expect(getPaymentAction(entry, UNPAID)).toEqual({ type: 'blocked' });
   });
 
   test('blocks a tender of zero', () => {
-    expect(getPaymentStep(buildEntry(0, { isSplit: true }), UNPAID)).toEqual({ type: 'blocked' });
+    expect(getPaymentAction(buildEntry(0, { isSplit: true }), UNPAID)).toEqual({ type: 'blocked' });
   });
 
   test('confirms with no tender when the recorded ones cover the total', () => {
     const settlement = settleTenders(1_980, [createCashTender(2_000)]);
 
-    expect(getPaymentStep(buildEntry(500), settlement)).toEqual({ type: 'confirm', tender: null });
+    expect(getPaymentAction(buildEntry(500), settlement)).toEqual({
+      type: 'confirm',
+      tender: null,
+    });
   });
 
   test('blocks while the recorded cards exceed the total', () => {
     const settlement = settleTenders(900, [createCardTender(1_000)]);
 
-    expect(getPaymentStep(INITIAL_TENDER_ENTRY, settlement)).toEqual({ type: 'blocked' });
+    expect(getPaymentAction(INITIAL_TENDER_ENTRY, settlement)).toEqual({ type: 'blocked' });
   });
 });

@@ -28,7 +28,7 @@ export type TenderEntryAction =
   | { type: 'reset' };
 
 /** What Payment's main button does. A `confirm` has no tender when nothing remains. */
-export type PaymentStep =
+export type PaymentAction =
   | { type: 'confirm'; tender: Tender | null }
   | { type: 'add'; tender: Tender }
   | { type: 'blocked' };
@@ -74,7 +74,7 @@ export function getEntryAmount({ amount }: TenderEntry, remaining: Cents): Cents
 }
 
 /** `settlement` covers the recorded tenders, without `entry`. */
-export function getPaymentStep(entry: TenderEntry, settlement: Settlement): PaymentStep {
+export function getPaymentAction(entry: TenderEntry, settlement: Settlement): PaymentAction {
   const remaining = getRemaining(settlement, entry.method);
   if (remaining === 0) {
     return settlement.cardExcess > 0 ? { type: 'blocked' } : { type: 'confirm', tender: null };

@@ -3,10 +3,10 @@ import { getHeldCartTitle } from '../cart/localHold';
 import { getLocale, type StoreProfile } from '../setup/storeProfile';
 import { buildOrderRows, type Receipt } from './receipt';
 import {
+  buildAmountRow,
   buildDetailRow,
   buildTextRow,
   buildValueRow,
-  createAmountRowBuilder,
   formatReceiptTime,
   SPACER_ROW,
 } from './receiptRows';
@@ -14,7 +14,6 @@ import {
 /** A held order on paper. It has no sale number, barcode, tender or footer, so it cannot pass for a receipt. */
 export function buildHeldOrderSlip(cart: HeldCart, storeProfile: StoreProfile): Receipt {
   const locale = getLocale(storeProfile);
-  const buildAmountRow = createAmountRowBuilder(storeProfile);
   return {
     rows: [
       buildTextRow('HELD ORDER', 'large'),
@@ -26,7 +25,7 @@ export function buildHeldOrderSlip(cart: HeldCart, storeProfile: StoreProfile): 
       buildValueRow('Cashier', cart.cashierName),
       ...(cart.customerName ? [buildValueRow('Customer', cart.customerName)] : []),
       ...buildOrderRows(cart, locale),
-      buildAmountRow('Estimated total', cart.total, 'bold'),
+      buildAmountRow('Estimated total', cart.total, locale, 'bold'),
       buildDetailRow('With tax, discounts and fees'),
       SPACER_ROW,
       buildTextRow('NOT PAID', 'large'),

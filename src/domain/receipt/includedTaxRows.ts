@@ -1,9 +1,9 @@
 import type { Locale } from '../../utils/locale';
-import { formatMoney, formatRate, sumAmounts, type Cents } from '../money/money';
+import { formatRate, sumAmounts, type Cents } from '../money/money';
 import type { TaxByRate } from '../pricing/totals';
 import type { Sale } from '../sale/sale';
 import type { ReceiptRow } from './receipt';
-import { buildTextRow, buildValueRow } from './receiptRows';
+import { buildAmountRow, buildTextRow } from './receiptRows';
 
 type TaxedDocument = Pick<Sale, 'taxes' | 'total'>;
 
@@ -20,7 +20,7 @@ function addUntaxedNet({ taxes, total }: TaxedDocument): TaxByRate[] {
 export function buildIncludedTaxRows(document: TaxedDocument, locale: Locale): ReceiptRow[] {
   const rows = addUntaxedNet(document).flatMap(({ rate, net, amount }) => {
     const buildRow = (label: string, value: Cents): ReceiptRow =>
-      buildValueRow(`${label} ${formatRate(rate, locale)}`, formatMoney(value, locale));
+      buildAmountRow(`${label} ${formatRate(rate, locale)}`, value, locale);
     return [
       ...(typeof net === 'number' ? [buildRow('Net', net)] : []),
       ...(rate > 0 ? [buildRow('Tax', amount)] : []),

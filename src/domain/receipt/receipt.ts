@@ -9,19 +9,17 @@ import { getSignedAmount, isTaxIncluded } from '../pricing/totals';
 import type { Sale } from '../sale/sale';
 import { getLocale, hasFeature, type StoreProfile } from '../setup/storeProfile';
 import { buildIncludedTaxRows } from './includedTaxRows';
-import { buildPriceChangeRows } from './priceChangeRows';
 import {
+  buildAmountRow,
   buildDetailRow,
   buildParagraphRows,
   buildStoreHeaderRows,
   buildTaxRows,
   buildTextRow,
   buildValueRow,
-  createAmountRowBuilder,
   DIVIDER_ROW,
   formatReceiptTime,
   SPACER_ROW,
-  type AmountRowBuilder,
   type ReceiptTextStyle,
 } from './receiptRows';
 import { buildRefundHistoryRows } from './refundSlip';
@@ -73,10 +71,23 @@ function buildQuantityRows({ qty, unitPrice, details }: Line, locale: Locale): R
   return qty === 1 ? [] : [buildDetailRow(`${qty} x ${formatMoney(unitPrice, locale)}`)];
 }
 
+/** Both unit prices and the reason, for a line with a price change. */
+function buildPriceChangeRows({ unitPrice, details }: Line, locale: Locale): ReceiptRow[] {
+  if (!details?.priceChange) {
+    return [];
+  }
+  const { listPrice, reason } = details.priceChange;
+  return [
+    buildDetailRow(
+      `Was ${formatMoney(listPrice, locale)}, now ${formatMoney(unitPrice, locale)} (${reason})`,
+    ),
+  ];
+}
+
 function buildLineRows(line: Line, locale: Locale): ReceiptRow[] {
   const name = isDepositLine(line) ? `+ ${line.nameSnapshot}` : getLineTitle(line);
   return [
-    buildValueRow(name, formatMoney(getLineTotal(line), locale)),
+    buildAmountRow(name, getLineTotal(line), locale),
     ...buildQuantityRows(line, locale),
     ...buildPriceChangeRows(line, locale),
   ];
@@ -95,45 +106,41 @@ export function buildOrderRows(
   ];
 }
 
-function buildCashRoundingRows(
-  { total, cashRounding }: Sale,
-  buildAmountRow: AmountRowBuilder,
-): ReceiptRow[] {
+function buildCashRoundingRows({ total, cashRounding }: Sale, locale: Locale): ReceiptRow[] {
   return cashRounding
     ? [
-        buildAmountRow('Cash rounding', cashRounding),
-        buildAmountRow('Rounded total', total + cashRounding, 'bold'),
+        buildAmountRow('Cash rounding', cashRounding, locale),
+        buildAmountRow('Rounded total', total + cashRounding, locale, 'bold'),
       ]
     : [];
 }
 
-function buildTotalRows(sale: Sale, storeProfile: StoreProfile): ReceiptRow[] {
-  const locale = getLocale(storeProfile);
-  const buildAmountRow = createAmountRowBuilder(storeProfile);
+function buildTotalRows(sale: Sale, locale: Locale): ReceiptRow[] {
   const itemCountText = formatCount(countItems(sale.lines), 'item', locale);
   return [
-    buildAmountRow(`Subtotal (${itemCountText})`, sale.subtotal),
+    buildAmountRow(`Subtotal (${itemCountText})`, sale.subtotal, locale),
     ...sale.adjustments.map(adjustment =>
       buildAmountRow(
         adjustment.kind === 'reward' ? `Reward: ${adjustment.name}` : adjustment.name,
         getSignedAmount(adjustment),
+        locale,
       ),
     ),
     ...(isTaxIncluded(sale) ? [] : buildTaxRows(sale.taxes, locale)),
-    buildAmountRow('TOTAL', sale.total, 'large'),
-    ...buildCashRoundingRows(sale, buildAmountRow),
+    buildAmountRow('TOTAL', sale.total, locale, 'large'),
+    ...buildCashRoundingRows(sale, locale),
   ];
 }
 
-function buildTenderRows(tender: RecordedTender, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
-  const row = buildAmountRow(TENDER_LABELS[tender.method], getReceivedAmount(tender));
+function buildTenderRows(tender: RecordedTender, locale: Locale): ReceiptRow[] {
+  const row = buildAmountRow(TENDER_LABELS[tender.method], getReceivedAmount(tender), locale);
   return tender.reference ? [row, buildDetailRow(`Ref ${tender.reference}`)] : [row];
 }
 
-function buildPaymentRows(sale: Sale, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
-  const rows = sale.tenders.flatMap(tender => buildTenderRows(tender, buildAmountRow));
+function buildPaymentRows(sale: Sale, locale: Locale): ReceiptRow[] {
+  const rows = sale.tenders.flatMap(tender => buildTenderRows(tender, locale));
   if (sale.tenders.some(tender => tender.method === 'cash')) {
-    rows.push(buildAmountRow('Change', sale.changeDue, 'bold'));
+    rows.push(buildAmountRow('Change', sale.changeDue, locale, 'bold'));
   }
   return rows;
 }
@@ -164,12 +171,11 @@ function buildBarcodeRows(sale: Sale, storeProfile: StoreProfile): ReceiptRow[] 
 
 export function buildReceipt({ sale, storeProfile, isCopy }: ReceiptInput): Receipt {
   const locale = getLocale(storeProfile);
-  const buildAmountRow = createAmountRowBuilder(storeProfile);
   const closingSections = [
-    buildPaymentRows(sale, buildAmountRow),
+    buildPaymentRows(sale, locale),
     isTaxIncluded(sale) ? buildIncludedTaxRows(sale, locale) : [],
     buildLoyaltyRows(sale, locale),
-    buildRefundHistoryRows(sale.refunds ?? [], storeProfile),
+    buildRefundHistoryRows(sale.refunds ?? [], locale),
     buildParagraphRows(storeProfile.receiptFooter),
     buildBarcodeRows(sale, storeProfile),
   ];
@@ -179,7 +185,7 @@ export function buildReceipt({ sale, storeProfile, isCopy }: ReceiptInput): Rece
       ...(isCopy ? [buildTextRow('*** COPY ***', 'bold'), SPACER_ROW] : []),
       ...buildSaleDetailRows(sale, locale),
       ...buildOrderRows(sale, locale),
-      ...buildTotalRows(sale, storeProfile),
+      ...buildTotalRows(sale, locale),
       ...closingSections.flatMap(rows => (rows.length > 0 ? [SPACER_ROW, ...rows] : [])),
     ],
   };

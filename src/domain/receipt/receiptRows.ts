@@ -2,7 +2,7 @@ import { formatDate, formatTime } from '../../utils/formatTime';
 import type { Locale } from '../../utils/locale';
 import { formatMoney, formatRate, type Cents } from '../money/money';
 import type { TaxByRate } from '../pricing/totals';
-import { getLocale, type StoreProfile } from '../setup/storeProfile';
+import type { StoreProfile } from '../setup/storeProfile';
 import type { ReceiptRow } from './receipt';
 
 export type ReceiptTextStyle = 'normal' | 'bold' | 'large';
@@ -45,21 +45,18 @@ export function buildStoreHeaderRows(storeProfile: StoreProfile): ReceiptRow[] {
   ];
 }
 
-export type AmountRowBuilder = (
+export function buildAmountRow(
   label: string,
   amount: Cents,
+  locale: Locale,
   style?: ReceiptTextStyle,
-) => ReceiptRow;
-
-/** Returns a builder of value rows whose amounts are in the currency of `storeProfile`. */
-export function createAmountRowBuilder(storeProfile: StoreProfile): AmountRowBuilder {
-  const locale = getLocale(storeProfile);
-  return (label, amount, style) => buildValueRow(label, formatMoney(amount, locale), style);
+): ReceiptRow {
+  return buildValueRow(label, formatMoney(amount, locale), style);
 }
 
 export function buildTaxRows(taxes: readonly TaxByRate[], locale: Locale): ReceiptRow[] {
   return taxes.map(tax =>
-    buildValueRow(`Tax ${formatRate(tax.rate, locale)}`, formatMoney(tax.amount, locale)),
+    buildAmountRow(`Tax ${formatRate(tax.rate, locale)}`, tax.amount, locale),
   );
 }
 

@@ -3,13 +3,13 @@ import {
   PRINTER_MAKE_LABELS,
   type PrinterSettings,
 } from '../setup/printerSettings';
-import type { StoreProfile } from '../setup/storeProfile';
+import { getLocale, type StoreProfile } from '../setup/storeProfile';
 import type { Receipt } from './receipt';
 import {
+  buildAmountRow,
   buildStoreHeaderRows,
   buildTextRow,
   buildValueRow,
-  createAmountRowBuilder,
   DIVIDER_ROW,
   SPACER_ROW,
 } from './receiptRows';
@@ -31,7 +31,7 @@ interface TestReceiptInput {
 
 /** Builds a page that exposes a wrong column count, make or currency symbol. */
 export function buildTestReceipt({ storeProfile, settings }: TestReceiptInput): Receipt {
-  const buildAmountRow = createAmountRowBuilder(storeProfile);
+  const locale = getLocale(storeProfile);
   return {
     rows: [
       ...buildStoreHeaderRows(storeProfile),
@@ -42,7 +42,7 @@ export function buildTestReceipt({ storeProfile, settings }: TestReceiptInput): 
       buildValueRow('Paper', `${settings.paperWidthMm} mm`),
       buildValueRow('Characters per line', String(settings.columnCount)),
       buildValueRow('Auto-open drawer', settings.autoOpenDrawer ? 'On' : 'Off'),
-      buildAmountRow('Sample amount', 123_456),
+      buildAmountRow('Sample amount', 123_456, locale),
       DIVIDER_ROW,
       ...LETTER_SAMPLES.map(({ label, letters }) => buildValueRow(label, letters)),
       DIVIDER_ROW,

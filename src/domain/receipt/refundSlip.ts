@@ -2,23 +2,21 @@ import { formatInteger } from '../../utils/formatCount';
 import type { Locale } from '../../utils/locale';
 import type { Line } from '../cart/cart';
 import { formatLineQuantity, getLineTitle } from '../cart/describeLine';
-import { formatMoney } from '../money/money';
 import { getPaidOutAmount } from '../refund/calculateRefund';
 import type { Refund } from '../refund/refund';
 import { getLocale, type StoreProfile } from '../setup/storeProfile';
 import { buildIncludedTaxRows } from './includedTaxRows';
 import type { Receipt, ReceiptRow } from './receipt';
 import {
+  buildAmountRow,
   buildDetailRow,
   buildStoreHeaderRows,
   buildTaxRows,
   buildTextRow,
   buildValueRow,
-  createAmountRowBuilder,
   DIVIDER_ROW,
   formatReceiptTime,
   SPACER_ROW,
-  type AmountRowBuilder,
 } from './receiptRows';
 
 interface RefundSlipInput {
@@ -33,17 +31,16 @@ function describeRefundedLine(line: Line, locale: Locale): string {
 
 function buildRefundedItemRows({ lines, fees }: Refund, storeProfile: StoreProfile): ReceiptRow[] {
   const locale = getLocale(storeProfile);
-  const buildAmountRow = createAmountRowBuilder(storeProfile);
   return [
-    ...lines.map(line => buildAmountRow(describeRefundedLine(line, locale), line.net)),
-    ...fees.map(fee => buildAmountRow(fee.name, fee.amount)),
+    ...lines.map(line => buildAmountRow(describeRefundedLine(line, locale), line.net, locale)),
+    ...fees.map(fee => buildAmountRow(fee.name, fee.amount, locale)),
   ];
 }
 
-function buildMethodRows({ card, cash }: Refund, buildAmountRow: AmountRowBuilder): ReceiptRow[] {
+function buildMethodRows({ card, cash }: Refund, locale: Locale): ReceiptRow[] {
   return [
-    ...(card > 0 ? [buildAmountRow('Refunded to card', card, 'bold')] : []),
-    ...(cash > 0 ? [buildAmountRow('Refunded in cash', cash, 'bold')] : []),
+    ...(card > 0 ? [buildAmountRow('Refunded to card', card, locale, 'bold')] : []),
+    ...(cash > 0 ? [buildAmountRow('Refunded in cash', cash, locale, 'bold')] : []),
   ];
 }
 
@@ -59,16 +56,14 @@ function buildRefundDetailRows(refund: Refund, locale: Locale): ReceiptRow[] {
   ];
 }
 
-function buildRefundTotalRows(refund: Refund, storeProfile: StoreProfile): ReceiptRow[] {
-  const locale = getLocale(storeProfile);
-  const buildAmountRow = createAmountRowBuilder(storeProfile);
+function buildRefundTotalRows(refund: Refund, locale: Locale): ReceiptRow[] {
   const cashRounding = getPaidOutAmount(refund) - refund.total;
   return [
     ...(refund.pricesIncludeTax ? [] : buildTaxRows(refund.taxes, locale)),
-    buildAmountRow('TOTAL', refund.total, 'large'),
-    ...(cashRounding === 0 ? [] : [buildAmountRow('Cash rounding', cashRounding)]),
+    buildAmountRow('TOTAL', refund.total, locale, 'large'),
+    ...(cashRounding === 0 ? [] : [buildAmountRow('Cash rounding', cashRounding, locale)]),
     SPACER_ROW,
-    ...buildMethodRows(refund, buildAmountRow),
+    ...buildMethodRows(refund, locale),
     ...(refund.pricesIncludeTax ? [SPACER_ROW, ...buildIncludedTaxRows(refund, locale)] : []),
   ];
 }
@@ -96,25 +91,17 @@ export function buildRefundSlip({ refund, storeProfile, isCopy }: RefundSlipInpu
       DIVIDER_ROW,
       ...buildRefundedItemRows(refund, storeProfile),
       DIVIDER_ROW,
-      ...buildRefundTotalRows(refund, storeProfile),
+      ...buildRefundTotalRows(refund, locale),
       ...buildPointsRows(refund, locale),
     ],
   };
 }
 
 /** The section of a sale's receipt that lists what was refunded since. */
-export function buildRefundHistoryRows(
-  refunds: readonly Refund[],
-  storeProfile: StoreProfile,
-): ReceiptRow[] {
-  const locale = getLocale(storeProfile);
+export function buildRefundHistoryRows(refunds: readonly Refund[], locale: Locale): ReceiptRow[] {
   return refunds.flatMap(refund => [
     DIVIDER_ROW,
-    buildValueRow(
-      `REFUND #${refund.number}`,
-      formatMoney(-getPaidOutAmount(refund), locale),
-      'bold',
-    ),
+    buildAmountRow(`REFUND #${refund.number}`, -getPaidOutAmount(refund), locale, 'bold'),
     buildDetailRow(formatReceiptTime(refund.createdAt, locale)),
     ...refund.lines.map(line => buildDetailRow(describeRefundedLine(line, locale))),
     ...refund.fees.map(fee => buildDetailRow(fee.name)),

@@ -20,14 +20,13 @@ import type { ShiftReport } from '../register/shiftReport';
 import { getLocale, type StoreProfile } from '../setup/storeProfile';
 import type { Receipt, ReceiptRow } from './receipt';
 import {
+  buildAmountRow,
   buildDetailRow,
   buildTextRow,
   buildValueRow,
-  createAmountRowBuilder,
   DIVIDER_ROW,
   formatReceiptTime,
   SPACER_ROW,
-  type AmountRowBuilder,
 } from './receiptRows';
 
 interface ShiftReportReceiptInput {
@@ -57,16 +56,12 @@ function buildSessionRows(report: ShiftReport, locale: Locale): ReceiptRow[] {
   ];
 }
 
-function buildMovementRows(
-  movement: CashMovement,
-  buildAmountRow: AmountRowBuilder,
-  locale: Locale,
-): ReceiptRow[] {
+function buildMovementRows(movement: CashMovement, locale: Locale): ReceiptRow[] {
   const label = CASH_MOVEMENT_LABELS[movement.type];
   return [
     movement.type === 'drawer_open'
       ? buildValueRow(label, 'No sale')
-      : buildAmountRow(label, getCashDelta(movement)),
+      : buildAmountRow(label, getCashDelta(movement), locale),
     buildDetailRow(movement.reason),
     buildDetailRow(formatReceiptTime(movement.createdAt, locale)),
     buildDetailRow(`By ${movement.cashierName}`),
@@ -94,10 +89,9 @@ export function buildShiftReportReceipt({
   storeProfile,
 }: ShiftReportReceiptInput): Receipt {
   const locale = getLocale(storeProfile);
-  const buildAmountRow = createAmountRowBuilder(storeProfile);
   const buildRows = (rows: ReportRow[]): ReceiptRow[] =>
     rows.map(({ label, amount, isTotal }) =>
-      buildAmountRow(label, amount, isTotal ? 'bold' : 'normal'),
+      buildAmountRow(label, amount, locale, isTotal ? 'bold' : 'normal'),
     );
   const { salesByHour, cashiers, earlierCounts, movements, refundCount } = report;
   return {
@@ -106,7 +100,7 @@ export function buildShiftReportReceipt({
       ...buildSessionRows(report, locale),
       ...buildSection('SALES', [
         buildValueRow('Number of sales', formatInteger(report.saleCount, locale)),
-        buildAmountRow('Average sale', getAverageSale(report)),
+        buildAmountRow('Average sale', getAverageSale(report), locale),
         ...(refundCount
           ? [buildValueRow('Number of refunds', formatInteger(refundCount, locale))]
           : []),
@@ -120,7 +114,7 @@ export function buildShiftReportReceipt({
       ...buildSection(
         'SALES BY HOUR',
         (salesByHour ?? []).map(({ startsAt, total }) =>
-          buildAmountRow(formatHour(startsAt, locale), total),
+          buildAmountRow(formatHour(startsAt, locale), total, locale),
         ),
       ),
       ...buildSection(
@@ -129,12 +123,12 @@ export function buildShiftReportReceipt({
       ),
       ...buildSection(
         'CASH MOVEMENTS',
-        movements.flatMap(movement => buildMovementRows(movement, buildAmountRow, locale)),
+        movements.flatMap(movement => buildMovementRows(movement, locale)),
       ),
       ...buildSection(
         'EARLIER COUNTS',
         (earlierCounts ?? []).flatMap(({ amount, cashierName, createdAt }) => [
-          buildAmountRow(formatReceiptTime(createdAt, locale), amount),
+          buildAmountRow(formatReceiptTime(createdAt, locale), amount, locale),
           buildDetailRow(`By ${cashierName}`),
         ]),
       ),

@@ -1,9 +1,12 @@
 import type { LocalCart } from '../cart/localCart';
+import { MAX_SCAN_LENGTH } from './barcode';
 
 /** Bounds the entries of orders that were recalled or deleted on another register. */
 const MAX_FAILED_SCAN_COUNT = 200;
 /** A QR code or a product name can run to hundreds of characters. */
 const MAX_TITLE_LENGTH = 90;
+
+export const SCAN_TOO_LONG_MESSAGE = `That code is longer than ${MAX_SCAN_LENGTH} characters`;
 
 export interface ScanFailure {
   /** `unknown` matched nothing, `refused` cannot be sold, and `deferred` may succeed later. */

@@ -1,5 +1,5 @@
 import { selectCartLine } from '../../store/selectors/cartSelectors';
-import { selectCanChangePrice } from '../../store/selectors/priceChangeSelectors';
+import { selectCanChangePrice } from '../../store/selectors/lineSelectors';
 import { useAppSelector } from '../app/reduxHooks';
 import { useAppNavigation } from '../app/useAppNavigation';
 

@@ -68,7 +68,7 @@ export function usePriceChangeForm(line: CartLine, onChanged: () => void): Price
     }
   }
 
-  function submit(): void {
+  function submitChange(): void {
     if (unitPrice === null) {
       setInputError('Enter the new price.');
     } else if (reason === null) {
@@ -92,6 +92,6 @@ export function usePriceChangeForm(line: CartLine, onChanged: () => void): Price
     setScope: withErrorReset(setScope),
     setReason: withErrorReset(setReason),
     pressKey: withErrorReset(pressKey),
-    submit,
+    submit: submitChange,
   };
 }

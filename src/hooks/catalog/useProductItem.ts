@@ -1,4 +1,4 @@
-import { formatProductPrice } from '../../domain/catalog/formatProductPrice';
+import { formatProductPrice } from './formatProductPrice';
 import type { Product } from '../../domain/catalog/product';
 import { getLowStockQty } from '../../domain/catalog/stock';
 import { selectQtyByProductId } from '../../store/selectors/cartSelectors';

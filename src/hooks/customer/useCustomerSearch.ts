@@ -14,11 +14,11 @@ type CustomerSearch =
   /** `stale` has the results of an earlier query. */
   | { status: 'found' | 'stale'; customers: Customer[] };
 
-/** Searches the server for `query`, which is trimmed and not empty, once typing pauses. */
+/** Searches the server for `query`, which is trimmed, once typing pauses. An empty one is not sent. */
 export function useCustomerSearch(query: string): CustomerSearch {
   const isOffline = useAppSelector(selectIsOffline);
   const sentQuery = useDebouncedValue(query, useConfig().searchDebounceMs);
-  const isSkipped = isOffline || sentQuery.length > MAX_CUSTOMER_QUERY_LENGTH;
+  const isSkipped = isOffline || sentQuery === '' || sentQuery.length > MAX_CUSTOMER_QUERY_LENGTH;
   const { data, currentData, error, isFetching, refetch } = useSearchCustomersQuery(
     isSkipped ? skipToken : sentQuery,
     { refetchOnMountOrArgChange: true },

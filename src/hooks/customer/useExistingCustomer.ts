@@ -1,25 +1,12 @@
-import { skipToken } from '@reduxjs/toolkit/query';
-import { useSearchCustomersQuery } from '../../api/customersApi';
-import { MAX_CUSTOMER_QUERY_LENGTH } from '../../api/schemas/customers';
 import type { Customer } from '../../domain/customer/customer';
 import { findExistingCustomer } from '../../domain/customer/findExistingCustomer';
 import { getPhoneSuffix, isValidPhone, normalizePhone } from '../../domain/customer/phone';
-import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { normalizeTypedCode } from '../../utils/normalizeTypedCode';
-import { useAppSelector } from '../app/reduxHooks';
-import { useConfig } from '../app/useConfig';
-import { useDebouncedValue } from '../app/useDebouncedValue';
+import { useCustomerSearch } from './useCustomerSearch';
 
 function useCustomerCandidates(query: string): Customer[] {
-  const sentQuery = useDebouncedValue(query, useConfig().searchDebounceMs);
-  const isSkipped =
-    useAppSelector(selectIsOffline) ||
-    sentQuery === '' ||
-    sentQuery.length > MAX_CUSTOMER_QUERY_LENGTH;
-  const { currentData } = useSearchCustomersQuery(isSkipped ? skipToken : sentQuery, {
-    refetchOnMountOrArgChange: true,
-  });
-  return currentData?.customers ?? [];
+  const search = useCustomerSearch(query);
+  return 'customers' in search ? search.customers : [];
 }
 
 /** Searches for a customer who has the typed phone number or card. A failed search finds nobody. */

@@ -7,10 +7,10 @@ import {
   type Tender,
 } from '../../domain/payment/tender';
 import {
-  getPaymentStep,
+  getPaymentAction,
   INITIAL_TENDER_ENTRY,
   reduceTenderEntry,
-  type PaymentStep,
+  type PaymentAction,
   type TenderEntry,
   type TenderEntryAction,
 } from '../../domain/payment/tenderEntry';
@@ -36,13 +36,13 @@ export interface Payment {
   amountDue: Cents;
   entry: TenderEntry;
   updateEntry(action: TenderEntryAction): void;
-  step: PaymentStep;
+  mainAction: PaymentAction;
   /** The entry as a tender, or null if it is not a valid one or nothing remains. */
   entryTender: Tender | null;
   /** The change after `entryTender`. */
   changeDue: Cents;
   /** Fails only if nothing was submitted. After that, the cart holds the outcome. */
-  performStep(): Promise<Result>;
+  performAction(): Promise<Result>;
   isSending: boolean;
   isOffline: boolean;
   hasLines: boolean;
@@ -86,19 +86,21 @@ export function usePayment(): Payment {
 
   const settlement = settleTenders(total, tenders, increment);
   const entry = { ...draftEntry, isSplit: draftEntry.isSplit || tenders.length > 0 };
-  const step: PaymentStep = hasLines ? getPaymentStep(entry, settlement) : { type: 'blocked' };
-  const entryTender = step.type === 'blocked' ? null : step.tender;
+  const mainAction: PaymentAction = hasLines
+    ? getPaymentAction(entry, settlement)
+    : { type: 'blocked' };
+  const entryTender = mainAction.type === 'blocked' ? null : mainAction.tender;
   const { changeDue } = settleTenders(total, tenders.concat(entryTender ?? []), increment);
 
-  async function performStep(): Promise<Result> {
-    switch (step.type) {
+  async function performAction(): Promise<Result> {
+    switch (mainAction.type) {
       case 'confirm': {
         setDraft({ tenders, entry: draftEntry });
-        const result = await dispatch(submitSale(acknowledgedTotal, step.tender));
+        const result = await dispatch(submitSale(acknowledgedTotal, mainAction.tender));
         return 'status' in result ? SUCCESS : result;
       }
       case 'add':
-        return dispatch(addTender(step.tender));
+        return dispatch(addTender(mainAction.tender));
       case 'blocked':
         return SUCCESS;
     }
@@ -110,10 +112,10 @@ export function usePayment(): Payment {
     amountDue: getRemaining(settlement, entry.method),
     entry,
     updateEntry,
-    step,
+    mainAction,
     entryTender,
     changeDue,
-    performStep,
+    performAction,
     isSending,
     isOffline,
     hasLines,

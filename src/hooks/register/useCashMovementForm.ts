@@ -5,7 +5,7 @@ import { applyAmountKey, type KeypadKey } from '../../domain/money/amountEntry';
 import type { Cents } from '../../domain/money/money';
 import type { CashMovementType } from '../../domain/register/cashMovement';
 import {
-  recordCashMovement,
+  submitCashMovement,
   type RecordedMovement,
 } from '../../store/thunks/register/cashMovementThunks';
 import { createSuccess, type Failure, type Result } from '../../utils/result';
@@ -48,7 +48,7 @@ export function useCashMovementForm(
   const { isDirty, isSubmitted } = formState;
 
   async function sendMovement(fields: CashMovementFields): Promise<Result<Submission>> {
-    const result = await dispatch(recordCashMovement({ type, ...fields }, confirmPayout));
+    const result = await dispatch(submitCashMovement({ type, ...fields }, confirmPayout));
     if (!result.ok && result.error.code === 'register_closed') {
       onRegisterClosed(result);
     }

@@ -6,12 +6,11 @@ import { selectResumableCount } from '../../store/selectors/registerSelectors';
 import { selectStoreProfile } from '../../store/slices/catalogSlice';
 import { countDraftChanged } from '../../store/slices/closingSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
-import { submitClosingCount } from '../../store/thunks/register/auditThunks';
 import {
-  closeRegister,
-  closeWithDifference,
-  leaveCount,
-} from '../../store/thunks/register/registerThunks';
+  discardCountDraft,
+  submitClosingCount,
+} from '../../store/thunks/register/closingCountThunks';
+import { closeRegister, closeWithDifference } from '../../store/thunks/register/registerThunks';
 import type { Failure } from '../../utils/result';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 import { useAsyncAction, type AsyncAction } from '../app/useAsyncAction';
@@ -53,7 +52,7 @@ export function useClosingCount(): ClosingCount {
       dispatch(countDraftChanged({ registerSessionId, count: form.count }));
     }
   }, [dispatch, form.count, registerSessionId]);
-  useEffect(() => () => dispatch(leaveCount()), [dispatch]);
+  useEffect(() => () => dispatch(discardCountDraft()), [dispatch]);
 
   function countAgain(): void {
     closing.clearFailure();

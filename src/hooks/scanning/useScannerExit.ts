@@ -1,6 +1,6 @@
 import { StackActions, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { selectStage } from '../../store/selectors/selectStage';
+import { selectStage } from '../../store/selectors/stageSelectors';
 import { useAppSelector } from '../app/reduxHooks';
 import { useAppNavigation } from '../app/useAppNavigation';
 import { useCameraMount, type CameraMount } from './useCameraMount';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { PrinterSettings } from '../../domain/setup/printerSettings';
-import { selectPrinterConfig } from '../../store/selectors/printerSelectors';
+import { selectPrinterSettings } from '../../store/selectors/printerSelectors';
 import { useAppSelector } from '../app/reduxHooks';
 import {
   getPrinterFormValues,
@@ -13,9 +13,9 @@ export type PrinterForm = UseFormReturn<PrinterFormValues, unknown, PrinterSetti
 
 /** The printer form, filled with the printer that is in use. */
 export function usePrinterForm(): PrinterForm {
-  const printerConfig = useAppSelector(selectPrinterConfig);
+  const settings = useAppSelector(selectPrinterSettings);
   return useForm({
     resolver: zodResolver(printerFormSchema),
-    defaultValues: getPrinterFormValues(printerConfig),
+    defaultValues: getPrinterFormValues(settings),
   });
 }

@@ -1,5 +1,5 @@
 import { baseApi, TAG_TYPES } from '../../api/baseApi';
-import { selectAppStatus, selectIsForeground } from '../slices/appSlice';
+import { selectCanRunTimers } from '../slices/appSlice';
 import { signedIn } from '../slices/authSlice';
 import { selectCatalogSyncedAt, syncTimeRecorded } from '../slices/catalogSlice';
 import { catalogSynced } from '../slices/catalogSyncSlice';
@@ -12,10 +12,9 @@ import { syncFullCatalog } from '../thunks/catalog/catalogThunks';
 import { syncHolds } from '../thunks/heldOrders/holdSyncThunks';
 import type { RootState, StartAppListening } from '../types';
 
-/** The server to stay in contact with. None in the background, where timers stop. */
+/** The server to stay in contact with, if any. */
 function selectMonitoredServer(state: RootState): ServerPairing | null {
-  const isRunning = selectAppStatus(state) === 'ready' && selectIsForeground(state);
-  return isRunning ? selectServerPairing(state) : null;
+  return selectCanRunTimers(state) ? selectServerPairing(state) : null;
 }
 
 export function addConnectionListeners(startListening: StartAppListening): void {

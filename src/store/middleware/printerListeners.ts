@@ -1,12 +1,12 @@
-import type { PrinterConfig } from '../../domain/setup/printerConfig';
-import { selectPrinterConfig } from '../selectors/printerSelectors';
+import type { PrinterSettings } from '../../domain/setup/printerSettings';
+import { selectPrinterSettings } from '../selectors/printerSelectors';
 import { selectAppStatus } from '../slices/appSlice';
 import { printerStatusChanged } from '../slices/printerSlice';
 import { probePrinter } from '../thunks/printing/printThunks';
 import type { RootState, StartAppListening } from '../types';
 
-function selectActivePrinter(state: RootState): PrinterConfig | null {
-  return selectAppStatus(state) === 'ready' ? selectPrinterConfig(state) : null;
+function selectActivePrinter(state: RootState): PrinterSettings | null {
+  return selectAppStatus(state) === 'ready' ? selectPrinterSettings(state) : null;
 }
 
 /** Checks the printer at launch and whenever its settings change. */

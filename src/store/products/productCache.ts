@@ -8,7 +8,7 @@ import { createCoalescingQueue, type CoalescingQueue } from '../../utils/createC
 import { forEachInBatches } from '../../utils/forEachInBatches';
 import { sleep } from '../../utils/sleep';
 import { storeDataCleared } from '../actions';
-import { searchIndexUpdated, shardWriteHealthChanged } from '../slices/catalogSyncSlice';
+import { searchIndexUpdated, catalogWriteHealthChanged } from '../slices/catalogSyncSlice';
 import { selectServerPairing } from '../slices/pairingSlice';
 import {
   productsChanged,
@@ -107,7 +107,7 @@ export function createProductCache({
   config,
   logError,
 }: ProductCacheOptions): ProductCache {
-  /** Assigned when the store applies `middleware`, before any other member is used. */
+  /** Assigned when the Redux store applies `middleware`, before any other member is used. */
   let store: MiddlewareAPI;
   let sessionController = new AbortController();
   let session = createSession(sessionController.signal);
@@ -116,7 +116,7 @@ export function createProductCache({
   const writeScheduler = createWriteScheduler({
     delayMs: config.catalogWriteDelayMs,
     write: saveCatalog,
-    onHealthChanged: isHealthy => store.dispatch(shardWriteHealthChanged(isHealthy)),
+    onHealthChanged: isHealthy => store.dispatch(catalogWriteHealthChanged(isHealthy)),
   });
 
   function getServerId(): string | undefined {

@@ -1,11 +1,12 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { findAgeCheck, getLatestBirthDate, type AgeCheck } from '../../domain/cart/ageCheck';
 import { isDepositLine, type CartLine } from '../../domain/cart/cart';
 import { groupLines } from '../../domain/cart/lineGroups';
 import { compareStrings } from '../../utils/compareStrings';
 import type { Shard } from '../products/shards';
+import { selectIsLocked } from '../slices/authSlice';
 import { selectCart } from '../slices/cartsSlice';
-import { selectCatalogSyncedAt } from '../slices/catalogSlice';
+import { selectCatalogSyncedAt, selectHasFeature } from '../slices/catalogSlice';
 import { selectServerTime } from '../slices/connectionSlice';
 import { selectProductById, selectShards } from '../slices/productsSlice';
 import type { RootState } from '../types';
@@ -34,19 +35,16 @@ export function selectWithdrawnLine(state: RootState): CartLine | undefined {
   );
 }
 
-function findPendingAgeCheck(state: RootState): AgeCheck | null {
-  const cart = selectCart(state);
-  // A server without sale_details may return a held line without its minimumAge.
-  const getMinimumAge = (line: CartLine) =>
-    line.minimumAge ?? selectProductById(state, line.productId)?.minimumAge ?? 0;
-  return cart.status === 'active' ? findAgeCheck(cart, getMinimumAge) : null;
-}
-
 /** The age check that payment waits for. */
-export const selectAgeCheck = lruMemoize(findPendingAgeCheck, {
-  equalityCheck: (a: RootState, b: RootState) =>
-    a.products === b.products && selectCart(a) === selectCart(b),
-});
+export const selectAgeCheck = createSelector(
+  [selectCart, (state: RootState) => state.products],
+  (cart, products): AgeCheck | null => {
+    // A server without sale_details may return a held line without its minimumAge.
+    const getMinimumAge = (line: CartLine) =>
+      line.minimumAge ?? selectProductById({ products }, line.productId)?.minimumAge ?? 0;
+    return cart.status === 'active' ? findAgeCheck(cart, getMinimumAge) : null;
+  },
+);
 
 /** Uses the server's date, and the device's only until the server has responded once. */
 export function selectLatestBirthDate(state: RootState, age: number): string {
@@ -64,3 +62,14 @@ export const selectOpenPriceProducts = createSelector([selectShards], shards =>
     .flatMap(shard => listOpenPriceProducts(shard))
     .sort((a, b) => compareStrings(a.sku, b.sku)),
 );
+
+/** price_changes extends sale_details, which stores the details and accepts a split line. */
+export function selectCanChangePrice(state: RootState, line: CartLine | undefined): boolean {
+  return (
+    line !== undefined &&
+    !selectIsLocked(state) &&
+    !isDepositLine(line) &&
+    selectHasFeature(state, 'sale_details') &&
+    selectHasFeature(state, 'price_changes')
+  );
+}

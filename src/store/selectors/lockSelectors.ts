@@ -1,4 +1,4 @@
-import { selectAppStatus, selectIsForeground, selectIsPaymentShown } from '../slices/appSlice';
+import { selectCanRunTimers, selectIsPaymentShown } from '../slices/appSlice';
 import { selectCashier, selectIsLocked } from '../slices/authSlice';
 import { selectCart } from '../slices/cartsSlice';
 import { selectStoreProfile } from '../slices/catalogSlice';
@@ -14,9 +14,10 @@ function selectHasUnfinishedAttempt(state: RootState): boolean {
 
 /** How long without input until the register locks, or null while the idle timer must not run. */
 export function selectIdleTimeoutMs(state: RootState): number | null {
-  const isRunning = selectAppStatus(state) === 'ready' && selectIsForeground(state);
   const isUnlocked = selectCashier(state) !== null && !selectIsLocked(state);
   const isPaying = selectIsPaymentShown(state) || selectHasUnfinishedAttempt(state);
   const seconds = selectStoreProfile(state)?.idleLockSeconds ?? DEFAULT_IDLE_LOCK_SECONDS;
-  return isRunning && isUnlocked && !isPaying && seconds > 0 ? seconds * 1_000 : null;
+  return selectCanRunTimers(state) && isUnlocked && !isPaying && seconds > 0
+    ? seconds * 1_000
+    : null;
 }

@@ -6,7 +6,7 @@ import {
   type PrinterSettings,
 } from '../../domain/setup/printerSettings';
 import { selectStoreProfile } from '../slices/catalogSlice';
-import { selectSavedPrinterConfig } from '../slices/printerSettingsSlice';
+import { selectSavedPrinterSettings } from '../slices/printerSettingsSlice';
 import { selectLastPrinterStatus, type PrintOutcome } from '../slices/printerSlice';
 import type { RootState } from '../types';
 
@@ -18,28 +18,32 @@ const selectDefaultSettings = createSelector(
 );
 
 /** The saved printer, or else the server's default. Null unless it is on the store's network. */
-export const selectPrinterConfig = createSelector(
-  [(state: RootState) => selectSavedPrinterConfig(state) ?? selectDefaultSettings(state)],
-  (config): PrinterSettings | null => {
-    if (config === null || config === 'removed') {
+export const selectPrinterSettings = createSelector(
+  [(state: RootState) => selectSavedPrinterSettings(state) ?? selectDefaultSettings(state)],
+  (settings): PrinterSettings | null => {
+    if (settings === null || settings === 'removed') {
       return null;
     }
-    const address = parseNetworkAddress(config.ip, String(config.port));
-    return address.ok ? { ...config, ip: address.value.host, port: address.value.port } : null;
+    const address = parseNetworkAddress(settings.ip, String(settings.port));
+    return address.ok ? { ...settings, ip: address.value.host, port: address.value.port } : null;
   },
 );
 
+export function selectHasPrinter(state: RootState): boolean {
+  return selectPrinterSettings(state) !== null;
+}
+
 export function selectIsPrinterInUse(state: RootState, address: string): boolean {
-  const config = selectPrinterConfig(state);
-  return config !== null && formatPrinterAddress(config) === address;
+  const settings = selectPrinterSettings(state);
+  return settings !== null && formatPrinterAddress(settings) === address;
 }
 
 export function selectIsPrintingOnRequest(state: RootState): boolean {
-  return selectPrinterConfig(state)?.receiptPrinting === 'on_request';
+  return selectPrinterSettings(state)?.receiptPrinting === 'on_request';
 }
 
 export function selectPrinterState(state: RootState): PrinterState {
-  return selectPrinterConfig(state) === null ? 'not_set_up' : selectLastPrinterStatus(state);
+  return selectPrinterSettings(state) === null ? 'not_set_up' : selectLastPrinterStatus(state);
 }
 
 /** What now prevents a job that ended with `jobStatus`, or `ready` once the printer has recovered. */

@@ -5,7 +5,11 @@ import { selectReceiptFailure, type ReceiptFailure } from '../slices/cartFeedbac
 import { selectReceiptDelivery } from '../slices/cartsSlice';
 import { selectReceiptJob } from '../slices/printerSlice';
 import type { RootState } from '../types';
-import { selectIsPrintingOnRequest, selectPrinterConfig } from './printerSelectors';
+import {
+  selectHasPrinter,
+  selectIsPrintingOnRequest,
+  selectPrinterSettings,
+} from './printerSelectors';
 
 export type ReceiptStatus = Delivery | 'printing' | 'not_requested' | 'not_set_up';
 
@@ -13,7 +17,7 @@ export type ReceiptStatus = Delivery | 'printing' | 'not_requested' | 'not_set_u
 export function selectReceiptStatus(state: RootState, saleId: string): ReceiptStatus {
   const job = selectReceiptJob(state, saleId);
   const delivery = selectReceiptDelivery(state, saleId);
-  if (selectPrinterConfig(state) === null) {
+  if (!selectHasPrinter(state)) {
     return 'not_set_up';
   }
   if (!job?.hasReceipt) {
@@ -27,7 +31,7 @@ export function selectReceiptStatus(state: RootState, saleId: string): ReceiptSt
 
 /** Whether the drawer should open for `cart`, and no pulse can have reached the printer. */
 export function selectIsDrawerPulseDue(state: RootState, cart: CompletedCart): boolean {
-  const isAutoOpenOn = selectPrinterConfig(state)?.autoOpenDrawer ?? false;
+  const isAutoOpenOn = selectPrinterSettings(state)?.autoOpenDrawer ?? false;
   return (
     isAutoOpenOn && cart.drawerPulse === 'not_sent' && sumReceived(cart.sale.tenders, 'cash') > 0
   );
@@ -49,5 +53,5 @@ export function selectUnresolvedReceiptFailure(state: RootState): ReceiptFailure
   const failure = selectReceiptFailure(state);
   const hasPrintedSince =
     failure?.isReceiptMissing && isDelivered(selectReceiptDelivery(state, failure.saleId));
-  return hasPrintedSince || selectPrinterConfig(state) === null ? null : failure;
+  return hasPrintedSince || !selectHasPrinter(state) ? null : failure;
 }

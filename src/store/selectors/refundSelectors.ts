@@ -7,7 +7,7 @@ import type { RecordedRefund } from '../../domain/refund/localRefund';
 import { selectProductById } from '../slices/productsSlice';
 import type { RootState } from '../types';
 import { selectCartLines } from './cartSelectors';
-import { selectPrinterConfig } from './printerSelectors';
+import { selectPrinterSettings } from './printerSelectors';
 
 /** The cart as a return without a receipt: no line keeps an earlier or a changed price. */
 export const selectReturnLines = createSelector(
@@ -21,6 +21,6 @@ export const selectReturnLines = createSelector(
 
 /** Whether the drawer should open for `recorded`, and no pulse can have reached the printer. */
 export function selectIsRefundPulseDue(state: RootState, recorded: RecordedRefund): boolean {
-  const isAutoOpenOn = selectPrinterConfig(state)?.autoOpenDrawer ?? false;
+  const isAutoOpenOn = selectPrinterSettings(state)?.autoOpenDrawer ?? false;
   return isAutoOpenOn && recorded.drawerPulse === 'not_sent' && recorded.refund.cash > 0;
 }

@@ -47,6 +47,8 @@ const appSlice = createSlice({
     selectLoadFailures: state => state.loadFailures,
     selectIsWriteHealthy: state => state.isWriteHealthy,
     selectIsForeground: state => state.isForeground,
+    /** Timers stop in the background. */
+    selectCanRunTimers: state => state.status === 'ready' && state.isForeground,
     selectIsPaymentShown: state => state.isPaymentShown,
   },
 });
@@ -64,5 +66,6 @@ export const {
   selectLoadFailures,
   selectIsWriteHealthy,
   selectIsForeground,
+  selectCanRunTimers,
   selectIsPaymentShown,
 } = appSlice.selectors;

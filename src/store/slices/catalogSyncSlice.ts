@@ -66,7 +66,7 @@ const catalogSyncSlice = createSlice({
       state.status = 'failed';
       state.syncFailureMessage = payload;
     },
-    shardWriteHealthChanged(state, { payload: isHealthy }: PayloadAction<boolean>) {
+    catalogWriteHealthChanged(state, { payload: isHealthy }: PayloadAction<boolean>) {
       state.hasWriteFailed = !isHealthy;
     },
     searchIndexUpdated(state, { payload }: PayloadAction<{ isComplete: boolean }>) {
@@ -95,7 +95,7 @@ export const {
   catalogSyncProgressed,
   catalogSynced,
   catalogSyncFailed,
-  shardWriteHealthChanged,
+  catalogWriteHealthChanged,
   searchIndexUpdated,
 } = catalogSyncSlice.actions;
 export const {

@@ -4,13 +4,15 @@ import { storeDataCleared } from '../actions';
 import { signedIn } from './authSlice';
 import { cartHeld, cartReplaced } from './cartsSlice';
 
+/** Which request of a sale or a refund is in flight. */
+export type WriteActivity = 'idle' | 'sending' | 'resending' | 'cancelling';
+
 /**
  * The request in flight for a `submitting` cart. Not stored, so after a restart such a cart is
  * `idle`, which Payment shows as "Payment not confirmed".
  */
 type Submission =
-  | { activity: 'idle'; failure: Failure | null }
-  | { activity: 'sending' | 'resending' | 'cancelling' };
+  { activity: 'idle'; failure: Failure | null } | { activity: Exclude<WriteActivity, 'idle'> };
 
 const getInitialState = (): Submission => ({ activity: 'idle', failure: null });
 

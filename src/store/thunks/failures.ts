@@ -29,3 +29,5 @@ export const CARD_EXCEEDS_REMAINING = createFailure(
   'card_exceeds_remaining',
   'A card cannot pay more than what remains.',
 );
+
+export const PAYOUT_DECLINED = createFailure('cancelled', 'No cash was paid out.');

@@ -6,8 +6,8 @@ import {
   selectRegisterSession,
 } from '../../../src/store/slices/registerSlice';
 import {
-  recordCashMovement,
-  sendPendingMovement,
+  submitCashMovement,
+  resendMovement,
 } from '../../../src/store/thunks/register/cashMovementThunks';
 import type { Result } from '../../../src/utils/result';
 import { approveAsManager } from '../../support/registerActions';
@@ -37,7 +37,7 @@ export async function moveCash(
   register.ledger.movements.push(movement);
   register.lastMovement = movement;
   const input = { type: direction, amount, reason: movement.reason };
-  recordOutcome(movement, await app.dispatchAsync(approveAsManager(recordCashMovement(input))));
+  recordOutcome(movement, await app.dispatchAsync(approveAsManager(submitCashMovement(input))));
 }
 
 /** Looks for `movement` in Cash drawer, as a cashier does who saw no result and no Try again. */
@@ -57,7 +57,7 @@ export async function resolveMovement(context: Context): Promise<boolean> {
   const reason = selectPendingMovement(app.getState())?.request.reason;
   const pendingMovement = register.ledger.movements.find(movement => movement.reason === reason);
   if (pendingMovement) {
-    recordOutcome(pendingMovement, await app.dispatchAsync(sendPendingMovement()));
+    recordOutcome(pendingMovement, await app.dispatchAsync(resendMovement()));
     return true;
   }
   if (register.lastMovement?.outcome === 'unknown') {

@@ -22,7 +22,7 @@ import { selectReceiptJob } from '../../../src/store/slices/printerSlice';
 import { selectRegisterSession } from '../../../src/store/slices/registerSlice';
 import { applyRule, removeRule } from '../../../src/store/thunks/cart/ruleThunks';
 import { attachCustomer, redeemReward } from '../../../src/store/thunks/customer/loyaltyThunks';
-import { printSaleReceipt } from '../../../src/store/thunks/sale/saleReceiptThunks';
+import { printCompletedSale } from '../../../src/store/thunks/sale/saleReceiptThunks';
 import { cancelSale, resendSale, submitSale } from '../../../src/store/thunks/sale/saleThunks';
 import { addTender, removeTender } from '../../../src/store/thunks/sale/tenderThunks';
 import type { RootState } from '../../../src/store/types';
@@ -167,6 +167,6 @@ export async function reprintReceipt(
   register.counts.increment('command reprint');
   const isCopy = !selectIsSaleUnprinted(app.getState(), saleId);
   const endAction = register.ledger.audit.beginAction(app, 'receipt_reprinted', total);
-  await app.dispatchAsync(printSaleReceipt());
+  await app.dispatchAsync(printCompletedSale());
   endAction(isCopy && selectReceiptJob(app.getState(), saleId)?.outcome?.document !== 'not_sent');
 }

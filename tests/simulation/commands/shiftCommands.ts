@@ -5,7 +5,7 @@ import {
   selectRegisterSession,
 } from '../../../src/store/slices/registerSlice';
 import { openDrawerForCount } from '../../../src/store/thunks/printing/printThunks';
-import { submitClosingCount } from '../../../src/store/thunks/register/auditThunks';
+import { submitClosingCount } from '../../../src/store/thunks/register/closingCountThunks';
 import { closeRegister, openRegister } from '../../../src/store/thunks/register/registerThunks';
 import type { Command } from '../scenario';
 import type { Context } from './context';

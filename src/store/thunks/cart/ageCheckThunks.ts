@@ -1,7 +1,8 @@
 import type { AgeCheck } from '../../../domain/cart/ageCheck';
 import type { Result } from '../../../utils/result';
 import type { AppThunk } from '../../types';
-import { editCart, removeCartLine } from './cartThunks';
+import { removeCartLine } from './cartThunks';
+import { editCart } from './editCart';
 
 export function confirmAgeCheck({ age }: AgeCheck): AppThunk<Result> {
   return editCart({ checkedAge: age });

@@ -1,10 +1,4 @@
-import {
-  findRepeatedLine,
-  isPackageLine,
-  MAX_LINE_COUNT,
-  MAX_QTY,
-  type CartLine,
-} from '../../../domain/cart/cart';
+import { findRepeatedLine, isPackageLine, type CartLine } from '../../../domain/cart/cart';
 import {
   addLine,
   createLine,
@@ -14,38 +8,24 @@ import {
 } from '../../../domain/cart/cartLines';
 import type { LineEntry } from '../../../domain/cart/lineDetails';
 import { findDeposit } from '../../../domain/cart/lineGroups';
-import type { CartChanges } from '../../../domain/cart/localCart';
 import { getApprovedQty } from '../../../domain/cart/priceChange';
 import { describeUnavailability } from '../../../domain/catalog/describeUnavailability';
 import { needsEntry } from '../../../domain/catalog/product';
-import { MAX_AMOUNT, type Cents } from '../../../domain/money/money';
 import { createId } from '../../../utils/createId';
-import { formatCount, formatInteger } from '../../../utils/formatCount';
+import { formatCount } from '../../../utils/formatCount';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../../utils/result';
-import {
-  selectAcknowledgedTotal,
-  selectCartLine,
-  selectCartLines,
-  selectCartTotals,
-  selectTotalsOfCart,
-  type PriceUpdate,
-} from '../../selectors/cartSelectors';
+import { selectCartLine, selectCartLines, type PriceUpdate } from '../../selectors/cartSelectors';
 import { selectIsForSale } from '../../selectors/lineSelectors';
-import {
-  cartMessagesDismissed,
-  lineChanged,
-  lineEntryRequested,
-  type ResolvedScan,
-} from '../../slices/cartFeedbackSlice';
-import { cartEdited, cartReplaced, createNewCart, selectCart } from '../../slices/cartsSlice';
-import { selectHasFeature, selectLocale } from '../../slices/catalogSlice';
+import { lineChanged, lineEntryRequested, type ResolvedScan } from '../../slices/cartFeedbackSlice';
+import { cartReplaced, createNewCart, selectCart } from '../../slices/cartsSlice';
+import { selectHasFeature } from '../../slices/catalogSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import { selectProductById } from '../../slices/productsSlice';
 import type { AppThunk } from '../../types';
-import { CART_LOCKED, createTotalTooLargeFailure } from '../failures';
+import { CART_LOCKED } from '../failures';
 import { resolveFailedScan, takeSearchedScan } from '../scanning/failedScanThunks';
+import { editCart } from './editCart';
 
-const INVALID_QTY = createFailure('invalid_qty', `A line can have 1 to ${MAX_QTY} units.`);
 export const LINE_NOT_FOUND = createFailure(
   'line_not_found',
   'That item is no longer in the cart.',
@@ -57,42 +37,6 @@ export interface RemovedLine {
   line: CartLine;
   deposit?: CartLine;
   index: number;
-}
-
-/** Applies a cashier's change to the current cart. It enforces the status and the limits. */
-export function editCart(changes: CartChanges): AppThunk<Result> {
-  return (dispatch, getState) => {
-    const state = getState();
-    const cart = selectCart(state);
-    if (cart.status !== 'active') {
-      return CART_LOCKED;
-    }
-    const editedCart = { ...cart, ...changes };
-    if (editedCart.lines.length > MAX_LINE_COUNT) {
-      const limit = formatInteger(MAX_LINE_COUNT, selectLocale(state));
-      return createFailure('too_many_lines', `A cart can have at most ${limit} lines.`);
-    }
-    if (editedCart.lines.some(({ qty }) => !Number.isInteger(qty) || qty < 1 || qty > MAX_QTY)) {
-      return INVALID_QTY;
-    }
-    const previousTotal = selectCartTotals(state).total;
-    const { total } = selectTotalsOfCart(state, editedCart);
-    if (total > Math.max(MAX_AMOUNT, previousTotal)) {
-      return createTotalTooLargeFailure(selectLocale(state));
-    }
-    // An edit that leaves the total alone, such as a tender, acknowledges nothing.
-    const acknowledgedTotal = total === previousTotal ? selectAcknowledgedTotal(state) : total;
-    dispatch(cartEdited({ acknowledgedTotal, ...changes, updatedAt: new Date().toISOString() }));
-    return SUCCESS;
-  };
-}
-
-/** The cashier has seen `total`, and the messages about what the store changed in the cart. */
-export function acknowledgeCartChanges(total: Cents): AppThunk {
-  return dispatch => {
-    dispatch(editCart({ acknowledgedTotal: total }));
-    dispatch(cartMessagesDismissed());
-  };
 }
 
 /** Replaces the lines, and highlights the one that differs. */

@@ -13,15 +13,16 @@ import { MAX_AMOUNT, type Cents } from '../../../domain/money/money';
 import { createId } from '../../../utils/createId';
 import { createFailure, SUCCESS, type Result } from '../../../utils/result';
 import { selectCartLine, selectCartLines } from '../../selectors/cartSelectors';
-import { selectCanChangePrice } from '../../selectors/priceChangeSelectors';
-import { cartMessageAdded, lineChanged } from '../../slices/cartFeedbackSlice';
-import { cartEdited, selectCart } from '../../slices/cartsSlice';
+import { selectCanChangePrice } from '../../selectors/lineSelectors';
+import { lineChanged } from '../../slices/cartFeedbackSlice';
+import { selectCart } from '../../slices/cartsSlice';
 import { selectStoreProfile } from '../../slices/catalogSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import type { AppThunk, RootState } from '../../types';
 import { requestApproval } from '../auth/approvalThunks';
-import { editCart, LINE_NOT_FOUND, saveLines } from './cartThunks';
 import { OFFLINE } from '../failures';
+import { LINE_NOT_FOUND, saveLines } from './cartThunks';
+import { editCart, forceCartChange } from './editCart';
 
 const LINE_CHANGED = createFailure('cart_changed', 'This item changed. Check it, then try again.');
 
@@ -108,17 +109,11 @@ export function undoPriceChange(lineId: string): AppThunk<Result> {
 export function removeUnapprovedPrices(): AppThunk {
   return (dispatch, getState) => {
     const storeProfile = selectStoreProfile(getState());
-    const { lines, updatedAt } = selectCart(getState());
+    const lines = selectCartLines(getState());
     for (const line of lines.filter(candidate => isPriceUnapproved(candidate, storeProfile))) {
-      // Not editCart: the new total must stay unacknowledged.
-      dispatch(
-        cartEdited({ lines: removePriceChange(selectCartLines(getState()), line), updatedAt }),
-      );
-      dispatch(
-        cartMessageAdded(
-          `The price change of ${line.nameSnapshot} needs a manager and was undone.`,
-        ),
-      );
+      const changes = { lines: removePriceChange(selectCartLines(getState()), line) };
+      const message = `The price change of ${line.nameSnapshot} needs a manager and was undone.`;
+      dispatch(forceCartChange(changes, message));
     }
   };
 }

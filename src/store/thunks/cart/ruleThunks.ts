@@ -11,13 +11,13 @@ import {
   selectRedeemedReward,
 } from '../../selectors/cartSelectors';
 import { cartMessageAdded } from '../../slices/cartFeedbackSlice';
-import { cartEdited, selectCart } from '../../slices/cartsSlice';
+import { selectCart } from '../../slices/cartsSlice';
 import { selectPricingRules } from '../../slices/catalogSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import type { AppThunk, RootState } from '../../types';
 import { requestApproval } from '../auth/approvalThunks';
-import { editCart } from './cartThunks';
 import { OFFLINE } from '../failures';
+import { editCart, forceCartChange } from './editCart';
 
 function omitRule(cart: Cart, ruleId: string): Pick<Cart, 'appliedRuleIds' | 'approvals'> {
   return {
@@ -77,9 +77,8 @@ export function removeWithdrawnRules(previousRules: readonly PricingRule[]): App
       }
       const name = (rule ?? previousRules.find(({ id }) => id === ruleId))?.name;
       const reason = rule?.active ? 'now needs a manager' : 'is no longer offered';
-      // Not editCart: the limit on the total must not keep a withdrawn discount.
-      dispatch(cartEdited({ ...omitRule(cart, ruleId), updatedAt: cart.updatedAt }));
-      dispatch(cartMessageAdded(`${name ?? 'A discount or fee'} ${reason} and was removed.`));
+      const message = `${name ?? 'A discount or fee'} ${reason} and was removed.`;
+      dispatch(forceCartChange(omitRule(cart, ruleId), message));
     }
   };
 }

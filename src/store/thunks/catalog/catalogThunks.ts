@@ -42,7 +42,7 @@ function syncPages(session: CatalogSession): AppThunk<Promise<Result>> {
       const result = await getResult(dispatch(request));
       if (result.ok) {
         if (result.value.hasMore) {
-          // Every page touches every shard, so writing between pages would write each many times.
+          // A page can fill the journal, so writing between pages would rewrite every shard many times.
           productCache.pauseWrites();
         }
         await dispatch(applyCatalogPage(session, result.value));

@@ -1,11 +1,12 @@
 import type { LineEntry } from '../../../domain/cart/lineDetails';
 import { preferActiveProducts } from '../../../domain/catalog/product';
 import { MAX_SCAN_LENGTH, normalizeScan } from '../../../domain/scanning/barcode';
+import { SCAN_TOO_LONG_MESSAGE } from '../../../domain/scanning/failedScan';
 import { createFailure, createSuccess, type Result } from '../../../utils/result';
 import { selectCatalogSyncedAt } from '../../slices/catalogSlice';
 import type { AppThunk } from '../../types';
 import { addProduct, sellProduct } from '../cart/cartThunks';
-import { findLabeledProduct } from '../scanning/labelThunks';
+import { findLabeledProduct } from '../scanning/scaleLabelThunks';
 import { findProductsByBarcode, findProductsByPlu } from './catalogThunks';
 
 export interface PriceMatch {
@@ -18,10 +19,7 @@ export interface PriceMatch {
 export function findPriceMatches(scan: string): AppThunk<Result<PriceMatch[]>> {
   return (dispatch, getState) => {
     if (scan.length > MAX_SCAN_LENGTH) {
-      return createFailure(
-        'scan_too_long',
-        `That code is longer than ${MAX_SCAN_LENGTH} characters`,
-      );
+      return createFailure('scan_too_long', SCAN_TOO_LONG_MESSAGE);
     }
     const code = normalizeScan(scan);
     const barcodeProducts = dispatch(findProductsByBarcode(scan));

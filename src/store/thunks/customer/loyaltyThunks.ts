@@ -6,10 +6,9 @@ import {
 } from '../../../domain/customer/customer';
 import { createFailure, type Result } from '../../../utils/result';
 import { selectRedeemedReward } from '../../selectors/cartSelectors';
-import { cartMessageAdded } from '../../slices/cartFeedbackSlice';
-import { cartEdited, selectCart } from '../../slices/cartsSlice';
+import { selectCart } from '../../slices/cartsSlice';
 import type { AppThunk } from '../../types';
-import { editCart } from '../cart/cartThunks';
+import { editCart, forceCartChange } from '../cart/editCart';
 
 /** Attaches `customer`. A different customer's reward is removed. */
 export function attachCustomer(customer: Customer): AppThunk<Result> {
@@ -49,11 +48,7 @@ export function removeReward(): AppThunk<Result> {
 }
 
 function withdrawReward(message: string): AppThunk {
-  return (dispatch, getState) => {
-    // Not editCart: the limit on the total must not keep a withdrawn reward.
-    dispatch(cartEdited({ redeemedRewardId: null, updatedAt: selectCart(getState()).updatedAt }));
-    dispatch(cartMessageAdded(message));
-  };
+  return forceCartChange({ redeemedRewardId: null }, message);
 }
 
 /** Removes the active cart's reward if the catalog no longer has it. */

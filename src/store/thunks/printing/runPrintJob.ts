@@ -5,7 +5,7 @@ import type { StoreProfile } from '../../../domain/setup/storeProfile';
 import { getCharacterSet } from '../../../printing/codePages';
 import { isTextPrintable } from '../../../printing/printableText';
 import { NOTHING_SENT, sendPrintJob } from '../../../printing/printJob';
-import { selectIsPrinterInUse, selectPrinterConfig } from '../../selectors/printerSelectors';
+import { selectIsPrinterInUse, selectPrinterSettings } from '../../selectors/printerSelectors';
 import { selectReceiptProfile } from '../../selectors/storeSelectors';
 import {
   printerAnswered,
@@ -50,7 +50,7 @@ function executeJob(
   pulseExpiresAtMs: number | undefined,
 ): AppThunk<Promise<PrintOutcome>> {
   return async (dispatch, getState, { adapters, config, logError, stopSignal }) => {
-    const settings = job.settings ?? selectPrinterConfig(getState());
+    const settings = job.settings ?? selectPrinterSettings(getState());
     if (settings === null || stopSignal.aborted) {
       return { printerStatus: 'not_set_up', ...NOTHING_SENT };
     }

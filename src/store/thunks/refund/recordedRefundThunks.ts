@@ -90,7 +90,7 @@ function toCartLine({ net, tax, ...line }: PaidLine): CartLine {
 }
 
 /** Finishes the recorded refund, and starts a cart with its lines. A cart with content is held. */
-export function ringRefundAgain(): AppThunk<Promise<Result>> {
+export function startCartFromRefund(): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
     const recorded = selectLocalRefund(getState());
     if (recorded?.status !== 'recorded') {

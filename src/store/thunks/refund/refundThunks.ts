@@ -12,14 +12,13 @@ import { createFailure, createSuccess, type Result } from '../../../utils/result
 import { selectCartLines } from '../../selectors/cartSelectors';
 import { selectWriteOrigin } from '../../selectors/registerSelectors';
 import { selectIsOffline } from '../../slices/connectionSlice';
-import { refundRequestChanged, selectRefundRequest } from '../../slices/refundActivitySlice';
+import { refundActivityChanged, selectRefundActivity } from '../../slices/refundActivitySlice';
 import { refundChanged, selectLocalRefund } from '../../slices/refundSlice';
 import { registerClosed } from '../../slices/registerSlice';
 import type { AppThunk, RootState } from '../../types';
 import { requestApproval } from '../auth/approvalThunks';
 import { clearCart } from '../cart/cartThunks';
-import { OFFLINE, REGISTER_NOT_OPEN } from '../failures';
-import { PAYOUT_DECLINED } from '../register/expectedCashThunks';
+import { OFFLINE, PAYOUT_DECLINED, REGISTER_NOT_OPEN } from '../failures';
 import { sendWrite, storeThenSend, type Write, type WriteResult } from '../storeThenSend';
 import { printRecordedRefund } from './recordedRefundThunks';
 
@@ -77,7 +76,7 @@ function sendRefund(
       attemptId,
       rollBack: () => dispatch(endRefundAttempt(pending, null)),
     };
-    dispatch(refundRequestChanged(activity));
+    dispatch(refundActivityChanged(activity));
     const result = await dispatch(
       activity === 'resending'
         ? sendWrite(write)
@@ -88,7 +87,7 @@ function sendRefund(
     } else if (result.status === 'rejected' && result.error.code === 'register_closed') {
       dispatch(registerClosed({ registerSessionId }));
     }
-    dispatch(refundRequestChanged(null));
+    dispatch(refundActivityChanged('idle'));
     return result;
   };
 }
@@ -134,7 +133,7 @@ export function submitRefund(
 /** The refund whose outcome is unknown, if it can be resent or cancelled now. */
 function selectResolvableRefund(state: RootState): Result<SubmittingRefund> {
   const pending = selectLocalRefund(state);
-  if (pending?.status !== 'submitting' || selectRefundRequest(state) !== null) {
+  if (pending?.status !== 'submitting' || selectRefundActivity(state) !== 'idle') {
     return NO_PENDING_REFUND;
   }
   return selectIsOffline(state) ? OFFLINE : createSuccess(pending);
@@ -155,13 +154,13 @@ export function cancelRefund(): AppThunk<Promise<Result<Refund | null>>> {
     if (!pending.ok) {
       return pending;
     }
-    dispatch(refundRequestChanged('cancelling'));
+    dispatch(refundActivityChanged('cancelling'));
     const request = refundsApi.endpoints.cancelRefundAttempt.initiate(pending.value, UNTRACKED);
     const result = await dispatch(sendWrite({ request }));
     if (result.ok) {
       dispatch(endRefundAttempt(pending.value, result.value.refund));
     }
-    dispatch(refundRequestChanged(null));
+    dispatch(refundActivityChanged('idle'));
     return result.ok ? createSuccess(result.value.refund) : result;
   };
 }

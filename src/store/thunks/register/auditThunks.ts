@@ -1,18 +1,13 @@
 import { getResult } from '../../../api/apiError';
 import { auditEventsApi } from '../../../api/auditEventsApi';
-import { UNCACHED, UNTRACKED } from '../../../api/baseApi';
-import { registerSessionsApi } from '../../../api/registerSessionsApi';
+import { UNTRACKED } from '../../../api/baseApi';
 import { MAX_AUDIT_BATCH_SIZE } from '../../../domain/audit/auditEvent';
 import { listSendableEvents } from '../../../domain/audit/auditQueue';
-import type { Cents } from '../../../domain/money/money';
-import type { RegisterSummary } from '../../../domain/register/registerSession';
 import { SUCCESS, type Result } from '../../../utils/result';
-import { cashCounted } from '../../actions';
 import { auditEventsSent, selectQueuedEvents, undoWindowsEnded } from '../../slices/auditSlice';
 import { selectHasFeature } from '../../slices/catalogSlice';
 import { selectRegisterSession } from '../../slices/registerSlice';
 import type { AppThunk } from '../../types';
-import { REGISTER_NOT_OPEN } from '../failures';
 
 const { recordAuditEvents } = auditEventsApi.endpoints;
 
@@ -48,21 +43,4 @@ export function sendAuditEvents(cutoffMs = Date.now()): AppThunk<Promise<Result>
 /** Sends every queued event, so that the report that follows is complete. */
 export function flushAuditEvents(): AppThunk<Promise<Result>> {
   return sendAuditEvents(Number.MAX_SAFE_INTEGER);
-}
-
-/** Resolves with the server's figures only once the count is on the server or in storage. */
-export function submitClosingCount(countedCash: Cents): AppThunk<Promise<Result<RegisterSummary>>> {
-  return async (dispatch, getState, { auditStorage }) => {
-    const session = selectRegisterSession(getState());
-    if (session === null) {
-      return REGISTER_NOT_OPEN;
-    }
-    dispatch(cashCounted(countedCash));
-    const upload = await dispatch(flushAuditEvents());
-    if (!upload.ok && !(await auditStorage.sync())) {
-      return upload;
-    }
-    const { getRegisterSummary } = registerSessionsApi.endpoints;
-    return getResult(dispatch(getRegisterSummary.initiate(session.id, UNCACHED)));
-  };
 }

@@ -21,10 +21,9 @@ import {
 } from '../../slices/registerSlice';
 import type { AppThunk } from '../../types';
 import { requestApproval } from '../auth/approvalThunks';
-import { OFFLINE, REGISTER_NOT_OPEN } from '../failures';
+import { OFFLINE, PAYOUT_DECLINED, REGISTER_NOT_OPEN } from '../failures';
 import { pulseDrawer } from '../printing/printThunks';
 import { sendWrite, storeThenSend, type Write, type WriteResult } from '../storeThenSend';
-import { PAYOUT_DECLINED } from './expectedCashThunks';
 
 const MOVEMENT_PENDING = createFailure(
   'unconfirmed_movement',
@@ -38,7 +37,7 @@ const NO_PENDING_MOVEMENT = createFailure(
 export interface RecordedMovement {
   movement: CashMovement;
   /** Resolves when the drawer pulse has been sent, or has failed. */
-  drawerOutcome: Promise<Delivery>;
+  drawerPulse: Promise<Delivery>;
 }
 
 function findMovement({
@@ -84,15 +83,15 @@ function sendMovement(
     }
     dispatch(pendingMovementCleared(pending));
     // Stored first, so that a crash cannot open the drawer twice.
-    const drawerOutcome = (await persistence.save())
+    const drawerPulse = (await persistence.save())
       ? dispatch(pulseDrawer())
       : Promise.resolve<Delivery>('not_sent');
-    return { ...result, value: { movement: result.value, drawerOutcome } };
+    return { ...result, value: { movement: result.value, drawerPulse } };
   };
 }
 
 /** Resends the pending movement under its stored id. It stays pending while its outcome is unknown. */
-export function sendPendingMovement(): AppThunk<Promise<Result<RecordedMovement>>> {
+export function resendMovement(): AppThunk<Promise<Result<RecordedMovement>>> {
   return async (dispatch, getState) => {
     const pending = selectPendingMovement(getState());
     return pending === null ? NO_PENDING_MOVEMENT : dispatch(sendMovement(pending, true));
@@ -123,7 +122,7 @@ export function discardPendingMovement(): AppThunk<Promise<Result>> {
  * Records a movement and opens the drawer, after a manager's approval if its type needs one. An
  * approved Cash out then waits for `confirmPayout`.
  */
-export function recordCashMovement(
+export function submitCashMovement(
   input: CashMovementInput,
   confirmPayout?: (amount: Cents) => Promise<boolean>,
 ): ReturnType<typeof sendMovement> {

@@ -5,7 +5,7 @@ import { isDelivered } from '../../../domain/receipt/delivery';
 import type { RegisterSession } from '../../../domain/register/registerSession';
 import type { ShiftReport } from '../../../domain/register/shiftReport';
 import { createSuccess, SUCCESS, type Result } from '../../../utils/result';
-import { selectPrinterConfig } from '../../selectors/printerSelectors';
+import { selectHasPrinter } from '../../selectors/printerSelectors';
 import { selectHasFeature } from '../../slices/catalogSlice';
 import { reportPrintingChanged } from '../../slices/closingSlice';
 import {
@@ -20,7 +20,7 @@ import { printShiftReport } from '../printing/printThunks';
 /** Records that the report of `session` is due once it closes, if there is a report and a printer. */
 export function requestClosingReport(session: RegisterSession): AppThunk<ClosingReport | null> {
   return (dispatch, getState) => {
-    if (!selectHasFeature(getState(), 'shift_report') || selectPrinterConfig(getState()) === null) {
+    if (!selectHasFeature(getState(), 'shift_report') || !selectHasPrinter(getState())) {
       return null;
     }
     const requested = { registerSessionId: session.id, openedAt: session.openedAt, report: null };

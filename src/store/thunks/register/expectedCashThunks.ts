@@ -2,9 +2,15 @@ import { getResult } from '../../../api/apiError';
 import { UNCACHED } from '../../../api/baseApi';
 import { registerSessionsApi } from '../../../api/registerSessionsApi';
 import type { Cents } from '../../../domain/money/money';
-import { createFailure } from '../../../utils/result';
+import type { RegisterSummary } from '../../../domain/register/registerSession';
+import type { Result } from '../../../utils/result';
 import { selectRegisterSession } from '../../slices/registerSlice';
 import type { AppThunk } from '../../types';
+
+export function fetchRegisterSummary(id: string): AppThunk<Promise<Result<RegisterSummary>>> {
+  const { getRegisterSummary } = registerSessionsApi.endpoints;
+  return dispatch => getResult(dispatch(getRegisterSummary.initiate(id, UNCACHED)));
+}
 
 /**
  * Resolves with whether paying out `amount` exceeds the cash that the drawer should hold, or with
@@ -17,10 +23,7 @@ export function checkExceedsExpectedCash(amount: Cents): AppThunk<Promise<boolea
     if (session === null) {
       return false;
     }
-    const { getRegisterSummary } = registerSessionsApi.endpoints;
-    const summary = await getResult(dispatch(getRegisterSummary.initiate(session.id, UNCACHED)));
+    const summary = await dispatch(fetchRegisterSummary(session.id));
     return summary.ok && amount > summary.value.expectedCash;
   };
 }
-
-export const PAYOUT_DECLINED = createFailure('cancelled', 'No cash was paid out.');

@@ -1,18 +1,16 @@
-import { getResult, isRejection } from '../../../api/apiError';
-import { UNCACHED, UNTRACKED } from '../../../api/baseApi';
+import { isRejection } from '../../../api/apiError';
+import { UNTRACKED } from '../../../api/baseApi';
 import { registerSessionsApi } from '../../../api/registerSessionsApi';
 import { hasContent } from '../../../domain/cart/localCart';
 import type { Cents } from '../../../domain/money/money';
-import { getCountedTotal } from '../../../domain/register/cashCount';
 import type { DifferenceApproval } from '../../../domain/register/cashDifference';
 import type { RegisterSession, RegisterSummary } from '../../../domain/register/registerSession';
 import { createId } from '../../../utils/createId';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../../utils/result';
 import { selectRecalledOrders } from '../../selectors/heldOrderSelectors';
 import { selectCloseBlocker } from '../../selectors/registerSelectors';
-import { selectHasSessionExpired, selectIsLocked } from '../../slices/authSlice';
 import { selectCart } from '../../slices/cartsSlice';
-import { closingFinished, countDraftChanged, selectCountDraft } from '../../slices/closingSlice';
+import { closingFinished } from '../../slices/closingSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import {
   closingSessionChanged,
@@ -33,9 +31,9 @@ import { holdCart } from '../heldOrders/holdThunks';
 import { storeThenSend } from '../storeThenSend';
 import { flushAuditEvents } from './auditThunks';
 import { fetchClosingReport, printAfterClosing, requestClosingReport } from './closingReportThunks';
+import { fetchRegisterSummary } from './expectedCashThunks';
 
-const { openRegisterSession, closeRegisterSession, getRegisterSummary } =
-  registerSessionsApi.endpoints;
+const { openRegisterSession, closeRegisterSession } = registerSessionsApi.endpoints;
 
 const ALREADY_CLOSED = createFailure(
   'register_closed',
@@ -81,7 +79,7 @@ function uploadAllCarts(): AppThunk<Promise<Result<unknown>>> {
 /** Resolves with the server's record of the register session `id`, if that is closed. */
 function findClosedSession(id: string): AppThunk<Promise<Result<RegisterSession | undefined>>> {
   return async dispatch => {
-    const summary = await getResult(dispatch(getRegisterSummary.initiate(id, UNCACHED)));
+    const summary = await dispatch(fetchRegisterSummary(id));
     return summary.ok
       ? createSuccess(summary.value.status === 'closed' ? summary.value : undefined)
       : summary;
@@ -195,31 +193,5 @@ export function cancelClose(): AppThunk<Promise<Result>> {
     dispatch(closingSessionChanged(null));
     await persistence.save();
     return SUCCESS;
-  };
-}
-
-/** Forgets the count on Close register, unless an expired sign-in or a lock has removed that screen. */
-export function leaveCount(): AppThunk {
-  return (dispatch, getState) => {
-    if (!selectHasSessionExpired(getState()) && !selectIsLocked(getState())) {
-      dispatch(countDraftChanged(null));
-    }
-  };
-}
-
-/** Reports what the server has for a count whose register session ended while nobody was signed in. */
-export function resolveInterruptedCount(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const draft = selectCountDraft(getState());
-    if (draft === null) {
-      return;
-    }
-    const summary = await getResult(
-      dispatch(getRegisterSummary.initiate(draft.registerSessionId, UNCACHED)),
-    );
-    if (summary.ok && selectCountDraft(getState()) === draft) {
-      const recordedCash = summary.value.countedCash ?? null;
-      dispatch(closingFinished({ enteredCash: getCountedTotal(draft.count), recordedCash }));
-    }
   };
 }

@@ -109,7 +109,7 @@ export function startSaleJob(): AppThunk<Promise<void>> {
 }
 
 /** Print receipt and Reprint on Receipt Done. */
-export function printSaleReceipt(): AppThunk<Promise<void>> {
+export function printCompletedSale(): AppThunk<Promise<void>> {
   return runCompletedCartJob(true);
 }
 

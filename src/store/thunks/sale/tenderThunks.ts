@@ -3,7 +3,7 @@ import { createFailure, type Result } from '../../../utils/result';
 import { selectSettlement } from '../../selectors/cartSelectors';
 import { selectCart } from '../../slices/cartsSlice';
 import type { AppThunk } from '../../types';
-import { editCart } from '../cart/cartThunks';
+import { editCart } from '../cart/editCart';
 import { CARD_EXCEEDS_REMAINING } from '../failures';
 
 /** Records one part of a split payment. It stays with the cart until it is removed. */

@@ -2,16 +2,15 @@ import type { Customer } from '../../../domain/customer/customer';
 import type { SaleSummary } from '../../../domain/sale/sale';
 import type { ScanFailure } from '../../../domain/scanning/failedScan';
 import type { ExpectedScan, ScanOutcome } from '../../../domain/scanning/scanOutcome';
-import { hasFeature } from '../../../domain/setup/storeProfile';
 import { scanLookupEnded, scanLookupStarted } from '../../slices/cartFeedbackSlice';
 import { selectCart } from '../../slices/cartsSlice';
-import { selectStoreProfile } from '../../slices/catalogSlice';
+import { selectHasFeature } from '../../slices/catalogSlice';
 import type { AppThunk } from '../../types';
 import { findCustomerByCard } from '../customer/customerCardThunks';
-import { recordFailedScan, resolveFailedScan } from './failedScanThunks';
 import { attachCustomer } from '../customer/loyaltyThunks';
 import { findSaleByNumber } from '../sale/saleLookupThunks';
 import { startNewSale } from '../sale/saleThunks';
+import { recordFailedScan, resolveFailedScan } from './failedScanThunks';
 
 type ScanMatch = { customer: Customer } | { sale: SaleSummary };
 
@@ -21,7 +20,7 @@ function findScanMatch(
   expected?: ExpectedScan,
 ): AppThunk<Promise<ScanMatch | null>> {
   return async (dispatch, getState) => {
-    const hasReceiptCodes = hasFeature(selectStoreProfile(getState()), 'recent_sales');
+    const hasReceiptCodes = selectHasFeature(getState(), 'recent_sales');
     const [card, receipt] = await Promise.all([
       dispatch(findCustomerByCard(barcode)),
       hasReceiptCodes ? dispatch(findSaleByNumber(barcode)) : null,

@@ -2,7 +2,11 @@ import { isPin } from '../../../domain/auth/cashier';
 import type { LineEntry } from '../../../domain/cart/lineDetails';
 import { needsEntry, type Product } from '../../../domain/catalog/product';
 import { isValidGtin, MAX_SCAN_LENGTH, normalizeScan } from '../../../domain/scanning/barcode';
-import type { FailedScan, ScanFailure } from '../../../domain/scanning/failedScan';
+import {
+  SCAN_TOO_LONG_MESSAGE,
+  type FailedScan,
+  type ScanFailure,
+} from '../../../domain/scanning/failedScan';
 import type { ExpectedScan, ScanOutcome } from '../../../domain/scanning/scanOutcome';
 import { SUCCESS, type Result } from '../../../utils/result';
 import { selectFailedScans } from '../../selectors/scanSelectors';
@@ -21,7 +25,7 @@ import { addProduct, changeCartLineQty, sellProduct } from '../cart/cartThunks';
 import { findProductsByBarcode, findProductsByPlu } from '../catalog/catalogThunks';
 import { startNewSale } from '../sale/saleThunks';
 import { recordFailedScan, resolveFailedScan } from './failedScanThunks';
-import { findLabeledProduct } from './labelThunks';
+import { findLabeledProduct } from './scaleLabelThunks';
 import { lookUpScan } from './scanLookupThunks';
 
 /** Card and sale numbers are short enough to equal a SKU. From EAN-8 on, a product always wins. */
@@ -150,7 +154,7 @@ function routeScan(scan: string, options: ScanOptions): AppThunk<Promise<ScanOut
   return async (dispatch, getState) => {
     const barcode = normalizeScan(scan.slice(0, MAX_SCAN_LENGTH));
     if (scan.length > MAX_SCAN_LENGTH) {
-      const message = `That code is longer than ${MAX_SCAN_LENGTH} characters`;
+      const message = SCAN_TOO_LONG_MESSAGE;
       return dispatch(rejectScan(barcode, { kind: 'unknown', message }));
     }
     const [product, ...otherProducts] = dispatch(findProductsByBarcode(scan));

@@ -5,7 +5,7 @@ import { productChoiceOffered } from '../../slices/cartFeedbackSlice';
 import type { AppThunk } from '../../types';
 import { sellProduct } from '../cart/cartThunks';
 import { findProductsByBarcode, findProductsByPlu } from '../catalog/catalogThunks';
-import { findLabeledProduct } from './labelThunks';
+import { findLabeledProduct } from './scaleLabelThunks';
 import { scanBarcode } from './scanThunks';
 
 /** Returns the products that a code from the keypad names: by PLU, barcode or SKU, or as a label. */

@@ -1,5 +1,5 @@
-import type { Cents } from '../money/money';
-import type { Product } from './product';
+import type { Cents } from '../../domain/money/money';
+import type { Product } from '../../domain/catalog/product';
 
 /** Formats "$1.59", "$0.69/lb" for a weighed product, or "Enter price" for a department. */
 export function formatProductPrice(

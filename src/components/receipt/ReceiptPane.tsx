@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Sale } from '../../domain/sale/sale';
-import { useSaleReceipt } from '../../hooks/sales/useSaleReceipt';
+import type { Receipt } from '../../domain/receipt/receipt';
 import { createStyleHook } from '../../hooks/ui/useTheme';
-import { ReceiptView } from '../receipt/ReceiptView';
+import { ReceiptView } from './ReceiptView';
 
-export function SaleReceiptPane({ sale }: { sale: Sale }): ReactElement {
+/** A receipt or a refund slip in the side pane of its outcome. */
+export function ReceiptPane({ receipt }: { receipt: Receipt }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.pane}>
-      <ReceiptView receipt={useSaleReceipt(sale)} />
+      <ReceiptView receipt={receipt} />
     </View>
   );
 }

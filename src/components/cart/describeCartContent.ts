@@ -1,7 +1,7 @@
 import { formatCount } from '../../utils/formatCount';
 import type { Locale } from '../../utils/locale';
-import { countItems } from './cart';
-import { hasPayment, type LocalCart } from './localCart';
+import { countItems } from '../../domain/cart/cart';
+import { hasPayment, type LocalCart } from '../../domain/cart/localCart';
 
 /** Completes "It has …" for a cart with content: "3 items", or "a customer". */
 export function describeCartContent(cart: LocalCart, locale: Locale): string {
