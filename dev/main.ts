@@ -57,7 +57,7 @@ async function main(): Promise<void> {
   printRows([
     ['App', previewUrl],
     ['Dev console', `${previewUrl}/console.html`],
-    ['Server', `${server.host}:${server.port}`],
+    ['Server address', `${server.host}:${server.port}`],
     ['Printer', `${printer.host}:${printer.port}`],
   ]);
   printRows([
