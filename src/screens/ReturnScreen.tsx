@@ -2,7 +2,6 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import type { ReactElement } from 'react';
 import { RefundFormLayout } from '../components/refund/RefundFormLayout';
 import { StatusScreen } from '../components/status/StatusScreen';
-import { Card } from '../components/ui/Card';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ListRow } from '../components/ui/ListRow';
 import { showFailure } from '../components/ui/showFailure';
@@ -46,20 +45,23 @@ export function ReturnScreen(): ReactElement {
     );
   }
   return (
-    <RefundFormLayout title={TITLE} form={form} draft={draft}>
+    <RefundFormLayout
+      title={TITLE}
+      form={form}
+      draft={draft}
+      items={draft.content.lines}
+      getItemKey={line => line.id}
+      renderItem={line => (
+        <ListRow
+          title={line.nameSnapshot}
+          subtitle={`${line.qty} × ${money.format(line.unitPrice)}`}
+          trailing={<Text weight="semibold">{money.format(line.net)}</Text>}
+        />
+      )}
+    >
       <Text variant="caption" color="textSecondary">
         The items in the cart, at today’s prices and in cash only.
       </Text>
-      <Card variant="list">
-        {draft.content.lines.map(line => (
-          <ListRow
-            key={line.id}
-            title={line.nameSnapshot}
-            subtitle={`${line.qty} × ${money.format(line.unitPrice)}`}
-            trailing={<Text weight="semibold">{money.format(line.net)}</Text>}
-          />
-        ))}
-      </Card>
     </RefundFormLayout>
   );
 }

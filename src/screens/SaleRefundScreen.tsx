@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useGetSaleQuery } from '../api/salesApi';
 import { RefundFormLayout } from '../components/refund/RefundFormLayout';
-import { RefundItemList } from '../components/refund/RefundItemList';
+import { SaleItemRow } from '../components/refund/SaleItemRow';
 import { RequestErrorState } from '../components/status/RequestErrorState';
 import { StatusScreen } from '../components/status/StatusScreen';
 import { EmptyState } from '../components/ui/EmptyState';
@@ -14,6 +14,7 @@ import { Text } from '../components/ui/Text';
 import type { RefundSelection } from '../domain/refund/refund';
 import { getRefundBasis, getUnrefunded, type RefundBasis } from '../domain/refund/refundBasis';
 import { createSaleDraft } from '../domain/refund/refundDraft';
+import { getRefundItemKey, listRefundItems } from '../domain/refund/refundItems';
 import {
   EMPTY_SELECTION,
   isSelectionEmpty,
@@ -53,6 +54,11 @@ function SaleRefundForm({ sale, basis }: { sale: Sale; basis: RefundBasis }): Re
       }
       form={form}
       draft={createSaleDraft(sale, basis, selection)}
+      items={listRefundItems(basis)}
+      getItemKey={getRefundItemKey}
+      renderItem={item => (
+        <SaleItemRow item={item} basis={basis} selection={selection} onChange={updateSelection} />
+      )}
     >
       {wasRefundedMeanwhile && (
         <Notice
@@ -66,7 +72,6 @@ function SaleRefundForm({ sale, basis }: { sale: Sale; basis: RefundBasis }): Re
       <Text variant="caption" color="textSecondary">
         {origin.filter(Boolean).join(' · ')}
       </Text>
-      <RefundItemList basis={basis} selection={selection} onChange={updateSelection} />
     </RefundFormLayout>
   );
 }

@@ -1,9 +1,8 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
-import { createStyleHook } from '../../hooks/ui/useTheme';
-import { radii } from '../../theme';
+import { CardRow } from '../ui/CardRow';
 import { VirtualList } from '../ui/VirtualList';
 import { ProductRow } from './ProductRow';
 import { ProductTile } from './ProductTile';
@@ -28,8 +27,6 @@ export function ProductList({
   onPress,
   onEndReached,
 }: ProductListProps): ReactElement {
-  const styles = useStyles();
-
   const { columnCount, tileHeight } = useTileLayout();
   const paddingBottom = useBottomInset();
   const listRef = useRef<FlashListRef<string>>(null);
@@ -43,14 +40,17 @@ export function ProductList({
       if (variant === 'tiles') {
         return <ProductTile productId={item} height={tileHeight} onPress={onPress} />;
       }
-      const isLast = item === lastRowId;
       return (
-        <View style={[styles.row, index === 0 && styles.firstRow, isLast && styles.lastRow]}>
+        <CardRow
+          isFirst={index === 0}
+          isLast={item === lastRowId}
+          style={[styles.row, index === 0 && styles.firstRow]}
+        >
           <ProductRow productId={item} onPress={onPress} />
-        </View>
+        </CardRow>
       );
     },
-    [onPress, lastRowId, styles, tileHeight, variant],
+    [onPress, lastRowId, tileHeight, variant],
   );
 
   return (
@@ -71,21 +71,8 @@ export function ProductList({
   );
 }
 
-const useStyles = createStyleHook(colors => ({
+const styles = StyleSheet.create({
   header: { marginHorizontal: -GRID_PADDING },
-  row: {
-    marginHorizontal: TILE_MARGIN,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    overflow: 'hidden',
-  },
-  firstRow: {
-    marginTop: TILE_MARGIN,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-}));
+  row: { marginHorizontal: TILE_MARGIN },
+  firstRow: { marginTop: TILE_MARGIN },
+});

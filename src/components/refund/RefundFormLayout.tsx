@@ -1,5 +1,6 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { getPaidOutAmount } from '../../domain/refund/calculateRefund';
 import type { RefundDraft } from '../../domain/refund/refundDraft';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
@@ -9,43 +10,52 @@ import type { RefundForm } from '../../hooks/refund/useRefundForm';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
-import { sizes, spacing } from '../../theme';
+import { centeredColumn, sizes, spacing } from '../../theme';
 import { useExcessCashWarning } from '../cashDrawer/useExcessCashWarning';
 import { StatusBanner } from '../status/StatusBanner';
 import { Button } from '../ui/Button';
+import { CardRow } from '../ui/CardRow';
 import { ErrorText } from '../ui/ErrorText';
 import { Footer } from '../ui/Footer';
 import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { ScrollArea } from '../ui/ScrollArea';
+import { VirtualList } from '../ui/VirtualList';
 import { RefundAmountRows } from './RefundAmountRows';
 import { RefundOptions } from './RefundOptions';
 
 const SIDE_COLUMN_WIDTH = '42%';
 
-interface RefundFormLayoutProps {
+interface RefundFormLayoutProps<Item> {
   title: string;
   headerAction?: ReactNode;
   form: RefundForm;
   draft: RefundDraft;
-  /** What is refunded. */
+  /** What can be refunded. */
+  items: Item[];
+  getItemKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  /** Shown above the items. */
   children: ReactNode;
 }
 
 /** A refund before it is sent. In landscape, its amounts move beside the items. */
-export function RefundFormLayout({
+export function RefundFormLayout<Item>({
   title,
   headerAction,
   form,
   draft,
+  items,
+  getItemKey,
+  renderItem,
   children,
-}: RefundFormLayoutProps): ReactElement {
+}: RefundFormLayoutProps<Item>): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const money = useMoney();
   const { isPhoneLandscape, isTwoPane } = useLayout();
   const isOffline = useAppSelector(selectIsOffline);
-  const scrollRef = useRef<ScrollView>(null);
+  const listRef = useRef<FlashListRef<Item>>(null);
   const { content } = draft;
   const isSideBySide = isPhoneLandscape || isTwoPane;
   const excessCashWarning = useExcessCashWarning();
@@ -53,7 +63,7 @@ export function RefundFormLayout({
 
   useEffect(() => {
     if (form.isReasonMissing) {
-      scrollRef.current?.scrollToEnd();
+      listRef.current?.scrollToEnd();
     }
   }, [form.isReasonMissing]);
 
@@ -71,11 +81,20 @@ export function RefundFormLayout({
       banner={<StatusBanner offlineMessage="A refund needs the store server." />}
       contentStyle={isSideBySide && styles.columns}
     >
-      <View style={[styles.fill, form.isBusy && styles.inert]}>
-        <ScrollArea scrollRef={scrollRef}>
-          {children}
-          {!isTwoPane && options}
-        </ScrollArea>
+      <View style={[styles.fill, !isSideBySide && centeredColumn, form.isBusy && styles.inert]}>
+        <VirtualList
+          ref={listRef}
+          data={items}
+          keyExtractor={getItemKey}
+          renderItem={({ item, index }) => (
+            <CardRow isFirst={index === 0} isLast={index === items.length - 1}>
+              {renderItem(item)}
+            </CardRow>
+          )}
+          ListHeaderComponent={<View style={styles.listHeader}>{children}</View>}
+          ListFooterComponent={isTwoPane ? null : <View style={styles.listFooter}>{options}</View>}
+          contentContainerStyle={styles.list}
+        />
       </View>
       <View style={[isSideBySide && styles.sideColumn, isPhoneLandscape && styles.white]}>
         {isTwoPane && <ScrollArea>{options}</ScrollArea>}
@@ -103,6 +122,9 @@ export function RefundFormLayout({
 
 const useStyles = createStyleHook(colors => ({
   fill: { flex: 1 },
+  list: { padding: spacing.lg },
+  listHeader: { gap: spacing.md, paddingBottom: spacing.md },
+  listFooter: { gap: spacing.md, paddingTop: spacing.md },
   inert: { pointerEvents: 'none' },
   columns: { flexDirection: 'row' },
   sideColumn: {
