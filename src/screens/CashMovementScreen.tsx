@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MOVEMENT_APPEARANCES } from '../components/cashDrawer/movementAppearances';
+import { MOVEMENT_PRESENTATIONS } from '../components/cashDrawer/movementPresentations';
 import { MovementFields } from '../components/cashDrawer/MovementFields';
 import { reportRecordedMovement } from '../components/cashDrawer/reportRecordedMovement';
 import { useExcessCashWarning } from '../components/cashDrawer/useExcessCashWarning';
@@ -39,7 +39,7 @@ export function CashMovementScreen({ route }: ScreenProps<'CashMovement'>): Reac
           <>
             <ErrorText message={form.failure?.message} align="center" />
             <Button
-              label={MOVEMENT_APPEARANCES[type].submitLabel}
+              label={MOVEMENT_PRESENTATIONS[type].submitLabel}
               disabled={isOffline}
               busy={form.isBusy}
               onPress={form.submit}

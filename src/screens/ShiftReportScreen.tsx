@@ -38,7 +38,7 @@ export function ShiftReportScreen({ navigation, route }: ScreenProps<'ShiftRepor
       variant={isWide ? 'tinted' : 'primary'}
       size={isWide ? 'small' : 'large'}
       busy={printing.isBusy}
-      onPress={() => printing.print(report)}
+      onPress={() => printing.startPrint(report)}
     />
   );
   const unsentNotice = unsentEventCount > 0 && (

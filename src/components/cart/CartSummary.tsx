@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { sumAmounts } from '../../domain/money/money';
-import { getReceivedAmount } from '../../domain/payment/tender';
+import { sumReceived } from '../../domain/payment/tender';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -27,7 +26,7 @@ export function CartSummary(): ReactElement {
         <>
           <SummaryRow
             label="Paid so far"
-            value={money.format(sumAmounts(tenders.map(getReceivedAmount)))}
+            value={money.format(sumReceived(tenders))}
             valueColor="success"
           />
           <SummaryRow label="Left to pay" value={money.format(remaining)} />

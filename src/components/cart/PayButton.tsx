@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { sumAmounts } from '../../domain/money/money';
-import { getReceivedAmount } from '../../domain/payment/tender';
+import { sumReceived } from '../../domain/payment/tender';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useStartPayment } from '../../hooks/payment/useStartPayment';
@@ -20,9 +19,7 @@ export function PayButton({ style }: { style?: StyleProp<ViewStyle> }): ReactEle
     <Button
       label={isPaid ? 'Finish sale' : 'Pay'}
       amount={isPaid ? undefined : money.format(remaining)}
-      caption={
-        hasTenders ? `${money.format(sumAmounts(tenders.map(getReceivedAmount)))} paid` : undefined
-      }
+      caption={hasTenders ? `${money.format(sumReceived(tenders))} paid` : undefined}
       disabled={!canOpenPayment}
       onPress={startPayment}
       style={style}

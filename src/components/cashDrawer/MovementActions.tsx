@@ -14,7 +14,7 @@ import { radii, spacing } from '../../theme';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { MOVEMENT_APPEARANCES } from './movementAppearances';
+import { MOVEMENT_PRESENTATIONS } from './movementPresentations';
 
 interface MovementActionsProps {
   disabled: boolean;
@@ -42,8 +42,8 @@ export function MovementActions({ disabled, onSelect }: MovementActionsProps): R
           ]}
         >
           <IconTile
-            icon={MOVEMENT_APPEARANCES[type].icon}
-            tone={disabled ? 'neutral' : MOVEMENT_APPEARANCES[type].tone}
+            icon={MOVEMENT_PRESENTATIONS[type].icon}
+            tone={disabled ? 'neutral' : MOVEMENT_PRESENTATIONS[type].tone}
             size={isTablet ? 'medium' : 'small'}
           />
           <View>

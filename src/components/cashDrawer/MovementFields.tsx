@@ -13,7 +13,7 @@ import { ChoiceButtons } from '../ui/ChoiceButtons';
 import { ControlledTextField } from '../ui/ControlledTextField';
 import { ErrorText } from '../ui/ErrorText';
 import { IconTile } from '../ui/IconTile';
-import { MOVEMENT_APPEARANCES } from './movementAppearances';
+import { MOVEMENT_PRESENTATIONS } from './movementPresentations';
 
 const QUICK_REASONS: Record<CashMovementType, readonly string[]> = {
   cash_in: ['Change', 'From safe', 'Correction'],
@@ -39,7 +39,7 @@ export function MovementFields({ type, control, disabled }: MovementFieldsProps)
   const isTabletPortrait = isTablet && !isLandscape;
   const amount = useController({ control, name: 'amount' });
   const reason = useController({ control, name: 'reason' });
-  const { icon, tone } = MOVEMENT_APPEARANCES[type];
+  const { icon, tone } = MOVEMENT_PRESENTATIONS[type];
   const reasonCard = (
     <Card style={[styles.card, isPhoneLandscape && styles.lowCard]}>
       <ChoiceButtons

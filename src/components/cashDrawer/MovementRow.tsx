@@ -12,13 +12,13 @@ import { spacing } from '../../theme';
 import { formatDayAndTime } from '../../utils/formatTime';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
-import { MOVEMENT_APPEARANCES } from './movementAppearances';
+import { MOVEMENT_PRESENTATIONS } from './movementPresentations';
 
 export function MovementRow({ movement }: { movement: CashMovement }): ReactElement {
   const locale = useLocale();
   const money = useMoney();
   const { type, reason, cashierName, managerName } = movement;
-  const { icon, tone } = MOVEMENT_APPEARANCES[type];
+  const { icon, tone } = MOVEMENT_PRESENTATIONS[type];
   const isCashIn = type === 'cash_in';
   const amount = hasAmount(type)
     ? `${isCashIn ? '+' : ''}${money.format(getCashDelta(movement))}`

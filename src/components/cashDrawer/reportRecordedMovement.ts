@@ -1,11 +1,11 @@
 import { isDelivered } from '../../domain/receipt/delivery';
 import type { RecordedMovement } from '../../store/thunks/register/cashMovementThunks';
 import { showToast } from '../ui/showToast';
-import { MOVEMENT_APPEARANCES } from './movementAppearances';
+import { MOVEMENT_PRESENTATIONS } from './movementPresentations';
 
 /** Confirms the movement at once, and warns later if the printer could not open the drawer. */
 export async function reportRecordedMovement(recorded: RecordedMovement): Promise<void> {
-  const { recordedMessage } = MOVEMENT_APPEARANCES[recorded.movement.type];
+  const { recordedMessage } = MOVEMENT_PRESENTATIONS[recorded.movement.type];
   showToast({ message: recordedMessage });
   const drawerPulse = await recorded.drawerPulse;
   if (!isDelivered(drawerPulse)) {

@@ -3,8 +3,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { sumAmounts } from '../../domain/money/money';
-import { getReceivedAmount, type Tender } from '../../domain/payment/tender';
+import { getReceivedAmount, sumReceived, type Tender } from '../../domain/payment/tender';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { Payment } from '../../hooks/payment/usePayment';
@@ -102,7 +101,7 @@ export function TenderList({ payment }: { payment: Payment }): ReactElement | nu
     collapsedTenders.length,
     maxRowCount > 1 ? 'earlier payment' : 'payment',
   );
-  const collapsedAmount = money.format(sumAmounts(collapsedTenders.map(getReceivedAmount)));
+  const collapsedAmount = money.format(sumReceived(collapsedTenders));
 
   if (tenders.length === 0) {
     return null;

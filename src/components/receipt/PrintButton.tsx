@@ -24,13 +24,13 @@ export function PrintButton({
 }: PrintButtonProps): ReactElement {
   // The side pane of a phone in landscape is too narrow for two buttons.
   const Buttons = useLayout().isPhoneLandscape ? Fragment : ButtonRow;
-  const { print, isBusy, failureNotice } = usePrintAction(subject, onPrint);
+  const { startPrint, isBusy, failureNotice } = usePrintAction(subject, onPrint);
   return (
     <>
       {failureNotice}
       <Buttons>
         {secondaryAction}
-        <Button label={label} icon={Printer} busy={isBusy} onPress={print} />
+        <Button label={label} icon={Printer} busy={isBusy} onPress={startPrint} />
       </Buttons>
     </>
   );

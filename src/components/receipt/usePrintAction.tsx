@@ -8,7 +8,7 @@ import { showDeliveryToast } from '../status/showDeliveryToast';
 import { hideToast } from '../ui/showToast';
 
 interface PrintAction<Args extends unknown[]> {
-  print(...args: Args): void;
+  startPrint(...args: Args): void;
   isBusy: boolean;
   /** Says why the last job did not print. */
   failureNotice: ReactElement | null;
@@ -37,5 +37,5 @@ export function usePrintAction<Args extends unknown[]>(
       />
     ) : null;
 
-  return { print: job.runAction, isBusy: job.isBusy, failureNotice };
+  return { startPrint: job.runAction, isBusy: job.isBusy, failureNotice };
 }

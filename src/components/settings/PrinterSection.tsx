@@ -69,7 +69,7 @@ export function PrinterSection({ form }: { form: PrinterForm }): ReactElement {
           icon={Printer}
           label="Test print"
           busy={testPrint.isBusy}
-          onPress={testPrint.print}
+          onPress={testPrint.startPrint}
         />
         {testPrint.hasPrinted && (
           <>

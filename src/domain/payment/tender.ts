@@ -49,8 +49,11 @@ export function getReceivedAmount(tender: RecordedTender): Cents {
   return tender.tendered ?? tender.amount;
 }
 
-export function sumReceived(tenders: readonly RecordedTender[], method: Tender['method']): Cents {
-  return sumAmounts(tenders.filter(tender => tender.method === method).map(getReceivedAmount));
+/** Sums what was received by `method`, or by every method. */
+export function sumReceived(tenders: readonly RecordedTender[], method?: Tender['method']): Cents {
+  return sumAmounts(
+    tenders.filter(tender => !method || tender.method === method).map(getReceivedAmount),
+  );
 }
 
 /**

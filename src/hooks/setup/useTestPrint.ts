@@ -23,7 +23,7 @@ interface TestPrint {
   failure: { delivery: FailedDelivery; cause: PrintOutcome['printerStatus'] } | null;
   hasPrinted: boolean;
   isBusy: boolean;
-  print(): void;
+  startPrint(): void;
 }
 
 /** Tests the printer in `form`, which need not be the one in use. */
@@ -60,6 +60,6 @@ export function useTestPrint(
         : null,
     hasPrinted: outcome !== null && isDelivered(outcome.document),
     isBusy: printing.isBusy,
-    print: form.handleSubmit(settings => printing.runAction(settings)),
+    startPrint: form.handleSubmit(settings => printing.runAction(settings)),
   };
 }

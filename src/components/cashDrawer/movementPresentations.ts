@@ -6,7 +6,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { CashMovement } from '../../domain/register/cashMovement';
 import type { Tone } from '../../theme';
 
-export const MOVEMENT_APPEARANCES: Record<
+export const MOVEMENT_PRESENTATIONS: Record<
   CashMovement['type'],
   { icon: LucideIcon; tone: Tone; submitLabel: string; recordedMessage: string }
 > = {
