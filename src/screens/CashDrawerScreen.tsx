@@ -47,7 +47,7 @@ export function CashDrawerScreen({ navigation }: ScreenProps<'CashDrawer'>): Rea
       <Panes sidePane={<ScrollArea contentStyle={{ paddingBottom }}>{actions}</ScrollArea>}>
         <ScrollArea contentStyle={[isTablet && styles.wide, { paddingBottom }]}>
           {!isTwoPane && actions}
-          <SessionMovements />
+          <SessionMovements isEmptyStateHidden={Boolean(pendingMovement) && !isTwoPane} />
         </ScrollArea>
       </Panes>
     </StatusScreen>

@@ -50,11 +50,11 @@ test('recent sales', async ({ page, server, printer, allowNetworkFailures, captu
   await page.getByRole('searchbox').fill('77777');
   await waitForText(page, 'No sale matches');
   await capture('recent-sales-no-match');
-  server.addFault({ method: 'GET', path: '/sales', fault: REJECTION });
+  failRequests(server, { method: 'GET', path: '/sales' }, REJECTION);
   await page.getByRole('searchbox').fill('600');
   await waitForText(page, REJECTION.message);
   await capture('recent-sales-error');
-  await pressButton(page, 'Try again');
+  server.clearFaults();
   await pressButton(page, 'Clear search');
   await waitForText(page, '#5999');
 
@@ -145,7 +145,7 @@ test('cash drawer and shift report', async ({ page, server, allowNetworkFailures
   await capture('shift-report-end');
   await pressButton(page, 'Back');
 
-  server.addFault({ path: '/register-sessions/:id/report', fault: REJECTION });
+  failRequests(server, { path: '/register-sessions/:id/report' }, REJECTION);
   await openMenuItem(page, 'Shift report');
   await pressDigits(page, MANAGER.pin);
   await pressButton(page, 'Approve');
@@ -164,7 +164,7 @@ test('a shift with no sales', async ({ page, server, allowNetworkFailures, captu
   await capture('shift-report-empty');
   await pressButton(page, 'Back');
 
-  server.addFault({ method: 'GET', path: /cash-movements$/, fault: REJECTION });
+  failRequests(server, { method: 'GET', path: /cash-movements$/ }, REJECTION);
   await openMenuItem(page, 'Cash drawer');
   await waitForText(page, REJECTION.message);
   await capture('cash-drawer-error');

@@ -1,7 +1,7 @@
 import { MANAGER } from '../../dev/fixtures';
 import { openMenuItem, pressButton, startShift, waitForText } from '../e2e/support/flows';
 import { test } from './support/fixtures';
-import { REJECTION } from './support/serverResponses';
+import { failRequests, REJECTION } from './support/serverResponses';
 
 test('the report of a full day', async ({ page, server, capture, allowNetworkFailures }) => {
   allowNetworkFailures();
@@ -20,7 +20,7 @@ test('the report of a full day', async ({ page, server, capture, allowNetworkFai
   await capture('shift-events');
   await pressButton(page, 'Back');
 
-  server.addFault({ path: '/register-sessions/:id/events', fault: REJECTION });
+  failRequests(server, { path: '/register-sessions/:id/events' }, REJECTION);
   await pressButton(page, /^Priya Nair, Removed items/);
   await waitForText(page, REJECTION.message);
   await capture('shift-events-error');

@@ -7,14 +7,14 @@ import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
 import { selectLastChangedLine } from '../../store/selectors/cartSelectors';
 import { selectLineGroups } from '../../store/selectors/lineSelectors';
+import { sizes } from '../../theme';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollArea } from '../ui/ScrollArea';
 import { VirtualList } from '../ui/VirtualList';
-import { CUSTOMER_STRIP_HEIGHT } from './CustomerStrip';
 import { SwipeableCartLine } from './SwipeableCartLine';
 
-/** The free space under the last line, so that the tallest strip can appear without covering it. */
-const CONTENT_STYLE = { paddingBottom: CUSTOMER_STRIP_HEIGHT };
+/** The free space under the last line, so that a strip can appear without covering its stepper. */
+const CONTENT_STYLE = { paddingBottom: sizes.touchTarget };
 
 const selectLineIds = createSelector([selectLineGroups], groups =>
   groups.map(({ line }) => line.id),

@@ -52,6 +52,8 @@ const useStyles = createStyleHook(colors => ({
     gap: spacing.md,
     minHeight: 58,
     paddingHorizontal: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
   title: { flex: 1 },
 }));

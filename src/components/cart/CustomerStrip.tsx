@@ -17,8 +17,6 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export const CUSTOMER_STRIP_HEIGHT = 60;
-
 interface CustomerStripProps {
   trailing?: ReactNode;
   /** Makes the strip a button, in which case `trailing` must not contain another. */
@@ -77,7 +75,7 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: CUSTOMER_STRIP_HEIGHT,
+    minHeight: 54,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.accentSurface,
   },

@@ -13,8 +13,15 @@ import { SkeletonList } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { MovementList } from './MovementList';
 
+interface SessionMovementsProps {
+  /** True under a pending movement, which the empty state would contradict. */
+  isEmptyStateHidden: boolean;
+}
+
 /** The cash movements of the open register session, newest first. */
-export function SessionMovements(): ReactElement {
+export function SessionMovements({
+  isEmptyStateHidden,
+}: SessionMovementsProps): ReactElement | null {
   const locale = useLocale();
   const sessionId = useAppSelector(state => selectRegisterSession(state)?.id);
   const query = useListCashMovementsQuery(sessionId ?? skipToken);
@@ -27,7 +34,7 @@ export function SessionMovements(): ReactElement {
     return <SkeletonList label="Loading cash movements" />;
   }
   if (data.movements.length === 0) {
-    return (
+    return isEmptyStateHidden ? null : (
       <EmptyState
         icon={Inbox}
         title="No cash movements yet"

@@ -10,6 +10,8 @@ import { Touchable } from '../ui/Touchable';
 import { TILE_MARGIN } from './useTileLayout';
 
 const BORDER_WIDTH = 2;
+/** Beside a longer price the status wraps, and takes the third line of the name. */
+const MAX_INLINE_PRICE_LENGTH = 8;
 
 interface ProductTileProps {
   productId: string;
@@ -20,14 +22,16 @@ interface ProductTileProps {
 export const ProductTile = memo(
   ({ productId, height, onPress }: ProductTileProps): ReactElement | null => {
     const colors = useColors();
-    const { isTablet } = useLayout();
+    const { isShort, isTablet } = useLayout();
     const item = useProductItem(productId);
     if (item === null) {
       return null;
     }
     const { product, tone, price, cartQty, lowStockQty, accessibleName } = item;
-    // A phone's tile has room for one status beside the price.
-    const isLowStockShown = lowStockQty !== null && (isTablet || cartQty === 0);
+    // A tile has room for one status beside the price.
+    const isLowStockShown = lowStockQty !== null && cartQty === 0;
+    const isStatusWrapped =
+      (isLowStockShown || cartQty > 0) && price.length > MAX_INLINE_PRICE_LENGTH;
     const colorStyle = {
       backgroundColor: colors[tone.background],
       borderColor: cartQty > 0 ? colors.accentText : colors.transparent,
@@ -37,9 +41,19 @@ export const ProductTile = memo(
         aria-label={accessibleName}
         onPress={() => onPress(productId)}
         repeatKey={`add ${productId}`}
-        style={[styles.tile, isTablet && styles.tabletTile, colorStyle, { height }]}
+        style={[
+          styles.tile,
+          isShort && !isTablet && styles.shortTile,
+          isTablet && styles.tabletTile,
+          colorStyle,
+          { height },
+        ]}
       >
-        <Text weight="medium" numberOfLines={3} style={!isTablet && styles.phoneName}>
+        <Text
+          weight="medium"
+          numberOfLines={isStatusWrapped ? 2 : 3}
+          style={!isTablet && styles.phoneName}
+        >
           {product.name}
         </Text>
         <View style={styles.bottom}>
@@ -75,6 +89,7 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderRadius: radii.tile,
   },
+  shortTile: { paddingVertical: spacing.xs },
   tabletTile: { padding: spacing.md - BORDER_WIDTH },
   phoneName: { fontSize: 13, lineHeight: 17 },
   // The status wraps above a long price. The height is fixed, so that adding a product moves no tile.
@@ -86,5 +101,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   price: { flexShrink: 1 },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: 'auto' },
+  status: { marginLeft: 'auto' },
 });

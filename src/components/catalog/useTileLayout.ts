@@ -11,6 +11,8 @@ const MIN_COLUMN_WIDTH = 128;
 const MIN_PHONE_PORTRAIT_COLUMN_WIDTH = 110;
 const TABLET_TILE_HEIGHT = 118;
 const PHONE_TILE_HEIGHT = 104;
+/** A small phone shows two whole rows, and the edge of a third. */
+const SHORT_PHONE_TILE_HEIGHT = 84;
 
 interface TileLayout {
   columnCount: number;
@@ -19,15 +21,16 @@ interface TileLayout {
 
 /** The grid of product tiles. A tile grows with the system text size, so large text has fewer columns. */
 export function useTileLayout(): TileLayout {
-  const { width, isTablet, isLandscape, isTwoPane } = useLayout();
+  const { width, isTablet, isLandscape, isShort, isTwoPane } = useLayout();
   const insets = useSafeAreaInsets();
   const textScale = Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
   const paneWidth = width - insets.left - insets.right - (isTwoPane ? sizes.sidePaneWidth : 0);
   const minColumnWidth =
     isTablet || isLandscape ? MIN_COLUMN_WIDTH : MIN_PHONE_PORTRAIT_COLUMN_WIDTH;
   const fittingCount = Math.floor((paneWidth - 2 * GRID_PADDING) / (minColumnWidth * textScale));
+  const phoneTileHeight = isShort ? SHORT_PHONE_TILE_HEIGHT : PHONE_TILE_HEIGHT;
   return {
     columnCount: Math.max(MIN_COLUMN_COUNT, fittingCount),
-    tileHeight: Math.round((isTablet ? TABLET_TILE_HEIGHT : PHONE_TILE_HEIGHT) * textScale),
+    tileHeight: Math.round((isTablet ? TABLET_TILE_HEIGHT : phoneTileHeight) * textScale),
   };
 }

@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 /** In a narrower window, the stepper would leave the name too little room. */
-const INLINE_STEPPER_MIN_WIDTH = 380;
+const INLINE_STEPPER_MIN_WIDTH = 410;
 
 interface RefundItemRowProps {
   name: string;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Cents } from '../../domain/money/money';
 import type { Receipt } from '../../domain/receipt/receipt';
 import { useMoney } from '../../hooks/app/useMoney';
+import { useRightEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { spacing } from '../../theme';
@@ -26,6 +27,7 @@ interface DocumentPaneProps {
 export function DocumentPane({ document, total, children }: DocumentPaneProps): ReactElement {
   const styles = useStyles();
   const money = useMoney();
+  const rightEdgeStyle = useRightEdgeStyle();
   const { isPhoneLandscape } = useLayout();
 
   return (
@@ -33,7 +35,7 @@ export function DocumentPane({ document, total, children }: DocumentPaneProps): 
       <View style={styles.fill}>
         <ReceiptView receipt={document} />
       </View>
-      <View style={isPhoneLandscape && styles.sidePane}>
+      <View style={isPhoneLandscape && [styles.sidePane, rightEdgeStyle]}>
         {isPhoneLandscape && (
           <AmountDisplay
             label="Total"
