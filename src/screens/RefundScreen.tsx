@@ -4,6 +4,7 @@ import { useScanToCart } from '../components/scanner/useScanToCart';
 import { hideToast } from '../components/ui/showToast';
 import { getRefundedSaleId, type RecordedRefund } from '../domain/refund/localRefund';
 import { useAppSelector } from '../hooks/app/reduxHooks';
+import { usePostponedAgeCheck } from '../hooks/refund/usePostponedAgeCheck';
 import type { ScreenProps } from '../navigation/types';
 import { selectRefundActivity } from '../store/slices/refundActivitySlice';
 import { selectLocalRefund } from '../store/slices/refundSlice';
@@ -32,6 +33,7 @@ export function RefundScreen({ navigation, route }: ScreenProps<'Refund'>): Reac
   // A return shows the cart, but not the scans that failed.
   const isReturnShown = !saleId && localRefund === null;
   useScanToCart({ isCartShown: false, onProduct: isReturnShown ? hideToast : undefined });
+  usePostponedAgeCheck(isReturnShown);
   useEffect(() => {
     if (isFinished) {
       navigation.popTo('Sell');

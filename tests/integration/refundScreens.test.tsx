@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { MANAGER } from '../../dev/fixtures';
+import { getProductByName, MANAGER } from '../../dev/fixtures';
 import { selectHasFeature } from '../../src/store/slices/catalogSlice';
 import { finishRefund } from '../../src/store/thunks/refund/recordedRefundThunks';
 import { setUpRegister } from '../support/headlessRegister';
 import { dropRefunds, refundFirstSale } from '../support/refundSteps';
 import { sellDiscountedOrder } from '../support/registerActions';
 import { renderApp, type AppOptions, type RenderedApp } from '../support/renderApp';
-import { approveWithPin, openMenuItem, pressControl } from '../support/userActions';
+import { approveWithPin, openMenuItem, pressControl, scanBarcode } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 /** Opens Refund for sale 1001: 2 × 10.00 with 10% off, paid 19.80 in cash. */
@@ -112,4 +112,29 @@ test('a server without the refunds feature offers no refund', async () => {
   await screen.findByLabelText(/^Print (copy|receipt)$/);
 
   expect(screen.queryByLabelText('Refund')).toBeNull();
+});
+
+describe('a return of an age-restricted item', () => {
+  async function renderWineReturn(): Promise<void> {
+    await renderApp();
+    await openMenuItem('Return without receipt');
+    await screen.findByText('Scan what is coming back');
+    scanBarcode(getProductByName('Pinot Noir 750 ml').barcode[0]);
+    await screen.findByLabelText('Refund $17.31');
+  }
+
+  test('asks for no ID', async () => {
+    await renderWineReturn();
+
+    expect(screen.queryByText('Check ID: 21 or older')).toBeNull();
+  });
+
+  test('leaves the question to Pay if the item is sold instead', async () => {
+    await renderWineReturn();
+    await pressControl('Back');
+
+    await pressControl('Pay $17.31');
+
+    expect(await screen.findByRole('heading', { name: 'Age check' })).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { getLineTitle } from '../../domain/cart/describeLine';
 import { formatWeight } from '../../domain/cart/weight';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
@@ -32,7 +33,7 @@ function selectLineAnnouncement(state: RootState): string | null {
   const warning = selectLineWarning(state, line);
   const weight = line.details?.weight;
   const amount = weight ? formatWeight(weight, selectLocale(state)) : `quantity ${line.qty}`;
-  return `${line.nameSnapshot}, ${amount}${warning ? `. ${warning}` : ''}`;
+  return `${getLineTitle(line)}, ${amount}${warning ? `. ${warning}` : ''}`;
 }
 
 function LineAnnouncer(): null {
