@@ -173,6 +173,21 @@ describe('other events', () => {
     ]);
   });
 
+  test('records a cart that is cleared while a lock hides a recorded refund', async () => {
+    const { server, register } = await setUpLampStore();
+    addLamp(register);
+    await payExactCash(register);
+    register.dispatch(startNewSale());
+    unwrapResult(await refundFirstSale(register));
+    register.dispatch(registerLocked());
+
+    ringAndClear(register);
+
+    expect(await sendEvents(register, server)).toMatchObject([
+      { type: 'cart_cleared', amount: 2500 },
+    ]);
+  });
+
   test('records a failed approval', async () => {
     const { server, register } = await setUpLampStore();
     const subject = { type: 'refund', attemptId: 'attempt', amount: 700 } as const;

@@ -151,3 +151,13 @@ test('Keep register open returns to Sell after a close that the server keeps ref
   await screen.findByRole('button', { name: 'Menu' });
   expect(screen.queryByText('Closing is not confirmed')).toBeNull();
 });
+
+test('Sign-in calls a closing report that was interrupted not confirmed', async () => {
+  const { printer } = await renderCloseRegister();
+  await submitCount('10000');
+  printer.setFault('resets_mid_job', true);
+
+  await confirmClose();
+
+  expect(await screen.findByText('Shift report not confirmed')).toBeOnTheScreen();
+});

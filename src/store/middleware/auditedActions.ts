@@ -10,6 +10,7 @@ import { getReceivedAmount, TENDER_LABELS, type Tender } from '../../domain/paym
 import { cashCounted, countDrawerOpened, heldOrderDeleted, receiptCopySent } from '../actions';
 import { selectCartTotals } from '../selectors/cartSelectors';
 import { selectApprovalSubject } from '../slices/approvalSlice';
+import { selectIsLocked } from '../slices/authSlice';
 import {
   cartEdited,
   cartReplaced,
@@ -68,7 +69,8 @@ function listRemovedTenders(cart: LocalCart, tenders: readonly Tender[]): Audite
 /** A recall holds the current cart first, so only Clear and a return replace one that has lines. */
 function listClearedCarts(state: RootState): AuditedAction[] {
   const { id, status, lines, updatedAt } = selectCart(state);
-  const isReturned = selectLocalRefund(state)?.status === 'recorded';
+  // A recorded refund covers the cart until Done, except on a locked register that is offline.
+  const isReturned = selectLocalRefund(state)?.status === 'recorded' && !selectIsLocked(state);
   if (status !== 'active' || lines.length === 0 || isReturned) {
     return [];
   }
