@@ -124,9 +124,13 @@ export async function sellOrder(context: Context, command: Command<'sell'>): Pro
   const getSettlement = () => selectSettlement(app.getState());
   await enterOrder(context, command.order);
   await waitUntil(() => !selectIsOffline(app.getState()));
-  skipFailedScans(context);
   answerAgeCheck(context);
   await answerRuleApprovals(context);
+  // A sign-in that expired during one of these requests has replaced the screen with Sign-in.
+  if (selectCashier(app.getState()) === null) {
+    return;
+  }
+  skipFailedScans(context);
   // A rejected or set-aside cart still has its tenders.
   if (getSettlement().cardExcess > 0) {
     removeTenders(context);
