@@ -113,7 +113,7 @@ export function StorageErrorScreen({ onRestart }: { onRestart: () => void }): Re
           onConfirm={discard.runAction}
           onCancel={() => setIsConfirming(false)}
         >
-          <ErrorText message={discard.failure?.message ?? null} align="center" />
+          <ErrorText message={discard.failure?.message} align="center" />
         </ConfirmDialog>
       )}
     </Screen>

@@ -108,7 +108,7 @@ test('an unknown barcode in the search field does not add the product that it en
   expect(screen.getByLabelText('Cart, 0 items')).toBeOnTheScreen();
 });
 
-test('stray characters do not spoil the next scan', async () => {
+test('characters without an Enter do not spoil the next scan', async () => {
   await renderSell();
 
   await scanAfterText(SCANNER_LABEL, '41', TOTE_BARCODE);
@@ -116,7 +116,7 @@ test('stray characters do not spoil the next scan', async () => {
   expect(await screen.findByLabelText('Pay $11.00')).toBeOnTheScreen();
 });
 
-test('stray characters expire', async () => {
+test('characters without an Enter expire', async () => {
   await renderSell({ config: { unterminatedScanExpiryMs: 0 } });
 
   await typeAndSubmit(SCANNER_LABEL, '10277');

@@ -214,12 +214,23 @@ describe('without the server', () => {
     expect(await screen.findByRole('button', { name })).toBeEnabled();
   });
 
-  test('an offline hold is marked, and uploads when the server is back', async () => {
+  async function listOfflineHold() {
     const { server } = await renderApp({ arrange: addTenDollarProduct });
     await goOffline(server);
     await holdWithLabel('Table 4');
     await pressControl(/^Held Orders/);
-    await screen.findByRole('button', { name: 'Recall Table 4, $11.00, Not sent yet' });
+    return server;
+  }
+
+  test('an offline hold is marked', async () => {
+    await listOfflineHold();
+
+    const name = 'Recall Table 4, $11.00, Not sent yet';
+    expect(await screen.findByRole('button', { name })).toBeEnabled();
+  });
+
+  test('an offline hold uploads when the server is back', async () => {
+    const server = await listOfflineHold();
 
     await server.start();
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { CUSTOMER_WITH_140_POINTS } from '../../dev/fixtures';
-import { MAX_LABEL_LENGTH } from '../../src/domain/cart/cart';
+import { MAX_HOLD_LABEL_LENGTH } from '../../src/domain/cart/cart';
 import { renderPayment } from '../support/checkoutSteps';
 import { addTenDollarProduct } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';
@@ -40,7 +40,7 @@ describe('a text field', () => {
     await renderSell({ cart: ['Canvas Tote Bag'] });
     await pressControl('Hold');
 
-    await scanAfterText('Label (optional)', 'x'.repeat(MAX_LABEL_LENGTH), TOTE_BARCODE);
+    await scanAfterText('Label (optional)', 'x'.repeat(MAX_HOLD_LABEL_LENGTH), TOTE_BARCODE);
 
     expect(await screen.findByRole('button', { name: 'Pay $22.00' })).toBeOnTheScreen();
   });

@@ -15,7 +15,7 @@ import { selectReturnLines } from '../../src/store/selectors/refundSelectors';
 import { selectProductById } from '../../src/store/slices/productsSlice';
 import { selectLocalRefund } from '../../src/store/slices/refundSlice';
 import { flushAuditEvents } from '../../src/store/thunks/register/auditThunks';
-import { checkExceedsExpectedCash } from '../../src/store/thunks/register/expectedCashThunks';
+import { checkExceedsExpectedCash } from '../../src/store/thunks/register/summaryThunks';
 import { attachCustomer, redeemReward } from '../../src/store/thunks/customer/loyaltyThunks';
 import {
   finishRefund,

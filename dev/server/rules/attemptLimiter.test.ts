@@ -36,7 +36,7 @@ test('keeps failures counted after a success', () => {
   expect(tryValidCredential(limitAttempts)).toBe('Too many tries. Try again in 1 minute.');
 });
 
-test('forgets a failure after ten minutes', () => {
+test('discards a failure after ten minutes', () => {
   const limitAttempts = createAttemptLimiter();
   failAttempts(limitAttempts, 9);
   jest.advanceTimersByTime(10 * MINUTE_MS);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import {
   CASH_MOVEMENT_TYPES,
-  MAX_REASON_LENGTH,
+  MAX_MOVEMENT_REASON_LENGTH,
   type CashMovement,
 } from '../../domain/register/cashMovement';
 import { amountSchema, createOpenEnumSchema, idSchema, timestampSchema } from './primitives';
@@ -10,7 +10,7 @@ const cashMovementFieldsSchema = z.object({
   registerSessionId: idSchema,
   type: z.enum(CASH_MOVEMENT_TYPES),
   amount: amountSchema.describe('0 for drawer_open, otherwise above 0.'),
-  reason: z.string().min(1).max(MAX_REASON_LENGTH),
+  reason: z.string().min(1).max(MAX_MOVEMENT_REASON_LENGTH),
   cashierId: idSchema.describe('Who made the movement. Another cashier may resend it.'),
 });
 

@@ -78,7 +78,7 @@ export function ManagerPinDialog({
       ) : (
         <View style={styles.status}>
           <PinDots length={entry.digitCount} rejectionCount={entry.rejectionCount} />
-          <ErrorText message={failureMessage ?? warning ?? null} align="center" />
+          <ErrorText message={failureMessage ?? warning} align="center" />
         </View>
       )}
     </Dialog>

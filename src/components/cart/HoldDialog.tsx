@@ -1,7 +1,7 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { MAX_LABEL_LENGTH } from '../../domain/cart/cart';
+import { MAX_HOLD_LABEL_LENGTH } from '../../domain/cart/cart';
 import { hasPayment } from '../../domain/cart/localCart';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectCart } from '../../store/slices/cartsSlice';
@@ -53,7 +53,7 @@ export function HoldDialog({ onClose }: { onClose: () => void }): ReactElement {
         name="label"
         label="Label (optional)"
         autoCapitalize="sentences"
-        maxLength={MAX_LABEL_LENGTH}
+        maxLength={MAX_HOLD_LABEL_LENGTH}
         returnKeyType="done"
         onSubmitEditing={holdOrder}
       />

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import type { Cents } from '../../domain/money/money';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
-import { checkExceedsExpectedCash } from '../../store/thunks/register/expectedCashThunks';
+import { checkExceedsExpectedCash } from '../../store/thunks/register/summaryThunks';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 interface Warning {

@@ -12,7 +12,7 @@ import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
+import { CardHeading } from '../ui/CardHeading';
 import { showFailure } from '../ui/showFailure';
 import { SummaryRow } from '../ui/SummaryRow';
 import { Text } from '../ui/Text';
@@ -33,19 +33,16 @@ export function RuleApprovalCard({ rule }: { rule: PricingRule }): ReactElement 
 
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.heading}>
-        <IconTile icon={ShieldCheck} />
-        <View style={styles.text}>
-          <Text variant="subheading" weight="semibold" numberOfLines={2}>
-            {rule.name}
-          </Text>
-          <Text color="textSecondary">
-            {approvedSubtotal === null
-              ? 'A recalled order needs a new approval.'
-              : 'The order grew after it was approved.'}
-          </Text>
-        </View>
-      </View>
+      <CardHeading icon={ShieldCheck}>
+        <Text variant="subheading" weight="semibold" numberOfLines={2}>
+          {rule.name}
+        </Text>
+        <Text color="textSecondary">
+          {approvedSubtotal === null
+            ? 'A recalled order needs a new approval.'
+            : 'The order grew after it was approved.'}
+        </Text>
+      </CardHeading>
       <View style={styles.amounts}>
         {approvedSubtotal !== null && (
           <SummaryRow label="Approved subtotal" value={money.format(approvedSubtotal)} />
@@ -77,7 +74,5 @@ export function RuleApprovalCard({ rule }: { rule: PricingRule }): ReactElement 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
   amounts: { gap: spacing.xs },
 });

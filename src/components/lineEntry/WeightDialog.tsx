@@ -1,6 +1,5 @@
 import WeightIcon from 'lucide-react-native/icons/weight';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Weight } from '../../domain/cart/lineDetails';
 import { WEIGHT_LIMIT_MESSAGE } from '../../domain/cart/lineEntries';
 import {
@@ -17,13 +16,9 @@ import type { KeypadKey } from '../../domain/money/amountEntry';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { useLayout } from '../../hooks/ui/useLayout';
-import { spacing } from '../../theme';
 import type { Result } from '../../utils/result';
-import { AmountDisplay } from '../ui/AmountDisplay';
+import { AmountPair } from '../ui/AmountPair';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 import { EntryDialog } from './EntryDialog';
 
 interface WeightDialogProps {
@@ -48,7 +43,6 @@ export function WeightDialog({
 }: WeightDialogProps): ReactElement {
   const money = useMoney();
   const locale = useLocale();
-  const { isShort } = useLayout();
   const [text, setText] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
   const [questionedText, setQuestionedText] = useState<string | null>(null);
@@ -58,7 +52,6 @@ export function WeightDialog({
     text === null ? initialWeight : { ...initialWeight, thousandths: parseWeight(text) };
   const weightText =
     text === null ? formatWeight(weight, locale) : formatTypedWeight(text, weight.unit, locale);
-  const cellStyle = [styles.cell, isShort && styles.shortCell];
   useAnnouncement(text === null ? null : weightText);
 
   function pressKey(key: KeypadKey): void {
@@ -101,31 +94,18 @@ export function WeightDialog({
       onConfirm={confirmWeight}
       onCancel={onCancel}
     >
-      <Card style={styles.card}>
-        <AmountDisplay
-          size="title"
-          align="left"
-          label="Weight"
-          amount={weightText}
-          color={text === null ? 'textSecondary' : 'text'}
-          style={cellStyle}
-        />
-        <Divider isVertical />
-        <AmountDisplay
-          size="title"
-          align="left"
-          label="Price"
-          amount={money.format(calculateWeightPrice(weight))}
-          color="accentText"
-          style={cellStyle}
-        />
-      </Card>
+      <AmountPair
+        entered={{
+          label: 'Weight',
+          amount: weightText,
+          color: text === null ? 'textSecondary' : 'text',
+        }}
+        derived={{
+          label: 'Price',
+          amount: money.format(calculateWeightPrice(weight)),
+          color: 'accentText',
+        }}
+      />
     </EntryDialog>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 0 },
-  cell: { flex: 1, paddingVertical: 10 },
-  shortCell: { paddingVertical: spacing.xs },
-});

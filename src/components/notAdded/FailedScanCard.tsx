@@ -1,6 +1,6 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { FailedScan } from '../../domain/scanning/failedScan';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
@@ -14,7 +14,7 @@ import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
+import { CardHeading } from '../ui/CardHeading';
 import { showFailure } from '../ui/showFailure';
 import { Text } from '../ui/Text';
 
@@ -55,15 +55,12 @@ export function FailedScanCard({ scan }: { scan: FailedScan }): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <View accessible style={styles.heading}>
-        <IconTile icon={ScanBarcode} tone="warning" />
-        <View style={styles.text}>
-          <Text weight="medium">{title}</Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {describeFailedScan(scan)}
-          </Text>
-        </View>
-      </View>
+      <CardHeading icon={ScanBarcode} tone="warning">
+        <Text weight="medium">{title}</Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {describeFailedScan(scan)}
+        </Text>
+      </CardHeading>
       <ButtonRow>
         {scan.kind === 'unknown' && renderButton('Search', 'tinted', searchProduct)}
         {scan.kind === 'unknown' &&
@@ -83,8 +80,6 @@ export function FailedScanCard({ scan }: { scan: FailedScan }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, marginTop: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
   // Three labels share the row of a small phone.
   button: { paddingHorizontal: spacing.xs },
 });

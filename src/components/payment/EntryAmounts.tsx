@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getEntryAmount, type TenderEntry } from '../../domain/payment/tenderEntry';
-import { useLayout } from '../../hooks/ui/useLayout';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { Payment } from '../../hooks/payment/usePayment';
-import { spacing, type ColorName } from '../../theme';
-import { AmountDisplay } from '../ui/AmountDisplay';
-import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
+import { useLayout } from '../../hooks/ui/useLayout';
+import type { ColorName } from '../../theme';
+import { AmountPair } from '../ui/AmountPair';
 
 /** `difference` is the entered amount minus the remaining amount. */
 function describeDifference(
@@ -28,36 +26,24 @@ function describeDifference(
 /** The entered amount, beside the change or shortfall that it leaves. */
 export function EntryAmounts({ payment }: { payment: Payment }): ReactElement {
   const money = useMoney();
-  const { isPhoneLandscape, isShort } = useLayout();
-  const cellStyle = [styles.cell, isShort && styles.shortCell];
+  const { isPhoneLandscape } = useLayout();
   const { entry, amountDue } = payment;
   const amount = getEntryAmount(entry, amountDue);
   const difference = amount - amountDue;
 
   return (
-    <Card style={[styles.card, isPhoneLandscape && styles.growing]}>
-      <AmountDisplay
-        size="title"
-        align="left"
-        label={entry.method === 'cash' ? 'Cash received' : 'Card amount'}
-        amount={money.format(amount)}
-        style={cellStyle}
-      />
-      <Divider isVertical />
-      <AmountDisplay
-        size="title"
-        align="left"
-        amount={money.format(Math.abs(difference))}
-        style={cellStyle}
-        {...describeDifference(entry, difference)}
-      />
-    </Card>
+    <AmountPair
+      entered={{
+        label: entry.method === 'cash' ? 'Cash received' : 'Card amount',
+        amount: money.format(amount),
+      }}
+      derived={{
+        amount: money.format(Math.abs(difference)),
+        ...describeDifference(entry, difference),
+      }}
+      style={isPhoneLandscape && styles.growing}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 0 },
-  growing: { flexGrow: 1 },
-  cell: { flex: 1, paddingVertical: 10 },
-  shortCell: { paddingVertical: spacing.xs },
-});
+const styles = StyleSheet.create({ growing: { flexGrow: 1 } });

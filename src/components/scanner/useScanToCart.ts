@@ -31,14 +31,14 @@ export function useScanToCart({
   ...options
 }: ScanToCartOptions = {}): ScanHandler {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
+  const reduxStore = useStore<RootState>();
   const navigation = useAppNavigation();
 
   function reportOutcome(outcome: ScanOutcome): void {
     // The server may answer after the cashier has left the screen.
-    const isFocused = navigation.isFocused();
+    const isScreenFocused = navigation.isFocused();
     if (outcome.type === 'customer') {
-      return onCustomer && isFocused
+      return onCustomer && isScreenFocused
         ? onCustomer()
         : showToast({ message: `Customer: ${truncateText(outcome.customerName)}` });
     }
@@ -48,15 +48,15 @@ export function useScanToCart({
         label: 'Open',
         onPress: () => navigation.navigate('SaleDetail', { saleId }),
       };
-      if (canOpenReceipt && isFocused && selectItemCount(store.getState()) === 0) {
+      if (canOpenReceipt && isScreenFocused && selectItemCount(reduxStore.getState()) === 0) {
         return action.onPress();
       }
-      return onReceipt && isFocused
+      return onReceipt && isScreenFocused
         ? onReceipt(saleId)
         : showToast({ tone: 'info', message: `Receipt of sale #${number}`, action });
     }
     if (outcome.type === 'not_added') {
-      if (!isCartShown || !isFocused) {
+      if (!isCartShown || !isScreenFocused) {
         showToast({ tone: 'error', message: shortenMessage(outcome.message) });
       }
     } else if (onProduct) {

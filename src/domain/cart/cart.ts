@@ -3,7 +3,7 @@ import type { LineDetails } from './lineDetails';
 
 export const MAX_QTY = 999;
 export const MAX_LINE_COUNT = 2_000;
-export const MAX_LABEL_LENGTH = 60;
+export const MAX_HOLD_LABEL_LENGTH = 60;
 export const MAX_NOTE_LENGTH = 200;
 
 /** A line as it is priced, sent and printed. Its amount is `unitPrice` × `qty`. */

@@ -1,7 +1,7 @@
 import { formatTime } from '../../utils/formatTime';
 import type { Locale } from '../../utils/locale';
 import { truncateText } from '../../utils/truncateText';
-import { MAX_LABEL_LENGTH, type Cart, type HeldCart } from './cart';
+import { MAX_HOLD_LABEL_LENGTH, type Cart, type HeldCart } from './cart';
 import { createClaimedCart, type LocalCart, type LocalHold } from './localCart';
 import { omitPriceApproval } from './priceChange';
 
@@ -56,7 +56,7 @@ export function createChangedCopy(hold: LocalHold, id: string, locale: Locale): 
   const title = getHeldCartTitle(hold.cart, locale);
   const label = isChangedCopy(hold.cart)
     ? title
-    : truncateText(title, MAX_LABEL_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+    : truncateText(title, MAX_HOLD_LABEL_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
   const unapprovedFields = { approvals: [], lines: hold.cart.lines.map(omitPriceApproval) };
   const cart = { ...hold.cart, ...unapprovedFields, id, label, revision: 1, claimedRevision: null };
   return { ...hold, cart, uploadStarted: false };

@@ -1,5 +1,6 @@
-import { getLineTotal, type Line } from '../cart/cart';
+import type { Line } from '../cart/cart';
 import { sumAmounts, type Cents } from '../money/money';
+import { getRuleSubtotal } from '../pricing/getRuleSubtotal';
 import type { CartTotals } from '../pricing/pricing';
 import { canAffordReward, type Customer, type LoyaltyReward } from './customer';
 
@@ -40,7 +41,7 @@ export function getUnusedRewardAmount(
   lines: readonly Line[],
   { adjustments }: CartTotals,
 ): Cents {
-  const lineTotal = sumAmounts(lines.filter(line => !line.isExemptFromRules).map(getLineTotal));
   const discounts = adjustments.filter(({ kind }) => kind === 'discount');
-  return Math.max(0, reward.value - lineTotal + sumAmounts(discounts.map(({ amount }) => amount)));
+  const netTotal = getRuleSubtotal(lines) - sumAmounts(discounts.map(({ amount }) => amount));
+  return Math.max(0, reward.value - netTotal);
 }

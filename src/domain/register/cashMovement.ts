@@ -1,6 +1,6 @@
 import type { Cents } from '../money/money';
 
-export const MAX_REASON_LENGTH = 120;
+export const MAX_MOVEMENT_REASON_LENGTH = 120;
 
 export const CASH_MOVEMENT_TYPES = ['cash_in', 'cash_out', 'drawer_open'] as const;
 export type CashMovementType = (typeof CASH_MOVEMENT_TYPES)[number];

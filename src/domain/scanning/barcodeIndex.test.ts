@@ -58,7 +58,7 @@ test('does not match a blank scan to a blank SKU', () => {
   expect(buildIndex({ sku: '' }).findProductIds(' ')).toEqual([]);
 });
 
-test('forgets a removed product', () => {
+test('does not find a removed product', () => {
   const index = buildIndex({ barcode: ['77'] });
 
   index.remove(buildProduct({ barcode: ['77'] }));

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_AMOUNT } from '../../domain/money/money';
 import {
   hasAmount,
-  MAX_REASON_LENGTH,
+  MAX_MOVEMENT_REASON_LENGTH,
   type CashMovementType,
 } from '../../domain/register/cashMovement';
 import { removeInvisibleCharacters } from '../../utils/removeInvisibleCharacters';
@@ -25,6 +25,6 @@ export function createCashMovementFormSchema(
       .overwrite(removeInvisibleCharacters)
       .trim()
       .min(1, 'Choose or type a reason.')
-      .max(MAX_REASON_LENGTH, `Use at most ${MAX_REASON_LENGTH} characters.`),
+      .max(MAX_MOVEMENT_REASON_LENGTH, `Use at most ${MAX_MOVEMENT_REASON_LENGTH} characters.`),
   });
 }

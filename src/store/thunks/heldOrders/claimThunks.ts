@@ -1,7 +1,6 @@
 import { getResult } from '../../../api/apiError';
-import { UNCACHED, UNTRACKED } from '../../../api/baseApi';
+import { UNTRACKED } from '../../../api/baseApi';
 import { heldCartsApi, type CartVersion } from '../../../api/heldCartsApi';
-import { registerSessionsApi } from '../../../api/registerSessionsApi';
 import type { CartRevision, HeldCart } from '../../../domain/cart/cart';
 import type { LocalHold } from '../../../domain/cart/localCart';
 import { createReleasingHold } from '../../../domain/cart/localHold';
@@ -16,6 +15,7 @@ import {
 import { selectIsOffline } from '../../slices/connectionSlice';
 import { selectRegisterSession } from '../../slices/registerSlice';
 import type { AppThunk } from '../../types';
+import { fetchRegisterSummary } from '../register/summaryThunks';
 import { sendWrite, storeThenSend, type Write, type WriteResult } from '../storeThenSend';
 
 const { claimHeldCart, listHeldVersions, saveHeldCart } = heldCartsApi.endpoints;
@@ -58,8 +58,7 @@ function checkSessionOpen(id: string | undefined): AppThunk<Promise<Result<boole
     if (id === undefined || id !== selectRegisterSession(getState())?.id) {
       return createSuccess(false);
     }
-    const { getRegisterSummary } = registerSessionsApi.endpoints;
-    const summary = await getResult(dispatch(getRegisterSummary.initiate(id, UNCACHED)));
+    const summary = await dispatch(fetchRegisterSummary(id));
     if (summary.ok) {
       return createSuccess(summary.value.status === 'open');
     }

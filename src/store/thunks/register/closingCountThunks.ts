@@ -9,7 +9,7 @@ import { selectRegisterSession } from '../../slices/registerSlice';
 import type { AppThunk } from '../../types';
 import { REGISTER_NOT_OPEN } from '../failures';
 import { flushAuditEvents } from './auditThunks';
-import { fetchRegisterSummary } from './expectedCashThunks';
+import { fetchRegisterSummary } from './summaryThunks';
 
 /** Resolves with the server's figures only once the count is on the server or in storage. */
 export function submitClosingCount(countedCash: Cents): AppThunk<Promise<Result<RegisterSummary>>> {

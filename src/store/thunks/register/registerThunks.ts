@@ -31,7 +31,7 @@ import { holdCart } from '../heldOrders/holdThunks';
 import { storeThenSend } from '../storeThenSend';
 import { flushAuditEvents } from './auditThunks';
 import { fetchClosingReport, printAfterClosing, requestClosingReport } from './closingReportThunks';
-import { fetchRegisterSummary } from './expectedCashThunks';
+import { fetchRegisterSummary } from './summaryThunks';
 
 const { openRegisterSession, closeRegisterSession } = registerSessionsApi.endpoints;
 
