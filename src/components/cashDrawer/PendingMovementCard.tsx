@@ -1,17 +1,17 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { isRejection } from '../../api/apiError';
 import type { CashMovementRequest } from '../../api/schemas/cashMovements';
 import { CASH_MOVEMENT_LABELS, hasAmount } from '../../domain/register/cashMovement';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useMoney } from '../../hooks/app/useMoney';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useLayout } from '../../hooks/ui/useLayout';
 import {
   discardPendingMovement,
   resendMovement,
 } from '../../store/thunks/register/cashMovementThunks';
-import { spacing } from '../../theme';
+import { Columns } from '../layout/Columns';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
@@ -33,6 +33,7 @@ export function PendingMovementCard({
 }: PendingMovementCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const money = useMoney();
+  const { isPhoneLandscape } = useLayout();
   const title = `${CASH_MOVEMENT_LABELS[request.type]} not confirmed`;
   useAnnouncement(title);
   const [wasRefused, setWasRefused] = useState(false);
@@ -48,16 +49,9 @@ export function PendingMovementCard({
     () => showToast({ tone: 'info', message: 'Entry removed. It was not recorded.' }),
   );
 
-  return (
-    <Card style={styles.card}>
-      <EmptyState
-        icon={CircleQuestionMark}
-        iconSize="medium"
-        tone="warning"
-        title={title}
-        message="The store server did not confirm it, so it may or may not be saved. Trying again cannot record it twice."
-      />
-      <Divider />
+  const details = (
+    <>
+      {!isPhoneLandscape && <Divider />}
       {hasAmount(request.type) && (
         <SummaryRow label="Amount" value={money.format(request.amount)} />
       )}
@@ -77,10 +71,24 @@ export function PendingMovementCard({
           onPress={discard.runAction}
         />
       )}
+    </>
+  );
+
+  return (
+    <Card>
+      <Columns
+        isSideBySide={isPhoneLandscape}
+        first={
+          <EmptyState
+            icon={CircleQuestionMark}
+            iconSize="medium"
+            tone="warning"
+            title={title}
+            message="The store server did not confirm it, so it may or may not be saved. Trying again cannot record it twice."
+          />
+        }
+        second={details}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-});

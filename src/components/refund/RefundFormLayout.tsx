@@ -7,6 +7,7 @@ import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { RefundForm } from '../../hooks/refund/useRefundForm';
+import { useRightEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectIsOffline } from '../../store/slices/connectionSlice';
@@ -22,7 +23,8 @@ import { Screen } from '../ui/Screen';
 import { ScrollArea } from '../ui/ScrollArea';
 import { VirtualList } from '../ui/VirtualList';
 import { RefundAmountRows } from './RefundAmountRows';
-import { RefundOptions } from './RefundOptions';
+import { RefundReasons } from './RefundReasons';
+import { RestockToggle } from './RestockToggle';
 
 const SIDE_COLUMN_WIDTH = '42%';
 
@@ -39,7 +41,7 @@ interface RefundFormLayoutProps<Item> {
   children: ReactNode;
 }
 
-/** A refund before it is sent. In landscape, its amounts move beside the items. */
+/** A refund before it is sent. In landscape, its reason and amounts move beside the items. */
 export function RefundFormLayout<Item>({
   title,
   headerAction,
@@ -58,14 +60,17 @@ export function RefundFormLayout<Item>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const { content } = draft;
   const isSideBySide = isPhoneLandscape || isTwoPane;
+  // In a low window the error would otherwise push the reasons out of view.
+  const areAmountsShown = !(isPhoneLandscape && form.isReasonMissing);
   const excessCashWarning = useExcessCashWarning();
-  const options = <RefundOptions form={form} hasSale={draft.source.type === 'sale'} />;
+  const rightEdgeStyle = useRightEdgeStyle();
+  const reasons = <RefundReasons form={form} hasSale={draft.source.type === 'sale'} />;
 
   useEffect(() => {
-    if (form.isReasonMissing) {
+    if (form.isReasonMissing && !isSideBySide) {
       listRef.current?.scrollToEnd();
     }
-  }, [form.isReasonMissing]);
+  }, [form.isReasonMissing, isSideBySide]);
 
   return (
     <Screen
@@ -92,16 +97,33 @@ export function RefundFormLayout<Item>({
             </CardRow>
           )}
           ListHeaderComponent={<View style={styles.listHeader}>{children}</View>}
-          ListFooterComponent={isTwoPane ? null : <View style={styles.listFooter}>{options}</View>}
+          ListFooterComponent={
+            <View style={styles.listFooter}>
+              {!isSideBySide && reasons}
+              {!isTwoPane && <RestockToggle form={form} />}
+            </View>
+          }
           contentContainerStyle={styles.list}
         />
       </View>
-      <View style={[isSideBySide && styles.sideColumn, isPhoneLandscape && styles.white]}>
-        {isTwoPane && <ScrollArea>{options}</ScrollArea>}
+      <View
+        style={[
+          isSideBySide && styles.sideColumn,
+          isPhoneLandscape && [styles.white, rightEdgeStyle],
+        ]}
+      >
+        {isSideBySide && (
+          <ScrollArea>
+            {reasons}
+            {isTwoPane && <RestockToggle form={form} />}
+          </ScrollArea>
+        )}
         <Footer variant={isPhoneLandscape ? 'plain' : 'bar'}>
-          <View style={styles.amounts}>
-            <RefundAmountRows content={content} />
-          </View>
+          {areAmountsShown && (
+            <View style={styles.amounts}>
+              <RefundAmountRows content={content} />
+            </View>
+          )}
           <ErrorText
             message={form.isReasonMissing ? 'Choose a reason.' : form.failure?.message}
             align="center"

@@ -5,18 +5,15 @@ import {
   type RefundForm,
 } from '../../hooks/refund/useRefundForm';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/ChipGroup';
 import { SectionHeading } from '../ui/SectionHeading';
-import { ToggleRow } from '../ui/ToggleRow';
 
-interface RefundOptionsProps {
+interface RefundReasonsProps {
   form: RefundForm;
   hasSale: boolean;
 }
 
-/** The reason, and whether the goods go back in stock. */
-export function RefundOptions({ form, hasSale }: RefundOptionsProps): ReactElement {
+export function RefundReasons({ form, hasSale }: RefundReasonsProps): ReactElement {
   const { isTablet } = useLayout();
   const reasons = hasSale ? SALE_REFUND_REASONS : RETURN_REASONS;
   return (
@@ -29,13 +26,6 @@ export function RefundOptions({ form, hasSale }: RefundOptionsProps): ReactEleme
         value={form.reason}
         onChange={form.changeReason}
       />
-      <Card variant="list">
-        <ToggleRow
-          title="Put back in stock"
-          value={form.isRestocked}
-          onValueChange={form.changeRestocked}
-        />
-      </Card>
     </>
   );
 }
