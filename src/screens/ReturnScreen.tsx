@@ -6,10 +6,12 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { ListRow } from '../components/ui/ListRow';
 import { showFailure } from '../components/ui/showFailure';
 import { Text } from '../components/ui/Text';
+import { formatLineQuantity, getLineTitle } from '../domain/cart/describeLine';
 import { hasPayment } from '../domain/cart/localCart';
 import { createReturnDraft } from '../domain/refund/refundDraft';
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import { useAppNavigation } from '../hooks/app/useAppNavigation';
+import { useLocale } from '../hooks/app/useLocale';
 import { useMoney } from '../hooks/app/useMoney';
 import { useRefundForm } from '../hooks/refund/useRefundForm';
 import { selectReturnLines } from '../store/selectors/refundSelectors';
@@ -22,6 +24,7 @@ const TITLE = 'Return without receipt';
 export function ReturnScreen(): ReactElement {
   const navigation = useAppNavigation();
   const money = useMoney();
+  const locale = useLocale();
   const form = useRefundForm(showFailure);
   const lines = useAppSelector(selectReturnLines);
   const isPaying = useAppSelector(state => hasPayment(selectCart(state)));
@@ -53,8 +56,8 @@ export function ReturnScreen(): ReactElement {
       getItemKey={line => line.id}
       renderItem={line => (
         <ListRow
-          title={line.nameSnapshot}
-          subtitle={`${line.qty} × ${money.format(line.unitPrice)}`}
+          title={getLineTitle(line)}
+          subtitle={`${formatLineQuantity(line, locale)} × ${money.format(line.details?.weight?.pricePerUnit ?? line.unitPrice)}`}
           trailing={<Text weight="semibold">{money.format(line.net)}</Text>}
         />
       )}

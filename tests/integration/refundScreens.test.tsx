@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { getProductByName, MANAGER } from '../../dev/fixtures';
 import { selectHasFeature } from '../../src/store/slices/catalogSlice';
 import { finishRefund } from '../../src/store/thunks/refund/recordedRefundThunks';
+import { startNewSale } from '../../src/store/thunks/sale/saleThunks';
+import { scanBarcode as routeScan } from '../../src/store/thunks/scanning/scanThunks';
 import { setUpRegister } from '../support/headlessRegister';
 import { dropRefunds, refundFirstSale } from '../support/refundSteps';
-import { sellDiscountedOrder } from '../support/registerActions';
+import { payExactCash, sellDiscountedOrder } from '../support/registerActions';
 import { renderApp, type AppOptions, type RenderedApp } from '../support/renderApp';
 import { approveWithPin, openMenuItem, pressControl, scanBarcode } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
@@ -114,12 +116,30 @@ test('a server without the refunds feature offers no refund', async () => {
   expect(screen.queryByLabelText('Refund')).toBeNull();
 });
 
+test('a weighed line is listed with its weight', async () => {
+  await renderApp({
+    serverOptions: { products: [getProductByName('Yellow Onions')] },
+    async arrange(register) {
+      await register.dispatch(routeScan('2100401027502'));
+      await payExactCash(register);
+      register.dispatch(startNewSale());
+    },
+  });
+  scanBarcode('1001');
+
+  await pressControl('Refund');
+
+  expect(await screen.findByText('2.750 kg sold')).toBeOnTheScreen();
+});
+
 describe('a return of an age-restricted item', () => {
+  const wine = getProductByName('Pinot Noir 750 ml');
+
   async function renderWineReturn(): Promise<void> {
-    await renderApp();
+    await renderApp({ serverOptions: { products: [wine] } });
     await openMenuItem('Return without receipt');
     await screen.findByText('Scan what is coming back');
-    scanBarcode(getProductByName('Pinot Noir 750 ml').barcode[0]);
+    scanBarcode(wine.barcode[0]);
     await screen.findByLabelText('Refund $17.31');
   }
 

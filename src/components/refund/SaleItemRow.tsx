@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
+import { formatLineQuantity, getLineTitle } from '../../domain/cart/describeLine';
 import { calculateLineRefund, sumPaidAmounts } from '../../domain/refund/calculateRefund';
 import type { RefundSelection } from '../../domain/refund/refund';
 import type { RefundBasis } from '../../domain/refund/refundBasis';
 import type { RefundFeeItem, RefundItem, RefundLineItem } from '../../domain/refund/refundItems';
 import { setSelectedQty, toggleSelectedFee } from '../../domain/refund/refundSelection';
+import { useLocale } from '../../hooks/app/useLocale';
+import type { Locale } from '../../utils/locale';
 import { QuantityStepper } from '../ui/QuantityStepper';
 import { RefundItemRow } from './RefundItemRow';
 
@@ -14,12 +17,15 @@ interface SaleItemRowProps<Item = RefundItem> {
   onChange: (selection: RefundSelection) => void;
 }
 
-function describeQuantities({ line, deposit, refundedQty }: RefundLineItem): string {
+function describeQuantities(
+  { line, deposit, refundedQty }: RefundLineItem,
+  locale: Locale,
+): string {
   if (refundedQty >= line.qty) {
     return 'Refunded';
   }
   return [
-    `${line.qty} sold`,
+    `${formatLineQuantity(line, locale)} sold`,
     deposit && 'with deposit',
     refundedQty > 0 && `${refundedQty} refunded`,
   ]
@@ -34,6 +40,7 @@ function LineRow({
   selection,
   onChange,
 }: SaleItemRowProps<RefundLineItem>): ReactElement {
+  const locale = useLocale();
   const { line, deposit, refundedQty } = item;
   const selectedQty = selection.lines.find(({ lineId }) => lineId === line.id)?.qty ?? 0;
   const remainingQty = line.qty - refundedQty;
@@ -45,8 +52,8 @@ function LineRow({
 
   return (
     <RefundItemRow
-      name={line.nameSnapshot}
-      detail={describeQuantities(item)}
+      name={getLineTitle(line)}
+      detail={describeQuantities(item, locale)}
       amount={remainingQty > 0 ? sumPaidAmounts({ lines, fees: [] }, basis) : undefined}
       isSelected={selectedQty > 0}
       onToggle={() => selectQty(selectedQty > 0 ? 0 : remainingQty)}
@@ -55,7 +62,7 @@ function LineRow({
         remainingQty > 1 && (
           <QuantityStepper
             itemId={line.id}
-            itemName={line.nameSnapshot}
+            itemName={getLineTitle(line)}
             value={selectedQty}
             onDecrement={() => selectQty(Math.max(selectedQty - 1, 1))}
             onIncrement={() => selectQty(selectedQty + 1)}
