@@ -6,8 +6,9 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { ListRow } from '../components/ui/ListRow';
 import { showFailure } from '../components/ui/showFailure';
 import { Text } from '../components/ui/Text';
-import { formatLineQuantity, getLineTitle } from '../domain/cart/describeLine';
+import { getLineTitle } from '../domain/cart/describeLine';
 import { hasPayment } from '../domain/cart/localCart';
+import { formatWeight } from '../domain/cart/weight';
 import { createReturnDraft } from '../domain/refund/refundDraft';
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import { useAppNavigation } from '../hooks/app/useAppNavigation';
@@ -57,7 +58,11 @@ export function ReturnScreen(): ReactElement {
       renderItem={line => (
         <ListRow
           title={getLineTitle(line)}
-          subtitle={`${formatLineQuantity(line, locale)} × ${money.format(line.details?.weight?.pricePerUnit ?? line.unitPrice)}`}
+          subtitle={
+            line.details?.weight
+              ? formatWeight(line.details.weight, locale)
+              : `${line.qty} × ${money.format(line.unitPrice)}`
+          }
           trailing={<Text weight="semibold">{money.format(line.net)}</Text>}
         />
       )}
