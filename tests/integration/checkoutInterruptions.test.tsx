@@ -35,14 +35,23 @@ test('a sign-in that expires at Confirm leads back to the payment', async () => 
   expect(server.listSales().map(sale => sale.total)).toEqual([1980]);
 });
 
-test('a price change waits on the cart while Payment keeps its amount', async () => {
+async function updatePriceDuringPayment() {
   const { server } = await renderPayment({ serverOptions: SERVER_OPTIONS });
-
   server.updateProduct(TEN_DOLLAR_PRODUCT.id, { price: 1200 });
   await screen.findByLabelText(/^Canvas Tote Bag, \$12\.00/, { includeHiddenElements: true });
+}
+
+test('a price update does not interrupt Payment', async () => {
+  await updatePriceDuringPayment();
 
   expect(screen.queryByText('Price changed')).toBeNull();
+});
+
+test('a price update during Payment waits on the cart, at the old total', async () => {
+  await updatePriceDuringPayment();
+
   await pressControl('Back');
+
   expect(await screen.findByText('Price changed')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay $19.80' })).toBeOnTheScreen();
 });

@@ -59,14 +59,23 @@ describe('search', () => {
     expect(await screen.findByText('Search with at most 100 characters.')).toBeOnTheScreen();
   });
 
-  test('shows the message of a rejected search and keeps the cart', async () => {
+  test('shows the message of a rejected search', async () => {
     const { server } = await openCustomer();
     rejectRequests(server, 'GET', '/customers');
 
     await typeText(SEARCH_LABEL, 'maya');
 
     expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('keeps the cart after a rejected search', async () => {
+    const { server } = await openCustomer();
+    rejectRequests(server, 'GET', '/customers');
+    await typeText(SEARCH_LABEL, 'maya');
+    await screen.findByText(REJECTION_MESSAGE);
+
     await pressControl('Back');
+
     expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
   });
 });

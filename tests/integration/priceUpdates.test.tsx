@@ -19,13 +19,21 @@ async function answerPriceUpdate(verb: 'Keep' | 'Update'): Promise<void> {
   await screen.findByLabelText(SEARCH_LABEL);
 }
 
-test('the strip opens the list, and changes no price', async () => {
+test('the strip opens the list', async () => {
   await renderPriceUpdate();
 
   await pressControl('Price changed');
 
   expect(await screen.findByText('$10.00 to $12.00')).toBeOnTheScreen();
+});
+
+test('leaving the list without an answer changes no price', async () => {
+  await renderPriceUpdate();
+  await pressControl('Price changed');
+  await screen.findByText('$10.00 to $12.00');
+
   await pressControl('Back');
+
   expect(await screen.findByRole('button', { name: 'Pay $11.00' })).toBeOnTheScreen();
 });
 

@@ -108,7 +108,7 @@ export function createProductCache({
   logError,
 }: ProductCacheOptions): ProductCache {
   /** Assigned when the Redux store applies `middleware`, before any other member is used. */
-  let store: MiddlewareAPI;
+  let reduxStore: MiddlewareAPI;
   let sessionController = new AbortController();
   let session = createSession(sessionController.signal);
   let loading: Promise<void> | undefined;
@@ -116,17 +116,17 @@ export function createProductCache({
   const writeScheduler = createWriteScheduler({
     delayMs: config.catalogWriteDelayMs,
     write: saveCatalog,
-    onHealthChanged: isHealthy => store.dispatch(catalogWriteHealthChanged(isHealthy)),
+    onHealthChanged: isHealthy => reduxStore.dispatch(catalogWriteHealthChanged(isHealthy)),
   });
 
   function getServerId(): string | undefined {
-    return selectServerPairing(store.getState())?.serverId;
+    return selectServerPairing(reduxStore.getState())?.serverId;
   }
 
   async function saveCatalog(): Promise<boolean> {
     await loading;
     const checkpoint = createCheckpoint(session.syncState, getServerId());
-    return catalogStorage.save({ shards: selectShards(store.getState()), checkpoint });
+    return catalogStorage.save({ shards: selectShards(reduxStore.getState()), checkpoint });
   }
 
   function createSession(signal: AbortSignal): CatalogSession {
@@ -134,8 +134,8 @@ export function createProductCache({
       signal,
       barcodeIndex: new BarcodeIndex(),
       searchIndexer: createSearchIndexer({
-        getProduct: id => selectProductById(store.getState(), id),
-        onUpdated: isComplete => store.dispatch(searchIndexUpdated({ isComplete })),
+        getProduct: id => selectProductById(reduxStore.getState(), id),
+        onUpdated: isComplete => reduxStore.dispatch(searchIndexUpdated({ isComplete })),
         signal,
       }),
       enqueueSync: createCoalescingQueue(),
@@ -150,7 +150,7 @@ export function createProductCache({
     const loadedIds: string[] = [];
     const checkpoint = await catalogStorage.load((shardIndex, products) => {
       if (products.length > 0 && !signal.aborted) {
-        store.dispatch(shardLoaded({ shardIndex, products }));
+        reduxStore.dispatch(shardLoaded({ shardIndex, products }));
         barcodeIndex.addWithDeferredSkus(products);
         products.forEach(product => loadedIds.push(product.id));
       }
@@ -160,7 +160,7 @@ export function createProductCache({
       session.syncState = restoreSyncState(checkpoint);
     }
     if (loadedIds.length > 0 && !signal.aborted) {
-      store.dispatch(searchIndexUpdated({ isComplete: false }));
+      reduxStore.dispatch(searchIndexUpdated({ isComplete: false }));
       searchIndexer.enqueue(loadedIds);
       // Not awaited: a lookup by SKU completes this itself if it comes first.
       sleep(0).then(() => forEachInBatches(SHARD_INDEXES, () => barcodeIndex.indexDeferredList()));
@@ -177,7 +177,7 @@ export function createProductCache({
   }
 
   const middleware: Middleware = middlewareApi => {
-    store = middlewareApi;
+    reduxStore = middlewareApi;
     return next => action => {
       if (storeDataCleared.match(action)) {
         // Before the reducers, so that no subscriber searches the old indexes.
@@ -187,9 +187,9 @@ export function createProductCache({
       if (stockChanged.match(action)) {
         session.recentStockChanges.set(action.payload.productId, action.payload);
       }
-      const previousState = store.getState();
+      const previousState = reduxStore.getState();
       const result = next(action);
-      const state = store.getState();
+      const state = reduxStore.getState();
       if (selectShards(state) !== selectShards(previousState) && !shardLoaded.match(action)) {
         const changedIds = findChangedIds(action, previousState, state);
         updateIndexes(session, changedIds, previousState, state);

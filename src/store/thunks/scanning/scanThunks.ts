@@ -204,6 +204,7 @@ export function retryFailedScan(scan: FailedScan): AppThunk<Promise<Result>> {
       return dispatch(sellProduct(pluProduct.id, scan));
     }
     const previousScans = selectFailedScans(getState());
+    // Not awaited yet: a new entry is listed before any lookup, and replaces `scan` at once.
     const outcome = dispatch(scanBarcode(scan.barcode));
     if (selectFailedScans(getState()).some(entry => !previousScans.includes(entry))) {
       dispatch(failedScansRemoved([scan.id]));
