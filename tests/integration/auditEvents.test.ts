@@ -8,6 +8,7 @@ import { failedScansSkipped } from '../../src/store/slices/cartsSlice';
 import { requestApproval, submitApprovalPin } from '../../src/store/thunks/auth/approvalThunks';
 import {
   changeCartLineQty,
+  clearCart,
   removeCartLine,
   restoreCartLine,
 } from '../../src/store/thunks/cart/cartThunks';
@@ -181,7 +182,8 @@ describe('other events', () => {
     unwrapResult(await refundFirstSale(register));
     register.dispatch(registerLocked());
 
-    ringAndClear(register);
+    addLamp(register);
+    unwrapResult(register.dispatch(clearCart()));
 
     expect(await sendEvents(register, server)).toMatchObject([
       { type: 'cart_cleared', amount: 2500 },
