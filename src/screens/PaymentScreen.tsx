@@ -14,6 +14,7 @@ import { TenderForm } from '../components/payment/TenderForm';
 import { TenderList } from '../components/payment/TenderList';
 import { TotalChangeDialog } from '../components/payment/TotalChangeDialog';
 import { StatusBanner } from '../components/status/StatusBanner';
+import { ExitGuard } from '../components/ui/ExitGuard';
 import { KeypadLayout } from '../components/ui/KeypadLayout';
 import type { KeypadKey } from '../domain/money/amountEntry';
 import { useRewardOffer } from '../hooks/customer/useRewardOffer';
@@ -24,7 +25,8 @@ import { useLayout } from '../hooks/ui/useLayout';
 export function PaymentScreen(): ReactElement {
   const { isPhoneLandscape, isShort, isTablet, isTwoPane } = useLayout();
   const payment = usePayment();
-  const { pendingExit, clearPendingExit, setOrderAside } = usePaymentExit(payment);
+  const { isExitBlocked, handleBlockedExit, pendingExit, clearPendingExit, setOrderAside } =
+    usePaymentExit(payment);
   const [isRedeeming, setIsRedeeming] = useState(false);
   const openRedeemDialog = useCallback(() => setIsRedeeming(true), []);
   const rewardOffer = useRewardOffer(openRedeemDialog);
@@ -91,6 +93,7 @@ export function PaymentScreen(): ReactElement {
         {isPhoneLandscape && <TenderList payment={payment} />}
       </KeypadLayout>
       {isRedeeming && <RedeemDialog onClose={() => setIsRedeeming(false)} />}
+      <ExitGuard isActive={isExitBlocked} onBlockedExit={handleBlockedExit} />
       {pendingExit && <KeepPaymentDialog pendingExit={pendingExit} onClose={clearPendingExit} />}
       <TotalChangeDialog payment={payment} />
     </CheckoutLayout>

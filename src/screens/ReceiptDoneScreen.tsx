@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { CheckoutLayout } from '../components/payment/CheckoutLayout';
 import { OutcomePane } from '../components/payment/OutcomePane';
 import { PointsRows } from '../components/payment/PointsRows';
@@ -10,15 +10,15 @@ import { ReceiptPane } from '../components/receipt/ReceiptPane';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { SummaryRow } from '../components/ui/SummaryRow';
-import type { CompletedCart } from '../domain/cart/localCart';
+import type { Sale } from '../domain/sale/sale';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { useMoney } from '../hooks/app/useMoney';
 import { useSaleReceipt } from '../hooks/sales/useSaleReceipt';
 import { selectHasPrinter } from '../store/selectors/printerSelectors';
 import { startNewSale } from '../store/thunks/sale/saleThunks';
 
-export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactElement {
-  const { sale } = cart;
+/** Memoized, because the cart changes at each stage of printing. */
+export const ReceiptDoneScreen = memo(({ sale }: { sale: Sale }): ReactElement => {
   const dispatch = useAppDispatch();
   const money = useMoney();
   const receipt = useSaleReceipt(sale);
@@ -35,10 +35,10 @@ export function ReceiptDoneScreen({ cart }: { cart: CompletedCart }): ReactEleme
             <PointsRows sale={sale} />
           </Card>
         }
-        notice={<ReceiptNotice cart={cart} />}
+        notice={<ReceiptNotice saleId={sale.id} />}
         secondaryAction={hasPrinter && <ReceiptButton saleId={sale.id} />}
         mainAction={<Button label="New sale" onPress={() => dispatch(startNewSale())} />}
       />
     </CheckoutLayout>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CartPane } from '../components/cart/CartPane';
 import { SellFooter } from '../components/cart/SellFooter';
@@ -8,16 +8,12 @@ import { SellHeader } from '../components/menu/SellHeader';
 import { useScanToCart } from '../components/scanner/useScanToCart';
 import { Screen } from '../components/ui/Screen';
 import { useUnfinishedWorkRedirects } from '../hooks/app/useUnfinishedWorkRedirects';
-import { useSearchQuery } from '../hooks/catalog/useSearchQuery';
 import { useLayout } from '../hooks/ui/useLayout';
 import { spacing } from '../theme';
 
-export function SellScreen(): ReactElement {
+/** Memoized, because the hooks of `SellScreen` render whenever another screen opens or closes. */
+const SellLayout = memo((): ReactElement => {
   const { isTwoPane, isPhoneLandscape } = useLayout();
-  const { query, clearQuery } = useSearchQuery();
-
-  useScanToCart({ canOpenReceipt: true });
-  useUnfinishedWorkRedirects();
 
   const searchBar = (
     <ProductSearchBar style={isPhoneLandscape ? styles.headerSearch : styles.search} />
@@ -31,11 +27,17 @@ export function SellScreen(): ReactElement {
     >
       <View style={styles.catalog}>
         {!isPhoneLandscape && searchBar}
-        <Catalog query={query} onClearQuery={clearQuery} />
+        <Catalog />
       </View>
       {isTwoPane ? <CartPane /> : <SellFooter />}
     </Screen>
   );
+});
+
+export function SellScreen(): ReactElement {
+  useScanToCart({ canOpenReceipt: true });
+  useUnfinishedWorkRedirects();
+  return <SellLayout />;
 }
 
 const styles = StyleSheet.create({

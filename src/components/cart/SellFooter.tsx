@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
@@ -23,7 +23,7 @@ const INLINE_TOAST_SLOT = {
 } as const;
 
 /** The cart as one-pane Sell shows it. Over a phone's soft keyboard it leaves room for results. */
-export const SellFooter = memo((): ReactElement | null => {
+export function SellFooter(): ReactElement | null {
   const styles = useStyles();
   const { isPhoneLandscape, isTablet } = useLayout();
   const hasLine = useAppSelector(state => Boolean(selectLastChangedLine(state)));
@@ -61,7 +61,7 @@ export const SellFooter = memo((): ReactElement | null => {
       </ToastAnchor>
     </ToastAnchor>
   );
-});
+}
 
 const useStyles = createStyleHook(colors => ({
   fill: { flex: 1 },

@@ -8,6 +8,9 @@ import { ProductRow } from './ProductRow';
 import { ProductTile } from './ProductTile';
 import { GRID_PADDING, TILE_MARGIN, useTileLayout } from './useTileLayout';
 
+/** Fewer rows than usual are drawn ahead, because each key of a search renders them again. */
+const ROWS_OPTIONS = { drawDistance: 32, onScrollBeginDrag: Keyboard.dismiss };
+
 interface ProductListProps {
   variant: 'tiles' | 'rows';
   productIds: string[];
@@ -63,10 +66,11 @@ export function ProductList({
       numColumns={variant === 'tiles' ? columnCount : 1}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      onScrollBeginDrag={variant === 'rows' ? Keyboard.dismiss : undefined}
+
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       contentContainerStyle={{ paddingHorizontal: GRID_PADDING, paddingBottom }}
+      {...(variant === 'rows' && ROWS_OPTIONS)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
@@ -19,7 +19,7 @@ const SEARCH_LABEL = 'Search name, SKU or barcode';
 const NUMERIC_CODE = /^\d{3,}$/;
 
 /** The search field and the camera button. Enter adds a typed code or PLU, and keeps typed words. */
-export const ProductSearchBar = memo(({ style }: { style: StyleProp<ViewStyle> }): ReactElement => {
+export function ProductSearchBar({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
   const dispatch = useAppDispatch();
 
   const { isTablet, isLandscape } = useLayout();
@@ -74,4 +74,4 @@ export const ProductSearchBar = memo(({ style }: { style: StyleProp<ViewStyle> }
       containerStyle={style}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -17,7 +17,7 @@ import { MenuButton } from './MenuButton';
 const WIDE_MIN_WIDTH = 700;
 
 /** `searchBar` takes the position of the title. */
-export const SellHeader = memo(({ searchBar }: { searchBar?: ReactNode }): ReactElement => {
+export function SellHeader({ searchBar }: { searchBar?: ReactNode }): ReactElement {
   const { isTablet, width } = useLayout();
   const storeName = useAppSelector(selectStoreName);
   const isLocked = useAppSelector(selectIsLocked);
@@ -44,7 +44,7 @@ export const SellHeader = memo(({ searchBar }: { searchBar?: ReactNode }): React
       )}
     </Header>
   );
-});
+}
 
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },

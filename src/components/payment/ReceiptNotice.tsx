@@ -1,11 +1,10 @@
 import Printer from 'lucide-react-native/icons/printer';
 import PrinterCheck from 'lucide-react-native/icons/printer-check';
 import type { ReactElement } from 'react';
-import type { CompletedCart } from '../../domain/cart/localCart';
 import { isDelivered } from '../../domain/receipt/delivery';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { selectFailedPulse, selectReceiptStatus } from '../../store/selectors/receiptSelectors';
-import { selectReceiptDelivery } from '../../store/slices/cartsSlice';
+import { selectCart, selectReceiptDelivery } from '../../store/slices/cartsSlice';
 import { selectReceiptJob } from '../../store/slices/printerSlice';
 import { PrintFailureNotice } from '../status/PrintFailureNotice';
 import {
@@ -20,11 +19,13 @@ const DELIVERED_PRESENTATIONS = {
   assumed: { tone: 'neutral', icon: Printer },
 } as const;
 
-/** What became of the receipt and the drawer pulse of `cart`. */
-export function ReceiptNotice({ cart }: { cart: CompletedCart }): ReactElement {
-  const saleId = cart.sale.id;
+/** What became of the receipt and the drawer pulse of the completed sale. */
+export function ReceiptNotice({ saleId }: { saleId: string }): ReactElement {
   const status = useAppSelector(state => selectReceiptStatus(state, saleId));
-  const failedPulse = useAppSelector(state => selectFailedPulse(state, cart));
+  const failedPulse = useAppSelector(state => {
+    const cart = selectCart(state);
+    return cart.status === 'completed' ? selectFailedPulse(state, cart) : null;
+  });
   const hasPrintedBefore = useAppSelector(state =>
     isDelivered(selectReceiptDelivery(state, saleId)),
   );

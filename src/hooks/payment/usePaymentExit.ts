@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Tender } from '../../domain/payment/tender';
 import { cartDialogOpened } from '../../store/slices/cartFeedbackSlice';
@@ -14,6 +14,8 @@ export interface PendingExit {
 }
 
 export interface PaymentExit {
+  isExitBlocked: boolean;
+  handleBlockedExit(action: NavigationAction): void;
   pendingExit: PendingExit | null;
   clearPendingExit(): void;
   setOrderAside(): void;
@@ -30,16 +32,14 @@ export function usePaymentExit(payment: Payment): PaymentExit {
   const offlineCharge = isOffline && entryTender?.method === 'card' ? entryTender : null;
   // A split without tenders returns to a single payment.
   const isEmptySplit = entry.isSplit && settlement.tenders.length === 0;
-  usePreventRemove((offlineCharge !== null || isEmptySplit) && !isSending, ({ data }) => {
+
+  function handleBlockedExit(action: NavigationAction): void {
     if (offlineCharge) {
-      setPendingExit({
-        tender: offlineCharge,
-        completeExit: () => navigation.dispatch(data.action),
-      });
+      setPendingExit({ tender: offlineCharge, completeExit: () => navigation.dispatch(action) });
     } else {
       updateEntry({ type: 'reset' });
     }
-  });
+  }
 
   // The cashier leaves to change the order, which makes the rejection's message stale.
   useEffect(
@@ -59,5 +59,11 @@ export function usePaymentExit(payment: Payment): PaymentExit {
     }
   }
 
-  return { pendingExit, clearPendingExit: () => setPendingExit(null), setOrderAside };
+  return {
+    isExitBlocked: (offlineCharge !== null || isEmptySplit) && !isSending,
+    handleBlockedExit,
+    pendingExit,
+    clearPendingExit: () => setPendingExit(null),
+    setOrderAside,
+  };
 }

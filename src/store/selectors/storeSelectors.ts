@@ -1,7 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { StoreProfile } from '../../domain/setup/storeProfile';
-import { selectStoreProfile } from '../slices/catalogSlice';
+import { selectCatalogSyncedAt, selectStoreProfile } from '../slices/catalogSlice';
+import { selectCatalogFailureMessage } from '../slices/catalogSyncSlice';
 import { selectServerPairing } from '../slices/pairingSlice';
 import { selectProductById } from '../slices/productsSlice';
 import type { RootState } from '../types';
@@ -25,3 +26,7 @@ export const selectFavoriteProductIds = createSelector(
     ),
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
+
+export function selectIsFirstSyncRunning(state: RootState): boolean {
+  return selectCatalogSyncedAt(state) === null && selectCatalogFailureMessage(state) === null;
+}

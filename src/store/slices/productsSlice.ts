@@ -1,4 +1,10 @@
-import { createAction, createSelector, lruMemoize, type Reducer } from '@reduxjs/toolkit';
+import {
+  prepareAutoBatched,
+  createAction,
+  createSelector,
+  lruMemoize,
+  type Reducer,
+} from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { StockChange } from '../../api/schemas/events';
 import type { Product } from '../../domain/catalog/product';
@@ -31,7 +37,11 @@ interface LoadedShard {
 /** Fills an empty shard from storage. */
 export const shardLoaded = createAction<LoadedShard>('products/shardLoaded');
 export const productsChanged = createAction<ProductChanges>('products/productsChanged');
-export const stockChanged = createAction<StockChange>('products/stockChanged');
+/** A sale sends one for each line, so subscribers are notified once in a frame. */
+export const stockChanged = createAction(
+  'products/stockChanged',
+  prepareAutoBatched<StockChange>(),
+);
 
 const initialState: ProductsState = {
   shards: SHARD_INDEXES.map(() => new Map()),
