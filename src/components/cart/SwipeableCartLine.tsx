@@ -3,6 +3,7 @@ import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { shallowEqual } from 'react-redux';
+import type { CartLine } from '../../domain/cart/cart';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useOpenChangePrice } from '../../hooks/cart/useOpenChangePrice';
 import { createStyleHook } from '../../hooks/ui/useTheme';
@@ -35,17 +36,23 @@ function renderRemoveAction(): ReactElement {
   return <RemoveAction />;
 }
 
+/** Its own component, so that the line which loses the highlight does not render. */
+function LastChangedHighlight({ line }: { line: CartLine }): ReactElement | null {
+  const isLastChanged = useAppSelector(state => selectLastChangedLineId(state) === line.id);
+  return isLastChanged ? <LineHighlight line={line} /> : null;
+}
+
 function LineContent({ lineId }: { lineId: string }): ReactElement | null {
   const styles = useStyles();
   const line = useAppSelector(state => selectCartLine(state, lineId), shallowEqual);
-  const isHighlighted = useAppSelector(state => selectLastChangedLineId(state) === lineId);
+
   const openChangePrice = useOpenChangePrice(lineId);
   if (!line) {
     return null;
   }
   return (
     <View style={styles.content}>
-      {isHighlighted && <LineHighlight line={line} />}
+      <LastChangedHighlight line={line} />
       <CartLineRow line={line} onPress={openChangePrice} />
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Skeleton } from '../ui/Skeleton';
@@ -6,7 +6,7 @@ import { ReceiptBottomEdge, ReceiptPaper, ReceiptTopEdge } from './ReceiptPaper'
 
 const LABEL_WIDTHS = ['30%', '45%', '60%', '40%', '55%', '25%'] as const;
 
-export function ReceiptSkeleton(): ReactElement {
+export const ReceiptSkeleton = memo((): ReactElement => {
   return (
     <View accessible role="progressbar" aria-label="Loading receipt" style={styles.container}>
       <ReceiptTopEdge />
@@ -25,7 +25,7 @@ export function ReceiptSkeleton(): ReactElement {
       <ReceiptBottomEdge />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', padding: spacing.lg },

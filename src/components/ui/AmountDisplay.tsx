@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { typography, type ColorName } from '../../theme';
 import { Text } from './Text';
@@ -21,57 +21,59 @@ interface AmountDisplayProps {
 }
 
 /** A large amount that shrinks to stay on one line. In a row it needs a `style` with a width or flex. */
-export function AmountDisplay({
-  label,
-  amount,
-  caption,
-  size = 'display',
-  color,
-  align = 'center',
-  'aria-label': ariaLabel = label,
-  style,
-}: AmountDisplayProps): ReactElement {
-  const [width, setWidth] = useState(0);
-  const fittingFontSize = width > 0 ? width / (amount.length * CHARACTER_WIDTH_EM) : Infinity;
-  const fontSize = Math.min(typography[size].fontSize, fittingFontSize);
-  const textAlign = align === 'center' ? align : undefined;
-  const description = ariaLabel ? `${ariaLabel} ${amount}` : amount;
+export const AmountDisplay = memo(
+  ({
+    label,
+    amount,
+    caption,
+    size = 'display',
+    color,
+    align = 'center',
+    'aria-label': ariaLabel = label,
+    style,
+  }: AmountDisplayProps): ReactElement => {
+    const [width, setWidth] = useState(0);
+    const fittingFontSize = width > 0 ? width / (amount.length * CHARACTER_WIDTH_EM) : Infinity;
+    const fontSize = Math.min(typography[size].fontSize, fittingFontSize);
+    const textAlign = align === 'center' ? align : undefined;
+    const description = ariaLabel ? `${ariaLabel} ${amount}` : amount;
 
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={caption ? `${description}. ${caption}` : description}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.container, style]}
-    >
-      {label !== undefined && (
-        <Text
-          variant={size === 'title' ? 'caption' : 'body'}
-          color="textSecondary"
-          align={textAlign}
-        >
-          {label}
-        </Text>
-      )}
-      <Text
-        variant={size}
-        color={color}
-        align={textAlign}
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={{ fontSize }}
+    return (
+      <View
+        accessible
+        role="group"
+        aria-label={caption ? `${description}. ${caption}` : description}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        style={[styles.container, style]}
       >
-        {amount}
-      </Text>
-      {caption !== undefined && (
-        <Text variant="caption" color="textSecondary" align={textAlign}>
-          {caption}
+        {label !== undefined && (
+          <Text
+            variant={size === 'title' ? 'caption' : 'body'}
+            color="textSecondary"
+            align={textAlign}
+          >
+            {label}
+          </Text>
+        )}
+        <Text
+          variant={size}
+          color={color}
+          align={textAlign}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={{ fontSize }}
+        >
+          {amount}
         </Text>
-      )}
-    </View>
-  );
-}
+        {caption !== undefined && (
+          <Text variant="caption" color="textSecondary" align={textAlign}>
+            {caption}
+          </Text>
+        )}
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'stretch', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { View, type DimensionValue, type ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -48,7 +48,7 @@ interface SkeletonListProps {
 }
 
 /** A card of list rows that are loading. */
-export function SkeletonList({ label, rowCount = 3 }: SkeletonListProps): ReactElement {
+export const SkeletonList = memo(({ label, rowCount = 3 }: SkeletonListProps): ReactElement => {
   const styles = useStyles();
   return (
     <Card variant="list" accessible role="progressbar" aria-label={label}>
@@ -63,7 +63,7 @@ export function SkeletonList({ label, rowCount = 3 }: SkeletonListProps): ReactE
       ))}
     </Card>
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   block: { borderRadius: radii.control, backgroundColor: colors.border },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '../../theme';
 import { Text } from './Text';
@@ -32,37 +32,34 @@ interface SummaryRowProps {
 }
 
 /** A label and its value, which screen readers read as one item. */
-export function SummaryRow({
-  label,
-  value,
-  variant = 'regular',
-  valueColor,
-}: SummaryRowProps): ReactElement {
-  const { textVariant, labelColor, labelWeight, valueWeight } = VARIANTS[variant];
-  return (
-    <View accessible role="group" aria-label={`${label} ${value}`} style={styles.row}>
-      <Text
-        variant={textVariant}
-        weight={labelWeight}
-        color={labelColor}
-        numberOfLines={2}
-        style={styles.label}
-      >
-        {label}
-      </Text>
-      <Text
-        variant={textVariant}
-        weight={valueWeight}
-        color={valueColor}
-        align="right"
-        numberOfLines={2}
-        style={styles.value}
-      >
-        {value}
-      </Text>
-    </View>
-  );
-}
+export const SummaryRow = memo(
+  ({ label, value, variant = 'regular', valueColor }: SummaryRowProps): ReactElement => {
+    const { textVariant, labelColor, labelWeight, valueWeight } = VARIANTS[variant];
+    return (
+      <View accessible role="group" aria-label={`${label} ${value}`} style={styles.row}>
+        <Text
+          variant={textVariant}
+          weight={labelWeight}
+          color={labelColor}
+          numberOfLines={2}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        <Text
+          variant={textVariant}
+          weight={valueWeight}
+          color={valueColor}
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },

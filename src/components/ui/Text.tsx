@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -15,22 +15,28 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({
-  variant = 'body',
-  weight,
-  color = 'text',
-  align,
-  style,
-  ...textProps
-}: TextProps): ReactElement {
-  const textStyle: TextStyle = {
-    ...typography[variant],
-    ...(weight && { fontFamily: fonts[weight] }),
-    color: useColors()[color],
-    textAlign: align,
-    includeFontPadding: false,
-  };
-  return (
-    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...textProps} />
-  );
-}
+export const Text = memo(
+  ({
+    variant = 'body',
+    weight,
+    color = 'text',
+    align,
+    style,
+    ...textProps
+  }: TextProps): ReactElement => {
+    const textStyle: TextStyle = {
+      ...typography[variant],
+      ...(weight && { fontFamily: fonts[weight] }),
+      color: useColors()[color],
+      textAlign: align,
+      includeFontPadding: false,
+    };
+    return (
+      <NativeText
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[textStyle, style]}
+        {...textProps}
+      />
+    );
+  },
+);
