@@ -46,7 +46,7 @@ function RecordPreview({ kind, id, isLoading }: RecordPreviewProps): ReactElemen
 
 export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): ReactElement {
   const styles = useStyles();
-  const { isTwoPane } = useLayout();
+  const { isPhoneLandscape, isTwoPane } = useLayout();
   const [searchText, setSearchText] = useState('');
 
   const [kind, setKind] = useState<RecordKind>('sale');
@@ -90,26 +90,28 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
   return (
     <StatusScreen layout="full" title="Recent sales" contentStyle={styles.panes}>
       <View style={styles.listPane}>
-        <SearchOrScanBar
-          scannerParams={{ expected: 'receipt' }}
-          placeholder={hasRefunds ? 'Number, name or amount' : 'Search or scan a receipt number'}
-          value={searchText}
-          maxLength={MAX_SALE_QUERY_LENGTH}
-          onChangeText={changeSearchText}
-          onClear={() => setSearchText('')}
-          onSubmitEditing={event => submitSearch(event.nativeEvent.text)}
-          containerStyle={styles.search}
-        />
-        {hasRefunds && (
-          <View style={styles.kinds}>
-            <SegmentedControl
-              label="Show"
-              options={KIND_OPTIONS}
-              value={kind}
-              onChange={changeKind}
-            />
-          </View>
-        )}
+        <View style={[styles.filters, isPhoneLandscape && styles.filterRow]}>
+          <SearchOrScanBar
+            scannerParams={{ expected: 'receipt' }}
+            placeholder={hasRefunds ? 'Number, name or amount' : 'Search or scan a receipt number'}
+            value={searchText}
+            maxLength={MAX_SALE_QUERY_LENGTH}
+            onChangeText={changeSearchText}
+            onClear={() => setSearchText('')}
+            onSubmitEditing={event => submitSearch(event.nativeEvent.text)}
+            containerStyle={isPhoneLandscape && styles.searchInRow}
+          />
+          {hasRefunds && (
+            <View style={isPhoneLandscape && styles.kindsInRow}>
+              <SegmentedControl
+                label="Show"
+                options={KIND_OPTIONS}
+                value={kind}
+                onChange={changeKind}
+              />
+            </View>
+          )}
+        </View>
         <RecordList
           list={list}
           selectedId={isTwoPane ? selectedId : null}
@@ -129,8 +131,15 @@ export function RecentSalesScreen({ navigation }: ScreenProps<'RecentSales'>): R
 const useStyles = createStyleHook(colors => ({
   panes: { flexDirection: 'row', justifyContent: 'center' },
   listPane: { flex: 1, maxWidth: sizes.contentMaxWidth + 2 * spacing.lg },
-  search: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
-  kinds: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  filters: {
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
+  },
+  filterRow: { flexDirection: 'row', alignItems: 'center' },
+  searchInRow: { flex: 1 },
+  kindsInRow: { width: 200 },
   receiptPane: { flex: 1, borderLeftWidth: 1, borderLeftColor: colors.inputBorder },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 }));

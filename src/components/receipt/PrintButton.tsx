@@ -1,6 +1,5 @@
 import Printer from 'lucide-react-native/icons/printer';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { useLayout } from '../../hooks/ui/useLayout';
+import type { ReactElement, ReactNode } from 'react';
 import type { PrintOutcome } from '../../store/slices/printerSlice';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -11,7 +10,7 @@ interface PrintButtonProps {
   /** What prints, capitalized: "Receipt". */
   subject: string;
   onPrint: () => Promise<PrintOutcome>;
-  /** A button that shares the row. */
+  /** A button that shares the row, which then has no room for icons on a phone. */
   secondaryAction?: ReactNode;
 }
 
@@ -22,16 +21,19 @@ export function PrintButton({
   onPrint,
   secondaryAction,
 }: PrintButtonProps): ReactElement {
-  // The side pane of a phone in landscape is too narrow for two buttons.
-  const Buttons = useLayout().isPhoneLandscape ? Fragment : ButtonRow;
   const { startPrint, isBusy, failureNotice } = usePrintAction(subject, onPrint);
   return (
     <>
       {failureNotice}
-      <Buttons>
+      <ButtonRow>
         {secondaryAction}
-        <Button label={label} icon={Printer} busy={isBusy} onPress={startPrint} />
-      </Buttons>
+        <Button
+          label={label}
+          icon={secondaryAction ? undefined : Printer}
+          busy={isBusy}
+          onPress={startPrint}
+        />
+      </ButtonRow>
     </>
   );
 }

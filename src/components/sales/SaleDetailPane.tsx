@@ -1,4 +1,3 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useGetSaleQuery } from '../../api/salesApi';
 import { getRefundBasis, getRefundStatus } from '../../domain/refund/refundBasis';
@@ -27,7 +26,6 @@ function SaleReceipt({ sale }: { sale: Sale }): ReactElement {
     <Button
       variant="outline"
 
-      icon={Undo2}
       label={isRefunded ? 'Refunded' : 'Refund'}
       disabled={isRefunded}
       onPress={() => navigation.navigate('Refund', { saleId: sale.id })}

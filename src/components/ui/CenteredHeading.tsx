@@ -17,7 +17,7 @@ export function CenteredHeading({
 }: CenteredHeadingProps): ReactElement {
   const { isPhoneLandscape } = useLayout();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isPhoneLandscape && styles.narrow]}>
       <Text role="heading" variant={variant} align="center" numberOfLines={3}>
         {title}
       </Text>
@@ -31,7 +31,9 @@ export function CenteredHeading({
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'center', width: '100%', maxWidth: 400, gap: spacing.xs },
+  container: { alignSelf: 'center', width: '100%', gap: spacing.xs },
+  // A low window has no height for more lines, so there the text takes the whole width.
+  narrow: { maxWidth: 400 },
   // A narrower measure than the heading's keeps the lines of a short message even.
   message: { alignSelf: 'center', maxWidth: 312 },
 });

@@ -7,6 +7,9 @@ import { Button } from './Button';
 import { CenteredHeading } from './CenteredHeading';
 import { IconTile } from './IconTile';
 
+/** In a lower window, the icon would push the action out of view. */
+const ICON_WITH_ACTION_MIN_HEIGHT = 380;
+
 interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
@@ -32,7 +35,8 @@ export function EmptyState({
   children,
   style,
 }: EmptyStateProps): ReactElement {
-  const { isPhoneLandscape, isShort } = useLayout();
+  const { height, isPhoneLandscape, isShort } = useLayout();
+  const hasRoomForIcon = !action || height >= ICON_WITH_ACTION_MIN_HEIGHT;
   const shortIconSize = isPhoneLandscape || iconSize === 'small' ? 'small' : 'medium';
   return (
     <View
@@ -43,7 +47,9 @@ export function EmptyState({
         style,
       ]}
     >
-      <IconTile icon={icon} tone={tone} size={isShort ? shortIconSize : iconSize} />
+      {hasRoomForIcon && (
+        <IconTile icon={icon} tone={tone} size={isShort ? shortIconSize : iconSize} />
+      )}
       <CenteredHeading title={title} message={message} variant={titleVariant} />
       {children}
       {action && (
