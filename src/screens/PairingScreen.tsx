@@ -14,6 +14,7 @@ import { ControlledTextField } from '../components/ui/ControlledTextField';
 import { Text } from '../components/ui/Text';
 import { useAppDispatch, useAppSelector } from '../hooks/app/reduxHooks';
 import { usePairingForm } from '../hooks/setup/usePairingForm';
+import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
 import { selectNeedsManagerToClear } from '../store/selectors/unsyncedDataSelectors';
 import { approveServerChange } from '../store/thunks/app/pairingThunks';
@@ -40,8 +41,11 @@ export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): 
     cancelApproval,
   } = usePairingForm();
   const needsManager = useAppSelector(selectNeedsManagerToClear);
+  const { isVeryShort } = useLayout();
   const isPairingAgain = route.name === 'PairAgain';
   const isDifferentServer = failure?.code === 'different_server';
+
+  const hasFailureNotice = failure !== null && !isDifferentServer;
 
   return (
     <BannerLayout
@@ -51,12 +55,14 @@ export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): 
       bannerAction={isPairingAgain && !isBusy && <CancelLink />}
       footer={<Button label="Pair device" busy={isBusy} onPress={submit} />}
     >
-      <View>
-        <Text role="heading" variant="title">
-          {isPairingAgain ? 'Pair again' : 'Pair with your store'}
-        </Text>
-        <Text color="textSecondary">Find the address and code on the admin server.</Text>
-      </View>
+      {!(hasFailureNotice && isVeryShort) && (
+        <View>
+          <Text role="heading" variant="title">
+            {isPairingAgain ? 'Pair again' : 'Pair with your store'}
+          </Text>
+          <Text color="textSecondary">Find the address and code on the admin server.</Text>
+        </View>
+      )}
       <FormProvider {...form}>
         <AddressFields
           hostLabel="Server address"
@@ -76,7 +82,7 @@ export function PairingScreen({ route }: ScreenProps<'Pairing' | 'PairAgain'>): 
         onSubmitEditing={() => submit()}
         style={styles.code}
       />
-      {failure && !isDifferentServer && <PairingFailureNotice failure={failure} />}
+      {hasFailureNotice && <PairingFailureNotice failure={failure} />}
       {isDifferentServer && (
         <ConfirmDialog
           icon={ServerIcon}

@@ -34,11 +34,12 @@ interface CashCountPaneProps {
 
 function TypedTotal(props: CashCountPaneProps): ReactElement {
   const { form, icon, title, message, amountLabel, notice, quickAmounts } = props;
-  const { isShort, isTablet, isLandscape } = useLayout();
+  const { isShort, isVeryShort, isTablet, isLandscape } = useLayout();
   const isTabletPortrait = isTablet && !isLandscape;
   const isOffline = useAppSelector(selectIsOffline);
   // A short screen has no room for both the heading and the offline banner.
   const hasHeading = !notice && !(isShort && isOffline);
+  const hasRoomForTitle = !(isVeryShort && quickAmounts);
   const money = useMoney();
   const [firstDenomination] = form.denominations;
 
@@ -47,7 +48,12 @@ function TypedTotal(props: CashCountPaneProps): ReactElement {
       {hasHeading && !isShort && (
         <IconTile icon={icon} size={isTabletPortrait || !quickAmounts ? 'large' : 'medium'} />
       )}
-      {hasHeading && <CenteredHeading title={title} message={message} />}
+      {hasHeading && (
+        <CenteredHeading
+          title={hasRoomForTitle ? title : message}
+          message={hasRoomForTitle ? message : undefined}
+        />
+      )}
       <View style={styles.amount}>
         <AmountDisplay
           label={notice && !isShort ? amountLabel : undefined}

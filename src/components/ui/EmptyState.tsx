@@ -7,9 +7,6 @@ import { Button } from './Button';
 import { CenteredHeading } from './CenteredHeading';
 import { IconTile } from './IconTile';
 
-/** In a lower window, the icon would push the action out of view. */
-const ICON_WITH_ACTION_MIN_HEIGHT = 380;
-
 interface EmptyStateProps {
   icon: LucideIcon;
   title: string;
@@ -35,8 +32,8 @@ export function EmptyState({
   children,
   style,
 }: EmptyStateProps): ReactElement {
-  const { height, isPhoneLandscape, isShort } = useLayout();
-  const hasRoomForIcon = !action || height >= ICON_WITH_ACTION_MIN_HEIGHT;
+  const { isPhoneLandscape, isShort, isVeryShort } = useLayout();
+  const hasRoomForIcon = !(action && isVeryShort);
   const shortIconSize = isPhoneLandscape || iconSize === 'small' ? 'small' : 'medium';
   return (
     <View

@@ -4,6 +4,7 @@ import { useAdapters } from '../../adapters/AdaptersContext';
 const TWO_PANE_MIN_WIDTH = 840;
 const SHORT_MAX_HEIGHT = 700;
 const PHONE_LANDSCAPE_MAX_HEIGHT = 500;
+const VERY_SHORT_MAX_HEIGHT = 380;
 
 interface Layout {
   width: number;
@@ -16,6 +17,8 @@ interface Layout {
   isPhoneLandscape: boolean;
   /** A small phone in portrait, or any phone in landscape. */
   isShort: boolean;
+  /** A small phone in landscape, where decoration would push a control out of view. */
+  isVeryShort: boolean;
 }
 
 export function useLayout(): Layout {
@@ -31,5 +34,6 @@ export function useLayout(): Layout {
     isTwoPane,
     isPhoneLandscape: isLandscape && !isTwoPane && height < PHONE_LANDSCAPE_MAX_HEIGHT,
     isShort: height < SHORT_MAX_HEIGHT,
+    isVeryShort: height < VERY_SHORT_MAX_HEIGHT,
   };
 }
