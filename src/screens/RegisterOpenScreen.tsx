@@ -28,7 +28,7 @@ import { selectCashier } from '../store/slices/authSlice';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 import { signOut } from '../store/thunks/auth/authThunks';
 import { resolveInterruptedCount } from '../store/thunks/register/closingCountThunks';
-import { openRegister } from '../store/thunks/register/registerThunks';
+import { openRegister } from '../store/thunks/register/openingThunks';
 import { getFirstName } from '../utils/getFirstName';
 
 export function RegisterOpenScreen(): ReactElement {

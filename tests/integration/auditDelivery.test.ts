@@ -11,7 +11,7 @@ import { signIn } from '../../src/store/thunks/auth/authThunks';
 import { clearCart } from '../../src/store/thunks/cart/cartThunks';
 import { flushAuditEvents } from '../../src/store/thunks/register/auditThunks';
 import { submitClosingCount } from '../../src/store/thunks/register/closingCountThunks';
-import { closeRegister } from '../../src/store/thunks/register/registerThunks';
+import { closeRegister } from '../../src/store/thunks/register/closingThunks';
 import { addTender, removeTender } from '../../src/store/thunks/sale/tenderThunks';
 import {
   addLamp,

@@ -16,7 +16,7 @@ import { deleteHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import { openDrawerForCount } from '../../src/store/thunks/printing/printThunks';
 import { printRefundCopy } from '../../src/store/thunks/refund/recordedRefundThunks';
 import { flushAuditEvents, sendAuditEvents } from '../../src/store/thunks/register/auditThunks';
-import { openRegister } from '../../src/store/thunks/register/registerThunks';
+import { openRegister } from '../../src/store/thunks/register/openingThunks';
 import { printCompletedSale } from '../../src/store/thunks/sale/saleReceiptThunks';
 import { startNewSale } from '../../src/store/thunks/sale/saleThunks';
 import { addTender, removeTender } from '../../src/store/thunks/sale/tenderThunks';

@@ -11,7 +11,7 @@ import { pairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { signIn } from '../../src/store/thunks/auth/authThunks';
 import { addProduct } from '../../src/store/thunks/cart/cartThunks';
 import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
-import { openRegister } from '../../src/store/thunks/register/registerThunks';
+import { openRegister } from '../../src/store/thunks/register/openingThunks';
 import { buildProduct } from '../support/builders';
 import { pairRegister, relaunchAndSync, startCatalogServer } from '../support/catalogSteps';
 import { launchRegister, setUpRegister } from '../support/headlessRegister';

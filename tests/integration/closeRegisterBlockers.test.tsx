@@ -3,7 +3,7 @@ import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { addProduct } from '../../src/store/thunks/cart/cartThunks';
 import { submitCashMovement } from '../../src/store/thunks/register/cashMovementThunks';
 import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
-import { closeRegister } from '../../src/store/thunks/register/registerThunks';
+import { closeRegister } from '../../src/store/thunks/register/closingThunks';
 import { addTender } from '../../src/store/thunks/sale/tenderThunks';
 import { confirmClose, renderCloseRegister, submitCount } from '../support/closingSteps';
 import { goOffline } from '../support/goOffline';

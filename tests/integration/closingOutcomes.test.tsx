@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { CASHIER, CUSTOMER_WITH_140_POINTS } from '../../dev/fixtures';
 import { attachCustomer } from '../../src/store/thunks/customer/loyaltyThunks';
-import { closeRegister, openRegister } from '../../src/store/thunks/register/registerThunks';
+import { closeRegister } from '../../src/store/thunks/register/closingThunks';
+import { openRegister } from '../../src/store/thunks/register/openingThunks';
 import { confirmClose, renderCloseRegister, submitCount } from '../support/closingSteps';
 import { addTenDollarProduct, holdOnServer, payExactCash } from '../support/registerActions';
 import { renderApp } from '../support/renderApp';

@@ -5,7 +5,8 @@ import { selectIsReportPrinting } from '../../src/store/slices/closingSlice';
 import { selectUnprintedReports } from '../../src/store/slices/registerSlice';
 import { signIn } from '../../src/store/thunks/auth/authThunks';
 import { printClosingReport } from '../../src/store/thunks/register/closingReportThunks';
-import { closeRegister, openRegister } from '../../src/store/thunks/register/registerThunks';
+import { closeRegister } from '../../src/store/thunks/register/closingThunks';
+import { openRegister } from '../../src/store/thunks/register/openingThunks';
 import type { Result } from '../../src/utils/result';
 import {
   relaunchRegister,

@@ -7,7 +7,7 @@ import {
   holdCart,
   recallHeldOrder,
 } from '../../src/store/thunks/heldOrders/holdThunks';
-import { closeRegister } from '../../src/store/thunks/register/registerThunks';
+import { closeRegister } from '../../src/store/thunks/register/closingThunks';
 import {
   launchRegister,
   setUpRegister,

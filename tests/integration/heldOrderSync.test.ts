@@ -4,7 +4,7 @@ import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice'
 import { clearCart } from '../../src/store/thunks/cart/cartThunks';
 import { holdCart, recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import { attachCustomer } from '../../src/store/thunks/customer/loyaltyThunks';
-import { closeRegister } from '../../src/store/thunks/register/registerThunks';
+import { closeRegister } from '../../src/store/thunks/register/closingThunks';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import { addTenDollarProduct, holdOnServer } from '../support/registerActions';
 import { rejectRequests } from '../support/serverFaults';

@@ -3,7 +3,7 @@ import { heldCartsApi } from '../../src/api/heldCartsApi';
 import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
 import { deleteHeldOrder, holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
-import { closeRegister } from '../../src/store/thunks/register/registerThunks';
+import { closeRegister } from '../../src/store/thunks/register/closingThunks';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import { addTenDollarProduct, holdOnServer } from '../support/registerActions';
 import { rejectRequests } from '../support/serverFaults';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CASHIER, MANAGER, MANAGER_ONLY_RULE } from '../../dev/fixtures';
 import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
-import { closeRegister } from '../../src/store/thunks/register/registerThunks';
+import { closeRegister } from '../../src/store/thunks/register/closingThunks';
 import {
   closeWithNote,
   confirmClose,

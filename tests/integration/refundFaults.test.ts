@@ -2,7 +2,7 @@ import type { Tender } from '../../src/domain/payment/tender';
 import { selectLocalRefund } from '../../src/store/slices/refundSlice';
 import { printRecordedRefund } from '../../src/store/thunks/refund/recordedRefundThunks';
 import { cancelRefund, resendRefund } from '../../src/store/thunks/refund/refundThunks';
-import { closeRegister } from '../../src/store/thunks/register/registerThunks';
+import { closeRegister } from '../../src/store/thunks/register/closingThunks';
 import { startNewSale, submitSale } from '../../src/store/thunks/sale/saleThunks';
 import {
   launchRegister,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { MANAGER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { addProduct } from '../../src/store/thunks/cart/cartThunks';
-import { openRegister } from '../../src/store/thunks/register/registerThunks';
+import { openRegister } from '../../src/store/thunks/register/openingThunks';
 import { submitSale } from '../../src/store/thunks/sale/saleThunks';
 import { goOffline } from '../support/goOffline';
 import { renderApp } from '../support/renderApp';

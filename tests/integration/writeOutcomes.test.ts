@@ -15,11 +15,8 @@ import {
   discardPendingMovement,
   submitCashMovement,
 } from '../../src/store/thunks/register/cashMovementThunks';
-import {
-  cancelClose,
-  closeRegister,
-  openRegister,
-} from '../../src/store/thunks/register/registerThunks';
+import { cancelClose, closeRegister } from '../../src/store/thunks/register/closingThunks';
+import { openRegister } from '../../src/store/thunks/register/openingThunks';
 import {
   launchRegister,
   setUpRegister,

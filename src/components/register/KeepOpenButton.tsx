@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
-import { cancelClose } from '../../store/thunks/register/registerThunks';
+import { cancelClose } from '../../store/thunks/register/closingThunks';
 import { LinkButton } from '../ui/LinkButton';
 import { useToastAction } from '../ui/useToastAction';
 

@@ -10,7 +10,7 @@ import {
   discardCountDraft,
   submitClosingCount,
 } from '../../store/thunks/register/closingCountThunks';
-import { closeRegister, closeWithDifference } from '../../store/thunks/register/registerThunks';
+import { closeRegister, closeWithDifference } from '../../store/thunks/register/closingThunks';
 import type { Failure } from '../../utils/result';
 import { useAppDispatch, useAppSelector } from '../app/reduxHooks';
 import { useAsyncAction, type AsyncAction } from '../app/useAsyncAction';

@@ -6,7 +6,8 @@ import {
 } from '../../../src/store/slices/registerSlice';
 import { openDrawerForCount } from '../../../src/store/thunks/printing/printThunks';
 import { submitClosingCount } from '../../../src/store/thunks/register/closingCountThunks';
-import { closeRegister, openRegister } from '../../../src/store/thunks/register/registerThunks';
+import { closeRegister } from '../../../src/store/thunks/register/closingThunks';
+import { openRegister } from '../../../src/store/thunks/register/openingThunks';
 import type { Command } from '../scenario';
 import type { Context } from './context';
 import { beginImplicitHold } from './holdCommands';

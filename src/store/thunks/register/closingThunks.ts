@@ -5,27 +5,22 @@ import { hasContent } from '../../../domain/cart/localCart';
 import type { Cents } from '../../../domain/money/money';
 import type { DifferenceApproval } from '../../../domain/register/cashDifference';
 import type { RegisterSession, RegisterSummary } from '../../../domain/register/registerSession';
-import { createId } from '../../../utils/createId';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../../utils/result';
 import { selectRecalledOrders } from '../../selectors/heldOrderSelectors';
 import { selectCloseBlocker } from '../../selectors/registerSelectors';
 import { selectCart } from '../../slices/cartsSlice';
 import { closingFinished } from '../../slices/closingSlice';
-import { selectIsOffline } from '../../slices/connectionSlice';
 import {
   closingSessionChanged,
-  pendingSessionChanged,
   registerClosed,
-  registerSessionReceived,
   selectIsCloseUnconfirmed,
-  selectPendingSessionId,
   selectRegisterSession,
 } from '../../slices/registerSlice';
 import type { AppThunk } from '../../types';
 import { requestApproval } from '../auth/approvalThunks';
 import { signOut } from '../auth/authThunks';
 import { clearCart } from '../cart/cartThunks';
-import { OFFLINE, REGISTER_NOT_OPEN } from '../failures';
+import { REGISTER_NOT_OPEN } from '../failures';
 import { syncHolds } from '../heldOrders/holdSyncThunks';
 import { holdCart } from '../heldOrders/holdThunks';
 import { storeThenSend } from '../storeThenSend';
@@ -33,38 +28,12 @@ import { flushAuditEvents } from './auditThunks';
 import { fetchClosingReport, printAfterClosing, requestClosingReport } from './closingReportThunks';
 import { fetchRegisterSummary } from './summaryThunks';
 
-const { openRegisterSession, closeRegisterSession } = registerSessionsApi.endpoints;
+const { closeRegisterSession } = registerSessionsApi.endpoints;
 
 const ALREADY_CLOSED = createFailure(
   'register_closed',
   'The store server has closed this register. Finish closing it.',
 );
-
-/** Opens the register. If an earlier request had opened it, the result has that request's float. */
-export function openRegister(openingFloat: Cents): AppThunk<Promise<Result<RegisterSession>>> {
-  return async (dispatch, getState) => {
-    if (selectIsOffline(getState())) {
-      return OFFLINE;
-    }
-    const pendingId = selectPendingSessionId(getState());
-    const id = pendingId ?? createId();
-    const result = await dispatch(
-      storeThenSend({
-        pendingAction: pendingSessionChanged(id),
-        request: openRegisterSession.initiate({ id, openingFloat }, UNTRACKED),
-        isResend: pendingId !== null,
-        rollBack: () => dispatch(pendingSessionChanged(pendingId)),
-      }),
-    );
-    if (!result.ok) {
-      return result;
-    }
-    dispatch(registerSessionReceived(result.value));
-    // The reused id named a register session that has since been closed.
-    const isStaleId = pendingId !== null && result.value.status === 'closed';
-    return isStaleId ? dispatch(openRegister(openingFloat)) : result;
-  };
-}
 
 /** Sends the current cart and every hold to the server, because closing releases all claims. */
 function uploadAllCarts(): AppThunk<Promise<Result<unknown>>> {
