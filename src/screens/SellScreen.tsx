@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CartPane } from '../components/cart/CartPane';
 import { SellFooter } from '../components/cart/SellFooter';
 import { Catalog } from '../components/catalog/Catalog';
 import { ProductSearchBar } from '../components/catalog/ProductSearchBar';
 import { SellHeader } from '../components/menu/SellHeader';
 import { useScanToCart } from '../components/scanner/useScanToCart';
+import { StatusBanner } from '../components/status/StatusBanner';
 import { Screen } from '../components/ui/Screen';
 import { useUnfinishedWorkRedirects } from '../hooks/app/useUnfinishedWorkRedirects';
 import { useLayout } from '../hooks/ui/useLayout';
@@ -13,7 +15,8 @@ import { spacing } from '../theme';
 
 /** Memoized, because the hooks of `SellScreen` render whenever another screen opens or closes. */
 const SellLayout = memo((): ReactElement => {
-  const { isTwoPane, isPhoneLandscape } = useLayout();
+  const { hasTallCartPane, isTwoPane, isPhoneLandscape } = useLayout();
+  const insets = useSafeAreaInsets();
 
   const searchBar = (
     <ProductSearchBar style={isPhoneLandscape ? styles.headerSearch : styles.search} />
@@ -28,6 +31,11 @@ const SellLayout = memo((): ReactElement => {
       <View style={styles.catalog}>
         {!isPhoneLandscape && searchBar}
         <Catalog />
+        {isTwoPane && !hasTallCartPane && (
+          <View style={{ paddingBottom: insets.bottom }}>
+            <StatusBanner />
+          </View>
+        )}
       </View>
       {isTwoPane ? <CartPane /> : <SellFooter />}
     </Screen>

@@ -28,7 +28,8 @@ const SIDE_TOAST_SLOT = {
 /** The cart under its title. On a phone in landscape, the totals move beside the lines. */
 export function CartContent(): ReactElement {
   const styles = useStyles();
-  const { isPhoneLandscape, isTablet, isTwoPane } = useLayout();
+  const { hasTallCartPane, isPhoneLandscape, isTablet, isTwoPane } = useLayout();
+  const hasStatus = !isTwoPane || hasTallCartPane;
   const insets = useSafeAreaInsets();
   const openScreen = useOpenOrderScreen();
 
@@ -47,8 +48,8 @@ export function CartContent(): ReactElement {
         {/* Every strip is under the lines, which it would otherwise push down. */}
         <NoteStrip />
         <CustomerStrip onPress={() => openScreen('Customer')} />
-        {!isPhoneLandscape && <CatalogNote />}
-        <StatusBanner />
+        {hasStatus && !isPhoneLandscape && <CatalogNote />}
+        {hasStatus && <StatusBanner />}
         <CartNotices />
       </View>
       <View style={isPhoneLandscape && styles.sideColumn}>

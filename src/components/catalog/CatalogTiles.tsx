@@ -17,7 +17,7 @@ import { useSellProduct } from './useSellProduct';
 
 /** The tiles of the favorites or a category. Memoized, so that a search does not render them. */
 export const CatalogTiles = memo((): ReactElement => {
-  const { isPhoneLandscape, isTwoPane } = useLayout();
+  const { isPhoneLandscape, hasTallCartPane } = useLayout();
   const categories = useAppSelector(selectCategories);
   const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning);
   const favoriteIds = useAppSelector(selectFavoriteProductIds);
@@ -57,7 +57,7 @@ export const CatalogTiles = memo((): ReactElement => {
         onPress={sellProduct}
         onEndReached={isShowingFavorites ? undefined : search.loadMore}
       />
-      {!isTwoPane && <CatalogNote />}
+      {!hasTallCartPane && <CatalogNote />}
     </>
   );
 });

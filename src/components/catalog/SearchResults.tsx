@@ -19,7 +19,7 @@ interface SearchResultsProps {
 
 /** The products that match `query`, in any category. */
 export function SearchResults({ query, onClearQuery }: SearchResultsProps): ReactElement {
-  const { isPhoneLandscape, isTwoPane } = useLayout();
+  const { isPhoneLandscape, hasTallCartPane } = useLayout();
   const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning);
   const { productIds, isNearest, isIndexing, loadMore } = useProductSearch({ query });
   const sellProduct = useSellProduct(true);
@@ -54,7 +54,7 @@ export function SearchResults({ query, onClearQuery }: SearchResultsProps): Reac
         onPress={sellProduct}
         onEndReached={loadMore}
       />
-      {!isTwoPane && <CatalogNote />}
+      {!hasTallCartPane && <CatalogNote />}
     </>
   );
 }

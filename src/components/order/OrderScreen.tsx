@@ -30,7 +30,7 @@ export function OrderScreen({
   children,
 }: OrderScreenProps): ReactElement {
   const navigation = useAppNavigation();
-  const { isTablet, isTwoPane, isPhoneLandscape } = useLayout();
+  const { hasTallCartPane, isTablet, isTwoPane, isPhoneLandscape } = useLayout();
   const hasCartMessages = useAppSelector(state => selectCartMessages(state).length > 0);
   const trailing = (
     <>
@@ -43,7 +43,7 @@ export function OrderScreen({
     <Screen
       layout="full"
       header={<Header title={title} onBack={() => navigation.goBack()} trailing={trailing} />}
-      banner={!isTwoPane && <StatusBanner />}
+      banner={!hasTallCartPane && <StatusBanner />}
       footer={
         footer &&
         !isTwoPane && (

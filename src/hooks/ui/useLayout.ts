@@ -13,6 +13,8 @@ interface Layout {
   isLandscape: boolean;
   /** A tablet whose window is landscape and wide enough. Split view falls back to one pane. */
   isTwoPane: boolean;
+  /** Whether the cart's pane has room for the status banner and the catalog's note. */
+  hasTallCartPane: boolean;
   /** A landscape window too low to stack a keypad under its summary. */
   isPhoneLandscape: boolean;
   /** A small phone in portrait, or any phone in landscape. */
@@ -32,6 +34,7 @@ export function useLayout(): Layout {
     isTablet,
     isLandscape,
     isTwoPane,
+    hasTallCartPane: isTwoPane && height >= SHORT_MAX_HEIGHT,
     isPhoneLandscape: isLandscape && !isTwoPane && height < PHONE_LANDSCAPE_MAX_HEIGHT,
     isShort: height < SHORT_MAX_HEIGHT,
     isVeryShort: height < VERY_SHORT_MAX_HEIGHT,
