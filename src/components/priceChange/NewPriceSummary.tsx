@@ -36,10 +36,11 @@ function PriceCaption({ line, form: { entry, unitPrice } }: NewPriceSummaryProps
 
 /** The new unit price. An error replaces its caption, so that no control moves. */
 export function NewPriceSummary({ line, form }: NewPriceSummaryProps): ReactElement {
-  const { isShort } = useLayout();
-  const align = isShort ? undefined : 'center';
+  const { isShort, isTwoPane } = useLayout();
+  const isCompact = isShort && !isTwoPane;
+  const align = isCompact ? undefined : 'center';
   const name = (
-    <Text weight="medium" align={align} numberOfLines={isShort ? 1 : 2}>
+    <Text weight="medium" align={align} numberOfLines={isCompact ? 1 : 2}>
       {getLineTitle(line)}
     </Text>
   );
@@ -47,9 +48,9 @@ export function NewPriceSummary({ line, form }: NewPriceSummaryProps): ReactElem
     <AmountDisplay
       aria-label="New price"
       amount={useMoney().format(form.unitPrice ?? line.unitPrice)}
-      size={isShort ? 'title' : 'display'}
+      size={isCompact ? 'title' : 'display'}
       color={form.unitPrice === null ? 'textSecondary' : 'accentText'}
-      style={isShort ? styles.rowAmount : styles.columnAmount}
+      style={isCompact ? styles.rowAmount : styles.columnAmount}
     />
   );
   const caption = form.errorMessage ? (
@@ -58,7 +59,7 @@ export function NewPriceSummary({ line, form }: NewPriceSummaryProps): ReactElem
     <PriceCaption line={line} form={form} />
   );
 
-  return isShort ? (
+  return isCompact ? (
     <View style={styles.row}>
       <View style={styles.rowText}>
         {name}

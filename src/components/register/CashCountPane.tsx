@@ -77,22 +77,23 @@ function TypedTotal(props: CashCountPaneProps): ReactElement {
 }
 
 function CountedTotal({ form, amountLabel }: CashCountPaneProps): ReactElement {
-  const { isShort, isLandscape } = useLayout();
+  const { isShort, isLandscape, isTwoPane } = useLayout();
+  const isCompact = isShort && !isTwoPane;
   const money = useMoney();
 
   return (
-    <View style={[styles.summary, isShort && styles.totalRow]}>
+    <View style={[styles.summary, isCompact && styles.totalRow]}>
       <AmountDisplay
         label={amountLabel}
         amount={money.format(form.total)}
-        size={isShort ? 'title' : 'display'}
-        align={isShort ? 'left' : 'center'}
+        size={isCompact ? 'title' : 'display'}
+        align={isCompact ? 'left' : 'center'}
         color="accentText"
-        style={isShort && styles.fill}
+        style={isCompact && styles.fill}
       />
       <View style={styles.links}>
         {/* A small phone has room for one link beside the total. */}
-        {(!isShort || isLandscape) && <OpenDrawerButton />}
+        {(!isCompact || isLandscape) && <OpenDrawerButton />}
         <LinkButton label="Type a total instead" onPress={() => form.selectDenomination(null)} />
       </View>
     </View>
