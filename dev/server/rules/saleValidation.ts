@@ -24,7 +24,7 @@ import { requirePriceApprovals } from './priceChanges';
 import { requireOpenRegister } from './registers';
 import { requireDistinctProducts } from './saleLines';
 
-export const FIRST_SALE_NUMBER = 1001;
+const FIRST_SALE_NUMBER = 1001;
 
 const CENTS_PER_POINT = 100;
 
