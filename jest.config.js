@@ -18,9 +18,13 @@ module.exports = {
   resolver: '<rootDir>/tests/support/resolver.js',
   setupFiles: ['<rootDir>/tests/support/setup.js'],
   testMatch: ['**/*.test.{ts,tsx}'],
+  // A global is slow to look up in Jest's sandbox, and these are used most.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'Symbol'],
   testTimeout: 60_000,
   // The default leaves one core unused, which halves the speed on two cores.
   maxWorkers: '100%',
+  // A worker's heap reaches 2 GB, and Node needs more than the default 500 ms to free it.
+  workerGracefulExitTimeout: 10_000,
   transform: { '^.+\\.(js|mjs|ts|tsx)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
 };

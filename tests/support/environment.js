@@ -1,14 +1,11 @@
-const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { TestEnvironment } = require('jest-environment-node');
 const { JSDOM } = require('jsdom');
 
-// Jest kills a worker that is still alive 500 ms after its last file, and Node can take longer to
-// free a large heap. `beforeExit` needs an empty event loop, so a leaked handle is still reported.
-if (process.send) {
-  process.once('beforeExit', () => process.exit());
-}
-
 /** Adds XMLHttpRequest, the transport on the phone. Without it axios would use fetch. */
-module.exports = class extends ReactNativeEnvironment {
+module.exports = class extends TestEnvironment {
+  // As in React Native's own environment, which is built on Jest 29.
+  customExportConditions = ['require', 'react-native'];
+
   async setup() {
     await super.setup();
     this.dom = new JSDOM('', { url: 'http://127.0.0.1' });
