@@ -140,17 +140,33 @@ test('Held Orders asks before a recall replaces a cart that has only a customer'
   ).toBeOnTheScreen();
 });
 
-test('Keep register open returns to Sell after a close that the server keeps refusing', async () => {
-  const { server } = await renderCloseRegister();
+/** Closes with a first try that gets no response, and a second that is refused. */
+async function failClose(server) {
   server.addFault({ path: CLOSE_PATH, fault: { type: 'drop_request' } });
   rejectRequests(server, 'POST', CLOSE_PATH);
   await submitCount('10000');
   await pressControl('Close register');
+  await screen.findByText('Keep register open');
+}
+
+test('Keep register open returns to Sell after a close that the server keeps refusing', async () => {
+  const { server } = await renderCloseRegister();
+  await failClose(server);
 
   await pressControl('Keep register open');
 
   await screen.findByRole('button', { name: 'Menu' });
   expect(screen.queryByText('Closing is not confirmed')).toBeNull();
+});
+
+test('Close register is disabled while Keep register open waits for the server', async () => {
+  const { server } = await renderCloseRegister();
+  await failClose(server);
+  server.addFault({ method: 'GET', path: '/register-sessions/:id', fault: STALL_FAULT });
+
+  await pressControl('Keep register open');
+
+  expect(screen.getByRole('button', { name: 'Close register' })).toBeDisabled();
 });
 
 test('Sign-in calls a closing report that was interrupted not confirmed', async () => {

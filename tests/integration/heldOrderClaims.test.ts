@@ -100,6 +100,21 @@ test('Unpair changes nothing while a claim cannot be released', async () => {
   expect(selectCart(register.getState()).label).toBe('Table 4');
 });
 
+test('changes to an order that a failed Unpair released are kept as a marked order', async () => {
+  await recallFirstOrder();
+  server.addFault({ path: '/held-carts/:id', fault: { type: 'drop_response' } });
+  await register.dispatch(unpairDevice());
+  await recallFirstOrder(await setUpRegister(server));
+  addTenDollarProduct(register);
+
+  await holdOnServer(register, 'Table 4');
+
+  expect(server.listHeldCarts().map(({ cart }) => [cart.label, cart.total])).toEqual([
+    ['Table 4', 1_100],
+    ['Table 4 (changed copy)', 2_200],
+  ]);
+});
+
 describe('holding an order after a close on the server released its claim', () => {
   beforeEach(async () => {
     await recallFirstOrder();

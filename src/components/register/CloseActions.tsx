@@ -1,13 +1,16 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import type { AsyncAction } from '../../hooks/app/useAsyncAction';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectIsCloseUnconfirmed } from '../../store/slices/registerSlice';
+import { cancelClose } from '../../store/thunks/register/closingThunks';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { ErrorText } from '../ui/ErrorText';
+import { LinkButton } from '../ui/LinkButton';
+import { useToastAction } from '../ui/useToastAction';
 import { DifferenceNoteDialog } from './DifferenceNoteDialog';
-import { KeepOpenButton } from './KeepOpenButton';
 
 interface CloseActionsProps {
   closing: AsyncAction<[note?: string]>;
@@ -29,6 +32,13 @@ export function CloseActions({
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const isCloseUnconfirmed = useAppSelector(selectIsCloseUnconfirmed);
 
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const cancellation = useToastAction(
+    () => dispatch(cancelClose()),
+    () => navigation.popTo('Sell'),
+  );
+
   function submitNote(note: string): void {
     setIsNoteOpen(false);
     closing.runAction(note);
@@ -37,19 +47,27 @@ export function CloseActions({
   return (
     <>
       <ErrorText message={closing.failure?.message} align="center" />
-      {!isAlreadyClosed && isCloseUnconfirmed && closing.failure && <KeepOpenButton />}
+      {!isAlreadyClosed && isCloseUnconfirmed && closing.failure && (
+        <LinkButton
+          label="Keep register open"
+          weight="semibold"
+          disabled={cancellation.isBusy}
+          onPress={cancellation.runAction}
+        />
+      )}
       <Buttons>
         {!isAlreadyClosed && (
           <Button
             variant="outline"
             label="Count again"
-            disabled={closing.isBusy}
+            disabled={closing.isBusy || cancellation.isBusy}
             onPress={onCountAgain}
           />
         )}
         <Button
           label={isAlreadyClosed ? 'Finish closing' : 'Close register'}
           busy={closing.isBusy}
+          disabled={cancellation.isBusy}
           onPress={() => (needsNote ? setIsNoteOpen(true) : closing.runAction())}
         />
       </Buttons>

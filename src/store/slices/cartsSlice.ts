@@ -72,6 +72,13 @@ function removeFailedScans(state: CartsState, { payload: ids }: PayloadAction<st
 }
 
 /** The reducers move carts. The thunks decide whether a move is allowed. */
+/** Without its `claimSessionId`, a recalled order's next upload is looked up on the server. */
+function clearClaimSessions(state: CartsState): void {
+  for (const cart of [state.current, ...state.holds.map(hold => hold.cart)]) {
+    delete cart.claimSessionId;
+  }
+}
+
 const cartsSlice = createSlice({
   name: 'carts',
   initialState: createInitialState,
@@ -140,6 +147,7 @@ const cartsSlice = createSlice({
     pendingDeletionCleared(state, { payload }: PayloadAction<CartRevision>) {
       state.pendingDeletions = state.pendingDeletions.filter(({ id }) => id !== payload.id);
     },
+    claimsReleased: clearClaimSessions,
     drawerPulseChanged(state, { payload }: PayloadAction<{ saleId: string; delivery: Delivery }>) {
       if (state.current.status === 'completed' && state.current.sale.id === payload.saleId) {
         state.current.drawerPulse = payload.delivery;
@@ -154,11 +162,7 @@ const cartsSlice = createSlice({
   extraReducers: builder => {
     builder.addCase(storeDataCleared, createInitialState);
     // Revoking a device releases its claims, although its register session stays open.
-    builder.addCase(deviceRevoked, state => {
-      for (const cart of [state.current, ...state.holds.map(hold => hold.cart)]) {
-        delete cart.claimSessionId;
-      }
-    });
+    builder.addCase(deviceRevoked, clearClaimSessions);
   },
   selectors: {
     selectCart: state => state.current,
@@ -189,6 +193,7 @@ export const {
   holdCopied,
   claimStarted,
   claimEnded,
+  claimsReleased,
   pendingDeletionCleared,
   drawerPulseChanged,
   receiptDeliveryChanged,

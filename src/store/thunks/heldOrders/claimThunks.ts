@@ -8,6 +8,7 @@ import { createFailure, createSuccess, SUCCESS, type Result } from '../../../uti
 import { selectRecalledOrders } from '../../selectors/heldOrderSelectors';
 import {
   claimEnded,
+  claimsReleased,
   claimStarted,
   selectIsClaimPending,
   selectPendingClaims,
@@ -93,7 +94,7 @@ function isUnanswered(result: WriteResult<unknown>): boolean {
 
 /** Returns every recalled order to the server, before this device forgets them. */
 export function releaseAllClaims(): AppThunk<Promise<Result>> {
-  return (dispatch, getState, { enqueueHoldSync }) =>
+  return (dispatch, getState, { enqueueHoldSync, persistence }) =>
     enqueueHoldSync(async () => {
       if (selectIsOffline(getState())) {
         return SUCCESS;
@@ -103,6 +104,9 @@ export function releaseAllClaims(): AppThunk<Promise<Result>> {
           return CLAIM_NOT_RELEASED;
         }
       }
+      // Stored first, because the device keeps these orders if a release or Unpair fails.
+      dispatch(claimsReleased());
+      await persistence.save();
       for (const heldCart of selectRecalledOrders(getState())) {
         const request = saveHeldCart.initiate(heldCart, UNTRACKED);
         if (isUnanswered(await dispatch(sendWrite({ request })))) {
