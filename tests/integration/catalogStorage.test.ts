@@ -1,4 +1,5 @@
 import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
+import { BarcodeIndex } from '../../src/domain/scanning/barcodeIndex';
 import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
 import {
   selectCatalogFailureMessage,
@@ -9,6 +10,7 @@ import { searchProducts, syncCatalog } from '../../src/store/thunks/catalog/cata
 import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
 import { unpairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
+import { sleep } from '../../src/utils/sleep';
 import {
   findProductIds,
   pairRegister,
@@ -156,4 +158,31 @@ test('empties the catalog on Unpair, even with a sync in flight', async () => {
   expect(selectProductCount(register.getState())).toBe(0);
   expect(register.dispatch(searchProducts({ query: '', limit: 60 }))).toEqual([]);
   expect(listShardKeys(register)).toEqual([]);
+});
+
+test('a runtime that is stopped after its launch indexes no SKUs', async () => {
+  const register = await pairRegister(await startCatalogServer(3));
+  await register.quit();
+  const indexDeferredList = jest.spyOn(BarcodeIndex.prototype, 'indexDeferredList');
+  const restarted = await launchRegister({ adapters: register.adapters });
+
+  restarted.kill();
+  // Timers fire in order, so this one follows the timer that starts the indexing.
+  await sleep(0);
+
+  expect(indexDeferredList).not.toHaveBeenCalled();
+  indexDeferredList.mockRestore();
+});
+
+test('a barcode scanned right after a launch is added without indexing the SKUs', async () => {
+  const register = await setUpRegister(await startCatalogServer(3));
+  await register.quit();
+  const restarted = await launchRegister({ adapters: register.adapters });
+  const indexDeferredList = jest.spyOn(BarcodeIndex.prototype, 'indexDeferredList');
+
+  const outcome = await restarted.dispatch(scanBarcode('B1'));
+
+  expect(outcome).toEqual({ type: 'line', productName: 'Product 1' });
+  expect(indexDeferredList).not.toHaveBeenCalled();
+  indexDeferredList.mockRestore();
 });

@@ -102,6 +102,15 @@ function updateIndexes(
   searchIndexer.enqueue(reindexedIds);
 }
 
+async function indexDeferredSkus({ barcodeIndex, signal }: CatalogSession): Promise<void> {
+  await sleep(0);
+  await forEachInBatches(SHARD_INDEXES, () => {
+    if (!signal.aborted) {
+      barcodeIndex.indexDeferredList();
+    }
+  });
+}
+
 export function createProductCache({
   storage,
   config,
@@ -163,7 +172,7 @@ export function createProductCache({
       reduxStore.dispatch(searchIndexUpdated({ isComplete: false }));
       searchIndexer.enqueue(loadedIds);
       // Not awaited: a lookup by SKU completes this itself if it comes first.
-      sleep(0).then(() => forEachInBatches(SHARD_INDEXES, () => barcodeIndex.indexDeferredList()));
+      indexDeferredSkus(session);
     }
   }
 

@@ -162,6 +162,11 @@ function routeScan(scan: string, options: ScanOptions): AppThunk<Promise<ScanOut
     if (!product && selectApprovalSubject(getState()) !== null && isPin(barcode)) {
       return { type: 'not_added', message: 'Enter the PIN on the keypad' };
     }
+    const isAmbiguous = options.expected && barcode.length <= MAX_AMBIGUOUS_LENGTH;
+    // Before `describeUnknownScan`, whose PLU lookup indexes every SKU that the launch deferred.
+    if (product && !isAmbiguous) {
+      return dispatch(routeProducts(barcode, [product, ...otherProducts], options));
+    }
     const label = product ? null : dispatch(findLabeledProduct(barcode));
     if (label?.ok) {
       return dispatch(routeProducts(barcode, [label.value.product], options, label.value.entry));
@@ -169,8 +174,7 @@ function routeScan(scan: string, options: ScanOptions): AppThunk<Promise<ScanOut
     // An unusable label is still looked up, because loyalty cards share the prefixes of labels.
     const failure = dispatch(describeUnknownScan(barcode, options.expected, label?.error.message));
     const cartId = selectCart(getState()).id;
-    const needsLookup = !product || (options.expected && barcode.length <= MAX_AMBIGUOUS_LENGTH);
-    const outcome = needsLookup && (await dispatch(lookUpScan(barcode, failure, options.expected)));
+    const outcome = await dispatch(lookUpScan(barcode, failure, options.expected));
     if (outcome) {
       return outcome;
     }
