@@ -15,11 +15,12 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   testEnvironment: '<rootDir>/tests/support/environment.js',
+  // The default mode warns when anything reads a finished file's globals.
+  testEnvironmentOptions: { globalsCleanup: 'off' },
   resolver: '<rootDir>/tests/support/resolver.js',
   setupFiles: ['<rootDir>/tests/support/setup.js'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  // A global is slow to look up in Jest's sandbox, and these are used most.
-  sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'Symbol'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/shards/'],
   testTimeout: 60_000,
   // The default leaves one core unused, which halves the speed on two cores.
   maxWorkers: '100%',

@@ -3,6 +3,7 @@ import scanFailureUrl from '../../assets/sounds/scan_failure.wav';
 import scanSuccessUrl from '../../assets/sounds/scan_success.wav';
 import type { DeviceAdapters, KeyValueStorage, SoundName } from '../../src/adapters/types';
 import { bridgeTcp } from './bridgeTcp';
+import { DATABASE_NAMES, OBJECT_STORE_NAME } from './databases';
 import { PreviewCameraView } from './PreviewCameraView';
 import { deviceOptions } from './previewOptions';
 
@@ -15,7 +16,7 @@ const SOUNDS: Record<SoundName, HTMLAudioElement> = {
 };
 
 function createIndexedDbStorage(databaseName: string): KeyValueStorage {
-  const store = createStore(databaseName, 'entries');
+  const store = createStore(databaseName, OBJECT_STORE_NAME);
   return {
     getItem: async key => (await get<string>(key, store)) ?? null,
     setItem: (key, value) => set(key, value, store),
@@ -30,8 +31,8 @@ function playSound(name: SoundName): void {
 }
 
 export const browserAdapters: DeviceAdapters = {
-  storage: createIndexedDbStorage('tillway-storage'),
-  secureStorage: createIndexedDbStorage('tillway-secure-storage'),
+  storage: createIndexedDbStorage(DATABASE_NAMES.storage),
+  secureStorage: createIndexedDbStorage(DATABASE_NAMES.secureStorage),
   tcp: bridgeTcp,
   camera: {
     requestPermission: async () => (deviceOptions.camera === 'denied' ? 'denied' : 'granted'),

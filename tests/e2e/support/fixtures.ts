@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { preview } from 'vite';
+import { preview, type Plugin } from 'vite';
 import { startServerWithPrinter } from '../../../dev/fakeStore';
 import { attachPrinterBridge } from '../../../dev/preview/printerBridge';
 import { startFakePrinter, type FakePrinter } from '../../../dev/printer/fakePrinter';
@@ -7,6 +7,17 @@ import type { FakeServer, FakeServerOptions } from '../../../dev/server/fakeServ
 import { monitorPages, type PageMonitor } from './pageMonitor';
 
 export { expect };
+
+/** Compressing the bundle would take half a second in each test. */
+const NO_COMPRESSION: Plugin = {
+  name: 'no-compression',
+  configurePreviewServer({ middlewares }) {
+    middlewares.use((request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
 
 interface Fixtures {
   /** Set with `test.use({ serverOptions })`. */
@@ -38,6 +49,7 @@ export const test = baseTest.extend<Fixtures>({
       appType: 'mpa',
       build: { outDir: process.env.PREVIEW_BUILD_DIRECTORY },
       preview: { host: '127.0.0.1', port: 0 },
+      plugins: [NO_COMPRESSION],
     });
     attachPrinterBridge(previewServer.httpServer, printer);
     await provide(previewServer.resolvedUrls?.local[0]);

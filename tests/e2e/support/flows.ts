@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { CASHIER, PAIRING_CODE, type Login } from '../../../dev/fixtures';
 import type { FakeServer } from '../../../dev/server/fakeServer';
+import { seedOpenRegister } from './seedOpenRegister';
 import { tapLocator } from './taps';
 
 /** Opens the app with the preview options in `query`: "?camera=denied". */
@@ -59,14 +60,14 @@ export async function openRegister(page: Page): Promise<void> {
   await expect(page.getByRole('button', { name: /^Pay/ })).toBeVisible();
 }
 
-/** Goes from a fresh install to Sell. */
+/** Launches the app at Sell, with a float of 100.00. */
 export async function startShift(
   page: Page,
   server: FakeServer,
   { login = CASHIER, query = '' } = {},
 ): Promise<void> {
+  await seedOpenRegister(page, server, login);
   await launchApp(page, query);
-  await pairDevice(page, server);
-  await signIn(page, login);
-  await openRegister(page);
+  await expect(getButton(page, /^Pay/)).toBeVisible();
+  await expect(page.getByLabel('Barcode scanner input')).toBeFocused();
 }

@@ -1,0 +1,8 @@
+const baseConfig = require('../../jest.config');
+
+/** The whole suite, with the integration files run through the shards beside this file. */
+module.exports = {
+  ...baseConfig,
+  rootDir: '../..',
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/integration/'],
+};

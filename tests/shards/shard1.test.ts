@@ -1,0 +1,3 @@
+import { defineShard } from './defineShard';
+
+defineShard(1);
