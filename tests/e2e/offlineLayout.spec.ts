@@ -21,3 +21,20 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
     });
   });
 }
+
+test('going offline moves no button in the header of a phone in landscape', async ({
+  page,
+  server,
+  allowNetworkFailures,
+}) => {
+  allowNetworkFailures();
+  await page.setViewportSize(VIEWPORTS['a phone in landscape']);
+  await page.clock.install();
+  await startShift(page, server);
+  const button = getButton(page, 'Scan with camera');
+  const boxBefore = await button.boundingBox();
+
+  await goOffline(page, server);
+
+  expect(await button.boundingBox()).toEqual(boxBefore);
+});

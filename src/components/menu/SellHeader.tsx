@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectStoreName } from '../../store/selectors/storeSelectors';
@@ -30,8 +30,10 @@ export function SellHeader({ searchBar }: { searchBar?: ReactNode }): ReactEleme
       leading={isLocked ? <BackToLockButton /> : <MenuButton />}
       trailing={
         <>
-          <ConnectionBadge />
-          <PrinterBadge />
+          <View style={[styles.badges, searchBar ? styles.reservedBadges : null]}>
+            <ConnectionBadge />
+            <PrinterBadge />
+          </View>
           {!isLocked && <LockButton isNameShown={isWide} />}
         </>
       }
@@ -48,4 +50,7 @@ export function SellHeader({ searchBar }: { searchBar?: ReactNode }): ReactEleme
 
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
+  badges: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 10 },
+  // Fits the longest labels, so that a new status does not move the search bar's buttons.
+  reservedBadges: { minWidth: 250 },
 });
