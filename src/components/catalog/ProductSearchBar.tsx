@@ -22,7 +22,7 @@ const NUMERIC_CODE = /^\d{3,}$/;
 export function ProductSearchBar({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
   const dispatch = useAppDispatch();
 
-  const { isTablet, isLandscape } = useLayout();
+  const { isTablet } = useLayout();
   const isKeyboardOpen = useIsSoftKeyboardOpen();
   const isScreenFocused = useIsScreenFocused();
   const { query, setQuery, clearQuery } = useSearchQuery();
@@ -61,7 +61,7 @@ export function ProductSearchBar({ style }: { style: StyleProp<ViewStyle> }): Re
       key={searchedScanId}
       autoFocus={searchedScanId !== null}
       aria-label={SEARCH_LABEL}
-      placeholder={isTablet || isLandscape ? SEARCH_LABEL : 'Search or scan'}
+      placeholder={isTablet ? SEARCH_LABEL : 'Search or scan'}
       value={query}
       submitBehavior="submit"
       isTypedCode={isTypedCode}
