@@ -109,6 +109,19 @@ describe('other events', () => {
     ]);
   });
 
+  test('records a deleted hold that the cached list does not have', async () => {
+    const { server, register } = await setUpLampStore();
+    addLamp(register);
+    await holdOnServer(register, 'Lamp');
+    register.dispatch(heldCartsApi.util.resetApiState());
+
+    await register.dispatch(deleteHeldOrder(server.listHeldCarts()[0].cart));
+
+    expect(await sendEvents(register, server)).toMatchObject([
+      { type: 'hold_deleted', amount: 2500 },
+    ]);
+  });
+
   test('records a deletion with an unknown outcome as not confirmed', async () => {
     const { server, register } = await setUpLampStore({ config: { retryWindowMs: 0 } });
     addLamp(register);

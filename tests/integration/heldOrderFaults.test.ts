@@ -1,5 +1,6 @@
 import { createFakeAdapters } from '../../dev/adapters/fakeAdapters';
 import type { FakeServer } from '../../dev/server/fakeServer';
+import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
 import { offlineTimerElapsed } from '../../src/store/slices/connectionSlice';
 import {
@@ -41,10 +42,11 @@ test('reports a deletion that a restart would undo', async () => {
   const { server } = await startTestStore(WITHOUT_PRINTER);
   const register = await setUpRegister(server, { config });
   register.dispatch(offlineTimerElapsed());
-  const order = await holdOneItem(register);
+  await holdOneItem(register);
+  const [{ cart }] = selectHeldOrders(register.getState());
   register.adapters.storage.failWrites();
 
-  const result = await register.dispatch(deleteHeldOrder(order));
+  const result = await register.dispatch(deleteHeldOrder(cart));
 
   expect(result).toMatchObject({ ok: false, error: { code: 'storage_failed' } });
 });

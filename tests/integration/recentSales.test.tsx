@@ -79,6 +79,24 @@ describe('the list', () => {
     expect(listSaleRequests(server).at(-1).query).toEqual({ cursor: '1010' });
   });
 
+  test('loads the next page when it is asked for during a poll', async () => {
+    const { server } = await renderSeededSales(60, { config: { catalogPollIntervalMs: 500 } });
+    server.clearRequests();
+    server.addFault({
+      method: 'GET',
+      path: '/sales',
+      fault: { type: 'delay', delayMs: 1_000 },
+      count: Infinity,
+    });
+    await waitUntil(() => listSaleRequests(server).length > 0);
+
+    await pressControl('Show older sales');
+    server.clearFaults();
+
+    await waitUntil(() => screen.queryByLabelText('Show older sales') === null);
+    expect(listSaleRequests(server).at(-1).query).toEqual({ cursor: '1010' });
+  });
+
   test('shows a sale from another register after a poll', async () => {
     const { server } = await renderSeededSales(1, { config: { catalogPollIntervalMs: 300 } });
 

@@ -62,7 +62,7 @@ function RecordListFooter({ list }: Pick<RecordListProps, 'list'>): ReactElement
           variant="tinted"
           size="medium"
           label={`Show older ${list.kind}s`}
-          busy={list.isFetching}
+          busy={list.isLoadingMore}
           onPress={list.loadMore}
         />
       )}

@@ -25,6 +25,7 @@ export interface RecordListState {
   error?: ApiError;
   hasMore: boolean;
   isFetching: boolean;
+  isLoadingMore: boolean;
   loadMore(): void;
   /** Replaces every loaded page with a fresh first one. */
   refetch(): Promise<unknown>;
@@ -43,10 +44,27 @@ export function useRecordList(kind: RecordKind, searchText: string): RecordListS
     sale: useListSalesInfiniteQuery(query, { skip: kind !== 'sale' }),
     refund: useListRefundsInfiniteQuery(query, { skip: kind !== 'refund' }),
   };
-  const { data, currentData, error, hasNextPage, isFetching, fetchNextPage, refetch } =
-    results[kind];
+  const {
+    data,
+    currentData,
+    error,
+    hasNextPage,
+    isFetching,
+    isFetchingNextPage,
+    fetchNextPage,
+    refetch,
+  } = results[kind];
   const pages = (error ? currentData : data)?.pages;
   const records = useMemo(() => pages?.flatMap(getPageRecords) ?? null, [pages]);
+
+  async function loadMore(): Promise<void> {
+    let isDue = currentData !== undefined && hasNextPage && !isFetchingNextPage;
+    // While a poll refetches the list, the request is dropped and resolves with that refetch.
+    while (isDue) {
+      const result = await fetchNextPage();
+      isDue = result.isSuccess && result.hasNextPage && result.data.pages.length === pages?.length;
+    }
+  }
 
   return {
     kind,
@@ -56,11 +74,8 @@ export function useRecordList(kind: RecordKind, searchText: string): RecordListS
     error: error && toApiError(error),
     hasMore: hasNextPage,
     isFetching,
-    loadMore() {
-      if (hasNextPage && !isFetching) {
-        fetchNextPage();
-      }
-    },
+    isLoadingMore: isFetchingNextPage,
+    loadMore,
     refetch,
   };
 }

@@ -1,4 +1,4 @@
-import type { CartLine, CartRevision } from '../../../domain/cart/cart';
+import type { CartLine, CartRevision, HeldCart } from '../../../domain/cart/cart';
 import {
   createClaimedCart,
   hasContent,
@@ -15,7 +15,6 @@ import { MAX_AMOUNT } from '../../../domain/money/money';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../../utils/result';
 import { heldOrderDeleted } from '../../actions';
 import { selectCartTotals } from '../../selectors/cartSelectors';
-import { selectHeldOrders } from '../../selectors/heldOrderSelectors';
 import { selectCashier } from '../../slices/authSlice';
 import {
   cartHeld,
@@ -172,11 +171,9 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
 }
 
 /** Deletes the listed order. The caller has asked for confirmation. */
-export function deleteHeldOrder({ id, revision }: CartRevision): AppThunk<Promise<Result>> {
+export function deleteHeldOrder(cart: HeldCart): AppThunk<Promise<Result>> {
   return async (dispatch, getState, { enqueueHoldSync, persistence }) => {
-    const listed = selectHeldOrders(getState()).find(({ cart }) => cart.id === id);
-    const reportDeletion = (isConfirmed: boolean) =>
-      listed && dispatch(heldOrderDeleted({ cart: listed.cart, isConfirmed }));
+    const { id, revision } = cart;
     const hold = selectLocalHold(getState(), id);
     if (hold && hasPayment(hold.cart)) {
       return createFailure(
@@ -186,7 +183,7 @@ export function deleteHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
     }
     if (hold && !hold.uploadStarted && hold.cart.claimedRevision === null) {
       dispatch(holdRemoved({ id, revision }));
-      reportDeletion(true);
+      dispatch(heldOrderDeleted({ cart, isConfirmed: true }));
       return (await persistence.save()) ? SUCCESS : DELETION_NOT_STORED;
     }
     const serverCopy = await enqueueHoldSync(() => dispatch(requireServerCopy(id)));
@@ -195,7 +192,7 @@ export function deleteHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
     }
     const result = await dispatch(deleteServerCart({ id, revision }));
     if (result.status === 'accepted' || result.status === 'unknown') {
-      reportDeletion(result.ok);
+      dispatch(heldOrderDeleted({ cart, isConfirmed: result.ok }));
     }
     return result.ok ? SUCCESS : result;
   };
