@@ -1,4 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
+import type { Cashier } from '../domain/auth/cashier';
 import type { HeldCart } from '../domain/cart/cart';
 import type { Cents } from '../domain/money/money';
 import type { Sale } from '../domain/sale/sale';
@@ -11,9 +12,11 @@ export const deviceRevoked = createAction('deviceRevoked');
 
 /* These change no state. They report what a cashier did, for the audit trail. */
 
-export const heldOrderDeleted = createAction<{ cart: HeldCart; isConfirmed: boolean }>(
-  'heldOrderDeleted',
-);
+export const heldOrderDeleted = createAction<{
+  cart: HeldCart;
+  cashier: Cashier | null;
+  isConfirmed: boolean;
+}>('heldOrderDeleted');
 export const receiptCopySent = createAction<Pick<Sale, 'number' | 'total'>>('receiptCopySent');
 export const cashCounted = createAction<Cents>('cashCounted');
 export const countDrawerOpened = createAction('countDrawerOpened');

@@ -3,7 +3,7 @@ import { heldCartsApi } from '../../src/api/heldCartsApi';
 import { createCashTender } from '../../src/domain/payment/tender';
 import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
 import { selectFailedScans } from '../../src/store/selectors/scanSelectors';
-import { registerLocked } from '../../src/store/slices/authSlice';
+import { registerLocked, sessionExpired } from '../../src/store/slices/authSlice';
 import { failedScansSkipped } from '../../src/store/slices/cartsSlice';
 import { requestApproval, submitApprovalPin } from '../../src/store/thunks/auth/approvalThunks';
 import {
@@ -119,6 +119,20 @@ describe('other events', () => {
 
     expect(await sendEvents(register, server)).toMatchObject([
       { type: 'hold_deleted', amount: 2500 },
+    ]);
+  });
+
+  test('records a deletion during which the sign-in expires', async () => {
+    const { server, register } = await setUpLampStore();
+    addLamp(register);
+    await holdOnServer(register, 'Lamp');
+
+    const deletion = register.dispatch(deleteHeldOrder(server.listHeldCarts()[0].cart));
+    register.dispatch(sessionExpired());
+    await deletion;
+
+    expect(await sendEvents(register, server)).toMatchObject([
+      { type: 'hold_deleted', cashierName: 'Sam Rivera' },
     ]);
   });
 

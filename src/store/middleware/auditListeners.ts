@@ -13,10 +13,16 @@ import { listAuditedActions, type AuditedAction } from './auditedActions';
 const MAX_DESCRIPTION_CHARACTER_COUNT = MAX_AUDIT_DESCRIPTION_LENGTH / 2;
 
 /** A locked register keeps the sign-in of the cashier who used it last. */
-function queueEvent({ id, undoKey, description, ...details }: AuditedAction): AppThunk {
+function queueEvent({
+  id,
+  undoKey,
+  description,
+  cashier: actingCashier,
+  ...details
+}: AuditedAction): AppThunk {
   return (dispatch, getState, { config }) => {
     const state = getState();
-    const cashier = selectCashier(state);
+    const cashier = actingCashier ?? selectCashier(state);
     if (cashier === null) {
       return;
     }

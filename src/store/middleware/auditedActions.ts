@@ -4,6 +4,7 @@ import { registerSessionsApi } from '../../api/registerSessionsApi';
 import type { AuditDetails } from '../../domain/audit/auditEvent';
 import { describeApproval } from '../../domain/audit/describeApproval';
 import { findAmountReduction, listLineChanges } from '../../domain/audit/lineChanges';
+import type { Cashier } from '../../domain/auth/cashier';
 import type { CartLine, Line } from '../../domain/cart/cart';
 import type { LocalCart } from '../../domain/cart/localCart';
 import { getReceivedAmount, TENDER_LABELS, type Tender } from '../../domain/payment/tender';
@@ -22,7 +23,12 @@ import { selectLocalRefund } from '../slices/refundSlice';
 import type { RootState } from '../types';
 
 /** `id` is set when a restart can make the cashier repeat the action, which is still one event. */
-export type AuditedAction = AuditDetails & { id?: string; undoKey?: string };
+export type AuditedAction = AuditDetails & {
+  id?: string;
+  undoKey?: string;
+  /** Who began the action, if the sign-in can expire before it ends. */
+  cashier?: Cashier | null;
+};
 
 const { createApproval } = authApi.endpoints;
 const { openRegisterSession } = registerSessionsApi.endpoints;
@@ -111,9 +117,10 @@ export function listAuditedActions(action: UnknownAction, state: RootState): Aud
     return listClearedCarts(state);
   }
   if (heldOrderDeleted.match(action)) {
-    const { id, revision, total, lines } = action.payload.cart;
-    const description = `${action.payload.isConfirmed ? '' : 'Not confirmed: '}${describeLines(lines)}`;
-    return [{ id: `${id}-${revision}`, type: 'hold_deleted', amount: total, description }];
+    const { cart, cashier, isConfirmed } = action.payload;
+    const { id, revision, total, lines } = cart;
+    const description = `${isConfirmed ? '' : 'Not confirmed: '}${describeLines(lines)}`;
+    return [{ id: `${id}-${revision}`, type: 'hold_deleted', amount: total, description, cashier }];
   }
   if (failedScansSkipped.match(action)) {
     return selectAllFailedScans(state)

@@ -174,6 +174,7 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
 export function deleteHeldOrder(cart: HeldCart): AppThunk<Promise<Result>> {
   return async (dispatch, getState, { enqueueHoldSync, persistence }) => {
     const { id, revision } = cart;
+    const cashier = selectCashier(getState());
     const hold = selectLocalHold(getState(), id);
     if (hold && hasPayment(hold.cart)) {
       return createFailure(
@@ -183,7 +184,7 @@ export function deleteHeldOrder(cart: HeldCart): AppThunk<Promise<Result>> {
     }
     if (hold && !hold.uploadStarted && hold.cart.claimedRevision === null) {
       dispatch(holdRemoved({ id, revision }));
-      dispatch(heldOrderDeleted({ cart, isConfirmed: true }));
+      dispatch(heldOrderDeleted({ cart, cashier, isConfirmed: true }));
       return (await persistence.save()) ? SUCCESS : DELETION_NOT_STORED;
     }
     const serverCopy = await enqueueHoldSync(() => dispatch(requireServerCopy(id)));
@@ -192,7 +193,7 @@ export function deleteHeldOrder(cart: HeldCart): AppThunk<Promise<Result>> {
     }
     const result = await dispatch(deleteServerCart({ id, revision }));
     if (result.status === 'accepted' || result.status === 'unknown') {
-      dispatch(heldOrderDeleted({ cart, isConfirmed: result.ok }));
+      dispatch(heldOrderDeleted({ cart, cashier, isConfirmed: result.ok }));
     }
     return result.ok ? SUCCESS : result;
   };
