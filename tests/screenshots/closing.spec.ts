@@ -19,6 +19,7 @@ import {
   LONG_NAME,
   rewriteResponses,
 } from './support/serverResponses';
+import { startShiftInPage } from './support/startShiftInPage';
 
 async function startShiftWithCart(page: Page, server: FakeServer, query = ''): Promise<void> {
   await startShift(page, server, { login: MANAGER, query });
@@ -128,7 +129,7 @@ test('long names and a skipped product', async ({ page, server, capture }) => {
   await rewriteResponses(page, server, body =>
     lengthenStaffNames(body).replace('"Sourdough Loaf"', 'null'),
   );
-  await startShift(page, server, { login: MANAGER });
+  await startShiftInPage(page, server, MANAGER);
   await openMenuItem(page, 'Settings');
   await waitForText(page, '1 product skipped');
   await page.getByRole('button', { name: 'Unpair this device' }).scrollIntoViewIfNeeded();

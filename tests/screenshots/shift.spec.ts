@@ -19,6 +19,7 @@ import {
   REJECTION,
   rewriteResponses,
 } from './support/serverResponses';
+import { startShiftInPage } from './support/startShiftInPage';
 
 const QUERY = '?retryWindowMs=300&healthIntervalMs=500&offlineAfterMs=3000';
 const LONG_TEXT = 'Refund to the neighboring bakery for the shared window cleaning in December';
@@ -175,7 +176,7 @@ test('long names and large amounts', async ({ page, server, capture }) => {
   CUSTOMERS.forEach(({ id }) => server.updateCustomer(id, { name: LONG_NAME }));
   server.seedSales(12);
   await rewriteResponses(page, server, lengthenStaffNames);
-  await startShift(page, server, { login: MANAGER });
+  await startShiftInPage(page, server, MANAGER);
   await sellToteBag(page);
   await openMenuItem(page, 'Recent sales');
   await waitForText(page, '#1013');
