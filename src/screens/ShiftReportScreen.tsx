@@ -19,7 +19,7 @@ import { useShiftReport } from '../hooks/register/useShiftReport';
 import type { ScreenProps } from '../navigation/types';
 import { printShiftReport } from '../store/thunks/printing/printThunks';
 import { formatCount } from '../utils/formatCount';
-import { formatDayAndTime } from '../utils/formatTime';
+import { formatInlineDayAndTime } from '../utils/formatTime';
 
 export function ShiftReportScreen({ navigation, route }: ScreenProps<'ShiftReport'>): ReactElement {
   const dispatch = useAppDispatch();
@@ -53,7 +53,7 @@ export function ShiftReportScreen({ navigation, route }: ScreenProps<'ShiftRepor
     <StatusScreen
       layout="full"
       title="Shift report"
-      subtitle={report && `As of ${formatDayAndTime(report.generatedAt, locale)}`}
+      subtitle={report && `As of ${formatInlineDayAndTime(report.generatedAt, locale)}`}
       headerAction={isWide && printButton}
     >
       {query.error && (

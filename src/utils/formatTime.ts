@@ -36,6 +36,11 @@ export function formatDayAndTime(timestamp: string, locale: Locale): string {
   return day === 'Today' ? time : `${day}, ${time}`;
 }
 
+/** Formats like `formatDayAndTime`, for use inside a sentence: "yesterday, 5:52 PM". */
+export function formatInlineDayAndTime(timestamp: string, locale: Locale): string {
+  return formatDayAndTime(timestamp, locale).replace('Yesterday', 'yesterday');
+}
+
 /** Formats `timestamp` as "Today", "Yesterday" or "Monday, Jan 4, 2027". */
 export function formatDayHeading(timestamp: string, locale: Locale): string {
   return (

@@ -7,7 +7,7 @@ import { selectCatalogFailureMessage } from '../../store/slices/catalogSyncSlice
 import { selectConnectionValue } from '../../store/slices/connectionSlice';
 import type { RootState } from '../../store/types';
 import { spacing } from '../../theme';
-import { formatDayAndTime } from '../../utils/formatTime';
+import { formatInlineDayAndTime } from '../../utils/formatTime';
 import { WarningText } from '../ui/WarningText';
 
 function selectNote(state: RootState): string | null {
@@ -19,7 +19,7 @@ function selectNote(state: RootState): string | null {
     case 'offline': {
       const locale = selectLocale(state);
       const syncedAt = selectCatalogSyncedAt(state);
-      return `Prices ${syncedAt ? `from ${formatDayAndTime(syncedAt, locale)} ` : ''}may be out of date`;
+      return `Prices ${syncedAt ? `from ${formatInlineDayAndTime(syncedAt, locale)} ` : ''}may be out of date`;
     }
   }
 }

@@ -7,7 +7,7 @@ import { selectStoreName } from '../../store/selectors/storeSelectors';
 import { selectCashier } from '../../store/slices/authSlice';
 import { selectRegisterSession } from '../../store/slices/registerSlice';
 import { radii, spacing } from '../../theme';
-import { formatDayAndTime } from '../../utils/formatTime';
+import { formatInlineDayAndTime } from '../../utils/formatTime';
 import { Avatar } from '../ui/Avatar';
 import { BrandPattern } from '../ui/BrandPattern';
 import { Logo } from '../ui/Logo';
@@ -40,7 +40,7 @@ export function MenuHeader({ trailing }: { trailing: ReactNode }): ReactElement 
             </Text>
             <Text variant="caption" color="onFillSecondary">
               {cashier.isManager ? 'Manager' : 'Cashier'} · Open since{' '}
-              {formatDayAndTime(openedAt, locale)}
+              {formatInlineDayAndTime(openedAt, locale)}
             </Text>
           </View>
         </View>

@@ -8,7 +8,7 @@ import { selectCashier } from '../../store/slices/authSlice';
 import { closingReportRemoved, type ClosingReport } from '../../store/slices/registerSlice';
 import { printClosingReport } from '../../store/thunks/register/closingReportThunks';
 import { spacing } from '../../theme';
-import { formatDayAndTime } from '../../utils/formatTime';
+import { formatInlineDayAndTime } from '../../utils/formatTime';
 import { formatDeliveryTitle } from '../status/printFailureText';
 import { LinkButton } from '../ui/LinkButton';
 import { Notice } from '../ui/Notice';
@@ -48,7 +48,7 @@ export function UnprintedReportNotice({
       tone="warning"
       icon={Printer}
       title={printing.isBusy ? subject : formatDeliveryTitle(subject, delivery)}
-      message={`Opened ${formatDayAndTime(newest.openedAt, locale)}. ${remedy}`.trim()}
+      message={`Opened ${formatInlineDayAndTime(newest.openedAt, locale)}. ${remedy}`.trim()}
     >
       <View style={styles.actions}>
         <LinkButton

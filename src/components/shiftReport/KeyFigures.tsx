@@ -6,7 +6,7 @@ import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
 import { radii, spacing } from '../../theme';
 import { formatCount, formatInteger } from '../../utils/formatCount';
-import { formatDayAndTime } from '../../utils/formatTime';
+import { formatInlineDayAndTime } from '../../utils/formatTime';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { BrandPattern } from '../ui/BrandPattern';
 import { Card } from '../ui/Card';
@@ -59,7 +59,7 @@ export function KeyFigures({
             align="left"
           />
           <Text variant="caption" color="onFillSecondary" numberOfLines={2}>
-            Opened {formatDayAndTime(openedAt, locale)} by {cashierName}
+            Opened {formatInlineDayAndTime(openedAt, locale)} by {cashierName}
           </Text>
         </View>
       </View>

@@ -21,7 +21,7 @@ import {
 } from '../../store/slices/connectionSlice';
 import { selectIsCloseUnconfirmed } from '../../store/slices/registerSlice';
 import { spacing } from '../../theme';
-import { formatDayAndTime } from '../../utils/formatTime';
+import { formatInlineDayAndTime } from '../../utils/formatTime';
 import { Icon } from '../ui/Icon';
 import { LinkButton } from '../ui/LinkButton';
 import { Text } from '../ui/Text';
@@ -105,7 +105,9 @@ export function StatusBanner({
   return (
     <Banner
       icon={WifiOff}
-      title={offlineSince ? `Offline since ${formatDayAndTime(offlineSince, locale)}` : 'Offline'}
+      title={
+        offlineSince ? `Offline since ${formatInlineDayAndTime(offlineSince, locale)}` : 'Offline'
+      }
       message={isOtherServer ? "Another server is at the store server's address." : offlineMessage}
     >
       <LinkButton
