@@ -98,6 +98,26 @@ test('shows the savings and the points earned', () => {
   expect(getTexts(rows)).toEqual(['Corner Market', 'You saved $2.00', 'Points earned: 19']);
 });
 
+describe('the savings of a sale with a price change', () => {
+  const details = { priceChange: { listPrice: 429, reason: 'Shelf price' } };
+
+  test('add the reduction of each unit to the discounts', () => {
+    const lines = [buildCartLine({ unitPrice: 343, qty: 2, details })];
+
+    const rows = buildRows({ lines, discountTotal: 200 });
+
+    expect(getTexts(rows)).toContain('You saved $3.72');
+  });
+
+  test('are omitted when the price was raised', () => {
+    const lines = [buildCartLine({ unitPrice: 500, details })];
+
+    const rows = buildRows({ lines, discountTotal: 0 });
+
+    expect(getTexts(rows).join()).not.toContain('You saved');
+  });
+});
+
 test('marks a copy', () => {
   expect(getTexts(buildRows({}, {}, true))).toContain('*** COPY ***');
 });

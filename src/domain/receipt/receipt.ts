@@ -2,8 +2,9 @@ import { formatCount, formatInteger } from '../../utils/formatCount';
 import type { Locale } from '../../utils/locale';
 import { countItems, getLineTotal, isDepositLine, type Line } from '../cart/cart';
 import { getLineTitle } from '../cart/describeLine';
+import { getListPrice } from '../cart/priceChange';
 import { formatPricePerUnit, formatWeight } from '../cart/weight';
-import { formatMoney } from '../money/money';
+import { formatMoney, sumAmounts, type Cents } from '../money/money';
 import { getReceivedAmount, TENDER_LABELS, type RecordedTender } from '../payment/tender';
 import { getSignedAmount, isTaxIncluded } from '../pricing/totals';
 import type { Sale } from '../sale/sale';
@@ -145,11 +146,17 @@ function buildPaymentRows(sale: Sale, locale: Locale): ReceiptRow[] {
   return rows;
 }
 
+/** Discounts, rewards and price changes. A raised price counts against them. */
+function calculateSavings({ discountTotal, lines }: Sale): Cents {
+  const priceReductions = lines.map(line => (getListPrice(line) - line.unitPrice) * line.qty);
+  return discountTotal + sumAmounts(priceReductions);
+}
+
 function buildLoyaltyRows(sale: Sale, locale: Locale): ReceiptRow[] {
   const rows: ReceiptRow[] = [];
-  if (sale.discountTotal > 0) {
-    const savings = formatMoney(sale.discountTotal, locale);
-    rows.push(buildTextRow(`You saved ${savings}`, 'bold'));
+  const savings = calculateSavings(sale);
+  if (savings > 0) {
+    rows.push(buildTextRow(`You saved ${formatMoney(savings, locale)}`, 'bold'));
   }
   if (sale.pointsSpent) {
     rows.push(buildTextRow(`Points spent: ${formatInteger(sale.pointsSpent, locale)}`));
