@@ -24,11 +24,24 @@ describe('more tenders than fit above the keypad', () => {
     ]);
   });
 
-  test('lists each one on request', async () => {
+  test('lists each one in a dialog on request', async () => {
     await renderSplitOfThree();
 
     await pressControl('Show 2 earlier payments, $3.00');
 
     expect(screen.getAllByLabelText(/^Remove /)).toHaveLength(3);
+  });
+
+  test('removes an earlier one from the dialog', async () => {
+    await renderSplitOfThree();
+    await pressControl('Show 2 earlier payments, $3.00');
+
+    await pressControl('Remove $1.00 card payment');
+    await pressControl('Remove payment');
+
+    expect(screen.getAllByLabelText(/^Remove /)).toEqual([
+      screen.getByLabelText('Remove $2.00 card payment'),
+      screen.getByLabelText('Remove $4.00 card payment'),
+    ]);
   });
 });

@@ -66,7 +66,7 @@ test('payment and receipt', async ({ page, server, printer, capture, allowNetwor
   await capture('payment-split-list');
   if (test.info().project.name !== 'tablet-portrait') {
     await pressButton(page, /^Show \d/);
-    await capture('payment-split-list-expanded');
+    await capture('payment-split-dialog');
   }
   await pressButton(page, 'Remove $2.00 card payment');
   await capture('payment-remove-card');

@@ -9,7 +9,7 @@ import {
   waitForText,
 } from '../e2e/support/flows';
 import { scanBarcode } from '../e2e/support/scanBarcode';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 import {
   DELAY,
   DROPPED_RESPONSE,
@@ -82,6 +82,22 @@ test('a sale that does not load', async ({ page, server, allowNetworkFailures, c
   await server.stop();
   await waitForText(page, 'The register is offline');
   await capture('sale-offline');
+});
+
+test('older sales that do not load', async ({ page, server, allowNetworkFailures, capture }) => {
+  allowNetworkFailures();
+  server.seedSales(60);
+  await startShift(page, server, { query: QUERY });
+  await openMenuItem(page, 'Recent sales');
+  await waitForText(page, '#1060');
+  failRequests(server, { method: 'GET', path: '/sales' }, REJECTION);
+  const button = page.getByRole('button', { name: 'Show older sales' });
+  await expect(async () => {
+    await button.scrollIntoViewIfNeeded();
+    await expect(page.getByText(REJECTION.message)).toBeInViewport({ timeout: 500 });
+    await expect(button).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+  await capture('recent-sales-older-error');
 });
 
 test('recent sales offline', async ({ page, server, allowNetworkFailures, capture }) => {

@@ -1,4 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Layers from 'lucide-react-native/icons/layers';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -11,8 +11,10 @@ import { useLayout } from '../../hooks/ui/useLayout';
 import { removeTender } from '../../store/thunks/sale/tenderThunks';
 import { sizes, spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
@@ -87,15 +89,15 @@ function useMaxRowCount(): number {
   return isTablet && !isTwoPane ? 5 : 2;
 }
 
-/** The recorded tenders. While more is due, those that do not fit share one row, which expands. */
+/** The recorded tenders. While more is due, those that do not fit share one row, which opens a dialog. */
 export function TenderList({ payment }: { payment: Payment }): ReactElement | null {
   const dispatch = useAppDispatch();
   const money = useMoney();
   const { isShort } = useLayout();
   const maxRowCount = useMaxRowCount();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { tenders, remaining } = payment.settlement;
-  const isCollapsed = remaining > 0 && tenders.length > maxRowCount && !isExpanded;
+  const isCollapsed = remaining > 0 && tenders.length > maxRowCount;
   const collapsedTenders = isCollapsed ? tenders.slice(0, tenders.length - maxRowCount + 1) : [];
   const collapsedLabel = formatCount(
     collapsedTenders.length,
@@ -106,35 +108,53 @@ export function TenderList({ payment }: { payment: Payment }): ReactElement | nu
   if (tenders.length === 0) {
     return null;
   }
+
+  const closeDialog = () => setIsDialogOpen(false);
+  const rows = tenders.map((tender, index) => (
+    <TenderRow
+      key={index}
+      tender={tender}
+      isDisabled={payment.isSending}
+      onRemove={() => {
+        closeDialog();
+        showFailure(dispatch(removeTender(index)));
+      }}
+    />
+  ));
   return (
-    <Card variant="list">
-      {isCollapsed && (
-        <ListRow
-          aria-label={`Show ${collapsedLabel}, ${collapsedAmount}`}
-          title={collapsedLabel}
-          leading={isShort ? <Icon icon={Layers} color="accentText" /> : <IconTile icon={Layers} />}
-          trailing={
-            <>
-              <Text variant="subheading">{collapsedAmount}</Text>
-              <Icon icon={ChevronDown} color="textSecondary" />
-            </>
-          }
-          onPress={() => setIsExpanded(true)}
-          style={[styles.row, styles.collapsedRow, isShort && styles.compactRow]}
-        />
+    <>
+      <Card variant="list">
+        {isCollapsed && (
+          <ListRow
+            aria-label={`Show ${collapsedLabel}, ${collapsedAmount}`}
+            title={collapsedLabel}
+            leading={
+              isShort ? <Icon icon={Layers} color="accentText" /> : <IconTile icon={Layers} />
+            }
+            trailing={
+              <>
+                <Text variant="subheading">{collapsedAmount}</Text>
+                <Icon icon={ChevronRight} color="textSecondary" />
+              </>
+            }
+            onPress={() => setIsDialogOpen(true)}
+            style={[styles.row, styles.collapsedRow, isShort && styles.compactRow]}
+          />
+        )}
+        {rows.slice(collapsedTenders.length)}
+      </Card>
+      {isDialogOpen && (
+        <Dialog
+          title="Payments so far"
+          message={`${money.format(payment.amountDue)} remaining`}
+          dismissOnBackdropPress
+          onDismiss={closeDialog}
+          actions={<Button label="Done" onPress={closeDialog} />}
+        >
+          <Card variant="list">{rows}</Card>
+        </Dialog>
       )}
-      {tenders.map(
-        (tender, index) =>
-          index >= collapsedTenders.length && (
-            <TenderRow
-              key={index}
-              tender={tender}
-              isDisabled={payment.isSending}
-              onRemove={() => showFailure(dispatch(removeTender(index)))}
-            />
-          ),
-      )}
-    </Card>
+    </>
   );
 }
 
