@@ -15,7 +15,7 @@ export const deviceRevoked = createAction('deviceRevoked');
 export const heldOrderDeleted = createAction<{
   cart: HeldCart;
   cashier: Cashier | null;
-  isConfirmed: boolean;
+  status: 'sending' | 'unknown' | 'accepted';
 }>('heldOrderDeleted');
 export const receiptCopySent = createAction<Pick<Sale, 'number' | 'total'>>('receiptCopySent');
 export const cashCounted = createAction<Cents>('cashCounted');

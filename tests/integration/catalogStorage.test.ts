@@ -1,4 +1,5 @@
 import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
+import { PAIRING_CODE, UNKNOWN_BARCODE } from '../../dev/fixtures';
 import { BarcodeIndex } from '../../src/domain/scanning/barcodeIndex';
 import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
 import {
@@ -6,9 +7,9 @@ import {
   selectIsIndexing,
 } from '../../src/store/slices/catalogSyncSlice';
 import { selectProductCount } from '../../src/store/slices/productsSlice';
+import { pairDevice, unpairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { searchProducts, syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
 import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
-import { unpairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
 import { sleep } from '../../src/utils/sleep';
 import {
@@ -128,17 +129,49 @@ test('fetches the catalog again when no shard can be read', async () => {
   expect(selectProductCount(restarted.getState())).toBe(2);
 });
 
-test('reports a failed shard write until a retry after the next sync succeeds', async () => {
-  const adapters = createFakeAdapters();
-  adapters.storage.failWrites(SHARD_KEY);
-  const register = await setUpRegister(await startCatalogServer(1), { adapters });
-  await waitUntil(() => selectCatalogFailureMessage(register.getState())?.includes('not be saved'));
+describe('when storage refuses the shards of the first sync', () => {
+  async function pairWithFailingWrites() {
+    const server = await startCatalogServer(1);
+    const register = await launchRegister();
+    register.adapters.storage.failWrites(SHARD_KEY);
+    const address = { protocol: 'http', host: server.host, port: server.port } as const;
+    unwrapResult(await register.dispatch(pairDevice({ address, pairingCode: PAIRING_CODE })));
+    await waitUntil(() =>
+      selectCatalogFailureMessage(register.getState())?.includes('not be saved'),
+    );
+    return { server, register };
+  }
 
-  adapters.storage.clearFaults();
-  await register.dispatch(syncCatalog());
-  await waitUntil(() => selectCatalogFailureMessage(register.getState()) === null);
+  test('the failure is reported until a retry after the next sync succeeds', async () => {
+    const { register } = await pairWithFailingWrites();
+    register.adapters.storage.clearFaults();
 
-  expect(listShardKeys(register)).toHaveLength(1);
+    await register.dispatch(syncCatalog());
+
+    await waitUntil(() => selectCatalogFailureMessage(register.getState()) === null);
+    expect(listShardKeys(register)).toHaveLength(1);
+  });
+
+  test('a barcode that the catalog lacks is unknown', async () => {
+    const { register } = await pairWithFailingWrites();
+    await register.dispatch(syncCatalog());
+
+    const outcome = await register.dispatch(scanBarcode(UNKNOWN_BARCODE));
+
+    expect(outcome.message).toBe('No product for barcode 036000291452');
+  });
+
+  test('a scan after an offline relaunch says that the products are not loaded', async () => {
+    const { server, register } = await pairWithFailingWrites();
+    await register.dispatch(syncCatalog());
+    await register.quit();
+    await server.stop();
+    const restarted = await launchRegister({ adapters: register.adapters });
+
+    const outcome = await restarted.dispatch(scanBarcode('B1'));
+
+    expect(outcome.message).toBe('B1 was scanned before the products loaded');
+  });
 });
 
 test('empties the catalog on Unpair, even with a sync in flight', async () => {

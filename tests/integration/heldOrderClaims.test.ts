@@ -188,6 +188,18 @@ describe('between two tries of the upload of a changed order', () => {
     expect(await retryUpload()).toEqual([['Table 4', 2_200]]);
   });
 
+  // The server then hides the order, exactly as it does when it ignored the upload.
+  test('a close and a recall of what the first try uploaded leave a marked duplicate', async () => {
+    await holdWithFault('drop_response');
+    server.closeRegisterSession();
+    await recallFirstOrder(await setUpRegister(server));
+
+    expect(await retryUpload()).toEqual([
+      ['Table 4', 2_200],
+      ['Table 4 (changed copy)', 2_200],
+    ]);
+  });
+
   test('a close after the first try took effect leaves no copy', async () => {
     await holdWithFault('drop_response');
     server.closeRegisterSession();

@@ -14,6 +14,7 @@ import { requestApproval } from '../../src/store/thunks/auth/approvalThunks';
 import { clearCart } from '../../src/store/thunks/cart/cartThunks';
 import { editCart } from '../../src/store/thunks/cart/editCart';
 import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
+import { recordFailedScan } from '../../src/store/thunks/scanning/failedScanThunks';
 import { retryFailedScan, scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
 import { buildProduct } from '../support/builders';
 import {
@@ -156,6 +157,16 @@ test.each([
   expect(outcome.type).toBe(type);
 });
 
+test('with a receipt expected, a short SKU that needs a price has one entry', async () => {
+  const { register } = await startRegister({
+    extraProducts: [buildProduct({ name: 'Flowers', sku: '7002', isOpenPrice: true })],
+  });
+
+  await register.dispatch(scanBarcode('7002', { expected: 'receipt' }));
+
+  expect(listMessages(register)).toEqual(['Flowers needs a price']);
+});
+
 test('a PIN typed during a manager approval is not kept as a failed scan', async () => {
   const { dispatch, getState } = await setUpRegister((await startTestStore()).server);
   dispatch(requestApproval({ type: 'settings' }));
@@ -192,4 +203,14 @@ test('a card scanned offline is listed to be tried again', async () => {
   expect(selectFailedScans(register.getState())).toMatchObject([
     { kind: 'deferred', message: '20041 was scanned while offline' },
   ]);
+});
+
+test('a retried entry is replaced before the server answers', async () => {
+  const { server, register } = await startRegister();
+  register.dispatch(recordFailedScan(CARD_NUMBER, { kind: 'deferred', message: 'Offline' }));
+  server.addFault({ path: '/customers', fault: STALL_FAULT });
+
+  register.dispatch(retryFailedScan(selectFailedScans(register.getState())[0]));
+
+  expect(listMessages(register)).toEqual(['No product for barcode 20041']);
 });

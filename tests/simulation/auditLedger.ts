@@ -9,8 +9,11 @@ interface Entry {
   /** The same for a repeat of an action that a restart took back. */
   identity: string | undefined;
   app: AppProcess;
-  /** `started` has no known result. `done` is lost if the app is killed before it is `stored`. */
-  status: 'started' | 'done' | 'stored' | 'failed';
+  /**
+   * `started` has no known result. Until the queue is in storage, a kill loses the event of a `done`
+   * action, and keeps the provisional event of a `withdrawn` one.
+   */
+  status: 'started' | 'done' | 'stored' | 'withdrawn' | 'failed';
 }
 
 function formatSummary(
@@ -42,20 +45,23 @@ export class AuditLedger {
     }
     // Of an action and its repeat, the server has whichever reached it first.
     const doneStatus = earlier.length > 0 ? 'started' : 'done';
+    const failedStatus = type === 'hold_deleted' ? 'withdrawn' : 'failed';
     return didHappen => {
-      entry.status = didHappen ? doneStatus : 'failed';
+      entry.status = didHappen ? doneStatus : failedStatus;
     };
   }
 
   /** Once the queue of `app` is in storage, its events must reach the server. */
   async confirmActions(app: AppProcess): Promise<void> {
-    const done = this.entries.filter(entry => entry.app === app && entry.status === 'done');
+    const unstored = this.entries.filter(
+      entry => entry.app === app && ['done', 'withdrawn'].includes(entry.status),
+    );
     if (
-      done.length > 0 &&
+      unstored.length > 0 &&
       (await app.dispatchAsync((_dispatch, _getState, { auditStorage }) => auditStorage.sync()))
     ) {
-      for (const entry of done) {
-        entry.status = 'stored';
+      for (const entry of unstored) {
+        entry.status = entry.status === 'done' ? 'stored' : 'failed';
       }
     }
   }

@@ -1,3 +1,4 @@
+import type { CartRevision } from '../cart/cart';
 import type { Cents } from '../money/money';
 
 export const AUDIT_EVENT_TYPES = [
@@ -40,4 +41,9 @@ export interface AuditEvent extends AuditDetails {
   wasLocked: boolean;
   /** By the device's clock. */
   createdAt: string;
+}
+
+/** A deletion that is repeated after a restart has the same id, and so is one event. */
+export function getDeletionEventId({ id, revision }: CartRevision): string {
+  return `${id}-${revision}`;
 }

@@ -9,6 +9,8 @@ export interface QueuedEvent extends Omit<AuditEvent, 'registerSessionId'> {
   registerSessionId: string | null;
   /** Until `expiresAtMs`, a change with the same `key` amends this removal. Never stored. */
   undoWindow?: { key: string; expiresAtMs: number };
+  /** Its action is in flight, so it is not sent. The flag is never stored: a kill makes the event final. */
+  isProvisional?: boolean;
 }
 
 export function isUndoable({ undoWindow }: QueuedEvent, nowMs: number): boolean {
@@ -51,8 +53,9 @@ export function listSendableEvents(
   events: readonly QueuedEvent[],
   openSessionId: string | undefined,
 ): AuditEvent[] {
-  return events.flatMap(({ undoWindow, ...event }) => {
+  return events.flatMap(({ undoWindow, isProvisional, ...event }) => {
     const registerSessionId = event.registerSessionId ?? openSessionId;
-    return registerSessionId && !undoWindow ? [{ ...event, registerSessionId }] : [];
+    const isFinal = !undoWindow && !isProvisional;
+    return registerSessionId && isFinal ? [{ ...event, registerSessionId }] : [];
   });
 }

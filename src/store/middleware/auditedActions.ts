@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { authApi } from '../../api/authApi';
 import { registerSessionsApi } from '../../api/registerSessionsApi';
-import type { AuditDetails } from '../../domain/audit/auditEvent';
+import { getDeletionEventId, type AuditDetails } from '../../domain/audit/auditEvent';
 import { describeApproval } from '../../domain/audit/describeApproval';
 import { findAmountReduction, listLineChanges } from '../../domain/audit/lineChanges';
 import type { Cashier } from '../../domain/auth/cashier';
@@ -26,6 +26,7 @@ import type { RootState } from '../types';
 export type AuditedAction = AuditDetails & {
   id?: string;
   undoKey?: string;
+  isProvisional?: boolean;
   /** Who began the action, if the sign-in can expire before it ends. */
   cashier?: Cashier | null;
 };
@@ -117,10 +118,17 @@ export function listAuditedActions(action: UnknownAction, state: RootState): Aud
     return listClearedCarts(state);
   }
   if (heldOrderDeleted.match(action)) {
-    const { cart, cashier, isConfirmed } = action.payload;
-    const { id, revision, total, lines } = cart;
-    const description = `${isConfirmed ? '' : 'Not confirmed: '}${describeLines(lines)}`;
-    return [{ id: `${id}-${revision}`, type: 'hold_deleted', amount: total, description, cashier }];
+    const { cart, cashier, status } = action.payload;
+    return [
+      {
+        id: getDeletionEventId(cart),
+        type: 'hold_deleted',
+        amount: cart.total,
+        description: `${status === 'accepted' ? '' : 'Not confirmed: '}${describeLines(cart.lines)}`,
+        cashier,
+        isProvisional: status === 'sending',
+      },
+    ];
   }
   if (failedScansSkipped.match(action)) {
     return selectAllFailedScans(state)

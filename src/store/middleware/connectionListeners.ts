@@ -2,7 +2,7 @@ import { baseApi, TAG_TYPES } from '../../api/baseApi';
 import { selectCanRunTimers } from '../slices/appSlice';
 import { signedIn } from '../slices/authSlice';
 import { selectCatalogSyncedAt, syncTimeRecorded } from '../slices/catalogSlice';
-import { catalogSynced } from '../slices/catalogSyncSlice';
+import { catalogSynced, selectHasCatalogWriteFailed } from '../slices/catalogSyncSlice';
 import { selectConnectionValue } from '../slices/connectionSlice';
 import { selectServerPairing, type ServerPairing } from '../slices/pairingSlice';
 import { registerSessionReceived } from '../slices/registerSlice';
@@ -64,6 +64,9 @@ export function addConnectionListeners(startListening: StartAppListening): void 
       // A launch takes a stored `syncedAt` to mean that the stored catalog is complete.
       if (selectCatalogSyncedAt(getState()) === null) {
         await productCache.flush();
+        if (selectHasCatalogWriteFailed(getState())) {
+          return;
+        }
       }
       if (!signal.aborted) {
         dispatch(syncTimeRecorded(syncedAt));

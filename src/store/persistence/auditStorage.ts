@@ -52,7 +52,9 @@ export function createAuditStorage({
       storedText = (await storage.getItem(STORAGE_KEY)) ?? '[]';
       onLoad(storedQueueSchema.parse(parseJson(storedText)).filter(event => event !== null));
     }
-    const text = JSON.stringify(getEvents().map(({ undoWindow, ...event }) => event));
+    const text = JSON.stringify(
+      getEvents().map(({ undoWindow, isProvisional, ...event }) => event),
+    );
     if (text !== storedText) {
       await storage.setItem(STORAGE_KEY, text);
       storedText = text;

@@ -6,7 +6,8 @@ import { compareStrings } from '../../utils/compareStrings';
 import type { Shard } from '../products/shards';
 import { selectIsLocked } from '../slices/authSlice';
 import { selectCart } from '../slices/cartsSlice';
-import { selectCatalogSyncedAt, selectHasFeature } from '../slices/catalogSlice';
+import { selectHasFeature } from '../slices/catalogSlice';
+import { selectIsCatalogLoaded } from '../slices/catalogSyncSlice';
 import { selectServerTime } from '../slices/connectionSlice';
 import { selectProductById, selectShards } from '../slices/productsSlice';
 import type { RootState } from '../types';
@@ -24,8 +25,7 @@ export function selectDeposit(state: RootState, lineId: string): CartLine | unde
 }
 
 export function selectIsForSale(state: RootState, productId: string): boolean {
-  // Before the first sync ends, a missing product may still arrive.
-  return selectProductById(state, productId)?.active ?? selectCatalogSyncedAt(state) === null;
+  return selectProductById(state, productId)?.active ?? !selectIsCatalogLoaded(state);
 }
 
 /** The first line whose product the store has withdrawn. A deposit's product may be inactive. */

@@ -1,8 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { StoreProfile } from '../../domain/setup/storeProfile';
-import { selectCatalogSyncedAt, selectStoreProfile } from '../slices/catalogSlice';
-import { selectCatalogFailureMessage } from '../slices/catalogSyncSlice';
+import { selectStoreProfile } from '../slices/catalogSlice';
+import { selectCatalogFailureMessage, selectIsCatalogLoaded } from '../slices/catalogSyncSlice';
 import { selectServerPairing } from '../slices/pairingSlice';
 import { selectProductById } from '../slices/productsSlice';
 import type { RootState } from '../types';
@@ -28,5 +28,5 @@ export const selectFavoriteProductIds = createSelector(
 );
 
 export function selectIsFirstSyncRunning(state: RootState): boolean {
-  return selectCatalogSyncedAt(state) === null && selectCatalogFailureMessage(state) === null;
+  return !selectIsCatalogLoaded(state) && selectCatalogFailureMessage(state) === null;
 }

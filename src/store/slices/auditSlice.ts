@@ -30,6 +30,9 @@ const auditSlice = createSlice({
         .filter(event => !isUndoable(event, payload))
         .forEach(event => delete event.undoWindow);
     },
+    provisionalEventWithdrawn: (state, { payload: id }: PayloadAction<string>) => ({
+      events: state.events.filter(event => !(event.isProvisional && event.id === id)),
+    }),
     auditEventsSent: (state, { payload: ids }: PayloadAction<string[]>) => ({
       events: state.events.filter(({ id }) => !ids.includes(id)),
     }),
@@ -41,6 +44,11 @@ const auditSlice = createSlice({
 });
 
 export const auditReducer = auditSlice.reducer;
-export const { auditEventQueued, auditEventsLoaded, undoWindowsEnded, auditEventsSent } =
-  auditSlice.actions;
+export const {
+  auditEventQueued,
+  auditEventsLoaded,
+  undoWindowsEnded,
+  provisionalEventWithdrawn,
+  auditEventsSent,
+} = auditSlice.actions;
 export const { selectQueuedEvents } = auditSlice.selectors;

@@ -71,7 +71,6 @@ function removeFailedScans(state: CartsState, { payload: ids }: PayloadAction<st
   state.failedScans = state.failedScans.filter(({ id }) => !ids.includes(id));
 }
 
-/** The reducers move carts. The thunks decide whether a move is allowed. */
 /** Without its `claimSessionId`, a recalled order's next upload is looked up on the server. */
 function clearClaimSessions(state: CartsState): void {
   for (const cart of [state.current, ...state.holds.map(hold => hold.cart)]) {
@@ -79,6 +78,7 @@ function clearClaimSessions(state: CartsState): void {
   }
 }
 
+/** The reducers move carts. The thunks decide whether a move is allowed. */
 const cartsSlice = createSlice({
   name: 'carts',
   initialState: createInitialState,

@@ -16,7 +16,7 @@ interface CatalogState {
   loyaltyRewards: LoyaltyReward[];
   /** Null until the first catalog page arrives. */
   storeProfile: StoreProfile | null;
-  /** When a sync last completed, by the device clock. */
+  /** When a sync last completed, by the device clock. Null until the products of one are stored. */
   syncedAt: string | null;
 }
 

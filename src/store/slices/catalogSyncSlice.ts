@@ -24,6 +24,8 @@ interface SyncProgress {
 
 interface CatalogSyncState extends SyncProgress {
   status: CatalogSyncStatus;
+  /** Whether a sync has completed since the launch. */
+  hasSynced: boolean;
   /** Why the last sync failed. Kept during the next one, so that a message does not flicker. */
   syncFailureMessage: string | null;
   hasWriteFailed: boolean;
@@ -34,6 +36,7 @@ interface CatalogSyncState extends SyncProgress {
 
 const initialState: CatalogSyncState = {
   status: 'idle',
+  hasSynced: false,
   receivedCount: 0,
   skippedCount: 0,
   isOverLimit: false,
@@ -60,6 +63,7 @@ const catalogSyncSlice = createSlice({
     },
     catalogSynced(state) {
       state.status = 'synced';
+      state.hasSynced = true;
       state.syncFailureMessage = null;
     },
     catalogSyncFailed(state, { payload }: PayloadAction<string>) {
@@ -85,6 +89,7 @@ const catalogSyncSlice = createSlice({
       (state.isOverLimit ? describeProductLimit(locale) : null) ??
       (state.hasWriteFailed ? WRITE_FAILURE_MESSAGE : null),
 
+    selectHasCatalogWriteFailed: state => state.hasWriteFailed,
     selectIsIndexing: state => state.isIndexing,
   },
 });
@@ -103,12 +108,18 @@ export const {
   selectReceivedProductCount,
   selectSkippedProductCount,
 
+  selectHasCatalogWriteFailed,
   selectIsIndexing,
 } = catalogSyncSlice.selectors;
 
+/** Whether every product is in memory. Until then, a missing product may still arrive. */
+export function selectIsCatalogLoaded(state: RootState): boolean {
+  return state.catalogSync.hasSynced || selectCatalogSyncedAt(state) !== null;
+}
+
 export function selectCatalogFailureMessage(state: RootState): string | null {
   // No sync starts while offline, so none fails either.
-  const isFirstSyncBlocked = selectIsOffline(state) && selectCatalogSyncedAt(state) === null;
+  const isFirstSyncBlocked = selectIsOffline(state) && !selectIsCatalogLoaded(state);
   return (
     catalogSyncSlice.selectors.selectSyncProblem(state, selectLocale(state)) ??
     (isFirstSyncBlocked ? OFFLINE_MESSAGE : null)

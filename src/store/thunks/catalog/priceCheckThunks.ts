@@ -3,7 +3,7 @@ import { preferActiveProducts } from '../../../domain/catalog/product';
 import { MAX_SCAN_LENGTH, normalizeScan } from '../../../domain/scanning/barcode';
 import { SCAN_TOO_LONG_MESSAGE } from '../../../domain/scanning/failedScan';
 import { createFailure, createSuccess, type Result } from '../../../utils/result';
-import { selectCatalogSyncedAt } from '../../slices/catalogSlice';
+import { selectIsCatalogLoaded } from '../../slices/catalogSyncSlice';
 import type { AppThunk } from '../../types';
 import { addProduct, sellProduct } from '../cart/cartThunks';
 import { findLabeledProduct } from '../scanning/scaleLabelThunks';
@@ -32,9 +32,9 @@ export function findPriceMatches(scan: string): AppThunk<Result<PriceMatch[]>> {
     if (products.length > 0) {
       return createSuccess(preferActiveProducts(products).map(({ id }) => ({ productId: id })));
     }
-    return selectCatalogSyncedAt(getState()) === null
-      ? createFailure('not_found', 'The products have not loaded yet')
-      : (label ?? createFailure('not_found', `No product for barcode ${code}`));
+    return selectIsCatalogLoaded(getState())
+      ? (label ?? createFailure('not_found', `No product for barcode ${code}`))
+      : createFailure('not_found', 'The products have not loaded yet');
   };
 }
 

@@ -1,3 +1,5 @@
+import { getDeletionEventId } from '../../../domain/audit/auditEvent';
+import type { Cashier } from '../../../domain/auth/cashier';
 import type { CartLine, CartRevision, HeldCart } from '../../../domain/cart/cart';
 import {
   createClaimedCart,
@@ -15,6 +17,7 @@ import { MAX_AMOUNT } from '../../../domain/money/money';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../../../utils/result';
 import { heldOrderDeleted } from '../../actions';
 import { selectCartTotals } from '../../selectors/cartSelectors';
+import { provisionalEventWithdrawn } from '../../slices/auditSlice';
 import { selectCashier } from '../../slices/authSlice';
 import {
   cartHeld,
@@ -170,6 +173,20 @@ export function recallHeldOrder({ id, revision }: CartRevision): AppThunk<Promis
   };
 }
 
+/** A provisional audit event is stored first, so that a kill during the request cannot lose it. */
+function sendAuditedDeletion(cart: HeldCart, cashier: Cashier | null): AppThunk<Promise<Result>> {
+  return async (dispatch, _getState, { auditStorage }) => {
+    dispatch(heldOrderDeleted({ cart, cashier, status: 'sending' }));
+    await auditStorage.sync();
+    const result = await dispatch(deleteServerCart({ id: cart.id, revision: cart.revision }));
+    dispatch(provisionalEventWithdrawn(getDeletionEventId(cart)));
+    if (result.status === 'accepted' || result.status === 'unknown') {
+      dispatch(heldOrderDeleted({ cart, cashier, status: result.status }));
+    }
+    return result.ok ? SUCCESS : result;
+  };
+}
+
 /** Deletes the listed order. The caller has asked for confirmation. */
 export function deleteHeldOrder(cart: HeldCart): AppThunk<Promise<Result>> {
   return async (dispatch, getState, { enqueueHoldSync, persistence }) => {
@@ -184,17 +201,10 @@ export function deleteHeldOrder(cart: HeldCart): AppThunk<Promise<Result>> {
     }
     if (hold && !hold.uploadStarted && hold.cart.claimedRevision === null) {
       dispatch(holdRemoved({ id, revision }));
-      dispatch(heldOrderDeleted({ cart, cashier, isConfirmed: true }));
+      dispatch(heldOrderDeleted({ cart, cashier, status: 'accepted' }));
       return (await persistence.save()) ? SUCCESS : DELETION_NOT_STORED;
     }
     const serverCopy = await enqueueHoldSync(() => dispatch(requireServerCopy(id)));
-    if (!serverCopy.ok) {
-      return serverCopy;
-    }
-    const result = await dispatch(deleteServerCart({ id, revision }));
-    if (result.status === 'accepted' || result.status === 'unknown') {
-      dispatch(heldOrderDeleted({ cart, cashier, isConfirmed: result.ok }));
-    }
-    return result.ok ? SUCCESS : result;
+    return serverCopy.ok ? dispatch(sendAuditedDeletion(cart, cashier)) : serverCopy;
   };
 }

@@ -1,5 +1,6 @@
 import { getLineTitle } from '../../../domain/cart/describeLine';
 import type { FailedScan, ScanFailure } from '../../../domain/scanning/failedScan';
+import type { ScanOutcome } from '../../../domain/scanning/scanOutcome';
 import { createId } from '../../../utils/createId';
 import { selectLastChangedLine } from '../../selectors/cartSelectors';
 import { selectFailedScans } from '../../selectors/scanSelectors';
@@ -51,5 +52,12 @@ export function takeSearchedScan(): AppThunk<FailedScan | undefined> {
     const scanId = selectSearchQuery(getState()) === '' ? null : selectSearchedScanId(getState());
     dispatch(scanSearchEnded());
     return selectFailedScans(getState()).find(scan => scan.id === scanId);
+  };
+}
+
+export function rejectScan(barcode: string, failure: ScanFailure): AppThunk<ScanOutcome> {
+  return dispatch => {
+    dispatch(recordFailedScan(barcode, failure));
+    return { type: 'not_added', message: failure.message };
   };
 }

@@ -1,6 +1,5 @@
 import { isPin } from '../../../domain/auth/cashier';
-import type { LineEntry } from '../../../domain/cart/lineDetails';
-import { needsEntry, type Product } from '../../../domain/catalog/product';
+import type { Product } from '../../../domain/catalog/product';
 import { isValidGtin, MAX_SCAN_LENGTH, normalizeScan } from '../../../domain/scanning/barcode';
 import {
   SCAN_TOO_LONG_MESSAGE,
@@ -8,25 +7,22 @@ import {
   type ScanFailure,
 } from '../../../domain/scanning/failedScan';
 import type { ExpectedScan, ScanOutcome } from '../../../domain/scanning/scanOutcome';
+import { isNonEmpty } from '../../../utils/isNonEmpty';
 import { SUCCESS, type Result } from '../../../utils/result';
 import { selectFailedScans } from '../../selectors/scanSelectors';
 import { selectApprovalSubject } from '../../slices/approvalSlice';
 import { inputReceived } from '../../slices/appSlice';
-import {
-  cartDialogClosed,
-  productChoiceOffered,
-  selectCartDialog,
-} from '../../slices/cartFeedbackSlice';
+import { cartDialogClosed, selectCartDialog } from '../../slices/cartFeedbackSlice';
 import { failedScansRemoved, selectCart } from '../../slices/cartsSlice';
-import { selectCatalogSyncedAt } from '../../slices/catalogSlice';
+import { selectIsCatalogLoaded } from '../../slices/catalogSyncSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import type { AppThunk } from '../../types';
-import { addProduct, changeCartLineQty, sellProduct } from '../cart/cartThunks';
+import { changeCartLineQty, sellProduct } from '../cart/cartThunks';
 import { findProductsByBarcode, findProductsByPlu } from '../catalog/catalogThunks';
-import { startNewSale } from '../sale/saleThunks';
-import { recordFailedScan, resolveFailedScan } from './failedScanThunks';
+import { recordFailedScan, rejectScan, resolveFailedScan } from './failedScanThunks';
 import { findLabeledProduct } from './scaleLabelThunks';
-import { lookUpScan } from './scanLookupThunks';
+import { applyScanMatch, findScanMatch } from './scanLookupThunks';
+import { routeProducts } from './scannedProductThunks';
 
 /** Card and sale numbers are short enough to equal a SKU. From EAN-8 on, a product always wins. */
 export const MAX_AMBIGUOUS_LENGTH = 7;
@@ -35,6 +31,16 @@ export interface ScanOptions {
   expected?: ExpectedScan;
   /** On Payment, a product that follows a tender is listed in Not added instead. */
   isPaying?: boolean;
+}
+
+/** A scan that is listed in Not added while the server is asked whether it is a card or a receipt. */
+interface PendingLookup {
+  type: 'lookup';
+  barcode: string;
+  /** The message of its entry. */
+  message: string;
+  /** The products with this code, which apply if the server has no match. */
+  products: Product[];
 }
 
 /** Plays the sound and the haptic of a successful or a failed scan, which counts as input. */
@@ -59,70 +65,6 @@ function closeCartDialog(): AppThunk {
   };
 }
 
-function rejectScan(barcode: string, failure: ScanFailure): AppThunk<ScanOutcome> {
-  return dispatch => {
-    dispatch(recordFailedScan(barcode, failure));
-    return { type: 'not_added', message: failure.message };
-  };
-}
-
-/** Adds `product` as the result of scanning `barcode`. `entry` is what a scale label states. */
-function addScannedProduct(
-  barcode: string,
-  product: Product,
-  entry?: LineEntry,
-): AppThunk<ScanOutcome> {
-  return (dispatch, getState) => {
-    // A product that is refused leaves the last sale's change in view.
-    if (product.active && selectCart(getState()).status === 'completed') {
-      dispatch(startNewSale());
-    }
-    if (product.active && needsEntry(product) && !entry) {
-      const message = `${product.name} needs a ${product.unit ? 'weight' : 'price'}`;
-      dispatch(recordFailedScan(barcode, { kind: 'deferred', message }));
-      dispatch(sellProduct(product.id, { barcode, kind: 'deferred' }));
-      return { type: 'line_entry' };
-    }
-    const result = dispatch(addProduct(product.id, entry));
-    if (result.ok) {
-      dispatch(resolveFailedScan(barcode));
-      return { type: 'line', productName: product.name };
-    }
-    const message = result.error.message.replace(/\.$/, '');
-    return dispatch(rejectScan(barcode, { kind: 'refused', message }));
-  };
-}
-
-function routeProducts(
-  barcode: string,
-  products: [Product, ...Product[]],
-  { isPaying }: ScanOptions,
-  entry?: LineEntry,
-): AppThunk<ScanOutcome> {
-  return (dispatch, getState) => {
-    const activeProducts = products.filter(product => product.active);
-    const product = activeProducts[0] ?? products[0];
-    const { status, tenders } = selectCart(getState());
-    const isLocked = status === 'active' ? isPaying && tenders.length > 0 : status !== 'completed';
-    if (product.active && isLocked) {
-      const message = `${product.name} was scanned during payment`;
-      return dispatch(rejectScan(barcode, { kind: 'deferred', message }));
-    }
-    if (activeProducts.length <= 1) {
-      return dispatch(addScannedProduct(barcode, product, entry));
-    }
-    dispatch(startNewSale());
-    dispatch(
-      recordFailedScan(barcode, {
-        kind: 'deferred',
-        message: `Several products have barcode ${barcode}`,
-      }),
-    );
-    dispatch(productChoiceOffered({ barcode, productIds: activeProducts.map(({ id }) => id) }));
-    return { type: 'product_choice' };
-  };
-}
-
 /** The entry of Not added for a scan that names no product, unless the server knows the code. */
 function describeUnknownScan(
   barcode: string,
@@ -143,44 +85,73 @@ function describeUnknownScan(
         expected === 'customer' ? `No customer for card ${barcode}` : `No sale #${barcode}`;
       return { kind: 'unknown', message: notFound };
     }
-    return selectCatalogSyncedAt(getState()) === null
-      ? { kind: 'deferred', message: `${barcode} was scanned before the products loaded` }
-      : { kind: 'unknown', message };
+    return selectIsCatalogLoaded(getState())
+      ? { kind: 'unknown', message }
+      : { kind: 'deferred', message: `${barcode} was scanned before the products loaded` };
   };
 }
 
-/** Decides what a scan is. A product is added before the first `await`, so scans keep their order. */
-function routeScan(scan: string, options: ScanOptions): AppThunk<Promise<ScanOutcome>> {
-  return async (dispatch, getState) => {
+/** Adds the scan's product or lists it in Not added. It is synchronous, so scans keep their order. */
+function beginScan(scan: string, options: ScanOptions): AppThunk<ScanOutcome | PendingLookup> {
+  return (dispatch, getState) => {
+    dispatch(closeCartDialog());
     const barcode = normalizeScan(scan.slice(0, MAX_SCAN_LENGTH));
     if (scan.length > MAX_SCAN_LENGTH) {
-      const message = SCAN_TOO_LONG_MESSAGE;
-      return dispatch(rejectScan(barcode, { kind: 'unknown', message }));
+      return dispatch(rejectScan(barcode, { kind: 'unknown', message: SCAN_TOO_LONG_MESSAGE }));
     }
-    const [product, ...otherProducts] = dispatch(findProductsByBarcode(scan));
+    const products = dispatch(findProductsByBarcode(scan));
     // A PIN typed on a hardware keyboard arrives like a scan, and must not be listed or looked up.
-    if (!product && selectApprovalSubject(getState()) !== null && isPin(barcode)) {
+    if (!isNonEmpty(products) && selectApprovalSubject(getState()) !== null && isPin(barcode)) {
       return { type: 'not_added', message: 'Enter the PIN on the keypad' };
     }
     const isAmbiguous = options.expected && barcode.length <= MAX_AMBIGUOUS_LENGTH;
     // Before `describeUnknownScan`, whose PLU lookup indexes every SKU that the launch deferred.
-    if (product && !isAmbiguous) {
-      return dispatch(routeProducts(barcode, [product, ...otherProducts], options));
+    if (isNonEmpty(products) && !isAmbiguous) {
+      return dispatch(routeProducts(barcode, products, options));
     }
-    const label = product ? null : dispatch(findLabeledProduct(barcode));
+    const label = isNonEmpty(products) ? null : dispatch(findLabeledProduct(barcode));
     if (label?.ok) {
       return dispatch(routeProducts(barcode, [label.value.product], options, label.value.entry));
     }
     // An unusable label is still looked up, because loyalty cards share the prefixes of labels.
     const failure = dispatch(describeUnknownScan(barcode, options.expected, label?.error.message));
+    // Listed before the server is asked, so that neither Pay nor a restart can overtake the scan.
+    dispatch(recordFailedScan(barcode, failure));
+    return { type: 'lookup', barcode, message: failure.message, products };
+  };
+}
+
+function resolveLookup(
+  { barcode, message, products }: PendingLookup,
+  options: ScanOptions,
+): AppThunk<Promise<ScanOutcome>> {
+  return async (dispatch, getState) => {
     const cartId = selectCart(getState()).id;
-    const outcome = await dispatch(lookUpScan(barcode, failure, options.expected));
-    if (outcome) {
-      return outcome;
+    const match = await dispatch(findScanMatch(barcode, options.expected));
+    // A scan must not apply to the next customer's cart. Its entry stays with its own.
+    const isSameCart = selectCart(getState()).id === cartId;
+    if (isSameCart && match) {
+      dispatch(resolveFailedScan(barcode));
+      return dispatch(applyScanMatch(barcode, match));
     }
-    return product && selectCart(getState()).id === cartId
-      ? dispatch(routeProducts(barcode, [product, ...otherProducts], options))
-      : { type: 'not_added', message: failure.message };
+    if (isSameCart && isNonEmpty(products)) {
+      dispatch(resolveFailedScan(barcode));
+      return dispatch(routeProducts(barcode, products, options));
+    }
+    return { type: 'not_added', message };
+  };
+}
+
+/** Asks the server if `beginScan` left a lookup, then signals the outcome. */
+function finishScan(
+  result: ScanOutcome | PendingLookup,
+  options: ScanOptions,
+): AppThunk<Promise<ScanOutcome>> {
+  return async dispatch => {
+    const outcome =
+      result.type === 'lookup' ? await dispatch(resolveLookup(result, options)) : result;
+    dispatch(signalScan(outcome.type !== 'not_added'));
+    return outcome;
   };
 }
 
@@ -189,12 +160,7 @@ export function scanBarcode(
   scan: string,
   options: ScanOptions = {},
 ): AppThunk<Promise<ScanOutcome>> {
-  return async dispatch => {
-    dispatch(closeCartDialog());
-    const outcome = await dispatch(routeScan(scan, options));
-    dispatch(signalScan(outcome.type !== 'not_added'));
-    return outcome;
-  };
+  return dispatch => dispatch(finishScan(dispatch(beginScan(scan, options)), options));
 }
 
 /**
@@ -208,12 +174,11 @@ export function retryFailedScan(scan: FailedScan): AppThunk<Promise<Result>> {
       return dispatch(sellProduct(pluProduct.id, scan));
     }
     const previousScans = selectFailedScans(getState());
-    // Not awaited yet: a new entry is listed before any lookup, and replaces `scan` at once.
-    const outcome = dispatch(scanBarcode(scan.barcode));
+    const result = dispatch(beginScan(scan.barcode, {}));
     if (selectFailedScans(getState()).some(entry => !previousScans.includes(entry))) {
       dispatch(failedScansRemoved([scan.id]));
     }
-    await outcome;
+    await dispatch(finishScan(result, {}));
     return SUCCESS;
   };
 }
