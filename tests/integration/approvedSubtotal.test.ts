@@ -6,7 +6,6 @@ import { selectNextPayStep } from '../../src/store/selectors/payStepSelectors';
 import { selectCart } from '../../src/store/slices/cartsSlice';
 import { addProduct, removeCartLine } from '../../src/store/thunks/cart/cartThunks';
 import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
-import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import { buildProduct } from '../support/builders';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
 import {
@@ -15,6 +14,7 @@ import {
   getFirstLineId,
   holdOnServer,
   payExactCash,
+  recallServerOrder,
 } from '../support/registerActions';
 import { startServerProxy } from '../support/serverProxy';
 import { startTestStore } from '../support/testStore';
@@ -30,7 +30,7 @@ async function recallApprovedOrder(server: FakeServer): Promise<HeadlessRegister
   await addApprovedOrder(holder);
   await holdOnServer(holder, 'Table 4');
   const register = await setUpRegister(server, { login: SECOND_CASHIER });
-  unwrapResult(await register.dispatch(recallHeldOrder(server.listHeldCarts()[0].cart)));
+  await recallServerOrder(register, server);
   return register;
 }
 

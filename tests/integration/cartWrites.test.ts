@@ -10,7 +10,7 @@ import {
   unwrapResult,
   type HeadlessRegister,
 } from '../support/headlessRegister';
-import { addTenDollarProduct, payExactCash, waitForReceiptJob } from '../support/registerActions';
+import { addTenDollarProduct, sellForCash } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
 
 function saveSlices({ dispatch }: HeadlessRegister): Promise<boolean> {
@@ -35,9 +35,7 @@ describe('with 5 unprinted sales', () => {
     server.updateStoreProfile({ defaultPrinter: null });
     const register = await setUpRegister(server);
     for (let saleCount = 0; saleCount < 5; saleCount++) {
-      addTenDollarProduct(register);
-      await payExactCash(register);
-      await waitForReceiptJob(register);
+      await sellForCash(register);
       register.dispatch(startNewSale());
     }
     return { register, firstSaleId: server.listSales()[0].id };

@@ -1,13 +1,12 @@
 import { createFakeAdapters } from '../../dev/adapters/fakeAdapters';
 import { createMemoryStorage } from '../../dev/adapters/memoryStorage';
-import { CASHIER, PAIRING_CODE } from '../../dev/fixtures';
+import { CASHIER } from '../../dev/fixtures';
 import {
   selectCatalogFailureMessage,
   selectSkippedProductCount,
 } from '../../src/store/slices/catalogSyncSlice';
 import { offlineTimerElapsed } from '../../src/store/slices/connectionSlice';
 import { selectShards } from '../../src/store/slices/productsSlice';
-import { pairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { signIn } from '../../src/store/thunks/auth/authThunks';
 import { addProduct } from '../../src/store/thunks/cart/cartThunks';
 import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
@@ -15,7 +14,7 @@ import { openRegister } from '../../src/store/thunks/register/openingThunks';
 import { buildProduct } from '../support/builders';
 import { pairRegister, relaunchAndSync, startCatalogServer } from '../support/catalogSteps';
 import { launchRegister, setUpRegister } from '../support/headlessRegister';
-import { payExactCash } from '../support/registerActions';
+import { pairWithServer, payExactCash } from '../support/registerActions';
 import { startServerProxy } from '../support/serverProxy';
 import { waitUntil } from '../support/waitUntil';
 
@@ -132,8 +131,7 @@ test('a kill as soon as the first sync is shown as complete loses no product', a
 test('a relaunch offline after a kill in the first sync says why it has no products', async () => {
   const server = await startCatalogServer(3);
   const register = await launchRegister();
-  const address = { protocol: 'http', host: server.host, port: server.port } as const;
-  await register.dispatch(pairDevice({ address, pairingCode: PAIRING_CODE }));
+  await pairWithServer(register, server);
   register.kill();
   await server.stop();
   const { dispatch, getState } = await launchRegister({ adapters: register.adapters });

@@ -1,5 +1,5 @@
 import { createFakeAdapters, type FakeAdapters } from '../../dev/adapters/fakeAdapters';
-import { PAIRING_CODE, UNKNOWN_BARCODE } from '../../dev/fixtures';
+import { UNKNOWN_BARCODE } from '../../dev/fixtures';
 import { BarcodeIndex } from '../../src/domain/scanning/barcodeIndex';
 import { selectHeldOrders } from '../../src/store/selectors/heldOrderSelectors';
 import {
@@ -7,7 +7,7 @@ import {
   selectIsIndexing,
 } from '../../src/store/slices/catalogSyncSlice';
 import { selectProductCount } from '../../src/store/slices/productsSlice';
-import { pairDevice, unpairDevice } from '../../src/store/thunks/app/pairingThunks';
+import { unpairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { searchProducts, syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
 import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
 import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
@@ -24,6 +24,7 @@ import {
   unwrapResult,
   type HeadlessRegister,
 } from '../support/headlessRegister';
+import { pairWithServer } from '../support/registerActions';
 import { waitUntil } from '../support/waitUntil';
 
 const SHARD_KEY = /^persist:products-/;
@@ -134,8 +135,7 @@ describe('when storage refuses the shards of the first sync', () => {
     const server = await startCatalogServer(1);
     const register = await launchRegister();
     register.adapters.storage.failWrites(SHARD_KEY);
-    const address = { protocol: 'http', host: server.host, port: server.port } as const;
-    unwrapResult(await register.dispatch(pairDevice({ address, pairingCode: PAIRING_CODE })));
+    unwrapResult(await pairWithServer(register, server));
     await waitUntil(() =>
       selectCatalogFailureMessage(register.getState())?.includes('not be saved'),
     );

@@ -1,4 +1,4 @@
-import { PAIRING_CODE, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import type { CatalogPage } from '../../src/api/schemas/catalog';
 import { selectPricingRules } from '../../src/store/slices/catalogSlice';
 import {
@@ -7,10 +7,8 @@ import {
 } from '../../src/store/slices/catalogSyncSlice';
 import { selectProductById, selectProductCount } from '../../src/store/slices/productsSlice';
 import { searchProducts, syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
-import { pairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
 import { buildPricingRule } from '../support/builders';
-import { startServerProxy } from '../support/serverProxy';
 import {
   findProductIds,
   pairRegister,
@@ -18,6 +16,8 @@ import {
   startCatalogServer,
 } from '../support/catalogSteps';
 import { launchRegister } from '../support/headlessRegister';
+import { pairWithServer } from '../support/registerActions';
+import { startServerProxy } from '../support/serverProxy';
 import { startTestStore } from '../support/testStore';
 
 test('fetches every page of the catalog', async () => {
@@ -179,11 +179,10 @@ test('keeps the catalog when the server cannot be reached', async () => {
 test('a scan before the first sync ends gets a message that stays true', async () => {
   const { server } = await startTestStore();
   server.addFault({ path: '/catalog', fault: { type: 'drop_request' }, count: Infinity });
-  const { dispatch } = await launchRegister();
-  const address = { protocol: 'http', host: server.host, port: server.port };
-  await dispatch(pairDevice({ address, pairingCode: PAIRING_CODE }));
+  const register = await launchRegister();
+  await pairWithServer(register, server);
 
-  const outcome = await dispatch(scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]));
+  const outcome = await register.dispatch(scanBarcode(TEN_DOLLAR_PRODUCT.barcode[0]));
 
   expect(outcome.message).toBe('412700112097 was scanned before the products loaded');
 });

@@ -1,14 +1,9 @@
-import {
-  CASHIER,
-  CUSTOMER_WITH_140_POINTS,
-  PAIRING_CODE,
-  TEN_PERCENT_RULE,
-} from '../../dev/fixtures';
+import { CASHIER, CUSTOMER_WITH_140_POINTS, TEN_PERCENT_RULE } from '../../dev/fixtures';
 import type { FakeServer } from '../../dev/server/fakeServer';
 import type { CartRevision } from '../../src/domain/cart/cart';
 import { selectCart, selectPendingClaims } from '../../src/store/slices/cartsSlice';
 import { selectIsRevoked } from '../../src/store/slices/pairingSlice';
-import { pairDevice, unpairDevice } from '../../src/store/thunks/app/pairingThunks';
+import { unpairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { signIn } from '../../src/store/thunks/auth/authThunks';
 import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
 import { attachCustomer, detachCustomer } from '../../src/store/thunks/customer/loyaltyThunks';
@@ -20,7 +15,7 @@ import {
   unwrapResult,
   type HeadlessRegister,
 } from '../support/headlessRegister';
-import { addTenDollarProduct, holdOnServer } from '../support/registerActions';
+import { addTenDollarProduct, holdOnServer, pairWithServer } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
 import { waitUntil } from '../support/waitUntil';
 
@@ -171,8 +166,7 @@ describe('between two tries of the upload of a changed order', () => {
     server.revokeDevice();
     await waitUntil(() => selectIsRevoked(register.getState()));
     await recallFirstOrder(await setUpRegister(server));
-    const address = { protocol: 'http', host: server.host, port: server.port } as const;
-    unwrapResult(await register.dispatch(pairDevice({ address, pairingCode: PAIRING_CODE })));
+    unwrapResult(await pairWithServer(register, server));
     unwrapResult(await register.dispatch(signIn({ pin: CASHIER.pin })));
 
     expect(await retryUpload()).toEqual([

@@ -3,14 +3,12 @@ import type { FakeServer } from '../../dev/server/fakeServer';
 import { declinePrice } from '../../src/domain/cart/cartLines';
 import { selectCartLines, selectPriceUpdates } from '../../src/store/selectors/cartSelectors';
 import { answerPriceUpdates } from '../../src/store/thunks/cart/cartThunks';
-import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import {
   relaunchRegister,
   setUpRegister,
-  unwrapResult,
   type HeadlessRegister,
 } from '../support/headlessRegister';
-import { addTenDollarProduct, holdOnServer } from '../support/registerActions';
+import { addTenDollarProduct, holdOnServer, recallServerOrder } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
 import { waitUntil } from '../support/waitUntil';
 
@@ -18,7 +16,7 @@ let server: FakeServer;
 let register: HeadlessRegister;
 
 async function recallOnlyOrder(recallingRegister: HeadlessRegister): Promise<void> {
-  unwrapResult(await recallingRegister.dispatch(recallHeldOrder(server.listHeldCarts()[0].cart)));
+  await recallServerOrder(recallingRegister, server);
 }
 
 /** Leaves the held cart as a server that drops unknown fields stores it. */

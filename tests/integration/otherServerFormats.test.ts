@@ -1,9 +1,8 @@
-import { CASHIER, PAIRING_CODE } from '../../dev/fixtures';
+import { CASHIER } from '../../dev/fixtures';
 import { heldCartsApi } from '../../src/api/heldCartsApi';
 import { createCashTender } from '../../src/domain/payment/tender';
 import { selectSessionExpiresAt } from '../../src/store/slices/authSlice';
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
-import { pairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { signIn } from '../../src/store/thunks/auth/authThunks';
 import { syncHolds } from '../../src/store/thunks/heldOrders/holdSyncThunks';
 import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
@@ -13,6 +12,7 @@ import {
   addDiscountedOrder,
   addTenDollarProduct,
   holdOnServer,
+  pairWithServer,
   payExactCash,
 } from '../support/registerActions';
 import { dropSales } from '../support/serverFaults';
@@ -135,9 +135,8 @@ test('signs in with a +0000 offset', async () => {
 test('pairing names the field of a health response that it cannot read', async () => {
   const { proxy, register } = await setUpProxiedRegister({ stage: 'unpaired' });
   proxy.rewriteBody('GET /health', body => ({ ...body, serverId: null }));
-  const address = { protocol: 'http', host: proxy.server.host, port: proxy.server.port };
 
-  const result = await register.dispatch(pairDevice({ address, pairingCode: PAIRING_CODE }));
+  const result = await pairWithServer(register, proxy.server);
 
   expect(result.error.message).toBe(
     'The server answered, but this app cannot read it (GET /health, serverId: invalid_type).',

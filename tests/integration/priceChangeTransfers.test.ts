@@ -4,19 +4,18 @@ import { createReturnDraft } from '../../src/domain/refund/refundDraft';
 import { selectCartLines, selectCartTotals } from '../../src/store/selectors/cartSelectors';
 import { selectReturnLines } from '../../src/store/selectors/refundSelectors';
 import { selectCartMessages } from '../../src/store/slices/cartFeedbackSlice';
-import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
-import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
-import { changeLinePrice } from '../../src/store/thunks/cart/priceChangeThunks';
-import { startCartFromRefund } from '../../src/store/thunks/refund/recordedRefundThunks';
 import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
+import { syncCatalog } from '../../src/store/thunks/catalog/catalogThunks';
+import { startCartFromRefund } from '../../src/store/thunks/refund/recordedRefundThunks';
 import { setUpRegister, unwrapResult, type HeadlessRegister } from '../support/headlessRegister';
+import { changeFirstPrice } from '../support/lineSteps';
 import { refundFirstSale } from '../support/refundSteps';
 import {
   addTenDollarProduct,
   approveAsManager,
-  getFirstLineId,
   holdOnServer,
   payExactCash,
+  recallServerOrder,
 } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
 
@@ -24,16 +23,6 @@ const UNDONE_MESSAGE = 'The price change of Canvas Tote Bag needs a manager and 
 
 let server: FakeServer;
 let register: HeadlessRegister;
-
-async function changeFirstPrice(unitPrice: number): Promise<void> {
-  const input = { lineId: getFirstLineId(register), unitPrice, reason: 'Other' };
-  const change = changeLinePrice({ ...input, scope: 'all' });
-  unwrapResult(await register.dispatch(approveAsManager(change)));
-}
-
-async function recallOrder(recaller: HeadlessRegister, index: number): Promise<void> {
-  unwrapResult(await recaller.dispatch(recallHeldOrder(server.listHeldCarts()[index].cart)));
-}
 
 async function sellRefundAndRingAgain(): Promise<void> {
   unwrapResult(await payExactCash(register));
@@ -49,7 +38,7 @@ beforeEach(async () => {
 });
 
 test('a return without a receipt pays the catalog price for a line with a raised price', async () => {
-  await changeFirstPrice(9_000);
+  await changeFirstPrice(register, 9_000);
 
   const draft = createReturnDraft(selectReturnLines(register.getState()), STORE_PROFILE);
 
@@ -57,10 +46,10 @@ test('a return without a receipt pays the catalog price for a line with a raised
 });
 
 test('an approved price sells after a recall on another register', async () => {
-  await changeFirstPrice(500);
+  await changeFirstPrice(register, 500);
   await holdOnServer(register, 'Table 4');
   const second = await setUpRegister(server);
-  await recallOrder(second, 0);
+  await recallServerOrder(second, server, 0);
 
   unwrapResult(await payExactCash(second));
 
@@ -68,14 +57,14 @@ test('an approved price sells after a recall on another register', async () => {
 });
 
 test('a changed copy, which no approval covers, sells at the list price', async () => {
-  await changeFirstPrice(500);
+  await changeFirstPrice(register, 500);
   await holdOnServer(register, 'Table 4');
-  await recallOrder(register, 0);
+  await recallServerOrder(register, server, 0);
   server.closeRegisterSession();
   const second = await setUpRegister(server);
-  await recallOrder(second, 0);
+  await recallServerOrder(second, server, 0);
   await holdOnServer(register, 'Table 4');
-  await recallOrder(second, 1);
+  await recallServerOrder(second, server, 1);
 
   unwrapResult(await payExactCash(second));
 
@@ -83,7 +72,7 @@ test('a changed copy, which no approval covers, sells at the list price', async 
 });
 
 test('a reduction beyond a newly lowered limit is undone with a message', async () => {
-  await changeFirstPrice(800);
+  await changeFirstPrice(register, 800);
 
   server.updateStoreProfile({ priceChangeLimitPercent: 10 });
   await register.dispatch(syncCatalog());
@@ -94,7 +83,7 @@ test('a reduction beyond a newly lowered limit is undone with a message', async 
 
 describe('ringing the items again', () => {
   test('keeps a price change that needs no manager', async () => {
-    await changeFirstPrice(800);
+    await changeFirstPrice(register, 800);
 
     await sellRefundAndRingAgain();
 
@@ -102,7 +91,7 @@ describe('ringing the items again', () => {
   });
 
   test('undoes an approved price with a message', async () => {
-    await changeFirstPrice(500);
+    await changeFirstPrice(register, 500);
 
     await sellRefundAndRingAgain();
 

@@ -18,7 +18,7 @@ import {
   probePrinter,
   pulseDrawer,
 } from '../../src/store/thunks/printing/printThunks';
-import { printSale, printCompletedSale } from '../../src/store/thunks/sale/saleReceiptThunks';
+import { printCompletedSale, printSale } from '../../src/store/thunks/sale/saleReceiptThunks';
 import { startNewSale } from '../../src/store/thunks/sale/saleThunks';
 import {
   launchRegister,
@@ -27,7 +27,7 @@ import {
   unwrapResult,
   type HeadlessRegister,
 } from '../support/headlessRegister';
-import { addTenDollarProduct, payExactCash, waitForReceiptJob } from '../support/registerActions';
+import { addTenDollarProduct, payExactCash, sellForCash } from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
 import { waitUntil } from '../support/waitUntil';
 
@@ -37,12 +37,6 @@ async function setUpWithPrinter({ config = {}, serverOptions = {} } = {}) {
   const register = await setUpRegister(server, { config });
   await waitUntil(() => selectPrinterState(register.getState()) === 'ready');
   return { printer, register };
-}
-
-async function sellForCash(register: HeadlessRegister): Promise<void> {
-  addTenDollarProduct(register);
-  unwrapResult(await payExactCash(register));
-  await waitForReceiptJob(register);
 }
 
 function changeSettings({ dispatch, getState }: HeadlessRegister, changes: object) {

@@ -1,9 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { STORE_PROFILE } from '../../dev/fixtures';
-import { startNewSale } from '../../src/store/thunks/sale/saleThunks';
+import { screen } from '@testing-library/react-native';
 import { goOffline } from '../support/goOffline';
-import { unwrapResult } from '../support/headlessRegister';
-import { addTenDollarProduct, payExactCash, waitForReceiptJob } from '../support/registerActions';
+import { findSaleRow, renderSeededSales } from '../support/recentSalesSteps';
 import { renderApp } from '../support/renderApp';
 import { REJECTION_MESSAGE, rejectRequests } from '../support/serverFaults';
 import {
@@ -16,36 +13,6 @@ import {
 import { waitUntil } from '../support/waitUntil';
 
 const SEARCH_LABEL = 'Number, name or amount';
-
-/** The seeded sales are numbered from 1001, and were made on the register "Front counter". */
-async function renderSeededSales(saleCount, options = {}) {
-  const app = await renderApp(options);
-  app.server.seedSales(saleCount);
-  await openMenuItem('Recent sales');
-  await findSaleRow(1000 + saleCount);
-  return app;
-}
-
-/** Makes sale 1001 with the printer off, then restarts the app with the printer on. */
-async function renderUnprintedSale() {
-  const app = await renderApp({
-    arrangeConfig: { printerConnectTimeoutMs: 200 },
-    async arrange(register, { printer }) {
-      await printer.stop();
-      addTenDollarProduct(register);
-      unwrapResult(await payExactCash(register));
-      await waitForReceiptJob(register);
-      register.dispatch(startNewSale());
-      await printer.start();
-    },
-  });
-  await openMenuItem('Recent sales');
-  return app;
-}
-
-function findSaleRow(saleNumber) {
-  return screen.findByLabelText(new RegExp(`^Sale ${saleNumber},`));
-}
 
 function listSaleNumbers() {
   return screen.getAllByText(/^#\d+$/).map(element => element.children.join(''));
@@ -171,91 +138,5 @@ describe('search and scan', () => {
 
     expect(await screen.findByText('No sale #100')).toBeOnTheScreen();
     expect(adapters.sound.playedSounds).toEqual(['scan_failure']);
-  });
-});
-
-describe('a receipt', () => {
-  test('prints a sale made with the printer off once after a restart, without a pulse', async () => {
-    const { printer } = await renderUnprintedSale();
-    await pressControl(/^Sale 1001, .*Not printed$/);
-    const button = await screen.findByRole('button', { name: 'Print receipt' });
-
-    fireEvent.press(button);
-    fireEvent.press(button);
-
-    await screen.findByText('Receipt printed');
-    await waitUntil(() => printer.receipts.length > 0);
-    expect(printer.receipts.map(({ text }) => text.includes('COPY'))).toEqual([false]);
-    expect(printer.drawerPulseCount).toBe(0);
-  });
-
-  test('marks the second print as a copy', async () => {
-    const { printer } = await renderUnprintedSale();
-    await pressControl(/^Sale 1001,/);
-    await pressControl('Print receipt');
-    await screen.findByText('Receipt printed');
-
-    await pressControl('Print copy');
-
-    await waitUntil(() => printer.receipts.length === 2);
-    expect(printer.receipts[1].text).toContain('*** COPY ***');
-    expect(printer.drawerPulseCount).toBe(0);
-  });
-
-  test('says why it did not print', async () => {
-    const { printer } = await renderSeededSales(1);
-    printer.setFault('paper_out', true);
-    await pressControl(/^Sale 1001,/);
-
-    await pressControl('Print copy');
-
-    expect(await screen.findByText(/^The printer is out of paper/)).toBeOnTheScreen();
-  });
-
-  test('shows the newest sale without a tap on a tablet', async () => {
-    await renderSeededSales(2, { device: 'tablet' });
-
-    expect(await screen.findByLabelText('Sale: #1002')).toBeOnTheScreen();
-  });
-
-  test('opens beside the list on a tablet', async () => {
-    await renderSeededSales(2, { device: 'tablet' });
-
-    await pressControl(/^Sale 1001,/);
-
-    expect(await screen.findByLabelText('Sale: #1001')).toBeOnTheScreen();
-    expect(await findSaleRow(1002)).toBeOnTheScreen();
-  });
-
-  test('shows the message of a rejection', async () => {
-    const { server } = await renderSeededSales(1);
-    rejectRequests(server, 'GET', '/sales/:id');
-
-    await pressControl(/^Sale 1001,/);
-
-    expect(await screen.findByText(REJECTION_MESSAGE)).toBeOnTheScreen();
-  });
-});
-
-describe('a server that lists no features', () => {
-  const serverOptions = { storeProfile: { ...STORE_PROFILE, features: undefined } };
-
-  test('gets a menu without the optional items', async () => {
-    await renderApp({ serverOptions });
-
-    await pressControl('Menu');
-
-    await screen.findByRole('button', { name: 'Close register' });
-    expect(screen.queryByText(/^(Recent sales|Cash drawer|Shift report)$/)).toBeNull();
-  });
-
-  test('gets receipts without a barcode', async () => {
-    const { printer } = await renderApp({ serverOptions, arrange: addTenDollarProduct });
-
-    await pressControl('Pay $11.00');
-    await pressControl('Confirm payment');
-
-    await waitUntil(() => printer.receipts.length === 1);
-    expect(printer.receipts[0].text).not.toContain('[barcode');
   });
 });

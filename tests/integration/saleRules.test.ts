@@ -9,7 +9,7 @@ import { addProduct } from '../../src/store/thunks/cart/cartThunks';
 import { savePrinterSettings } from '../../src/store/thunks/printing/printerSettingsThunks';
 import { cancelSale, resendSale, submitSale } from '../../src/store/thunks/sale/saleThunks';
 import { setUpRegister, unwrapResult } from '../support/headlessRegister';
-import { addTenDollarProduct, payExactCash, waitForReceiptJob } from '../support/registerActions';
+import { addTenDollarProduct, payExactCash, sellForCash } from '../support/registerActions';
 import { dropSales, REJECTION_MESSAGE, rejectRequests } from '../support/serverFaults';
 import { startTestStore } from '../support/testStore';
 import { waitUntil } from '../support/waitUntil';
@@ -100,11 +100,7 @@ test('a cash sale prints but opens no drawer while auto-open is off', async () =
   const address = { ip: printer.host, port: printer.port };
   const printerConfig = { ...address, paperWidthMm: 80, autoOpenDrawer: false } as const;
   unwrapResult(await register.dispatch(savePrinterSettings(createPrinterSettings(printerConfig))));
-  addTenDollarProduct(register);
-
-  unwrapResult(await payExactCash(register));
-
-  await waitForReceiptJob(register);
+  await sellForCash(register);
   expect(printer.receipts).toHaveLength(1);
   expect(printer.drawerPulseCount).toBe(0);
 });

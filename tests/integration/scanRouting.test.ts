@@ -17,27 +17,16 @@ import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import { recordFailedScan } from '../../src/store/thunks/scanning/failedScanThunks';
 import { retryFailedScan, scanBarcode } from '../../src/store/thunks/scanning/scanThunks';
 import { buildProduct } from '../support/builders';
-import {
-  relaunchRegister,
-  setUpRegister,
-  type HeadlessRegister,
-} from '../support/headlessRegister';
+import { relaunchRegister, setUpRegister } from '../support/headlessRegister';
+import { listNotAddedMessages } from '../support/lineSteps';
 import { addTenDollarProduct, holdOnServer, payExactCash } from '../support/registerActions';
 import { STALL_FAULT } from '../support/serverFaults';
+import { startRegister } from '../support/startRegister';
 import { startTestStore } from '../support/testStore';
 
 const TOTE_BARCODE = TEN_DOLLAR_PRODUCT.barcode[0];
 const CARD_NUMBER = CUSTOMER_WITH_140_POINTS.cardNumber;
 const UNKNOWN_MESSAGE = 'No product for barcode 036000291452';
-
-async function startRegister(serverOptions = {}) {
-  const { server } = await startTestStore(serverOptions);
-  return { server, register: await setUpRegister(server) };
-}
-
-function listMessages({ getState }: HeadlessRegister): string[] {
-  return selectFailedScans(getState()).map(scan => scan.message);
-}
 
 test('a failed scan survives a restart', async () => {
   const { register } = await startRegister();
@@ -45,7 +34,7 @@ test('a failed scan survives a restart', async () => {
 
   const relaunched = await relaunchRegister(register, {});
 
-  expect(listMessages(relaunched)).toEqual([UNKNOWN_MESSAGE]);
+  expect(listNotAddedMessages(relaunched)).toEqual([UNKNOWN_MESSAGE]);
 });
 
 test('a scan is listed while the server is still being asked', async () => {
@@ -72,12 +61,12 @@ test('a held order takes its failed scans with it, and brings them back', async 
   await register.dispatch(scanBarcode(UNKNOWN_BARCODE));
   const { id } = selectCart(register.getState());
   await holdOnServer(register, 'Ann');
-  const messagesWhileHeld = listMessages(register);
+  const messagesWhileHeld = listNotAddedMessages(register);
 
   await register.dispatch(recallHeldOrder({ id, revision: 1 }));
 
   expect(messagesWhileHeld).toEqual([]);
-  expect(listMessages(register)).toEqual([UNKNOWN_MESSAGE]);
+  expect(listNotAddedMessages(register)).toEqual([UNKNOWN_MESSAGE]);
 });
 
 test('clearing the cart drops its failed scans', async () => {
@@ -87,7 +76,7 @@ test('clearing the cart drops its failed scans', async () => {
 
   register.dispatch(clearCart());
 
-  expect(listMessages(register)).toEqual([]);
+  expect(listNotAddedMessages(register)).toEqual([]);
 });
 
 test('a scan that failed after a sale passes to the next sale', async () => {
@@ -98,7 +87,7 @@ test('a scan that failed after a sale passes to the next sale', async () => {
 
   await register.dispatch(scanBarcode(TOTE_BARCODE));
 
-  expect(listMessages(register)).toEqual([UNKNOWN_MESSAGE]);
+  expect(listNotAddedMessages(register)).toEqual([UNKNOWN_MESSAGE]);
 });
 
 test('adding one of two deferred scans leaves the other', async () => {
@@ -110,7 +99,7 @@ test('adding one of two deferred scans leaves the other', async () => {
   await register.dispatch(retryFailedScan(selectFailedScans(register.getState())[0]));
 
   expect(selectItemCount(register.getState())).toBe(1);
-  expect(listMessages(register)).toEqual(['Canvas Tote Bag was scanned during payment']);
+  expect(listNotAddedMessages(register)).toEqual(['Canvas Tote Bag was scanned during payment']);
 });
 
 test('a shared barcode is listed until a product is chosen', async () => {
@@ -120,7 +109,7 @@ test('a shared barcode is listed until a product is chosen', async () => {
 
   await register.dispatch(scanBarcode(TOTE_BARCODE));
 
-  expect(listMessages(register)).toEqual(['Several products have barcode 412700112097']);
+  expect(listNotAddedMessages(register)).toEqual(['Several products have barcode 412700112097']);
 });
 
 test('a card leaves no entry', async () => {
@@ -129,7 +118,7 @@ test('a card leaves no entry', async () => {
   await register.dispatch(scanBarcode(CARD_NUMBER));
 
   expect(selectCart(register.getState()).customerName).toBe('Maya Okafor');
-  expect(listMessages(register)).toEqual([]);
+  expect(listNotAddedMessages(register)).toEqual([]);
 });
 
 test('a card is not attached to a cart that was started during its lookup', async () => {
@@ -164,7 +153,7 @@ test('with a receipt expected, a short SKU that needs a price has one entry', as
 
   await register.dispatch(scanBarcode('7002', { expected: 'receipt' }));
 
-  expect(listMessages(register)).toEqual(['Flowers needs a price']);
+  expect(listNotAddedMessages(register)).toEqual(['Flowers needs a price']);
 });
 
 test('a PIN typed during a manager approval is not kept as a failed scan', async () => {
@@ -181,7 +170,7 @@ test('a scanned PLU is listed with its product', async () => {
 
   await register.dispatch(scanBarcode('4048'));
 
-  expect(listMessages(register)).toEqual(['4048 is the PLU of Limes']);
+  expect(listNotAddedMessages(register)).toEqual(['4048 is the PLU of Limes']);
 });
 
 test('adding the entry of a scanned PLU sells its product', async () => {
@@ -191,7 +180,7 @@ test('adding the entry of a scanned PLU sells its product', async () => {
   await register.dispatch(retryFailedScan(selectFailedScans(register.getState())[0]));
 
   expect(selectCart(register.getState()).lines).toMatchObject([{ nameSnapshot: 'Limes' }]);
-  expect(listMessages(register)).toEqual([]);
+  expect(listNotAddedMessages(register)).toEqual([]);
 });
 
 test('a card scanned offline is listed to be tried again', async () => {
@@ -212,5 +201,5 @@ test('a retried entry is replaced before the server answers', async () => {
 
   register.dispatch(retryFailedScan(selectFailedScans(register.getState())[0]));
 
-  expect(listMessages(register)).toEqual(['No product for barcode 20041']);
+  expect(listNotAddedMessages(register)).toEqual(['No product for barcode 20041']);
 });

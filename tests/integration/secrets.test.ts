@@ -6,11 +6,16 @@ import {
   PAIRING_CODE,
   TEN_DOLLAR_PRODUCT,
 } from '../../dev/fixtures';
+import { unpairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { signIn } from '../../src/store/thunks/auth/authThunks';
-import { pairDevice, unpairDevice } from '../../src/store/thunks/app/pairingThunks';
 import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
 import { launchRegister, setUpRegister, unwrapResult } from '../support/headlessRegister';
-import { addTenDollarProduct, approveAsManager, payExactCash } from '../support/registerActions';
+import {
+  addTenDollarProduct,
+  approveAsManager,
+  pairWithServer,
+  payExactCash,
+} from '../support/registerActions';
 import { startTestStore } from '../support/testStore';
 
 function readTokens(adapters) {
@@ -89,9 +94,8 @@ test("pairing with another server does not send it the first server's tokens", a
   const register = await setUpRegister((await startTestStore()).server);
   const { server: otherServer } = await startTestStore();
   const { deviceToken, sessionToken } = readTokens(register.adapters);
-  const address = { protocol: 'http', host: otherServer.host, port: otherServer.port };
 
-  await register.dispatch(pairDevice({ address, pairingCode: PAIRING_CODE, canClearData: true }));
+  await pairWithServer(register, otherServer, { canClearData: true });
 
   const requests = JSON.stringify(otherServer.listRequests());
   expect(findSecrets([requests], [deviceToken, sessionToken])).toEqual([]);

@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { TEN_PERCENT_RULE } from '../../dev/fixtures';
 import { selectPricingRules } from '../../src/store/slices/catalogSlice';
-import { recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import { renderPayment, renderWithOrder } from '../support/checkoutSteps';
-import { unwrapResult } from '../support/headlessRegister';
-import { holdOnServer } from '../support/registerActions';
+import { holdOnServer, recallServerOrder } from '../support/registerActions';
 import { pressControl } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
@@ -54,7 +52,7 @@ test('an order whose rule changed while it was held needs the acknowledgement', 
           ({ id, value }) => id === TEN_PERCENT_RULE.id && value === 20,
         ),
       );
-      unwrapResult(await register.dispatch(recallHeldOrder(server.listHeldCarts()[0].cart)));
+      await recallServerOrder(register, server);
     },
   });
 

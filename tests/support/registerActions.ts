@@ -1,18 +1,21 @@
 import {
   getProductByName,
   MANAGER,
+  PAIRING_CODE,
   TEN_DOLLAR_PRODUCT,
   TEN_PERCENT_RULE,
 } from '../../dev/fixtures';
+import type { FakeServer } from '../../dev/server/fakeServer';
 import { createCashTender } from '../../src/domain/payment/tender';
 import { selectCartTotals } from '../../src/store/selectors/cartSelectors';
 import { approvalEnded, selectApprovalSubject } from '../../src/store/slices/approvalSlice';
 import { selectCart, selectLocalHolds } from '../../src/store/slices/cartsSlice';
 import { selectReceiptJob } from '../../src/store/slices/printerSlice';
+import { pairDevice, type PairingInput } from '../../src/store/thunks/app/pairingThunks';
 import { submitApprovalPin } from '../../src/store/thunks/auth/approvalThunks';
 import { addProduct } from '../../src/store/thunks/cart/cartThunks';
-import { holdCart } from '../../src/store/thunks/heldOrders/holdThunks';
 import { applyRule } from '../../src/store/thunks/cart/ruleThunks';
+import { holdCart, recallHeldOrder } from '../../src/store/thunks/heldOrders/holdThunks';
 import { startNewSale, submitSale } from '../../src/store/thunks/sale/saleThunks';
 import type { AppThunk } from '../../src/store/types';
 import type { Result } from '../../src/utils/result';
@@ -82,4 +85,29 @@ export function approveAsManager<Value>(thunk: AppThunk<Promise<Value>>): AppThu
     }
     return result;
   };
+}
+
+/** Recalls the order at `index` in the server's list. */
+export async function recallServerOrder(
+  register: HeadlessRegister,
+  server: FakeServer,
+  index = 0,
+): Promise<void> {
+  unwrapResult(await register.dispatch(recallHeldOrder(server.listHeldCarts()[index].cart)));
+}
+
+/** Sells one 10.00 product for exact cash, and waits for the receipt's print job. */
+export async function sellForCash(register: HeadlessRegister): Promise<void> {
+  addTenDollarProduct(register);
+  unwrapResult(await payExactCash(register));
+  await waitForReceiptJob(register);
+}
+
+export function pairWithServer(
+  register: HeadlessRegister,
+  { host, port }: Pick<FakeServer, 'host' | 'port'>,
+  options: Pick<PairingInput, 'canClearData'> = {},
+) {
+  const address = { protocol: 'http', host, port } as const;
+  return register.dispatch(pairDevice({ address, pairingCode: PAIRING_CODE, ...options }));
 }
