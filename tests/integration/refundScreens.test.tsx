@@ -52,6 +52,14 @@ test('Ring these items again returns to Sell with the refunded unit in the cart'
   expect(await screen.findByLabelText('Pay $11.00')).toBeOnTheScreen();
 });
 
+test('Increase chooses one unit of a line that is not chosen', async () => {
+  await renderRefund();
+
+  await pressControl('Increase Canvas Tote Bag');
+
+  expect(screen.getByLabelText('Refund $9.90')).toBeOnTheScreen();
+});
+
 test('a refund asks for its reason before the manager', async () => {
   await renderRefund();
   await pressControl('Select all');

@@ -10,7 +10,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** In a narrower window, the stepper would leave the name too little room. */
+/** In a narrower window the amount goes above the stepper, which leaves the name its room. */
 const INLINE_STEPPER_MIN_WIDTH = 410;
 
 interface RefundItemRowProps {
@@ -41,17 +41,16 @@ export function RefundItemRow({
       {money.format(amount)}
     </Text>
   );
-  const hasInlineStepper = Boolean(stepper) && isStepperInline;
 
   return (
-    <View style={hasInlineStepper && styles.inline}>
+    <View style={styles.row}>
       <Touchable
         role="checkbox"
         aria-checked={isSelected}
         aria-label={`${name}, ${detail}`}
         disabled={amount === undefined}
         onPress={onToggle}
-        style={[styles.choice, hasInlineStepper && styles.besideStepper]}
+        style={[styles.choice, Boolean(stepper) && styles.besideStepper]}
       >
         <View
           style={[styles.box, isSelected && styles.checkedBox, !amountText && styles.disabledBox]}
@@ -66,10 +65,14 @@ export function RefundItemRow({
             {detail}
           </Text>
         </View>
-        {!hasInlineStepper && amountText}
+        {!stepper && amountText}
       </Touchable>
-      {stepper ? <View style={!isStepperInline && styles.lowerStepper}>{stepper}</View> : null}
-      {hasInlineStepper && amountText}
+      {stepper ? (
+        <View style={[styles.quantity, isStepperInline ? styles.inline : styles.stacked]}>
+          {stepper}
+          {amountText}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -77,8 +80,9 @@ export function RefundItemRow({
 const BOX_SIZE = 24;
 
 const useStyles = createStyleHook(colors => ({
-  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.lg },
+  row: { flexDirection: 'row' },
   choice: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -86,7 +90,7 @@ const useStyles = createStyleHook(colors => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  besideStepper: { flex: 1, paddingRight: 0 },
+  besideStepper: { paddingRight: spacing.sm },
   box: {
     width: BOX_SIZE,
     height: BOX_SIZE,
@@ -100,9 +104,7 @@ const useStyles = createStyleHook(colors => ({
   disabledBox: { borderColor: colors.inputBorder },
   text: { flex: 1 },
   amount: { minWidth: 52 },
-  lowerStepper: {
-    alignSelf: 'flex-start',
-    marginLeft: spacing.lg + BOX_SIZE + spacing.md,
-    marginBottom: spacing.md,
-  },
+  quantity: { paddingRight: spacing.lg, paddingVertical: spacing.sm },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stacked: { flexDirection: 'column-reverse', justifyContent: 'center', gap: spacing.xs },
 }));

@@ -58,13 +58,13 @@ function LineRow({
       isSelected={selectedQty > 0}
       onToggle={() => selectQty(selectedQty > 0 ? 0 : remainingQty)}
       stepper={
-        selectedQty > 0 &&
+        // Shown at 0 too, so that choosing the line does not move the rows below it.
         remainingQty > 1 && (
           <QuantityStepper
             itemId={line.id}
             itemName={getLineTitle(line)}
             value={selectedQty}
-            onDecrement={() => selectQty(Math.max(selectedQty - 1, 1))}
+            onDecrement={() => selectQty(Math.max(selectedQty - 1, 0))}
             onIncrement={() => selectQty(selectedQty + 1)}
             onValuePress={() => selectQty(selectedQty === 1 ? remainingQty : 1)}
           />
