@@ -21,6 +21,7 @@ import {
   isSelectionWithin,
 } from '../domain/refund/refundSelection';
 import type { Sale } from '../domain/sale/sale';
+import { useAppNavigation } from '../hooks/app/useAppNavigation';
 import { useLocale } from '../hooks/app/useLocale';
 import { useRefundForm } from '../hooks/refund/useRefundForm';
 import { useRefundSelection } from '../hooks/refund/useRefundSelection';
@@ -78,6 +79,7 @@ function SaleRefundForm({ sale, basis }: { sale: Sale; basis: RefundBasis }): Re
 
 /** Chooses what to refund of the sale `saleId`. */
 export function SaleRefundScreen({ saleId }: { saleId: string }): ReactElement {
+  const navigation = useAppNavigation();
   const query = useGetSaleQuery(saleId, { refetchOnMountOrArgChange: true });
   const { currentData: sale, error } = query;
   const basis = sale && getRefundBasis(sale);
@@ -91,6 +93,7 @@ export function SaleRefundScreen({ saleId }: { saleId: string }): ReactElement {
           icon={Ban}
           title="This sale cannot be refunded here"
           message="The store server did not record what each item cost, or it was paid another way. Refund it on the admin server."
+          action={{ label: 'Go back', onPress: navigation.goBack }}
         />
       )}
       {!sale &&

@@ -155,9 +155,7 @@ describe('a movement that never arrived, and whose resend is refused', () => {
     await renderRefusedResend();
 
     expect(
-      await screen.findByText(
-        'This is not confirmed. The last try was answered: The books are locked.',
-      ),
+      await screen.findByText('Still not confirmed. The store server said: The books are locked.'),
     ).toBeOnTheScreen();
   });
 

@@ -28,7 +28,7 @@ export function AmountDue({ payment, variant }: AmountDueProps): ReactElement {
   const money = useMoney();
   const { isTablet, isTwoPane } = useLayout();
   const { total, settlement, amountDue, entry } = payment;
-  const splitLabel = isTwoPane ? 'Remaining' : `Remaining of ${money.format(total)}`;
+  const splitLabel = isTwoPane || total === 0 ? 'Remaining' : `Remaining of ${money.format(total)}`;
 
   const amount = money.format(amountDue);
   const roundingText = describeRounding(payment, money);

@@ -19,8 +19,8 @@ export function PointsRows({ sale }: { sale: Sale }): ReactElement | null {
     <>
       <SummaryRow
         label={`${truncateText(customerName, MAX_NAME_LENGTH)} earned`}
-        value={`+${formatCount(pointsEarned, 'point', locale)}`}
-        valueColor="accentText"
+        value={pointsEarned > 0 ? `+${formatCount(pointsEarned, 'point', locale)}` : 'No points'}
+        valueColor={pointsEarned > 0 ? 'accentText' : 'text'}
       />
       {pointsSpent ? (
         <SummaryRow label="Spent on the reward" value={formatCount(pointsSpent, 'point', locale)} />

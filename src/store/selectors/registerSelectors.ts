@@ -28,7 +28,7 @@ const CLOSE_BLOCKERS = {
   },
   refund: {
     code: 'unfinished_refund',
-    message: 'A refund is not confirmed. Try it again or cancel it first.',
+    message: 'The store server has not confirmed a refund. Try it again or cancel it first.',
   },
   movement: {
     code: 'unconfirmed_movement',

@@ -51,7 +51,7 @@ function resolveRefusedWrite<Value>(
     if (record?.ok && record.value !== undefined) {
       return { ok: true, status: 'accepted', value: record.value };
     }
-    const message = `This is not confirmed. The last try was answered: ${error.message}`;
+    const message = `Still not confirmed. The store server said: ${error.message}`;
     return { ok: false, status: 'unknown', error: { ...error, message } };
   };
 }
