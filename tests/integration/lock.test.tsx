@@ -108,7 +108,7 @@ describe('the idle timer', () => {
   const HOUR_MS = 3_600_000;
 
   /** Leaves the app for an hour of the device's clock, and returns to it. */
-  async function spendHourInBackground(): Promise<void> {
+  async function simulateHourInBackground(): Promise<void> {
     const store: ReduxStore = screen.UNSAFE_getByType(Provider).props.store;
     await store.dispatch(setForeground(false));
     const getRealTime = Date.now;
@@ -120,7 +120,7 @@ describe('the idle timer', () => {
   test('locks Sell', async () => {
     await renderApp({ arrange: addTenDollarProduct });
 
-    await spendHourInBackground();
+    await simulateHourInBackground();
 
     expect(await screen.findByText(LOCKED_WITH_CART)).toBeOnTheScreen();
   });
@@ -130,7 +130,7 @@ describe('the idle timer', () => {
     await pressControl('Pay $11.00');
     await screen.findByRole('button', { name: 'Confirm payment' });
 
-    await spendHourInBackground();
+    await simulateHourInBackground();
     await pressControl('Confirm payment');
 
     await screen.findByRole('button', { name: 'New sale' });

@@ -9,13 +9,13 @@ import { rejectRequests } from '../support/serverFaults';
 import { approveWithPin, openMenuItem, pressControl } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
-function ringAndClear(register: HeadlessRegister): void {
+function addProductAndClearCart(register: HeadlessRegister): void {
   addTenDollarProduct(register);
   register.dispatch(clearCart());
 }
 
 test("opens the events behind a cashier's figure, with the report's approval", async () => {
-  await renderApp({ arrange: ringAndClear });
+  await renderApp({ arrange: addProductAndClearCart });
   await openMenuItem('Shift report');
   await approveWithPin(MANAGER.pin);
 

@@ -37,7 +37,11 @@ let server: FakeServer;
 let register: HeadlessRegister;
 
 /** The first request to `path` is lost, and a proxy answers every later one with `status`. */
-function loseThenRefuse(path: string, type: 'drop_request' | 'drop_response', status = 404): void {
+function dropThenRejectRequests(
+  path: string,
+  type: 'drop_request' | 'drop_response',
+  status = 404,
+): void {
   server.addFault({ path, fault: { type } });
   server.addFault({ path, fault: { type: 'proxy_error', status }, count: Infinity });
 }
@@ -49,7 +53,7 @@ beforeEach(async () => {
 
 describe('a cash movement', () => {
   test.each([404, 408])('stays pending when its retry gets a foreign %d', async status => {
-    loseThenRefuse(MOVEMENT_PATH, 'drop_response', status);
+    dropThenRejectRequests(MOVEMENT_PATH, 'drop_response', status);
     rejectRequests(server, 'GET', MOVEMENT_LIST_PATH);
 
     await register.dispatch(submitCashMovement(CASH_IN));
@@ -58,7 +62,7 @@ describe('a cash movement', () => {
   });
 
   test('is recorded when its retry is refused and the server lists it', async () => {
-    loseThenRefuse(MOVEMENT_PATH, 'drop_response');
+    dropThenRejectRequests(MOVEMENT_PATH, 'drop_response');
 
     const result = await register.dispatch(submitCashMovement(CASH_IN));
 
@@ -95,7 +99,7 @@ describe('a cash movement', () => {
   });
 
   test('is not removed while the server does not give its list', async () => {
-    loseThenRefuse(MOVEMENT_PATH, 'drop_request');
+    dropThenRejectRequests(MOVEMENT_PATH, 'drop_request');
     await register.dispatch(submitCashMovement(CASH_IN));
     rejectRequests(server, 'GET', MOVEMENT_LIST_PATH);
 
@@ -108,7 +112,7 @@ describe('a cash movement', () => {
 describe('a foreign 404 after a lost response', () => {
   test('leaves a sale unconfirmed', async () => {
     addTenDollarProduct(register);
-    loseThenRefuse('/sales', 'drop_response');
+    dropThenRejectRequests('/sales', 'drop_response');
 
     await payExactCash(register);
 
@@ -116,7 +120,7 @@ describe('a foreign 404 after a lost response', () => {
   });
 
   test('leaves a close unconfirmed', async () => {
-    loseThenRefuse(CLOSE_PATH, 'drop_response');
+    dropThenRejectRequests(CLOSE_PATH, 'drop_response');
     rejectRequests(server, 'GET', '/register-sessions/:id');
 
     await register.dispatch(closeRegister(10_000));
@@ -126,7 +130,7 @@ describe('a foreign 404 after a lost response', () => {
 
   test('keeps the id of an opening for the next try', async () => {
     const newRegister = await setUpRegister(server, { stage: 'signed_in' });
-    loseThenRefuse('/register-sessions/:id', 'drop_response');
+    dropThenRejectRequests('/register-sessions/:id', 'drop_response');
 
     await newRegister.dispatch(openRegister(10_000));
 
@@ -138,7 +142,7 @@ describe('a foreign 404 after a lost response', () => {
   test('reports a deletion as not confirmed', async () => {
     addTenDollarProduct(register);
     await holdOnServer(register, 'Table 4');
-    loseThenRefuse('/held-carts/:id', 'drop_response');
+    dropThenRejectRequests('/held-carts/:id', 'drop_response');
 
     const result = await register.dispatch(deleteHeldOrder(server.listHeldCarts()[0].cart));
 
@@ -150,7 +154,7 @@ describe('a foreign 404 after a lost response', () => {
 
 describe('a close whose retries are refused', () => {
   test('is finished when the server shows the register as closed', async () => {
-    loseThenRefuse(CLOSE_PATH, 'drop_response');
+    dropThenRejectRequests(CLOSE_PATH, 'drop_response');
 
     const result = await register.dispatch(closeRegister(10_000));
 
@@ -158,7 +162,7 @@ describe('a close whose retries are refused', () => {
   });
 
   test('can be cancelled, which enables Pay', async () => {
-    loseThenRefuse(CLOSE_PATH, 'drop_request');
+    dropThenRejectRequests(CLOSE_PATH, 'drop_request');
     await register.dispatch(closeRegister(10_000));
     addTenDollarProduct(register);
 

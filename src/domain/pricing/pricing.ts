@@ -36,8 +36,8 @@ interface NetLine {
 const RULE_ORDER = ['line percent', 'line fixed', 'order percent', 'order fixed'];
 
 function compareRules(a: PricingRule, b: PricingRule): number {
-  const getStep = (rule: PricingRule): number => RULE_ORDER.indexOf(`${rule.scope} ${rule.mode}`);
-  return getStep(a) - getStep(b) || compareStrings(a.id, b.id);
+  const getRank = (rule: PricingRule): number => RULE_ORDER.indexOf(`${rule.scope} ${rule.mode}`);
+  return getRank(a) - getRank(b) || compareStrings(a.id, b.id);
 }
 
 function sumNets(netLines: readonly NetLine[]): Cents {

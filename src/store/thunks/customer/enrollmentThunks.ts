@@ -1,3 +1,4 @@
+import { UNTRACKED } from '../../../api/baseApi';
 import { customersApi } from '../../../api/customersApi';
 import type { Customer, CustomerEnrollment } from '../../../domain/customer/customer';
 import { createFailure, createSuccess, type Result } from '../../../utils/result';
@@ -5,8 +6,8 @@ import { selectCart } from '../../slices/cartsSlice';
 import { selectIsOffline } from '../../slices/connectionSlice';
 import type { AppThunk } from '../../types';
 import { OFFLINE } from '../failures';
-import { attachCustomer } from './loyaltyThunks';
 import { sendWrite } from '../storeThenSend';
+import { attachCustomer } from './loyaltyThunks';
 
 export interface EnrollmentOutcome {
   customer: Customer;
@@ -27,7 +28,7 @@ export function enrollCustomer(
       return OFFLINE;
     }
     const cartId = selectCart(getState()).id;
-    const request = customersApi.endpoints.enrollCustomer.initiate({ id, enrollment });
+    const request = customersApi.endpoints.enrollCustomer.initiate({ id, enrollment }, UNTRACKED);
     const result = await dispatch(sendWrite({ request }));
     if (!result.ok) {
       return result;
