@@ -102,20 +102,15 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-/** The tones of product categories, in order. */
+/** The tones that `assignCategoryTones` picks from. Another order recolors every store's tiles. */
 export const categoryTones = [
-  { foreground: 'amberText', background: 'amberSurface' },
   { foreground: 'blueText', background: 'blueSurface' },
   { foreground: 'tealText', background: 'tealSurface' },
+  { foreground: 'violetText', background: 'violetSurface' },
   { foreground: 'greenText', background: 'greenSurface' },
   { foreground: 'pinkText', background: 'pinkSurface' },
-  { foreground: 'violetText', background: 'violetSurface' },
+  { foreground: 'amberText', background: 'amberSurface' },
 ] as const;
-
-/** Returns the tone of the category at `categoryIndex`. The tones repeat, and -1 is neutral. */
-export function getCategoryTone(categoryIndex: number): ColorPair {
-  return categoryTones[categoryIndex % categoryTones.length] ?? tones.neutral;
-}
 
 /** Android ignores `fontWeight` for bundled font files, so each weight is a family. */
 export const fonts = {

@@ -3,7 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import type { CatalogFilter } from '../../domain/catalog/catalogFilter';
-import { getCategoryTone, spacing } from '../../theme';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
+import { selectTonesByCategory } from '../../hooks/catalog/useCategoryTone';
+import { spacing } from '../../theme';
 import { Chip } from '../ui/Chip';
 import { Scroller } from '../ui/Scroller';
 import { StickyChip } from './StickyChip';
@@ -29,6 +31,7 @@ export function CategoryChips({
     [scrollOffset],
   );
   const [viewportWidth, setViewportWidth] = useState(0);
+  const tonesByCategory = useAppSelector(selectTonesByCategory);
 
   return (
     <AnimatedScroller
@@ -55,11 +58,11 @@ export function CategoryChips({
         isSelected={value.type === 'all'}
         onPress={() => onChange({ type: 'all' })}
       />
-      {categories.map((category, index) => (
+      {categories.map(category => (
         <StickyChip
           key={category}
           label={category}
-          dotTone={getCategoryTone(index)}
+          dotTone={tonesByCategory.get(category)}
           isSelected={value.type === 'category' && value.category === category}
           scrollOffset={scrollOffset}
           viewportWidth={viewportWidth}

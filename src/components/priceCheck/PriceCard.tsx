@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { LineEntry } from '../../domain/cart/lineDetails';
 import { formatWeight } from '../../domain/cart/weight';
-import { formatProductPrice } from '../../hooks/catalog/formatProductPrice';
 import type { Product } from '../../domain/catalog/product';
 import { formatRate } from '../../domain/money/money';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useMoney } from '../../hooks/app/useMoney';
+import { formatProductPrice } from '../../hooks/catalog/formatProductPrice';
+import { useCategoryTone } from '../../hooks/catalog/useCategoryTone';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { useColors } from '../../hooks/ui/useTheme';
 import { selectStoreProfile } from '../../store/slices/catalogSlice';
-import { selectCategories } from '../../store/slices/productsSlice';
-import { getCategoryTone, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { AmountDisplay } from '../ui/AmountDisplay';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -27,7 +27,7 @@ interface PriceCardProps {
 
 function CategoryBadge({ category }: { category: string }): ReactElement {
   const colors = useColors();
-  const tone = getCategoryTone(useAppSelector(selectCategories).indexOf(category));
+  const tone = useCategoryTone(category);
   return (
     <View style={[styles.badge, { backgroundColor: colors[tone.background] }]}>
       <Text variant="caption" weight="medium" color={tone.foreground} numberOfLines={1}>

@@ -1,11 +1,12 @@
-import { formatProductPrice } from './formatProductPrice';
 import type { Product } from '../../domain/catalog/product';
 import { getLowStockQty } from '../../domain/catalog/stock';
 import { selectQtyByProductId } from '../../store/selectors/cartSelectors';
-import { selectCategories, selectProductById } from '../../store/slices/productsSlice';
-import { getCategoryTone, type ColorPair } from '../../theme';
+import { selectProductById } from '../../store/slices/productsSlice';
+import type { ColorPair } from '../../theme';
 import { useAppSelector } from '../app/reduxHooks';
 import { useMoney } from '../app/useMoney';
+import { formatProductPrice } from './formatProductPrice';
+import { useCategoryTone } from './useCategoryTone';
 
 interface ProductItem {
   product: Product;
@@ -23,11 +24,10 @@ export function useProductItem(productId: string): ProductItem | null {
   const money = useMoney();
   const product = useAppSelector(state => selectProductById(state, productId));
   const cartQty = useAppSelector(state => selectQtyByProductId(state).get(productId) ?? 0);
-  const categories = useAppSelector(selectCategories);
+  const tone = useCategoryTone(product?.category);
   if (!product) {
     return null;
   }
-  const tone = getCategoryTone(categories.indexOf(product.category ?? ''));
   const price = formatProductPrice(product, money.format);
   const lowStockQty = getLowStockQty(product);
   const accessibleName = [
