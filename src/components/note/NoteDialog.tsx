@@ -32,6 +32,7 @@ export function NoteDialog({ onClose }: { onClose: () => void }): ReactElement {
         control={control}
         name="note"
         label="Note"
+        multiline
         autoFocus
         autoCapitalize="sentences"
         maxLength={MAX_NOTE_LENGTH}

@@ -4,10 +4,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { MAX_DIFFERENCE_NOTE_LENGTH } from '../../domain/register/cashDifference';
+import { normalizeTypedText } from '../../utils/normalizeTypedText';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ControlledTextField } from '../ui/ControlledTextField';
 
-const noteFormSchema = z.object({ note: z.string().trim().min(1, 'Say what happened.') });
+const noteFormSchema = z.object({
+  note: z.string().overwrite(normalizeTypedText).min(1, 'Say what happened.'),
+});
 
 interface DifferenceNoteDialogProps {
   isOpen: boolean;
@@ -42,6 +45,7 @@ export function DifferenceNoteDialog({
         control={control}
         name="note"
         label="Note"
+        multiline
         autoFocus
         autoCapitalize="sentences"
         maxLength={MAX_DIFFERENCE_NOTE_LENGTH}

@@ -53,7 +53,7 @@ export function DialogPanel({
   useAnnouncement(title);
 
   const hasSideKeypad = isLandscape && isShort && Boolean(keypad);
-  const hasRoomForIcon = !isPhoneLandscape && !(isShort && keypad);
+  const hasRoomForIcon = !isPhoneLandscape && !(isShort && (keypad || isSoftKeyboardOpen));
   const safeMargins = {
     marginTop: insets.top,
     marginBottom: insets.bottom,

@@ -3,12 +3,17 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useInputFocus } from '../../hooks/ui/useInputFocus';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { radii, sizes, spacing, typography } from '../../theme';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { ErrorText } from './ErrorText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Three lines, or two in a low window, with their padding. */
+const MULTILINE_HEIGHT = 96;
+const SHORT_MULTILINE_HEIGHT = 72;
 
 export interface TextFieldProps extends BaseInputProps {
   label: string;
@@ -35,6 +40,8 @@ export function TextField({
   const [isFocused, focusHandlers] = useInputFocus(inputProps);
   const [isRevealed, setIsRevealed] = useState(false);
   const hasError = isInvalid || Boolean(error);
+  // Fixed, so that a dialog's buttons do not move while the text grows.
+  const multilineHeight = useLayout().isShort ? SHORT_MULTILINE_HEIGHT : MULTILINE_HEIGHT;
   const validLabelColor = isFocused ? 'accentText' : 'textSecondary';
 
   return (
@@ -43,7 +50,11 @@ export function TextField({
         <BaseInput
           aria-label={label}
           secureTextEntry={secureTextEntry && !isRevealed}
-          style={[styles.input, style]}
+          style={[
+            styles.input,
+            inputProps.multiline && [styles.multilineInput, { height: multilineHeight }],
+            style,
+          ]}
           {...inputProps}
           {...focusHandlers}
         />
@@ -84,6 +95,11 @@ const useStyles = createStyleHook(colors => ({
   focused: { padding: 0, borderWidth: 2, borderColor: colors.accentText },
   invalid: { padding: 0, borderWidth: 2, borderColor: colors.error },
   input: { paddingHorizontal: 15, fontSize: typography.subheading.fontSize },
+  multilineInput: {
+    paddingVertical: spacing.md,
+    lineHeight: typography.subheading.lineHeight,
+    textAlignVertical: 'top',
+  },
   label: {
     position: 'absolute',
     top: 0,

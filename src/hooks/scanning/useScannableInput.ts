@@ -73,6 +73,8 @@ export function useScannableInput(
     ...props,
     ...focusHandlers,
     ...KEEP_FOCUS_ON_SUBMIT,
+    // Where `submitBehavior` is not supported, a multiline input submits on Enter only with this.
+    blurOnSubmit: Boolean(props.multiline),
     value: pending?.value === value ? pending.inputText : props.value,
     onChangeText(inputText) {
       const nextValue = reader.readChange(inputText, value).slice(0, maxLength);
