@@ -26,6 +26,7 @@ const COLOR_PAIRS = [
     background,
   })),
   { foreground: 'accentText', background: 'raisedSurface' },
+  { foreground: 'surface', background: 'accentText' },
 ];
 
 test.each(['light', 'dark'])(

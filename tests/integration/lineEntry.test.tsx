@@ -63,7 +63,7 @@ test('a key that takes the weight above 999.999 is refused', async () => {
 
   await pressDigits('2340');
 
-  expect(await screen.findByText('The weight must be below 1000')).toBeOnTheScreen();
+  expect(await screen.findByText('The weight must be below 1000.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Weight 234 lb')).toBeOnTheScreen();
 });
 
@@ -73,7 +73,7 @@ test('a key that takes the price above the limit is refused', async () => {
 
   await pressDigits('100000000');
 
-  expect(await screen.findByText('That price is above the limit')).toBeOnTheScreen();
+  expect(await screen.findByText('That price is above the limit.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Price $100,000.00')).toBeOnTheScreen();
 });
 

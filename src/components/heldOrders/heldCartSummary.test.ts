@@ -36,6 +36,12 @@ test('leaves out a customer who is already the title', () => {
   expect(summary.details).toBe('Jan 4, 2:38 PM · Sam');
 });
 
+test('leaves out a time that is already the title', () => {
+  const cart = { ...HELD_CART, label: null, updatedAt: new Date().toISOString() };
+
+  expect(summarizeHeldCart(cart, DEFAULT_LOCALE).details).toBe('Sam');
+});
+
 test('titles a cart without a label or customer by its time', () => {
   expect(summarizeHeldCart({ ...HELD_CART, label: null }, DEFAULT_LOCALE).title).toBe('2:38 PM');
 });

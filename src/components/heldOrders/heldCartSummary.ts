@@ -35,7 +35,7 @@ export function summarizeHeldCart(cart: HeldCart, locale: Locale): HeldCartSumma
   const itemLines = cart.lines.filter(line => !isDepositLine(line));
   const namedLines = itemLines.slice(0, NAMED_LINE_COUNT);
   const title = getHeldCartTitle(cart, locale);
-  const customerName = cart.customerName === title ? null : cart.customerName;
+
   return {
     title,
     lineNames: namedLines.map(line => summarizeLine(line, locale)).join(', '),
@@ -43,9 +43,9 @@ export function summarizeHeldCart(cart: HeldCart, locale: Locale): HeldCartSumma
     details: [
       formatDayAndTime(cart.updatedAt, locale),
       getFirstName(cart.cashierName),
-      customerName,
+      cart.customerName,
     ]
-      .filter(Boolean)
+      .filter(detail => detail && detail !== title)
       .join(' · '),
   };
 }

@@ -49,6 +49,7 @@ export function NewPriceSummary({ line, form }: NewPriceSummaryProps): ReactElem
       aria-label="New price"
       amount={useMoney().format(form.unitPrice ?? line.unitPrice)}
       size={isCompact ? 'title' : 'display'}
+      align={isCompact ? 'right' : 'center'}
       color={form.unitPrice === null ? 'textSecondary' : 'accentText'}
       style={isCompact ? styles.rowAmount : styles.columnAmount}
     />

@@ -10,8 +10,9 @@ export function describePriceUpdate(line: CartLine, product: Product, locale: Lo
     changes.push(`${formatMoney(line.unitPrice, locale)} to ${formatMoney(product.price, locale)}`);
   }
   if (line.taxRate !== product.taxRate) {
+    const label = changes.length === 0 ? 'Tax' : 'tax';
     changes.push(
-      `tax ${formatRate(line.taxRate, locale)} to ${formatRate(product.taxRate, locale)}`,
+      `${label} ${formatRate(line.taxRate, locale)} to ${formatRate(product.taxRate, locale)}`,
     );
   }
   return changes.join(', ');

@@ -14,7 +14,7 @@ interface AmountDisplayProps {
   caption?: string;
   size?: 'title' | 'display' | 'displayLarge';
   color?: ColorName;
-  align?: 'center' | 'left';
+  align?: 'center' | 'left' | 'right';
   /** The accessible name of an amount that has no visible `label`. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -35,7 +35,7 @@ export const AmountDisplay = memo(
     const [width, setWidth] = useState(0);
     const fittingFontSize = width > 0 ? width / (amount.length * CHARACTER_WIDTH_EM) : Infinity;
     const fontSize = Math.min(typography[size].fontSize, fittingFontSize);
-    const textAlign = align === 'center' ? align : undefined;
+    const textAlign = align === 'left' ? undefined : align;
     const description = ariaLabel ? `${ariaLabel} ${amount}` : amount;
 
     return (

@@ -36,7 +36,7 @@ export function CountBadge({ count, size = 'regular', style }: CountBadgeProps):
       <Text
         variant={size === 'small' ? 'small' : 'caption'}
         weight="semibold"
-        color="onFill"
+        color="surface"
         align="center"
       >
         {count}
@@ -50,7 +50,7 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.accentFill,
+    backgroundColor: colors.accentText,
   },
   regular: { minWidth: 22, minHeight: 22 },
   small: { minWidth: 18, minHeight: 18 },

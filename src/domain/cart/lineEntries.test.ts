@@ -17,21 +17,21 @@ test.each([
 });
 
 test.each([
-  [0, 'The weight must be above 0'],
-  [1_000_000, 'The weight must be below 1000'],
+  [0, 'The weight must be above 0.'],
+  [1_000_000, 'The weight must be below 1000.'],
 ])('rejects a weight of %i thousandths', (thousandths, message) => {
   expect(createPoundEntry(thousandths)).toMatchObject({ error: { message } });
 });
 
 test('rejects a weight whose price is above the limit', () => {
   expect(createPoundEntry(2_000, 99_999_999)).toMatchObject({
-    error: { message: 'That price is above the limit' },
+    error: { message: 'That price is above the limit.' },
   });
 });
 
 test.each([
-  [0, 'The price must be above 0'],
-  [100_000_000, 'That price is above the limit'],
+  [0, 'The price must be above 0.'],
+  [100_000_000, 'That price is above the limit.'],
 ])('rejects an open price of %i', (price, message) => {
   expect(createOpenPriceEntry(price)).toMatchObject({ error: { message } });
 });

@@ -5,14 +5,14 @@ import type { ScaleLabel } from '../scanning/scaleLabel';
 import type { LineEntry, Weight } from './lineDetails';
 import { calculateWeightPrice, MAX_WEIGHT_THOUSANDTHS } from './weight';
 
-export const PRICE_LIMIT_MESSAGE = 'That price is above the limit';
-export const WEIGHT_LIMIT_MESSAGE = 'The weight must be below 1000';
+export const PRICE_LIMIT_MESSAGE = 'That price is above the limit.';
+export const WEIGHT_LIMIT_MESSAGE = 'The weight must be below 1000.';
 
 const PRICE_TOO_HIGH = createFailure('invalid_price', PRICE_LIMIT_MESSAGE);
 
 export function createWeightEntry(weight: Weight): Result<LineEntry> {
   if (weight.thousandths <= 0) {
-    return createFailure('invalid_weight', 'The weight must be above 0');
+    return createFailure('invalid_weight', 'The weight must be above 0.');
   }
   if (weight.thousandths > MAX_WEIGHT_THOUSANDTHS) {
     return createFailure('invalid_weight', WEIGHT_LIMIT_MESSAGE);
@@ -28,7 +28,7 @@ export function createOpenPriceEntry(
   { description = '', barcode }: { description?: string; barcode?: string } = {},
 ): Result<LineEntry> {
   if (unitPrice <= 0) {
-    return createFailure('invalid_price', 'The price must be above 0');
+    return createFailure('invalid_price', 'The price must be above 0.');
   }
   if (unitPrice > MAX_AMOUNT) {
     return PRICE_TOO_HIGH;
