@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getProductByName, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { getProductByName, TEN_DOLLAR_PRODUCT, UNKNOWN_BARCODE } from '../../dev/fixtures';
 import { renderSell, SEARCH_LABEL, TOTE_BARCODE } from '../support/sellSteps';
 import { pressControl, scanBarcode } from '../support/userActions';
 
@@ -25,6 +25,17 @@ test('the strip opens the list', async () => {
   await pressControl('Price changed');
 
   expect(await screen.findByText('$10.00 to $12.00')).toBeOnTheScreen();
+});
+
+test('beside a failed scan, the strip is a button without its title', async () => {
+  await renderPriceUpdate();
+
+  await scanBarcode(UNKNOWN_BARCODE);
+
+  expect(await screen.findByText(/^No product for barcode/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Price changed' })).not.toHaveTextContent(
+    'Price changed',
+  );
 });
 
 test('leaving the list without an answer changes no price', async () => {

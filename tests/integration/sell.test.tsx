@@ -105,6 +105,15 @@ describe('the catalog', () => {
     expect(await screen.findByText(/^Prices from .* may be out of date$/)).toBeOnTheScreen();
   });
 
+  test('marks prices as stale in the offline banner of a small phone', async () => {
+    const { server } = await renderSell({ device: 'smallPhone' });
+
+    await goOffline(server);
+
+    expect(await screen.findByText('No payments. Prices may be old.')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Prices from/)).toBeNull();
+  });
+
   test('counts the products that have arrived during a first sync', async () => {
     const products = Array.from({ length: 1_001 }, (_, index) => buildProduct({ id: `${index}` }));
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getProductByName, TEN_DOLLAR_PRODUCT, UNKNOWN_BARCODE } from '../../dev/fixtures';
+import { CASHIER, getProductByName, TEN_DOLLAR_PRODUCT, UNKNOWN_BARCODE } from '../../dev/fixtures';
 import { hasCartPane } from '../e2e/support/devices';
 import {
   getSearchField,
@@ -12,6 +12,7 @@ import {
 import { scanBarcode, scanProducts } from '../e2e/support/scanBarcode';
 import { expect, test } from './support/fixtures';
 import { failRequests } from './support/serverResponses';
+import { startShiftInPage } from './support/startShiftInPage';
 
 const LONG_NAME_PRODUCT = {
   ...TEN_DOLLAR_PRODUCT,
@@ -119,7 +120,7 @@ test.describe(() => {
       message: 'The server is being updated.',
     };
     failRequests(server, { path: '/catalog' }, fault);
-    await startShift(page, server);
+    await startShiftInPage(page, server, CASHIER);
     await expect(page.getByText('The catalog did not load')).toBeVisible();
     await capture('sell-catalog-failed');
     server.clearFaults();

@@ -49,7 +49,7 @@ test('pairing with another server', async ({ page, server, capture, allowNetwork
   await server.stop();
   const otherServer = await startFakeServer({ port: server.port });
   try {
-    await waitForText(page, 'Another server is at');
+    await waitForText(page, 'A different server is answering');
     await capture('sell-other-server');
     await pressButton(page, 'Pair again');
     await pairDevice(page, otherServer);

@@ -11,6 +11,7 @@ import { waitUntil } from './waitUntil';
 
 const DEVICES = {
   phone: { deviceType: 'phone', width: 390, height: 844 },
+  smallPhone: { deviceType: 'phone', width: 360, height: 640 },
   tablet: { deviceType: 'tablet', width: 1180, height: 820 },
 } as const;
 

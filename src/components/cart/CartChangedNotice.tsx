@@ -5,8 +5,17 @@ import { cartMessagesDismissed, selectCartMessages } from '../../store/slices/ca
 import { DismissibleStrip } from '../ui/DismissibleStrip';
 import { Notice } from '../ui/Notice';
 
+interface CartChangedNoticeProps {
+  isStrip?: boolean;
+  /** Applies to the strip. */
+  isCollapsed?: boolean;
+}
+
 /** Lists the changes that the cashier did not make, such as a withdrawn discount. */
-export function CartChangedNotice({ isStrip = false }: { isStrip?: boolean }): ReactElement | null {
+export function CartChangedNotice({
+  isStrip = false,
+  isCollapsed,
+}: CartChangedNoticeProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const messages = useAppSelector(selectCartMessages);
   if (messages.length === 0) {
@@ -27,6 +36,7 @@ export function CartChangedNotice({ isStrip = false }: { isStrip?: boolean }): R
     <DismissibleStrip
       {...content}
       summary={messages.length === 1 ? messages[0] : undefined}
+      isCollapsed={isCollapsed}
       onDismiss={dismissMessages}
     />
   ) : (

@@ -11,8 +11,13 @@ import { CartChangedNotice } from './CartChangedNotice';
 import { PriceUpdateNotice } from './PriceUpdateNotice';
 import { ReceiptFailureNotice } from './ReceiptFailureNotice';
 
-/** What the cashier has to see about the cart, as strips that share one row. */
-export function CartNotices(): ReactElement | null {
+interface CartNoticesProps {
+  /** Collapses the first strip too, for a row that the offline banner shares. */
+  isCollapsed?: boolean;
+}
+
+/** What the cashier has to see about the cart, as strips in one row. Only the first has its title. */
+export function CartNotices({ isCollapsed = false }: CartNoticesProps): ReactElement | null {
   const isScreenFocused = useIsScreenFocused();
   const failedScans = useAppSelector(selectFailedScans);
   const messages = useAppSelector(selectCartMessages);
@@ -21,24 +26,30 @@ export function CartNotices(): ReactElement | null {
     isScreenFocused ? selectPriceUpdates(state) : null,
   );
   const receiptFailure = useAppSelector(selectUnresolvedReceiptFailure);
-  const hasNotice =
-    failedScans.length > 0 ||
-    receiptFailure ||
-    messages.length > 0 ||
-    Boolean(priceUpdates?.length);
+  const firstNotice = [
+    failedScans.length > 0 && 'scans',
+    receiptFailure && 'receipt',
+    messages.length > 0 && 'messages',
+    priceUpdates?.length && 'prices',
+  ].find(Boolean);
+  const expandedNotice = isCollapsed ? null : firstNotice;
 
   // A notice on a covered screen would still be announced, and so interrupt Payment.
-  if (!isScreenFocused || !hasNotice) {
+  if (!isScreenFocused || !firstNotice) {
     return null;
   }
   return (
     <View style={styles.row}>
-      <NotAddedNotice scans={failedScans} />
-      {receiptFailure && <ReceiptFailureNotice receipt={receiptFailure} />}
-      <CartChangedNotice isStrip />
-      {priceUpdates && priceUpdates.length > 0 && <PriceUpdateNotice updates={priceUpdates} />}
+      <NotAddedNotice scans={failedScans} isCollapsed={expandedNotice !== 'scans'} />
+      {receiptFailure && (
+        <ReceiptFailureNotice receipt={receiptFailure} isCollapsed={expandedNotice !== 'receipt'} />
+      )}
+      <CartChangedNotice isStrip isCollapsed={expandedNotice !== 'messages'} />
+      {priceUpdates && priceUpdates.length > 0 && (
+        <PriceUpdateNotice updates={priceUpdates} isCollapsed={expandedNotice !== 'prices'} />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 1 } });

@@ -4,7 +4,12 @@ import { useOpenOrderScreen } from '../../hooks/cart/useOpenOrderScreen';
 import type { PriceUpdate } from '../../store/selectors/cartSelectors';
 import { NoticeStrip } from '../ui/NoticeStrip';
 
-export function PriceUpdateNotice({ updates }: { updates: PriceUpdate[] }): ReactElement {
+interface PriceUpdateNoticeProps {
+  updates: PriceUpdate[];
+  isCollapsed: boolean;
+}
+
+export function PriceUpdateNotice({ updates, isCollapsed }: PriceUpdateNoticeProps): ReactElement {
   const openScreen = useOpenOrderScreen();
   return (
     <NoticeStrip
@@ -12,6 +17,7 @@ export function PriceUpdateNotice({ updates }: { updates: PriceUpdate[] }): Reac
       icon={Tag}
       title={updates.length === 1 ? 'Price changed' : 'Prices changed'}
       count={updates.length}
+      isCollapsed={isCollapsed}
       onPress={() => openScreen('PriceUpdates')}
     />
   );

@@ -7,8 +7,16 @@ import { selectHasFeature } from '../../store/slices/catalogSlice';
 import { DRAWER_FAILURE_TEXT, formatDeliveryTitle } from '../status/printFailureText';
 import { DismissibleStrip } from '../ui/DismissibleStrip';
 
+interface ReceiptFailureNoticeProps {
+  receipt: ReceiptFailure;
+  isCollapsed: boolean;
+}
+
 /** Reports a print job that failed after the cashier had left Receipt Done. */
-export function ReceiptFailureNotice({ receipt }: { receipt: ReceiptFailure }): ReactElement {
+export function ReceiptFailureNotice({
+  receipt,
+  isCollapsed,
+}: ReceiptFailureNoticeProps): ReactElement {
   const dispatch = useAppDispatch();
   const hasRecentSales = useAppSelector(state => selectHasFeature(state, 'recent_sales'));
   const delivery = useAppSelector(state => selectReceiptDelivery(state, receipt.saleId));
@@ -30,6 +38,7 @@ export function ReceiptFailureNotice({ receipt }: { receipt: ReceiptFailure }): 
           : 'Check the cash drawer'
       }
       message={sentences.filter(Boolean).join(' ')}
+      isCollapsed={isCollapsed}
       onDismiss={() => dispatch(receiptFailureChanged(null))}
     />
   );

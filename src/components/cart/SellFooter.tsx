@@ -6,6 +6,7 @@ import { useIsSoftKeyboardOpen } from '../../hooks/ui/useIsSoftKeyboardOpen';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { selectLastChangedLine } from '../../store/selectors/cartSelectors';
+import { selectIsOffline } from '../../store/slices/connectionSlice';
 import { radii, spacing } from '../../theme';
 import { StatusBanner } from '../status/StatusBanner';
 import { Footer } from '../ui/Footer';
@@ -27,6 +28,8 @@ export function SellFooter(): ReactElement | null {
   const styles = useStyles();
   const { isPhoneLandscape, isTablet } = useLayout();
   const hasLine = useAppSelector(state => Boolean(selectLastChangedLine(state)));
+  // Above the bar, the banner would leave no room for a row of tiles.
+  const isBannerInline = useAppSelector(selectIsOffline) && isPhoneLandscape;
   const edgeToEdgeStyle = useEdgeToEdgeStyle();
   const isCompact = useIsSoftKeyboardOpen() && !isTablet;
   if (isCompact && isPhoneLandscape) {
@@ -35,15 +38,16 @@ export function SellFooter(): ReactElement | null {
   const toastSlot = isPhoneLandscape ? INLINE_TOAST_SLOT : TOAST_SLOT;
   return (
     <ToastAnchor>
-      <StatusBanner />
+      {!isBannerInline && <StatusBanner />}
       {!isPhoneLandscape && <CartNotices />}
       <ToastAnchor toastSlot={hasLine || isCompact ? undefined : toastSlot}>
         {!isCompact && (
           <LastChangedLine
             leading={
               isPhoneLandscape && (
-                <View style={styles.inlineNotices}>
-                  <CartNotices />
+                <View style={[styles.inlineNotices, isBannerInline && styles.bannerRow]}>
+                  {isBannerInline && <StatusBanner isCompact />}
+                  <CartNotices isCollapsed={isBannerInline} />
                 </View>
               )
             }
@@ -71,6 +75,7 @@ const useStyles = createStyleHook(colors => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
+  bannerRow: { flexDirection: 'row', marginLeft: spacing.sm },
   inlineNotices: { maxWidth: '46%', borderRadius: radii.control, overflow: 'hidden' },
   row: { flexDirection: 'row', gap: spacing.sm },
   inlinePay: { minWidth: '35%' },

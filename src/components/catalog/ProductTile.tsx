@@ -22,7 +22,7 @@ interface ProductTileProps {
 export const ProductTile = memo(
   ({ productId, height, onPress }: ProductTileProps): ReactElement | null => {
     const colors = useColors();
-    const { isShort, isTablet } = useLayout();
+    const { isShortPhone, isTablet } = useLayout();
     const item = useProductItem(productId);
     if (item === null) {
       return null;
@@ -43,7 +43,7 @@ export const ProductTile = memo(
         repeatKey={`add ${productId}`}
         style={[
           styles.tile,
-          isShort && !isTablet && styles.shortTile,
+          isShortPhone && styles.shortTile,
           isTablet && styles.tabletTile,
           colorStyle,
           { height },

@@ -6,8 +6,13 @@ import { useOpenOrderScreen } from '../../hooks/cart/useOpenOrderScreen';
 import { selectFailedScanTitle } from '../../store/selectors/scanSelectors';
 import { NoticeStrip } from '../ui/NoticeStrip';
 
+interface NotAddedNoticeProps {
+  scans: FailedScan[];
+  isCollapsed: boolean;
+}
+
 /** Names the latest failed scan, and opens the list of all of them. */
-export function NotAddedNotice({ scans }: { scans: FailedScan[] }): ReactElement | null {
+export function NotAddedNotice({ scans, isCollapsed }: NotAddedNoticeProps): ReactElement | null {
   const openScreen = useOpenOrderScreen();
   const latestScan = scans.at(-1);
   const title = useAppSelector(state => latestScan && selectFailedScanTitle(state, latestScan));
@@ -17,6 +22,7 @@ export function NotAddedNotice({ scans }: { scans: FailedScan[] }): ReactElement
       icon={CircleAlert}
       title={title}
       count={scans.length}
+      isCollapsed={isCollapsed}
       onPress={() => openScreen('NotAdded')}
     />
   );

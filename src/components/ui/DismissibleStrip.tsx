@@ -12,6 +12,7 @@ interface DismissibleStripProps {
   message: string;
   /** The strip's text, in place of `title`. */
   summary?: string;
+  isCollapsed?: boolean;
   onDismiss: () => void;
 }
 
@@ -19,6 +20,7 @@ interface DismissibleStripProps {
 export function DismissibleStrip({
   message,
   summary,
+  isCollapsed,
   onDismiss,
   ...heading
 }: DismissibleStripProps): ReactElement {
@@ -28,6 +30,7 @@ export function DismissibleStrip({
       <NoticeStrip
         {...heading}
         title={summary ?? heading.title}
+        isCollapsed={isCollapsed}
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (

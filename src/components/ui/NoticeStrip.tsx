@@ -16,16 +16,19 @@ interface NoticeStripProps {
   icon?: LucideIcon;
   /** How many entries `onPress` lists. */
   count?: number;
+  /** Shows only the icon and `count`, which leaves the row to another strip's title. */
+  isCollapsed?: boolean;
   /** Opens the details. It must change nothing, since a strip can appear under a finger. */
   onPress: () => void;
 }
 
-/** A notice of one line, for the screens on which the cashier is tapping products. */
+/** A notice as low as a touch target, for the screens on which the cashier is tapping products. */
 export function NoticeStrip({
   tone,
   title,
   icon = TONE_ICONS[tone],
   count = 1,
+  isCollapsed = false,
   onPress,
 }: NoticeStripProps): ReactElement {
   const colors = useColors();
@@ -36,38 +39,43 @@ export function NoticeStrip({
     <Touchable
       aria-label={count > 1 ? `${title}, ${count}` : title}
       onPress={onPress}
-      style={[styles.strip, { backgroundColor: colors[background] }]}
+      style={[
+        styles.strip,
+        isCollapsed ? styles.collapsed : styles.expanded,
+        { backgroundColor: colors[background] },
+      ]}
     >
       <Icon icon={icon} color={foreground} />
-      <Text
-        variant="caption"
-        weight="medium"
-        color={foreground}
-        numberOfLines={1}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      {!isCollapsed && (
+        <Text
+          variant="caption"
+          weight="medium"
+          color={foreground}
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      )}
       {count > 1 && (
         <Text weight="semibold" color={foreground}>
           {count}
         </Text>
       )}
-      <Icon icon={ChevronRight} size={sizes.iconSmall} color={foreground} />
+      {!isCollapsed && <Icon icon={ChevronRight} size={sizes.iconSmall} color={foreground} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
+  strip: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
+  expanded: {
     flexGrow: 1,
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
-    minHeight: sizes.touchTarget,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
+  collapsed: { gap: spacing.xs, paddingHorizontal: spacing.md },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -19,6 +19,8 @@ interface Layout {
   isPhoneLandscape: boolean;
   /** A small phone in portrait, or any phone in landscape. */
   isShort: boolean;
+  /** `isShort`, without the low tablets. */
+  isShortPhone: boolean;
   /** A small phone in landscape, where decoration would push a control out of view. */
   isVeryShort: boolean;
 }
@@ -37,6 +39,7 @@ export function useLayout(): Layout {
     hasTallCartPane: isTwoPane && height >= SHORT_MAX_HEIGHT,
     isPhoneLandscape: isLandscape && !isTwoPane && height < PHONE_LANDSCAPE_MAX_HEIGHT,
     isShort: height < SHORT_MAX_HEIGHT,
+    isShortPhone: !isTablet && height < SHORT_MAX_HEIGHT,
     isVeryShort: height < VERY_SHORT_MAX_HEIGHT,
   };
 }
