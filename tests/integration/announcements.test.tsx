@@ -7,8 +7,6 @@ import { scanBarcode } from '../support/userActions';
 
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
-beforeEach(() => announce.mockClear());
-
 test('announces the product and quantity of a scan', async () => {
   await renderSell({ cart: ['Canvas Tote Bag'] });
 

@@ -24,8 +24,6 @@ function changeAppState(appState: string): void {
   calls.filter(([type]) => type === 'change').forEach(([, listener]) => listener(appState));
 }
 
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
-
 test('a barcode that stays in view counts once', async () => {
   const { camera } = await renderScanner({ config: { cameraRepeatIntervalMs: 60_000 } });
 

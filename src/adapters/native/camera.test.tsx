@@ -24,7 +24,6 @@ const FRONT_CAMERA = { position: 'front', hasTorch: false };
 
 /** Returns the props that the library's Camera received, or undefined if it was not rendered. */
 function renderCameraView(devices: object[], props: Partial<CameraViewProps> = {}) {
-  jest.mocked(Camera).mockClear();
   jest.mocked(useCameraDevices).mockReturnValue(devices);
   render(
     <cameraAdapter.CameraView
@@ -53,7 +52,6 @@ test.each([
 
 test('does not request a permission that is already granted', async () => {
   jest.mocked(Camera.getCameraPermissionStatus).mockReturnValue('granted');
-  jest.mocked(Camera.requestCameraPermission).mockClear();
 
   const permission = await cameraAdapter.requestPermission();
 
