@@ -1,27 +1,12 @@
 import type { Locator } from '@playwright/test';
-import { CASHIER, TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
+import { CASHIER } from '../../dev/fixtures';
 import { expect, test } from './support/fixtures';
-import {
-  getButton,
-  launchApp,
-  pairDevice,
-  pressButton,
-  pressDigits,
-  startShift,
-} from './support/flows';
-import { scanBarcode } from './support/scanBarcode';
+import { getButton, launchApp, pairDevice, pressButton, pressDigits } from './support/flows';
+import { generateWidgets, startShiftWithCart } from './support/longCart';
 import { doubleTapLocator } from './support/taps';
 
-const CPU_THROTTLING_RATE = 6;
-
 /** Enough to fill the grid and the cart, so that a stray tap always lands on one. */
-const products = Array.from({ length: 25 }, (_, index) => ({
-  ...TEN_DOLLAR_PRODUCT,
-  id: `widget-${index}`,
-  sku: `W${100 + index}`,
-  barcode: [],
-  name: `Widget ${100 + index}`,
-}));
+const products = generateWidgets(25);
 
 test.use({ serverOptions: { products } });
 
@@ -50,8 +35,6 @@ for (const intervalMs of [150, 350, 550]) {
     await launchApp(page);
     await pairDevice(page, server);
     await pressDigits(page, CASHIER.pin);
-    const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLING_RATE });
 
     await test.step('open the register', async () => {
       await expectOneAction(getButton(page, 'Sign in'), getRadio('$150'));
@@ -110,11 +93,7 @@ for (const intervalMs of [150, 350, 550]) {
 }
 
 test('a double tap on minus removes one line of a long cart', async ({ page, server }) => {
-  await startShift(page, server);
-  await expect(getButton(page, /^Widget 100/)).toBeVisible();
-  for (const { sku } of products) {
-    await scanBarcode(page, sku);
-  }
+  await startShiftWithCart(page, server, products);
   await pressButton(page, 'Cart, 25 items');
 
   await doubleTapLocator(getButton(page, 'Decrease Widget 121'), getButton(page, 'Undo'), 350);

@@ -1,16 +1,9 @@
 import type { Page } from '@playwright/test';
-import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
 import { expect, test } from './support/fixtures';
-import { getButton, pressButton, pressDigits, startShift } from './support/flows';
-import { scanBarcode } from './support/scanBarcode';
+import { getButton, pressButton, pressDigits } from './support/flows';
+import { generateWidgets, startShiftWithCart } from './support/longCart';
 
-const products = Array.from({ length: 80 }, (_, index) => ({
-  ...TEN_DOLLAR_PRODUCT,
-  id: `widget-${index}`,
-  sku: `W${100 + index}`,
-  barcode: [],
-  name: `Widget ${100 + index}`,
-}));
+const products = generateWidgets(80);
 
 test.use({ viewport: { width: 1180, height: 820 }, serverOptions: { products } });
 
@@ -20,11 +13,7 @@ function countMountedLines(page: Page): Promise<number> {
 }
 
 test.beforeEach(async ({ page, server }) => {
-  await startShift(page, server);
-  await expect(getButton(page, /^Widget 100/)).toBeVisible();
-  for (const { sku } of products) {
-    await scanBarcode(page, sku);
-  }
+  await startShiftWithCart(page, server, products);
   await expect(getButton(page, 'Quantity of Widget 179, 1')).toBeInViewport();
 });
 

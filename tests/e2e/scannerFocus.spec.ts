@@ -1,16 +1,11 @@
-import type { Page } from '@playwright/test';
 import { TEN_DOLLAR_PRODUCT, UNKNOWN_BARCODE } from '../../dev/fixtures';
 import { expect, test } from './support/fixtures';
 import { getButton, getSearchField, pressButton, startShift } from './support/flows';
+import { runThrottled } from './support/runThrottled';
 import { scanBarcode, scanProducts } from './support/scanBarcode';
 
 const TOTE_BARCODE = TEN_DOLLAR_PRODUCT.barcode[0];
 const TRY_COUNT = 8;
-
-async function throttleCpu(page: Page, rate: number): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setCPUThrottlingRate', { rate });
-}
 
 test.beforeEach(async ({ page, server }) => {
   await startShift(page, server);
@@ -21,17 +16,18 @@ test('at 6× throttling, the search field keeps the focus and every scan counts'
   page,
 }) => {
   test.slow();
-  await throttleCpu(page, 6);
 
-  for (let tryIndex = 0; tryIndex < TRY_COUNT; tryIndex += 1) {
-    await getSearchField(page).click();
-    await page.keyboard.type('milk');
-    await expect(getSearchField(page)).toHaveValue('milk');
-    await scanBarcode(page, TOTE_BARCODE);
-    await getSearchField(page).blur();
-    await expect(page.getByLabel('Barcode scanner input')).toBeFocused();
-    await scanBarcode(page, TOTE_BARCODE);
-  }
+  await runThrottled(page, async () => {
+    for (let tryIndex = 0; tryIndex < TRY_COUNT; tryIndex += 1) {
+      await getSearchField(page).click();
+      await page.keyboard.type('milk');
+      await expect(getSearchField(page)).toHaveValue('milk');
+      await scanBarcode(page, TOTE_BARCODE);
+      await getSearchField(page).blur();
+      await expect(page.getByLabel('Barcode scanner input')).toBeFocused();
+      await scanBarcode(page, TOTE_BARCODE);
+    }
+  });
 
   await expect(getButton(page, 'Quantity of Canvas Tote Bag, 16')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { CASHIER, PAIRING_CODE, type Login } from '../../../dev/fixtures';
 import type { FakeServer } from '../../../dev/server/fakeServer';
-import { seedOpenRegister } from './seedOpenRegister';
+import { seedOpenRegister, type SeedOptions } from './seedOpenRegister';
 import { tapLocator } from './taps';
 
 /** Opens the app with the preview options in `query`: "?camera=denied". */
@@ -64,9 +64,9 @@ export async function openRegister(page: Page): Promise<void> {
 export async function startShift(
   page: Page,
   server: FakeServer,
-  { login = CASHIER, query = '' } = {},
+  { query, ...seedOptions }: SeedOptions & { query?: string } = {},
 ): Promise<void> {
-  await seedOpenRegister(page, server, login);
+  await seedOpenRegister(page, server, seedOptions);
   await launchApp(page, query);
   await expect(getButton(page, /^Pay/)).toBeVisible();
   await expect(page.getByLabel('Barcode scanner input')).toBeFocused();

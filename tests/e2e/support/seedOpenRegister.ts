@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { createFakeAdapters, type FakeAdapters } from '../../../dev/adapters/fakeAdapters';
-import { PAIRING_CODE, type Login } from '../../../dev/fixtures';
+import { CASHIER, PAIRING_CODE, type Login } from '../../../dev/fixtures';
 import { DATABASE_NAMES, OBJECT_STORE_NAME } from '../../../dev/preview/databases';
 import type { FakeServer } from '../../../dev/server/fakeServer';
 import { DEFAULT_CONFIG } from '../../../src/config';
@@ -9,13 +9,23 @@ import { selectCatalogSyncedAt } from '../../../src/store/slices/catalogSlice';
 import { setForeground } from '../../../src/store/thunks/app/lifecycleThunks';
 import { pairDevice } from '../../../src/store/thunks/app/pairingThunks';
 import { signIn } from '../../../src/store/thunks/auth/authThunks';
+import { addProduct } from '../../../src/store/thunks/cart/cartThunks';
 import { syncCatalog } from '../../../src/store/thunks/catalog/catalogThunks';
 import { openRegister } from '../../../src/store/thunks/register/openingThunks';
 
 const SUCCESS = { ok: true };
 
+export interface SeedOptions {
+  login?: Login;
+  /** Each id adds one unit to the cart. */
+  cartProductIds?: string[];
+}
+
 /** Pairs, signs in and opens with a float of 100.00 in Node, and returns the device. */
-async function setUpDevice({ host, port }: FakeServer, { pin }: Login): Promise<FakeAdapters> {
+async function setUpDevice(
+  { host, port }: FakeServer,
+  { login: { pin } = CASHIER, cartProductIds = [] }: SeedOptions,
+): Promise<FakeAdapters> {
   const adapters = createFakeAdapters();
   const { store, started, stopRuntime } = createRuntime(adapters, DEFAULT_CONFIG);
   const { dispatch, getState } = store;
@@ -29,6 +39,7 @@ async function setUpDevice({ host, port }: FakeServer, { pin }: Login): Promise<
   expect(await dispatch(openRegister(10_000))).toMatchObject(SUCCESS);
   await dispatch(syncCatalog());
   await expect.poll(() => selectCatalogSyncedAt(getState()), { intervals: [5] }).not.toBeNull();
+  cartProductIds.forEach(id => expect(dispatch(addProduct(id))).toMatchObject(SUCCESS));
 
   // Writes everything.
   await dispatch(setForeground(false));
@@ -40,9 +51,9 @@ async function setUpDevice({ host, port }: FakeServer, { pin }: Login): Promise<
 export async function seedOpenRegister(
   page: Page,
   server: FakeServer,
-  login: Login,
+  options: SeedOptions,
 ): Promise<void> {
-  const adapters = await setUpDevice(server, login);
+  const adapters = await setUpDevice(server, options);
   const databases = (['storage', 'secureStorage'] as const).map(key => ({
     name: DATABASE_NAMES[key],
     entries: [...adapters[key].entries],

@@ -5,6 +5,7 @@ import {
   isAccidentalTap,
   type Tap,
 } from '../../../src/components/ui/doubleTap';
+import { runThrottled } from './runThrottled';
 
 /** Covers the rounding of timers and of event timestamps. */
 const CLOCK_MARGIN_MS = 20;
@@ -52,8 +53,9 @@ export async function tapLocator(control: Locator): Promise<void> {
 }
 
 /**
- * Taps the center of `control` twice, `intervalMs` apart by the events' timestamps. The second tap
- * is delivered once `firstTapResult` is visible, so that it always meets the changed screen.
+ * Taps the center of `control` twice on a slow device, `intervalMs` apart by the events'
+ * timestamps. The second tap is delivered once `firstTapResult` is visible, so that it always meets
+ * the changed screen.
  */
 export async function doubleTapLocator(
   control: Locator,
@@ -61,8 +63,11 @@ export async function doubleTapLocator(
   intervalMs: number,
 ): Promise<void> {
   const point = await waitUntilTappable(control);
-  const timestampMs = Date.now();
-  await sendTap(control.page(), { ...point, timestampMs });
-  await expect(firstTapResult).toBeVisible();
-  await sendTap(control.page(), { ...point, timestampMs: timestampMs + intervalMs });
+  const page = control.page();
+  await runThrottled(page, async () => {
+    const timestampMs = Date.now();
+    await sendTap(page, { ...point, timestampMs });
+    await expect(firstTapResult).toBeVisible();
+    await sendTap(page, { ...point, timestampMs: timestampMs + intervalMs });
+  });
 }
