@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import { fastify, type FastifyError, type FastifyInstance } from 'fastify';
+import { fastifyPlugin } from 'fastify-plugin';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -83,14 +84,14 @@ export function createApp(state: ServerState): FastifyInstance {
 }
 
 export function addRoutes(app: FastifyInstance, state: ServerState): void {
+  async function addApiRoutes(api: FastifyInstance): Promise<void> {
+    for (const addPluginRoutes of ROUTE_PLUGINS) {
+      await addPluginRoutes(api.withTypeProvider<ZodTypeProvider>(), { state });
+    }
+  }
+
   addAccessControl(app, state);
-  // One registration, because under Jest each one spends 10 ms searching the module cache.
-  app.register(
-    async api => {
-      for (const addPluginRoutes of ROUTE_PLUGINS) {
-        await addPluginRoutes(api.withTypeProvider<ZodTypeProvider>(), { state });
-      }
-    },
-    { prefix: API_PREFIX },
-  );
+  // One named plugin, because Fastify searches the module cache for the name of any other.
+  const plugin = fastifyPlugin(addApiRoutes, { name: 'api', encapsulate: true });
+  app.register(plugin, { prefix: API_PREFIX });
 }

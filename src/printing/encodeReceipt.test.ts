@@ -207,15 +207,13 @@ test.each(COLUMN_COUNTS)('never exceeds %i columns, whatever the text', columnCo
 });
 
 /** Every code point, in rows of 256. Spaces keep neighbors from composing or pairing. */
-function buildUnicodeRows() {
-  return Array.from({ length: 0x1100 }, (_row, rowIndex) =>
-    buildDetailRow(
-      Array.from({ length: 0x100 }, (_, index) =>
-        String.fromCodePoint(rowIndex * 0x100 + index),
-      ).join(' '),
-    ),
-  );
-}
+const UNICODE_ROWS = Array.from({ length: 0x1100 }, (_row, rowIndex) =>
+  buildDetailRow(
+    Array.from({ length: 0x100 }, (_, index) =>
+      String.fromCodePoint(rowIndex * 0x100 + index),
+    ).join(' '),
+  ),
+);
 
 test.each(PRINTER_MAKES)('turns no character of Unicode into a command for %s', make => {
   const settings = { make, columnCount: 48 } as const;
@@ -227,5 +225,5 @@ test.each(PRINTER_MAKES)('turns no character of Unicode into a command for %s', 
       .replace(/\p{Cc}t[^][\x80-\xff]/gu, '')
       .replace(/[\n -~\x80-\xff]+/g, '');
 
-  expect(getControlBytes({ rows: buildUnicodeRows() })).toBe(getControlBytes({ rows: [] }));
+  expect(getControlBytes({ rows: UNICODE_ROWS })).toBe(getControlBytes({ rows: [] }));
 });
