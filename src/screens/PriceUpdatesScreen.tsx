@@ -18,7 +18,7 @@ export function PriceUpdatesScreen({ route }: ScreenProps<'PriceUpdates'>): Reac
     <OrderScreen title="Price changes">
       <PayStepList
         items={updates}
-        explanation="The store changed these prices after the items were added. Keep the old price, or update to the new one."
+        explanation="The store changed these prices after the items were added. Keep the old price, or update it."
         getKey={update => update.line.id}
         renderCard={item => <PriceUpdateCard update={item} />}
       >

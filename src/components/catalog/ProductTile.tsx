@@ -22,7 +22,7 @@ interface ProductTileProps {
 export const ProductTile = memo(
   ({ productId, height, onPress }: ProductTileProps): ReactElement | null => {
     const colors = useColors();
-    const { isShortPhone, isTablet } = useLayout();
+    const { isShortPhone, isTablet, isVeryShort } = useLayout();
     const item = useProductItem(productId);
     if (item === null) {
       return null;
@@ -51,7 +51,7 @@ export const ProductTile = memo(
       >
         <Text
           weight="medium"
-          numberOfLines={isStatusWrapped ? 2 : 3}
+          numberOfLines={isStatusWrapped || isVeryShort ? 2 : 3}
           style={!isTablet && styles.phoneName}
         >
           {product.name}

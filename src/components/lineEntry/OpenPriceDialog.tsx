@@ -32,13 +32,14 @@ function DepartmentChips({
   value: string;
   onChange: (productId: string) => void;
 }): ReactElement {
+  const { isVeryShort } = useLayout();
   const departments = useAppSelector(selectOpenPriceProducts);
   return (
     <Scroller
       horizontal
       role="radiogroup"
       aria-label="Department"
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, !isVeryShort && styles.paddedChips]}
     >
       {departments.map(({ id, name }) => (
         <Chip key={id} label={name} isSelected={id === value} onPress={() => onChange(id)} />
@@ -107,5 +108,6 @@ export function OpenPriceDialog({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  chips: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  paddedChips: { paddingVertical: spacing.xs },
 });

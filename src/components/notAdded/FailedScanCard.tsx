@@ -11,9 +11,9 @@ import { failedScansSkipped } from '../../store/slices/cartsSlice';
 import { sellProduct } from '../../store/thunks/cart/cartThunks';
 import { retryFailedScan } from '../../store/thunks/scanning/scanThunks';
 import { spacing } from '../../theme';
+import { PayStepCard } from '../order/PayStepCard';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
-import { Card } from '../ui/Card';
 import { CardHeading } from '../ui/CardHeading';
 import { showFailure } from '../ui/showFailure';
 import { Text } from '../ui/Text';
@@ -54,13 +54,16 @@ export function FailedScanCard({ scan }: { scan: FailedScan }): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>
-      <CardHeading icon={ScanBarcode} tone="warning">
-        <Text weight="medium">{title}</Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {describeFailedScan(scan)}
-        </Text>
-      </CardHeading>
+    <PayStepCard
+      heading={
+        <CardHeading icon={ScanBarcode} tone="warning">
+          <Text weight="medium">{title}</Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {describeFailedScan(scan)}
+          </Text>
+        </CardHeading>
+      }
+    >
       <ButtonRow>
         {scan.kind === 'unknown' && renderButton('Search', 'tinted', searchProduct)}
         {scan.kind === 'unknown' &&
@@ -74,12 +77,11 @@ export function FailedScanCard({ scan }: { scan: FailedScan }): ReactElement {
           )}
         {renderButton('Skip', 'outline', () => dispatch(failedScansSkipped([scan.id])))}
       </ButtonRow>
-    </Card>
+    </PayStepCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, marginTop: spacing.md },
   // Three labels share the row of a small phone.
   button: { paddingHorizontal: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { centeredColumn, spacing } from '../../theme';
 import { Footer } from '../ui/Footer';
 import { Text } from '../ui/Text';
@@ -23,10 +24,11 @@ export function PayStepList<Item>({
   renderCard,
   children,
 }: PayStepListProps<Item>): ReactElement {
+  const { isPhoneLandscape } = useLayout();
   const edgeToEdgeStyle = useEdgeToEdgeStyle();
   return (
     <>
-      <View style={styles.column}>
+      <View style={[styles.fill, !isPhoneLandscape && centeredColumn]}>
         <VirtualList
           data={items}
           keyExtractor={getKey}
@@ -35,12 +37,14 @@ export function PayStepList<Item>({
           contentContainerStyle={styles.content}
         />
       </View>
-      <Footer style={edgeToEdgeStyle}>{children}</Footer>
+      <Footer isFullWidth={isPhoneLandscape} style={edgeToEdgeStyle}>
+        {children}
+      </Footer>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { ...centeredColumn, flex: 1 },
+  fill: { flex: 1 },
   content: { padding: spacing.lg },
 });

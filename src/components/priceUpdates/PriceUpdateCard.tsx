@@ -1,10 +1,8 @@
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { PriceUpdate } from '../../store/selectors/cartSelectors';
-import { spacing } from '../../theme';
-import { Card } from '../ui/Card';
+import { PayStepCard } from '../order/PayStepCard';
 import { CardHeading } from '../ui/CardHeading';
 import { Text } from '../ui/Text';
 import { describePriceUpdate } from './describePriceUpdate';
@@ -15,21 +13,20 @@ export function PriceUpdateCard({ update }: { update: PriceUpdate }): ReactEleme
   const { line, product } = update;
 
   return (
-    <Card style={styles.card}>
-      <CardHeading icon={Tag}>
-        <Text weight="medium" numberOfLines={3}>
-          {line.qty > 1 && `${line.qty} × `}
-          {line.nameSnapshot}
-        </Text>
-        <Text weight="semibold" color="accentText">
-          {describePriceUpdate(line, product, locale)}
-        </Text>
-      </CardHeading>
+    <PayStepCard
+      heading={
+        <CardHeading icon={Tag}>
+          <Text weight="medium" numberOfLines={3}>
+            {line.qty > 1 && `${line.qty} × `}
+            {line.nameSnapshot}
+          </Text>
+          <Text weight="semibold" color="accentText">
+            {describePriceUpdate(line, product, locale)}
+          </Text>
+        </CardHeading>
+      }
+    >
       <PriceAnswerButtons updates={[update]} lineName={line.nameSnapshot} />
-    </Card>
+    </PayStepCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md, marginTop: spacing.md },
-});

@@ -13,13 +13,14 @@ export interface SignInBanner {
 /** The banner shows the clock on the lock screen, and at Sign-in where a tablet has room for it. */
 export function useSignInBanner(isLockScreen: boolean): SignInBanner {
   const time = useClock();
-  const { isTablet } = useLayout();
+  const { isPhoneLandscape, isTablet } = useLayout();
   const storeName = useAppSelector(selectStoreName);
   const deviceName = useAppSelector(state => selectServerPairing(state)?.deviceName);
 
   if (!isLockScreen && !isTablet) {
     return { title: storeName, subtitle: deviceName, isTitleClock: false };
   }
-  const subtitle = [storeName, deviceName].filter(Boolean).join(' · ');
+  // The narrow banner would break the line inside a name.
+  const subtitle = [storeName, deviceName].filter(Boolean).join(isPhoneLandscape ? '\n' : ' · ');
   return { title: time, subtitle, isTitleClock: true };
 }
