@@ -38,7 +38,7 @@ export function RegisterOpenScreen(): ReactElement {
   const isOffline = useAppSelector(selectIsOffline);
   const wasClosedDuringSale = useAppSelector(selectWasClosedDuringSale);
   const hasClosingNotice = useAppSelector(selectHasClosingNotice);
-  const hasRoomForQuickFloats = !(useLayout().isShort && hasClosingNotice);
+  const hasRoomForQuickFloats = !(useLayout().isShort && (wasClosedDuringSale || hasClosingNotice));
   const quickFloats = useQuickFloats();
   const openSettings = useOpenSettings();
   const opening = useAsyncAction(async (openingFloat: Cents) => {

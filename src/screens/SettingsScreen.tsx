@@ -36,6 +36,7 @@ import { savePrinterSettings } from '../store/thunks/printing/printerSettingsThu
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const dispatch = useAppDispatch();
   const { isLandscape, isTablet, isTwoPane } = useLayout();
+  const isWide = isLandscape || isTablet;
   const paddingBottom = useBottomInset();
   const edgeToEdgeStyle = useEdgeToEdgeStyle();
   const form = usePrinterForm();
@@ -74,7 +75,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       layout="full"
     >
       <Panes sidePane={<ScrollArea contentStyle={{ paddingBottom }}>{deviceSections}</ScrollArea>}>
-        <ScrollArea hasTextField contentStyle={(isLandscape || isTablet) && styles.wide}>
+        <ScrollArea hasTextField contentStyle={isWide && styles.wide}>
           <Columns
             isSideBySide={isLandscape && !isTwoPane}
             first={
@@ -86,7 +87,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             second={!isTwoPane && deviceSections}
           />
         </ScrollArea>
-        <Footer isFullWidth={isTablet} style={!isTwoPane && edgeToEdgeStyle}>
+        <Footer isFullWidth={isWide} style={!isTwoPane && edgeToEdgeStyle}>
           <ErrorText message={saving.failure?.message} align="center" />
           <Button
             label="Save"

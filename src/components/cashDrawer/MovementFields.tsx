@@ -41,7 +41,7 @@ export function MovementFields({ type, control, disabled }: MovementFieldsProps)
   const reason = useController({ control, name: 'reason' });
   const { icon, tone } = MOVEMENT_PRESENTATIONS[type];
   const reasonCard = (
-    <Card style={[styles.card, isPhoneLandscape && styles.lowCard]}>
+    <Card style={[styles.card, isShort && styles.lowCard]}>
       <ChoiceButtons
         label="Common reasons"
         options={QUICK_REASONS[type].map(text => ({ value: text, label: text }))}

@@ -1,10 +1,12 @@
 import { Fragment, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/reduxHooks';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import type { AsyncAction } from '../../hooks/app/useAsyncAction';
 import { useLayout } from '../../hooks/ui/useLayout';
 import { selectIsCloseUnconfirmed } from '../../store/slices/registerSlice';
 import { cancelClose } from '../../store/thunks/register/closingThunks';
+import { spacing } from '../../theme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { ErrorText } from '../ui/ErrorText';
@@ -31,6 +33,7 @@ export function CloseActions({
   const Buttons = isShort ? ButtonRow : Fragment;
   const [isNoteOpen, setIsNoteOpen] = useState(false);
   const isCloseUnconfirmed = useAppSelector(selectIsCloseUnconfirmed);
+  const canKeepOpen = !isAlreadyClosed && isCloseUnconfirmed && Boolean(closing.failure);
 
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -46,14 +49,20 @@ export function CloseActions({
 
   return (
     <>
-      <ErrorText message={closing.failure?.message} align="center" />
-      {!isAlreadyClosed && isCloseUnconfirmed && closing.failure && (
-        <LinkButton
-          label="Keep register open"
-          weight="semibold"
-          disabled={cancellation.isBusy}
-          onPress={cancellation.runAction}
-        />
+      {canKeepOpen ? (
+        <View style={styles.failure}>
+          <View style={styles.message}>
+            <ErrorText message={closing.failure?.message} />
+          </View>
+          <LinkButton
+            label="Keep register open"
+            weight="semibold"
+            disabled={cancellation.isBusy}
+            onPress={cancellation.runAction}
+          />
+        </View>
+      ) : (
+        <ErrorText message={closing.failure?.message} align="center" />
       )}
       <Buttons>
         {!isAlreadyClosed && (
@@ -79,3 +88,8 @@ export function CloseActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { flex: 1 },
+});

@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   narrowShare: { flex: 3 },
   wideShare: { flex: 7, flexWrap: 'nowrap' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, flexShrink: 1, flexBasis: 140, justifyContent: 'center', gap: 0 },
+  tile: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 0 },
 });

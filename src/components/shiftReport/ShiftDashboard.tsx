@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type { EarlierCount } from '../../domain/register/shiftBreakdown';
 import { listDrawerRows, listSalesRows } from '../../domain/register/shiftFigures';
 import type { ShiftReport } from '../../domain/register/shiftReport';
@@ -33,14 +39,38 @@ export function useIsWideReport(): boolean {
   return width >= WIDE_MIN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 }
 
+function CardSkeleton({
+  height,
+  style,
+}: {
+  height: number;
+  style: StyleProp<ViewStyle>;
+}): ReactElement {
+  return (
+    <View style={style}>
+      <Skeleton height={height} radius={radii.card} />
+    </View>
+  );
+}
+
+/** The key figures, the chart and the payments, while they load. */
 export function ShiftDashboardSkeleton(): ReactElement {
   const isWide = useIsWideReport();
+  const tileHeight = isWide ? 122 : 100;
   return (
     <View accessible role="progressbar" aria-label="Loading shift report" style={styles.fill}>
       <ScrollArea contentStyle={isWide && styles.wide}>
-        {[122, 270, 180].map(height => (
-          <Skeleton key={height} height={height} radius={radii.card} />
-        ))}
+        <View style={[styles.group, isWide && styles.row]}>
+          <CardSkeleton height={122} style={isWide && styles.narrowShare} />
+          <View style={[styles.group, styles.row, isWide && styles.wideShare]}>
+            <CardSkeleton height={tileHeight} style={styles.fill} />
+            <CardSkeleton height={tileHeight} style={styles.fill} />
+          </View>
+        </View>
+        <View style={[styles.group, isWide && styles.row]}>
+          <CardSkeleton height={270} style={isWide && styles.wideShare} />
+          <CardSkeleton height={270} style={isWide && styles.narrowShare} />
+        </View>
       </ScrollArea>
     </View>
   );

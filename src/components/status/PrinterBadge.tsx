@@ -7,6 +7,7 @@ import { selectConnectionValue } from '../../store/slices/connectionSlice';
 import type { Tone } from '../../theme';
 import { StatusBadge } from '../ui/StatusBadge';
 
+/** `label` must fit beside the title of Sell in a window 360 wide. */
 export const PRINTER_PRESENTATIONS: Record<
   PrinterState,
   { label: string; longLabel: string; tone: Tone }
@@ -15,7 +16,7 @@ export const PRINTER_PRESENTATIONS: Record<
   checking: { label: 'Checking', longLabel: 'Checking printer', tone: 'neutral' },
   ready: { label: 'Ready', longLabel: 'Printer ready', tone: 'neutral' },
   printing: { label: 'Printing', longLabel: 'Printing', tone: 'info' },
-  unreachable: { label: 'Unreachable', longLabel: 'Printer unreachable', tone: 'warning' },
+  unreachable: { label: 'No reply', longLabel: 'Printer unreachable', tone: 'warning' },
   paper_out: { label: 'Paper out', longLabel: 'Printer out of paper', tone: 'warning' },
   cover_open: { label: 'Cover open', longLabel: 'Printer cover open', tone: 'warning' },
 };
