@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { MOVEMENT_PRESENTATIONS } from '../components/cashDrawer/movementPresentations';
 import { MovementFields } from '../components/cashDrawer/MovementFields';
+import { MOVEMENT_PRESENTATIONS } from '../components/cashDrawer/movementPresentations';
 import { reportRecordedMovement } from '../components/cashDrawer/reportRecordedMovement';
 import { useExcessCashWarning } from '../components/cashDrawer/useExcessCashWarning';
 import { DiscardChangesGuard } from '../components/forms/DiscardChangesGuard';
@@ -13,6 +13,7 @@ import { CASH_MOVEMENT_LABELS, hasAmount } from '../domain/register/cashMovement
 import { useAppSelector } from '../hooks/app/reduxHooks';
 import { useGoBackWhen } from '../hooks/app/useGoBackWhen';
 import { useCashMovementForm } from '../hooks/register/useCashMovementForm';
+import { useLayout } from '../hooks/ui/useLayout';
 import type { ScreenProps } from '../navigation/types';
 import { selectIsOffline } from '../store/slices/connectionSlice';
 
@@ -20,6 +21,7 @@ export function CashMovementScreen({ route }: ScreenProps<'CashMovement'>): Reac
   const { type } = route.params;
   const title = CASH_MOVEMENT_LABELS[type];
   const isOffline = useAppSelector(selectIsOffline);
+  const { isPhoneLandscape } = useLayout();
   const excessCashWarning = useExcessCashWarning();
   const form = useCashMovementForm(type, {
     confirmPayout: excessCashWarning.confirmPayout,
@@ -40,6 +42,7 @@ export function CashMovementScreen({ route }: ScreenProps<'CashMovement'>): Reac
             <ErrorText message={form.failure?.message} align="center" />
             <Button
               label={MOVEMENT_PRESENTATIONS[type].submitLabel}
+              size={isPhoneLandscape ? 'medium' : 'large'}
               disabled={isOffline}
               busy={form.isBusy}
               onPress={form.submit}

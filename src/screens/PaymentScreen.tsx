@@ -23,7 +23,7 @@ import { usePaymentExit } from '../hooks/payment/usePaymentExit';
 import { useLayout } from '../hooks/ui/useLayout';
 
 export function PaymentScreen(): ReactElement {
-  const { isPhoneLandscape, isShort, isTablet, isTwoPane } = useLayout();
+  const { isPhoneLandscape, isShort, isTablet, isTwoPane, isVeryShort } = useLayout();
   const payment = usePayment();
   const { isExitBlocked, handleBlockedExit, pendingExit, clearPendingExit, setOrderAside } =
     usePaymentExit(payment);
@@ -38,11 +38,13 @@ export function PaymentScreen(): ReactElement {
   );
   const isSettled = settlement.remaining === 0;
   const hasKeypad = !isSettled && (entry.method === 'cash' || entry.isSplit);
-  // Where height is scarce, the amount and the reward move to the header.
+  // Where height is scarce, the amount, the reward and the tenders move to the header.
   const isShortPhone = isShort && !isTwoPane;
   const isAmountInHeader =
     isShortPhone || (!isTablet && !isSettled && settlement.tenders.length > 1);
   const isRewardInHeader = isShortPhone || (!isTablet && settlement.tenders.length > 0);
+  const areTendersInHeader =
+    isPhoneLandscape && isVeryShort && !isSettled && settlement.tenders.length > 0;
   // In landscape the card instructions take the keypad's column, and the notices join them.
   const hasSideColumn = isPhoneLandscape && !isSettled && !hasKeypad;
 
@@ -52,6 +54,7 @@ export function PaymentScreen(): ReactElement {
         <PaymentHeader
           payment={payment}
           hasAmount={isAmountInHeader}
+          hasTendersButton={areTendersInHeader}
           rewardOffer={isRewardInHeader ? rewardOffer : null}
         />
       }
@@ -64,11 +67,11 @@ export function PaymentScreen(): ReactElement {
       }
     >
       <KeypadLayout
-        // Scrolls to the top after each tender, where a rejection is shown.
+        // After each change of tenders, scrolls to the top for a rejection and closes their dialog.
         key={settlement.tenders.length}
         onKeyPress={hasKeypad ? pressKey : undefined}
         isKeypadDisabled={isSending}
-        isEntryLast={!isPhoneLandscape || settlement.tenders.length === 0}
+        isEntryLast={!isPhoneLandscape || areTendersInHeader || settlement.tenders.length === 0}
         hasTextField
         sideContent={
           hasSideColumn && (
@@ -90,7 +93,7 @@ export function PaymentScreen(): ReactElement {
         )}
         {!isPhoneLandscape && <TenderList payment={payment} />}
         {!isSettled && <TenderForm payment={payment} />}
-        {isPhoneLandscape && <TenderList payment={payment} />}
+        {isPhoneLandscape && !areTendersInHeader && <TenderList payment={payment} />}
       </KeypadLayout>
       {isRedeeming && <RedeemDialog onClose={() => setIsRedeeming(false)} />}
       <ExitGuard isActive={isExitBlocked} onBlockedExit={handleBlockedExit} />

@@ -18,7 +18,7 @@ import { tapLocator } from '../e2e/support/taps';
 import { expect, test } from './support/fixtures';
 import { DROPPED_REQUEST, failRequests } from './support/serverResponses';
 
-const QUERY = '?retryWindowMs=300&printerConnectTimeoutMs=800&healthIntervalMs=300';
+const QUERY = '?retryWindowMs=300&healthIntervalMs=300';
 const SALES_ROUTE = { method: 'POST', path: '/sales' };
 
 async function openPayment(page: Page, barcodes: string[]): Promise<void> {

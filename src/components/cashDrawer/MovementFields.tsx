@@ -35,8 +35,9 @@ interface MovementFieldsProps {
 
 export function MovementFields({ type, control, disabled }: MovementFieldsProps): ReactElement {
   const money = useMoney();
-  const { isShort, isPhoneLandscape, isTablet, isLandscape } = useLayout();
+  const { isShort, isPhoneLandscape, isTablet, isLandscape, isVeryShort } = useLayout();
   const isTabletPortrait = isTablet && !isLandscape;
+  const displaySize = isTabletPortrait ? 'displayLarge' : 'display';
   const amount = useController({ control, name: 'amount' });
   const reason = useController({ control, name: 'reason' });
   const { icon, tone } = MOVEMENT_PRESENTATIONS[type];
@@ -80,7 +81,7 @@ export function MovementFields({ type, control, disabled }: MovementFieldsProps)
           <AmountDisplay
             aria-label="Amount"
             amount={money.format(amount.field.value)}
-            size={isTabletPortrait ? 'displayLarge' : 'display'}
+            size={isVeryShort ? 'title' : displaySize}
             color="accentText"
           />
           <ErrorText message={amount.fieldState.error?.message} align="center" />

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/app/reduxHooks';
 import type { Payment } from '../../hooks/payment/usePayment';
+import { useLayout } from '../../hooks/ui/useLayout';
+import { selectWithdrawnLine } from '../../store/selectors/lineSelectors';
 import { spacing } from '../../theme';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { CardChargePanel } from './CardChargePanel';
@@ -10,12 +13,20 @@ import { QuickAmounts } from './QuickAmounts';
 import { SplitToggle } from './SplitToggle';
 import { TENDER_METHOD_OPTIONS } from './tenderMethods';
 
+/** In a low window, a notice or the offline banner takes the height of the quick amounts. */
+function useHasRoomForQuickAmounts({ isOffline }: Payment): boolean {
+  const { isShort, isVeryShort } = useLayout();
+  const hasWithdrawnLine = useAppSelector(state => Boolean(selectWithdrawnLine(state)));
+  return !(isShort && hasWithdrawnLine) && !(isVeryShort && isOffline);
+}
+
 function MethodFields({ payment }: { payment: Payment }): ReactElement {
+  const hasRoomForQuickAmounts = useHasRoomForQuickAmounts(payment);
   const { method, isSplit } = payment.entry;
   if (method === 'cash') {
     return (
       <>
-        <QuickAmounts payment={payment} />
+        {hasRoomForQuickAmounts && <QuickAmounts payment={payment} />}
         <EntryAmounts payment={payment} />
       </>
     );

@@ -1,84 +1,20 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Layers from 'lucide-react-native/icons/layers';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getReceivedAmount, sumReceived, type Tender } from '../../domain/payment/tender';
-import { useAppDispatch } from '../../hooks/app/reduxHooks';
+import { sumReceived } from '../../domain/payment/tender';
 import { useMoney } from '../../hooks/app/useMoney';
 import type { Payment } from '../../hooks/payment/usePayment';
 import { useLayout } from '../../hooks/ui/useLayout';
-import { removeTender } from '../../store/thunks/sale/tenderThunks';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { showFailure } from '../ui/showFailure';
 import { Text } from '../ui/Text';
-import { TENDER_METHODS } from './tenderMethods';
-
-interface TenderRowProps {
-  tender: Tender;
-  isDisabled: boolean;
-  onRemove: () => void;
-}
-
-function TenderRow({ tender, isDisabled, onRemove }: TenderRowProps): ReactElement {
-  const amount = useMoney().format(getReceivedAmount(tender));
-  const { isShort } = useLayout();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { label, icon } = TENDER_METHODS[tender.method];
-
-  return (
-    <>
-      <ListRow
-        title={label}
-        subtitle={tender.reference ? `Reference ${tender.reference}` : undefined}
-        leading={isShort ? <Icon icon={icon} color="accentText" /> : <IconTile icon={icon} />}
-        style={[styles.row, isShort && styles.compactRow]}
-        trailing={
-          <>
-            <Text variant="subheading">{amount}</Text>
-            <IconButton
-              icon={X}
-              iconSize={sizes.iconSmall}
-              color="textSecondary"
-              label={`Remove ${amount} ${tender.method} payment`}
-              disabled={isDisabled}
-              onPress={() => setIsConfirming(true)}
-              style={styles.removeButton}
-            />
-          </>
-        }
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          icon={icon}
-          tone="warning"
-          title={`Remove this ${tender.method} payment?`}
-          message={
-            tender.method === 'card'
-              ? `Void the ${amount} charge on the card terminal. Removing it here does not refund the card.`
-              : `Give ${amount} back to the customer.`
-          }
-          confirmLabel="Remove payment"
-          cancelLabel="Keep payment"
-          onConfirm={() => {
-            setIsConfirming(false);
-            onRemove();
-          }}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
-}
+import { TenderRow, tenderRowStyles } from './TenderRow';
+import { TendersDialog } from './TendersDialog';
 
 /** The rows that fit above the tender form. */
 function useMaxRowCount(): number {
@@ -91,7 +27,6 @@ function useMaxRowCount(): number {
 
 /** The recorded tenders. While more is due, those that do not fit share one row, which opens a dialog. */
 export function TenderList({ payment }: { payment: Payment }): ReactElement | null {
-  const dispatch = useAppDispatch();
   const money = useMoney();
   const { isShort } = useLayout();
   const maxRowCount = useMaxRowCount();
@@ -109,18 +44,6 @@ export function TenderList({ payment }: { payment: Payment }): ReactElement | nu
     return null;
   }
 
-  const closeDialog = () => setIsDialogOpen(false);
-  const rows = tenders.map((tender, index) => (
-    <TenderRow
-      key={index}
-      tender={tender}
-      isDisabled={payment.isSending}
-      onRemove={() => {
-        closeDialog();
-        showFailure(dispatch(removeTender(index)));
-      }}
-    />
-  ));
   return (
     <>
       <Card variant="list">
@@ -138,29 +61,23 @@ export function TenderList({ payment }: { payment: Payment }): ReactElement | nu
               </>
             }
             onPress={() => setIsDialogOpen(true)}
-            style={[styles.row, styles.collapsedRow, isShort && styles.compactRow]}
+            style={[
+              tenderRowStyles.row,
+              isShort && tenderRowStyles.compactRow,
+              styles.collapsedRow,
+            ]}
           />
         )}
-        {rows.slice(collapsedTenders.length)}
+        {tenders.map(
+          (tender, index) =>
+            index >= collapsedTenders.length && (
+              <TenderRow key={index} tender={tender} index={index} isDisabled={payment.isSending} />
+            ),
+        )}
       </Card>
-      {isDialogOpen && (
-        <Dialog
-          title="Payments so far"
-          message={`${money.format(payment.amountDue)} remaining`}
-          dismissOnBackdropPress
-          onDismiss={closeDialog}
-          actions={<Button label="Done" onPress={closeDialog} />}
-        >
-          <Card variant="list">{rows}</Card>
-        </Dialog>
-      )}
+      {isDialogOpen && <TendersDialog payment={payment} onClose={() => setIsDialogOpen(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  collapsedRow: { paddingRight: spacing.lg },
-  row: { minHeight: 58, paddingRight: spacing.xs, paddingVertical: spacing.xs },
-  compactRow: { minHeight: sizes.touchTarget, paddingVertical: 0 },
-  removeButton: { marginLeft: -spacing.md },
-});
+const styles = StyleSheet.create({ collapsedRow: { paddingRight: spacing.lg } });

@@ -22,7 +22,7 @@ import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
 import { ScrollArea } from '../ui/ScrollArea';
 import { VirtualList } from '../ui/VirtualList';
-import { RefundAmountRows } from './RefundAmountRows';
+import { RefundAmountRows, RefundMethodRows } from './RefundAmountRows';
 import { RefundReasons } from './RefundReasons';
 import { RestockToggle } from './RestockToggle';
 
@@ -55,7 +55,7 @@ export function RefundFormLayout<Item>({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const money = useMoney();
-  const { isPhoneLandscape, isTwoPane } = useLayout();
+  const { isPhoneLandscape, isTwoPane, isVeryShort } = useLayout();
   const isOffline = useAppSelector(selectIsOffline);
   const listRef = useRef<FlashListRef<Item>>(null);
   const { content } = draft;
@@ -121,7 +121,11 @@ export function RefundFormLayout<Item>({
         <Footer variant={isPhoneLandscape ? 'plain' : 'bar'}>
           {areAmountsShown && (
             <View style={styles.amounts}>
-              <RefundAmountRows content={content} />
+              {isVeryShort ? (
+                <RefundMethodRows amounts={content} />
+              ) : (
+                <RefundAmountRows content={content} />
+              )}
             </View>
           )}
           <ErrorText

@@ -10,12 +10,20 @@ import { formatInteger } from '../../utils/formatCount';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** The characters that a tile holds when the grid has six columns instead of four. */
+const NARROW_LABEL_MAX_LENGTH = 6;
+
 /** One tile per note or coin. The keypad edits the quantity of the selected tile. */
 export function DenominationGrid({ form }: { form: CashCountForm }): ReactElement {
   const locale = useLocale();
   const styles = useStyles();
   const money = useMoney();
-  const { isShort } = useLayout();
+  const { isShort, isVeryShort } = useLayout();
+  const hasSixColumns =
+    isVeryShort &&
+    form.denominations.every(
+      denomination => money.formatShort(denomination).length <= NARROW_LABEL_MAX_LENGTH,
+    );
 
   return (
     <View role="radiogroup" aria-label="Notes and coins" style={styles.grid}>
@@ -25,7 +33,7 @@ export function DenominationGrid({ form }: { form: CashCountForm }): ReactElemen
         const label = money.formatShort(denomination);
         const quantityColor = quantity > 0 ? 'accentText' : 'textSecondary';
         return (
-          <View key={denomination} style={styles.cell}>
+          <View key={denomination} style={[styles.cell, hasSixColumns && styles.narrowCell]}>
             <Touchable
               role="radio"
               aria-label={`${label}, ${quantity} counted`}
@@ -55,6 +63,7 @@ export function DenominationGrid({ form }: { form: CashCountForm }): ReactElemen
 const useStyles = createStyleHook(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '25%', padding: spacing.xs },
+  narrowCell: { width: '16.66%' },
   tile: {
     alignItems: 'center',
     paddingVertical: 2,
