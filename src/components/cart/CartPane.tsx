@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCartHeading } from '../../hooks/cart/useCartHeading';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { createStyleHook } from '../../hooks/ui/useTheme';
 import { sizes, spacing } from '../../theme';
 import { NoteButton } from '../note/NoteButton';
@@ -10,9 +11,10 @@ import { ClearCartButton } from './ClearCartButton';
 
 function PaneHeader(): ReactElement {
   const styles = useStyles();
+  const { hasTallCartPane } = useLayout();
   const { title, subtitle } = useCartHeading();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, hasTallCartPane && styles.tallHeader]}>
       <Text
         role="heading"
         variant="heading"
@@ -50,10 +52,11 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 58,
+    minHeight: sizes.touchTarget + 1,
     paddingHorizontal: spacing.lg,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  tallHeader: { minHeight: 58 },
   title: { flex: 1 },
 }));

@@ -16,12 +16,14 @@ const MAX_HEIGHT_RATIO = 0.34;
 /** The totals, even of an empty cart, and what recorded payments leave to pay. */
 export function CartSummary(): ReactElement {
   const money = useMoney();
-  const { height } = useLayout();
+  const { height, isShort, isTwoPane } = useLayout();
   const { tenders, remaining } = useAppSelector(selectSettlement);
+  // A low pane needs the row for its lines, and Pay repeats the total until a payment is recorded.
+  const hasTotal = !(isTwoPane && isShort) || tenders.length > 0;
 
   return (
     <Scroller style={{ maxHeight: height * MAX_HEIGHT_RATIO }} contentContainerStyle={styles.rows}>
-      <TotalsSummary />
+      <TotalsSummary hasTotal={hasTotal} />
       {tenders.length > 0 && (
         <>
           <SummaryRow

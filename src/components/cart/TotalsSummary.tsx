@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import { SummaryRow } from '../ui/SummaryRow';
 
 /** The current cart's subtotal, each discount and fee, tax and total. */
-export function TotalsSummary(): ReactElement {
+export function TotalsSummary({ hasTotal = true }: { hasTotal?: boolean }): ReactElement {
   const money = useMoney();
   const { subtotal, adjustments, taxTotal, total } = useAppSelector(selectCartTotals);
   const pricesIncludeTax = useAppSelector(state => selectPricingMode(state).pricesIncludeTax);
@@ -27,7 +27,7 @@ export function TotalsSummary(): ReactElement {
         label={pricesIncludeTax ? 'Tax included' : 'Tax'}
         value={money.format(taxTotal)}
       />
-      <SummaryRow variant="strong" label="Total" value={money.format(total)} />
+      {hasTotal && <SummaryRow variant="strong" label="Total" value={money.format(total)} />}
     </View>
   );
 }

@@ -43,7 +43,7 @@ export function OrderScreen({
     <Screen
       layout="full"
       header={<Header title={title} onBack={() => navigation.goBack()} trailing={trailing} />}
-      banner={!hasTallCartPane && <StatusBanner />}
+      banner={!isTwoPane && <StatusBanner />}
       footer={
         footer &&
         !isTwoPane && (
@@ -53,6 +53,7 @@ export function OrderScreen({
       contentStyle={styles.panes}
     >
       <View style={styles.mainPane}>
+        {isTwoPane && !hasTallCartPane && <StatusBanner />}
         {hasCartMessages && !isTwoPane && (
           <View style={styles.notices}>
             <CartNotices />

@@ -15,21 +15,22 @@ interface CheckedProductProps {
   fallback: ReactElement;
 }
 
-/** The price of a product above its stock and codes, or beside them on a phone in landscape. */
+/** The price of a product above its stock and codes, or beside them in a low landscape window. */
 export function CheckedProduct({ match, fallback }: CheckedProductProps): ReactElement {
-  const { isPhoneLandscape } = useLayout();
+  const { isLandscape, isShort } = useLayout();
+  const isSideBySide = isLandscape && isShort;
   const product = useAppSelector(state => selectProductById(state, match.productId));
   if (!product) {
     return fallback;
   }
   return (
-    <ScrollArea contentStyle={[styles.content, isPhoneLandscape && styles.row]}>
+    <ScrollArea contentStyle={[styles.content, isSideBySide && styles.row]}>
       <PriceCard
         product={product}
         entry={match.entry}
-        style={isPhoneLandscape ? styles.column : styles.stackedPrice}
+        style={isSideBySide ? styles.column : styles.stackedPrice}
       />
-      <ProductFacts product={product} style={isPhoneLandscape && styles.column} />
+      <ProductFacts product={product} style={isSideBySide && styles.column} />
     </ScrollArea>
   );
 }

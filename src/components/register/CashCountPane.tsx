@@ -34,11 +34,11 @@ interface CashCountPaneProps {
 
 function TypedTotal(props: CashCountPaneProps): ReactElement {
   const { form, icon, title, message, amountLabel, notice, quickAmounts } = props;
-  const { isShort, isVeryShort, isTablet, isLandscape } = useLayout();
+  const { isShort, isShortPhone, isVeryShort, isTablet, isLandscape } = useLayout();
   const isTabletPortrait = isTablet && !isLandscape;
   const isOffline = useAppSelector(selectIsOffline);
-  // A short screen has no room for both the heading and the offline banner.
-  const hasHeading = !notice && !(isShort && isOffline);
+  // A short phone has no room for both the heading and the offline banner.
+  const hasHeading = !notice && !(isShortPhone && isOffline);
   const hasRoomForTitle = !(isVeryShort && quickAmounts);
   const money = useMoney();
   const [firstDenomination] = form.denominations;

@@ -13,7 +13,7 @@ export interface SignInBanner {
 /** The banner shows the clock on the lock screen, and at Sign-in where a tablet has room for it. */
 export function useSignInBanner(isLockScreen: boolean): SignInBanner {
   const time = useClock();
-  const { isPhoneLandscape, isTablet } = useLayout();
+  const { isLandscape, isShort, isTablet } = useLayout();
   const storeName = useAppSelector(selectStoreName);
   const deviceName = useAppSelector(state => selectServerPairing(state)?.deviceName);
 
@@ -21,6 +21,7 @@ export function useSignInBanner(isLockScreen: boolean): SignInBanner {
     return { title: storeName, subtitle: deviceName, isTitleClock: false };
   }
   // The narrow banner would break the line inside a name.
-  const subtitle = [storeName, deviceName].filter(Boolean).join(isPhoneLandscape ? '\n' : ' · ');
+  const separator = isLandscape && isShort ? '\n' : ' · ';
+  const subtitle = [storeName, deviceName].filter(Boolean).join(separator);
   return { title: time, subtitle, isTitleClock: true };
 }
