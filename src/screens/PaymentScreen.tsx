@@ -23,7 +23,8 @@ import { usePaymentExit } from '../hooks/payment/usePaymentExit';
 import { useLayout } from '../hooks/ui/useLayout';
 
 export function PaymentScreen(): ReactElement {
-  const { isPhoneLandscape, isShort, isTablet, isTwoPane, isVeryShort } = useLayout();
+  const { isPhoneLandscape, isShort, isShortLandscape, isTablet, isTwoPane, isVeryShort } =
+    useLayout();
   const payment = usePayment();
   const { isExitBlocked, handleBlockedExit, pendingExit, clearPendingExit, setOrderAside } =
     usePaymentExit(payment);
@@ -45,8 +46,8 @@ export function PaymentScreen(): ReactElement {
   const isRewardInHeader = isShortPhone || (!isTablet && settlement.tenders.length > 0);
   const areTendersInHeader =
     isPhoneLandscape && isVeryShort && !isSettled && settlement.tenders.length > 0;
-  // In landscape the card instructions take the keypad's column, and the notices join them.
-  const hasSideColumn = isPhoneLandscape && !isSettled && !hasKeypad;
+  // In a low landscape window the card instructions take the keypad's column, and the notices join them.
+  const hasSideColumn = isShortLandscape && !isSettled && !hasKeypad;
 
   return (
     <CheckoutLayout

@@ -38,7 +38,10 @@ export function RegisterOpenScreen(): ReactElement {
   const isOffline = useAppSelector(selectIsOffline);
   const wasClosedDuringSale = useAppSelector(selectWasClosedDuringSale);
   const hasClosingNotice = useAppSelector(selectHasClosingNotice);
-  const hasRoomForQuickFloats = !(useLayout().isShort && (wasClosedDuringSale || hasClosingNotice));
+  const hasRoomForQuickFloats = !(
+    useLayout().isShortPhone &&
+    (wasClosedDuringSale || hasClosingNotice)
+  );
   const quickFloats = useQuickFloats();
   const openSettings = useOpenSettings();
   const opening = useAsyncAction(async (openingFloat: Cents) => {

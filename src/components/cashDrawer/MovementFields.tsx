@@ -35,14 +35,14 @@ interface MovementFieldsProps {
 
 export function MovementFields({ type, control, disabled }: MovementFieldsProps): ReactElement {
   const money = useMoney();
-  const { isShort, isPhoneLandscape, isTablet, isLandscape, isVeryShort } = useLayout();
+  const { isShortPhone, isPhoneLandscape, isTablet, isLandscape, isVeryShort } = useLayout();
   const isTabletPortrait = isTablet && !isLandscape;
   const displaySize = isTabletPortrait ? 'displayLarge' : 'display';
   const amount = useController({ control, name: 'amount' });
   const reason = useController({ control, name: 'reason' });
   const { icon, tone } = MOVEMENT_PRESENTATIONS[type];
   const reasonCard = (
-    <Card style={[styles.card, isShort && styles.lowCard]}>
+    <Card style={[styles.card, isShortPhone && styles.lowCard]}>
       <ChoiceButtons
         label="Common reasons"
         options={QUICK_REASONS[type].map(text => ({ value: text, label: text }))}
@@ -73,10 +73,10 @@ export function MovementFields({ type, control, disabled }: MovementFieldsProps)
   return (
     <>
       <View style={styles.summary}>
-        {!isShort && (
+        {!isShortPhone && (
           <IconTile icon={icon} tone={tone} size={isTabletPortrait ? 'large' : 'small'} />
         )}
-        {!isShort && <CenteredHeading {...PROMPTS[type]} />}
+        {!isShortPhone && <CenteredHeading {...PROMPTS[type]} />}
         <View style={styles.amount}>
           <AmountDisplay
             aria-label="Amount"

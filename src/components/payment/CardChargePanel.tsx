@@ -1,29 +1,40 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/ui/useLayout';
 import type { Payment } from '../../hooks/payment/usePayment';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { spacing } from '../../theme';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { LinkButton } from '../ui/LinkButton';
 import { CardInstructions } from './CardInstructions';
 import { CardReferenceField } from './CardReferenceField';
 
-/** A card payment of the whole amount. A phone in landscape shows the instructions beside it. */
+/** A card payment of the whole amount. A low landscape window shows the instructions beside it. */
 export function CardChargePanel({ payment }: { payment: Payment }): ReactElement {
-  const { isPhoneLandscape } = useLayout();
+  const { isPhoneLandscape, isShortLandscape } = useLayout();
   const { updateEntry, isSending } = payment;
+  const changeAmountProps = {
+    label: 'Change amount',
+    disabled: isSending,
+    onPress: () => updateEntry({ type: 'splitStarted' }),
+  };
 
+  // On a low tablet these two take the height of the cash fields, so the selector stays under the thumb.
+  if (isShortLandscape && !isPhoneLandscape) {
+    return (
+      <>
+        <CardReferenceField payment={payment} isInline />
+        <Button variant="tinted" {...changeAmountProps} />
+      </>
+    );
+  }
   return (
     <View style={styles.keypadSpace}>
       <Card style={[styles.card, isPhoneLandscape && styles.growing]}>
         {!isPhoneLandscape && <CardInstructions payment={payment} />}
         <View>
           <CardReferenceField payment={payment} />
-          <LinkButton
-            label="Change amount"
-            disabled={isSending}
-            onPress={() => updateEntry({ type: 'splitStarted' })}
-          />
+          <LinkButton {...changeAmountProps} />
         </View>
       </Card>
     </View>

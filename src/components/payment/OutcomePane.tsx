@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEdgeToEdgeStyle } from '../../hooks/ui/useEdgeToEdgeStyle';
 import { useLayout } from '../../hooks/ui/useLayout';
@@ -24,8 +24,9 @@ export function OutcomePane({
   secondaryAction,
   mainAction,
 }: OutcomePaneProps): ReactElement {
-  const { isPhoneLandscape, isShort, isTwoPane } = useLayout();
+  const { isPhoneLandscape, isShort, isShortLandscape, isTwoPane } = useLayout();
   const edgeToEdgeStyle = useEdgeToEdgeStyle();
+  const Actions = isShortLandscape ? ButtonRow : Fragment;
 
   if (isPhoneLandscape) {
     return (
@@ -61,8 +62,10 @@ export function OutcomePane({
         {!isShort && notice}
       </ScrollArea>
       <Footer variant={isTwoPane ? 'plain' : 'bar'}>
-        {secondaryAction}
-        {mainAction}
+        <Actions>
+          {secondaryAction}
+          {mainAction}
+        </Actions>
       </Footer>
     </>
   );

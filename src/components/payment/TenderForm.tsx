@@ -15,9 +15,9 @@ import { TENDER_METHOD_OPTIONS } from './tenderMethods';
 
 /** In a low window, a notice or the offline banner takes the height of the quick amounts. */
 function useHasRoomForQuickAmounts({ isOffline }: Payment): boolean {
-  const { isShort, isVeryShort } = useLayout();
+  const { isShortPhone, isVeryShort } = useLayout();
   const hasWithdrawnLine = useAppSelector(state => Boolean(selectWithdrawnLine(state)));
-  return !(isShort && hasWithdrawnLine) && !(isVeryShort && isOffline);
+  return !(isShortPhone && hasWithdrawnLine) && !(isVeryShort && isOffline);
 }
 
 function MethodFields({ payment }: { payment: Payment }): ReactElement {

@@ -43,7 +43,7 @@ export function DialogPanel({
   actions,
 }: DialogPanelProps): ReactElement {
   const styles = useStyles();
-  const { isLandscape, isPhoneLandscape, isShort } = useLayout();
+  const { isPhoneLandscape, isShort, isShortLandscape } = useLayout();
   const isSoftKeyboardOpen = useIsSoftKeyboardOpen();
   const insets = useSafeAreaInsets();
   const opacity = useSharedValue(0.5);
@@ -52,7 +52,7 @@ export function DialogPanel({
   useHardwareBack(onDismiss);
   useAnnouncement(title);
 
-  const hasSideKeypad = isLandscape && isShort && Boolean(keypad);
+  const hasSideKeypad = isShortLandscape && Boolean(keypad);
   const hasRoomForIcon = !isPhoneLandscape && !(isShort && (keypad || isSoftKeyboardOpen));
   const safeMargins = {
     marginTop: insets.top,

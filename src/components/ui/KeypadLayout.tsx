@@ -43,7 +43,7 @@ export function KeypadLayout({
   footer,
   contentStyle,
 }: KeypadLayoutProps): ReactElement {
-  const { isLandscape, isShort, isTwoPane } = useLayout();
+  const { isShort, isShortLandscape: isSideBySide, isTwoPane } = useLayout();
   const isSoftKeyboardOpen = useIsSoftKeyboardOpen();
   const paddingBottom = useBottomInset();
   const scrollRef = useRef<ScrollView>(null);
@@ -57,7 +57,6 @@ export function KeypadLayout({
     [isEntryLast, onKeyPress],
   );
 
-  const isSideBySide = isLandscape && isShort;
   const keypad = onKeyPress && !isSoftKeyboardOpen && (
     <Keypad
       variant={variant}

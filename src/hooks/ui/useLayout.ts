@@ -21,6 +21,8 @@ interface Layout {
   isShort: boolean;
   /** `isShort`, without the low tablets. */
   isShortPhone: boolean;
+  /** A phone or a low tablet in landscape, where a keypad sits beside its summary. */
+  isShortLandscape: boolean;
   /** A small phone in landscape, where decoration would push a control out of view. */
   isVeryShort: boolean;
 }
@@ -40,6 +42,7 @@ export function useLayout(): Layout {
     isPhoneLandscape: isLandscape && !isTwoPane && height < PHONE_LANDSCAPE_MAX_HEIGHT,
     isShort: height < SHORT_MAX_HEIGHT,
     isShortPhone: !isTablet && height < SHORT_MAX_HEIGHT,
+    isShortLandscape: isLandscape && height < SHORT_MAX_HEIGHT,
     isVeryShort: height < VERY_SHORT_MAX_HEIGHT,
   };
 }
