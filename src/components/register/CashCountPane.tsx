@@ -56,7 +56,7 @@ function TypedTotal(props: CashCountPaneProps): ReactElement {
       )}
       <View style={styles.amount}>
         <AmountDisplay
-          label={notice && !isShort ? amountLabel : undefined}
+          label={notice && !isShortPhone ? amountLabel : undefined}
           aria-label={amountLabel}
           amount={money.format(form.total)}
           size={isTabletPortrait ? 'displayLarge' : 'display'}

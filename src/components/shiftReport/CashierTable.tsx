@@ -93,13 +93,11 @@ export function CashierTable({ cashiers, ...cellProps }: CashierTableProps): Rea
         )}
         {cashiers.map(cashier => (
           <View key={cashier.cashierId} style={[styles.section, isWide && styles.row]}>
-            <Text
-              weight="medium"
-              numberOfLines={2}
-              style={isWide ? styles.nameCell : styles.listTitle}
-            >
-              {cashier.cashierName}
-            </Text>
+            <View style={isWide ? styles.nameCell : styles.listTitle}>
+              <Text weight="medium" numberOfLines={2}>
+                {cashier.cashierName}
+              </Text>
+            </View>
             {figureNames.map(name => (
               <FigureCell key={name} cashier={cashier} figureName={name} {...cellProps} />
             ))}
