@@ -6,7 +6,7 @@ import {
   TEN_DOLLAR_PRODUCT,
   TEN_PERCENT_RULE,
 } from '../../dev/fixtures';
-import { pressButton, pressDigits, startShift, waitForText } from '../e2e/support/flows';
+import { launchApp, pressButton, pressDigits, startShift, waitForText } from '../e2e/support/flows';
 import { scanProducts } from '../e2e/support/scanBarcode';
 import { tapLocator } from '../e2e/support/taps';
 import { expect, test } from './support/fixtures';
@@ -98,7 +98,9 @@ test('held orders', async ({ page, server, allowNetworkFailures, capture }) => {
   await holdOrder(page, 'Table 4', PRODUCT_NAMES);
   await expect.poll(() => server.listHeldCarts().length).toBe(2);
   const fault = { type: 'reject', status: 429, code: 'busy', message: 'Busy.' } as const;
-  failRequests(server, { method: 'PUT', path: '/held-carts/:id' }, fault);
+  const uploadRoute = { method: 'PUT', path: '/held-carts/:id' } as const;
+  const listRoute = { method: 'GET', path: '/held-carts' } as const;
+  failRequests(server, uploadRoute, fault);
   await holdOrder(page, 'Back for wallet (changed copy)', ['Dark Chocolate 70%']);
   await scanProducts(page, PRODUCT_NAMES);
   await pressButton(page, /^Held Orders/);
@@ -113,13 +115,18 @@ test('held orders', async ({ page, server, allowNetworkFailures, capture }) => {
   await waitForText(page, 'Needs the server');
   await capture('held-orders-offline');
 
-  server.addFault({ path: '/held-carts', fault: { type: 'delay', delayMs: 60_000 } });
-  failRequests(server, { method: 'GET', path: '/held-carts' }, SERVER_ERROR);
+  failRequests(server, listRoute, { type: 'delay', delayMs: 60_000 });
   await server.start();
-  await page.reload();
+  await launchApp(page, '?requestTimeoutMs=60000');
   await pressButton(page, /^Held Orders/);
   await capture('held-orders-loading');
-  await expect(page.getByText('Other held orders did not load')).toBeVisible({ timeout: 15_000 });
+
+  server.clearFaults();
+  failRequests(server, uploadRoute, fault);
+  failRequests(server, listRoute, SERVER_ERROR);
+  await page.reload();
+  await pressButton(page, /^Held Orders/);
+  await waitForText(page, 'Other held orders did not load');
   await capture('held-orders-error');
 });
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/app/reduxHooks';
 import { useIsScreenFocused } from '../../hooks/app/useIsScreenFocused';
+import { useLayout } from '../../hooks/ui/useLayout';
 import { selectPriceUpdates } from '../../store/selectors/cartSelectors';
 import { selectUnresolvedReceiptFailure } from '../../store/selectors/receiptSelectors';
 import { selectFailedScans } from '../../store/selectors/scanSelectors';
@@ -16,8 +17,9 @@ interface CartNoticesProps {
   isCollapsed?: boolean;
 }
 
-/** What the cashier has to see about the cart, as strips in one row. Only the first has its title. */
+/** What the cashier has to see about the cart, as strips in one row. A narrow row has one title. */
 export function CartNotices({ isCollapsed = false }: CartNoticesProps): ReactElement | null {
+  const { isLandscape, isTablet } = useLayout();
   const isScreenFocused = useIsScreenFocused();
   const failedScans = useAppSelector(selectFailedScans);
   const messages = useAppSelector(selectCartMessages);
@@ -32,7 +34,11 @@ export function CartNotices({ isCollapsed = false }: CartNoticesProps): ReactEle
     messages.length > 0 && 'messages',
     priceUpdates?.length && 'prices',
   ].find(Boolean);
-  const expandedNotice = isCollapsed ? null : firstNotice;
+  const hasRoomForTitles = isTablet && !isLandscape;
+
+  function isNoticeCollapsed(notice: string): boolean {
+    return isCollapsed || (notice !== firstNotice && !hasRoomForTitles);
+  }
 
   // A notice on a covered screen would still be announced, and so interrupt Payment.
   if (!isScreenFocused || !firstNotice) {
@@ -40,13 +46,13 @@ export function CartNotices({ isCollapsed = false }: CartNoticesProps): ReactEle
   }
   return (
     <View style={styles.row}>
-      <NotAddedNotice scans={failedScans} isCollapsed={expandedNotice !== 'scans'} />
+      <NotAddedNotice scans={failedScans} isCollapsed={isNoticeCollapsed('scans')} />
       {receiptFailure && (
-        <ReceiptFailureNotice receipt={receiptFailure} isCollapsed={expandedNotice !== 'receipt'} />
+        <ReceiptFailureNotice receipt={receiptFailure} isCollapsed={isNoticeCollapsed('receipt')} />
       )}
-      <CartChangedNotice isStrip isCollapsed={expandedNotice !== 'messages'} />
+      <CartChangedNotice isStrip isCollapsed={isNoticeCollapsed('messages')} />
       {priceUpdates && priceUpdates.length > 0 && (
-        <PriceUpdateNotice updates={priceUpdates} isCollapsed={expandedNotice !== 'prices'} />
+        <PriceUpdateNotice updates={priceUpdates} isCollapsed={isNoticeCollapsed('prices')} />
       )}
     </View>
   );

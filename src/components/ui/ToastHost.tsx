@@ -114,7 +114,7 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'center',
     gap: spacing.md,
     width: '100%',
-    maxWidth: 420,
+    maxWidth: sizes.contentMaxWidth,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
