@@ -67,9 +67,11 @@ export function Button({
     ? DISABLED_COLORS
     : VARIANTS[variant];
   const textAlign = amount ? undefined : 'center';
+  // A spinner takes its room from the padding, so that the label does not wrap and resize the button.
+  const centeredPadding = busy && !icon ? 0 : 14;
   const variantStyle = {
     minHeight: size === 'large' ? sizes.button : sizes.control,
-    paddingHorizontal: amount ? 20 : 14,
+    paddingHorizontal: amount ? 20 : centeredPadding,
     backgroundColor: colors[background],
     ...(border && { borderWidth: 1, borderColor: colors[border] }),
   };
