@@ -97,6 +97,9 @@ test('older sales that do not load', async ({ page, server, allowNetworkFailures
     await expect(page.getByText(REJECTION.message)).toBeInViewport({ timeout: 500 });
     await expect(button).toBeInViewport({ ratio: 1, timeout: 500 });
   }).toPass();
+  // Scrolls on to the list's bottom padding, which clears the home bar.
+  await button.hover();
+  await page.mouse.wheel(0, 200);
   await capture('recent-sales-older-error');
 });
 

@@ -33,10 +33,10 @@ export function BannerLayout({
   ...bannerProps
 }: BannerLayoutProps): ReactElement {
   const styles = useStyles();
-  const { isLandscape, isShort, isTablet } = useLayout();
+  const { isLandscape, isShort, isShortLandscape, isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isCard = isLandscape && !isShort;
-  const isSideSheet = isLandscape && isShort;
+  const isSideSheet = isShortLandscape;
   const formHeight = TABLET_FORM_HEIGHTS[bannerProps.bannerSize ?? 'regular'];
 
   return (

@@ -31,12 +31,12 @@ export function BrandBanner({
   bannerSize = 'regular',
   bannerAction,
 }: BrandBannerProps): ReactElement {
-  const { height, isLandscape, isShort, isTablet } = useLayout();
+  const { height, isLandscape, isShort, isShortLandscape, isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isSoftKeyboardOpen = useIsSoftKeyboardOpen();
   const isCompact = !isLandscape && (isShort || isSoftKeyboardOpen);
   // A low window needs the width for a keypad beside the form.
-  const isNarrow = isLandscape && isShort;
+  const isNarrow = isShortLandscape;
   const isSmall = isCompact || isNarrow;
   const titleVariant = isSmall ? 'heading' : 'title';
   const largeClockVariant = isTablet ? 'displayLarge' : 'display';
