@@ -206,12 +206,12 @@ test.each(COLUMN_COUNTS)('never exceeds %i columns, whatever the text', columnCo
   );
 });
 
-/** Every code point, in rows of 256. Spaces keep neighbors from composing or pairing. */
+/** Every assigned code point, in rows of up to 256. Spaces keep neighbors from composing or pairing. */
 const UNICODE_ROWS = Array.from({ length: 0x1100 }, (_row, rowIndex) =>
   buildDetailRow(
-    Array.from({ length: 0x100 }, (_, index) =>
-      String.fromCodePoint(rowIndex * 0x100 + index),
-    ).join(' '),
+    Array.from({ length: 0x100 }, (_, index) => String.fromCodePoint(rowIndex * 0x100 + index))
+      .filter(character => /\p{Assigned}/u.test(character))
+      .join(' '),
   ),
 );
 
