@@ -46,7 +46,8 @@ export function createWorkletsPlugin(): Plugin {
     enforce: 'pre',
     transform: {
       filter: {
-        id: { include: /\.[jt]sx?$/, exclude: /\/\.vite\// },
+        // In a browser, Reanimated's own worklets run as plain functions.
+        id: { include: /\.[jt]sx?$/, exclude: /\/(\.vite|react-native-reanimated)\// },
         code: /['"](worklet|react-native-reanimated)['"]/,
       },
       async handler(code, filename) {

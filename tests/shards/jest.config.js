@@ -4,5 +4,6 @@ const baseConfig = require('../../jest.config');
 module.exports = {
   ...baseConfig,
   rootDir: '../..',
+  testSequencer: require.resolve('./sequencer'),
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/integration/'],
 };
