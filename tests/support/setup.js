@@ -2,7 +2,7 @@ require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
 
 // The preset's mock function records each call, and React makes thousands for each render.
-performance.now = Date.now;
+global.performance.now = Date.now;
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
