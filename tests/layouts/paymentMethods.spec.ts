@@ -1,7 +1,7 @@
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { expect, test } from './support/fixtures';
-import { pressButton, startShift } from './support/flows';
-import { scanBarcode } from './support/scanBarcode';
+import { expect, test } from '../e2e/support/fixtures';
+import { pressButton, startShift } from '../e2e/support/flows';
+import { scanBarcode } from '../e2e/support/scanBarcode';
 
 const VIEWPORTS = [
   { width: 390, height: 844 },

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { TEN_DOLLAR_PRODUCT, UNKNOWN_BARCODE } from '../../dev/fixtures';
-import { VIEWPORTS } from './support/devices';
-import { expect, test } from './support/fixtures';
-import { getButton, pressButton, startShift } from './support/flows';
-import { scanBarcode, scanProducts } from './support/scanBarcode';
+import { VIEWPORTS } from '../e2e/support/devices';
+import { expect, test } from '../e2e/support/fixtures';
+import { getButton, pressButton, startShift } from '../e2e/support/flows';
+import { scanBarcode, scanProducts } from '../e2e/support/scanBarcode';
 
 const TOTE = TEN_DOLLAR_PRODUCT.name;
 const FIRST_TILE = /^Aged Cheddar 8 oz, \$/;

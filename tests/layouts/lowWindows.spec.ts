@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { TEN_DOLLAR_PRODUCT } from '../../dev/fixtures';
-import { emulateSafeArea, LOW_DEVICES, type Device } from './support/devices';
-import { expect, test } from './support/fixtures';
+import { emulateSafeArea, LOW_DEVICES, type Device } from '../e2e/support/devices';
+import { expect, test } from '../e2e/support/fixtures';
 import {
   getButton,
   launchApp,
@@ -13,9 +13,9 @@ import {
   signIn,
   startShift,
   waitForText,
-} from './support/flows';
-import { goOffline } from './support/goOffline';
-import { scanBarcode } from './support/scanBarcode';
+} from '../e2e/support/flows';
+import { goOffline } from '../e2e/support/goOffline';
+import { scanBarcode } from '../e2e/support/scanBarcode';
 
 const KEY_NAME = /^(\d|00|Clear|Backspace)$/;
 

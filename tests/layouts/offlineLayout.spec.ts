@@ -1,7 +1,7 @@
-import { VIEWPORTS } from './support/devices';
-import { expect, test } from './support/fixtures';
-import { getButton, startShift, waitForText } from './support/flows';
-import { goOffline } from './support/goOffline';
+import { VIEWPORTS } from '../e2e/support/devices';
+import { expect, test } from '../e2e/support/fixtures';
+import { getButton, startShift, waitForText } from '../e2e/support/flows';
+import { goOffline } from '../e2e/support/goOffline';
 
 for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(`on ${deviceName}`, () => {
